@@ -1,0 +1,5 @@
+import type { Transport } from '../transport';
+
+export function importsCalls(_transport: Transport) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Transport } from '../transport';
+
+export function unitsCalls(_transport: Transport) {
+  return {};
+}

@@ -1,0 +1,92 @@
+import { CallFailure, kindOfStatus } from './failure';
+
+export const CALL_DEADLINE_MS = 15_000;
+
+export type TransportOptions = {
+  baseUrl: string;
+  getToken: () => string | null;
+  /** Hears of every failure before it is thrown, so that one place can answer a 401 or a 402. */
+  onFailure?: (failure: CallFailure) => void;
+  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+};
+
+type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
+
+type CallOptions = {
+  query?: Record<string, string | number | null | undefined>;
+  /** Sent as JSON, unless it is a FormData. */
+  body?: unknown;
+  deadlineMs?: number;
+};
+
+export type Transport = ReturnType<typeof createTransport>;
+
+function queryString(query: CallOptions['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === null || value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`],
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+async function failureOf(response: Response): Promise<CallFailure> {
+  const body = (await response.json().catch(() => null)) as Record<string, unknown> | null;
+  // A proxy or a captive portal may answer in our place. Its 401 must not sign anyone out.
+  if (typeof body?.code !== 'string' || typeof body.message !== 'string') {
+    return new CallFailure('server', 'Rotorbook is not answering. Try again in a moment.');
+  }
+  return new CallFailure(kindOfStatus(response.status), body.message, body.code);
+}
+
+export function createTransport(options: TransportOptions) {
+  const { baseUrl, getToken, onFailure, fetch: send = (url, init) => fetch(url, init) } = options;
+
+  async function call<Result>(
+    method: Method,
+    path: string,
+    { query, body, deadlineMs = CALL_DEADLINE_MS }: CallOptions,
+    read: (response: Response) => Promise<Result>,
+  ): Promise<Result> {
+    const token = getToken();
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), deadlineMs);
+    let failure: CallFailure;
+    try {
+      const response = await send(baseUrl + path + queryString(query), {
+        method,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(isJson && { 'content-type': 'application/json' }),
+        },
+        body: isJson ? JSON.stringify(body) : body,
+        signal: deadline.signal,
+      });
+      if (response.ok) return await read(response);
+      failure = await failureOf(response);
+    } catch {
+      failure = deadline.signal.aborted
+        ? new CallFailure('timeout', 'The server took too long to answer. Try again.')
+        : new CallFailure('offline', 'No connection. Check your signal and try again.');
+    } finally {
+      clearTimeout(timer);
+    }
+    // An answer to an earlier session's call says nothing of the present one.
+    if (token === getToken()) onFailure?.(failure);
+    throw failure;
+  }
+
+  return {
+    json: <Result = void>(method: Method, path: string, callOptions: CallOptions = {}) =>
+      call(method, path, callOptions, async (response) => {
+        return (response.status === 204 ? undefined : await response.json()) as Result;
+      }),
+
+    bytes: (path: string, callOptions: CallOptions = {}) =>
+      call(
+        'GET',
+        path,
+        callOptions,
+        async (response) => new Uint8Array(await response.arrayBuffer()),
+      ),
+  };
+}

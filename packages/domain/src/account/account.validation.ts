@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { entitlementSchema } from '../access/access.validation';
+import { instantSchema } from '../day/day.validation';
+
+export const emailSchema = z
+  .string('Enter an e-mail address')
+  .trim()
+  .toLowerCase()
+  .max(254, { error: 'That e-mail address is too long', abort: true })
+  .regex(z.regexes.email, 'Enter a valid e-mail address');
+
+export const signInCodeSchema = z
+  .string('Enter the six-digit code')
+  .trim()
+  .regex(/^\d{6}$/, 'Enter the six-digit code');
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+export const codeCheckSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+
+export const accountSchema = z.object({
+  user: z.object({ id: z.string(), email: z.string() }),
+  entitlement: entitlementSchema.nullable(),
+  serverTime: instantSchema,
+});
+
+export const signInSchema = accountSchema.extend({ token: z.string() });
+
+export type Account = z.output<typeof accountSchema>;
+export type SignIn = z.output<typeof signInSchema>;

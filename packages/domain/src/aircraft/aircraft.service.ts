@@ -1,0 +1,29 @@
+import { compactCode } from '../text/text.service';
+
+export const COMMON_MODELS = [
+  'UH-60M',
+  'UH-60L',
+  'UH-60V',
+  'HH-60M',
+  'MH-60M',
+  'CH-47F',
+  'MH-47G',
+  'AH-64E',
+  'AH-64D',
+  'UH-72A',
+  'UH-72B',
+  'MH-6M',
+  '2B60M',
+  '2B47F',
+  '2B64E',
+] as const;
+
+/** Two designations with one key are one aircraft: `uh60m` is `UH-60M`. */
+export function aircraftKey(designation: string): string {
+  return compactCode(designation);
+}
+
+/** Army training devices are numbered 2B and 2C. */
+export function isSimulatorModel(designation: string): boolean {
+  return /^2[BC]/.test(aircraftKey(designation));
+}

@@ -1,0 +1,2 @@
+export * from './aircraft.service';
+export * from './aircraft.validation';

@@ -1,0 +1,54 @@
+import { tenthsOf } from '../hours/hours.service';
+import type { Tenths, TimeField } from '../hours/hours.types';
+
+/** The flight-condition symbols of DA Form 2408-12. Each slice of time has exactly one. */
+export const CONDITION_SYMBOLS = ['D', 'DS', 'N', 'NG', 'NS', 'H', 'W'] as const;
+export type ConditionSymbol = (typeof CONDITION_SYMBOLS)[number];
+
+export type ConditionSlice = { symbol: ConditionSymbol; tenths: number };
+
+type Condition = { meaning: string; light?: 'day' | 'night'; part?: TimeField };
+
+export const CONDITIONS: Record<ConditionSymbol, Condition> = {
+  D: { meaning: 'Day', light: 'day' },
+  DS: { meaning: 'Day system', light: 'day' },
+  N: { meaning: 'Unaided night', light: 'night' },
+  NG: { meaning: 'Goggles', light: 'night', part: 'nvg' },
+  NS: { meaning: 'Night system', light: 'night', part: 'nvs' },
+  H: { meaning: 'Hood', part: 'hood' },
+  W: { meaning: 'Weather', part: 'weather' },
+};
+
+function hasLight(slices: readonly ConditionSlice[], light: Condition['light']): boolean {
+  return slices.some((slice) => slice.tenths > 0 && CONDITIONS[slice.symbol].light === light);
+}
+
+/** Whether any slice is H or W, of which the form does not say if it was flown at night. */
+export function hasInstrumentSlice(slices: readonly ConditionSlice[]): boolean {
+  return hasLight(slices, undefined);
+}
+
+/** The guess for H and W: night when the flight has a night slice and no day slice. */
+export function assumesInstrumentAtNight(slices: readonly ConditionSlice[]): boolean {
+  return hasLight(slices, 'night') && !hasLight(slices, 'day');
+}
+
+type ConversionOptions = { simulator?: boolean; instrumentAtNight?: boolean };
+
+/** Turns the form's slices, which add up, into the logbook's categories, which nest. */
+export function slicesToTenths(
+  slices: readonly ConditionSlice[],
+  { simulator, instrumentAtNight = assumesInstrumentAtNight(slices) }: ConversionOptions = {},
+): Tenths {
+  const tenths = tenthsOf();
+  for (const slice of slices) {
+    if (simulator) {
+      tenths.sim += slice.tenths;
+      continue;
+    }
+    const { light = instrumentAtNight ? 'night' : 'day', part } = CONDITIONS[slice.symbol];
+    tenths[light] += slice.tenths;
+    if (part) tenths[part] += slice.tenths;
+  }
+  return tenths;
+}

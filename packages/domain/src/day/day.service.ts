@@ -1,0 +1,83 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+
+import type { Day, DayRange, Month } from './day.types';
+
+// All arithmetic runs in UTC, where no day is skipped, repeated or 23 hours long.
+const toUtc = (day: Day): Date => new UTCDateMini(day);
+const fromUtc = (date: Date): Day => date.toISOString().slice(0, 10);
+
+const FURTHEST_ZONE_AHEAD_HOURS = 14;
+
+/** `month` counts from 1. Parts past their range roll over: month 13 is next January. */
+export function dayOf(year: number, month: number, dayOfMonth: number): Day {
+  return fromUtc(new UTCDateMini(year, month - 1, dayOfMonth));
+}
+
+export function partsOf(day: Day): { year: number; month: number; dayOfMonth: number } {
+  return {
+    year: Number(day.slice(0, 4)),
+    month: Number(day.slice(5, 7)),
+    dayOfMonth: Number(day.slice(8, 10)),
+  };
+}
+
+export function shiftDays(day: Day, days: number): Day {
+  return fromUtc(addDays(toUtc(day), days));
+}
+
+/** Keeps the day of the month, or takes the month's last day where it has no such day. */
+export function shiftMonths(day: Day, months: number): Day {
+  return fromUtc(addMonths(toUtc(day), months));
+}
+
+/** Positive when `to` is later. */
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+}
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function monthStart(dayOrMonth: Day | Month): Day {
+  return `${monthOf(dayOrMonth)}-01`;
+}
+
+export function monthEnd(dayOrMonth: Day | Month): Day {
+  return fromUtc(lastDayOfMonth(toUtc(monthStart(dayOrMonth))));
+}
+
+/** Sunday is 0. */
+export function weekdayOf(day: Day): number {
+  return toUtc(day).getDay();
+}
+
+export function isWithin(day: Day, range: DayRange): boolean {
+  return day >= range.start && day <= range.end;
+}
+
+/** The day that this device's own clock and zone show at `instant`. */
+export function localDay(instant: Date): Day {
+  return dayOf(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
+}
+
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** The day at `instant` in an IANA zone. Throws a RangeError for an unknown zone. */
+export function dayInZone(instant: Date, timeZone: string): Day {
+  const zone = timeZone.toLowerCase();
+  const format = zoneFormats.get(zone) ?? new Intl.DateTimeFormat('en-US', { timeZone });
+  zoneFormats.set(zone, format);
+  const parts = format.formatToParts(instant);
+  const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
+  return dayOf(part('year'), part('month'), part('day'));
+}
+
+/** The latest day that it is anywhere on Earth: the server's bound for "not in the future". */
+export function latestDayOnEarth(instant: Date): Day {
+  return fromUtc(new Date(instant.getTime() + FURTHEST_ZONE_AHEAD_HOURS * millisecondsInHour));
+}

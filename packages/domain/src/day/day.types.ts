@@ -1,0 +1,8 @@
+/** A calendar day, `YYYY-MM-DD`, with no zone. Days compare and sort as plain strings. */
+export type Day = string;
+
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+/** Both ends are included. */
+export type DayRange = { start: Day; end: Day };

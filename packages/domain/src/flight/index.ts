@@ -1,0 +1,3 @@
+export * from './flight.choices';
+export * from './flight.service';
+export * from './flight.validation';

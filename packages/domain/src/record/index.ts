@@ -1,0 +1,3 @@
+export * from './record.kinds';
+export * from './record.types';
+export * from './record.validation';

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../day/day.validation';
+
+/** A UUID, in the lower case that PostgreSQL gives it back in. */
+export function idSchema(message = 'An id must be a UUID') {
+  return z.guid(message).toLowerCase();
+}
+
+/** A list of ids, each kept once. */
+export function idListSchema(maxLength: number, tooMany: string) {
+  return z
+    .array(idSchema())
+    .max(maxLength, tooMany)
+    .overwrite((ids) => [...new Set(ids)])
+    .default([]);
+}
+
+/** What every synced record carries beside its own fields. */
+export const recordShape = {
+  id: idSchema(),
+  updatedAt: instantSchema,
+  deleted: z.boolean().default(false),
+};
+
+export type RecordStamp = z.output<z.ZodObject<typeof recordShape>>;

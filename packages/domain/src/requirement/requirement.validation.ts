@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { daySchema } from '../day/day.validation';
+import { TIME_CATEGORIES } from '../hours/hours.types';
+import { tenthsAmount } from '../hours/hours.validation';
+import { idListSchema, idSchema, recordShape } from '../record/record.validation';
+import { formatCount } from '../text/text.format';
+import { typedText } from '../text/text.validation';
+
+export const REQUIREMENT_KINDS = ['currency', 'semiannual_min', 'readiness_item'] as const;
+export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
+
+export const RULE_CATEGORIES = [...TIME_CATEGORIES, 'tag'] as const;
+export type RuleCategory = (typeof RULE_CATEGORIES)[number];
+
+export const DEFAULT_WARN_DAYS = 30;
+
+function wholeNumber(label: string, min: number, max: number, unit: string) {
+  const message = `${label} must be from ${min} to ${formatCount(max)} ${unit}`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+const minimumTenths = tenthsAmount('Minimum', 9999);
+
+export const adjustmentSchema = z.object({
+  periodStart: daySchema,
+  minTenths: minimumTenths,
+  reason: typedText('Reason', 80).min(1, 'Give a reason'),
+});
+
+const requirementShape = z.object({
+  kind: z.enum(REQUIREMENT_KINDS),
+  name: typedText('Name', 80).min(1, 'Enter a name'),
+  /** Empty means any aircraft. */
+  aircraftIds: idListSchema(50, 'A rule can cover up to 50 aircraft'),
+  category: z.enum(RULE_CATEGORIES).nullable().default(null),
+  tagId: idSchema().nullable().default(null),
+  minTenths: minimumTenths.nullable().default(null),
+  windowDays: wholeNumber('The window', 1, 3650, 'days').nullable().default(null),
+  dueDate: daySchema.nullable().default(null),
+  warnDays: wholeNumber('The warning', 0, 365, 'days').default(DEFAULT_WARN_DAYS),
+  countsSimulator: z.boolean().default(false),
+  accumulate: z.boolean().default(false),
+  span: z.enum(['half_year', 'year']).default('half_year'),
+  repeatMonths: wholeNumber('The repeat', 1, 120, 'months').nullable().default(null),
+  lastDoneOn: daySchema.nullable().default(null),
+  createdOn: daySchema.nullable().default(null),
+  adjustments: z.array(adjustmentSchema).max(200, 'A rule can hold 200 adjustments').default([]),
+});
+
+export type RequirementFields = z.output<typeof requirementShape>;
+
+function checkFieldsOfKind(rule: RequirementFields, context: z.RefinementCtx): void {
+  const need = (field: keyof RequirementFields, message: string) => {
+    if (!rule[field]) context.addIssue({ code: 'custom', path: [field], message });
+  };
+  if (rule.kind === 'readiness_item') return need('dueDate', 'Choose a due date');
+  need('category', 'Choose what counts');
+  if (rule.category === 'tag') need('tagId', 'Choose a tag');
+  if (rule.kind === 'currency') need('windowDays', 'Enter the window in days');
+  else need('minTenths', 'Enter the hours required');
+}
+
+export const requirementFieldsSchema = requirementShape.superRefine(checkFieldsOfKind);
+export const requirementSchema = requirementShape
+  .extend(recordShape)
+  .superRefine(checkFieldsOfKind);
+
+export type Adjustment = z.output<typeof adjustmentSchema>;
+export type Requirement = z.output<typeof requirementSchema>;

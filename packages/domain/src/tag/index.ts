@@ -1,0 +1,2 @@
+export * from './tag.service';
+export * from './tag.validation';

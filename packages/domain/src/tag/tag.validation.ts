@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { recordShape } from '../record/record.validation';
+import { typedText } from '../text/text.validation';
+
+export const tagFieldsSchema = z.object({
+  name: typedText('Tag name', 60).min(1, 'Enter a name for the tag'),
+  /** A name from the theme's tag palette. Screens draw any other value in the first colour. */
+  color: typedText('Colour', 20).default('blue'),
+  archived: z.boolean().default(false),
+});
+
+export const tagSchema = tagFieldsSchema.extend(recordShape);
+
+export type TagFields = z.output<typeof tagFieldsSchema>;
+export type Tag = z.output<typeof tagSchema>;

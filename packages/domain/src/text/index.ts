@@ -1,0 +1,3 @@
+export * from './text.format';
+export * from './text.service';
+export * from './text.validation';
