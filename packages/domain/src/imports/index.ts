@@ -1,1 +1,2 @@
-export {};
+export { EXPORT_HEADINGS, exportCells } from './export.format';
+export * from './hash.service';

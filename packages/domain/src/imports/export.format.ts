@@ -1,0 +1,66 @@
+import type { Aircraft } from '../aircraft/aircraft.validation';
+import { SEAT_LABELS } from '../flight/flight.choices';
+import type { Flight } from '../flight/flight.validation';
+import { formatHours } from '../hours/hours.format';
+import { totalTenths } from '../hours/hours.service';
+import { CATEGORY_LABELS, TIME_FIELDS } from '../hours/hours.types';
+
+/** The header of Rotorbook's own CSV. */
+export const EXPORT_HEADINGS = [
+  'Date',
+  'Aircraft',
+  'Tail Number',
+  'Mission',
+  'Duty Position',
+  'Seat',
+  ...TIME_FIELDS.map((field) => CATEGORY_LABELS[field]),
+  'Total',
+  'Tags',
+  'Notes',
+  'Aircraft Is Simulator',
+  'Sortie ID',
+  'ID',
+];
+
+// Text that already has apostrophes before its sign gains one too, so that one can always come off.
+const FORMULA = /^'*[=+\-@\t\r]/;
+
+const guardCell = (text: string) => (FORMULA.test(text) ? `'${text}` : text);
+
+/** Takes off the apostrophe that kept a spreadsheet from running a cell as a formula. */
+export function unguardCell(cell: string): string {
+  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+}
+
+const joinTags = (names: readonly string[]) =>
+  names.map((name) => name.replace(/;/g, ';;')).join('; ');
+
+/** Semicolons part the tags in a cell, and a doubled one belongs to a name. */
+export function splitTags(cell: string): string[] {
+  return (cell.match(/(?:[^;]|;;)+/g) ?? [])
+    .map((name) => name.replace(/;;/g, ';').trim())
+    .filter((name) => name !== '');
+}
+
+/** One flight's cells under `EXPORT_HEADINGS`, safe to open in a spreadsheet. */
+export function exportCells(
+  flight: Flight,
+  aircraft: Pick<Aircraft, 'designation' | 'simulator'> | undefined,
+  tagNames: readonly string[],
+): string[] {
+  return [
+    flight.date,
+    aircraft?.designation ?? '',
+    flight.tailNumber,
+    flight.mission,
+    flight.dutyPosition,
+    SEAT_LABELS[flight.crewSeat],
+    ...TIME_FIELDS.map((field) => formatHours(flight.tenths[field])),
+    formatHours(totalTenths(flight.tenths)),
+    joinTags(tagNames),
+    flight.notes,
+    aircraft?.simulator ? 'Yes' : 'No',
+    flight.sortieId ?? '',
+    flight.id,
+  ].map(guardCell);
+}
