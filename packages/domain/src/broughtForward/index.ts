@@ -1,1 +1,2 @@
+export * from './broughtForward.service';
 export * from './broughtForward.validation';

@@ -1,1 +1,10 @@
-export {};
+export * from './career.service';
+export * from './csv.format';
+export * from './export.service';
+export * from './report.validation';
+export * from './span.service';
+export * from './totals.service';
+export * from './totals.types';
+export * from './trend.layout';
+export * from './trend.service';
+export * from './trend.types';

@@ -1,0 +1,22 @@
+import type { Flight } from '../flight/flight.validation';
+import { compareText } from '../text/text.service';
+import type { BroughtForward, BroughtForwardFields } from './broughtForward.validation';
+
+/**
+ * One entry for each aircraft. Two offline devices can each make one, and adding them would double
+ * a career, so the one saved last stands for both.
+ */
+export function standingEntries(entries: readonly BroughtForward[]): BroughtForward[] {
+  const oldestFirst = [...entries].sort(
+    (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt) || compareText(a.id, b.id),
+  );
+  return [...new Map(oldestFirst.map((entry) => [entry.aircraftId, entry])).values()];
+}
+
+/** Whether the entry's totals already hold this flight. */
+export function coversFlight(
+  entry: Pick<BroughtForwardFields, 'aircraftId' | 'asOf'>,
+  flight: Flight,
+): boolean {
+  return flight.aircraftId === entry.aircraftId && flight.date <= entry.asOf;
+}

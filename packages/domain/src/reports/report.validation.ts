@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { aircraftSchema } from '../aircraft/aircraft.validation';
+import { daySchema } from '../day/day.validation';
+import { flightSchema } from '../flight/flight.validation';
+import { tagSchema } from '../tag/tag.validation';
+
+export const REPORT_TYPES = ['summary', 'career', 'readiness'] as const;
+export type ReportType = (typeof REPORT_TYPES)[number];
+
+export const REPORT_FAILED = 'Report could not be generated, try again';
+
+export const reportRangeSchema = z
+  .object({ from: daySchema, to: daySchema })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'The end date cannot be before the start date',
+  });
+
+export const reportRequestSchema = reportRangeSchema.safeExtend({
+  type: z.enum(REPORT_TYPES, 'A report is summary, career or readiness'),
+  /** Prints each flight's tags and notes in a summary. Off unless asked for: notes are private. */
+  withNotes: z.boolean().default(false),
+});
+
+export const reportLinkSchema = z.object({ url: z.string(), filename: z.string() });
+
+/** What the CSV export is written from. */
+export const flightRecordsSchema = z.object({
+  aircraft: z.array(aircraftSchema).readonly(),
+  tags: z.array(tagSchema).readonly(),
+  flights: z.array(flightSchema).readonly(),
+});
+
+export type ReportRange = z.output<typeof reportRangeSchema>;
+export type ReportRequest = z.output<typeof reportRequestSchema>;
+export type ReportLink = z.output<typeof reportLinkSchema>;
+export type FlightRecords = z.output<typeof flightRecordsSchema>;

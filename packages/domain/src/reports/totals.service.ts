@@ -1,0 +1,89 @@
+import type { Aircraft } from '../aircraft/aircraft.validation';
+import type { Flight } from '../flight/flight.validation';
+import { addTenths, categoryTenths, tenthsOf, totalTenths } from '../hours/hours.service';
+import type { Tenths } from '../hours/hours.types';
+import { compareText } from '../text/text.service';
+import {
+  TOTAL_CATEGORIES,
+  type Breakdown,
+  type BreakdownRow,
+  type HoursSummary,
+  type Totals,
+} from './totals.types';
+
+export const BREAKDOWN_FIELDS = {
+  aircraft: 'aircraftId',
+  duty: 'dutyPosition',
+  mission: 'mission',
+} as const satisfies Record<Breakdown, keyof Flight>;
+
+export function totalsOf(flights: readonly { tenths: Tenths }[]): Totals {
+  const sum = tenthsOf();
+  let unaided = 0;
+  for (const { tenths } of flights) {
+    addTenths(sum, tenths);
+    if (tenths.night > 0) unaided += categoryTenths(tenths, 'unaided_night');
+  }
+  return {
+    ...sum,
+    flights: flights.length,
+    total: totalTenths(sum),
+    aircraft: categoryTenths(sum, 'aircraft'),
+    unaided_night: unaided,
+  };
+}
+
+export function sumTotals(parts: readonly Totals[]): Totals {
+  const sum = totalsOf([]);
+  for (const part of parts) {
+    sum.flights += part.flights;
+    for (const category of TOTAL_CATEGORIES) sum[category] += part[category];
+  }
+  return sum;
+}
+
+export function groupFlights(flights: readonly Flight[], by: Breakdown): Map<string, Flight[]> {
+  const field = BREAKDOWN_FIELDS[by];
+  const groups = new Map<string, Flight[]>();
+  for (const flight of flights) {
+    const group = groups.get(flight[field]);
+    if (group) group.push(flight);
+    else groups.set(flight[field], [flight]);
+  }
+  return groups;
+}
+
+/** Gives the name that each key of a breakdown goes by. */
+export function breakdownLabeller(by: Breakdown, aircraft: readonly Aircraft[]) {
+  if (by !== 'aircraft') return (key: string) => key || 'No mission';
+  const models = new Map(aircraft.map(({ id, designation }) => [id, designation]));
+  return (key: string) => models.get(key) ?? 'Unknown aircraft';
+}
+
+export function largestFirst(a: BreakdownRow, b: BreakdownRow): number {
+  return b.total - a.total || compareText(a.label, b.label);
+}
+
+export function summarizeFlights(
+  flights: readonly Flight[],
+  aircraft: readonly Aircraft[],
+): HoursSummary {
+  const rowsBy = (by: Breakdown) => {
+    const labelOf = breakdownLabeller(by, aircraft);
+    return [...groupFlights(flights, by)]
+      .map(([key, group]) => ({ ...totalsOf(group), key, label: labelOf(key), broughtForward: 0 }))
+      .sort(largestFirst);
+  };
+  const byAircraft = rowsBy('aircraft');
+  return {
+    totals: sumTotals(byAircraft),
+    aircraft: byAircraft,
+    duty: rowsBy('duty'),
+    mission: rowsBy('mission'),
+  };
+}
+
+/** Time in a duty or on a mission with the simulator left out, as an employer asks for it. */
+export function aircraftTimeOf(rows: readonly BreakdownRow[], key: string): number {
+  return rows.find((row) => row.key === key)?.aircraft ?? 0;
+}

@@ -1,0 +1,97 @@
+import { formatMonth, shortMonthName } from '../day/day.format';
+import { monthEnd, monthOf, monthStart, partsOf, shiftMonths } from '../day/day.service';
+import type { DayRange, Month } from '../day/day.types';
+import { totalTenths } from '../hours/hours.service';
+import type { Logbook } from '../record/record.types';
+import { compareText } from '../text/text.service';
+import { flightsWithin, overlapOf, yearRange } from './span.service';
+import { BREAKDOWN_FIELDS, breakdownLabeller } from './totals.service';
+import type { Breakdown } from './totals.types';
+import type { Trend, TrendBar, TrendEntry, TrendSeries } from './trend.types';
+
+const MAX_SERIES = 5;
+const MAX_MONTH_BARS = 36;
+const MAX_TICK_STEPS = 4;
+
+/** Every month that the range touches, oldest first. */
+export function monthsOf(range: DayRange): Month[] {
+  const months: Month[] = [];
+  for (let day = monthStart(range.start); day <= range.end; day = shiftMonths(day, 1)) {
+    months.push(monthOf(day));
+  }
+  return months;
+}
+
+function seriesOf(entries: readonly TrendEntry[], labelOf: (key: string) => string): TrendSeries[] {
+  const sums = new Map<string, number>();
+  for (const { key, tenths } of entries) sums.set(key, (sums.get(key) ?? 0) + tenths);
+  const series = [...sums]
+    .map(([key, tenths]) => ({ label: labelOf(key), keys: [key], tenths }))
+    .sort((a, b) => b.tenths - a.tenths || compareText(a.label, b.label));
+  if (series.length <= MAX_SERIES) return series;
+
+  const surplus = series.splice(MAX_SERIES - 1);
+  const tenths = surplus.reduce((sum, each) => sum + each.tenths, 0);
+  return [...series, { label: 'Other', keys: surplus.flatMap((each) => each.keys), tenths }];
+}
+
+/** `name` is `2026-03` for a month's bar and `2026` for a year's. */
+function headingOf(name: string, unit: Trend['unit']): Omit<TrendBar, 'tenths' | 'parts'> {
+  if (unit === 'year') return { range: yearRange(name), label: name, title: name };
+  const range = { start: monthStart(name), end: monthEnd(name) };
+  return { range, label: shortMonthName(partsOf(range.start).month), title: formatMonth(name) };
+}
+
+function ticksUpTo(peak: number): number[] {
+  for (let hour = 10; ; hour *= 10) {
+    const step = [hour, hour * 2, hour * 5].find((each) => each * MAX_TICK_STEPS >= peak);
+    if (!step) continue;
+    const steps = Math.max(2, Math.ceil(peak / step));
+    return Array.from({ length: steps + 1 }, (_, index) => index * step);
+  }
+}
+
+/** Stacks the entries of a range by month, or by year when the months would be too thin to read. */
+export function buildTrend(
+  entries: readonly TrendEntry[],
+  range: DayRange,
+  labelOf: (key: string) => string,
+): Trend {
+  const months = monthsOf(range);
+  const unit = months.length > MAX_MONTH_BARS ? 'year' : 'month';
+  const nameOf = (date: string) => (unit === 'year' ? date.slice(0, 4) : monthOf(date));
+  const names = new Set(months.map(nameOf));
+  const shown = entries.filter((entry) => names.has(nameOf(entry.date)));
+
+  const series = seriesOf(shown, labelOf);
+  const places = new Map(series.flatMap(({ keys }, place) => keys.map((key) => [key, place])));
+  const bars = new Map<string, TrendBar>();
+  for (const name of names) {
+    const heading = headingOf(name, unit);
+    const parts = series.map(() => 0);
+    bars.set(name, { ...heading, range: overlapOf(heading.range, range), tenths: 0, parts });
+  }
+  for (const { date, key, tenths } of shown) {
+    const bar = bars.get(nameOf(date));
+    const place = places.get(key) ?? 0;
+    if (!bar) continue;
+    bar.tenths += tenths;
+    bar.parts[place] = (bar.parts[place] ?? 0) + tenths;
+  }
+  const stacked = [...bars.values()];
+  const ticks = ticksUpTo(Math.max(0, ...stacked.map((bar) => bar.tenths)));
+  return { unit, series, bars: stacked, ticks };
+}
+
+export function flightTrend(
+  { flights, aircraft }: Pick<Logbook, 'flights' | 'aircraft'>,
+  range: DayRange,
+  by: Breakdown,
+): Trend {
+  const entries = flightsWithin(flights, range).map((flight) => ({
+    date: flight.date,
+    key: flight[BREAKDOWN_FIELDS[by]],
+    tenths: totalTenths(flight.tenths),
+  }));
+  return buildTrend(entries, range, breakdownLabeller(by, aircraft));
+}
