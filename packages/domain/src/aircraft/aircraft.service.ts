@@ -27,3 +27,16 @@ export function aircraftKey(designation: string): string {
 export function isSimulatorModel(designation: string): boolean {
   return /^2[BC]/.test(aircraftKey(designation));
 }
+
+/** Whether the crew sits one behind the other: the attack helicopters and their simulators. */
+export function isTandemModel(designation: string): boolean {
+  return /^(AH64|AH1|2B64)/.test(aircraftKey(designation));
+}
+
+export function findAircraftNamed<Named extends { designation: string }>(
+  fleet: readonly Named[],
+  designation: string,
+): Named | undefined {
+  const key = aircraftKey(designation);
+  return fleet.find((each) => aircraftKey(each.designation) === key);
+}

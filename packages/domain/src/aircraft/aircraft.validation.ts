@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
-import { aircraftKey } from './aircraft.service';
+import { aircraftKey, findAircraftNamed } from './aircraft.service';
 
 export const aircraftFieldsSchema = z.object({
   designation: typedText('Model', 40).refine(
@@ -17,3 +17,13 @@ export const aircraftSchema = aircraftFieldsSchema.extend(recordShape);
 
 export type AircraftFields = z.output<typeof aircraftFieldsSchema>;
 export type Aircraft = z.output<typeof aircraftSchema>;
+
+/** An aircraft's fields, with a model that none of `others` has. */
+export function aircraftFormSchema(others: readonly Aircraft[]) {
+  return aircraftFieldsSchema.superRefine(({ designation }, context) => {
+    const taken = findAircraftNamed(others, designation);
+    if (!taken) return;
+    const message = `You already have ${taken.designation}${taken.archived ? ', archived' : ''}`;
+    context.addIssue({ code: 'custom', path: ['designation'], message });
+  });
+}

@@ -1,2 +1,3 @@
 export * from './aircraft.service';
+export * from './aircraft.usage';
 export * from './aircraft.validation';

@@ -1,5 +1,5 @@
 import { tenthsOf } from '../hours/hours.service';
-import type { Tenths, TimeField } from '../hours/hours.types';
+import { type Tenths, TIME_FIELDS, type TimeField } from '../hours/hours.types';
 
 /** The flight-condition symbols of DA Form 2408-12. Each slice of time has exactly one. */
 export const CONDITION_SYMBOLS = ['D', 'DS', 'N', 'NG', 'NS', 'H', 'W'] as const;
@@ -51,4 +51,28 @@ export function slicesToTenths(
     if (part) tenths[part] += slice.tenths;
   }
   return tenths;
+}
+
+export type SlicedFlight = { slices: ConditionSlice[]; instrumentAtNight: boolean };
+
+/**
+ * The reverse of `slicesToTenths`. Null when no slices give exactly these hours, as for hood
+ * flown under goggles, which would need two symbols on one slice.
+ */
+export function tenthsToSlices(tenths: Tenths, simulator = false): SlicedFlight | null {
+  const { day, night, weather, hood, nvg, nvs, sim } = tenths;
+  const instrument = hood + weather;
+  const instrumentAtNight = instrument > day;
+  const candidates: ConditionSlice[] = [
+    { symbol: 'D', tenths: sim + day - (instrumentAtNight ? 0 : instrument) },
+    { symbol: 'N', tenths: night - nvg - nvs - (instrumentAtNight ? instrument : 0) },
+    { symbol: 'NG', tenths: nvg },
+    { symbol: 'NS', tenths: nvs },
+    { symbol: 'H', tenths: hood },
+    { symbol: 'W', tenths: weather },
+  ];
+  const slices = candidates.filter((slice) => slice.tenths > 0);
+  const back = slicesToTenths(slices, { simulator, instrumentAtNight });
+  const exact = TIME_FIELDS.every((field) => back[field] === tenths[field]);
+  return exact ? { slices, instrumentAtNight } : null;
 }

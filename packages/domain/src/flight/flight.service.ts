@@ -1,5 +1,6 @@
+import { totalTenths } from '../hours/hours.service';
 import { compareText } from '../text/text.service';
-import type { Flight } from './flight.validation';
+import type { Flight, FlightFields } from './flight.validation';
 
 type Ordered = Pick<Flight, 'date' | 'updatedAt' | 'id'>;
 
@@ -8,4 +9,28 @@ export function newestFirst(a: Ordered, b: Ordered): number {
   return (
     compareText(b.date, a.date) || compareText(b.updatedAt, a.updatedAt) || compareText(a.id, b.id)
   );
+}
+
+type Likeness = Pick<FlightFields, 'date' | 'aircraftId' | 'tailNumber' | 'tenths'>;
+
+function looksAlike(a: Likeness, b: Likeness): boolean {
+  return (
+    a.date === b.date &&
+    a.aircraftId === b.aircraftId &&
+    totalTenths(a.tenths) === totalTenths(b.tenths) &&
+    (a.tailNumber === b.tailNumber || a.tailNumber === '' || b.tailNumber === '')
+  );
+}
+
+/**
+ * The saved flight that `entered` may be a second entry of. An edit that leaves a flight's day,
+ * aircraft, tail and total as they were makes no new double, so it finds none.
+ */
+export function findAlreadyLogged(
+  entered: Likeness,
+  flights: readonly Flight[],
+  editing?: Flight,
+): Flight | undefined {
+  if (editing && looksAlike(entered, editing)) return undefined;
+  return flights.find((flight) => looksAlike(entered, flight) && flight.id !== editing?.id);
 }

@@ -12,7 +12,7 @@ export type ThemeChoice = (typeof THEME_CHOICES)[number];
 export const profileFieldsSchema = z.object({
   displayName: typedText('Name', 100).default(''),
   rank: typedText('Rank', 30).default(''),
-  birthMonth: z.int().min(1).max(12).nullable().default(null),
+  birthMonth: z.int('A birth month is from 1 to 12').min(1).max(12).nullable().default(null),
   theme: z.enum(THEME_CHOICES).default('system'),
 });
 

@@ -1,2 +1,3 @@
 export * from './tag.service';
+export * from './tag.usage';
 export * from './tag.validation';

@@ -1,0 +1,44 @@
+import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/sample/builders';
+import { expect, test } from 'vitest';
+
+import { aircraftFormSchema, aircraftUsage, isSimulatorModel, rulesNeedingAircraft } from '.';
+
+const hawk = anAircraft();
+const medevac = anAircraft({ designation: 'HH-60M' });
+const retired = anAircraft({ designation: 'UH-60L', archived: true });
+const aircraft = [hawk, medevac, retired];
+
+test.each([
+  [' uh60 m', 'You already have UH-60M'],
+  ['uh-60l', 'You already have UH-60L, archived'],
+  ['UH-60V', undefined],
+])('adding "%s": %s', (designation, message) => {
+  expect(aircraftFormSchema(aircraft).safeParse({ designation }).error?.issues[0].message).toBe(
+    message,
+  );
+});
+
+test('training devices are known by their number', () => {
+  expect(['2B60M', '2c-47', 'UH-2B'].map(isSimulatorModel)).toEqual([true, true, false]);
+});
+
+test('usage lists the last flown first', () => {
+  const flights = [
+    aFlight({ aircraftId: retired.id, date: '2024-05-01' }),
+    aFlight({ aircraftId: retired.id, date: '2024-06-01' }),
+    aFlight({ aircraftId: medevac.id, date: '2025-01-01' }),
+  ];
+  expect(aircraftUsage(aLogbook({ aircraft, flights }))).toEqual([
+    { aircraft: medevac, flightCount: 1, tenths: 15, lastFlownOn: '2025-01-01' },
+    { aircraft: retired, flightCount: 2, tenths: 30, lastFlownOn: '2024-06-01' },
+    { aircraft: hawk, flightCount: 0, tenths: 0, lastFlownOn: null },
+  ]);
+});
+
+test('a rule depends on an aircraft only when it has no other to fly', () => {
+  const scopes = [[hawk.id], [hawk.id, retired.id], [hawk.id, medevac.id], [retired.id], []];
+  const requirements = scopes.map((aircraftIds) => aRequirement({ aircraftIds }));
+  expect(rulesNeedingAircraft({ aircraft, requirements }, hawk.id)).toEqual(
+    requirements.slice(0, 2),
+  );
+});

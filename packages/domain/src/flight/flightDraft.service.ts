@@ -1,0 +1,61 @@
+import type { Day } from '../day/day.types';
+import { tenthsOf } from '../hours/hours.service';
+import type { Logbook } from '../record/record.types';
+import type { CrewSeat } from './flight.choices';
+import type { Flight, FlightFields } from './flight.validation';
+import { HOURS_BOXES, type HoursEntry, hoursEntryOf, inHoursMode } from './hoursEntry.service';
+
+/** A flight as the editor holds it. A seat that was never chosen is saved as `other`. */
+export type FlightDraft = Omit<FlightFields, 'tenths' | 'crewSeat'> & {
+  crewSeat: CrewSeat | null;
+  hours: HoursEntry;
+};
+
+type Catalog = Pick<Logbook, 'aircraft' | 'flights'>;
+
+/** Today, with the aircraft, tail, mission, duty and seat of the last flight, and no hours. */
+export function draftOfNewFlight({ aircraft, flights }: Catalog, today: Day): FlightDraft {
+  const activeIds = aircraft.filter((each) => !each.archived).map((each) => each.id);
+  const last = flights.find((flight) => activeIds.includes(flight.aircraftId));
+  const onlyId = activeIds.length === 1 ? activeIds[0] : undefined;
+  return {
+    date: today,
+    aircraftId: last?.aircraftId ?? onlyId ?? '',
+    tailNumber: last?.tailNumber ?? '',
+    mission: last?.mission ?? '',
+    dutyPosition: last?.dutyPosition ?? '',
+    crewSeat: last?.crewSeat ?? null,
+    hours: hoursEntryOf(tenthsOf()),
+    tagIds: [],
+    notes: '',
+    source: 'manual',
+    sortieId: null,
+  };
+}
+
+export function draftOfSavedFlight(flight: Flight, tags: Logbook['tags']): FlightDraft {
+  const { id, updatedAt, deleted, tenths, ...fields } = flight;
+  const tagIds = flight.tagIds.filter((tagId) => tags.some((tag) => tag.id === tagId));
+  return { ...fields, tagIds, hours: hoursEntryOf(tenths) };
+}
+
+/** The same flying again today. Notes, origin and sortie belong to the first flight alone. */
+export function draftOfRepeat(flight: Flight, tags: Logbook['tags'], today: Day): FlightDraft {
+  const activeTags = tags.filter((tag) => !tag.archived);
+  const draft = draftOfSavedFlight(flight, activeTags);
+  return { ...draft, date: today, notes: '', source: 'manual', sortieId: null };
+}
+
+function substanceOf(draft: FlightDraft, simulator: boolean): string {
+  const hours = inHoursMode(draft.hours, 'categories', simulator);
+  return JSON.stringify([
+    [draft.date, draft.aircraftId, draft.tailNumber, draft.mission, draft.dutyPosition],
+    [draft.crewSeat, draft.notes.trim(), [...draft.tagIds].sort()],
+    HOURS_BOXES.categories.map((box) => hours?.typed[box].trim()),
+  ]);
+}
+
+/** Whether leaving would lose anything. Looking at the same hours in the other mode loses nothing. */
+export function draftDiffers(a: FlightDraft, b: FlightDraft, simulator = false): boolean {
+  return substanceOf(a, simulator) !== substanceOf(b, simulator);
+}
