@@ -13,6 +13,9 @@ export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
 export const RULE_CATEGORIES = [...TIME_CATEGORIES, 'tag'] as const;
 export type RuleCategory = (typeof RULE_CATEGORIES)[number];
 
+export const PERIOD_SPANS = ['half_year', 'year'] as const;
+export type PeriodSpan = (typeof PERIOD_SPANS)[number];
+
 export const DEFAULT_WARN_DAYS = 30;
 
 function wholeNumber(label: string, min: number, max: number, unit: string) {
@@ -41,7 +44,7 @@ const requirementShape = z.object({
   warnDays: wholeNumber('The warning', 0, 365, 'days').default(DEFAULT_WARN_DAYS),
   countsSimulator: z.boolean().default(false),
   accumulate: z.boolean().default(false),
-  span: z.enum(['half_year', 'year']).default('half_year'),
+  span: z.enum(PERIOD_SPANS).default('half_year'),
   repeatMonths: wholeNumber('The repeat', 1, 120, 'months').nullable().default(null),
   lastDoneOn: daySchema.nullable().default(null),
   createdOn: daySchema.nullable().default(null),
@@ -49,6 +52,11 @@ const requirementShape = z.object({
 });
 
 export type RequirementFields = z.output<typeof requirementShape>;
+
+/** A rule with every default and no name. It is not valid until its kind's fields are filled. */
+export function blankRule(kind: RequirementKind): RequirementFields {
+  return { ...requirementShape.omit({ name: true }).parse({ kind }), name: '' };
+}
 
 function checkFieldsOfKind(rule: RequirementFields, context: z.RefinementCtx): void {
   const need = (field: keyof RequirementFields, message: string) => {

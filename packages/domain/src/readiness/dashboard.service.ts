@@ -1,0 +1,98 @@
+import { shiftDays } from '../day/day.service';
+import type { Day, DayRange } from '../day/day.types';
+import { totalTenths } from '../hours/hours.service';
+import { ruleDesignations } from '../requirement/requirement.format';
+import { compareText } from '../text/text.service';
+import type {
+  AssessedRule,
+  Readiness,
+  Status,
+  StatusFlight,
+  StatusLogbook,
+} from './readiness.types';
+import { coversAircraft, flightsDuring } from './scope.service';
+import { worstStatus } from './status.service';
+
+export type CurrencyGroup = {
+  /** `UH-60M`, `UH-60M / HH-60M` or `Any aircraft`. */
+  title: string;
+  aircraftIds: string[];
+  status: Status;
+  lastFlownOn: Day | null;
+  items: AssessedRule[];
+};
+
+const ANY_AIRCRAFT = '';
+
+/** A simulator period logged under an aircraft's own model is not a flight in that aircraft. */
+function lastFlown(flights: readonly StatusFlight[], aircraftIds: string[], day: Day): Day | null {
+  const scope = { aircraftIds };
+  let lastSimulated: Day | null = null;
+  for (const flight of flights) {
+    if (!coversAircraft(scope, flight) || flight.date > day) continue;
+    if (flight.tenths.sim === 0) return flight.date;
+    lastSimulated ??= flight.date;
+  }
+  return lastSimulated;
+}
+
+/**
+ * Currency by aircraft, most urgent first. A rule shows under each aircraft that it covers, so
+ * that none looks better than it is, and aircraft with just the same rules share a group.
+ */
+export function currencyByAircraft(readiness: Readiness, logbook: StatusLogbook): CurrencyGroup[] {
+  const itemsOf = new Map<string, AssessedRule[]>();
+  for (const item of readiness.items.filter(({ rule }) => rule.kind === 'currency')) {
+    const ids = item.rule.aircraftIds.length > 0 ? item.rule.aircraftIds : [ANY_AIRCRAFT];
+    for (const id of ids) itemsOf.set(id, [...(itemsOf.get(id) ?? []), item]);
+  }
+
+  const alike = new Map<string, Pick<CurrencyGroup, 'aircraftIds' | 'items'>>();
+  for (const [id, items] of itemsOf) {
+    const key = items.map(({ rule }) => rule.id).join();
+    const group = alike.get(key) ?? { aircraftIds: [], items };
+    if (id !== ANY_AIRCRAFT) group.aircraftIds.push(id);
+    alike.set(key, group);
+  }
+
+  return [...alike.values()].map((group) => ({
+    ...group,
+    title: ruleDesignations(group, logbook).join(' / ') || 'Any aircraft',
+    status: worstStatus(group.items),
+    lastFlownOn: lastFlown(logbook.flights, group.aircraftIds, readiness.day),
+  }));
+}
+
+/** Minimums in an order that flying does not change: semiannual first, then the most hours. */
+export function minimumsOf({ items }: Pick<Readiness, 'items'>): AssessedRule[] {
+  return items
+    .filter(({ rule }) => rule.kind === 'semiannual_min')
+    .sort(
+      (a, b) =>
+        compareText(a.rule.span, b.rule.span) ||
+        (b.rule.minTenths ?? 0) - (a.rule.minTenths ?? 0) ||
+        compareText(a.title, b.title),
+    );
+}
+
+/** The minimum that stands for an aviator's period hours: overall hours, if they track those. */
+export function leadingMinimum(readiness: Pick<Readiness, 'items'>): AssessedRule | undefined {
+  const judged = minimumsOf(readiness).filter(({ period }) => period !== null);
+  const overall = judged.find(
+    ({ rule }) => rule.category === 'aircraft' || rule.category === 'total',
+  );
+  return overall ?? judged[0];
+}
+
+export const RECENT_DAYS = 30;
+
+/** The flying of the last 30 days, today included. Flights come newest first. */
+export function recentFlying(
+  flights: readonly StatusFlight[],
+  today: Day,
+): { range: DayRange; flights: number; tenths: number } {
+  const range = { start: shiftDays(today, 1 - RECENT_DAYS), end: today };
+  const recent = flightsDuring(flights, range);
+  const tenths = recent.reduce((sum, flight) => sum + totalTenths(flight.tenths), 0);
+  return { range, flights: recent.length, tenths };
+}

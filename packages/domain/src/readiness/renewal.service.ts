@@ -1,0 +1,66 @@
+import { formatDay } from '../day/day.format';
+import { shiftDays } from '../day/day.service';
+import type { Day } from '../day/day.types';
+import { ruleDesignations, ruleShortName } from '../requirement/requirement.format';
+import type { Requirement } from '../requirement/requirement.validation';
+import { joinWords } from '../text/text.format';
+import { compareText } from '../text/text.service';
+import { assessCurrency } from './currency.service';
+import type { StatusFlight, StatusLogbook } from './readiness.types';
+import { assessInLogbook } from './readiness.service';
+import { flightsDuring, liveNewestFirst } from './scope.service';
+
+/** The rule's new last good day, if the draft moves it and it has not passed already. */
+function renewedTo(
+  rule: Requirement,
+  draft: StatusFlight,
+  logbook: StatusLogbook,
+  today: Day,
+): Day | null {
+  const window = { start: shiftDays(today, -(rule.windowDays ?? 0)), end: today };
+  const others = flightsDuring(logbook.flights, window).filter(
+    ({ id }) => id === undefined || id !== draft.id,
+  );
+  const flights = liveNewestFirst([draft, ...others]);
+  const { standing, expiresOn } = assessInLogbook(rule, { ...logbook, flights }, today);
+  const before = assessCurrency(rule, others, today).expiresOn;
+  return standing === 'current' && expiresOn !== before ? expiresOn : null;
+}
+
+function nameInSentence(rule: Requirement, logbook: StatusLogbook): string {
+  const name = ruleShortName(rule);
+  if (name.toLowerCase() !== 'aircraft') return name;
+  return ruleDesignations(rule, logbook).join('/') || 'aircraft';
+}
+
+/**
+ * `Renews UH-60M and NVG currency to 8 Mar`, or null when saving the draft would renew nothing.
+ * A draft with an `id` takes the place of the saved flight that has it.
+ */
+export function describeRenewal(
+  draft: StatusFlight,
+  logbook: StatusLogbook,
+  today: Day,
+): string | null {
+  const rules = logbook.requirements
+    .filter((rule) => rule.kind === 'currency')
+    .sort((a, b) => Number(b.category === 'total') - Number(a.category === 'total'));
+
+  const namesByDay = new Map<Day, Set<string>>();
+  for (const rule of rules) {
+    const day = renewedTo(rule, draft, logbook, today);
+    if (!day) continue;
+    namesByDay.set(
+      day,
+      (namesByDay.get(day) ?? new Set<string>()).add(nameInSentence(rule, logbook)),
+    );
+  }
+
+  const clauses = [...namesByDay]
+    .sort(([a], [b]) => compareText(a, b))
+    .map(([day, names], index) => {
+      const noun = index === 0 ? ' currency' : '';
+      return `${joinWords([...names])}${noun} to ${formatDay(day, today)}`;
+    });
+  return clauses.length > 0 ? `Renews ${clauses.join('; ')}` : null;
+}

@@ -1,0 +1,63 @@
+import { monthEnd, shiftMonths } from '../day/day.service';
+import type { Day, DayRange } from '../day/day.types';
+import { adjustmentFor, periodBefore } from './period.service';
+import type { Calendar } from './requirement.types';
+import type { Adjustment, RequirementFields } from './requirement.validation';
+
+const KEPT_HOURS_REASON = 'Set before the rule changed';
+
+/** Whether a simulator flight can count toward the rule. A minimum's total always holds them. */
+export function takesSimulator({ kind, category, countsSimulator }: RequirementFields): boolean {
+  if (category === 'total') return countsSimulator || kind === 'semiannual_min';
+  return category === 'sim' || (category === 'tag' && countsSimulator);
+}
+
+export function withoutAdjustment<Rule extends RequirementFields>(rule: Rule, start: Day): Rule {
+  return { ...rule, adjustments: rule.adjustments.filter((each) => each.periodStart !== start) };
+}
+
+/** A period has one adjustment, so this replaces any that it had. */
+export function withAdjustment<Rule extends RequirementFields>(
+  rule: Rule,
+  adjustment: Adjustment,
+): Rule {
+  const { adjustments } = withoutAdjustment(rule, adjustment.periodStart);
+  return { ...rule, adjustments: [...adjustments, adjustment] };
+}
+
+/** Every closed period that the rule has judged: back to the last one before it was made. */
+function closedPeriods(rule: RequirementFields, { today, birthMonth }: Calendar): DayRange[] {
+  if (birthMonth === null) return [];
+  let period = periodBefore(today, birthMonth, rule.span);
+  const periods = [period];
+  while (period.end >= (rule.createdOn ?? today)) {
+    period = periodBefore(period.start, birthMonth, rule.span);
+    periods.push(period);
+  }
+  return periods;
+}
+
+/** Applies an edit. New hours hold from the open period on; closed ones keep what they had. */
+export function reviseRule<Rule extends RequirementFields>(
+  rule: Rule,
+  edit: Partial<RequirementFields>,
+  calendar: Calendar,
+): Rule {
+  const revised = { ...rule, ...edit };
+  // A year starts with one of its halves, and must not inherit that half's waiver.
+  if (revised.span !== rule.span) return { ...revised, adjustments: [] };
+
+  const { kind, minTenths } = rule;
+  if (kind !== 'semiannual_min' || !minTenths || minTenths === revised.minTenths) return revised;
+  const kept = closedPeriods(rule, calendar)
+    .filter((period) => !adjustmentFor(revised, period))
+    .map((period) => ({ periodStart: period.start, minTenths, reason: KEPT_HOURS_REASON }));
+  return { ...revised, adjustments: [...revised.adjustments, ...kept] };
+}
+
+/** What "Mark done" proposes: the old date plus the repeat, month end to month end. */
+export function nextDueDate({ dueDate, repeatMonths }: RequirementFields): Day | null {
+  if (dueDate === null || repeatMonths === null) return null;
+  const next = shiftMonths(dueDate, repeatMonths);
+  return dueDate === monthEnd(dueDate) ? monthEnd(next) : next;
+}
