@@ -10,3 +10,11 @@ export const entitlementSchema = z.object({
 });
 
 export type Entitlement = z.output<typeof entitlementSchema>;
+
+/** An entitlement with the server's time, so that a device need not trust its own clock. */
+export const accessReportSchema = z.object({
+  entitlement: entitlementSchema.nullable(),
+  serverTime: instantSchema,
+});
+
+export type AccessReport = z.output<typeof accessReportSchema>;

@@ -1,1 +1,2 @@
+export * from './access.service';
 export * from './access.validation';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { entitlementSchema } from '../access/access.validation';
-import { instantSchema } from '../day/day.validation';
+import { accessReportSchema } from '../access/access.validation';
 
 export const emailSchema = z
   .string('Enter an e-mail address')
@@ -18,10 +17,8 @@ export const signInCodeSchema = z
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeCheckSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 
-export const accountSchema = z.object({
+export const accountSchema = accessReportSchema.extend({
   user: z.object({ id: z.string(), email: z.string() }),
-  entitlement: entitlementSchema.nullable(),
-  serverTime: instantSchema,
 });
 
 export const signInSchema = accountSchema.extend({ token: z.string() });

@@ -1,1 +1,3 @@
-export {};
+export * from './billing.format';
+export * from './billing.service';
+export * from './billing.validation';

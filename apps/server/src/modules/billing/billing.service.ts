@@ -1,0 +1,74 @@
+import {
+  hasAccess,
+  PURCHASES_UNAVAILABLE,
+  type AccessReport,
+  type CheckoutRequest,
+} from '@rotorbook/domain';
+
+import type { ServerContext } from '../../context';
+import type { StoreGateway } from '../../gateways/store.gateway';
+import { Refusal } from '../../refusal';
+import { findHolder, saveSubscription, type AccountHolder } from './entitlement.queries';
+import { entitlementOf, rereadSubscription } from './entitlement.service';
+
+const PHONE_APP_PROTOCOL = 'rotorbook:';
+
+function storeOf({ store }: ServerContext): StoreGateway {
+  if (!store) throw new Refusal(409, 'purchases_unavailable', PURCHASES_UNAVAILABLE);
+  return store;
+}
+
+/** The store redirects to this address, so it must be one of our own clients. */
+function checkReturnUrl({ config }: ServerContext, returnUrl: string): void {
+  const { protocol, origin } = new URL(returnUrl);
+  const ours = [new URL(config.publicUrl).origin, ...config.allowedOrigins];
+  if (protocol !== PHONE_APP_PROTOCOL && !ours.includes(origin)) {
+    throw new Refusal(400, 'bad_return_url', 'The return address is not one of Rotorbook’s own.');
+  }
+}
+
+export async function restorePurchase(
+  context: ServerContext,
+  user: AccountHolder,
+): Promise<AccessReport> {
+  await rereadSubscription(context, user);
+  return {
+    entitlement: await entitlementOf(context, user),
+    serverTime: context.now().toISOString(),
+  };
+}
+
+export async function startCheckout(
+  context: ServerContext,
+  user: AccountHolder,
+  request: CheckoutRequest,
+) {
+  const store = storeOf(context);
+  checkReturnUrl(context, request.returnUrl);
+  // Someone who paid on another device, or whose event was lost, must not pay twice.
+  const { entitlement } = await restorePurchase(context, user);
+  if (hasAccess(entitlement, context.now())) {
+    throw new Refusal(
+      409,
+      'already_subscribed',
+      'This account already has access. Choose Restore.',
+    );
+  }
+  return store.checkout(user.email, request);
+}
+
+export function startManaging(context: ServerContext, user: AccountHolder, returnUrl: string) {
+  checkReturnUrl(context, returnUrl);
+  return storeOf(context).manage(user.email, returnUrl);
+}
+
+/** An event for an address with no account is dropped: Restore finds the purchase later. */
+export async function takeStoreEvent(
+  context: ServerContext,
+  rawBody: Buffer,
+  headers: Record<string, string>,
+): Promise<void> {
+  const subscription = storeOf(context).readEvent(rawBody, headers);
+  const holder = subscription && (await findHolder(context.db, subscription.email));
+  if (holder) await saveSubscription(context.db, holder.id, subscription);
+}

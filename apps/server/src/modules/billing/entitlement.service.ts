@@ -1,0 +1,67 @@
+import type { Entitlement } from '@rotorbook/domain';
+
+import type { ServerContext } from '../../context';
+import { Refusal } from '../../refusal';
+import {
+  claimRecheck,
+  expireEnded,
+  findHoldings,
+  revokeLifetime,
+  saveSubscription,
+  type AccountHolder,
+} from './entitlement.queries';
+
+type BillingContext = Pick<ServerContext, 'db' | 'store' | 'now'>;
+
+const LIFETIME: Entitlement = {
+  kind: 'lifetime',
+  status: 'active',
+  currentPeriodEnd: null,
+  willRenew: false,
+};
+
+const RECHECK_INTERVAL_MS = 60_000;
+
+/** Replaces what is held with the store's present word. Rejects when the store is down. */
+export async function rereadSubscription(
+  context: BillingContext,
+  user: AccountHolder,
+): Promise<void> {
+  const subscription = await context.store?.lookUp(user.email);
+  if (subscription) await saveSubscription(context.db, user.id, subscription);
+  else await expireEnded(context.db, user.id, context.now());
+}
+
+/**
+ * A subscription past its period end is read again from the store, in case the event that renewed
+ * or ended it was lost. While the store is down, what is held stands.
+ */
+export async function entitlementOf(
+  context: BillingContext,
+  user: AccountHolder,
+): Promise<Entitlement | null> {
+  const { lifetime, subscription } = await findHoldings(context.db, user);
+  if (lifetime) return LIFETIME;
+
+  const now = context.now();
+  const periodEnd = subscription?.currentPeriodEnd;
+  if (!periodEnd || new Date(periodEnd) >= now) return subscription;
+
+  const next = new Date(now.getTime() + RECHECK_INTERVAL_MS);
+  if (!(await claimRecheck(context.db, user.id, now, next))) return subscription;
+  try {
+    await rereadSubscription(context, user);
+  } catch (error) {
+    if (error instanceof Refusal) return subscription;
+    throw error;
+  }
+  return (await findHoldings(context.db, user)).subscription;
+}
+
+/** A lifetime grant is kept by address, so deleting the user's row does not reach it. */
+export function releaseBillingOf(
+  { db }: Pick<ServerContext, 'db'>,
+  user: AccountHolder,
+): Promise<void> {
+  return revokeLifetime(db, user.email);
+}
