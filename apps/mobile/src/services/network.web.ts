@@ -1,0 +1,7 @@
+/** In Chromium, NetInfo hears of a change in the connection's speed but not of these. */
+export function onNetworkChange(listener: () => void): () => void {
+  const listening = new AbortController();
+  window.addEventListener('online', listener, { signal: listening.signal });
+  window.addEventListener('offline', listener, { signal: listening.signal });
+  return () => listening.abort();
+}

@@ -1,0 +1,19 @@
+import type { OtherTabs } from './otherTabs.types';
+
+export function joinOtherTabs(name: string): OtherTabs {
+  let channel: BroadcastChannel | null = null;
+  return {
+    alone: async (work) => {
+      await navigator.locks.request(name, work);
+    },
+    announce: () => channel?.postMessage(null),
+    listen(onAnnounce) {
+      channel = new BroadcastChannel(name);
+      channel.onmessage = onAnnounce;
+      return () => {
+        channel?.close();
+        channel = null;
+      };
+    },
+  };
+}
