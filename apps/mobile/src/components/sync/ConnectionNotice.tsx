@@ -1,0 +1,45 @@
+import { countOf, formatCount, percentOf } from '@rotorbook/domain';
+
+import { Meter } from '@/components/ui/Meter';
+import { Notice } from '@/components/ui/Notice';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useSyncState } from '@/store/syncStore';
+
+import { formatPending } from './syncWords';
+import { useSlowSync } from './useSlowSync';
+
+export function ConnectionNotice() {
+  const { problem, pending, progress } = useSyncState();
+  const slow = useSlowSync();
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const retry = { label: refreshing ? 'Trying…' : 'Retry', onPress: onRefresh };
+
+  if (progress) {
+    const { received, total } = progress;
+    const message = `Loading your logbook – ${formatCount(received)} of ${formatCount(total)}`;
+    return (
+      <Notice icon="cloud-download-outline" message={message}>
+        <Meter label="Loading your logbook" percent={percentOf(received, total)} />
+      </Notice>
+    );
+  }
+  if (problem?.kind === 'offline') {
+    const message = `Offline – ${formatPending(pending)}`;
+    return <Notice tone="grey" icon="cloud-offline-outline" message={message} action={retry} />;
+  }
+  if (slow) {
+    const message = pending > 0 ? `Syncing ${countOf(pending, 'change')}…` : 'Syncing…';
+    return <Notice icon="sync-outline" message={message} />;
+  }
+  // The session answers these two, with sign-in and the paywall.
+  if (!problem || problem.kind === 'signed_out' || problem.kind === 'no_access') return null;
+  return (
+    <Notice
+      tone={problem.kind === 'storage' ? 'red' : 'grey'}
+      icon="alert-circle-outline"
+      title={pending > 0 ? `Not synced – ${formatPending(pending)}` : 'Not synced'}
+      message={problem.message}
+      action={retry}
+    />
+  );
+}

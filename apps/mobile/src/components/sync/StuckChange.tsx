@@ -1,0 +1,58 @@
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { confirm } from '@/store/confirmStore';
+import { showToast } from '@/store/toastStore';
+
+type StuckChangeProps = {
+  title: string;
+  reason: string;
+  onFix?: () => void;
+  onDiscard: () => Promise<void>;
+};
+
+export function StuckChange({ title, reason, onFix, onDiscard }: StuckChangeProps) {
+  async function discard() {
+    const confirmed = await confirm({
+      title: 'Discard this change?',
+      message: 'An edited entry goes back to how it was. A new one is removed.',
+      confirmLabel: 'Discard change',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await onDiscard().catch((error: Error) => showToast(error.message, { failed: true }));
+  }
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Column gap="xxs">
+        <Text weight="semibold">{title}</Text>
+        <Text variant="caption" tone="red">
+          {reason}
+        </Text>
+      </Column>
+      <Row wrap>
+        {onFix && (
+          <Button
+            label="Fix"
+            icon="create-outline"
+            variant="tinted"
+            size="small"
+            grow
+            onPress={onFix}
+          />
+        )}
+        <Button
+          label="Discard"
+          icon="trash-outline"
+          variant="secondary"
+          size="small"
+          grow
+          onPress={discard}
+        />
+      </Row>
+    </Card>
+  );
+}
