@@ -3,21 +3,13 @@ import type { Day, DayRange } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
 import { ruleDesignations } from '../requirement/requirement.format';
 import { compareText } from '../text/text.service';
-import type {
-  AssessedRule,
-  Readiness,
-  Status,
-  StatusFlight,
-  StatusLogbook,
-} from './readiness.types';
+import type { AssessedRule, Readiness, StatusFlight, StatusLogbook } from './readiness.types';
 import { coversAircraft, flightsDuring } from './scope.service';
-import { worstStatus } from './status.service';
 
 export type CurrencyGroup = {
   /** `UH-60M`, `UH-60M / HH-60M` or `Any aircraft`. */
   title: string;
   aircraftIds: string[];
-  status: Status;
   lastFlownOn: Day | null;
   items: AssessedRule[];
 };
@@ -58,7 +50,6 @@ export function currencyByAircraft(readiness: Readiness, logbook: StatusLogbook)
   return [...alike.values()].map((group) => ({
     ...group,
     title: ruleDesignations(group, logbook).join(' / ') || 'Any aircraft',
-    status: worstStatus(group.items),
     lastFlownOn: lastFlown(logbook.flights, group.aircraftIds, readiness.day),
   }));
 }

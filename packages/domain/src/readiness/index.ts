@@ -1,4 +1,5 @@
 export * from './dashboard.service';
+export * from './evidence.service';
 export { isBehindPace } from './minimum.service';
 export {
   formatDaysLeft,
@@ -10,6 +11,7 @@ export {
 } from './readiness.format';
 export * from './readiness.service';
 export * from './readiness.types';
+export * from './reminder.service';
 export * from './renewal.service';
 export { flightsDuring, tenthsToward } from './scope.service';
 export { countStatuses, mostUrgentFirst, worstStatus } from './status.service';

@@ -4,3 +4,5 @@ export * from './requirement.service';
 export * from './requirement.templates';
 export * from './requirement.types';
 export * from './requirement.validation';
+export * from './ruleDraft.service';
+export * from './ruleDraft.validation';

@@ -1,0 +1,95 @@
+import { daysBetween, shiftDays } from '../day/day.service';
+import type { Day, DayRange } from '../day/day.types';
+import { formatHours } from '../hours/hours.format';
+import { categoryTenths } from '../hours/hours.service';
+import { ruleDesignations, ruleHours } from '../requirement/requirement.format';
+import type { RuleNames } from '../requirement/requirement.types';
+import type { RequirementFields } from '../requirement/requirement.validation';
+import { lastQualification } from './currency.service';
+import type { AssessedRule, StatusFlight, StatusLogbook } from './readiness.types';
+import {
+  carriesTag,
+  countedCategory,
+  coversAircraft,
+  flightsDuring,
+  indexBefore,
+  indexOnOrBefore,
+} from './scope.service';
+
+/** A flight that bears on a rule. `missedBy` says why it did not count, if it did not. */
+export type Evidence<Entry> = { flight: Entry; tenths: number; missedBy: string | null };
+
+/** `restoredOn` is null while the lapse lasts. */
+export type Lapse = { expiredAfter: Day; restoredOn: Day | null };
+
+/** The days whose flights explain a status: the open period, or the window and what set it. */
+export function evidenceRange(item: AssessedRule, day: Day): DayRange | null {
+  const { rule, period, expiresOn, standing } = item;
+  if (period) return { start: period.start, end: day };
+  if (rule.kind !== 'currency' || standing === 'loading' || standing === 'tag_gone') return null;
+  const windowEnd = expiresOn !== null && expiresOn < day ? expiresOn : day;
+  return { start: shiftDays(windowEnd, -(rule.windowDays ?? 0)), end: day };
+}
+
+/** `sortie` is every entry of the same flight, this one included. */
+function weigh<Entry extends StatusFlight>(
+  rule: RequirementFields,
+  flight: Entry,
+  sortie: readonly Entry[],
+  names: RuleNames,
+): Evidence<Entry> | null {
+  if (!sortie.some((entry) => carriesTag(rule, entry))) return null;
+  const category = countedCategory(rule);
+  const tenths = categoryTenths(flight.tenths, category);
+  const missed = (missedBy: string) => ({ flight, tenths: tenths || flight.tenths.sim, missedBy });
+
+  if (tenths === 0) {
+    return category === 'aircraft' ? missed('Simulator') : null;
+  }
+  if (!coversAircraft(rule, flight)) {
+    const [flown] = ruleDesignations({ aircraftIds: [flight.aircraftId] }, names);
+    // Nobody expects a flight in one aircraft to keep them current in another.
+    return rule.category === 'total' || rule.category === 'aircraft'
+      ? null
+      : missed(`In the ${flown}`);
+  }
+  const needed = rule.kind === 'currency' && !rule.accumulate ? (rule.minTenths ?? 0) : 0;
+  const whole = sortie
+    .filter((entry) => coversAircraft(rule, entry))
+    .reduce((sum, entry) => sum + categoryTenths(entry.tenths, category), 0);
+  if (whole >= needed) return { flight, tenths, missedBy: null };
+  return missed(`${ruleHours(rule, whole, names)}, needs ${formatHours(needed)}`);
+}
+
+/** The flights of a range that count toward a rule or nearly do, newest first. */
+export function evidenceDuring<Entry extends StatusFlight>(
+  range: DayRange,
+  rule: RequirementFields,
+  logbook: StatusLogbook<Entry>,
+): Evidence<Entry>[] {
+  const flights = flightsDuring(logbook.flights, range);
+  const sorties = new Map<StatusFlight['sortieId'], Entry[]>();
+  for (const flight of flights) {
+    if (!flight.sortieId || rule.kind !== 'currency' || rule.accumulate) continue;
+    sorties.set(flight.sortieId, [...(sorties.get(flight.sortieId) ?? []), flight]);
+  }
+  return flights.flatMap(
+    (flight) => weigh(rule, flight, sorties.get(flight.sortieId) ?? [flight], logbook) ?? [],
+  );
+}
+
+/** The latest time that a currency ran out. A flight on the day after expiry ends a lapse too. */
+export function lastLapse(
+  rule: RequirementFields,
+  flights: readonly StatusFlight[],
+  day: Day,
+): Lapse | null {
+  const windowDays = rule.windowDays ?? 0;
+  let restoredOn: Day | null = null;
+  let last = lastQualification(rule, flights, indexOnOrBefore(flights, day));
+  while (last && daysBetween(last.from, restoredOn ?? day) <= windowDays) {
+    restoredOn = last.doneOn;
+    last = lastQualification(rule, flights, indexBefore(flights, restoredOn));
+  }
+  return last && { expiredAfter: shiftDays(last.from, windowDays), restoredOn };
+}

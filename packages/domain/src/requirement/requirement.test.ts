@@ -1,0 +1,96 @@
+import { aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
+import { describe, expect, test } from 'vitest';
+
+import {
+  describeRule,
+  nextDueDate,
+  requirementFieldsSchema,
+  ruleFromTemplate,
+  ruleShortName,
+  ruleTitle,
+  templatesOf,
+} from '..';
+
+const hawk = anAircraft();
+const medevac = anAircraft({ designation: 'HH-60M' });
+const hoist = aTag();
+const names = aLogbook({ aircraft: [hawk, medevac], tags: [hoist] });
+
+test.each([
+  [{}, 'Log one flight in any aircraft every 60 days. Simulator time does not count.'],
+  [
+    { aircraftIds: [hawk.id, medevac.id], category: 'nvg', minTenths: 10 },
+    'Log one flight of at least 1.0 h NVG in the UH-60M or HH-60M every 60 days.',
+  ],
+  [
+    { category: 'unaided_night', minTenths: 25, accumulate: true, windowDays: 180 },
+    'Log a total of 2.5 h unaided night in any aircraft every 180 days.',
+  ],
+  [{ category: 'hood' }, 'Log one flight with hood time in any aircraft every 60 days.'],
+  [
+    { category: 'tag', tagId: hoist.id, countsSimulator: true },
+    'Log one flight tagged Hoist in any aircraft every 60 days. Simulator time counts.',
+  ],
+  [
+    { kind: 'semiannual_min' },
+    'Log 12.0 total hours each semiannual period. Simulator time counts.',
+  ],
+  [
+    { kind: 'semiannual_min', category: 'nvg', span: 'year', aircraftIds: [hawk.id] },
+    'Log 12.0 NVG hours in the UH-60M each training year.',
+  ],
+  [{ kind: 'readiness_item', repeatMonths: 12 }, 'Complete by 31 Mar 2026, then every 12 months.'],
+])('a rule reads as a sentence: %j', (fields, sentence) => {
+  expect(describeRule(aRequirement(fields), names)).toBe(sentence);
+});
+
+test.each([
+  ['Aircraft currency', [hawk.id], 'UH-60M currency', 'Aircraft'],
+  ['NVG currency', [hawk.id, medevac.id], 'UH-60M/HH-60M NVG currency', 'NVG'],
+  ['Goggles, uh60m', [hawk.id], 'Goggles, uh60m', 'Goggles, uh60m'],
+  ['Hoist', [], 'Hoist', 'Hoist'],
+])('"%s" names its aircraft once', (name, aircraftIds, title, shortName) => {
+  const rule = aRequirement({ name, aircraftIds });
+  expect([ruleTitle(rule, names), ruleShortName(rule)]).toEqual([title, shortName]);
+});
+
+test.each([
+  ['2026-03-15', 12, '2027-03-15'],
+  ['2027-02-28', 12, '2028-02-29'],
+  ['2026-09-30', 6, '2027-03-31'],
+  ['2026-08-30', 6, '2027-02-28'],
+  ['2026-03-31', null, null],
+])('an item due %s that repeats in %s months is next due %s', (dueDate, repeatMonths, next) => {
+  expect(nextDueDate(aRequirement({ kind: 'readiness_item', dueDate, repeatMonths }))).toBe(next);
+});
+
+describe('templates', () => {
+  const calendar = { today: '2027-04-02', birthMonth: 2 };
+  const rulesOf = (kind) => templatesOf(kind).map((id) => ruleFromTemplate(id, calendar));
+  const lacks = (rule) => requirementFieldsSchema.safeParse(rule).error?.issues[0].path[0];
+
+  test('currency is a flight in 60 days, an hour of NVG or NVS, or a task in 90', () => {
+    expect(rulesOf('currency')).toMatchObject([
+      { category: 'total', minTenths: null, windowDays: 60, createdOn: '2027-04-02' },
+      { category: 'nvg', minTenths: 10, windowDays: 60, accumulate: false },
+      { category: 'nvs', minTenths: 10, windowDays: 60, warnDays: 30 },
+      { category: 'tag', windowDays: 90, countsSimulator: false },
+    ]);
+    expect(rulesOf('currency').map(lacks)).toEqual([undefined, undefined, undefined, 'tagId']);
+  });
+
+  test('a minimum leaves its hours to the aviator', () => {
+    expect(rulesOf('semiannual_min').map((rule) => [rule.category, lacks(rule)])).toEqual(
+      ['aircraft', 'nvg', 'hood', 'unaided_night', 'sim'].map((each) => [each, 'minTenths']),
+    );
+  });
+
+  test('a yearly item is proposed for the end of the birth month, once that is known', () => {
+    expect(rulesOf('readiness_item')).toMatchObject(
+      Array(5).fill({ dueDate: '2028-02-29', repeatMonths: 12 }),
+    );
+    expect(
+      ruleFromTemplate('flight_physical', { ...calendar, birthMonth: null }).dueDate,
+    ).toBeNull();
+  });
+});
