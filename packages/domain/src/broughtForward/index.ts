@@ -1,2 +1,3 @@
+export * from './broughtForward.format';
 export * from './broughtForward.service';
 export * from './broughtForward.validation';

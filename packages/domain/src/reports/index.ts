@@ -1,3 +1,4 @@
+export * from './calendar.service';
 export * from './career.service';
 export * from './csv.format';
 export * from './export.service';

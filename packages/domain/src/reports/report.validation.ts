@@ -8,6 +8,12 @@ import { tagSchema } from '../tag/tag.validation';
 export const REPORT_TYPES = ['summary', 'career', 'readiness'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
+export const REPORT_TITLES: Record<ReportType, string> = {
+  summary: 'Flight summary',
+  career: 'Career totals',
+  readiness: 'Readiness report',
+};
+
 export const REPORT_FAILED = 'Report could not be generated, try again';
 
 export const reportRangeSchema = z

@@ -1,26 +1,25 @@
 import { formatMonth, shortMonthName } from '../day/day.format';
-import { monthEnd, monthOf, monthStart, partsOf, shiftMonths } from '../day/day.service';
-import type { DayRange, Month } from '../day/day.types';
+import { monthEnd, monthOf, monthStart, partsOf } from '../day/day.service';
+import type { DayRange } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
+import { flightsDuring } from '../readiness/scope.service';
 import type { Logbook } from '../record/record.types';
 import { compareText } from '../text/text.service';
-import { flightsWithin, overlapOf, yearRange } from './span.service';
+import {
+  isSameRange,
+  monthRange,
+  monthsOf,
+  monthsUpTo,
+  overlapOf,
+  yearRange,
+} from './span.service';
 import { BREAKDOWN_FIELDS, breakdownLabeller } from './totals.service';
 import type { Breakdown } from './totals.types';
-import type { Trend, TrendBar, TrendEntry, TrendSeries } from './trend.types';
+import type { FlightTrend, Trend, TrendBar, TrendEntry, TrendSeries } from './trend.types';
 
 const MAX_SERIES = 5;
 const MAX_MONTH_BARS = 36;
 const MAX_TICK_STEPS = 4;
-
-/** Every month that the range touches, oldest first. */
-export function monthsOf(range: DayRange): Month[] {
-  const months: Month[] = [];
-  for (let day = monthStart(range.start); day <= range.end; day = shiftMonths(day, 1)) {
-    months.push(monthOf(day));
-  }
-  return months;
-}
 
 function seriesOf(entries: readonly TrendEntry[], labelOf: (key: string) => string): TrendSeries[] {
   const sums = new Map<string, number>();
@@ -38,7 +37,7 @@ function seriesOf(entries: readonly TrendEntry[], labelOf: (key: string) => stri
 /** `name` is `2026-03` for a month's bar and `2026` for a year's. */
 function headingOf(name: string, unit: Trend['unit']): Omit<TrendBar, 'tenths' | 'parts'> {
   if (unit === 'year') return { range: yearRange(name), label: name, title: name };
-  const range = { start: monthStart(name), end: monthEnd(name) };
+  const range = monthRange(name);
   return { range, label: shortMonthName(partsOf(range.start).month), title: formatMonth(name) };
 }
 
@@ -83,15 +82,33 @@ export function buildTrend(
   return { unit, series, bars: stacked, ticks };
 }
 
+/** One month is seen against the eleven before it, and a span of years loses its empty ends. */
+function chartedRange(flights: Logbook['flights'], range: DayRange): DayRange {
+  if (isSameRange(range, monthRange(range.start))) return monthsUpTo(range.end, 12);
+  const flown = flightsDuring(flights, range);
+  const [first, last] = [flown.at(-1)?.date ?? range.end, flown[0]?.date ?? range.end];
+  return range.start < monthsUpTo(range.end, MAX_MONTH_BARS).start
+    ? overlapOf(range, { start: monthStart(first), end: monthEnd(last) })
+    : range;
+}
+
+/** `focus` is the range's own bar, where the chart shows more than the range. */
 export function flightTrend(
   { flights, aircraft }: Pick<Logbook, 'flights' | 'aircraft'>,
   range: DayRange,
   by: Breakdown,
-): Trend {
-  const entries = flightsWithin(flights, range).map((flight) => ({
+): FlightTrend {
+  const charted = chartedRange(flights, range);
+  const entries = flightsDuring(flights, charted).map((flight) => ({
     date: flight.date,
     key: flight[BREAKDOWN_FIELDS[by]],
     tenths: totalTenths(flight.tenths),
   }));
-  return buildTrend(entries, range, breakdownLabeller(by, aircraft));
+  const trend = buildTrend(entries, charted, breakdownLabeller(by, aircraft));
+  return { ...trend, focus: charted.start < range.start ? trend.bars.at(-1) : undefined };
+}
+
+/** The series with their hours in one bar, or in all of them. */
+export function legendOf({ series }: Trend, bar?: TrendBar): TrendSeries[] {
+  return series.map((each, place) => ({ ...each, tenths: bar?.parts[place] ?? each.tenths }));
 }

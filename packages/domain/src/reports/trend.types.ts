@@ -27,6 +27,8 @@ export type Trend = {
   ticks: number[];
 };
 
+export type FlightTrend = Trend & { focus: TrendBar | undefined };
+
 export type PlotSize = { width: number; height: number };
 
 /** Where things go in a plot, measured from its top left corner. */
@@ -40,6 +42,8 @@ export type TrendLayout = {
     centre: number;
     /** Null where the axis has no room. */
     label: string | null;
+    /** Goes under the first labelled month of each year. */
+    year: string | null;
     blocks: { series: number; y: number; height: number }[];
   }[];
 };

@@ -1,0 +1,77 @@
+import {
+  aircraftTimeOf,
+  flightsDuring,
+  flightTrend,
+  formatCount,
+  formatHours,
+  formatRange,
+  summarizeFlights,
+  type HoursSummary,
+} from '@rotorbook/domain';
+
+import type { ReportJob } from '../reports.types';
+import { drawFigures, drawNothing, drawParagraph } from './blocks';
+import { categoryTable, roleTables } from './hoursTables';
+import { INK, PAGE, type Paper } from './paper';
+import { drawTable, drawTablePair } from './table';
+import { drawTrendChart } from './trendChart';
+
+const DUTY_NAMES = new Map([
+  ['PI', 'pilot'],
+  ['PC', 'pilot in command'],
+  ['IP', 'instructor pilot'],
+  ['UT', 'unit trainer'],
+  ['SP', 'standardization instructor pilot'],
+  ['MP', 'maintenance test pilot'],
+  ['IE', 'instrument examiner'],
+  ['XP', 'experimental test pilot'],
+  ['CP', 'copilot'],
+  ['ME', 'maintenance evaluator'],
+]);
+
+export function drawHeadline(paper: Paper, { totals, duty }: HoursSummary): void {
+  drawFigures(paper, [
+    { label: 'Total hours', value: formatHours(totals.total) },
+    { label: 'Aircraft', value: formatHours(totals.aircraft) },
+    { label: 'Simulator', value: formatHours(totals.sim) },
+    { label: 'PC in aircraft', value: formatHours(aircraftTimeOf(duty, 'PC')) },
+    { label: 'NVG', value: formatHours(totals.nvg) },
+    { label: 'Flights logged', value: formatCount(totals.flights) },
+  ]);
+}
+
+/** By aircraft and category, by duty and by mission, with a key for a reader outside the Army. */
+export function drawBreakdowns(paper: Paper, summary: HoursSummary): void {
+  const unaided = formatHours(summary.totals.unaided_night);
+  drawTable(paper, categoryTable(summary));
+  drawParagraph(
+    paper,
+    `Total is day + night + sim. Hood and weather are part of day and night. NVG and NVS are part of night, of which ${unaided} is unaided.`,
+  );
+  drawTablePair(paper, roleTables(summary));
+  const named = summary.duty.filter(({ label }) => DUTY_NAMES.has(label));
+  if (named.length === 0) return;
+  drawParagraph(paper, named.map(({ label }) => `${label}: ${DUTY_NAMES.get(label)}`).join(' · '));
+}
+
+/** The flying of the report's date range. */
+export function drawRangeHours(paper: Paper, { logbook, range }: ReportJob): void {
+  const summary = summarizeFlights(flightsDuring(logbook.flights, range), logbook.aircraft);
+  if (summary.totals.flights === 0) {
+    return drawNothing(paper, `No flights in this date range, ${formatRange(range)}.`);
+  }
+  drawHeadline(paper, summary);
+  drawTrendChart(paper, flightTrend(logbook, range, 'aircraft'));
+  drawBreakdowns(paper, summary);
+}
+
+/** The same on a page of its own, after a report that is about more than its date range. */
+export function drawRangeAnnex(paper: Paper, job: ReportJob): void {
+  if (flightsDuring(job.logbook.flights, job.range).length > 0) {
+    paper.turnPage();
+    paper.write(`Flown ${formatRange(job.range)}`, PAGE.left, paper.y, { size: 16, face: 'bold' });
+    paper.y += 28;
+    paper.rule(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
+  }
+  drawRangeHours(paper, job);
+}

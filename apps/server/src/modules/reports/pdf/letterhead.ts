@@ -1,0 +1,60 @@
+import { formatDay, type Day } from '@rotorbook/domain';
+
+import { INK, PAGE, type Paper, type TextStyle } from './paper';
+
+export type Letterhead = {
+  title: string;
+  /** Rank and name. */
+  aviator: string;
+  /** The days that the report speaks of. */
+  dates: string;
+  madeOn: Day;
+};
+
+const DISCLAIMER = 'A personal record kept by the aviator. It is not an official flight record.';
+const SMALL: TextStyle = { size: 7.5, color: INK.textSecondary };
+const NAME: TextStyle = { size: 22, face: 'bold' };
+const MARK_SIZE = 20;
+
+function drawMark(doc: PDFKit.PDFDocument, x: number, y: number): void {
+  doc.roundedRect(x, y, MARK_SIZE, MARK_SIZE, 5).fill(INK.hero).save();
+  doc.translate(x + MARK_SIZE / 2, y + MARK_SIZE / 2).rotate(20);
+  for (let blade = 0; blade < 4; blade++) {
+    doc.rotate(90).roundedRect(2.2, -0.9, 5.6, 1.8, 0.9).fill(INK.onHero);
+  }
+  doc.circle(0, 0, 1.2).fill(INK.onHero).restore();
+}
+
+/** The top of the first page. */
+export function drawMasthead(paper: Paper, { title, aviator, dates, madeOn }: Letterhead): void {
+  const brand: TextStyle = { size: 11, face: 'bold', align: 'right' };
+  const markLeft = PAGE.right - paper.widthOf('Rotorbook', brand) - MARK_SIZE - 6;
+  paper.write('Rotorbook', PAGE.right, 41, brand);
+  paper.draw((doc) => drawMark(doc, markLeft, 38));
+
+  paper.write(title, PAGE.left, 41, { size: 11, face: 'bold', color: INK.actionText });
+  paper.y = 57;
+  for (const line of paper.wrap(aviator, PAGE.width - 100, NAME)) {
+    paper.write(line, PAGE.left, paper.y, NAME);
+    paper.y += 28;
+  }
+  paper.write(dates, PAGE.left, paper.y + 1, { size: 10 });
+  const made = `Prepared ${formatDay(madeOn)}`;
+  paper.write(made, PAGE.right, paper.y + 2, { ...SMALL, size: 9, align: 'right' });
+  paper.y += 24;
+  paper.rule(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
+}
+
+/** The foot of every page, and the head of all but the first. */
+export function stampPage(paper: Paper, letterhead: Letterhead, page: number, count: number): void {
+  const { title, aviator, dates, madeOn } = letterhead;
+  if (page > 1) {
+    const bold: TextStyle = { size: 8, face: 'bold' };
+    const nameLines = paper.wrap(aviator, 340, bold).reverse();
+    nameLines.forEach((line, above) => paper.write(line, PAGE.left, 38 - above * 10, bold));
+    paper.write(`${title} · ${dates}`, PAGE.right, 38, { ...SMALL, size: 8, align: 'right' });
+  }
+  paper.rule(PAGE.left, 750, PAGE.width);
+  paper.write(`${DISCLAIMER} Prepared ${formatDay(madeOn)}.`, PAGE.left, 756, SMALL);
+  paper.write(`Page ${page} of ${count}`, PAGE.right, 756, { ...SMALL, align: 'right' });
+}

@@ -1,0 +1,111 @@
+import { buffer } from 'node:stream/consumers';
+
+import { palettes } from '@rotorbook/theme';
+import PDFDocument from 'pdfkit';
+
+import { fontOf, printable, type Face } from './fonts';
+
+export const INK = palettes.light;
+
+/** The part of a US Letter page that content flows through, in points. */
+export const PAGE = { left: 36, width: 540, right: 576, top: 64, bottom: 738 } as const;
+
+export type TextStyle = {
+  size: number;
+  face?: Face;
+  color?: string;
+  /** Which part of the text stands at `x`. */
+  align?: 'left' | 'centre' | 'right';
+};
+
+const ONE_LINE = { lineBreak: false };
+
+type Drawing = (doc: PDFKit.PDFDocument) => void;
+
+/**
+ * A PDF laid out from the top down. Nothing is drawn until `finish`, when the number of pages is
+ * known: PDFKit's own page buffering takes hundreds of megabytes for a long career.
+ */
+export class Paper {
+  /** Where the next block starts on the current page. */
+  y: number = PAGE.top;
+  private page: Drawing[] = [];
+  private readonly pages = [this.page];
+  private readonly doc: PDFKit.PDFDocument;
+
+  constructor(info: PDFKit.DocumentInfo) {
+    this.doc = new PDFDocument({ autoFirstPage: false, displayTitle: true, lang: 'en-US', info });
+    for (const face of ['regular', 'bold'] as const) {
+      // PDFKit takes an opened font, though its typings list only paths and bytes.
+      this.doc.registerFont(face, fontOf(face) as unknown as Buffer);
+    }
+  }
+
+  draw(drawing: Drawing): void {
+    this.page.push(drawing);
+  }
+
+  /** One line, with its top at `y`. */
+  write(text: string, x: number, y: number, style: TextStyle): void {
+    const { size, face = 'regular', color = INK.text, align = 'left' } = style;
+    const line = printable(text);
+    const left = align === 'left' ? x : x - this.widthOf(line, style) / (align === 'right' ? 1 : 2);
+    this.draw((doc) => doc.font(face, size).fillColor(color).text(line, left, y, ONE_LINE));
+  }
+
+  widthOf(text: string, { face = 'regular', size }: TextStyle): number {
+    return this.doc.font(face, size).widthOfString(text);
+  }
+
+  /** Breaks text into lines at its spaces, and inside a word that is wider than a line. */
+  wrap(text: string, width: number, style: TextStyle): string[] {
+    const whole = printable(text).trim();
+    if (this.widthOf(whole, style) <= width) return [whole];
+    const lines: string[] = [];
+    let line = '';
+    let used = 0;
+    for (const word of whole.split(/(?<= )/)) {
+      const pieces = this.widthOf(word.trimEnd(), style) > width ? [...word] : [word];
+      for (const piece of pieces) {
+        if (line !== '' && used + this.widthOf(piece.trimEnd(), style) > width) {
+          lines.push(line.trimEnd());
+          [line, used] = ['', 0];
+        }
+        line += piece;
+        used += this.widthOf(piece, style);
+      }
+    }
+    return [...lines, line];
+  }
+
+  rule(x: number, y: number, width: number, color = INK.hairline, weight = 0.5): void {
+    this.draw((doc) => doc.rect(x, y - weight / 2, width, weight).fill(color));
+  }
+
+  fits(height: number): boolean {
+    return this.y + height <= PAGE.bottom;
+  }
+
+  turnPage(): void {
+    this.page = [];
+    this.pages.push(this.page);
+    this.y = PAGE.top;
+  }
+
+  /** Turns the page unless a block of this height fits on it. */
+  reserve(height: number): void {
+    if (!this.fits(height)) this.turnPage();
+  }
+
+  /** `stamp` adds to each page in turn, counting from 1. */
+  finish(stamp: (page: number, count: number) => void): Promise<Buffer> {
+    this.pages.forEach((page, index) => {
+      this.page = page;
+      stamp(index + 1, this.pages.length);
+      this.doc.addPage({ size: 'LETTER', margin: 0 });
+      for (const drawing of page.splice(0)) drawing(this.doc);
+    });
+    this.doc.end();
+    return buffer(this.doc);
+  }
+}

@@ -1,0 +1,84 @@
+import {
+  assessLogbook,
+  describeRule,
+  formatDay,
+  formatPace,
+  formatProgress,
+  formatRange,
+  REQUIREMENT_KINDS,
+  RULE_KIND_LABELS,
+  STATUS_LABELS,
+  STATUSES,
+  type AssessedRule,
+  type Day,
+  type Logbook,
+  type RequirementKind,
+} from '@rotorbook/domain';
+
+import type { ReportBody } from '../reports.types';
+import { drawFigures, drawNothing } from './blocks';
+import { drawRangeAnnex } from './hoursSections';
+import { PAGE, type Paper } from './paper';
+import { drawStatusMark } from './statusMark';
+import { drawTable, type Table } from './table';
+import type { Row } from './tableRows';
+
+const dayCell = (day: Day | null) => (day ? formatDay(day) : '–');
+
+function itemRow(paper: Paper, item: AssessedRule, logbook: Logbook): Row {
+  const { period, missedPeriod } = item;
+  const words = new Set([STATUS_LABELS[item.status], item.badge]);
+  return {
+    cells: [
+      '',
+      item.title,
+      [...words].join(' · '),
+      dayCell(item.lastDoneOn),
+      dayCell(item.expiresOn),
+    ],
+    notes: [
+      describeRule(item.rule, logbook),
+      missedPeriod && `${formatRange(missedPeriod)}: ${formatProgress(missedPeriod)} · Missed`,
+      period && `${formatRange(period)}: ${formatProgress(period)} · ${formatPace(period)}`,
+    ],
+    mark: (y) => drawStatusMark(paper, item.status, PAGE.left + 8, y),
+  };
+}
+
+function itemTable(kind: RequirementKind, rows: Row[]): Table {
+  return {
+    title: RULE_KIND_LABELS[kind],
+    columns: [
+      { heading: '', width: 16 },
+      { heading: 'Item and rule', bold: true },
+      { heading: 'Status', width: 124 },
+      { heading: 'Last done', width: 64 },
+      { heading: kind === 'semiannual_min' ? 'Period ends' : 'Expires', width: 60 },
+    ],
+    rows,
+  };
+}
+
+/** Status is always today's, whatever the range: a past day's green would mislead its reader. */
+export const readinessReport: ReportBody = {
+  dates: ({ today }) => `Status on ${formatDay(today)}`,
+
+  draw(paper, job) {
+    const { status, counts, items } = assessLogbook(job.logbook, job.today);
+    drawFigures(paper, [
+      { label: 'Overall status', value: STATUS_LABELS[status] },
+      ...STATUSES.filter((each) => each !== 'grey' || counts.grey > 0).map((each) => ({
+        label: `Items ${STATUS_LABELS[each].toLowerCase()}`,
+        value: String(counts[each]),
+      })),
+    ]);
+    if (items.length === 0) drawNothing(paper, 'No requirements have been set up.');
+    for (const kind of REQUIREMENT_KINDS) {
+      const rows = items
+        .filter((item) => item.rule.kind === kind)
+        .map((item) => itemRow(paper, item, job.logbook));
+      if (rows.length > 0) drawTable(paper, itemTable(kind, rows));
+    }
+    drawRangeAnnex(paper, job);
+  },
+};
