@@ -17,6 +17,11 @@ const light = {
   actionText: '#2456D6',
   actionTint: '#EEF2FE',
   scrim: 'rgba(13, 27, 42, 0.48)',
+  /** Laid over whatever a pointer rests on. */
+  hover: 'rgba(13, 27, 42, 0.04)',
+  dangerFill: '#C0262D',
+  /** A dark surface that floats, such as a toast. */
+  raised: '#1B2B42',
 };
 
 export type Palette = typeof light;
@@ -33,6 +38,8 @@ const dark: Palette = {
   actionText: '#8FB0FF',
   actionTint: '#18264A',
   scrim: 'rgba(0, 0, 0, 0.64)',
+  hover: 'rgba(255, 255, 255, 0.05)',
+  raised: '#26364F',
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };
@@ -40,8 +47,10 @@ export const palettes: Record<Scheme, Palette> = { light, dark };
 /** A text colour and the tint that it is read on. */
 export type Swatch = { text: string; tint: string };
 
+export type StatusColor = 'green' | 'amber' | 'red' | 'grey';
+
 /** Green, amber and red mean status and nothing else. On the hero, take the dark scheme's. */
-export const statusSwatches: Record<Scheme, Record<'green' | 'amber' | 'red' | 'grey', Swatch>> = {
+export const statusSwatches: Record<Scheme, Record<StatusColor, Swatch>> = {
   light: {
     green: { text: '#0B7A4B', tint: '#E3F6EC' },
     amber: { text: '#8A5A00', tint: '#FFF3D6' },
@@ -54,4 +63,10 @@ export const statusSwatches: Record<Scheme, Record<'green' | 'amber' | 'red' | '
     red: { text: '#FF8A8E', tint: '#3A1619' },
     grey: { text: dark.textSecondary, tint: dark.well },
   },
+};
+
+/** For bars and dots, which carry no text and so can be brighter than a swatch. */
+export const statusFills: Record<Scheme, Record<StatusColor, string>> = {
+  light: { green: '#12995F', amber: '#D18700', red: '#D93840', grey: light.outline },
+  dark: { green: '#1FC47F', amber: '#FFB020', red: '#FF6B70', grey: dark.outline },
 };

@@ -1,1 +1,3 @@
-export {};
+export * from './filter.service';
+export * from './filter.validation';
+export * from './search.service';

@@ -1,0 +1,42 @@
+import type { ThemeChoice } from '@rotorbook/domain';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+
+import { Overlays } from '@/components/ui/Overlays';
+import { watchReducedMotion } from '@/hooks/useReducedMotion';
+import { ThemeContext, themes, type Theme } from '@/theme';
+import { applyTheme } from '@/theme/applyTheme';
+
+type AppFrameProps = { theme: ThemeChoice; children: ReactNode };
+
+/** What every screen stands in: the theme, the status bar, toasts and questions. */
+export function AppFrame({ theme: choice, children }: AppFrameProps) {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = themes[choice === 'system' ? system : choice];
+
+  useLayoutEffect(() => applyTheme(theme, choice), [theme, choice]);
+  useEffect(() => watchReducedMotion(), []);
+
+  return (
+    <ThemeContext value={theme}>
+      <ThemeProvider value={navigationTheme(theme)}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <View style={[styles.frame, { backgroundColor: theme.colors.page }]}>
+          {children}
+          <Overlays />
+        </View>
+      </ThemeProvider>
+    </ThemeContext>
+  );
+}
+
+function navigationTheme({ scheme, colors }: Theme) {
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...base, colors: { ...base.colors, background: colors.page } };
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { outOfReach } from '@/components/ui/outOfReach';
+
+type TabSceneProps = { children: ReactNode };
+
+/** Surrounds each tab. The one that shows carries the app-wide banners. */
+export function TabScene({ children }: TabSceneProps) {
+  const { key } = useRoute();
+  const showing = useNavigationState((tabs) => tabs.routes[tabs.index]?.key === key);
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      {...outOfReach(!showing)}
+      style={[styles.scene, !showing && styles.behind, { paddingTop: top }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  // Unlike `display`, this keeps the layout, without which a long list would draw every row.
+  behind: { visibility: 'hidden' },
+});

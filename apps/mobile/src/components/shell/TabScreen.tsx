@@ -1,0 +1,34 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
+
+import { FormScroll } from '@/components/ui/FormScroll';
+import { PAGE_INSET, space } from '@/theme';
+
+import { TabHeader, type TabHeaderProps } from './TabHeader';
+
+type TabScreenProps = TabHeaderProps &
+  Pick<ScrollViewProps, 'refreshControl'> & { children: ReactNode };
+
+/** The frame of a tab: its large title over a scrolling column of cards. */
+export function TabScreen({ children, refreshControl, ...header }: TabScreenProps) {
+  const scroll = useRef<ScrollView>(null);
+  useScrollToTop(scroll);
+  return (
+    <FormScroll ref={scroll} refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <TabHeader {...header} />
+      {children}
+    </FormScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 1280,
+    gap: space.sm,
+    padding: PAGE_INSET,
+    paddingBottom: space.xl,
+  },
+});

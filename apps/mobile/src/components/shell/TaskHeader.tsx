@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/components/ui/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useCloseTask } from '@/hooks/useCloseTask';
+import { useEscapeKey } from '@/hooks/useEscapeKey';
+import { usePageTitle } from '@/hooks/usePageTitle';
+import { PAGE_INSET, space, TOUCH_TARGET } from '@/theme';
+
+export type TaskHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** A cross suits a form, and an arrow a screen that is only read. */
+  leave?: 'close' | 'back';
+  /** Replaces closing the screen, as for a step back within it. */
+  onLeave?: () => void;
+  /** Round icon buttons after the title. */
+  actions?: ReactNode;
+};
+
+export function TaskHeader({
+  title,
+  subtitle,
+  leave = 'close',
+  onLeave,
+  actions,
+}: TaskHeaderProps) {
+  const close = useCloseTask();
+  usePageTitle(title);
+  useEscapeKey(onLeave ?? close);
+  return (
+    <Row style={styles.header}>
+      <IconButton
+        icon={leave === 'close' ? 'close' : 'chevron-back'}
+        label={leave === 'close' ? 'Close' : 'Back'}
+        onPress={onLeave ?? close}
+      />
+      <Column gap="none" grow>
+        <Text
+          variant="heading"
+          level={1}
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            tone="secondary"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row justify="flex-end" style={styles.actions}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: PAGE_INSET, paddingTop: space.sm, paddingBottom: space.xs },
+  actions: { minWidth: TOUCH_TARGET },
+});

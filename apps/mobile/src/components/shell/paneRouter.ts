@@ -1,0 +1,34 @@
+import { StackRouter } from 'expo-router';
+
+export const TABS_ROUTE = '(tabs)';
+
+export type PaneKind = 'tabs' | 'task';
+
+// An action does not say which screen sent it, so the panes report where the user is.
+let paneInUse: PaneKind = 'task';
+
+export function notePaneInUse(pane: PaneKind): void {
+  paneInUse = pane;
+}
+
+/**
+ * A stack with one set of tabs at its foot. A task opened from the tabs takes the place of those
+ * beside them, as a detail does beside its list. A task opened from a task goes on top of it.
+ */
+export const paneRouter: typeof StackRouter = (options) => {
+  const stack = StackRouter(options);
+  return {
+    ...stack,
+    getStateForAction(state, action, config) {
+      if (action.type !== 'PUSH' && action.type !== 'NAVIGATE' && action.type !== 'REPLACE') {
+        return stack.getStateForAction(state, action, config);
+      }
+      const tabsAlone = { ...state, index: 0, routes: state.routes.slice(0, 1) };
+      if (action.payload.name === TABS_ROUTE) {
+        return stack.getStateForAction(tabsAlone, { ...action, type: 'NAVIGATE' }, config);
+      }
+      const fromTabs = paneInUse === 'tabs' && action.type !== 'REPLACE';
+      return stack.getStateForAction(fromTabs ? tabsAlone : state, action, config);
+    },
+  };
+};

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { EmptyView } from './EmptyView';
+
+type FailedViewProps = { title: string; message: string; onRetry: () => void };
+
+export function FailedView({ title, message, onRetry }: FailedViewProps) {
+  useAnnouncement(title);
+  return (
+    <View role="alert" aria-live="polite">
+      <EmptyView
+        icon="cloud-offline-outline"
+        accent="grey"
+        title={title}
+        message={message}
+        actions={[{ label: 'Try again', icon: 'refresh', onPress: onRetry }]}
+      />
+    </View>
+  );
+}

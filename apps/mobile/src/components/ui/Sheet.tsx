@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { PaneWidthContext } from '@/hooks/usePane';
+import { space } from '@/theme';
+
+import { Column } from './Column';
+import { Dialog, DIALOG_WIDTH } from './Dialog';
+import { FormScroll } from './FormScroll';
+import { IconButton } from './IconButton';
+import { Overlays } from './Overlays';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** Leave it out where the sheet is mounted only while it is open. */
+  visible?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view under the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+};
+
+export function Sheet({ title, subtitle, visible = true, onClose, children, footer }: SheetProps) {
+  const { width } = useWindowDimensions();
+  if (!visible) return null;
+  return (
+    <Dialog label={title} onClose={onClose} overlay={<Overlays />}>
+      <PaneWidthContext value={Math.min(width, DIALOG_WIDTH)}>
+        <Row align="flex-start" style={styles.header}>
+          <Column gap="none" grow style={styles.words}>
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <IconButton
+            icon="close"
+            label="Close"
+            variant="plain"
+            tone="secondary"
+            onPress={onClose}
+          />
+        </Row>
+        <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </FormScroll>
+        {footer ? (
+          <Column gap="xs" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </PaneWidthContext>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.xs, paddingLeft: space.md, paddingRight: space.xs },
+  words: { paddingVertical: 10 },
+  content: { gap: space.sm, padding: space.md, paddingTop: space.xxs },
+  footer: { padding: space.md, paddingTop: space.xs },
+});

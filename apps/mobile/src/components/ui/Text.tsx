@@ -1,0 +1,86 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { fontFamily, themed, typeScale, type Tone } from '@/theme';
+
+export type TextVariant = keyof typeof typeScale;
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  tone?: Tone;
+  weight?: 'regular' | 'medium' | 'semibold' | 'bold';
+  align?: 'center' | 'right';
+  /** Digits of one width. `figure` and `number` always have them. */
+  tabular?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+};
+
+export function Text({
+  variant = 'body',
+  tone = 'primary',
+  weight,
+  align,
+  tabular,
+  level,
+  style,
+  ...rest
+}: TextProps) {
+  const tones = useTones();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        styles[variant],
+        tones[tone],
+        weight && styles[weight],
+        align && styles[align],
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const useTones = themed(({ tones }) => ({
+  primary: { color: tones.primary },
+  secondary: { color: tones.secondary },
+  action: { color: tones.action },
+  onAction: { color: tones.onAction },
+  green: { color: tones.green },
+  amber: { color: tones.amber },
+  red: { color: tones.red },
+  grey: { color: tones.grey },
+}));
+
+// Text gives way in a row, so that a long name wraps and pushes nothing off the screen.
+const base = { fontFamily, flexShrink: 1 };
+
+const styles = StyleSheet.create({
+  figure: {
+    ...base,
+    ...typeScale.figure,
+    fontWeight: '800',
+    letterSpacing: -0.8,
+    fontVariant: ['tabular-nums'],
+  },
+  title: { ...base, ...typeScale.title, fontWeight: '800', letterSpacing: -0.5 },
+  number: {
+    ...base,
+    ...typeScale.number,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+    fontVariant: ['tabular-nums'],
+  },
+  heading: { ...base, ...typeScale.heading, fontWeight: '700', letterSpacing: -0.2 },
+  body: { ...base, ...typeScale.body },
+  caption: { ...base, ...typeScale.caption },
+  badge: { ...base, ...typeScale.badge, fontWeight: '600' },
+  regular: { fontWeight: '400' },
+  medium: { fontWeight: '500' },
+  semibold: { fontWeight: '600' },
+  bold: { fontWeight: '700' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { Platform } from 'react-native';
+
+import { confirm, type Question } from '@/store/confirmStore';
+
+import { useCloseTask } from './useCloseTask';
+
+const DISCARD: Question = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+/**
+ * While `unsaved`, asks before this task screen is left by any way. Returns the way out that does
+ * not ask, for after a save: it closes the screen, or runs `navigate` if given one.
+ */
+export function useLeaveGuard(
+  unsaved: boolean,
+  words?: Partial<Question>,
+): (navigate?: () => void) => void {
+  const navigation = useNavigation();
+  const close = useCloseTask();
+  const released = useRef(false);
+  const ask = useEffectEvent(() => confirm({ ...DISCARD, ...words }));
+
+  useEffect(() => {
+    if (!unsaved) return;
+    return navigation.addListener('beforeRemove', async (event) => {
+      if (released.current) return;
+      event.preventDefault();
+      if (await ask()) navigation.dispatch(event.data.action);
+    });
+  }, [navigation, unsaved]);
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const askFirst = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', askFirst);
+    return () => window.removeEventListener('beforeunload', askFirst);
+  }, [unsaved]);
+
+  return (navigate = close) => {
+    released.current = true;
+    navigate();
+  };
+}

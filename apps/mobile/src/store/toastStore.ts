@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+export type ToastOptions = {
+  action?: { label: string; onPress: () => void };
+  failed?: boolean;
+};
+
+export type ToastContent = ToastOptions & { message: string };
+
+export const useToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
+
+/** Replaces the toast that is showing, if any. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  useToast.setState({ toast: { message, ...options } });
+}
+
+export function dismissToast(): void {
+  useToast.setState({ toast: null });
+}

@@ -1,0 +1,2 @@
+/** Phones use the system font. */
+export const fontFamily: string | undefined = undefined;

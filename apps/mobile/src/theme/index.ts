@@ -1,0 +1,3 @@
+export * from '@rotorbook/theme';
+export * from './font';
+export * from './theme';

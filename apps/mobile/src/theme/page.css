@@ -1,0 +1,18 @@
+html {
+  -webkit-font-smoothing: antialiased;
+  scrollbar-color: var(--scrollbar) transparent;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+/* No specificity, so that a component's own outline styles win. */
+:where(:focus-visible) {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
+
+input[type='search']::-webkit-search-cancel-button {
+  display: none;
+}
