@@ -1,0 +1,32 @@
+import type { Account, SignIn } from '@rotorbook/domain';
+
+import type { ServerContext } from '../../context';
+import { entitlementOf, releaseBillingOf } from '../billing/entitlement.service';
+import { releaseUnitsOf } from '../units/release.service';
+import { deleteUser, ensureUser } from './account.queries';
+import type { User } from './account.types';
+import { deleteCode } from './code.queries';
+import { startSession } from './session.service';
+
+export async function accountOf(context: ServerContext, user: User): Promise<Account> {
+  return {
+    user: { id: user.id, email: user.email },
+    entitlement: await entitlementOf(context, user),
+    serverTime: context.now().toISOString(),
+  };
+}
+
+/** For someone who has shown that the address is theirs. The first time makes the account. */
+export async function signIn(context: ServerContext, email: string): Promise<SignIn> {
+  const user = await ensureUser(context.db, email, context.now());
+  return { ...(await accountOf(context, user)), token: await startSession(context, user.id) };
+}
+
+export async function deleteAccount(context: ServerContext, user: User): Promise<void> {
+  await context.db.transaction(async (trx) => {
+    await releaseUnitsOf(trx, user.id);
+    await releaseBillingOf({ db: trx }, user);
+    await deleteCode(trx, user.email);
+    await deleteUser(trx, user.id);
+  });
+}

@@ -1,0 +1,55 @@
+import type { RecordKind, RecordOf, SyncedRecord } from '@rotorbook/domain';
+import type { Knex } from 'knex';
+
+import { fieldsOf, RECORD_TABLES } from './logbook.tables';
+
+/** A record with its seven kinds of time laid flat, as `selectRecords` gives it. */
+export type RecordRow = Record<string, unknown>;
+
+/** Selects every field of a kind, for any user and with tombstones: the caller narrows it. */
+export function selectRecords(
+  db: Knex,
+  kind: RecordKind,
+): Knex.QueryBuilder<RecordRow, RecordRow[]> {
+  const fields = fieldsOf(kind).map(({ name, read }) => `${read} as "${name}"`);
+  return db<RecordRow>(RECORD_TABLES[kind].name).select<RecordRow[]>(db.raw(fields.join(', ')));
+}
+
+/** One user's records of a kind, with tombstones. A profile exists once it has been saved. */
+export function selectOwned(db: Knex, userId: string, kind: RecordKind) {
+  const records = selectRecords(db, kind);
+  return kind === 'profile'
+    ? records.where('id', userId).whereNotNull('profile_updated_at')
+    : records.where('user_id', userId);
+}
+
+export function recordFromRow<Kind extends RecordKind>(kind: Kind, row: RecordRow): RecordOf<Kind> {
+  const { day, night, weather, hood, nvg, nvs, sim, mergedInto, ...record } = row;
+  if (kind === 'flight' || kind === 'brought_forward') {
+    record.tenths = { day, night, weather, hood, nvg, nvs, sim };
+  }
+  return record as RecordOf<Kind>;
+}
+
+export function syncedFromRow(kind: RecordKind, row: RecordRow): SyncedRecord {
+  const synced = { kind, record: recordFromRow(kind, row) } as SyncedRecord;
+  if (typeof row.mergedInto === 'string') synced.mergedInto = row.mergedInto;
+  return synced;
+}
+
+export async function findLive<Kind extends RecordKind>(
+  db: Knex,
+  userId: string,
+  kind: Kind,
+): Promise<RecordOf<Kind>[]> {
+  const rows = await selectOwned(db, userId, kind).where(
+    kind === 'profile' ? {} : { deleted: false },
+  );
+  return rows.map((row) => recordFromRow(kind, row));
+}
+
+/** Runs several reads against one moment. Inside a transaction it is that transaction. */
+export function inSnapshot<Result>(db: Knex, read: (db: Knex) => Promise<Result>): Promise<Result> {
+  if (db.isTransaction) return read(db);
+  return db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
+}

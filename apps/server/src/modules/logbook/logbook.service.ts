@@ -1,0 +1,75 @@
+import {
+  dayInZone,
+  newestFirst,
+  profileFieldsSchema,
+  RECORD_KINDS,
+  type Day,
+  type Logbook,
+  type SyncedRecord,
+} from '@rotorbook/domain';
+import type { Knex } from 'knex';
+
+import type { ServerContext } from '../../context';
+import type { User } from '../account/account.types';
+import { signedOut } from '../account/session.service';
+import { findLive, inSnapshot } from './logbook.queries';
+import { lockUser, raiseRevision, replaceFlightTags, upsertRecords } from './write.queries';
+
+type SaveOptions = { importBatchId?: string };
+
+export type LogbookWriter = {
+  trx: Knex.Transaction;
+  /** Stores valid records, each at most once, as they are, under one new revision. */
+  save: (records: readonly SyncedRecord[], options?: SaveOptions) => Promise<void>;
+};
+
+/** The aviator's own day. */
+export function todayOf(context: Pick<ServerContext, 'now'>, user: Pick<User, 'timeZone'>): Day {
+  return dayInZone(context.now(), user.timeZone);
+}
+
+export function readLogbook(db: Knex, userId: string): Promise<Logbook> {
+  return inSnapshot(db, async (snapshot) => {
+    const [profile] = await findLive(snapshot, userId, 'profile');
+    return {
+      profile: profileFieldsSchema.parse(profile ?? {}),
+      aircraft: await findLive(snapshot, userId, 'aircraft'),
+      tags: await findLive(snapshot, userId, 'tag'),
+      requirements: await findLive(snapshot, userId, 'requirement'),
+      broughtForward: await findLive(snapshot, userId, 'brought_forward'),
+      flights: (await findLive(snapshot, userId, 'flight')).sort(newestFirst),
+    };
+  });
+}
+
+async function saveRecords(
+  trx: Knex,
+  userId: string,
+  records: readonly SyncedRecord[],
+  options: SaveOptions = {},
+): Promise<void> {
+  const kinds = RECORD_KINDS.filter((kind) => records.some((each) => each.kind === kind));
+  if (kinds.length === 0) return;
+  const write = { ...options, userId, revision: await raiseRevision(trx, userId, kinds) };
+  for (const kind of kinds) {
+    const ofKind = records.filter((each) => each.kind === kind);
+    await upsertRecords(trx, write, kind, ofKind);
+  }
+  const flights = records.filter((each) => each.kind === 'flight').map(({ record }) => record);
+  if (flights.length > 0) await replaceFlightTags(trx, userId, flights);
+}
+
+/**
+ * The one way to change a logbook. Writers of one user take turns, so revisions commit in order and
+ * a pull can never step over one.
+ */
+export function writeLogbook<Result>(
+  db: Knex,
+  userId: string,
+  work: (writer: LogbookWriter) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (trx) => {
+    if (!(await lockUser(trx, userId))) throw signedOut();
+    return work({ trx, save: (records, options) => saveRecords(trx, userId, records, options) });
+  });
+}

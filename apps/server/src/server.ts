@@ -1,0 +1,50 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { ServerContext } from './context';
+import { guardRoutes } from './http/access';
+import { sendError, sendNotFound } from './http/errors';
+import { loggingOptions } from './http/logging';
+import { accountRoutes } from './modules/account/account.routes';
+import { billingRoutes } from './modules/billing/billing.routes';
+import { healthRoutes } from './modules/health/health.routes';
+import { importsRoutes } from './modules/imports/imports.routes';
+import { reportsRoutes } from './modules/reports/reports.routes';
+import { unitsRoutes } from './modules/units/units.routes';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const UPLOAD_DEADLINE_MS = 5 * 60_000;
+
+/** Routes load at `ready()` or `listen()`. */
+export function createServer(context: ServerContext): FastifyInstance {
+  const { config } = context;
+  const app = Fastify({
+    ...loggingOptions(config),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: UPLOAD_DEADLINE_MS,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+
+  app.register(cors, {
+    origin: config.allowedOrigins,
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    maxAge: 7200,
+  });
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  guardRoutes(app, context);
+
+  app.register(healthRoutes, { context });
+  app.register(accountRoutes, { context });
+  app.register(billingRoutes, { context });
+  app.register(importsRoutes, { context });
+  app.register(reportsRoutes, { context });
+  app.register(unitsRoutes, { context });
+  return app;
+}

@@ -1,0 +1,86 @@
+import { fileURLToPath } from 'node:url';
+
+import { readConfig, type Settings } from '@rotorbook/server/config/config';
+import { closeContext, createContext } from '@rotorbook/server/context';
+import { migrate } from '@rotorbook/server/db/migrate';
+import { createServer } from '@rotorbook/server/server';
+
+import { startInbox } from './inbox';
+import { createDatabaseIfMissing, createScratchDatabase } from './scratchDatabase';
+import { createPilot, type PilotOptions } from './stackPilots';
+
+export type { Pilot, PilotOptions } from './stackPilots';
+
+export type StackOptions = {
+  /** Created if missing, and kept. Without it the stack makes a scratch database and drops it. */
+  databaseUrl?: string;
+  port?: number;
+  /** The server's settings, by their names in the environment. */
+  settings?: Settings;
+  now?: () => Date;
+};
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;
+
+export const SOURCE_WORKER = new URL('sourceWorker.js', import.meta.url);
+
+const HOST = '127.0.0.1';
+const inProject = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+async function prepareDatabase(url: string | undefined) {
+  if (!url) return createScratchDatabase();
+  await createDatabaseIfMissing(url);
+  return { url, drop: async () => undefined };
+}
+
+/** The real server on loopback, with PostgreSQL behind it and an inbox that catches its mail. */
+export async function startStack({ databaseUrl, port = 0, now, ...options }: StackOptions = {}) {
+  const database = await prepareDatabase(databaseUrl);
+  const inbox = await startInbox();
+  const toStop = [inbox.stop, database.drop];
+  const stop = async () => {
+    for (const stopOne of toStop.splice(0)) await stopOne();
+  };
+
+  try {
+    const settings: Settings = {
+      DATABASE_URL: database.url,
+      DATABASE_CONNECTIONS: '5',
+      PGUSER: process.env.PGUSER,
+      PUBLIC_URL: `http://${HOST}`,
+      SMTP_HOST: HOST,
+      SMTP_PORT: String(inbox.port),
+      SMTP_TLS: 'off',
+      MAIL_FROM: 'Rotorbook <no-reply@rotorbook.test>',
+      APP_FOLDER: inProject('apps/mobile/dist'),
+      CONSOLE_FOLDER: inProject('apps/console/dist'),
+      LOG_LEVEL: 'error',
+      ...options.settings,
+    };
+    const context = createContext(readConfig(settings), { workerFile: SOURCE_WORKER, now });
+    toStop.unshift(() => closeContext(context));
+    await migrate(context.db);
+
+    const server = createServer(context);
+    toStop.unshift(async () => {
+      const closed = server.close();
+      server.server.closeAllConnections();
+      await closed;
+    });
+    const url = await server.listen({ host: HOST, port });
+    // The system chose the port, so the address is known only now.
+    if (!options.settings?.PUBLIC_URL) context.config.publicUrl = url;
+
+    return {
+      url,
+      settings,
+      context,
+      inbox,
+      createPilot: (pilot?: PilotOptions) => createPilot(context, url, pilot),
+      stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
