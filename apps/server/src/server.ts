@@ -12,6 +12,7 @@ import { billingRoutes } from './modules/billing/billing.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { importsRoutes } from './modules/imports/imports.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
+import { syncRoutes } from './modules/sync/sync.routes';
 import { unitsRoutes } from './modules/units/units.routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -42,6 +43,7 @@ export function createServer(context: ServerContext): FastifyInstance {
 
   app.register(healthRoutes, { context });
   app.register(accountRoutes, { context });
+  app.register(syncRoutes, { context });
   app.register(billingRoutes, { context });
   app.register(importsRoutes, { context });
   app.register(reportsRoutes, { context });

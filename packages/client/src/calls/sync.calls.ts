@@ -4,7 +4,7 @@ import type { Transport } from '../transport';
 
 export function syncCalls({ json }: Transport) {
   return {
-    pull: (query: { since?: string | null; timeZone?: string }) =>
+    pull: (query: { since?: string | null; timeZone?: string; limit?: number }) =>
       json<PullReply>('GET', '/sync', { query }),
     push: (request: PushRequest) => json<PushReply>('POST', '/sync', { body: request }),
   };

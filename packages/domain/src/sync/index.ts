@@ -1,1 +1,4 @@
+export { settlePush } from './push.service';
+export { repointRecord } from './references.service';
 export * from './sync.types';
+export * from './sync.validation';

@@ -13,14 +13,20 @@ import type { ServerContext } from '../../context';
 import type { User } from '../account/account.types';
 import { signedOut } from '../account/session.service';
 import { findLive, inSnapshot } from './logbook.queries';
-import { lockUser, raiseRevision, replaceFlightTags, upsertRecords } from './write.queries';
+import {
+  lockUser,
+  raiseRevision,
+  replaceFlightTags,
+  upsertRecords,
+  type Revision,
+} from './write.queries';
 
 type SaveOptions = { importBatchId?: string };
 
 export type LogbookWriter = {
   trx: Knex.Transaction;
   /** Stores valid records, each at most once, as they are, under one new revision. */
-  save: (records: readonly SyncedRecord[], options?: SaveOptions) => Promise<void>;
+  save: (records: readonly SyncedRecord[], options?: SaveOptions) => Promise<Revision | null>;
 };
 
 /** The aviator's own day. */
@@ -47,16 +53,18 @@ async function saveRecords(
   userId: string,
   records: readonly SyncedRecord[],
   options: SaveOptions = {},
-): Promise<void> {
+): Promise<Revision | null> {
   const kinds = RECORD_KINDS.filter((kind) => records.some((each) => each.kind === kind));
-  if (kinds.length === 0) return;
-  const write = { ...options, userId, revision: await raiseRevision(trx, userId, kinds) };
+  if (kinds.length === 0) return null;
+  const raised = await raiseRevision(trx, userId, kinds);
+  const write = { ...options, userId, revision: raised.revision };
   for (const kind of kinds) {
     const ofKind = records.filter((each) => each.kind === kind);
     await upsertRecords(trx, write, kind, ofKind);
   }
   const flights = records.filter((each) => each.kind === 'flight').map(({ record }) => record);
   if (flights.length > 0) await replaceFlightTags(trx, userId, flights);
+  return raised;
 }
 
 /**

@@ -3,6 +3,8 @@ import type { Knex } from 'knex';
 
 import { fieldsOf, RECORD_TABLES } from './logbook.tables';
 
+export type Revision = { revision: number; epoch: string };
+
 type Written<Kind extends RecordKind> = { record: RecordOf<Kind>; mergedInto?: string };
 type Write = { userId: string; revision: number; importBatchId?: string };
 
@@ -16,8 +18,8 @@ export async function raiseRevision(
   trx: Knex,
   userId: string,
   kinds: RecordKind[],
-): Promise<number> {
-  const { rows } = await trx.raw<{ rows: [{ revision: number }] }>(
+): Promise<Revision> {
+  const { rows } = await trx.raw<{ rows: [Revision] }>(
     `with raised as (
        update users
           set revision = revision + 1,
@@ -27,10 +29,10 @@ export async function raiseRevision(
        returning id, revision)
      insert into revisions (user_id, revision, epoch)
      select id, revision, right(gen_random_uuid()::text, 12) from raised
-     returning revision`,
+     returning revision, epoch`,
     [kinds, userId],
   );
-  return rows[0].revision;
+  return rows[0];
 }
 
 /** The kind's columns, and a SELECT list and a FROM item that fill them from one JSON parameter. */

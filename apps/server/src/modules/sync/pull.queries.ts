@@ -1,0 +1,49 @@
+import type { RecordKind, SyncedRecord } from '@rotorbook/domain';
+import type { Knex } from 'knex';
+
+import { selectOwned, syncedFromRow } from '../logbook/logbook.queries';
+import type { Cursor } from './cursor';
+
+/** The records last written after one revision and up to another, past those already sent. */
+export type PullWindow = { userId: string; after: number; upTo: number; sent: Cursor['paging'] };
+
+function selectWindow(db: Knex, kind: RecordKind, { userId, after, upTo, sent }: PullWindow) {
+  const records = selectOwned(db, userId, kind);
+  if (kind === 'profile') return records.whereRaw('?', [sent?.kind !== kind]);
+
+  records.where('revision', '>', after).where('revision', '<=', upTo);
+  if (sent?.kind !== kind) return records;
+  return kind === 'flight'
+    ? records.whereRaw('(date, id) < (?, ?)', [sent.date, sent.id])
+    : records.where('id', '<', sent.id);
+}
+
+/** Flights come newest first. */
+export async function findInWindow(
+  db: Knex,
+  kind: RecordKind,
+  window: PullWindow,
+  limit: number,
+): Promise<SyncedRecord[]> {
+  const order = kind === 'flight' ? 'date desc, id desc' : 'id desc';
+  const rows = await selectWindow(db, kind, window).orderByRaw(order).limit(limit);
+  return rows.map((row) => syncedFromRow(kind, row));
+}
+
+export async function countInWindow(
+  db: Knex,
+  kind: RecordKind,
+  window: PullWindow,
+): Promise<number> {
+  const [row] = await selectWindow(db, kind, window).clearSelect().count<{ count: string }[]>();
+  return Number(row?.count);
+}
+
+export async function noteSync(
+  db: Knex,
+  userId: string,
+  now: Date,
+  timeZone: string,
+): Promise<void> {
+  await db('users').where({ id: userId }).update({ last_synced_at: now, time_zone: timeZone });
+}

@@ -1,0 +1,58 @@
+import type { RecordKind, SettledChange, SyncedRecord } from '@rotorbook/domain';
+import type { Knex } from 'knex';
+
+import { selectOwned, syncedFromRow } from '../logbook/logbook.queries';
+
+export async function findHeld(
+  db: Knex,
+  userId: string,
+  kind: RecordKind,
+): Promise<SyncedRecord[]> {
+  return (await selectOwned(db, userId, kind)).map((row) => syncedFromRow(kind, row));
+}
+
+/** The flights with these ids, in these aircraft or with these tags. */
+export async function findFlightsTouching(
+  db: Knex,
+  userId: string,
+  ids: Record<'flight' | 'aircraft' | 'tag', string[]>,
+): Promise<SyncedRecord[]> {
+  const rows = await selectOwned(db, userId, 'flight').where((any) => {
+    any.whereRaw('id = any(?)', [ids.flight]);
+    if (ids.aircraft.length > 0) any.orWhereRaw('aircraft_id = any(?)', [ids.aircraft]);
+    if (ids.tag.length > 0) {
+      const tagged = 'select flight_id from flight_tags where user_id = ? and tag_id = any(?)';
+      any.orWhereRaw(`id in (${tagged})`, [userId, ids.tag]);
+    }
+  });
+  return rows.map((row) => syncedFromRow('flight', row));
+}
+
+export async function findHistory(
+  db: Knex,
+  userId: string,
+  recordIds: string[],
+): Promise<SettledChange[]> {
+  const { rows } = await db.raw<{ rows: SettledChange[] }>(
+    `select change_id as "changeId", record_id as "recordId", outcome, device_id as "deviceId",
+            sequence::float8, made_at::float8 as "madeAt"
+       from settled_changes where user_id = ? and record_id = any(?)`,
+    [userId, recordIds],
+  );
+  return rows;
+}
+
+export async function insertHistory(
+  db: Knex,
+  userId: string,
+  settled: SettledChange[],
+): Promise<void> {
+  if (settled.length === 0) return;
+  await db.raw(
+    `insert into settled_changes
+       (user_id, change_id, record_id, outcome, device_id, sequence, made_at)
+     select ?, * from json_to_recordset(?) as given(
+       "changeId" text, "recordId" uuid, outcome text, "deviceId" text, sequence int8, "madeAt" int8)`,
+    [userId, JSON.stringify(settled)],
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  idSchema,
+  RECORD_KINDS,
+  settlePush,
+  type PushReply,
+  type RecordKind,
+  type SentChange,
+  type SentPush,
+  type SyncedRecord,
+} from '@rotorbook/domain';
+import type { Knex } from 'knex';
+import { z } from 'zod';
+
+import type { ServerContext } from '../../context';
+import { writeLogbook } from '../logbook/logbook.service';
+import { writeCursor } from './cursor';
+import { standingOf } from './head.service';
+import { findFlightsTouching, findHeld, findHistory, insertHistory } from './push.queries';
+
+type Target = { kind: string; id: string };
+
+const identified = z.object({ id: idSchema() });
+
+/** The small kinds that are read whole to settle a change of each kind. */
+const NEEDED: Record<RecordKind, RecordKind[]> = {
+  profile: ['profile'],
+  aircraft: ['aircraft', 'tag', 'requirement', 'brought_forward'],
+  tag: ['aircraft', 'tag', 'requirement'],
+  requirement: ['aircraft', 'tag', 'requirement'],
+  brought_forward: ['aircraft', 'brought_forward'],
+  flight: ['aircraft', 'tag'],
+};
+
+function targetsOf(changes: readonly SentChange[]): Target[] {
+  return changes.flatMap(({ kind, record }) => {
+    const { data } = identified.safeParse(record);
+    return data ? [{ kind, id: data.id }] : [];
+  });
+}
+
+async function readHeld(trx: Knex, userId: string, targets: Target[]): Promise<SyncedRecord[]> {
+  const idsOf = (kind: RecordKind) =>
+    targets.filter((each) => each.kind === kind).map(({ id }) => id);
+  const kinds = new Set(
+    RECORD_KINDS.flatMap((kind) => (idsOf(kind).length > 0 ? NEEDED[kind] : [])),
+  );
+  let held: SyncedRecord[] = [];
+  for (const kind of kinds) {
+    const found = await findHeld(trx, userId, kind);
+    // New hours can bring a deleted aircraft back, into a merge that rules must then follow.
+    if (kind === 'aircraft' && found.some(({ record }) => record.deleted)) kinds.add('requirement');
+    held = held.concat(found);
+  }
+
+  const heldIds = new Set(held.map(({ record }) => record.id));
+  const flights = await findFlightsTouching(trx, userId, {
+    flight: idsOf('flight'),
+    aircraft: idsOf('aircraft').filter((id) => heldIds.has(id)),
+    tag: idsOf('tag').filter((id) => heldIds.has(id)),
+  });
+  return held.concat(flights);
+}
+
+export function push(
+  context: ServerContext,
+  { userId, sessionId }: { userId: string; sessionId: string },
+  sent: SentPush,
+): Promise<PushReply> {
+  // Read before waiting for the lock, which would make every edit look later than it was.
+  const now = context.now();
+  return writeLogbook(context.db, userId, async ({ trx, save }) => {
+    const { head, cursor, reset } = await standingOf(trx, userId, sent.since);
+    if (reset) return { results: [], cursor: sent.since ?? '', reset };
+
+    const targets = targetsOf(sent.changes);
+    const held = await readHeld(trx, userId, targets);
+    const history = await findHistory(
+      trx,
+      userId,
+      targets.map(({ id }) => id),
+    );
+    const { results, writes, settled } = settlePush(sent, { held, history, now, sessionId });
+    const seen = (await save(writes)) ?? head.latest;
+    await insertHistory(trx, userId, settled);
+    return { results, cursor: writeCursor({ ...cursor, seen }), reset };
+  });
+}

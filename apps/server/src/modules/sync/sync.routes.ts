@@ -1,0 +1,43 @@
+import { pushRequestSchema } from '@rotorbook/domain';
+
+import type { Routes } from '../../http/routes';
+import { pull } from './pull.service';
+import { push } from './push.service';
+import { pullQuerySchema, pullReplySchema, pushReplySchema } from './sync.schemas';
+
+/** Room for a full push in which every flight has the longest notes, in any script. */
+const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+
+// Records were checked on their way in. Checking again would be slow, and would lock a pilot out of
+// the whole logbook on the day that a rule became stricter than one old flight.
+const asStored = () => (reply: unknown) => JSON.stringify(reply);
+
+export const syncRoutes: Routes = async (app, { context }) => {
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'Pull the records that changed since a cursor',
+        querystring: pullQuerySchema,
+        response: { 200: pullReplySchema },
+      },
+      serializerCompiler: asStored,
+    },
+    ({ user, query }) => pull(context, user, query),
+  );
+
+  app.post(
+    '/sync',
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: 'Push queued edits and deletes',
+        description: 'Each change gets its own answer. Its record has the form that a pull gives.',
+        body: pushRequestSchema,
+        response: { 200: pushReplySchema },
+      },
+      serializerCompiler: asStored,
+    },
+    ({ user, sessionId, body }) => push(context, { userId: user.id, sessionId }, body),
+  );
+};

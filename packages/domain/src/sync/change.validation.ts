@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import type { Day } from '../day/day.types';
+import { flightContextProblems } from '../flight/flight.validation';
+import { recordSchemas, type KindedRecord, type RecordKind } from '../record/record.kinds';
+import { recordShape, type RecordStamp } from '../record/record.validation';
+import { formatCount } from '../text/text.format';
+import type { Ledger } from './ledger.service';
+import { referencesOf } from './references.service';
+
+const stampSchema = z.object(recordShape, 'Each change needs a record');
+
+/** How many live records of a kind an account can have. */
+const CAPACITY: Partial<Record<RecordKind, [count: number, noun: string]>> = {
+  aircraft: [500, 'aircraft'],
+  tag: [2000, 'tags'],
+  requirement: [500, 'requirements'],
+  brought_forward: [500, 'brought-forward entries'],
+};
+
+export type Problem = { problem: string };
+
+function problemIn({ issues }: z.ZodError): Problem {
+  // Our own messages name their field. Those of the library, which all start alike, do not.
+  const describe = ({ message, path }: z.core.$ZodIssue) =>
+    /^(Invalid|Too) /.test(message) ? `${path.join('.')}: ${message}` : message;
+  return { problem: [...new Set(issues.slice(0, 3).map(describe))].join('. ') };
+}
+
+export function readStamp(kind: RecordKind, record: unknown): RecordStamp | Problem {
+  const { data, error } = stampSchema.safeParse(record);
+  if (error) return problemIn(error);
+  return kind === 'profile' && data.deleted ? { problem: 'A profile cannot be deleted' } : data;
+}
+
+/** The record in its stored form, if its fields are valid and what it points to exists. */
+export function readRecord(
+  kind: RecordKind,
+  record: unknown,
+  ledger: Ledger,
+): KindedRecord | Problem {
+  const { data, error } = recordSchemas[kind].safeParse(record);
+  if (error) return problemIn(error);
+  const kinded = { kind, record: data } as KindedRecord;
+  const { aircraft, tag } = referencesOf(kinded);
+  if (!aircraft.every((id) => ledger.find('aircraft', id))) {
+    return { problem: 'Its aircraft is not in your logbook. Choose another' };
+  }
+  if (!tag.every((id) => ledger.find('tag', id))) {
+    return { problem: 'One of its tags is not in your logbook. Choose another' };
+  }
+  return kinded;
+}
+
+/** What stands in the way of a valid record, given the day and the rest of the logbook. */
+export function logbookProblem(
+  kinded: KindedRecord,
+  ledger: Ledger,
+  today: Day,
+): string | undefined {
+  const { kind, record } = kinded;
+  if (kind === 'flight') {
+    const aircraft = ledger.find('aircraft', record.aircraftId)?.record;
+    return flightContextProblems(record, { today, aircraft })[0]?.message;
+  }
+  const [capacity, noun] = CAPACITY[kind] ?? [Infinity];
+  const isNew = ledger.find(kind, record.id)?.record.deleted !== false;
+  return isNew && ledger.live(kind).length >= capacity
+    ? `A logbook can hold up to ${formatCount(capacity)} ${noun}`
+    : undefined;
+}

@@ -1,0 +1,48 @@
+import type { SettledChange } from './sync.types';
+import type { SentChange } from './sync.validation';
+
+/** Clocks that agree this closely are taken for one clock seen through different delays. */
+const SAME_CLOCK_MS = 30_000;
+
+/** The device that sent a push, and the moment of sending by its clock and by the server's. */
+export type Sender = { deviceId: string; sentAt: number; now: number };
+
+export type Timing = Pick<SettledChange, 'deviceId' | 'sequence' | 'madeAt'>;
+
+/** Trusts only how long ago the device says the edit was, so a wrong clock gains nothing. */
+export function timingOf(change: SentChange, updatedAt: string, sender: Sender): Timing {
+  const { deviceId, now } = sender;
+  const sentAt = change.offeredBack ? now : sender.sentAt;
+  const editedAt = Math.min(Date.parse(updatedAt), sentAt);
+  return {
+    deviceId,
+    sequence: change.sequence ?? editedAt,
+    madeAt: Math.max(0, now - (sentAt - editedAt)),
+  };
+}
+
+type Contest = {
+  change: SentChange;
+  timing: Timing;
+  /** `updatedAt` of the version on the server. */
+  heldAt: number;
+  /** The earlier changes to the same record. */
+  history: readonly SettledChange[];
+  now: number;
+};
+
+/** Last write wins. Clocks decide only between edits that knew nothing of each other. */
+export function isLastWrite({ change, timing, heldAt, history, now }: Contest): boolean {
+  if (change.offeredBack) return timing.madeAt > heldAt;
+
+  const skewOf = ({ madeAt, sequence }: Timing) => madeAt - sequence;
+  const ownEdits = history.filter(
+    (past) =>
+      past.deviceId === timing.deviceId &&
+      (change.sequence !== undefined || Math.abs(skewOf(past) - skewOf(timing)) < SAME_CLOCK_MS),
+  );
+  if (ownEdits.some((own) => own.sequence > timing.sequence)) return false;
+  if (ownEdits.some((own) => own.outcome === 'applied' && own.madeAt === heldAt)) return true;
+  if (change.basedOn && Date.parse(change.basedOn) === heldAt) return true;
+  return timing.madeAt >= Math.min(heldAt, now);
+}
