@@ -1,1 +1,12 @@
-export {};
+export * from './addresses.service';
+export * from './invitation.validation';
+export * from './reach.service';
+export * from './roster.csv';
+export * from './roster.format';
+export * from './roster.service';
+export * from './roster.validation';
+export * from './sharing.service';
+export * from './shortfall.service';
+export * from './unit.format';
+export * from './unit.service';
+export * from './unit.validation';

@@ -1,0 +1,101 @@
+import { memberName, type Membership, type UnitMember, type UnitRole } from '@rotorbook/domain';
+import type { Knex } from 'knex';
+
+type Person = Parameters<typeof memberName>[0];
+type MemberRow = Person & Pick<UnitMember, 'id' | 'role' | 'status'> & { invitedAt: Date };
+type MembershipRow = Omit<Membership, 'managers'> & { managers: Person[] };
+
+export async function selectMembers(db: Knex, unitId: string): Promise<UnitMember[]> {
+  const rows: MemberRow[] = await db('unit_members as member')
+    .leftJoin('users', 'users.id', 'member.user_id')
+    .where('member.unit_id', unitId)
+    .whereNot('member.status', 'left')
+    .orderBy(['users.display_name', 'member.email', 'member.role'])
+    .select('member.id', 'member.email', 'member.role', 'member.status')
+    .select('member.invited_at as invitedAt', 'users.display_name as displayName', 'users.rank');
+  return rows.map((row) => {
+    const { id, email, role, status } = row;
+    return {
+      id,
+      email,
+      role,
+      status,
+      name: memberName(row),
+      invitedAt: row.invitedAt.toISOString(),
+    };
+  });
+}
+
+export async function selectMemberships(db: Knex, email: string): Promise<Membership[]> {
+  const { rows } = await db.raw<{ rows: MembershipRow[] }>(
+    `select units.id as "unitId", units.name as "unitName", mine.role, mine.status,
+       array(
+         select json_build_object('displayName', display_name, 'rank', rank, 'email', users.email)
+         from unit_members join users on users.id = user_id
+         where unit_id = units.id and role = 'manager'
+         order by users.email
+       ) as managers
+     from unit_members mine join units on units.id = mine.unit_id
+     where mine.email = ? and mine.status <> 'left'
+     order by lower(units.name), units.id, mine.role`,
+    [email],
+  );
+  return rows.map((row) => ({
+    ...row,
+    managers: row.managers.map((person) => ({ name: memberName(person), email: person.email })),
+  }));
+}
+
+type Invitation = { unitId: string; emails: readonly string[]; role: UnitRole; at: Date };
+
+/** Invites afresh anyone who has left or has yet to answer. */
+export async function saveInvitations(
+  db: Knex,
+  { unitId, emails, role, at }: Invitation,
+): Promise<void> {
+  if (emails.length === 0) return;
+  await db('unit_members')
+    .insert(
+      emails.map((email) => ({ unit_id: unitId, email, role, status: 'invited', invited_at: at })),
+    )
+    .onConflict(['unit_id', 'email', 'role'])
+    .merge(['status', 'invited_at'])
+    .whereNot('unit_members.status', 'active');
+}
+
+/** False when the user has no such invitation or membership. */
+export async function activateMember(
+  db: Knex,
+  unitId: string,
+  user: { id: string; email: string },
+  role?: UnitRole,
+): Promise<boolean> {
+  const changed = await db('unit_members')
+    .where({ unit_id: unitId, email: user.email, ...(role && { role }) })
+    .whereNot('status', 'left')
+    .update({ status: 'active', user_id: user.id });
+  return changed > 0;
+}
+
+export async function endMemberships(db: Knex, memberIds: readonly string[]): Promise<void> {
+  await db('unit_members').whereIn('id', memberIds).update({ status: 'left', user_id: null });
+}
+
+/** Gives an active member the manager's role as well. False when the unit has no such member. */
+export async function addManagerRole(db: Knex, unitId: string, memberId: string): Promise<boolean> {
+  const { rowCount } = await db.raw<{ rowCount: number }>(
+    `insert into unit_members (unit_id, email, user_id, role, status, invited_at)
+     select unit_id, email, user_id, 'manager', status, invited_at
+     from unit_members where unit_id = ? and id = ? and status = 'active'
+     on conflict (unit_id, email, role) do update set status = 'active', user_id = excluded.user_id`,
+    [unitId, memberId],
+  );
+  return rowCount > 0;
+}
+
+/** Removes every trace of the user's address: memberships, past ones and invitations. */
+export async function deleteMemberRowsOf(db: Knex, userId: string): Promise<void> {
+  await db('unit_members')
+    .whereIn('email', db('users').where('id', userId).select('email'))
+    .delete();
+}

@@ -1,0 +1,102 @@
+import { monthEnd, monthStart } from '../day/day.service';
+import type { Day } from '../day/day.types';
+import { CATEGORY_LABELS } from '../hours/hours.types';
+import { leadingMinimum } from '../readiness/dashboard.service';
+import { assessLogbook } from '../readiness/readiness.service';
+import type { AssessedRule, StatusLogbook } from '../readiness/readiness.types';
+import { flightsDuring, tenthsToward } from '../readiness/scope.service';
+import type { Logbook } from '../record/record.types';
+import { summarizeCareer } from '../reports/career.service';
+import { monthsOf } from '../reports/span.service';
+import { describeRule, ruleDesignations } from '../requirement/requirement.format';
+import type { Requirement } from '../requirement/requirement.validation';
+import { sumOfTenths } from './roster.service';
+import type { RosterItem } from './roster.validation';
+
+export type RosterLogbook = Omit<StatusLogbook, 'aircraft'> & Pick<Logbook, 'aircraft'>;
+
+function topicOf({ kind, category, name, tagId }: Requirement, { tags }: RosterLogbook): string {
+  if (kind === 'readiness_item' || category === null) return name;
+  const noun = kind === 'currency' ? 'currency' : 'hours';
+  if (category === 'tag') {
+    const tag = tags.find(({ id }) => id === tagId);
+    return tag ? `${tag.name} ${noun}` : name;
+  }
+  const isAnyFlight = kind === 'currency' && category === 'total';
+  return `${CATEGORY_LABELS[isAnyFlight ? 'aircraft' : category]} ${noun}`;
+}
+
+function shareItem(item: AssessedRule, logbook: RosterLogbook): RosterItem {
+  const { rule, title, status, badge, expiresOn, daysLeft, period } = item;
+  return {
+    id: rule.id,
+    kind: rule.kind,
+    title,
+    topic: topicOf(rule, logbook),
+    aircraft: ruleDesignations(rule, logbook),
+    status,
+    badge,
+    // Here the phone counts the hours left in a sliding window. Asked for day after day, that
+    // figure would give away the date and length of each flight.
+    advice: item.standing === 'no_flight' ? describeRule(rule, logbook) : item.advice,
+    expiresOn,
+    daysLeft,
+    // The reason for an adjustment is the aviator's own text, and stays theirs.
+    period: period && {
+      start: period.start,
+      end: period.end,
+      loggedTenths: period.loggedTenths,
+      minTenths: period.minTenths,
+      remainingTenths: period.remainingTenths,
+      paceTenths: period.paceTenths,
+    },
+    missedOn: item.missedPeriod?.end ?? null,
+  };
+}
+
+function share<Item>(logbook: RosterLogbook, day: Day, itemOf: (item: AssessedRule) => Item) {
+  const readiness = assessLogbook(logbook, day);
+  const flown = logbook.aircraft.filter(({ archived, simulator }) => !archived && !simulator);
+  return {
+    day,
+    status: readiness.status,
+    aircraft: flown.map(({ designation }) => designation).sort(),
+    items: readiness.items.map(itemOf),
+    leadingItemId: leadingMinimum(readiness)?.rule.id ?? null,
+  };
+}
+
+/** The phone's own assessment, cut down to what a manager may see. */
+export function shareReadiness(logbook: RosterLogbook, day: Day) {
+  return share(logbook, day, (item) => shareItem(item, logbook));
+}
+
+function monthlyProgress(
+  { rule, period }: AssessedRule,
+  { flights }: Logbook,
+  today: Day,
+): number[] {
+  if (!period) return [];
+  return monthsOf({ start: period.start, end: today }).map((month) => {
+    const end = monthEnd(month) < today ? monthEnd(month) : today;
+    const flown = flightsDuring(flights, { start: monthStart(month), end });
+    return sumOfTenths(flown.map((flight) => tenthsToward(rule, flight)));
+  });
+}
+
+/** As `shareReadiness`, with each rule in words, its progress by month, and career totals. */
+export function shareDetail(logbook: Logbook, day: Day) {
+  const readiness = share(logbook, day, (item) => ({
+    ...shareItem(item, logbook),
+    rule: describeRule(item.rule, logbook),
+    monthlyTenths: monthlyProgress(item, logbook, day),
+  }));
+  const career = summarizeCareer(logbook).aircraft.map((row) => {
+    const { total, night, weather, hood, nvg, nvs, sim } = row;
+    return {
+      aircraft: row.label,
+      tenths: { total, day: row.day, night, weather, hood, nvg, nvs, sim },
+    };
+  });
+  return { ...readiness, career };
+}
