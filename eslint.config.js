@@ -32,7 +32,7 @@ const appBoundaries = appLayers.slice(1).map((folders, index) => {
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'test-results']),
+  globalIgnores(['**/dist*', '**/.expo', '**/expo-env.d.ts', 'test-results']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],

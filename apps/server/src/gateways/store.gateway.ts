@@ -34,7 +34,7 @@ export function createStoreGateway({ url, apiKey, webhookSecret }: StoreSettings
       return schema.parse(await response.json());
     } catch (cause) {
       const message = 'The store cannot be reached. Try again in a moment.';
-      throw Object.assign(new Refusal(502, 'store_unavailable', message), { cause });
+      throw new Refusal(502, 'store_unavailable', message, { cause });
     }
   }
 

@@ -1,0 +1,2 @@
+export { Gate as default } from '@/components/root/Gate';
+export { CrashScreen as ErrorBoundary } from '@/components/sync/CrashScreen';

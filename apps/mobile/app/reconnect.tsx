@@ -1,0 +1,1 @@
+export { ReconnectScreen as default } from '@/components/billing/ReconnectScreen';

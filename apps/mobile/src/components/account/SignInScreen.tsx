@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BrandMark } from '@/components/ui/BrandMark';
+import { Column } from '@/components/ui/Column';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/store/sessionStore';
+import { space } from '@/theme';
+
+import { CodeCard } from './CodeCard';
+import { EmailCard } from './EmailCard';
+import { GateScreen } from './GateScreen';
+
+export function SignInScreen() {
+  const endedFor = useSession((state) => state.endedFor);
+  const [{ email, codeSent }, setStep] = useState({ email: endedFor ?? '', codeSent: false });
+  return (
+    <GateScreen title="Sign in">
+      <Column align="center" style={styles.brand}>
+        <BrandMark />
+        <Column gap="xxs">
+          <Text variant="figure" level={1} align="center">
+            Rotorbook
+          </Text>
+          <Text tone="secondary" align="center">
+            Log it in seconds. Know you’re current.
+          </Text>
+        </Column>
+      </Column>
+      {codeSent ? (
+        <CodeCard email={email} onBack={() => setStep({ email, codeSent: false })} />
+      ) : (
+        <EmailCard
+          email={email}
+          sessionEnded={endedFor !== null}
+          onSent={(sentTo) => setStep({ email: sentTo, codeSent: true })}
+        />
+      )}
+      <Text variant="caption" tone="secondary" align="center">
+        A personal logbook for Army aviators, not an official record.
+      </Text>
+    </GateScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { marginBottom: space.xs },
+});

@@ -1,0 +1,39 @@
+import { Column } from '@/components/ui/Column';
+import { Hero } from '@/components/ui/Hero';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+
+const FEATURES: [IconName, string][] = [
+  ['flash-outline', 'Log a flight in seconds, with no signal'],
+  ['shield-checkmark-outline', 'Currency and minimums at a glance'],
+  ['download-outline', 'Import 2408-12 forms and CAFRS files'],
+  ['document-text-outline', 'Career totals and PDF reports'],
+];
+
+type PaywallHeroProps = { lapsed: boolean };
+
+export function PaywallHero({ lapsed }: PaywallHeroProps) {
+  return (
+    <Hero eyebrow={lapsed ? 'Subscription ended' : 'Rotorbook'}>
+      <Column gap="xxs">
+        <Text variant="title" level={1}>
+          {lapsed ? 'Your logbook is safe' : 'Know you’re current'}
+        </Text>
+        <Text tone="secondary">
+          {lapsed
+            ? 'Subscribe to pick up where you left off.'
+            : 'One subscription for phone, tablet and web.'}
+        </Text>
+      </Column>
+      <Column gap="xs">
+        {FEATURES.map(([icon, feature]) => (
+          <Row key={icon} gap="sm">
+            <Icon name={icon} tone="action" />
+            <Text weight="medium">{feature}</Text>
+          </Row>
+        ))}
+      </Column>
+    </Hero>
+  );
+}

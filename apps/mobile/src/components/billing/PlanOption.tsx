@@ -1,0 +1,63 @@
+import { PLAN_LABELS, PLAN_UNITS, type Plan } from '@rotorbook/domain';
+
+import { CheckMark } from '@/components/ui/CheckMark';
+import { Column } from '@/components/ui/Column';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { corners, space, themed, useTheme } from '@/theme';
+
+type PlanOptionProps = {
+  plan: Plan;
+  savingPercent: number | null;
+  chosen: boolean;
+  onPress: () => void;
+};
+
+export function PlanOption({ plan, savingPercent, chosen, onPress }: PlanOptionProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.option, chosen && styles.chosen]}
+    >
+      <CheckMark checked={chosen} shape="round" />
+      <Row grow wrap justify="space-between">
+        <Row wrap>
+          <Text variant="heading">{PLAN_LABELS[plan.period]}</Text>
+          {savingPercent !== null && (
+            <Pill
+              label={`Save ${savingPercent}%`}
+              swatch={{ text: colors.onAction, tint: colors.actionFill }}
+            />
+          )}
+        </Row>
+        <Column gap="none" align="flex-end">
+          <Text variant="heading" tabular>
+            {plan.localizedPrice}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            a {PLAN_UNITS[plan.period]}
+          </Text>
+        </Column>
+      </Row>
+    </Tappable>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderWidth: 2,
+    borderColor: colors.hairline,
+    borderRadius: corners.control,
+  },
+  chosen: { backgroundColor: colors.actionTint, borderColor: colors.actionText },
+}));

@@ -1,0 +1,57 @@
+import { loadSession } from '@/data/storedSession';
+import { onForeground } from '@/services/foreground';
+import { onNetworkChange } from '@/services/network';
+import type { Connection, Services } from '@/services/services';
+
+import { checkAccess, noteTimePassing } from './accessActions';
+import { closeLogbook, openLogbook } from './logbookSession';
+import { serverQueries } from './serverQueries';
+import { loseSession } from './sessionActions';
+import { setSession, useSession } from './sessionStore';
+
+const RECHECK_INTERVAL_MS = 5 * 60_000;
+
+function recheck({ billing }: Connection): void {
+  noteTimePassing();
+  // With no answer, the cached entitlement stands.
+  checkAccess(billing.getEntitlement).catch(() => undefined);
+}
+
+/** Gives the services the session's token, and answers their 401s and 402s. */
+export function connectSession(services: Services): Connection {
+  const connection: Connection = services.connect({
+    getToken: () => useSession.getState().session?.token ?? null,
+    onFailure({ kind }) {
+      if (kind === 'signed_out') loseSession();
+      if (kind === 'no_access') recheck(connection);
+    },
+  });
+  return connection;
+}
+
+/** Resumes the stored session, and keeps access and the logbook in step with it until stopped. */
+export function watchSession(connection: Connection): () => void {
+  const prompt = () => recheck(connection);
+  const timer = setInterval(prompt, RECHECK_INTERVAL_MS);
+  const stops = [
+    () => clearInterval(timer),
+    onForeground(prompt),
+    onNetworkChange(prompt),
+    useSession.subscribe(({ gate, session }, before) => {
+      if (gate === before.gate) return;
+      if (session) return openLogbook({ userId: session.user.id, api: connection.api });
+      serverQueries.clear();
+      void closeLogbook();
+    }),
+  ];
+
+  void loadSession()
+    .catch(() => null)
+    .then(setSession)
+    .then(prompt);
+
+  return () => {
+    useSession.setState(useSession.getInitialState());
+    stops.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,38 @@
+import type { Day, Entitlement, Logbook } from '@rotorbook/domain';
+
+import { generateCareer } from './sample/career';
+
+export type TestLogin = {
+  email: string;
+  about: string;
+  /** What differs from a paid-up annual plan, or null where the server knows of none. */
+  subscription: Partial<Entitlement> | null;
+  lifetime?: boolean;
+  /** The store holds a paid-up annual plan that the server has not heard of. */
+  restorable?: boolean;
+  logbook?: (today: Day) => Logbook;
+};
+
+export const TEST_LOGINS: TestLogin[] = [
+  {
+    email: 'aviator@rotorbook.test',
+    about: 'a 3,000-hour career with green, amber and red items',
+    subscription: {},
+    logbook: (today) => generateCareer({ seed: 1, flights: 1550, today }),
+  },
+  { email: 'empty@rotorbook.test', about: 'subscribed, with no flights', subscription: {} },
+  { email: 'new@rotorbook.test', about: 'no subscription', subscription: null },
+  {
+    email: 'restore@rotorbook.test',
+    about: 'an annual plan that Restore finds',
+    subscription: null,
+    restorable: true,
+  },
+  {
+    email: 'lifetime@rotorbook.test',
+    about: 'lifetime access beside a canceled subscription',
+    subscription: { status: 'canceled', willRenew: false },
+    lifetime: true,
+  },
+  { email: 'manager@rotorbook.test', about: 'manages two units in the console', subscription: {} },
+];
