@@ -22,16 +22,6 @@ export const EXPORT_HEADINGS = [
   'ID',
 ];
 
-// Text that already has apostrophes before its sign gains one too, so that one can always come off.
-const FORMULA = /^'*[=+\-@\t\r]/;
-
-const guardCell = (text: string) => (FORMULA.test(text) ? `'${text}` : text);
-
-/** Takes off the apostrophe that kept a spreadsheet from running a cell as a formula. */
-export function unguardCell(cell: string): string {
-  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
-}
-
 const joinTags = (names: readonly string[]) =>
   names.map((name) => name.replace(/;/g, ';;')).join('; ');
 
@@ -42,7 +32,7 @@ export function splitTags(cell: string): string[] {
     .filter((name) => name !== '');
 }
 
-/** One flight's cells under `EXPORT_HEADINGS`, safe to open in a spreadsheet. */
+/** One flight's cells under `EXPORT_HEADINGS`. */
 export function exportCells(
   flight: Flight,
   aircraft: Pick<Aircraft, 'designation' | 'simulator'> | undefined,
@@ -62,5 +52,5 @@ export function exportCells(
     aircraft?.simulator ? 'Yes' : 'No',
     flight.sortieId ?? '',
     flight.id,
-  ].map(guardCell);
+  ];
 }

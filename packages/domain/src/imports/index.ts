@@ -1,2 +1,14 @@
+export { COLUMN_ROLE_NAMES, COLUMN_ROLES, type ColumnRole } from './columns.choices';
+export { findHeader } from './columns.service';
+export * from './confirm.service';
+export { namesAgree } from './crew.service';
+export type { DateOrder } from './date.reader';
+export { tenthsFlown } from './duplicates.service';
 export { EXPORT_HEADINGS, exportCells } from './export.format';
 export * from './hash.service';
+export * from './imports.limits';
+export type { ImportEntry, ImportSource, ImportTable, WrittenSlice } from './imports.types';
+export * from './imports.validation';
+export * from './preview.service';
+export * from './replies.validation';
+export { openSource, type OpenedSource } from './sources.service';

@@ -1,0 +1,114 @@
+import type { Flight, ImportBatch, ImportResult } from '@rotorbook/domain';
+import type { Knex } from 'knex';
+
+import { recordFromRow, selectOwned } from '../logbook/logbook.queries';
+import type { ColumnMatches } from './imports.types';
+
+const LISTED_BATCHES = 100;
+const REMEMBERED_MATCHES = 200;
+
+type BatchKey = { userId: string; id: string };
+
+const batchOf = (db: Knex, { userId, id }: BatchKey) =>
+  db('import_batches').where({ user_id: userId, id });
+
+export async function findRevision(db: Knex, userId: string): Promise<number> {
+  const [revision = 0] = await db('users').where({ id: userId }).pluck('revision');
+  return Number(revision);
+}
+
+export async function findFlightIdsChangedSince(
+  db: Knex,
+  userId: string,
+  revision: number,
+): Promise<string[]> {
+  return db('flights')
+    .where({ user_id: userId, deleted: false })
+    .whereRaw('revision > ?::bigint', [revision])
+    .pluck('id');
+}
+
+export async function findBatchResult(db: Knex, key: BatchKey): Promise<ImportResult | undefined> {
+  return batchOf(db, key).first(
+    db.raw(
+      'rows_imported as imported, rows_total - rows_imported as skipped, (total_hrs * 10)::int as tenths',
+    ),
+  );
+}
+
+export async function insertBatch(
+  db: Knex,
+  batch: BatchKey & ImportResult & { filename: string; createdAt: Date },
+): Promise<void> {
+  await db('import_batches').insert({
+    id: batch.id,
+    user_id: batch.userId,
+    filename: batch.filename,
+    rows_total: batch.imported + batch.skipped,
+    rows_imported: batch.imported,
+    total_hrs: batch.tenths / 10,
+    created_at: batch.createdAt,
+  });
+}
+
+export async function findBatches(db: Knex, userId: string): Promise<ImportBatch[]> {
+  const { rows } = await db.raw<{ rows: (Omit<ImportBatch, 'createdAt'> & { createdAt: Date })[] }>(
+    `select id, filename, rows_imported as imported, (total_hrs * 10)::int as tenths,
+            coalesce(live.count, 0)::int as remaining, undone_at is not null as undone,
+            created_at as "createdAt"
+       from import_batches
+       left join (select import_batch_id as id, count(*) from flights
+                   where user_id = :userId and not deleted group by 1) as live using (id)
+      where user_id = :userId and rows_imported > 0
+      order by created_at desc
+      limit :limit`,
+    { userId, limit: LISTED_BATCHES },
+  );
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}
+
+export async function findBatchFlights(db: Knex, { userId, id }: BatchKey): Promise<Flight[]> {
+  const rows = await selectOwned(db, userId, 'flight').where({
+    import_batch_id: id,
+    deleted: false,
+  });
+  return rows.map((row) => recordFromRow('flight', row));
+}
+
+/** False if the user has no such batch. */
+export async function markUndone(db: Knex, key: BatchKey, now: Date): Promise<boolean> {
+  return (await batchOf(db, key).update({ undone_at: now })) > 0;
+}
+
+export async function findColumnMatches(db: Knex, userId: string): Promise<ColumnMatches> {
+  const rows = await db('import_columns')
+    .where({ user_id: userId })
+    .select('headings_digest', 'roles', 'duty');
+  return new Map(
+    rows.map(({ headings_digest, roles, duty }) => [headings_digest, { roles, duty }]),
+  );
+}
+
+export async function saveColumnMatches(
+  db: Knex,
+  userId: string,
+  matches: ColumnMatches,
+  now: Date,
+): Promise<void> {
+  if (matches.size === 0) return;
+  const rows = [...matches].map(([digest, { roles, duty }]) => ({
+    user_id: userId,
+    headings_digest: digest,
+    roles,
+    duty,
+    updated_at: now,
+  }));
+  await db('import_columns').insert(rows).onConflict(['user_id', 'headings_digest']).merge();
+
+  const own = () => db('import_columns').where({ user_id: userId });
+  const oldest = own()
+    .select('headings_digest')
+    .orderBy('updated_at', 'desc')
+    .offset(REMEMBERED_MATCHES);
+  await own().whereIn('headings_digest', oldest).delete();
+}

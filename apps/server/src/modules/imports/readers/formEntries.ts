@@ -1,0 +1,71 @@
+import type { ImportEntry } from '@rotorbook/domain';
+
+import type { FormBlock, FormHeader } from './form.types';
+import { UnreadableFile } from './unreadable';
+
+export type FormPage = { number: number; hasText: boolean; blocks: FormBlock[] };
+
+const BLOCKS_PER_FORM = 3;
+
+export const IS_A_SCAN =
+  'This is a scan or a photo, with no text to read. Pick the filled PDF or a CSV export, or log the flights by hand.';
+
+function blockEntries(
+  block: FormBlock,
+  header: FormHeader | undefined,
+  page: number,
+  nth: number,
+): ImportEntry[] {
+  const { flightNumber } = block.cells;
+  return block.crew
+    .filter(({ name, slices }) => name || slices.some((slice) => slice.condition || slice.hours))
+    .map(({ name, slices }) => ({
+      line: page,
+      place: flightNumber ? `Page ${page}, flight ${flightNumber.slice(0, 10)}` : `Page ${page}`,
+      block: `${page}.${nth}`,
+      cells: { ...header, ...block.cells, name },
+      slices,
+    }));
+}
+
+const pageProblem = (page: number, problem: string): ImportEntry => ({
+  line: page,
+  place: `Page ${page}`,
+  cells: {},
+  problem,
+});
+
+/** The crew lines of every form in a file. The back of a form takes its date and aircraft from its front. */
+export function formEntries(pages: readonly FormPage[]): ImportEntry[] {
+  if (pages.every((page) => !page.hasText)) throw new UnreadableFile(IS_A_SCAN);
+  if (pages.every((page) => page.blocks.length === 0)) {
+    throw new UnreadableFile('This PDF is not a DA Form 2408-12, or holds only a picture of one.');
+  }
+
+  const entries: ImportEntry[] = [];
+  let form: FormBlock[] = [];
+  for (const { number, hasText, blocks } of pages) {
+    if (!hasText) {
+      entries.push(
+        pageProblem(number, 'This page has no text. If it is a scan, its flights were not read.'),
+      );
+      form = [];
+    }
+    const own = blocks.flatMap((block, nth) => {
+      form = block.header || form.length === BLOCKS_PER_FORM ? [block] : [...form, block];
+      return blockEntries(block, form[0]?.header, number, nth);
+    });
+    entries.push(...own.filter((entry) => entry.cells.date !== undefined));
+    if (own.some((entry) => entry.cells.date === undefined)) {
+      entries.push(
+        pageProblem(
+          number,
+          'This is the back of a form whose front, with the date and aircraft, is not just before it.',
+        ),
+      );
+    }
+  }
+  if (entries.length === 0)
+    throw new UnreadableFile('This DA Form 2408-12 is blank: it lists no crew and no hours.');
+  return entries;
+}
