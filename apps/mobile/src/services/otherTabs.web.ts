@@ -3,9 +3,7 @@ import type { OtherTabs } from './otherTabs.types';
 export function joinOtherTabs(name: string): OtherTabs {
   let channel: BroadcastChannel | null = null;
   return {
-    alone: async (work) => {
-      await navigator.locks.request(name, work);
-    },
+    alone: async (work) => navigator.locks.request(name, work),
     announce: () => channel?.postMessage(null),
     listen(onAnnounce) {
       channel = new BroadcastChannel(name);

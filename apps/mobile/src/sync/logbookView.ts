@@ -11,8 +11,7 @@ import {
   type Tag,
 } from '@rotorbook/domain';
 
-import { keepIfSame, mergeRecords } from './recordLists';
-import { redirected, redirectsOf } from './redirects';
+import { keepIfSame, lastByRecord, mergeRecords, recordKey } from './recordLists';
 
 /** The logbook that screens show. Aircraft, tags and rules are in order of name. */
 export type LogbookView = Logbook & {
@@ -51,11 +50,20 @@ function liveRecords(entries: readonly SyncedRecord[]): RecordsByKind {
   const add = <Kind extends RecordKind>({ kind, record }: KindedRecord<Kind>) =>
     live[kind].push(record);
 
-  const redirects = redirectsOf(entries);
-  for (const entry of entries) {
-    if (!entry.record.deleted) add(redirects.size > 0 ? redirected(entry, redirects) : entry);
-  }
+  for (const entry of entries) if (!entry.record.deleted) add(entry);
   return live;
+}
+
+/** As the server will hold them: pointing past merged namesakes, and without deleted tags. */
+function withEdits(held: readonly SyncedRecord[], queued: readonly SyncedRecord[]) {
+  const firstFlight = held.findIndex(({ kind }) => kind === 'flight');
+  const named = lastByRecord([...(firstFlight < 0 ? held : held.slice(0, firstFlight)), ...queued]);
+  const repoint = (entry: SyncedRecord) =>
+    repointRecord(entry, (kind, id) => named.get(recordKey({ kind, record: { id } })));
+  // The server has repointed its own records, so only a queued deletion calls for all of them.
+  return queued.some(({ kind, record }) => kind !== 'flight' && record.deleted)
+    ? mergeRecords(held, queued).map(repoint)
+    : mergeRecords(held, queued.map(repoint));
 }
 
 function sortedBy<Item>(items: Item[], nameOf: (item: Item) => string): Item[] {
@@ -72,7 +80,7 @@ export function composeLogbook(
   held: readonly SyncedRecord[],
   queued: readonly KindedRecord[],
 ): LogbookView {
-  const live = liveRecords(mergeRecords(held, queued));
+  const live = liveRecords(withEdits(held, queued));
   const aircraft = keepIfSame(
     previous.aircraft,
     sortedBy(live.aircraft, ({ designation }) => aircraftKey(designation)),

@@ -3,10 +3,11 @@ import {
   newestFirst,
   RECORD_KINDS,
   type KindedRecord,
+  type RecordKind,
   type SyncedRecord,
 } from '@rotorbook/domain';
 
-export function recordKey({ kind, record }: KindedRecord): string {
+export function recordKey({ kind, record }: { kind: RecordKind; record: { id: string } }): string {
   return `${kind}/${record.id}`;
 }
 

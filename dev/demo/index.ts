@@ -1,0 +1,6 @@
+import { registerRotorbook } from '@/register';
+
+import { memoryServices } from '../memory/memoryServices';
+import { demoFetch } from './demoFetch';
+
+registerRotorbook(memoryServices(demoFetch));

@@ -1,0 +1,101 @@
+import {
+  codeCheckSchema,
+  codeRequestSchema,
+  entitlementSchema,
+  hasAccess,
+  pushRequestSchema,
+} from '@rotorbook/domain';
+import { Refusal } from '@rotorbook/server/refusal';
+
+import { CLOSED_LOGBOOK, composeLogbook } from '@/sync/logbookView';
+
+import {
+  addAccount,
+  addSession,
+  describeAccount,
+  newCode,
+  type MemoryAccount,
+  type MemoryState,
+} from './memoryAccounts';
+import { pullFrom, pushTo } from './memorySync';
+
+export type MemoryCall = {
+  state: MemoryState;
+  token: string;
+  query: URLSearchParams;
+  body: unknown;
+};
+
+export function accountOf({ state, token }: Pick<MemoryCall, 'state' | 'token'>): MemoryAccount {
+  const account = state.accounts.find(({ tokens }) => tokens.includes(token));
+  if (!account) throw new Refusal(401, 'signed_out', 'Sign in again to continue.');
+  return account;
+}
+
+function subscriberOf(call: MemoryCall): MemoryAccount {
+  const account = accountOf(call);
+  if (hasAccess(account.entitlement, new Date())) return account;
+  throw new Refusal(402, 'no_access', 'This needs an active subscription.');
+}
+
+/** Each gives its JSON answer, or nothing for a 204. */
+export const memoryRoutes: Record<string, (call: MemoryCall) => unknown> = {
+  'POST /auth/code'({ state, body }) {
+    state.codes[codeRequestSchema.parse(body).email] = newCode();
+    return { sent: true };
+  },
+
+  'POST /auth/verify'({ state, body }) {
+    const { email, code } = codeCheckSchema.parse(body);
+    const sent = state.codes[email];
+    if (!sent)
+      throw new Refusal(400, 'code_expired', 'That code no longer works. Ask for a new one.');
+    if (sent !== code)
+      throw new Refusal(400, 'wrong_code', 'That code is not right. Check it and try again.');
+    state.codes[email] = undefined;
+    const account =
+      state.accounts.find((each) => each.email === email) ??
+      addAccount(state, { email, entitlement: null });
+    return { token: addSession(account), ...describeAccount(account) };
+  },
+
+  'POST /auth/sign-out'(call) {
+    const account = accountOf(call);
+    account.tokens = account.tokens.filter((token) => token !== call.token);
+  },
+
+  'POST /auth/sign-out-everywhere'(call) {
+    accountOf(call).tokens = [];
+  },
+
+  'GET /account': (call) => describeAccount(accountOf(call)),
+
+  'DELETE /account'(call) {
+    const account = accountOf(call);
+    call.state.accounts = call.state.accounts.filter((each) => each !== account);
+  },
+
+  /** The real server has no such call: it stands for the store telling of a purchase. */
+  'POST /local-billing'(call) {
+    accountOf(call).entitlement = entitlementSchema.parse(call.body);
+  },
+
+  'GET /sync': (call) =>
+    pullFrom(subscriberOf(call).logbook, {
+      since: call.query.get('since'),
+      limit: Number(call.query.get('limit')) || undefined,
+    }),
+
+  'POST /sync': (call) =>
+    pushTo(subscriberOf(call).logbook, pushRequestSchema.parse(call.body), call.token),
+
+  'GET /export'(call) {
+    const records = accountOf(call).logbook.rows.map((row) => row.entry);
+    const { aircraft, tags, flights } = composeLogbook(CLOSED_LOGBOOK, [], records);
+    return { aircraft, tags, flights };
+  },
+
+  'GET /units': (call) => accountOf(call) && { memberships: [] },
+
+  'GET /imports': (call) => subscriberOf(call) && { batches: [] },
+};
