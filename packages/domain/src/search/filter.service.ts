@@ -15,16 +15,10 @@ function testsOf({ from, to, aircraftIds, missions, duties, categories, tagIds }
   if (to) tests.push((flight) => flight.date <= to);
   if (aircraftIds?.length) tests.push((flight) => aircraftIds.includes(flight.aircraftId));
   if (tagIds?.length) tests.push((flight) => flight.tagIds.some((id) => tagIds.includes(id)));
-  if (missions?.length) tests.push(isAnyOf('mission', missions));
-  if (duties?.length) tests.push(isAnyOf('dutyPosition', duties));
+  if (missions?.length) tests.push((flight) => missions.includes(flight.mission));
+  if (duties?.length) tests.push((flight) => duties.includes(flight.dutyPosition));
   if (categories?.length) {
     tests.push(({ tenths }) => categories.some((category) => categoryTenths(tenths, category) > 0));
   }
   return tests;
-}
-
-// Missions and duties can be free text, where "Medevac" and "MEDEVAC" are one thing.
-function isAnyOf(field: 'mission' | 'dutyPosition', values: readonly string[]): Test {
-  const wanted = new Set(values.map((value) => value.toLowerCase()));
-  return (flight) => wanted.has(flight[field].toLowerCase());
 }

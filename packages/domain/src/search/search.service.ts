@@ -5,6 +5,9 @@ import { foldText } from './fold.service';
 
 type Catalog = Pick<Logbook, 'aircraft' | 'tags'>;
 
+const LEAD_IN_WORDS = 2;
+const EXCERPT_WORDS = 30;
+
 // Flights are never changed in place, so each is folded once, and an edit costs only its own.
 const foldedFlights = new WeakMap<Flight, string>();
 
@@ -31,8 +34,22 @@ export function searchFlights(
   query: string,
   catalog: Catalog,
 ): readonly Flight[] {
-  const words = new Set(foldText(query).match(/\S+/g));
-  return [...words].reduce((found, word) => found.filter(holds(word, catalog)), flights);
+  return wordsOf(query).reduce((found, word) => found.filter(holds(word, catalog)), flights);
+}
+
+/** The notes from just before the first word that `query` finds in them, or null with none. */
+export function noteExcerpt(notes: string, query: string): string | null {
+  const wanted = wordsOf(query);
+  if (wanted.length === 0) return null;
+  const words = notes.split(/\s+/);
+  const at = words.findIndex((word) => wanted.some((part) => foldText(word).includes(part)));
+  if (at < 0) return null;
+  const start = Math.max(0, at - LEAD_IN_WORDS);
+  return `${start > 0 ? '…' : ''}${words.slice(start, start + EXCERPT_WORDS).join(' ')}`;
+}
+
+function wordsOf(query: string): string[] {
+  return [...new Set(foldText(query).match(/\S+/g))];
 }
 
 function holds(word: string, { aircraft, tags }: Catalog): (flight: Flight) => boolean {

@@ -2,12 +2,14 @@ import type { ThemeChoice } from '@rotorbook/domain';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { Overlays } from '@/components/ui/Overlays';
 import { watchReducedMotion } from '@/hooks/useReducedMotion';
 import { ThemeContext, themes, type Theme } from '@/theme';
 import { applyTheme } from '@/theme/applyTheme';
+
+import { GestureRoot } from './GestureRoot';
 
 type AppFrameProps = { theme: ThemeChoice; children: ReactNode };
 
@@ -23,10 +25,10 @@ export function AppFrame({ theme: choice, children }: AppFrameProps) {
     <ThemeContext value={theme}>
       <ThemeProvider value={navigationTheme(theme)}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <View style={[styles.frame, { backgroundColor: theme.colors.page }]}>
+        <GestureRoot style={[styles.frame, { backgroundColor: theme.colors.page }]}>
           {children}
           <Overlays />
-        </View>
+        </GestureRoot>
       </ThemeProvider>
     </ThemeContext>
   );

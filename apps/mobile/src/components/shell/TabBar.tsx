@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useReadiness } from '@/hooks/useReadiness';
 import { space, themed } from '@/theme';
 
 import { TABS_ROUTE } from './paneRouter';
@@ -17,7 +18,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { wide, shape, railWidth } = usePaneLayout();
   const taskOpen = useContext(TaskOpenContext);
-  const attention = undefined;
+  const { red, amber } = useReadiness().counts;
+  const attention = { count: red + amber, status: red > 0 ? 'red' : 'amber' } as const;
 
   const open = (name: string) => {
     const route = state.routes.find((each) => each.name === name);

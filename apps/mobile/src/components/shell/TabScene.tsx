@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PastDueNotice } from '@/components/billing/PastDueNotice';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Column } from '@/components/ui/Column';
 import { outOfReach } from '@/components/ui/outOfReach';
+import { PAGE_INSET } from '@/theme';
 
 type TabSceneProps = { children: ReactNode };
 
@@ -19,6 +23,14 @@ export function TabScene({ children }: TabSceneProps) {
       {...outOfReach(!showing)}
       style={[styles.scene, !showing && styles.behind, { paddingTop: top }]}
     >
+      {showing && (
+        <Column gap="xs" style={styles.banners}>
+          {/* The gap after this is a margin that exists only while there is a banner. */}
+          <View />
+          <SyncBanner />
+          <PastDueNotice />
+        </Column>
+      )}
       {children}
     </View>
   );
@@ -26,6 +38,7 @@ export function TabScene({ children }: TabSceneProps) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
+  banners: { paddingHorizontal: PAGE_INSET },
   // Unlike `display`, this keeps the layout, without which a long list would draw every row.
   behind: { visibility: 'hidden' },
 });

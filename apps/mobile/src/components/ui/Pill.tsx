@@ -5,7 +5,7 @@ import { corners, space, themed, type Swatch } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type PillProps = {
+export type PillProps = {
   label: string;
   /** Grey without one. */
   swatch?: Swatch;

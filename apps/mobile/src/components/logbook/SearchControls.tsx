@@ -1,0 +1,55 @@
+import { prepareSearch } from '@rotorbook/domain';
+
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { useLogbook } from '@/store/logbookStore';
+
+import { ActiveFilters } from './ActiveFilters';
+import { FilterButton } from './FilterButton';
+import type { LogbookSearch } from './useLogbookSearch';
+
+const MAX_QUERY_LENGTH = 200;
+
+type SearchControlsProps = { search: LogbookSearch; hasFilterButton: boolean };
+
+/** The search box, the filters in force, and what they add up to. */
+export function SearchControls({ search, hasFilterButton }: SearchControlsProps) {
+  const flights = useLogbook((logbook) => logbook.flights);
+  return (
+    <Column>
+      <Row>
+        <Column grow>
+          <SearchField
+            label="Search flights"
+            placeholder="Tail, mission, notes or tag"
+            maxLength={MAX_QUERY_LENGTH}
+            value={search.query}
+            onChangeText={search.setQuery}
+            onFocus={() => prepareSearch(flights)}
+          />
+        </Column>
+        {hasFilterButton && <FilterButton search={search} />}
+      </Row>
+      {search.filterCount > 0 && (
+        <ActiveFilters filter={search.filter} onChange={search.setFilter} />
+      )}
+      {search.narrowed && (
+        <Row justify="space-between">
+          <Text
+            role="status"
+            aria-live="polite"
+            variant="caption"
+            weight="semibold"
+            tone="secondary"
+          >
+            {search.found.summary}
+          </Text>
+          <TextLink label="Clear all" onPress={search.clear} />
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,24 @@
+import { CATEGORY_LABELS, formatHours, TIME_FIELDS, type Flight } from '@rotorbook/domain';
+
+import type { PillProps } from '@/components/ui/Pill';
+import { useLogbook } from '@/store/logbookStore';
+import { useSyncState } from '@/store/syncStore';
+import { tagSwatch, useTheme } from '@/theme';
+
+/** A flight's kinds of time and its tags, led by a mark if the server refused its last change. */
+export function useFlightPills({ id, tenths, tagIds }: Flight): PillProps[] {
+  const { scheme, accents } = useTheme();
+  const tagsById = useLogbook((logbook) => logbook.tagsById);
+  const refused = useSyncState((sync) => sync.refused.some(({ record }) => record.id === id));
+
+  const marks: PillProps[] = refused
+    ? [{ label: 'Not synced', icon: 'alert-circle', swatch: accents.red }]
+    : [];
+  const times = TIME_FIELDS.filter((field) => tenths[field] > 0).map((field) => ({
+    label: `${CATEGORY_LABELS[field]} ${formatHours(tenths[field])}`,
+  }));
+  const tags = tagIds
+    .flatMap((tagId) => tagsById.get(tagId) ?? [])
+    .map((tag) => ({ label: tag.name, swatch: tagSwatch(tag.color, scheme) }));
+  return [...marks, ...times, ...tags];
+}

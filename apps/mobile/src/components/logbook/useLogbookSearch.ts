@@ -1,0 +1,39 @@
+import { countFilterChoices, readFlightFilter, type FlightFilter } from '@rotorbook/domain';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+
+import { useFoundFlights } from './useFoundFlights';
+
+type Params = { filter?: string };
+
+export type LogbookSearch = ReturnType<typeof useLogbookSearch>;
+
+/**
+ * The Logbook's search, its filters and what they find. The filters are copied to the address,
+ * so that a reload keeps them. The search is not, because it can quote private notes.
+ */
+export function useLogbookSearch() {
+  const navigation = useNavigation<{ setParams: (params: Params) => void }>();
+  const params = useLocalSearchParams<Params>();
+  const [query, setQuery] = useState('');
+  const [filter, keepFilter] = useState<FlightFilter>(
+    () => (params.filter && readFlightFilter(params.filter)) || {},
+  );
+  const found = useFoundFlights(filter, useDeferredValue(query));
+  const filterCount = countFilterChoices(filter);
+
+  const setFilter = (next: FlightFilter) => {
+    keepFilter(next);
+    navigation.setParams({
+      filter: countFilterChoices(next) > 0 ? JSON.stringify(next) : undefined,
+    });
+  };
+
+  const clear = () => {
+    setQuery('');
+    setFilter({});
+  };
+
+  const narrowed = filterCount > 0 || found.query.trim() !== '';
+  return { query, setQuery, filter, setFilter, filterCount, clear, narrowed, found };
+}
