@@ -40,3 +40,16 @@ export function findAircraftNamed<Named extends { designation: string }>(
   const key = aircraftKey(designation);
   return fleet.find((each) => aircraftKey(each.designation) === key);
 }
+
+/** The common models that the fleet lacks, narrowed by a designation that is partly typed. */
+export function suggestModels(fleet: readonly { designation: string }[], typed: string): string[] {
+  const key = aircraftKey(typed);
+  const lacking = COMMON_MODELS.filter((model) => !findAircraftNamed(fleet, model));
+  const isWhole = lacking.some((model) => aircraftKey(model) === key);
+  return isWhole ? lacking : lacking.filter((model) => aircraftKey(model).includes(key));
+}
+
+/** `uh60m` is `UH-60M`. A model that is not a common one stays as typed. */
+export function standardModel(typed: string): string {
+  return COMMON_MODELS.find((model) => aircraftKey(model) === aircraftKey(typed)) ?? typed;
+}

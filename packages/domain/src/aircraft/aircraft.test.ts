@@ -18,6 +18,14 @@ test.each([
   );
 });
 
+test('an aircraft that has left the ground cannot become a simulator', () => {
+  const marked = { ...hawk, simulator: true };
+  expect(aircraftFormSchema([], true).safeParse(marked).error?.issues[0].path).toEqual([
+    'simulator',
+  ]);
+  expect(aircraftFormSchema([], false).safeParse(marked).success).toBe(true);
+});
+
 test('training devices are known by their number', () => {
   expect(['2B60M', '2c-47', 'UH-2B'].map(isSimulatorModel)).toEqual([true, true, false]);
 });

@@ -1,8 +1,10 @@
 import type { Day } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
 import type { Logbook } from '../record/record.types';
+import type { TemplateId } from '../requirement/requirement.templates';
 import type { Requirement } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
+import { isTandemModel } from './aircraft.service';
 import type { Aircraft } from './aircraft.validation';
 
 export type AircraftUsage = {
@@ -44,4 +46,22 @@ export function rulesNeedingAircraft(
     ({ aircraftIds }) =>
       aircraftIds.includes(aircraftId) && !remaining.some((each) => aircraftIds.includes(each.id)),
   );
+}
+
+/** The currencies worth offering for an aircraft that has none of its own yet. */
+export function currencyTemplatesFor(
+  {
+    id = '',
+    designation,
+    simulator,
+  }: Pick<Aircraft, 'designation' | 'simulator'> & { id?: string },
+  requirements: readonly Requirement[],
+): TemplateId[] {
+  const hasCurrency = requirements.some(
+    (rule) => rule.kind === 'currency' && rule.aircraftIds.includes(id),
+  );
+  if (simulator || hasCurrency) return [];
+  const usual: TemplateId[] = ['aircraft_currency', 'nvg_currency'];
+  // The attack helicopters are the ones flown by a night system.
+  return isTandemModel(designation) ? [...usual, 'nvs_currency'] : usual;
 }

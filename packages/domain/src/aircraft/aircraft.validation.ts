@@ -19,11 +19,18 @@ export type AircraftFields = z.output<typeof aircraftFieldsSchema>;
 export type Aircraft = z.output<typeof aircraftSchema>;
 
 /** An aircraft's fields, with a model that none of `others` has. */
-export function aircraftFormSchema(others: readonly Aircraft[]) {
-  return aircraftFieldsSchema.superRefine(({ designation }, context) => {
+export function aircraftFormSchema(others: readonly Aircraft[], hasFlownHours = false) {
+  return aircraftFieldsSchema.superRefine(({ designation, simulator }, context) => {
+    const refuse = (field: keyof AircraftFields, message: string) =>
+      context.addIssue({ code: 'custom', path: [field], message });
     const taken = findAircraftNamed(others, designation);
-    if (!taken) return;
-    const message = `You already have ${taken.designation}${taken.archived ? ', archived' : ''}`;
-    context.addIssue({ code: 'custom', path: ['designation'], message });
+    if (taken)
+      refuse(
+        'designation',
+        `You already have ${taken.designation}${taken.archived ? ', archived' : ''}`,
+      );
+    if (simulator && hasFlownHours) {
+      refuse('simulator', 'Its flights have day or night hours, so it cannot be a simulator');
+    }
   });
 }

@@ -1,6 +1,6 @@
 import { totalTenths } from '../hours/hours.service';
 import { compareText } from '../text/text.service';
-import type { Flight, FlightFields } from './flight.validation';
+import type { Flight } from './flight.validation';
 
 type Ordered = Pick<Flight, 'date' | 'updatedAt' | 'id'>;
 
@@ -11,7 +11,7 @@ export function newestFirst(a: Ordered, b: Ordered): number {
   );
 }
 
-type Likeness = Pick<FlightFields, 'date' | 'aircraftId' | 'tailNumber' | 'tenths'>;
+type Likeness = Pick<Flight, 'id' | 'date' | 'aircraftId' | 'tailNumber' | 'tenths'>;
 
 function looksAlike(a: Likeness, b: Likeness): boolean {
   return (
@@ -32,5 +32,5 @@ export function findAlreadyLogged(
   editing?: Flight,
 ): Flight | undefined {
   if (editing && looksAlike(entered, editing)) return undefined;
-  return flights.find((flight) => looksAlike(entered, flight) && flight.id !== editing?.id);
+  return flights.find((flight) => looksAlike(entered, flight) && flight.id !== entered.id);
 }

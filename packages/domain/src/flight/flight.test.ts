@@ -43,7 +43,9 @@ describe('a flight that looks already logged', () => {
     [{ aircraftId: saved.id }, false],
     [{ tenths: tenthsOf({ day: 16 }) }, false],
   ])('case %#', (change, found) => {
-    expect(findAlreadyLogged({ ...saved, ...change }, [saved])).toBe(found ? saved : undefined);
+    expect(findAlreadyLogged(aFlight({ aircraftId, ...change }), [saved])).toBe(
+      found ? saved : undefined,
+    );
   });
 
   test('is raised by an edit only when the edit makes the double', () => {

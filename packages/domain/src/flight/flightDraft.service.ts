@@ -2,6 +2,7 @@ import type { Day } from '../day/day.types';
 import { tenthsOf } from '../hours/hours.service';
 import type { Logbook } from '../record/record.types';
 import type { CrewSeat } from './flight.choices';
+import { tailChoices } from './flight.recent';
 import type { Flight, FlightFields } from './flight.validation';
 import { HOURS_BOXES, type HoursEntry, hoursEntryOf, inHoursMode } from './hoursEntry.service';
 
@@ -58,4 +59,31 @@ function substanceOf(draft: FlightDraft, simulator: boolean): string {
 /** Whether leaving would lose anything. Looking at the same hours in the other mode loses nothing. */
 export function draftDiffers(a: FlightDraft, b: FlightDraft, simulator = false): boolean {
   return substanceOf(a, simulator) !== substanceOf(b, simulator);
+}
+
+type AircraftDetails = Pick<FlightDraft, 'tailNumber' | 'dutyPosition' | 'crewSeat'>;
+
+/**
+ * The tail, duty and seat for a new flight that changes aircraft. What came with the old aircraft
+ * gives way to the last flight in the new one; what the aviator entered for this flight stays.
+ */
+export function detailsForAircraft(
+  draft: FlightDraft,
+  aircraftId: string,
+  flights: readonly Flight[],
+): AircraftDetails {
+  const { tailNumber, dutyPosition, crewSeat } = draft;
+  if (aircraftId === draft.aircraftId) return { tailNumber, dutyPosition, crewSeat };
+
+  const before = flights.find((flight) => flight.aircraftId === draft.aircraftId);
+  const after = flights.find((flight) => flight.aircraftId === aircraftId);
+  const isOwnTail =
+    tailNumber !== '' && !tailChoices(flights, draft.aircraftId).includes(tailNumber);
+  const isOwnDuty = dutyPosition !== (before?.dutyPosition ?? '');
+  const isOwnSeat = crewSeat !== (before?.crewSeat ?? null);
+  return {
+    tailNumber: isOwnTail ? tailNumber : (after?.tailNumber ?? ''),
+    dutyPosition: isOwnDuty || !after ? dutyPosition : after.dutyPosition,
+    crewSeat: isOwnSeat || !after ? crewSeat : after.crewSeat,
+  };
 }

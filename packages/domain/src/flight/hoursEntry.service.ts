@@ -25,9 +25,10 @@ export type HoursEntry = {
   instrumentAtNight: boolean | null;
 };
 
+/** In the editor's order: the most used first. */
 export const HOURS_BOXES: Record<HoursMode, readonly HoursBox[]> = {
-  categories: TIME_FIELDS,
-  conditions: CONDITION_SYMBOLS,
+  categories: ['day', 'night', 'nvg', 'nvs', 'hood', 'weather', 'sim'],
+  conditions: ['D', 'NG', 'N', 'H', 'W', 'NS', 'DS'],
 };
 
 const NO_CATEGORIES = { day: '', night: '', weather: '', hood: '', nvg: '', nvs: '', sim: '' };
@@ -40,6 +41,17 @@ export function hoursEntryOf(tenths: Tenths): HoursEntry {
   const typed = { ...NO_CATEGORIES, ...NO_CONDITIONS };
   for (const field of TIME_FIELDS) typed[field] = asText(tenths[field]);
   return { mode: 'categories', typed, instrumentAtNight: null };
+}
+
+/** A simulator needs only its sim box, but no box is hidden while any holds something. */
+export function shownHoursBoxes(
+  { mode, typed }: HoursEntry,
+  simulator: boolean,
+): readonly HoursBox[] {
+  const boxes = HOURS_BOXES[mode];
+  const simAlone =
+    simulator && mode === 'categories' && boxes.every((box) => box === 'sim' || typed[box] === '');
+  return simAlone ? ['sim'] : boxes;
 }
 
 function slicesOf({ typed }: HoursEntry): ConditionSlice[] {
@@ -86,31 +98,4 @@ export function inHoursMode(
   for (const slice of sliced.slices) typed[slice.symbol] = asText(slice.tenths);
   const instrumentAtNight = hasInstrumentSlice(sliced.slices) ? sliced.instrumentAtNight : null;
   return { mode, typed, instrumentAtNight };
-}
-
-export type HoursRepair = { label: string; repaired: HoursEntry };
-
-/** What the aviator most likely meant by hours that were refused. It is offered, never applied. */
-export function hoursRepair(entry: HoursEntry, simulator = false): HoursRepair | null {
-  if (entry.mode !== 'categories') return null;
-  const tenths = enteredTenths(entry);
-
-  if (simulator) {
-    // Day 2.0 beside Sim 2.0 is one period written twice, so the two are never added.
-    const sim = tenths.sim || totalTenths(tenths);
-    const strays = TIME_FIELDS.some((field) => field !== 'sim' && tenths[field] > 0);
-    if (sim === 0 || !strays) return null;
-    return {
-      label: `Log ${formatHours(sim)} as sim only`,
-      repaired: hoursEntryOf(tenthsOf({ sim })),
-    };
-  }
-
-  if (Math.max(tenths.nvg, tenths.nvs) <= tenths.night) return null;
-  const night = asText(tenths.nvg + tenths.nvs);
-  if (!isSettled(night)) return null;
-  return {
-    label: `Set night to ${night}`,
-    repaired: { ...entry, typed: { ...entry.typed, night } },
-  };
 }

@@ -5,3 +5,4 @@ export * from './flight.validation';
 export * from './flightDraft.service';
 export * from './flightDraft.validation';
 export * from './hoursEntry.service';
+export * from './hoursRepair.service';

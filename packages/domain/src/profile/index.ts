@@ -1,1 +1,2 @@
+export * from './firstRun.service';
 export * from './profile.validation';

@@ -1,0 +1,54 @@
+import type { Requirement } from '@rotorbook/domain';
+import { useState } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { saveWithUndo } from '@/hooks/saveWithUndo';
+import { toastFailure } from '@/hooks/useAttempt';
+import type { Edit } from '@/store/logbookActions';
+
+import { type CatalogItem, nameOfItem, withArchived } from './catalogEdits';
+import { RetireSheet } from './RetireSheet';
+
+const EFFECT = 'It leaves the pickers, and its flights keep it';
+
+type ArchiveRowProps = { item: CatalogItem; rules: readonly Requirement[]; onDone: () => void };
+
+/** Archives or restores in one tap, and asks first only where requirements are at stake. */
+export function ArchiveRow({ item, rules, onDone }: ArchiveRowProps) {
+  const [asking, setAsking] = useState(false);
+  const { archived } = item.fields;
+  const name = nameOfItem(item);
+
+  const toggle = async (going: Edit[] = []) => {
+    const edits = [
+      withArchived(item, !archived),
+      ...going.map((rule) => ({ ...rule, deleted: true })),
+    ];
+    await saveWithUndo(`${name} ${archived ? 'restored' : 'archived'}`, edits, [item, ...going]);
+    onDone();
+  };
+
+  return (
+    <>
+      <ListRow
+        icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
+        title={archived ? 'Restore' : 'Archive'}
+        subtitle={archived ? 'It returns to the pickers' : EFFECT}
+        chevron={false}
+        onPress={() =>
+          archived || rules.length === 0 ? toggle().catch(toastFailure) : setAsking(true)
+        }
+      />
+      {asking && (
+        <RetireSheet
+          title={`Archive ${name}?`}
+          message={`${EFFECT}.`}
+          confirmLabel="Archive"
+          rules={rules}
+          onConfirm={toggle}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

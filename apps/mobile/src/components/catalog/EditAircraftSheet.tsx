@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type Aircraft,
+  type AircraftFields,
+  aircraftFormSchema,
+  rulesNeedingAircraft,
+} from '@rotorbook/domain';
+import { useForm } from 'react-hook-form';
+
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useAttempt } from '@/hooks/useAttempt';
+import { saveRecord } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
+
+import { AircraftInputs } from './AircraftInputs';
+import { ArchiveRow } from './ArchiveRow';
+
+type EditAircraftSheetProps = { aircraft: Aircraft; onClose: () => void };
+
+export function EditAircraftSheet({ aircraft, onClose }: EditAircraftSheetProps) {
+  const logbook = useLogbook();
+  const { attempt, ...progress } = useAttempt();
+  const { id, designation, simulator, archived } = aircraft;
+  const others = logbook.aircraft.filter((each) => each.id !== id);
+  const hasFlownHours =
+    !simulator &&
+    logbook.flights.some((flight) => flight.aircraftId === id && flight.tenths.sim === 0);
+  const form = useForm({
+    resolver: zodResolver(aircraftFormSchema(others, hasFlownHours)),
+    defaultValues: { designation, simulator, archived },
+  });
+
+  const save = async (fields: AircraftFields) => {
+    await saveRecord('aircraft', { ...fields, id });
+    onClose();
+  };
+  const submit = () => attempt(form.handleSubmit(save));
+
+  return (
+    <Sheet
+      title="Edit aircraft"
+      onClose={onClose}
+      footer={<SubmitButton label="Save" onPress={submit} {...progress} />}
+    >
+      <AircraftInputs form={form} onSubmit={submit} />
+      <RowGroup>
+        <ArchiveRow
+          item={{ kind: 'aircraft', fields: aircraft }}
+          rules={rulesNeedingAircraft(logbook, id)}
+          onDone={onClose}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type Aircraft,
+  type AircraftFields,
+  aircraftFormSchema,
+  currencyTemplatesFor,
+  findAircraftNamed,
+  standardModel,
+  TEMPLATE_CAUTION,
+  type TemplateId,
+} from '@rotorbook/domain';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useToday } from '@/hooks/useToday';
+import { newId } from '@/services/ids';
+import { saveRecords } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
+import { offerReminders } from '@/store/reminderStore';
+
+import { AircraftInputs } from './AircraftInputs';
+import { currencyEdits } from './catalogEdits';
+import { CurrencyOffer } from './CurrencyOffer';
+
+type NewAircraftSheetProps = {
+  visible?: boolean;
+  /** Turn it off where the aircraft may not be one that is still flown. */
+  offersCurrency?: boolean;
+  onClose: () => void;
+  onCreated?: (aircraft: Aircraft) => void;
+};
+
+/** Adds an aircraft with its currency. Naming an archived one restores it instead. */
+export function NewAircraftSheet({
+  visible,
+  offersCurrency = true,
+  onClose,
+  onCreated,
+}: NewAircraftSheetProps) {
+  const today = useToday();
+  const fleet = useLogbook((logbook) => logbook.aircraft);
+  const rules = useLogbook((logbook) => logbook.requirements);
+  const { attempt, ...progress } = useAttempt();
+  const [declined, setDeclined] = useState<TemplateId[]>([]);
+  const form = useForm({
+    resolver: zodResolver(aircraftFormSchema(fleet.filter((each) => !each.archived))),
+    defaultValues: { designation: '', simulator: false },
+  });
+  const [designation, simulator = false] = useWatch({
+    control: form.control,
+    name: ['designation', 'simulator'],
+  });
+
+  const archived = findAircraftNamed(
+    fleet.filter((each) => each.archived),
+    designation,
+  );
+  const offered = offersCurrency
+    ? currencyTemplatesFor(archived ?? { designation, simulator }, rules)
+    : [];
+
+  const close = () => {
+    onClose();
+    form.reset();
+    setDeclined([]);
+  };
+
+  const add = async (typed: AircraftFields) => {
+    const aircraft = archived ?? {
+      ...typed,
+      id: newId(),
+      designation: standardModel(typed.designation),
+    };
+    const wanted = offered.filter((id) => !declined.includes(id));
+    const [saved] = await saveRecords([
+      { kind: 'aircraft', fields: { ...aircraft, archived: false } },
+      ...currencyEdits(aircraft.id, wanted, today),
+    ]);
+    close();
+    if (saved?.kind === 'aircraft') onCreated?.(saved.record);
+    if (wanted.length > 0) void offerReminders();
+  };
+  const submit = () => attempt(form.handleSubmit(add));
+
+  const label = archived ? `Restore ${archived.designation}` : 'Add aircraft';
+  return (
+    <Sheet
+      title="New aircraft"
+      visible={visible}
+      onClose={close}
+      footer={<SubmitButton label={label} onPress={submit} {...progress} />}
+    >
+      <AircraftInputs form={form} isNew onSubmit={submit} />
+      {offered.length > 0 && (
+        <RowGroup footnote={TEMPLATE_CAUTION}>
+          <CurrencyOffer templates={offered} declined={declined} onChange={setDeclined} />
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { countOf, type Requirement, ruleTitle } from '@rotorbook/domain';
+import { useState } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/hooks/useAttempt';
+import type { Edit } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
+
+type RetireSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  /** The requirements that depend on what is going. */
+  rules: readonly Requirement[];
+  /** Is given the rules that are to go with it, as they stand. */
+  onConfirm: (going: Edit[]) => Promise<void>;
+  onClose: () => void;
+};
+
+/** Confirms archiving or deleting an aircraft or a tag, and offers to remove its rules with it. */
+export function RetireSheet({
+  title,
+  message,
+  confirmLabel,
+  destructive,
+  rules,
+  onConfirm,
+  onClose,
+}: RetireSheetProps) {
+  const logbook = useLogbook();
+  const { attempt, ...progress } = useAttempt();
+  const [removesRules, setRemovesRules] = useState(true);
+
+  const going = removesRules ? rules.map((fields): Edit => ({ kind: 'requirement', fields })) : [];
+  const submit = () => attempt(() => onConfirm(going));
+  const isOne = rules.length === 1;
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          label={confirmLabel}
+          destructive={destructive}
+          onPress={submit}
+          {...progress}
+        />
+      }
+    >
+      <Text tone="secondary">{message}</Text>
+      {rules.length > 0 && (
+        <>
+          <Notice
+            title={`${countOf(rules.length, 'requirement depends', 'requirements depend')} on it`}
+            message={rules.map((rule) => ruleTitle(rule, logbook)).join('\n')}
+          />
+          <RowGroup>
+            <SwitchRow
+              title={isOne ? 'Remove that requirement too' : 'Remove those requirements too'}
+              subtitle={`If kept, ${isOne ? 'it' : 'they'} will turn red`}
+              value={removesRules}
+              onChange={setRemovesRules}
+            />
+          </RowGroup>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  type Day,
+  draftOfNewFlight,
+  draftOfRepeat,
+  draftOfSavedFlight,
+  type FlightDraft,
+  type HoursMode,
+  inHoursMode,
+} from '@rotorbook/domain';
+import { useState } from 'react';
+
+import { TaskScreen } from '@/components/shell/TaskScreen';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useCloseTask } from '@/hooks/useCloseTask';
+import { useToday } from '@/hooks/useToday';
+import { type LogbookView, useLogbook } from '@/store/logbookStore';
+import { usePreferences } from '@/store/preferenceStore';
+
+import { FlightEditor, type FlightEditorProps } from './FlightEditor';
+
+type FlightScreenProps = { editId?: string; repeatId?: string };
+
+function startOf(
+  { editId, repeatId }: FlightScreenProps,
+  logbook: LogbookView,
+  today: Day,
+  mode: HoursMode,
+): FlightEditorProps | null {
+  const inUsualMode = (draft: FlightDraft) => {
+    const simulator = logbook.aircraftById.get(draft.aircraftId)?.simulator;
+    return { ...draft, hours: inHoursMode(draft.hours, mode, simulator) ?? draft.hours };
+  };
+  const sourceId = editId ?? repeatId;
+  if (!logbook.loaded) return null;
+  if (!sourceId) return { opening: inUsualMode(draftOfNewFlight(logbook, today)) };
+
+  const source = logbook.flights.find((flight) => flight.id === sourceId);
+  if (!source) return null;
+  return editId
+    ? { opening: inUsualMode(draftOfSavedFlight(source, logbook.tags)), editing: source }
+    : { opening: inUsualMode(draftOfRepeat(source, logbook.tags, today)) };
+}
+
+/** Opens the editor once its flight has been read. From then on, no sync disturbs the form. */
+export function FlightScreen(props: FlightScreenProps) {
+  const logbook = useLogbook();
+  const today = useToday();
+  const mode = usePreferences((preferences) => preferences.hoursMode);
+  const close = useCloseTask();
+  const [started, setStarted] = useState<FlightEditorProps | null>(null);
+
+  const start = started ?? startOf(props, logbook, today, mode);
+  if (start !== started) setStarted(start);
+  if (start) return <FlightEditor {...start} />;
+
+  return (
+    <TaskScreen title={props.editId ? 'Edit flight' : 'New flight'}>
+      {logbook.complete ? (
+        <EmptyView
+          icon="help-circle-outline"
+          title="Flight not found"
+          message="It may have been deleted on another device."
+          actions={[{ label: 'Go back', onPress: close }]}
+        />
+      ) : (
+        <Skeleton count={2} height={320} />
+      )}
+    </TaskScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { type HoursEntry, hoursRepair, inHoursMode, shownHoursBoxes } from '@rotorbook/domain';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Grid } from '@/components/ui/Grid';
+import { Notice } from '@/components/ui/Notice';
+import { setPreferences } from '@/store/preferenceStore';
+
+import type { FlightForm } from './flightForm';
+import { HoursInput } from './HoursInput';
+import { SliceOutcome } from './SliceOutcome';
+
+const SWITCHES = {
+  categories: { to: 'conditions', label: 'Enter as on the 2408-12' },
+  conditions: { to: 'categories', label: 'Enter by category' },
+} as const;
+
+type HoursCardProps = { form: FlightForm; simulator: boolean; onEnter: () => void };
+
+export function HoursCard({
+  form: { control, setValue, trigger },
+  simulator,
+  onEnter,
+}: HoursCardProps) {
+  const hours = useWatch({ control, name: 'hours' });
+  const { errors } = useFormState({ control, name: 'hours' });
+  const [unswitchable, setUnswitchable] = useState('');
+  const typedNow = JSON.stringify(hours);
+  const repair = errors.hours ? hoursRepair(hours, simulator) : null;
+  const { to, label } = SWITCHES[hours.mode];
+
+  const replace = (entry: HoursEntry) => {
+    setValue('hours', entry);
+    if (errors.hours) void trigger('hours');
+  };
+
+  const switchMode = () => {
+    const switched = inHoursMode(hours, to, simulator);
+    if (!switched) return setUnswitchable(typedNow);
+    replace(switched);
+    setPreferences({ hoursMode: to });
+  };
+
+  return (
+    <Card title="Hours" action={{ label, onPress: switchMode }}>
+      {unswitchable === typedNow && (
+        <Notice
+          message={
+            to === 'conditions'
+              ? 'These hours do not split into the 2408-12’s conditions, which never overlap. Change or clear them to switch.'
+              : 'Correct these hours first: each is up to 24, in tenths.'
+          }
+        />
+      )}
+      <Grid>
+        {shownHoursBoxes(hours, simulator).map((box) => (
+          <Column key={box} gap="xs">
+            <HoursInput control={control} box={box} onEnter={onEnter} />
+            {repair?.box === box && (
+              <Button
+                label={repair.label}
+                variant="tinted"
+                size="small"
+                onPress={() => replace(repair.repaired)}
+              />
+            )}
+          </Column>
+        ))}
+      </Grid>
+      {hours.mode === 'conditions' && (
+        <SliceOutcome
+          hours={hours}
+          simulator={simulator}
+          onInstrumentAtNight={(instrumentAtNight) => replace({ ...hours, instrumentAtNight })}
+        />
+      )}
+    </Card>
+  );
+}

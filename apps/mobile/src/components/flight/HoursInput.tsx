@@ -1,0 +1,43 @@
+import {
+  CATEGORY_LABELS,
+  CONDITIONS,
+  type ConditionSymbol,
+  type HoursBox,
+} from '@rotorbook/domain';
+import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import { HoursStepper } from '@/components/ui/HoursStepper';
+
+import type { FlightControl } from './flightForm';
+
+const isSymbol = (box: HoursBox): box is ConditionSymbol => box in CONDITIONS;
+
+function wordsOf(box: HoursBox): { label: string; note?: string } {
+  if (isSymbol(box)) return { label: box, note: CONDITIONS[box].meaning.toLowerCase() };
+  return {
+    label: CATEGORY_LABELS[box],
+    note: box === 'nvg' || box === 'nvs' ? 'part of night' : undefined,
+  };
+}
+
+type HoursInputProps = { control: FlightControl; box: HoursBox; onEnter: () => void };
+
+export function HoursInput({ control, box, onEnter }: HoursInputProps) {
+  // One box can cause or clear the message at another, so a change checks them all.
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: `hours.typed.${box}`, rules: { deps: 'hours' } });
+  return (
+    <HoursStepper
+      {...wordsOf(box)}
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+      enterKeyHint="done"
+      // A phone keypad's Done only puts the keypad away.
+      onSubmitEditing={Platform.OS === 'web' ? onEnter : undefined}
+    />
+  );
+}

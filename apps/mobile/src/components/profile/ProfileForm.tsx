@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  formatRange,
+  MONTH_NAMES,
+  periodOf,
+  profileFieldsSchema,
+  shortMonthName,
+} from '@rotorbook/domain';
+import { useController, useForm, useFormState } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { TaskScreen } from '@/components/shell/TaskScreen';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Grid } from '@/components/ui/Grid';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useToday } from '@/hooks/useToday';
+import { haptic } from '@/services/haptics';
+import { saveRecord } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
+
+const identitySchema = profileFieldsSchema.omit({ theme: true });
+
+export function ProfileForm() {
+  const today = useToday();
+  const profile = useLogbook((logbook) => logbook.profile);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(identitySchema),
+    defaultValues: {
+      displayName: profile.displayName,
+      rank: profile.rank,
+      birthMonth: profile.birthMonth,
+    },
+  });
+  const { field: birthMonth } = useController({ control, name: 'birthMonth' });
+  const leave = useLeaveGuard(useFormState({ control }).isDirty);
+  const { attempt, ...progress } = useAttempt();
+
+  const save = async (identity: z.output<typeof identitySchema>) => {
+    await saveRecord('profile', { ...profile, ...identity });
+    haptic('success');
+    leave();
+  };
+  const submit = () => attempt(handleSubmit(save));
+
+  return (
+    <TaskScreen
+      title="Edit profile"
+      dock={<SubmitButton label="Save profile" onPress={submit} {...progress} />}
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Name"
+          hint="Heads your reports, and finds your lines on a 2408-12"
+          autoCapitalize="words"
+          autoComplete="name"
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('rank')}
+        />
+        <FormTextField
+          control={control}
+          name="rank"
+          label="Rank"
+          placeholder="Such as CW2"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </Card>
+      <Card title="Birth month" role="group" aria-label="Birth month">
+        <Grid columns={4} minCellWidth={68}>
+          {MONTH_NAMES.map((name, index) => (
+            <Chip
+              key={name}
+              label={shortMonthName(index + 1)}
+              aria-label={name}
+              selected={birthMonth.value === index + 1}
+              onPress={() => birthMonth.onChange(index + 1)}
+            />
+          ))}
+        </Grid>
+        <Text variant="caption" tone="secondary" aria-live="polite">
+          {birthMonth.value
+            ? `Your current semiannual period is ${formatRange(periodOf(today, birthMonth.value))}.`
+            : 'Your first semiannual period starts in the month after it.'}
+        </Text>
+      </Card>
+    </TaskScreen>
+  );
+}

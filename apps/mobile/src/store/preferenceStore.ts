@@ -1,0 +1,28 @@
+import type { HoursMode } from '@rotorbook/domain';
+import { create } from 'zustand';
+
+import { deviceStorage } from '@/data/deviceStorage';
+import { readStored, toStoredText } from '@/data/storedFormat';
+
+type Preferences = {
+  /** The way of entering hours that was chosen last. */
+  hoursMode: HoursMode;
+  /** The users who put the first-run card away. */
+  setupHiddenBy: string[];
+};
+
+const KEY = 'preferences';
+
+/** Conveniences of this device, never synced. */
+export const usePreferences = create<Preferences>((set) => {
+  void readStored<Preferences>(deviceStorage, KEY).then((stored) => {
+    if (stored && stored !== 'unreadable') set(stored);
+  });
+  return { hoursMode: 'categories', setupHiddenBy: [] };
+});
+
+export function setPreferences(change: Partial<Preferences>): void {
+  usePreferences.setState(change);
+  // One that cannot be stored still holds until the app restarts.
+  deviceStorage.set(KEY, toStoredText(usePreferences.getState())).catch(() => undefined);
+}
