@@ -39,9 +39,10 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-/** An empty database of its own, on the PostgreSQL server that development uses. */
-export async function createScratchDatabase() {
+/** A new database on development's PostgreSQL server: empty, or a copy of one that is not in use. */
+export async function createScratchDatabase(copyOf?: string) {
   const url = withName(DEV_DATABASE_URL, `rotorbook_scratch_${randomBytes(6).toString('hex')}`);
-  await administer('create database ??', url);
+  if (copyOf) await administer('create database ?? template ??', url, copyOf);
+  else await administer('create database ??', url);
   return { url, drop: () => administer('drop database if exists ?? with (force)', url) };
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { createApi, type Api } from '@rotorbook/client';
-import { PROFILE_ID, type Entitlement, type KindedRecord, type Logbook } from '@rotorbook/domain';
+import type { Entitlement, Logbook } from '@rotorbook/domain';
 import type { ServerContext } from '@rotorbook/server/context';
 import { ensureUser } from '@rotorbook/server/modules/account/account.queries';
 import type { User } from '@rotorbook/server/modules/account/account.types';
@@ -11,6 +11,8 @@ import {
   saveSubscription,
 } from '@rotorbook/server/modules/billing/entitlement.queries';
 import { writeLogbook } from '@rotorbook/server/modules/logbook/logbook.service';
+
+import { recordsOfLogbook } from './sample/logbookRecords';
 
 export type PilotOptions = {
   email?: string;
@@ -22,26 +24,6 @@ export type PilotOptions = {
 export type Pilot = { id: string; email: string; token: string; api: Api };
 
 const YEAR_MS = 365 * 24 * 60 * 60_000;
-
-export function recordsOfLogbook(logbook: Partial<Logbook>, now: Date): KindedRecord[] {
-  const {
-    profile,
-    aircraft = [],
-    tags = [],
-    requirements = [],
-    broughtForward = [],
-    flights = [],
-  } = logbook;
-  const stamp = { id: PROFILE_ID, updatedAt: now.toISOString(), deleted: false };
-  return [
-    ...(profile ? [{ kind: 'profile' as const, record: { ...profile, ...stamp } }] : []),
-    ...aircraft.map((record) => ({ kind: 'aircraft' as const, record })),
-    ...tags.map((record) => ({ kind: 'tag' as const, record })),
-    ...requirements.map((record) => ({ kind: 'requirement' as const, record })),
-    ...broughtForward.map((record) => ({ kind: 'brought_forward' as const, record })),
-    ...flights.map((record) => ({ kind: 'flight' as const, record })),
-  ];
-}
 
 async function entitle({ db, now }: ServerContext, user: User, given: Partial<Entitlement>) {
   if (given.kind === 'lifetime') return grantLifetime(db, [user.email]);

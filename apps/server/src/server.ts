@@ -1,12 +1,13 @@
 import compress from '@fastify/compress';
-import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
 import { guardRoutes } from './http/access';
 import { sendError, sendNotFound } from './http/errors';
+import { protectResponses } from './http/headers';
 import { loggingOptions } from './http/logging';
+import { describeRoutes } from './http/openApi';
 import { accountRoutes } from './modules/account/account.routes';
 import { billingRoutes } from './modules/billing/billing.routes';
 import { healthRoutes } from './modules/health/health.routes';
@@ -14,6 +15,7 @@ import { importsRoutes } from './modules/imports/imports.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
 import { syncRoutes } from './modules/sync/sync.routes';
 import { unitsRoutes } from './modules/units/units.routes';
+import { webRoutes } from './modules/web/web.routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const UPLOAD_DEADLINE_MS = 5 * 60_000;
@@ -33,13 +35,10 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
 
-  app.register(cors, {
-    origin: config.allowedOrigins,
-    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    maxAge: 7200,
-  });
+  protectResponses(app, config);
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   guardRoutes(app, context);
+  describeRoutes(app);
 
   app.register(healthRoutes, { context });
   app.register(accountRoutes, { context });
@@ -48,5 +47,6 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.register(importsRoutes, { context });
   app.register(reportsRoutes, { context });
   app.register(unitsRoutes, { context });
+  app.register(webRoutes, { context });
   return app;
 }

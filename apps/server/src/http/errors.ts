@@ -38,7 +38,7 @@ export function sendError(
   if (status >= 500) request.log.error({ err: cause ?? error }, code);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  return reply.status(status).send({ code, message });
+  return reply.status(status).header('cache-control', 'no-store').send({ code, message });
 }
 
 export function sendNotFound(request: FastifyRequest, reply: FastifyReply): FastifyReply {

@@ -63,10 +63,14 @@ export function settlePush(
     today: latestDayOnEarth(now),
   };
 
-  // Kind by kind, so that a flight may come before its new aircraft in the push.
+  // Kind by kind and merges last, so that a change may come before what it points to.
+  const changes = [
+    ...push.changes.filter((each) => !each.mergedInto),
+    ...push.changes.filter((each) => each.mergedInto),
+  ];
   const verdicts = new Map<SentChange, Verdict>();
   for (const kind of RECORD_KINDS) {
-    for (const change of push.changes) {
+    for (const change of changes) {
       if (change.kind === kind) verdicts.set(change, settleChange(kind, change, settling));
     }
   }

@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('users', (table) => {
-    table.uuid('id').primary().defaultTo(db.raw('gen_random_uuid()'));
+    table.uuid('id').primary();
     table.text('email').notNullable().unique();
     table.text('display_name').notNullable().defaultTo('');
     table.text('rank').notNullable().defaultTo('');
@@ -16,6 +16,12 @@ export async function up(db: Knex): Promise<void> {
     table.jsonb('kind_revisions').notNullable().defaultTo('{}');
     table.timestamp('created_at').notNullable().defaultTo(db.fn.now());
     table.check('email = lower(email)');
+  });
+
+  // How many accounts have been deleted in each of 4,096 groups of addresses. It names nobody.
+  await db.schema.createTable('deletion_counts', (table) => {
+    table.text('address_group').primary();
+    table.integer('deletions').notNullable();
   });
 
   await db.schema.createTable('sessions', (table) => {
@@ -43,7 +49,7 @@ export async function up(db: Knex): Promise<void> {
 }
 
 export async function down(db: Knex): Promise<void> {
-  for (const table of ['rate_limits', 'sign_in_codes', 'sessions', 'users']) {
+  for (const table of ['rate_limits', 'sign_in_codes', 'sessions', 'deletion_counts', 'users']) {
     await db.schema.dropTable(table);
   }
 }

@@ -27,6 +27,6 @@ export async function deleteAccount(context: ServerContext, user: User): Promise
     await releaseUnitsOf(trx, user.id);
     await releaseBillingOf({ db: trx }, user);
     await deleteCode(trx, user.email);
-    await deleteUser(trx, user.id);
+    await deleteUser(trx, user);
   });
 }

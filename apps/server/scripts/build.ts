@@ -1,0 +1,20 @@
+import { rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+import manifest from '../package.json' with { type: 'json' };
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts', 'src/workers/worker.ts', 'src/cli/grantLifetime.ts'],
+  entryNames: '[name]',
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  sourcemap: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  // Our own packages are TypeScript source, so they go in. The others load from node_modules.
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@rotorbook/')),
+});

@@ -1,0 +1,127 @@
+import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { createScratchDatabase } from '@rotorbook/dev/scratchDatabase';
+import { bundleServer, startServerProcess } from '@rotorbook/dev/serverProcess';
+import { startStack } from '@rotorbook/dev/stack';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+
+import { apiAt, edit, follower, outcomesOf, pullAll, push } from './support/syncCalls';
+
+let stack;
+beforeAll(async () => void ([stack] = await Promise.all([startStack(), bundleServer()])));
+afterAll(() => stack.stop());
+
+const hawk = anAircraft();
+const newFlight = (fields = {}) => edit('flight', aFlight({ aircraftId: hawk.id, ...fields }));
+const newPilot = () => stack.createPilot({ logbook: { aircraft: [hawk] } });
+const PATIENTLY = { timeout: 20_000 };
+
+async function launch(settings = {}) {
+  const server = await startServerProcess({ ...stack.settings, ...settings });
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
+}
+
+/** Starts a push and holds it after its flights are written, before it commits. */
+async function stallPush(api, changes) {
+  const blocker = await stack.context.db.transaction();
+  await blocker.raw('lock table settled_changes in exclusive mode');
+  const reply = push(api, changes).catch((failure) => failure);
+  const waiting = () =>
+    blocker('pg_locks').whereRaw(`relation = 'settled_changes'::regclass and not granted`);
+  await expect.poll(waiting, PATIENTLY).toHaveLength(1);
+  return { reply, release: () => blocker.commit() };
+}
+
+describe('one process', () => {
+  it('will not start without a setting, and names it', async () => {
+    await expect(launch({ SMTP_HOST: '' })).rejects.toThrow(
+      /exited with 1:.*\nSMTP_HOST is not set/,
+    );
+  });
+
+  it('keeps nothing of a push that it is killed in, and takes the retry once', async () => {
+    const [pilot, server] = await Promise.all([newPilot(), launch()]);
+    const changes = Array.from({ length: 50 }, () => newFlight());
+    const { reply, release } = await stallPush(apiAt(server, pilot), changes);
+
+    await server.stop('SIGKILL');
+    await release();
+
+    expect(await reply).toMatchObject({ kind: 'offline' });
+    expect((await pullAll(pilot.api)).live('flight')).toHaveLength(0);
+    expect(outcomesOf(await push(pilot.api, changes))).toEqual(Array(50).fill('applied'));
+    expect((await pullAll(pilot.api)).live('flight')).toHaveLength(50);
+  });
+
+  it('finishes a push before it stops on request', async () => {
+    const [pilot, server] = await Promise.all([newPilot(), launch()]);
+    const { reply, release } = await stallPush(apiAt(server, pilot), [newFlight()]);
+
+    const exitCode = server.stop();
+    await expect.poll(server.output, PATIENTLY).toContain('stopping');
+    await release();
+
+    expect(outcomesOf(await reply)).toEqual(['applied']);
+    expect(await exitCode).toBe(0);
+  });
+
+  it('runs a worker from the bundle', async () => {
+    const [pilot, server] = await Promise.all([newPilot(), launch()]);
+    const response = await fetch(`${server.url}/reports`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${pilot.token}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ type: 'summary', from: '2025-01-01', to: '2025-01-31' }),
+    });
+    expect(await response.json()).toMatchObject({ url: expect.any(String) });
+  });
+
+  it('logs no note, address, code or token, even when a write fails', async () => {
+    const [pilot, server] = await Promise.all([newPilot(), launch()]);
+    const api = apiAt(server, pilot);
+    await api.account.requestCode(pilot.email);
+    const code = stack.inbox.codeFor(pilot.email);
+    const { token } = await api.account.verifyCode(pilot.email, code);
+    await fetch(`${server.url}/${pilot.email}?token=${token}`);
+    await stack.context.db.raw(
+      `alter table flights add constraint made_to_fail check (mission <> 'Fail')`,
+    );
+    const failing = push(api, [newFlight({ mission: 'Fail', notes: 'Private remark' })]);
+    await expect(failing).rejects.toThrow('Something went wrong on the server. Try again.');
+    await server.stop();
+
+    expect(server.output()).toContain('made_to_fail');
+    for (const secret of ['Private remark', pilot.email, pilot.token, token, `"${code}`]) {
+      expect(server.output()).not.toContain(secret);
+    }
+  });
+});
+
+describe('two processes on one database', () => {
+  it('both start on an empty one', async () => {
+    const database = await createScratchDatabase();
+    onTestFinished(database.drop);
+    const servers = await Promise.all([1, 2].map(() => launch({ DATABASE_URL: database.url })));
+    for (const { url } of servers) expect((await fetch(`${url}/health/ready`)).status).toBe(200);
+  });
+
+  it('lose no record between concurrent pushes and pulls, and share their limits', async () => {
+    const [pilot, ...servers] = await Promise.all([newPilot(), launch(), launch()]);
+    const either = (turn) => apiAt(servers[turn % 2], pilot);
+
+    const device = follower({ limit: 5 });
+    let writing = true;
+    const writers = Array.from({ length: 6 }, async (_, writer) => {
+      for (let turn = 0; turn < 15; turn++) await push(either(writer + turn), [newFlight()]);
+    });
+    const written = Promise.all(writers).finally(() => (writing = false));
+    for (let turn = 0; writing; turn++) await device.pullPage(either(turn));
+    await written;
+    expect((await device.catchUp(either(0))).live('flight')).toHaveLength(90);
+
+    const asks = Array.from({ length: 12 }, (_, turn) =>
+      either(turn).account.requestCode(pilot.email),
+    );
+    const answers = await Promise.allSettled(asks);
+    expect(answers.filter(({ status }) => status === 'fulfilled')).toHaveLength(5);
+  });
+});

@@ -1,0 +1,20 @@
+import { createWorkerPool } from '@rotorbook/server/workers/pool';
+import { afterAll, expect, it } from 'vitest';
+
+const pool = createWorkerPool(new URL('support/unrulyWorker.js', import.meta.url));
+afterAll(pool.close);
+
+it('stops a job at its deadline, and runs the next', async () => {
+  await expect(pool.run('imports', 'spin', { deadlineMs: 300 })).rejects.toMatchObject({
+    code: 'too_heavy',
+  });
+  expect(await pool.run('imports', 'calm')).toBe('calm');
+});
+
+it('stops a job at its memory limit, and runs the next', async () => {
+  await expect(pool.run('imports', 'hoard')).rejects.toMatchObject({
+    code: 'too_heavy',
+    cause: { code: 'ERR_WORKER_OUT_OF_MEMORY' },
+  });
+  expect(await pool.run('imports', 'calm')).toBe('calm');
+});
