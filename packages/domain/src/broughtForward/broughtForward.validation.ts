@@ -53,7 +53,7 @@ function checkParts(entry: BroughtForwardFields, context: z.RefinementCtx): void
 
   const dutyTime = duties.reduce((sum, duty) => sum + duty.tenths, 0);
   const whole = categoryTenths(tenths, dutyTimeKind(tenths));
-  if (new Set(duties.map((duty) => duty.dutyPosition)).size < duties.length) {
+  if (new Set(duties.map((duty) => duty.dutyPosition.toLowerCase())).size < duties.length) {
     refuse('duties', 'List each duty position once');
   } else if (dutyTime > whole) {
     const [parts, flown] = [dutyTime, whole].map(formatHours);

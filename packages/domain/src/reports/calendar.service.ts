@@ -1,8 +1,10 @@
-import { partsOf, weekdayOf } from '../day/day.service';
-import type { Day, Month } from '../day/day.types';
+import { monthEnd, partsOf, weekdayOf } from '../day/day.service';
+import type { Day, DayRange, Month } from '../day/day.types';
 import type { Flight } from '../flight/flight.validation';
 import { totalTenths } from '../hours/hours.service';
-import { monthRange } from './span.service';
+import { monthRange, monthsUpTo, overlapOf } from './span.service';
+
+const MAX_CALENDAR_MONTHS = 16;
 
 /** Total tenths for each day that has a flight. */
 export function flyingDays(flights: readonly Flight[]): Map<Day, number> {
@@ -11,6 +13,12 @@ export function flyingDays(flights: readonly Flight[]): Map<Day, number> {
     days.set(date, (days.get(date) ?? 0) + totalTenths(tenths));
   }
   return days;
+}
+
+/** All of a range of about a year, and of a longer one the twelve months up to its last flight. */
+export function calendarRange(range: DayRange, lastFlown: Day): DayRange {
+  if (range.start >= monthsUpTo(monthEnd(range.end), MAX_CALENDAR_MONTHS).start) return range;
+  return overlapOf(range, monthsUpTo(monthEnd(lastFlown), 12));
 }
 
 /** A month's weeks from Sunday to Saturday, with null for the days of its neighbours. */

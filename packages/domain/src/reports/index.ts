@@ -4,7 +4,7 @@ export * from './csv.format';
 export * from './export.service';
 export * from './report.validation';
 export * from './span.service';
-export * from './totals.service';
+export { aircraftTimeOf, breakdownLabeller, summarizeFlights, totalsOf } from './totals.service';
 export * from './totals.types';
 export * from './trend.layout';
 export * from './trend.service';

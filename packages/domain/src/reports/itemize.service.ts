@@ -5,6 +5,8 @@ import type { BreakdownRow, CarriedEntry } from './totals.types';
 
 type Claim = Pick<BreakdownRow, 'key' | 'label' | 'flights' | 'aircraft' | 'sim'>;
 
+const identityOf = ({ key }: Claim) => key?.toLowerCase();
+
 function statedClaims(entry: BroughtForward, by: 'duty' | 'mission'): Claim[] {
   const claim = (key: string, kind: 'aircraft' | 'sim', tenths: number | null): Claim[] =>
     tenths === null ? [] : [{ key, label: key, flights: 0, aircraft: 0, sim: 0, [kind]: tenths }];
@@ -30,7 +32,9 @@ export function itemize(
   const stated = statedClaims(entry, by);
   const statedKind = by === 'duty' ? dutyTimeKind(entry.tenths) : 'aircraft';
   const logged = covered[by].map((row) =>
-    stated.some(({ key }) => key === row.key) ? { ...row, [statedKind]: 0 } : row,
+    stated.some((claim) => identityOf(claim) === identityOf(row))
+      ? { ...row, [statedKind]: 0 }
+      : row,
   );
   const rest: Claim = { ...totals, key: null, label: 'Not itemized', flights: 0 };
 
@@ -49,13 +53,13 @@ const ROW_FIGURES = ['flights', 'aircraft', 'sim', 'total', 'broughtForward'] as
 
 /** One row for each key, largest first and "Not itemized" last, without the empty ones. */
 export function joinRows(rows: readonly BreakdownRow[]): BreakdownRow[] {
-  const joined = new Map<string | null, BreakdownRow>();
+  const joined = new Map<string | undefined, BreakdownRow>();
   for (const row of rows) {
     const { key, label } = row;
     const empty = { key, label, flights: 0, aircraft: 0, sim: 0, total: 0, broughtForward: 0 };
-    const sum = joined.get(key) ?? empty;
+    const sum = joined.get(identityOf(row)) ?? empty;
     for (const figure of ROW_FIGURES) sum[figure] += row[figure];
-    joined.set(key, sum);
+    joined.set(identityOf(row), sum);
   }
   return [...joined.values()]
     .filter((row) => row.total > 0 || row.flights > 0)

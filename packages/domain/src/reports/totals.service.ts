@@ -11,7 +11,7 @@ import {
   type Totals,
 } from './totals.types';
 
-export const BREAKDOWN_FIELDS = {
+const BREAKDOWN_FIELDS = {
   aircraft: 'aircraftId',
   duty: 'dutyPosition',
   mission: 'mission',
@@ -42,15 +42,17 @@ export function sumTotals(parts: readonly Totals[]): Totals {
   return sum;
 }
 
+/** "Medevac" and "MEDEVAC" are one group, as they are to a filter, under the first spelling met. */
 export function groupFlights(flights: readonly Flight[], by: Breakdown): Map<string, Flight[]> {
   const field = BREAKDOWN_FIELDS[by];
-  const groups = new Map<string, Flight[]>();
+  const groups = new Map<string, [string, Flight[]]>();
   for (const flight of flights) {
-    const group = groups.get(flight[field]);
-    if (group) group.push(flight);
-    else groups.set(flight[field], [flight]);
+    const key = flight[field].toLowerCase();
+    const group = groups.get(key);
+    if (group) group[1].push(flight);
+    else groups.set(key, [flight[field], [flight]]);
   }
-  return groups;
+  return new Map(groups.values());
 }
 
 /** Gives the name that each key of a breakdown goes by. */

@@ -13,7 +13,7 @@ import {
   overlapOf,
   yearRange,
 } from './span.service';
-import { BREAKDOWN_FIELDS, breakdownLabeller } from './totals.service';
+import { breakdownLabeller, groupFlights } from './totals.service';
 import type { Breakdown } from './totals.types';
 import type { FlightTrend, Trend, TrendBar, TrendEntry, TrendSeries } from './trend.types';
 
@@ -99,11 +99,9 @@ export function flightTrend(
   by: Breakdown,
 ): FlightTrend {
   const charted = chartedRange(flights, range);
-  const entries = flightsDuring(flights, charted).map((flight) => ({
-    date: flight.date,
-    key: flight[BREAKDOWN_FIELDS[by]],
-    tenths: totalTenths(flight.tenths),
-  }));
+  const entries = [...groupFlights(flightsDuring(flights, charted), by)].flatMap(([key, group]) =>
+    group.map(({ date, tenths }) => ({ date, key, tenths: totalTenths(tenths) })),
+  );
   const trend = buildTrend(entries, charted, breakdownLabeller(by, aircraft));
   return { ...trend, focus: charted.start < range.start ? trend.bars.at(-1) : undefined };
 }

@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const FILES = {
   regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
@@ -16,7 +17,7 @@ const MISSING_CHARACTER = '□';
 const opened: Partial<Record<Face, Font>> = {};
 
 function open(face: Face): Font {
-  const font = openSync(createRequire(import.meta.url).resolve(FILES[face])) as Font;
+  const font = create(readFileSync(createRequire(import.meta.url).resolve(FILES[face]))) as Font;
   // PDFKit stops caching words when it is handed features, so the font applies them itself:
   // figures line up in columns, and Inter does not turn a typed "1x2" or "->" into a symbol.
   const layout = (word: string) => font.layout(word, { tnum: FIGURE.test(word), calt: false });

@@ -61,6 +61,9 @@ export function drawRangeHours(paper: Paper, { logbook, range }: ReportJob): voi
     return drawNothing(paper, `No flights in this date range, ${formatRange(range)}.`);
   }
   drawHeadline(paper, summary);
+  if (logbook.broughtForward.some((entry) => entry.asOf >= range.start)) {
+    drawParagraph(paper, 'Logged flights only. Hours brought forward count in career totals.');
+  }
   drawTrendChart(paper, flightTrend(logbook, range, 'aircraft'));
   drawBreakdowns(paper, summary);
 }

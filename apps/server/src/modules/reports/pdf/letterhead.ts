@@ -20,9 +20,10 @@ function drawMark(doc: PDFKit.PDFDocument, x: number, y: number): void {
   doc.roundedRect(x, y, MARK_SIZE, MARK_SIZE, 5).fill(INK.hero).save();
   doc.translate(x + MARK_SIZE / 2, y + MARK_SIZE / 2).rotate(20);
   for (let blade = 0; blade < 4; blade++) {
-    doc.rotate(90).roundedRect(2.2, -0.9, 5.6, 1.8, 0.9).fill(INK.onHero);
+    doc.rotate(90).roundedRect(1.5, -0.6, 5.4, 1.2, 0.6).fill(INK.onHero);
   }
-  doc.circle(0, 0, 1.2).fill(INK.onHero).restore();
+  doc.circle(0, 0, 0.9).lineWidth(0.6).stroke(INK.onHero);
+  doc.circle(0, 0, 7.5).lineWidth(0.4).stroke(INK.onHeroSecondary).restore();
 }
 
 /** The top of the first page. */

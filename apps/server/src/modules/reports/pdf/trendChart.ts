@@ -12,8 +12,8 @@ const LABEL_WIDTH = 24;
 const SMALL: TextStyle = { size: 7, color: INK.textSecondary };
 
 // In black and white the first two series are dark and light. The rest are told apart by hatching,
-// which leans this way, that way or both.
-const HATCHING: readonly number[][] = [[], [], [1], [-1], [1, -1]];
+// which leans, stands upright or crosses.
+const HATCHING: readonly number[][] = [[], [], [1], [0], [1, -1]];
 
 function fillSeries(paper: Paper, series: number, { x, y, width, height }: Box, opacity = 1): void {
   paper.draw((doc) => {

@@ -1,0 +1,50 @@
+import {
+  broughtForwardDraftTotal,
+  coverageWords,
+  coversFlight,
+  formatHours,
+  totalsOf,
+  type BroughtForwardDraft,
+} from '@rotorbook/domain';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Stat } from '@/components/ui/Stat';
+import { Text } from '@/components/ui/Text';
+import { useLogbook } from '@/store/logbookStore';
+
+type BroughtForwardDockProps = { busy: boolean; failure?: string; onSave: () => void };
+
+export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDockProps) {
+  const { control } = useFormContext<BroughtForwardDraft>();
+  const { errors } = useFormState({ control });
+  const [aircraftId, asOf, tenths] = useWatch({ control, name: ['aircraftId', 'asOf', 'tenths'] });
+  const flights = useLogbook((logbook) => logbook.flights);
+
+  const total = broughtForwardDraftTotal(tenths);
+  const covered = totalsOf(flights.filter((flight) => coversFlight({ aircraftId, asOf }, flight)));
+  // Until hours are typed there is nothing for the logged flights to exceed.
+  const held = total || covered.total;
+  const coverage = coverageWords(held, covered);
+  return (
+    <>
+      {failure ? <Notice tone="red" message={failure} /> : null}
+      {Object.keys(errors).length > 0 ? (
+        <FieldError message="Correct the marked fields above" />
+      ) : (
+        coverage !== null && (
+          <Text variant="caption" tone={covered.total > held ? 'amber' : 'secondary'}>
+            {coverage}
+          </Text>
+        )
+      )}
+      <Row gap="md">
+        <Stat label="Total" value={`${formatHours(total)} h`} />
+        <Button label="Save totals" grow busy={busy} onPress={onSave} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { BroughtForwardDraft } from '@rotorbook/domain';
+import { useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+
+import { NewAircraftSheet } from '@/components/catalog/NewAircraftSheet';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DateField } from '@/components/ui/DateField';
+import { useToday } from '@/hooks/useToday';
+import { useLogbook } from '@/store/logbookStore';
+
+type BroughtForwardSourceProps = { ownAircraftId?: string };
+
+/** Which aircraft the totals are for, of those that have none yet, and their date. */
+export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProps) {
+  const { control } = useFormContext<BroughtForwardDraft>();
+  const aircraft = useController({ control, name: 'aircraftId' });
+  const asOf = useController({ control, name: 'asOf' });
+  const today = useToday();
+  const fleet = useLogbook((logbook) => logbook.aircraft);
+  const entries = useLogbook((logbook) => logbook.broughtForward);
+  const [adding, setAdding] = useState(false);
+
+  const chosenId = aircraft.field.value;
+  const isOffered = (id: string) =>
+    id === ownAircraftId || id === chosenId || entries.every((entry) => entry.aircraftId !== id);
+  return (
+    <Card>
+      <ChipGroup label="Aircraft" error={aircraft.fieldState.error?.message}>
+        {fleet
+          .filter(({ id }) => isOffered(id))
+          .map(({ id, designation }) => (
+            <Chip
+              key={id}
+              label={designation}
+              selected={id === chosenId}
+              onPress={() => aircraft.field.onChange(id)}
+            />
+          ))}
+        <Chip label="New aircraft" icon="add" onPress={() => setAdding(true)} />
+      </ChipGroup>
+      <DateField
+        label="As of"
+        hint="The last day that your DA 759 covers"
+        value={asOf.field.value || null}
+        max={today}
+        onChange={asOf.field.onChange}
+        error={asOf.fieldState.error?.message}
+      />
+      <NewAircraftSheet
+        visible={adding}
+        offersCurrency={false}
+        onClose={() => setAdding(false)}
+        onCreated={({ id }) => aircraft.field.onChange(id)}
+      />
+    </Card>
+  );
+}

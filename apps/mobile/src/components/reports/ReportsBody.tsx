@@ -1,0 +1,55 @@
+import { summarizeCareer, type Logbook } from '@rotorbook/domain';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { EmptyView } from '@/components/ui/EmptyView';
+import { SideBySide } from '@/components/ui/SideBySide';
+
+import { AfterFirstPaint } from './AfterFirstPaint';
+import { BroughtForwardGroup } from './BroughtForwardGroup';
+import { CareerHero } from './CareerHero';
+import { CareerSection } from './CareerSection';
+import { ExportGroup } from './ExportGroup';
+import { GenerateReportSheet } from './GenerateReportSheet';
+import { RangeSummary } from './RangeSummary';
+import { ShortEntryNotice } from './ShortEntryNotice';
+
+type ReportsBodyProps = { logbook: Logbook };
+
+export function ReportsBody({ logbook }: ReportsBodyProps) {
+  const router = useRouter();
+  const [generating, setGenerating] = useState(false);
+  const career = summarizeCareer(logbook);
+  const lastFlown = logbook.flights[0]?.date;
+  return (
+    <>
+      <CareerHero career={career} onGenerate={() => setGenerating(true)} />
+      {career.carried.map((carried) => (
+        <ShortEntryNotice key={carried.entry.id} {...carried} />
+      ))}
+      {lastFlown ? (
+        <RangeSummary logbook={logbook} lastFlown={lastFlown} />
+      ) : (
+        <EmptyView
+          icon="bar-chart-outline"
+          title="No flights to sum up yet"
+          message="Trends start with your first flight. Earlier years can come in as totals from your DA 759."
+          actions={[
+            { label: 'Log a flight', icon: 'add', onPress: () => router.push('/flight/new') },
+            { label: 'Enter totals', onPress: () => router.push('/brought-forward/new') },
+          ]}
+        />
+      )}
+      {career.totals.total > 0 && (
+        <AfterFirstPaint>
+          <CareerSection career={career} />
+          <SideBySide>
+            <BroughtForwardGroup title="Hours brought forward" carried={career.carried} />
+            <ExportGroup />
+          </SideBySide>
+        </AfterFirstPaint>
+      )}
+      {generating && <GenerateReportSheet onClose={() => setGenerating(false)} />}
+    </>
+  );
+}
