@@ -1,7 +1,10 @@
-import { shiftDays } from '../day/day.service';
+import type { Aircraft } from '../aircraft/aircraft.validation';
+import { daysBetween, shiftDays } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
+import type { Logbook } from '../record/record.types';
 import { ruleDesignations } from '../requirement/requirement.format';
+import { countsAnyFlying } from '../requirement/requirement.service';
 import { compareText } from '../text/text.service';
 import type { AssessedRule, Readiness, StatusFlight, StatusLogbook } from './readiness.types';
 import { coversAircraft, flightsDuring } from './scope.service';
@@ -54,6 +57,18 @@ export function currencyByAircraft(readiness: Readiness, logbook: StatusLogbook)
   }));
 }
 
+/** Aircraft in use that no currency rule watches, such as those that an import has made. */
+export function untrackedAircraft(logbook: Pick<Logbook, 'aircraft' | 'requirements'>): Aircraft[] {
+  const rules = logbook.requirements.filter((rule) => rule.kind === 'currency');
+  const isTracked = (id: string) =>
+    rules.some(({ aircraftIds, category }) =>
+      aircraftIds.length > 0 ? aircraftIds.includes(id) : countsAnyFlying(category),
+    );
+  return logbook.aircraft.filter(
+    (each) => !each.archived && !each.simulator && !isTracked(each.id),
+  );
+}
+
 /** Minimums in an order that flying does not change: semiannual first, then the most hours. */
 export function minimumsOf({ items }: Pick<Readiness, 'items'>): AssessedRule[] {
   return items
@@ -69,21 +84,24 @@ export function minimumsOf({ items }: Pick<Readiness, 'items'>): AssessedRule[] 
 /** The minimum that stands for an aviator's period hours: overall hours, if they track those. */
 export function leadingMinimum(readiness: Pick<Readiness, 'items'>): AssessedRule | undefined {
   const judged = minimumsOf(readiness).filter(({ period }) => period !== null);
-  const overall = judged.find(
-    ({ rule }) => rule.category === 'aircraft' || rule.category === 'total',
-  );
+  const overall = judged.find(({ rule }) => countsAnyFlying(rule.category));
   return overall ?? judged[0];
 }
 
 export const RECENT_DAYS = 30;
 
+/** `tenthsByDay` runs from the oldest day to today. */
+type RecentFlying = { range: DayRange; flights: number; tenths: number; tenthsByDay: number[] };
+
 /** The flying of the last 30 days, today included. Flights come newest first. */
-export function recentFlying(
-  flights: readonly StatusFlight[],
-  today: Day,
-): { range: DayRange; flights: number; tenths: number } {
+export function recentFlying(flights: readonly StatusFlight[], today: Day): RecentFlying {
   const range = { start: shiftDays(today, 1 - RECENT_DAYS), end: today };
   const recent = flightsDuring(flights, range);
-  const tenths = recent.reduce((sum, flight) => sum + totalTenths(flight.tenths), 0);
-  return { range, flights: recent.length, tenths };
+  const tenthsByDay = Array<number>(RECENT_DAYS).fill(0);
+  for (const flight of recent) {
+    const index = daysBetween(range.start, flight.date);
+    tenthsByDay[index] = (tenthsByDay[index] ?? 0) + totalTenths(flight.tenths);
+  }
+  const tenths = tenthsByDay.reduce((sum, each) => sum + each, 0);
+  return { range, flights: recent.length, tenths, tenthsByDay };
 }

@@ -3,6 +3,7 @@ import type { Day, DayRange } from '../day/day.types';
 import { formatHours } from '../hours/hours.format';
 import { categoryTenths } from '../hours/hours.service';
 import { ruleDesignations, ruleHours } from '../requirement/requirement.format';
+import { countsAnyFlying } from '../requirement/requirement.service';
 import type { RuleNames } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { lastQualification } from './currency.service';
@@ -49,9 +50,7 @@ function weigh<Entry extends StatusFlight>(
   if (!coversAircraft(rule, flight)) {
     const [flown] = ruleDesignations({ aircraftIds: [flight.aircraftId] }, names);
     // Nobody expects a flight in one aircraft to keep them current in another.
-    return rule.category === 'total' || rule.category === 'aircraft'
-      ? null
-      : missed(`In the ${flown}`);
+    return countsAnyFlying(rule.category) ? null : missed(`In the ${flown}`);
   }
   const needed = rule.kind === 'currency' && !rule.accumulate ? (rule.minTenths ?? 0) : 0;
   const whole = sortie

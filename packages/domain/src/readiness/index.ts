@@ -1,13 +1,15 @@
 export * from './dashboard.service';
 export * from './evidence.service';
-export { isBehindPace } from './minimum.service';
+export { isBehindPace, lastClosedPeriod } from './minimum.service';
 export {
   formatDaysLeft,
+  formatLastFlown,
   formatPace,
   formatProgress,
   formatStatusCounts,
   formatWorstCount,
   STATUS_LABELS,
+  whatToFly,
 } from './readiness.format';
 export * from './readiness.service';
 export * from './readiness.types';

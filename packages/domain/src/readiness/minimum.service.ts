@@ -14,7 +14,7 @@ import {
 } from './scope.service';
 import { expiring, undated } from './status.service';
 
-export function progressIn(
+function progressIn(
   period: DayRange,
   rule: RequirementFields,
   flights: readonly StatusFlight[],
@@ -40,7 +40,7 @@ export function progressIn(
 }
 
 /** A logbook begun after a period says nothing about it, and must not turn its owner red. */
-export function speaksFor(
+function speaksFor(
   closed: PeriodProgress,
   rule: RequirementFields,
   flights: readonly StatusFlight[],
@@ -50,6 +50,17 @@ export function speaksFor(
     closed.loggedTenths * 2 >= closed.minTenths ||
     flights.slice(indexBefore(flights, closed.start)).some((each) => coversAircraft(rule, each))
   );
+}
+
+/** The latest period that has ended, which is the only one judged, if the logbook speaks for it. */
+export function lastClosedPeriod(
+  rule: RequirementFields,
+  flights: readonly StatusFlight[],
+  today: Day,
+  birthMonth: number,
+): PeriodProgress | null {
+  const closed = progressIn(periodBefore(today, birthMonth, rule.span), rule, flights, today);
+  return speaksFor(closed, rule, flights) ? closed : null;
 }
 
 export function isBehindPace(
@@ -77,8 +88,8 @@ export function assessMinimum(
   };
   if (period.remainingTenths === 0) return { ...open, status: 'green', standing: 'met' };
 
-  const closed = progressIn(periodBefore(today, birthMonth, rule.span), rule, flights, today);
-  return closed.remainingTenths > 0 && speaksFor(closed, rule, flights)
+  const closed = lastClosedPeriod(rule, flights, today, birthMonth);
+  return closed && closed.remainingTenths > 0
     ? { ...open, status: 'red', standing: 'missed', missedPeriod: closed }
     : { ...open, standing: 'unmet' };
 }

@@ -1,7 +1,9 @@
 import { formatDay } from '../day/day.format';
+import { daysBetween } from '../day/day.service';
 import type { Day } from '../day/day.types';
 import { formatHours } from '../hours/hours.format';
 import { categoryWord, ruleHours, ruleTagName } from '../requirement/requirement.format';
+import { countsAnyFlying } from '../requirement/requirement.service';
 import type { RuleNames } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { countOf } from '../text/text.format';
@@ -50,7 +52,7 @@ export function whatToFly(rule: RequirementFields, neededTenths: number, names: 
   const { category } = rule;
   if (neededTenths > 0) return `Fly ${ruleHours(rule, neededTenths, names)}`;
   if (category === 'tag') return `Fly ${ruleTagName(rule, names)}`;
-  if (category === null || category === 'total' || category === 'aircraft') return 'Fly once';
+  if (countsAnyFlying(category)) return 'Fly once';
   return `Fly ${categoryWord(category)} time`;
 }
 
@@ -89,6 +91,12 @@ export function formatPace(progress: PeriodProgress): string {
   if (progress.remainingTenths === 0) return 'Met';
   const pace = isBehindPace(progress) ? 'behind pace' : 'on pace';
   return `${formatHours(progress.remainingTenths)} h to go · ${pace}`;
+}
+
+/** `Last flown yesterday`, `Last flown 2 Nov 2026`. */
+export function formatLastFlown(day: Day | null, today: Day): string {
+  if (day === null) return 'Not flown yet';
+  return `Last flown ${['today', 'yesterday'][daysBetween(day, today)] ?? formatDay(day, today)}`;
 }
 
 type Tally = Pick<Readiness, 'counts'> & Partial<Pick<Readiness, 'loading'>>;

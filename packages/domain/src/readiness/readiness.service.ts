@@ -1,5 +1,6 @@
 import type { Day } from '../day/day.types';
 import { ruleTitle } from '../requirement/requirement.format';
+import { liveTagId } from '../requirement/requirement.service';
 import type { Calendar } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
@@ -49,8 +50,7 @@ export function assessInLogbook<Rule extends RequirementFields>(
   logbook: StatusLogbook,
   today: Day,
 ): AssessedRule<Rule> {
-  // Flights can still carry the id of a tag that another device has deleted.
-  const tagId = logbook.tags.some((tag) => tag.id === rule.tagId) ? rule.tagId : null;
+  const tagId = liveTagId(rule, logbook.tags);
   const calendar = { today, birthMonth: logbook.profile.birthMonth };
   const assessment =
     logbook.complete === false

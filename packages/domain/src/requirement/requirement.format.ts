@@ -3,7 +3,7 @@ import { formatHours } from '../hours/hours.format';
 import { CATEGORY_LABELS, type TimeCategory } from '../hours/hours.types';
 import { countOf, joinWords } from '../text/text.format';
 import { compactCode } from '../text/text.service';
-import { takesSimulator } from './requirement.service';
+import { countsAnyFlying, takesSimulator } from './requirement.service';
 import type { RuleNames } from './requirement.types';
 import type { RequirementFields, RequirementKind } from './requirement.validation';
 
@@ -51,7 +51,7 @@ export function ruleHours(rule: RequirementFields, tenths: number, names: RuleNa
   const hours = `${formatHours(tenths)} h`;
   const { category } = rule;
   if (category === 'tag') return `${hours} tagged ${ruleTagName(rule, names)}`;
-  if (category === null || category === 'total' || category === 'aircraft') return hours;
+  if (countsAnyFlying(category)) return hours;
   return `${hours} ${categoryWord(category)}`;
 }
 
@@ -69,14 +69,12 @@ function currencyTask(rule: RequirementFields, names: RuleNames): string {
     return rule.accumulate ? `a total of ${hours}` : `one flight of at least ${hours}`;
   }
   if (category === 'tag') return `one flight tagged ${ruleTagName(rule, names)}`;
-  if (category === null || category === 'total' || category === 'aircraft') return 'one flight';
+  if (countsAnyFlying(category)) return 'one flight';
   return `one flight with ${categoryWord(category)} time`;
 }
 
 function simulatorNote(rule: RequirementFields): string {
-  if (rule.category !== 'total' && rule.category !== 'aircraft' && rule.category !== 'tag') {
-    return '';
-  }
+  if (!countsAnyFlying(rule.category) && rule.category !== 'tag') return '';
   return takesSimulator(rule) ? ' Simulator time counts.' : ' Simulator time does not count.';
 }
 

@@ -1,15 +1,27 @@
 import { monthEnd, shiftMonths } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
 import { adjustmentFor, periodBefore } from './period.service';
-import type { Calendar } from './requirement.types';
-import type { Adjustment, RequirementFields } from './requirement.validation';
+import type { Calendar, RuleNames } from './requirement.types';
+import type { Adjustment, RequirementFields, RuleCategory } from './requirement.validation';
 
 const KEPT_HOURS_REASON = 'Set before the rule changed';
+
+/** Whether a category asks for no particular kind of time. */
+export function countsAnyFlying(
+  category: RuleCategory | null,
+): category is 'total' | 'aircraft' | null {
+  return category === null || category === 'total' || category === 'aircraft';
+}
 
 /** Whether a simulator flight can count toward the rule. A minimum's total always holds them. */
 export function takesSimulator({ kind, category, countsSimulator }: RequirementFields): boolean {
   if (category === 'total') return countsSimulator || kind === 'semiannual_min';
   return category === 'sim' || (category === 'tag' && countsSimulator);
+}
+
+/** Null once the tag is deleted, although the rule and some flights may still hold its id. */
+export function liveTagId({ tagId }: RequirementFields, tags: RuleNames['tags']): string | null {
+  return tags.some((tag) => tag.id === tagId) ? tagId : null;
 }
 
 export function withoutAdjustment<Rule extends RequirementFields>(rule: Rule, start: Day): Rule {
@@ -43,16 +55,18 @@ export function reviseRule<Rule extends RequirementFields>(
   edit: Partial<RequirementFields>,
   calendar: Calendar,
 ): Rule {
-  const revised = { ...rule, ...edit };
+  // The form has no fields for these, and another device may have changed them while it was open.
+  const { adjustments, lastDoneOn, createdOn } = rule;
+  const revised = { ...rule, ...edit, adjustments, lastDoneOn, createdOn };
   // A year starts with one of its halves, and must not inherit that half's waiver.
   if (revised.span !== rule.span) return { ...revised, adjustments: [] };
 
   const { kind, minTenths } = rule;
   if (kind !== 'semiannual_min' || !minTenths || minTenths === revised.minTenths) return revised;
   const kept = closedPeriods(rule, calendar)
-    .filter((period) => !adjustmentFor(revised, period))
+    .filter((period) => !adjustmentFor(rule, period))
     .map((period) => ({ periodStart: period.start, minTenths, reason: KEPT_HOURS_REASON }));
-  return { ...revised, adjustments: [...revised.adjustments, ...kept] };
+  return { ...revised, adjustments: [...adjustments, ...kept] };
 }
 
 /** What "Mark done" proposes: the old date plus the repeat, month end to month end. */

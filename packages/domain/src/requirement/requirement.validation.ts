@@ -17,13 +17,14 @@ export const PERIOD_SPANS = ['half_year', 'year'] as const;
 export type PeriodSpan = (typeof PERIOD_SPANS)[number];
 
 export const DEFAULT_WARN_DAYS = 30;
+export const MAX_MINIMUM_TENTHS = 9999;
 
 function wholeNumber(label: string, min: number, max: number, unit: string) {
   const message = `${label} must be from ${min} to ${formatCount(max)} ${unit}`;
   return z.int(message).min(min, message).max(max, message);
 }
 
-const minimumTenths = tenthsAmount('Minimum', 9999);
+const minimumTenths = tenthsAmount('Minimum', MAX_MINIMUM_TENTHS);
 
 export const adjustmentSchema = z.object({
   periodStart: daySchema,

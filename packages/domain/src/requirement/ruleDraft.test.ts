@@ -1,4 +1,4 @@
-import { aRequirement, aTag } from '@rotorbook/dev/sample/builders';
+import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { expect, test } from 'vitest';
 
 import {
@@ -7,10 +7,11 @@ import {
   draftOfRule,
   requirementFieldsSchema,
   ruleDraftSchema,
+  startingRule,
   suggestedRuleName,
 } from '..';
 
-const draft = (kind, typed) => ({ ...draftOfRule(aRequirement({ kind })), ...typed });
+const draft = (kind, typed) => ({ ...draftOfRule(aRequirement({ kind }), { tags: [] }), ...typed });
 
 /** The message that each field shows: its first. */
 function messagesOf(schema, input) {
@@ -43,7 +44,7 @@ test.each(['currency', 'semiannual_min', 'readiness_item'])(
   'an untouched %s is unchanged',
   (kind) => {
     const rule = requirementFieldsSchema.parse(aRequirement({ kind }));
-    expect(ruleDraftSchema([]).parse(draftOfRule(rule))).toEqual(rule);
+    expect(ruleDraftSchema([]).parse(draftOfRule(rule, { tags: [] }))).toEqual(rule);
   },
 );
 
@@ -75,6 +76,25 @@ test('the suggested name says what counts', () => {
   expect(suggest('currency', 'total')).toBe('Aircraft currency');
   expect(suggest('currency', 'tag')).toBe('Hoist');
   expect(suggest('semiannual_min', 'sim')).toBe('Simulator hours');
+});
+
+test('a rule whose tag is gone asks for another', () => {
+  const orphan = draftOfRule(aRequirement({ category: 'tag', tagId: aTag().id }), { tags: [] });
+  expect(messagesOf(ruleDraftSchema([]), orphan)).toEqual({ tagId: 'Choose a tag' });
+});
+
+test('a template starts on the aircraft last flown, and a task on the tag of its name', () => {
+  const [lima, hawk] = ['UH-60L', 'UH-60M'].map((designation) => anAircraft({ designation }));
+  const tags = [aTag({ name: 'hoist' })];
+  const logbook = aLogbook({
+    aircraft: [lima, hawk],
+    tags,
+    flights: [aFlight({ aircraftId: hawk.id })],
+  });
+  const start = (template, aircraftId) => startingRule(template, logbook, '2026-03-01', aircraftId);
+  expect(start('nvg_currency').aircraftIds).toEqual([hawk.id]);
+  expect(start('nvg_currency', lima.id).aircraftIds).toEqual([lima.id]);
+  expect(start('task_currency')).toMatchObject({ tagId: tags[0].id, aircraftIds: [] });
 });
 
 test('prorating asks for the hours, so that a blank is no waiver', () => {

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { EditRuleScreen } from '@/components/requirement/EditRuleScreen';
+
+export default function EditRequirementRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditRuleScreen key={id} id={id} />;
+}

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { RuleDetailScreen } from '@/components/requirement/RuleDetailScreen';
+
+export default function RequirementRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RuleDetailScreen key={id} id={id} />;
+}

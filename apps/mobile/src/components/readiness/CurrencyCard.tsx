@@ -1,0 +1,37 @@
+import { formatLastFlown, type CurrencyGroup } from '@rotorbook/domain';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { space } from '@/theme';
+
+import { RuleRow } from './RuleRow';
+
+type CurrencyCardProps = { group: CurrencyGroup };
+
+export function CurrencyCard({ group: { title, lastFlownOn, items } }: CurrencyCardProps) {
+  const today = useToday();
+  return (
+    <View role="group" aria-label={title}>
+      <RowGroup>
+        <Row justify="space-between" wrap style={styles.heading}>
+          <Text variant="heading" level={3}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {items[0]?.standing !== 'loading' && formatLastFlown(lastFlownOn, today)}
+          </Text>
+        </Row>
+        {items.map((item) => (
+          <RuleRow key={item.rule.id} item={item} />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { rowGap: 0, paddingHorizontal: space.md, paddingVertical: space.sm },
+});

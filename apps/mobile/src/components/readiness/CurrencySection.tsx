@@ -1,0 +1,59 @@
+import {
+  currencyByAircraft,
+  RULE_KIND_LABELS,
+  untrackedAircraft,
+  type Readiness,
+} from '@rotorbook/domain';
+
+import { newRule } from '@/components/requirement/newRule';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { useLogbook } from '@/store/logbookStore';
+
+import { CurrencyCard } from './CurrencyCard';
+
+type CurrencySectionProps = { readiness: Readiness; onCheckDay: () => void };
+
+export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps) {
+  const logbook = useLogbook();
+  const groups = currencyByAircraft(readiness, logbook);
+  const untracked = readiness.loading ? [] : untrackedAircraft(logbook);
+  const isEmpty = groups.length + untracked.length === 0;
+
+  return (
+    <>
+      <SectionHeading
+        title={RULE_KIND_LABELS.currency}
+        action={{ label: 'Check another day', onPress: onCheckDay }}
+      />
+      {groups.map((group) => (
+        <CurrencyCard key={group.aircraftIds.join()} group={group} />
+      ))}
+      {untracked.length > 0 && (
+        <RowGroup>
+          {untracked.map(({ id, designation }) => (
+            <ListRow
+              key={id}
+              title={designation}
+              subtitle="Add its currency"
+              trailing={<StatusBadge status="grey" label="Not set up" />}
+              onPress={() => newRule({ template: 'aircraft_currency', aircraft: id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {isEmpty && (
+        <RowGroup>
+          <ListRow
+            icon="add"
+            title="Add currency"
+            subtitle="Aircraft, NVG, hoist or your own"
+            onPress={() => newRule({ only: 'currency' })}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

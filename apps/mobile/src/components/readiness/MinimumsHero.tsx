@@ -1,0 +1,55 @@
+import { formatDaysLeft, formatRange, type AssessedRule } from '@rotorbook/domain';
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+
+import type { Action } from '@/components/ui/action';
+import { Divider } from '@/components/ui/Divider';
+import { Hero } from '@/components/ui/Hero';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+
+import { MinimumRow } from './MinimumRow';
+
+const SET_BIRTH_MONTH: Action = {
+  label: 'Set birth month',
+  icon: 'calendar-outline',
+  onPress: () => router.push('/edit-profile'),
+};
+
+type MinimumsHeroProps = { minimums: readonly AssessedRule[] };
+
+/** The open period's minimums. Yearly ones follow the semiannual, under dates of their own. */
+export function MinimumsHero({ minimums }: MinimumsHeroProps) {
+  const dated = minimums.filter(({ period }) => period !== null);
+  const [first] = dated;
+  const firstYearly = dated.find(({ rule }) => rule.span !== first?.rule.span);
+  const needsBirthMonth = minimums.some(({ standing }) => standing === 'no_birth_month');
+
+  return (
+    <Hero
+      role="group"
+      aria-label="Minimums"
+      eyebrow={first?.period ? formatRange(first.period) : 'This period'}
+      corner={first && <Text weight="bold">{formatDaysLeft(first.daysLeft ?? 0)}</Text>}
+      actions={needsBirthMonth ? [SET_BIRTH_MONTH] : undefined}
+    >
+      {needsBirthMonth && (
+        <Text tone="secondary">Your birth month sets the dates of each period.</Text>
+      )}
+      {minimums.map((item) => (
+        <Fragment key={item.rule.id}>
+          {item === firstYearly && item.period && (
+            <>
+              <Divider />
+              <Row justify="space-between" wrap>
+                <Text variant="badge">Year · {formatRange(item.period)}</Text>
+                <Text variant="badge">{formatDaysLeft(item.daysLeft ?? 0)}</Text>
+              </Row>
+            </>
+          )}
+          <MinimumRow item={item} />
+        </Fragment>
+      ))}
+    </Hero>
+  );
+}

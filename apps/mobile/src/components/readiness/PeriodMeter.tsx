@@ -1,0 +1,19 @@
+import { percentOf, type PeriodProgress, type Status } from '@rotorbook/domain';
+
+import { Meter } from '@/components/ui/Meter';
+
+type PeriodMeterProps = { label: string; progress: PeriodProgress; status?: Status };
+
+/** A period's hours, with a mark where an even pace would be while there is still time to fly. */
+export function PeriodMeter({ label, progress, status }: PeriodMeterProps) {
+  const { percent, paceTenths, minTenths, remainingTenths } = progress;
+  const hasPace = remainingTenths > 0 && paceTenths < minTenths;
+  return (
+    <Meter
+      label={label}
+      percent={percent}
+      pacePercent={hasPace ? percentOf(paceTenths, minTenths) : undefined}
+      status={status}
+    />
+  );
+}

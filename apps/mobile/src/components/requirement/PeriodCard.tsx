@@ -1,0 +1,105 @@
+import {
+  formatHours,
+  formatPace,
+  formatProgress,
+  formatRange,
+  withAdjustment,
+  withoutAdjustment,
+  type Adjustment,
+  type PeriodProgress,
+  type Requirement,
+  type Status,
+} from '@rotorbook/domain';
+import { useState } from 'react';
+
+import { PeriodMeter } from '@/components/readiness/PeriodMeter';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Column } from '@/components/ui/Column';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { toastFailure } from '@/hooks/useAttempt';
+
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { changeRule } from './ruleActions';
+
+/** Each of these asks nothing more of the period. */
+const EXCUSES = ['Waived', 'Made up', 'Not all logged here'];
+
+const TITLES = { open: 'This period', missed: 'Missed period', closed: 'Last period' };
+
+type PeriodCardProps = {
+  variant: keyof typeof TITLES;
+  rule: Requirement;
+  progress: PeriodProgress;
+  status?: Status;
+  /** Off while another day is shown, when a period may only seem to have been missed. */
+  adjustable: boolean;
+};
+
+export function PeriodCard({ variant, rule, progress, status, adjustable }: PeriodCardProps) {
+  const [prorating, setProrating] = useState(false);
+  const title = TITLES[variant];
+  const { start, remainingTenths, adjustedFor } = progress;
+  const fellShort = variant !== 'open' && remainingTenths > 0;
+
+  const adjust = (adjustment: Omit<Adjustment, 'periodStart'>) =>
+    changeRule(
+      rule,
+      withAdjustment(rule, { ...adjustment, periodStart: start }),
+      'Period adjusted',
+    );
+  const restore = () =>
+    void changeRule(rule, withoutAdjustment(rule, start), 'Adjustment removed').catch(toastFailure);
+  const prorate = () => setProrating(true);
+
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      title={title}
+      action={
+        adjustable && variant !== 'missed' ? { label: 'Adjust', onPress: prorate } : undefined
+      }
+    >
+      <Column gap="xs">
+        <Text variant="number">{formatProgress(progress)}</Text>
+        {progress.minTenths > 0 && (
+          <PeriodMeter label={title} progress={progress} status={status} />
+        )}
+        <Row justify="space-between" wrap gap="xxs">
+          <Text variant="caption" tone="secondary">
+            {formatRange(progress)}
+          </Text>
+          <Text variant="caption" weight="semibold">
+            {fellShort ? `${formatHours(remainingTenths)} h short` : formatPace(progress)}
+          </Text>
+        </Row>
+      </Column>
+      {adjustedFor !== null && (
+        <Notice
+          tone="grey"
+          message={`Adjusted: ${adjustedFor}`}
+          action={adjustable ? { label: 'Remove', onPress: restore } : undefined}
+        />
+      )}
+      {adjustable && variant === 'missed' && (
+        <ChipGroup label="If this period was settled, say how">
+          <Chip label="Prorated" onPress={prorate} />
+          {EXCUSES.map((reason) => (
+            <Chip
+              key={reason}
+              label={reason}
+              onPress={() => void adjust({ minTenths: 0, reason }).catch(toastFailure)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {prorating && (
+        <AdjustmentSheet period={progress} onSave={adjust} onClose={() => setProrating(false)} />
+      )}
+    </Card>
+  );
+}

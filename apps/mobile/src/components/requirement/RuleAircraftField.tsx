@@ -1,0 +1,44 @@
+import { useController } from 'react-hook-form';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useLogbook } from '@/store/logbookStore';
+
+import type { RuleControl } from './ruleForm.types';
+
+type RuleAircraftFieldProps = { control: RuleControl };
+
+export function RuleAircraftField({ control }: RuleAircraftFieldProps) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'aircraftIds' });
+  const fleet = useLogbook((logbook) => logbook.aircraft);
+  const offered = fleet.filter(({ id, archived }) => !archived || value.includes(id));
+  const toggle = (id: string) =>
+    onChange(value.includes(id) ? value.filter((each) => each !== id) : [...value, id]);
+
+  return (
+    <ChipGroup
+      label="Aircraft"
+      hint={value.length > 1 ? 'A flight in any one of these counts' : undefined}
+      error={fieldState.error?.message}
+    >
+      <Chip
+        label="Any aircraft"
+        multiple
+        selected={value.length === 0}
+        onPress={() => onChange([])}
+      />
+      {offered.map(({ id, designation }) => (
+        <Chip
+          key={id}
+          label={designation}
+          multiple
+          selected={value.includes(id)}
+          onPress={() => toggle(id)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,27 @@
+import type { AssessedRule } from '@rotorbook/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+
+import { MarkDoneSheet } from './MarkDoneSheet';
+
+type RuleDockProps = { item: AssessedRule; onEdit: () => void };
+
+/** The one thing that would improve this item's status. */
+export function RuleDock({ item: { rule, standing }, onEdit }: RuleDockProps) {
+  const [marking, setMarking] = useState(false);
+  if (standing === 'tag_gone') return <Button label="Choose another tag" onPress={onEdit} />;
+  if (standing === 'no_birth_month') {
+    return <Button label="Set birth month" onPress={() => router.push('/edit-profile')} />;
+  }
+  if (rule.kind !== 'readiness_item') {
+    return <Button label="Log flight" icon="add" onPress={() => router.push('/flight/new')} />;
+  }
+  return (
+    <>
+      <Button label="Mark done" icon="checkmark" onPress={() => setMarking(true)} />
+      {marking && <MarkDoneSheet rule={rule} onClose={() => setMarking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { NewTagSheet } from '@/components/catalog/NewTagSheet';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useLogbook } from '@/store/logbookStore';
+
+import type { RuleControl } from './ruleForm.types';
+
+type RuleTagFieldProps = { control: RuleControl };
+
+export function RuleTagField({ control }: RuleTagFieldProps) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'tagId' });
+  const tags = useLogbook((logbook) => logbook.tags);
+  const [creating, setCreating] = useState(false);
+  return (
+    <>
+      <ChipGroup label="Tag" error={fieldState.error?.message}>
+        {tags
+          .filter(({ id, archived }) => !archived || id === value)
+          .map(({ id, name }) => (
+            <Chip key={id} label={name} selected={id === value} onPress={() => onChange(id)} />
+          ))}
+        <Chip label="New tag" icon="add" onPress={() => setCreating(true)} />
+      </ChipGroup>
+      <NewTagSheet
+        visible={creating}
+        onClose={() => setCreating(false)}
+        onCreated={({ id }) => onChange(id)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  REQUIREMENT_KINDS,
+  RULE_KIND_LABELS,
+  RULE_TEMPLATES,
+  TEMPLATE_CAUTION,
+  templatesOf,
+  type RequirementKind,
+  type TemplateId,
+} from '@rotorbook/domain';
+
+import { TaskScreen } from '@/components/shell/TaskScreen';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+
+import { newRule } from './newRule';
+
+const ICONS: Record<TemplateId, IconName> = {
+  aircraft_currency: 'navigate-outline',
+  nvg_currency: 'glasses-outline',
+  nvs_currency: 'scan-outline',
+  task_currency: 'pricetag-outline',
+  aircraft_hours: 'time-outline',
+  nvg_hours: 'glasses-outline',
+  hood_hours: 'speedometer-outline',
+  unaided_night_hours: 'moon-outline',
+  simulator_hours: 'desktop-outline',
+  flight_physical: 'medkit-outline',
+  standardization_evaluation: 'clipboard-outline',
+  instrument_evaluation: 'speedometer-outline',
+  nvg_evaluation: 'glasses-outline',
+  operators_manual_exam: 'book-outline',
+};
+
+const CUSTOM: Record<RequirementKind, { title: string; subtitle: string }> = {
+  currency: { title: 'Custom currency', subtitle: 'Any kind of flying within a number of days' },
+  semiannual_min: { title: 'Custom minimum', subtitle: 'Any hours in a period or a year' },
+  readiness_item: { title: 'Custom item', subtitle: 'Anything with a due date' },
+};
+
+type TemplatePickerProps = { only?: RequirementKind };
+
+export function TemplatePicker({ only }: TemplatePickerProps) {
+  return (
+    <TaskScreen title="Add requirement">
+      <Notice message={TEMPLATE_CAUTION} />
+      {(only ? [only] : REQUIREMENT_KINDS).map((kind) => (
+        <RowGroup key={kind} title={RULE_KIND_LABELS[kind]}>
+          {templatesOf(kind).map((template) => (
+            <ListRow
+              key={template}
+              icon={ICONS[template]}
+              title={RULE_TEMPLATES[template].name}
+              subtitle={RULE_TEMPLATES[template].summary}
+              onPress={() => newRule({ template })}
+            />
+          ))}
+          <ListRow
+            icon="create-outline"
+            accent="grey"
+            {...CUSTOM[kind]}
+            onPress={() => newRule({ kind })}
+          />
+        </RowGroup>
+      ))}
+    </TaskScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { suggestedRuleName, type RequirementFields, type RuleDraft } from '@rotorbook/domain';
+import { useEffect, useRef } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { useLogbook } from '@/store/logbookStore';
+
+/** Until the aviator types a name, it follows what counts, so "NVG" never labels a day rule. */
+export function useSuggestedName(
+  { control, getValues, setValue }: UseFormReturn<RuleDraft, unknown, RequirementFields>,
+  startingName: string,
+): void {
+  const tags = useLogbook((logbook) => logbook.tags);
+  const [kind, category, tagId] = useWatch({ control, name: ['kind', 'category', 'tagId'] });
+  const suggestion = suggestedRuleName({ kind, category, tagId }, { tags });
+  const previous = useRef(suggestion || startingName);
+
+  useEffect(() => {
+    if (suggestion === '' || suggestion === previous.current) return;
+    if (['', previous.current].includes(getValues('name').trim())) {
+      setValue('name', suggestion, { shouldDirty: true });
+    }
+    previous.current = suggestion;
+  }, [suggestion, getValues, setValue]);
+}

@@ -1,0 +1,62 @@
+import type { Reminder } from '@rotorbook/domain';
+import { create } from 'zustand';
+
+import { deviceStorage } from '@/data/deviceStorage';
+import { reportFailure } from '@/services/crashReports';
+import { reminders } from '@/services/reminders';
+import type { ReminderPermission } from '@/services/reminders.types';
+
+const OFFERED_KEY = 'reminders/offered';
+
+/** Null until the system has been asked how things stand. */
+export const useReminderPermission = create<{ permission: ReminderPermission | null }>(() => ({
+  permission: null,
+}));
+
+let lastJob: Promise<void> | undefined;
+let scheduled: string | undefined;
+
+/** One at a time, so that an old plan never lands after a new one. A failure stops nothing else. */
+function inTurn(job: () => Promise<void>): Promise<void> {
+  lastJob = Promise.resolve(lastJob)
+    .then(job)
+    .catch((error: unknown) => reportFailure(error, 'reminders'));
+  return lastJob;
+}
+
+async function ask(): Promise<void> {
+  useReminderPermission.setState({ permission: await reminders.askPermission() });
+  await deviceStorage.set(OFFERED_KEY, 'yes');
+}
+
+export function turnOnReminders(): Promise<void> {
+  return inTurn(ask);
+}
+
+/** Call after saving a requirement. Only the first call on a device asks for permission. */
+export function offerReminders(): Promise<void> {
+  return inTurn(async () => {
+    if (!(await deviceStorage.get(OFFERED_KEY))) await ask();
+  });
+}
+
+export function scheduleReminders(plan: readonly Reminder[]): Promise<void> {
+  return inTurn(async () => {
+    const permission = await reminders.readPermission();
+    useReminderPermission.setState({ permission });
+    // In a new time zone the same mornings are other instants.
+    const wanted = JSON.stringify([plan, new Date().getTimezoneOffset()]);
+    if (permission !== 'on' || wanted === scheduled) return;
+    scheduled = undefined;
+    await reminders.schedule(plan);
+    scheduled = wanted;
+  });
+}
+
+/** For sign-out: whoever holds the phone next sees none of this account's items. */
+export function clearReminders(): Promise<void> {
+  return inTurn(async () => {
+    scheduled = undefined;
+    await reminders.clear();
+  });
+}
