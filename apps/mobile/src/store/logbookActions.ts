@@ -1,19 +1,13 @@
 import type { KindedRecord, RecordKind, RecordOf } from '@rotorbook/domain';
 
 import type { Edit, FieldsOf } from '@/sync/edits';
+import { LIST_OF_KIND } from '@/sync/logbookView';
+import { lastByRecord } from '@/sync/recordLists';
 
 import { currentLogbook } from './logbookSession';
 import { useLogbook } from './logbookStore';
 
 export type { Edit, FieldsOf };
-
-const LIST_OF_KIND = {
-  aircraft: 'aircraft',
-  tag: 'tags',
-  requirement: 'requirements',
-  brought_forward: 'broughtForward',
-  flight: 'flights',
-} as const;
 
 /** Stores every edit or none, and then shows them. Rejects with a message fit to show. */
 export async function saveRecords(edits: readonly Edit[]): Promise<KindedRecord[]> {
@@ -44,7 +38,7 @@ export async function syncNow(): Promise<void> {
 
 /** What this device has that the server has not: refused changes and deletions too. */
 export async function pendingRecords(): Promise<KindedRecord[]> {
-  return currentLogbook().engine.queuedRecords();
+  return [...lastByRecord(await currentLogbook().engine.queuedChanges()).values()];
 }
 
 export async function discardRefused(change: KindedRecord): Promise<void> {

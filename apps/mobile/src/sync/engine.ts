@@ -1,13 +1,14 @@
 import { CallFailure } from '@rotorbook/client';
 import type { KindedRecord } from '@rotorbook/domain';
 
+import type { QueuedChange } from '@/data/outbox';
 import { StorageFailure } from '@/data/storedFormat';
 
 import { stampEdit, type Edit } from './edits';
 import { createPublisher } from './publisher';
 import { createPuller } from './pull';
 import { createPusher } from './push';
-import { lastByRecord, recordKey } from './recordLists';
+import { recordKey } from './recordLists';
 import { createReplica } from './replica';
 import type { EngineOptions, SyncProblem } from './sync.types';
 import { untilClosed } from './untilClosed';
@@ -73,9 +74,10 @@ export function startEngine(given: EngineOptions) {
       return nextRun;
     },
 
-    async queuedRecords(): Promise<KindedRecord[]> {
+    /** Oldest first. */
+    async queuedChanges(): Promise<QueuedChange[]> {
       await replica.idle();
-      return [...lastByRecord(replica.queued()).values()];
+      return replica.queued();
     },
 
     discardRefused: (refused: KindedRecord) =>

@@ -1,6 +1,7 @@
 import {
   aircraftKey,
   compareText,
+  repointRecord,
   tagKey,
   type Aircraft,
   type KindedRecord,
@@ -35,6 +36,14 @@ export const CLOSED_LOGBOOK: LogbookView = {
   loaded: false,
   complete: false,
 };
+
+export const LIST_OF_KIND = {
+  aircraft: 'aircraft',
+  tag: 'tags',
+  requirement: 'requirements',
+  brought_forward: 'broughtForward',
+  flight: 'flights',
+} as const;
 
 type RecordsByKind = { [Kind in RecordKind]: RecordOf<Kind>[] };
 

@@ -1,0 +1,46 @@
+import { createApi, type TransportOptions } from '@rotorbook/client';
+
+import type { KeyValueStorage } from '@/data/keyValueStorage';
+import { joinOtherTabs } from '@/services/otherTabs';
+import type { OtherTabs } from '@/services/otherTabs.types';
+import { startEngine } from '@/sync/engine';
+import { CLOSED_LOGBOOK } from '@/sync/logbookView';
+import type { SyncState } from '@/sync/sync.types';
+
+export type Fetch = NonNullable<TransportOptions['fetch']>;
+
+export type DeviceOptions = {
+  pilot: { id: string; token: string };
+  baseUrl: string;
+  storage: KeyValueStorage;
+  fetch?: Fetch;
+  tabs?: OtherTabs;
+  now?: () => Date;
+  newId?: () => string;
+};
+
+export type RunningApp = Awaited<ReturnType<typeof startApp>>;
+
+/** The app's own sync engine, started on a device's storage, beside what its screens would show. */
+export async function startApp(options: DeviceOptions) {
+  const { pilot, baseUrl, fetch, storage, tabs = joinOtherTabs(pilot.id) } = options;
+  const { now = () => new Date(), newId = () => crypto.randomUUID() } = options;
+  const shown = { logbook: CLOSED_LOGBOOK, first: CLOSED_LOGBOOK, state: {} as Partial<SyncState> };
+  const engine = startEngine({
+    userId: pilot.id,
+    api: createApi({ baseUrl, fetch, getToken: () => pilot.token }).sync,
+    storage,
+    tabs,
+    now,
+    timeZone: () => 'UTC',
+    newId,
+    newChangeId: newId,
+    onLogbook(logbook) {
+      if (!shown.first.loaded) shown.first = logbook;
+      shown.logbook = logbook;
+    },
+    onState: (state) => Object.assign(shown.state, state),
+  });
+  await engine.queuedChanges();
+  return Object.assign(shown, engine);
+}
