@@ -3,13 +3,11 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { EmptyView } from '@/components/ui/EmptyView';
-import { SideBySide } from '@/components/ui/SideBySide';
 
 import { AfterFirstPaint } from './AfterFirstPaint';
 import { BroughtForwardGroup } from './BroughtForwardGroup';
 import { CareerHero } from './CareerHero';
 import { CareerSection } from './CareerSection';
-import { ExportGroup } from './ExportGroup';
 import { GenerateReportSheet } from './GenerateReportSheet';
 import { RangeSummary } from './RangeSummary';
 import { ShortEntryNotice } from './ShortEntryNotice';
@@ -43,10 +41,7 @@ export function ReportsBody({ logbook }: ReportsBodyProps) {
       {career.totals.total > 0 && (
         <AfterFirstPaint>
           <CareerSection career={career} />
-          <SideBySide>
-            <BroughtForwardGroup title="Hours brought forward" carried={career.carried} />
-            <ExportGroup />
-          </SideBySide>
+          <BroughtForwardGroup title="Hours brought forward" carried={career.carried} />
         </AfterFirstPaint>
       )}
       {generating && <GenerateReportSheet onClose={() => setGenerating(false)} />}
