@@ -9,7 +9,7 @@ export function recordsOfLogbook(logbook: Partial<Logbook>, now: Date): KindedRe
     broughtForward = [],
     flights = [],
   } = logbook;
-  const stamp = { id: PROFILE_ID, updatedAt: now.toISOString(), deleted: false };
+  const stamp = { id: PROFILE_ID, updatedAt: now.toISOString(), deleted: false } as const;
   return [
     ...(profile ? [{ kind: 'profile' as const, record: { ...profile, ...stamp } }] : []),
     ...aircraft.map((record) => ({ kind: 'aircraft' as const, record })),

@@ -41,7 +41,7 @@ export function startEngine(given: EngineOptions) {
     do {
       await pusher.push();
       // A restored server may have lost changes that it had accepted.
-      await pull({ since: pusher.cursor(), onReset: pusher.forgetAnswers });
+      await pull(pusher.cursor(), pusher.forgetAnswers);
       await pusher.settle();
     } while (pusher.hasNews());
   }

@@ -4,39 +4,55 @@ import { createCallSize } from './callSize';
 import type { Replica } from './replica';
 import type { EngineOptions } from './sync.types';
 
-type Pull = { since: string | null; onReset: () => void };
+type Pulling = {
+  since: string | null;
+  cursor: string | null;
+  /** The pages make a whole new copy, and only their end shows what the server lacks. */
+  fromStart: boolean;
+  unstored: SyncedRecord[][];
+  received: number;
+};
 
-/** Gives the function that brings the device's copy up to date, page by page. */
+/** Gives the function that brings the device's copy up to date. After a failure it carries on. */
 export function createPuller(replica: Replica, { api, now, timeZone, onState }: EngineOptions) {
   const pageSize = createCallSize(PULL_PAGE_SIZE);
-  const pageAfter = (since: string | null) =>
-    pageSize.attempt((limit) => api.pull({ since, limit, timeZone: timeZone() }));
+  let unfinished: Pulling | null = null;
 
-  return async function pull({ since, onReset }: Pull): Promise<void> {
-    const hasCopy = () => replica.copy().records.length > 0;
-    // A pull from the start is gathered apart: only its end shows what the server lacks.
-    let afresh: SyncedRecord[][] | null = replica.copy().cursor === null && hasCopy() ? [] : null;
-    let cursor = since;
-    let received = 0;
+  const hasCopy = () => replica.copy().records.length > 0;
+
+  function begin(since: string | null): Pulling {
+    const fromStart = replica.copy().cursor === null && hasCopy();
+    return { since, cursor: since, fromStart, unstored: [], received: 0 };
+  }
+
+  return async function pull(since: string | null, onReset: () => void): Promise<void> {
+    const pulling = unfinished?.since === since ? unfinished : begin(since);
+    unfinished = pulling;
 
     for (;;) {
-      const page = await pageAfter(cursor);
-      if (page.reset) onReset();
-      if (page.reset && hasCopy()) afresh = [];
-      afresh?.push(page.changes);
-      cursor = page.cursor;
-
-      if (!page.hasMore) {
-        const bookmark = { cursor, syncedAt: now().toISOString() };
-        if (afresh) return replica.replaceCopy(afresh.flat(), bookmark);
-        return replica.advanceCopy(page.changes, bookmark);
+      const { cursor, changes, hasMore, remaining, reset } = await pageSize.attempt((limit) =>
+        api.pull({ since: pulling.cursor, limit, timeZone: timeZone() }),
+      );
+      if (reset) {
+        onReset();
+        Object.assign(pulling, { fromStart: hasCopy(), unstored: [], received: 0 });
       }
+      pulling.cursor = cursor;
+      pulling.unstored.push(changes);
+      pulling.received += changes.length;
+      if (!hasMore) break;
+      onState({ progress: { received: pulling.received, total: pulling.received + remaining } });
 
-      received += page.changes.length;
-      onState({ progress: { received, total: received + page.remaining } });
-      if (afresh) continue;
-      // Half a pull is no ground for a status. A failed write is tried again with the last page.
-      await replica.advanceCopy(page.changes, { cursor, syncedAt: null }).catch(() => undefined);
+      // A whole copy changes all at once. A first one shows as it arrives, and a failed write of
+      // it is tried again with the last page.
+      if (pulling.fromStart || replica.copy().syncedAt) continue;
+      pulling.since = cursor;
+      const news = pulling.unstored.splice(0).flat();
+      await replica.advanceCopy(news, { cursor, syncedAt: null }).catch(() => undefined);
     }
+
+    unfinished = null;
+    const store = pulling.fromStart ? replica.replaceCopy : replica.advanceCopy;
+    await store(pulling.unstored.flat(), { cursor: pulling.cursor, syncedAt: now().toISOString() });
   };
 }

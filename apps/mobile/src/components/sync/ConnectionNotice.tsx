@@ -2,15 +2,18 @@ import { countOf, formatCount, percentOf } from '@rotorbook/domain';
 
 import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSyncState } from '@/store/syncStore';
 
 import { formatPending } from './syncWords';
-import { useSlowSync } from './useSlowSync';
+
+/** A routine sync ends sooner, and passes unseen. */
+const NOTICEABLE_MS = 2000;
 
 export function ConnectionNotice() {
-  const { problem, pending, progress } = useSyncState();
-  const slow = useSlowSync();
+  const { running, problem, pending, progress } = useSyncState();
+  const slow = useHasLasted(running, NOTICEABLE_MS);
   const { refreshing, onRefresh } = usePullToRefresh();
   const retry = { label: refreshing ? 'Trying…' : 'Retry', onPress: onRefresh };
 

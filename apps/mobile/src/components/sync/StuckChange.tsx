@@ -3,8 +3,8 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { toastFailure } from '@/hooks/useAttempt';
 import { confirm } from '@/store/confirmStore';
-import { showToast } from '@/store/toastStore';
 
 type StuckChangeProps = {
   title: string;
@@ -21,8 +21,7 @@ export function StuckChange({ title, reason, onFix, onDiscard }: StuckChangeProp
       confirmLabel: 'Discard change',
       destructive: true,
     });
-    if (!confirmed) return;
-    await onDiscard().catch((error: Error) => showToast(error.message, { failed: true }));
+    if (confirmed) await onDiscard().catch(toastFailure);
   }
 
   return (

@@ -1,9 +1,9 @@
 import { countOf } from '@rotorbook/domain';
-import { useState } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { toastFailure, useAttempt } from '@/hooks/useAttempt';
 import { useToday } from '@/hooks/useToday';
 import { syncNow } from '@/store/logbookActions';
 import { useSyncState } from '@/store/syncStore';
@@ -26,16 +26,10 @@ function standingOf(state: SyncState): { title: string; icon: IconName } {
 export function SyncGroup() {
   const state = useSyncState();
   const today = useToday();
-  const [asked, setAsked] = useState(false);
+  const { attempt, busy } = useAttempt();
   const { lastSyncedAt } = state;
 
-  function sync() {
-    setAsked(true);
-    syncNow()
-      .then(() => showToast('Synced'))
-      .catch((error: Error) => showToast(error.message, { failed: true }))
-      .finally(() => setAsked(false));
-  }
+  const sync = () => attempt(() => syncNow().then(() => showToast('Synced'), toastFailure));
 
   return (
     <RowGroup title="Sync">
@@ -47,7 +41,7 @@ export function SyncGroup() {
             : 'Your logbook is still loading'
         }
       />
-      <ListRow title="Sync now" icon="sync-outline" chevron={false} busy={asked} onPress={sync} />
+      <ListRow title="Sync now" icon="sync-outline" chevron={false} busy={busy} onPress={sync} />
     </RowGroup>
   );
 }
