@@ -1,5 +1,7 @@
 export * from './addresses.service';
 export * from './invitation.validation';
+export * from './order.service';
+export * from './progress.service';
 export * from './reach.service';
 export * from './roster.csv';
 export * from './roster.format';

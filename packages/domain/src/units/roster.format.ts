@@ -1,10 +1,22 @@
 import { formatHours } from '../hours/hours.format';
 import { STATUS_LABELS } from '../readiness/readiness.format';
-import { countOf } from '../text/text.format';
+import { formatDaysAgo } from '../tag/tag.format';
+import { formatCount } from '../text/text.format';
+import { STALE_SYNC_DAYS } from './roster.service';
 import type { RosterAviator, RosterItem, RosterStatus } from './roster.validation';
+
+export const UNCONFIRMED_MEANING = `Unconfirmed means good by what was last synced, which was over ${STALE_SYNC_DAYS} days ago.`;
 
 export function rosterStatusLabel(status: RosterStatus): string {
   return status === 'unconfirmed' ? 'Unconfirmed' : STATUS_LABELS[status];
+}
+
+/** `4 due soon`. */
+export function formatRosterCount(
+  counts: Record<RosterStatus, number>,
+  status: RosterStatus,
+): string {
+  return `${formatCount(counts[status])} ${rosterStatusLabel(status).toLowerCase()}`;
 }
 
 /** `NVG currency · 4 days over`. */
@@ -14,11 +26,14 @@ export function describeMostUrgent({ items: [item] }: RosterAviator): string {
 
 /** `Today`, `23 days ago`, `Never`. */
 export function describeLastSync({ daysSinceSync }: Pick<RosterAviator, 'daysSinceSync'>): string {
-  if (daysSinceSync === null) return 'Never';
-  return ['Today', 'Yesterday'][daysSinceSync] ?? `${countOf(daysSinceSync, 'day')} ago`;
+  return daysSinceSync === null ? 'Never' : formatDaysAgo(daysSinceSync);
 }
 
 /** `NVG currency`, or for a minimum `Aircraft hours · 9.0 h to go`. */
 export function describeShortfall({ title, period }: RosterItem): string {
   return period ? `${title} · ${formatHours(period.remainingTenths)} h to go` : title;
+}
+
+export function describeNoShortfalls(daysAhead: number): string {
+  return `Nothing that these aviators track has expired, expires within ${daysAhead} days or is behind pace.`;
 }

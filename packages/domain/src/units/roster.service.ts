@@ -2,12 +2,7 @@ import { aircraftKey } from '../aircraft/aircraft.service';
 import type { Status } from '../readiness/readiness.types';
 import { worstStatus } from '../readiness/status.service';
 import { compareText } from '../text/text.service';
-import {
-  ROSTER_STATUSES,
-  type RosterAviator,
-  type RosterItem,
-  type RosterStatus,
-} from './roster.validation';
+import { type RosterAviator, type RosterItem, type RosterStatus } from './roster.validation';
 
 export const STALE_SYNC_DAYS = 14;
 
@@ -76,42 +71,7 @@ export function scopeRoster(
   });
 }
 
-const NAME_SUFFIX = /[\s,]+(jr|sr|ii|iii|iv)\.?$/;
-
-/** Surname first, from `CW3 Marisol Reyes` and `CW3 Reyes, Marisol` alike. */
-export function surnameKey(name: string): string {
-  const [beforeComma = ''] = name.toLowerCase().replace(NAME_SUFFIX, '').split(',');
-  return `${beforeComma.slice(beforeComma.lastIndexOf(' ') + 1).normalize('NFD')} ${name}`;
-}
-
-export const ROSTER_SORTS = ['status', 'name', 'hours', 'sync'] as const;
-export type RosterSort = (typeof ROSTER_SORTS)[number];
-
-function periodShare(aviator: RosterAviator): number {
-  const period = leadingItem(aviator)?.period;
-  return period?.minTenths ? period.loggedTenths / period.minTenths : Number.MAX_VALUE;
-}
-
-const silence = ({ daysSinceSync }: Synced) => daysSinceSync ?? Number.MAX_VALUE;
-
 /** The day that an item fell, or falls, due. Blank for one that has never been satisfied. */
 export function dueDayOf(item: RosterItem | undefined): string {
   return item?.missedOn ?? item?.expiresOn ?? '';
-}
-
-/** Each puts first whoever most needs a look. */
-const COMPARISONS: Record<RosterSort, (a: RosterAviator, b: RosterAviator) => number> = {
-  status: (a, b) =>
-    ROSTER_STATUSES.indexOf(rosterStatus(a)) - ROSTER_STATUSES.indexOf(rosterStatus(b)) ||
-    compareText(dueDayOf(a.items[0]), dueDayOf(b.items[0])),
-  name: () => 0,
-  hours: (a, b) => periodShare(a) - periodShare(b),
-  sync: (a, b) => silence(b) - silence(a),
-};
-
-export function sortRoster(aviators: readonly RosterAviator[], by: RosterSort): RosterAviator[] {
-  return aviators
-    .map((aviator) => ({ aviator, key: surnameKey(aviator.name) }))
-    .sort((a, b) => COMPARISONS[by](a.aviator, b.aviator) || compareText(a.key, b.key))
-    .map(({ aviator }) => aviator);
 }

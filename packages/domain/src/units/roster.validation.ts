@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Day } from '../day/day.types';
 import { daySchema } from '../day/day.validation';
 import { TIME_FIELDS } from '../hours/hours.types';
 import { STATUSES } from '../readiness/readiness.types';
@@ -23,6 +24,11 @@ export const rosterQuerySchema = z.object({
   /** The day to judge, with no more flying before it. Left out, each aviator's own today. */
   on: daySchema.optional(),
 });
+
+/** No past day is judged: hours compared from one day to the next would show single flights. */
+export function laterDaySchema(today: Day) {
+  return z.object({ on: daySchema.refine((on) => on >= today, 'Choose today or a later day') });
+}
 
 const rosterItemSchema = z.object({
   id: z.string(),
@@ -111,6 +117,7 @@ export const unitsOverviewSchema = z.object({
   range,
   /** Counts an aviator once, however many of the units they are in. */
   all: unitFiguresSchema,
+  aircraft: unitHoursSchema.shape.aircraft,
   units: z.array(unitFiguresSchema.extend({ id: z.string(), name: z.string() })),
 });
 

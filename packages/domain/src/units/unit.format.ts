@@ -21,6 +21,9 @@ export const UNIT_SHARING = {
 export const MANAGER_POWERS =
   'A manager sees the readiness and hours of the unit’s aviators, and can invite and remove people. Your own logbook is not shared.';
 
+export const DISSOLVE_WARNING =
+  'Every membership and invitation ends, and this cannot be undone. Nobody’s logbook is touched.';
+
 type Person = { displayName: string; rank: string; email: string };
 
 /** `CW3 Marisol Reyes`, or the address of someone who has given no name. */

@@ -43,6 +43,7 @@ export function overviewOf(
     return {
       range: hours.range,
       all: figuresOf(assessed),
+      aircraft: hours.aircraft,
       units: units.map((unit) => ({
         ...unit,
         ...figuresOf(assessed.filter(({ unitIds }) => unitIds.includes(unit.id))),

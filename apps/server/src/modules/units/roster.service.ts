@@ -3,6 +3,7 @@ import {
   type Day,
   dayInZone,
   daysBetween,
+  laterDaySchema,
   recentFlying,
   type Roster,
   shareDetail,
@@ -24,11 +25,10 @@ import { readAsManager } from './units.service';
 const AVIATORS_AT_ONCE = 150;
 const LAST_ZONE_ON_EARTH = 'Etc/GMT+12';
 
-/** A past day is refused: hours compared from one day to the next would show single flights. */
 export function refusePastDay(context: ServerContext, on?: Day): void {
-  if (on && on < dayInZone(context.now(), LAST_ZONE_ON_EARTH)) {
-    throw new Refusal(400, 'past_day', 'Choose today or a later day.');
-  }
+  if (!on) return;
+  const { error } = laterDaySchema(dayInZone(context.now(), LAST_ZONE_ON_EARTH)).safeParse({ on });
+  if (error?.issues[0]) throw new Refusal(400, 'past_day', error.issues[0].message);
 }
 
 function withDays(context: ServerContext, aviator: SharingAviator, on?: Day): JudgedAviator {

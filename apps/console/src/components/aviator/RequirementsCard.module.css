@@ -1,0 +1,22 @@
+.group h3 {
+  padding-bottom: var(--space-xs);
+  color: var(--text-secondary);
+  font: 600 var(--type-badge);
+}
+
+.group li {
+  display: grid;
+  gap: 2px;
+  padding: 10px 0;
+  border-top: 1px solid var(--hairline);
+  overflow-wrap: anywhere;
+  break-inside: avoid;
+}
+
+.head {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-xs);
+  font-weight: 600;
+}

@@ -1,0 +1,15 @@
+import { peopleOutline } from 'ionicons/icons';
+
+import { InviteButton } from '../members/InviteButton';
+import { Placard } from '../ui/Placard';
+
+export function NoAviators() {
+  return (
+    <Placard
+      icon={peopleOutline}
+      title="No aviators yet"
+      line="Invite your aviators by e-mail. Each appears here as soon as they accept."
+      action={<InviteButton label="Invite aviators" />}
+    />
+  );
+}

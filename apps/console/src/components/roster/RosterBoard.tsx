@@ -1,0 +1,63 @@
+import {
+  countOf,
+  countRoster,
+  findByName,
+  formatCount,
+  type Roster,
+  rosterAsCsv,
+  rosterStatus,
+  scopeRoster,
+  UNCONFIRMED_MEANING,
+} from '@rotorbook/domain';
+
+import { useRosterFilters } from '../../hooks/useRosterFilters';
+import { useRosterOrder } from '../../hooks/useRosterOrder';
+import { Card } from '../ui/Card';
+import { Layout } from '../ui/Layout';
+import { NearestShortfalls } from '../shortfalls/NearestShortfalls';
+import { ExportButtons } from './ExportButtons';
+import { NoMatches } from './NoMatches';
+import { ReadinessHero } from './ReadinessHero';
+import { RosterFilters } from './RosterFilters';
+import { RosterTable } from './RosterTable';
+
+type Props = { roster: Roster };
+
+export function RosterBoard({ roster: { aviators, recentTenths } }: Props) {
+  const filters = useRosterFilters();
+  const { topic, status, summary } = filters;
+  const { inOrder } = useRosterOrder();
+  const scoped = scopeRoster(aviators, filters);
+  const counts = countRoster(scoped);
+  const shown = inOrder(
+    findByName(scoped, filters.search).filter(
+      (aviator) => !status || rosterStatus(aviator) === status,
+    ),
+  );
+
+  return (
+    <>
+      <ReadinessHero
+        counts={counts}
+        recentTenths={recentTenths}
+        scope={[filters.aircraft, topic].filter(Boolean).join(' · ')}
+        filter={filters}
+      />
+      <Layout as="aside">
+        <Card
+          title="Roster"
+          note={
+            summary &&
+            `${formatCount(shown.length)} of ${countOf(aviators.length, 'aviator')} · ${summary}`
+          }
+          actions={<ExportButtons name="roster" csv={() => rosterAsCsv(shown, topic)} />}
+        >
+          <RosterFilters aviators={aviators} byStatus />
+          {shown.length > 0 ? <RosterTable aviators={shown} topic={topic} /> : <NoMatches />}
+          {counts.unconfirmed > 0 && <p className="caption">{UNCONFIRMED_MEANING}</p>}
+        </Card>
+        <NearestShortfalls aviators={scoped} />
+      </Layout>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+.sidebar {
+  background: var(--card);
+  box-shadow: 0 0 0 1px var(--hairline);
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: var(--space-xs);
+  padding: var(--space-xs);
+  font: 700 var(--type-heading);
+}
+
+.entry {
+  display: flex;
+  align-items: center;
+  gap: var(--space-xs);
+  min-height: var(--touch);
+  padding: var(--space-xxs) var(--space-sm);
+  border-radius: var(--corner-control);
+  outline-offset: -2px;
+  color: var(--text-secondary);
+  font-weight: 600;
+}
+
+.entry > :last-child {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.entry:hover,
+.entry[aria-current='true'] {
+  background: var(--well);
+  color: var(--text);
+}
+
+.entry[aria-current='page'] {
+  background: var(--action-tint);
+  color: var(--action-text);
+}
+
+.views,
+.units {
+  display: flex;
+  gap: var(--space-xxs);
+}
+
+@media (max-width: 63.99em) {
+  .inner {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: var(--space-xxs) var(--space-xs);
+    padding: var(--space-xs) var(--space-sm);
+  }
+
+  .views {
+    order: 1;
+    width: 100%;
+  }
+
+  .units {
+    flex: 1 1 12rem;
+  }
+
+  .views,
+  .units {
+    overflow-x: auto;
+  }
+
+  .entry {
+    flex: none;
+    max-width: 16rem;
+  }
+}
+
+@media (min-width: 64em) {
+  .inner {
+    position: sticky;
+    top: 0;
+    display: flex;
+    flex-direction: column;
+    gap: var(--space-md);
+    height: 100dvh;
+    padding: var(--space-md) 14px;
+    overflow-y: auto;
+  }
+
+  .views,
+  .units {
+    flex-direction: column;
+  }
+
+  .views + .units {
+    padding-top: var(--space-md);
+    border-top: 1px solid var(--hairline);
+  }
+
+  .account {
+    margin-top: auto;
+  }
+}

@@ -1,0 +1,58 @@
+import {
+  describeShortfall,
+  formatCount,
+  type RosterAviator,
+  SHORTFALL_HORIZONS,
+  shortfallsOf,
+} from '@rotorbook/domain';
+import { chevronForwardOutline } from 'ionicons/icons';
+import { Link, useLocation } from 'react-router';
+
+import { useAviatorLink } from '../../hooks/useAviatorLink';
+import { StatusPill } from '../roster/StatusPill';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import styles from './NearestShortfalls.module.css';
+import { NoShortfalls } from './NoShortfalls';
+
+const SHOWN = 8;
+const [DAYS_AHEAD] = SHORTFALL_HORIZONS;
+
+type Props = { aviators: readonly RosterAviator[] };
+
+export function NearestShortfalls({ aviators }: Props) {
+  const linkTo = useAviatorLink();
+  const { search } = useLocation();
+  const shortfalls = shortfallsOf(aviators, DAYS_AHEAD);
+  return (
+    <div className="screen-only">
+      <Card title="Nearest shortfalls">
+        {shortfalls.length === 0 ? (
+          <NoShortfalls daysAhead={DAYS_AHEAD} />
+        ) : (
+          <ul className={styles.list}>
+            {shortfalls.slice(0, SHOWN).map(({ key, aviator, item, status, badge }) => (
+              <li key={key}>
+                <Link to={linkTo(aviator)}>
+                  <div>
+                    {aviator.name}
+                    <p className="caption">{describeShortfall(item)}</p>
+                  </div>
+                  <StatusPill status={status} label={badge} />
+                  <Icon icon={chevronForwardOutline} />
+                </Link>
+              </li>
+            ))}
+            {shortfalls.length > SHOWN && (
+              <li>
+                <Link to={{ pathname: 'shortfalls', search }} className={styles.all}>
+                  See all {formatCount(shortfalls.length)}
+                </Link>
+              </li>
+            )}
+          </ul>
+        )}
+      </Card>
+    </div>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  findByName,
+  formatCount,
+  type RosterAviator,
+  scopeRoster,
+  type Shortfall,
+  SHORTFALL_HORIZONS,
+  shortfallsAsCsv,
+  shortfallsOf,
+} from '@rotorbook/domain';
+
+import { useAddressChoice } from '../../hooks/useAddress';
+import { useRosterFilters } from '../../hooks/useRosterFilters';
+import { ExportButtons } from '../roster/ExportButtons';
+import { NoMatches } from '../roster/NoMatches';
+import { RosterFilters } from '../roster/RosterFilters';
+import { Card } from '../ui/Card';
+import { Hero } from '../ui/Hero';
+import { Segments } from '../ui/Segments';
+import { NoShortfalls } from './NoShortfalls';
+import { ShortfallTable } from './ShortfallTable';
+
+type Props = { aviators: readonly RosterAviator[] };
+
+const HORIZONS = SHORTFALL_HORIZONS.map((days) => ({ value: String(days), label: `${days} days` }));
+
+export function ShortfallBoard({ aviators }: Props) {
+  const filters = useRosterFilters();
+  const [daysAhead, setDaysAhead] = useAddressChoice('ahead', SHORTFALL_HORIZONS, 30);
+  const scoped = findByName(scopeRoster(aviators, filters), filters.search);
+  const shortfalls = shortfallsOf(scoped, daysAhead);
+
+  const count = (label: string, counts: (shortfall: Shortfall) => boolean) => ({
+    label,
+    value: formatCount(shortfalls.filter(counts).length),
+  });
+  const figures = [
+    count('Expired or missed', ({ status }) => status === 'red'),
+    count(`Due within ${daysAhead} days`, ({ status, item }) => status !== 'red' && !item.period),
+    count('Minimums at risk', ({ status, item }) => status !== 'red' && item.period !== null),
+    {
+      label: 'Aviators affected',
+      value: formatCount(new Set(shortfalls.map(({ aviator }) => aviator)).size),
+      unit: `of ${formatCount(scoped.length)}`,
+    },
+  ];
+  const nothing = filters.summary ? <NoMatches /> : <NoShortfalls daysAhead={daysAhead} />;
+
+  return (
+    <>
+      <Hero label="Summary" figures={figures} />
+      <Card
+        title={`The next ${daysAhead} days`}
+        note={filters.summary || 'Nearest expiry first'}
+        actions={
+          <>
+            <ExportButtons name="shortfalls" csv={() => shortfallsAsCsv(shortfalls)} />
+            <Segments
+              label="Look ahead"
+              value={String(daysAhead)}
+              choices={HORIZONS}
+              onChange={setDaysAhead}
+            />
+          </>
+        }
+      >
+        <RosterFilters aviators={aviators} />
+        {shortfalls.length > 0 ? <ShortfallTable shortfalls={shortfalls} /> : nothing}
+      </Card>
+    </>
+  );
+}

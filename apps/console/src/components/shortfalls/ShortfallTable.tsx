@@ -1,0 +1,62 @@
+import { dueDayOf, formatDay, formatHours, type Shortfall } from '@rotorbook/domain';
+import { Link } from 'react-router';
+
+import { useAviatorLink } from '../../hooks/useAviatorLink';
+import { LastSync } from '../roster/LastSync';
+import { StatusPill } from '../roster/StatusPill';
+import { type Column, Table } from '../ui/Table';
+
+type Props = { shortfalls: readonly Shortfall[] };
+
+const DETAILS: Column<Shortfall>[] = [
+  {
+    heading: 'Requirement',
+    cell: ({ item }) => (
+      <>
+        {item.title}
+        <p className="caption">{item.advice}</p>
+      </>
+    ),
+  },
+  {
+    heading: 'Standing',
+    cell: ({ status, badge }) => <StatusPill status={status} label={badge} />,
+  },
+  {
+    heading: 'Due',
+    cell: ({ item }) => (
+      <span className="unbroken">{dueDayOf(item) ? formatDay(dueDayOf(item)) : 'Now'}</span>
+    ),
+  },
+  {
+    heading: 'Hours needed',
+    cell: ({ item: { period } }) =>
+      period ? (
+        <>
+          <strong>{formatHours(period.remainingTenths)} h</strong>
+          <p className="caption unbroken">
+            {formatHours(period.loggedTenths)} of {formatHours(period.minTenths)} flown
+          </p>
+        </>
+      ) : (
+        <span className="caption">–</span>
+      ),
+  },
+  { heading: 'Last sync', cell: ({ aviator }) => <LastSync aviator={aviator} /> },
+];
+
+export function ShortfallTable({ shortfalls }: Props) {
+  const linkTo = useAviatorLink();
+  const who: Column<Shortfall> = {
+    heading: 'Aviator',
+    cell: ({ aviator }) => <Link to={linkTo(aviator)}>{aviator.name}</Link>,
+  };
+  return (
+    <Table
+      label="Shortfalls"
+      columns={[who, ...DETAILS]}
+      rows={shortfalls}
+      keyOf={({ key }) => key}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import styles from './SettingLine.module.css';
+
+type Props = { title: string; line: string; children?: ReactNode };
+
+export function SettingLine({ title, line, children }: Props) {
+  return (
+    <div className={styles.line}>
+      <div>
+        <h3>{title}</h3>
+        <p className="caption">{line}</p>
+      </div>
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,91 @@
+.scroller {
+  position: relative;
+  margin: 0 calc(-1 * var(--space-xs)) calc(-1 * var(--space-xs));
+  overflow-x: auto;
+}
+
+.table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+.table :is(th, td) {
+  padding: 9px var(--space-xs);
+  text-align: start;
+}
+
+.table thead th {
+  color: var(--text-secondary);
+  font: 600 var(--type-badge);
+  white-space: nowrap;
+}
+
+.table thead button {
+  --icon-size: 1.1em;
+  display: inline-flex;
+  align-items: center;
+  gap: 2px;
+  min-height: var(--touch);
+  margin: -9px 0;
+  outline-offset: -2px;
+}
+
+.table thead th[aria-sort] {
+  color: var(--text);
+}
+
+.table thead th:not([aria-sort], :hover, :focus-within) button span {
+  visibility: hidden;
+}
+
+.table tbody tr {
+  position: relative;
+  border-top: 1px solid var(--hairline);
+  break-inside: avoid;
+}
+
+.table tbody th {
+  min-width: 9rem;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+
+.table tbody th a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.table tbody tr:has(th a):hover {
+  background: color-mix(in srgb, var(--well) 55%, transparent);
+}
+
+.table [data-kind] {
+  font-variant-numeric: tabular-nums;
+  text-align: end;
+  white-space: nowrap;
+}
+
+.more {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: var(--space-xs);
+  padding: var(--space-xs);
+  border-top: 1px solid var(--hairline);
+}
+
+@media print {
+  .scroller {
+    margin: 0;
+    overflow: visible;
+  }
+
+  .table :is(th, td) {
+    padding-block: var(--space-xxs);
+  }
+
+  .table [data-kind='actions'] {
+    display: none;
+  }
+}

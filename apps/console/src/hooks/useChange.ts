@@ -1,0 +1,16 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+/** A call that changes a unit. What is on screen is read again before `onDone` hears of it. */
+export function useChange<Result, Input = void>(
+  call: (input: Input) => Promise<Result>,
+  onDone?: (result: Result) => void,
+) {
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: (input: Input) => call(input),
+    onSuccess: async (result) => {
+      await queries.invalidateQueries({ queryKey: ['units'] });
+      onDone?.(result);
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import { ROSTER_SORTS, type RosterAviator, type RosterSort, sortRoster } from '@rotorbook/domain';
+
+import { useAddressChoice } from './useAddress';
+
+export function useRosterOrder() {
+  const [by, setBy] = useAddressChoice('sort', ROSTER_SORTS, 'status');
+  const [direction, setDirection] = useAddressChoice(
+    'order',
+    ['ascending', 'descending'],
+    'ascending',
+  );
+  return {
+    inOrder(aviators: readonly RosterAviator[]) {
+      const sorted = sortRoster(aviators, by);
+      return direction === 'descending' ? sorted.reverse() : sorted;
+    },
+    /** For a column's heading. A second press turns the order round. */
+    sortOn: (column: RosterSort) => ({
+      direction: column === by ? direction : undefined,
+      onPress() {
+        setBy(column);
+        setDirection(column === by && direction === 'ascending' ? 'descending' : '');
+      },
+    }),
+  };
+}

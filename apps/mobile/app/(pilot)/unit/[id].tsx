@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { UnitScreen } from '@/components/units/UnitScreen';
+
+export default function UnitRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <UnitScreen key={id} unitId={id} />;
+}

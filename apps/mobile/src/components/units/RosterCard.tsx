@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/theme';
+
+import { RosterBadge } from './RosterBadge';
+import type { RosterLine } from './rosterLines';
+
+type RosterCardProps = { line: RosterLine; onPress: () => void };
+
+export function RosterCard({ line: { aviator, status, badge, detail }, onPress }: RosterCardProps) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Column gap="xxs">
+        <Row justify="space-between" wrap>
+          <Text weight="bold">{aviator.name}</Text>
+          <RosterBadge status={status} label={badge} />
+        </Row>
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.xs, paddingVertical: space.sm },
+});

@@ -1,0 +1,39 @@
+import {
+  describeLastSync,
+  describeMostUrgent,
+  describeShortfall,
+  isSyncStale,
+  type RosterAviator,
+  rosterStatus,
+  rosterStatusLabel,
+  type Shortfall,
+  shortfallsOf,
+  sortRoster,
+} from '@rotorbook/domain';
+
+/** A card in either list. */
+export type RosterLine = Omit<Shortfall, 'item'> & { detail: string };
+
+function withStaleness(detail: string, aviator: RosterAviator): string {
+  return isSyncStale(aviator)
+    ? `${detail}\nLast sync: ${describeLastSync(aviator).toLowerCase()}`
+    : detail;
+}
+
+export function aviatorLines(aviators: readonly RosterAviator[]): RosterLine[] {
+  return sortRoster(aviators, 'status').map((aviator) => {
+    const status = rosterStatus(aviator);
+    const detail = withStaleness(describeMostUrgent(aviator), aviator);
+    return { key: aviator.userId, aviator, status, badge: rosterStatusLabel(status), detail };
+  });
+}
+
+export function shortfallLines(
+  aviators: readonly RosterAviator[],
+  daysAhead: number,
+): RosterLine[] {
+  return shortfallsOf(aviators, daysAhead).map(({ item, ...line }) => ({
+    ...line,
+    detail: withStaleness(describeShortfall(item), line.aviator),
+  }));
+}

@@ -1,0 +1,91 @@
+import type { Day } from '@rotorbook/domain';
+
+import type { Stack } from '../stack';
+import { type AviatorSketch, sketchLogbook } from './unitAviators';
+
+type Member = AviatorSketch & { daysSinceSync?: number };
+
+const DAY_MS = 24 * 60 * 60_000;
+
+const IN_BOTH: Member = { rank: 'CW4', name: 'James Whitfield' };
+
+const UNITS: { name: string; aviators: Member[]; invited: string[] }[] = [
+  {
+    name: 'A Company',
+    aviators: [
+      IN_BOTH,
+      { rank: 'CW2', name: 'Dana Okafor', story: 'goggles_lapsed', daysSinceSync: 1 },
+      { rank: 'CW3', name: 'Miguel Serrano', story: 'second_aircraft_lapsed' },
+      { rank: '1LT', name: 'Anna Lindqvist', story: 'behind_pace', daysSinceSync: 2 },
+      { rank: 'CW2', name: 'Ren Tanaka', story: 'physical_due' },
+      { rank: 'CW2', name: 'Paweł Novak', story: 'goggles_due', daysSinceSync: 1 },
+      { rank: 'WO1', name: 'Léa Baptiste', story: 'new_to_the_app', daysSinceSync: 4 },
+      { rank: 'CW3', name: 'Tom Gallagher', daysSinceSync: 19 },
+      { rank: 'CPT', name: 'Priya Raman' },
+      { rank: 'CW2', name: 'Caleb Yazzie', daysSinceSync: 1 },
+      { rank: 'CW2', name: 'Nora Haddad' },
+      { rank: '1LT', name: 'Owen Brandt' },
+      { rank: 'CW3', name: 'Keisha Monroe', daysSinceSync: 1 },
+    ],
+    invited: ['aviator', 'delgado', 'oconnell'],
+  },
+  {
+    name: 'C Company (Medevac)',
+    aviators: [
+      IN_BOTH,
+      { rank: 'CPT', name: 'Grace Adeyemi', model: 'HH-60M' },
+      { rank: 'CW3', name: 'Luis Carrillo', model: 'HH-60M', daysSinceSync: 1 },
+      { rank: 'CW2', name: 'Hannah Voss', model: 'HH-60M', story: 'goggles_due' },
+      { rank: 'CW2', name: 'Eli Sandoval', model: 'HH-60M', story: 'goggles_lapsed' },
+      { rank: '1LT', name: 'Mei Zhou', model: 'HH-60M', story: 'behind_pace', daysSinceSync: 1 },
+      { rank: 'CW2', name: 'Isaac Thornton', model: 'HH-60M' },
+    ],
+    invited: ['ferreira'],
+  },
+];
+
+const addressOf = (name: string) => `${name}@rotorbook.test`.toLowerCase();
+
+/** Gives `manager@rotorbook.test` two units, filled through the API as a manager would fill them. */
+export async function seedUnits(stack: Stack, today: Day) {
+  const { db, now } = stack.context;
+  const profile = {
+    displayName: 'Erin Marsh',
+    rank: 'MAJ',
+    birthMonth: null,
+    theme: 'system',
+  } as const;
+  const manager = await stack.createPilot({ email: addressOf('manager'), logbook: { profile } });
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const units = await Promise.all(
+    UNITS.map(async (unit) => ({
+      ...unit,
+      ...(await manager.api.units.create({ name: unit.name })),
+    })),
+  );
+
+  async function enlist(member: Member, index: number) {
+    const email = addressOf(member.name.slice(member.name.indexOf(' ') + 1));
+    const pilot = await stack.createPilot({
+      email,
+      logbook: sketchLogbook(member, 1000 * (index + 1), today),
+    });
+    const syncedAt = new Date(now().getTime() - (member.daysSinceSync ?? 0) * DAY_MS);
+    await db('users')
+      .where({ id: pilot.id })
+      .update({ last_synced_at: syncedAt, time_zone: timeZone });
+    for (const { id } of units.filter(({ aviators }) => aviators.includes(member))) {
+      await manager.api.units.invite(id, email, 'aviator');
+      await pilot.api.units.accept(id, 'aviator');
+    }
+  }
+
+  await Promise.all([...new Set(UNITS.flatMap(({ aviators }) => aviators))].map(enlist));
+  for (const { id, invited } of units) {
+    await manager.api.units.inviteList(id, {
+      addresses: invited.map(addressOf).join(),
+      role: 'aviator',
+    });
+  }
+  return { manager, unitIds: units.map(({ id }) => id) };
+}

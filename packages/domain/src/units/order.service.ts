@@ -1,0 +1,48 @@
+import { foldText } from '../search/fold.service';
+import { compareText } from '../text/text.service';
+import { dueDayOf, leadingItem, rosterStatus } from './roster.service';
+import { ROSTER_STATUSES, type RosterAviator } from './roster.validation';
+
+/** Those whose name holds every typed word, whatever the case and accents. */
+export function findByName<Person extends { name: string }>(
+  people: readonly Person[],
+  typed: string,
+): Person[] {
+  const words = foldText(typed).split(/[\s,]+/);
+  return people.filter(({ name }) => words.every((word) => foldText(name).includes(word)));
+}
+
+const NAME_SUFFIX = /[\s,]+(jr|sr|ii|iii|iv)\.?$/;
+
+/** Surname first, from `CW3 Marisol Reyes` and `CW3 Reyes, Marisol` alike. */
+function surnameKey(name: string): string {
+  const [beforeComma = ''] = foldText(name).replace(NAME_SUFFIX, '').split(',');
+  return `${beforeComma.slice(beforeComma.lastIndexOf(' ') + 1)} ${name}`;
+}
+
+export const ROSTER_SORTS = ['status', 'name', 'hours', 'sync'] as const;
+export type RosterSort = (typeof ROSTER_SORTS)[number];
+
+function periodShare(aviator: RosterAviator): number {
+  const period = leadingItem(aviator)?.period;
+  return period?.minTenths ? period.loggedTenths / period.minTenths : Number.MAX_VALUE;
+}
+
+const silence = ({ daysSinceSync }: RosterAviator) => daysSinceSync ?? Number.MAX_VALUE;
+
+/** Each puts first whoever most needs a look. */
+const COMPARISONS: Record<RosterSort, (a: RosterAviator, b: RosterAviator) => number> = {
+  status: (a, b) =>
+    ROSTER_STATUSES.indexOf(rosterStatus(a)) - ROSTER_STATUSES.indexOf(rosterStatus(b)) ||
+    compareText(dueDayOf(a.items[0]), dueDayOf(b.items[0])),
+  name: () => 0,
+  hours: (a, b) => periodShare(a) - periodShare(b),
+  sync: (a, b) => silence(b) - silence(a),
+};
+
+export function sortRoster(aviators: readonly RosterAviator[], by: RosterSort): RosterAviator[] {
+  return aviators
+    .map((aviator) => ({ aviator, key: surnameKey(aviator.name) }))
+    .sort((a, b) => COMPARISONS[by](a.aviator, b.aviator) || compareText(a.key, b.key))
+    .map(({ aviator }) => aviator);
+}
