@@ -10,6 +10,7 @@ export type TestLogin = {
   lifetime?: boolean;
   /** The store holds a paid-up annual plan that the server has not heard of. */
   restorable?: boolean;
+  managesUnits?: boolean;
   logbook?: (today: Day) => Logbook;
 };
 
@@ -34,5 +35,10 @@ export const TEST_LOGINS: TestLogin[] = [
     subscription: { status: 'canceled', willRenew: false },
     lifetime: true,
   },
-  { email: 'manager@rotorbook.test', about: 'manages two units in the console', subscription: {} },
+  {
+    email: 'manager@rotorbook.test',
+    about: 'manages two units in the console',
+    subscription: {},
+    managesUnits: true,
+  },
 ];

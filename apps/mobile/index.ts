@@ -2,12 +2,15 @@ import { createApi } from '@rotorbook/client';
 
 import { registerRotorbook } from '@/register';
 import { startCrashReports } from '@/services/crashReports';
+import { prepareOfflineStart } from '@/services/offlineStart';
+import { serverAddress } from '@/services/serverAddress';
 import { createServerBilling } from '@/services/serverBilling';
 
-// The web build has no address of its own: it calls the server that it was loaded from.
-const baseUrl = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
+const release = !__DEV__;
+const baseUrl = serverAddress(process.env.EXPO_PUBLIC_API_URL, release);
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+if (release) prepareOfflineStart();
 
 registerRotorbook({
   connect(session) {

@@ -13,7 +13,7 @@ export function localPlans(locale: string): Plan[] {
   const { currency, minorUnits, ...amounts } = regional ?? US;
   const money = new Intl.NumberFormat(regional ? locale : 'en-US', { style: 'currency', currency });
   return (['monthly', 'annual'] as const).map((period) => ({
-    id: `rotorbook-${period}`,
+    id: `local-plan-${period}`,
     period,
     amount: amounts[period],
     localizedPrice: money.format(amounts[period] / minorUnits),

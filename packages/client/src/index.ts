@@ -1,3 +1,4 @@
 export * from './api';
 export * from './failure';
 export { CALL_DEADLINE_MS, type TransportOptions } from './transport';
+export type { ImportFile, ImportRequest } from './calls/imports.calls';

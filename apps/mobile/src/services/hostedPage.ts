@@ -1,4 +1,3 @@
-import { parse } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 /** Where a store's page sends the pilot back to: one of the app's screens. */
@@ -10,8 +9,8 @@ export function returnAddress(screen: string): string {
 export async function visitHostedPage(
   url: string,
   returnUrl: string,
-): Promise<Record<string, unknown> | null> {
+): Promise<URLSearchParams | null> {
   // A session that shares no cookies also spares iOS's "wants to sign in" prompt.
   const result = await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
-  return (result.type === 'success' && parse(result.url).queryParams) || {};
+  return result.type === 'success' ? new URL(result.url).searchParams : new URLSearchParams();
 }

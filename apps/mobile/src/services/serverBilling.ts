@@ -19,7 +19,7 @@ export function createServerBilling(api: Api): BillingService {
       const returnUrl = returnAddress('paywall');
       const { url } = await api.billing.checkout({ planId, returnUrl, locale: deviceLocale() });
       const answer = await visitHostedPage(url, returnUrl);
-      return answer && (checkoutOutcomeOf(answer.checkout) ?? 'closed');
+      return answer && (checkoutOutcomeOf(answer.get('checkout')) ?? 'closed');
     },
 
     async manage() {

@@ -1,6 +1,7 @@
 import type { Api } from '@rotorbook/client';
 
 import { forgetSession, keepSession } from '@/data/storedSession';
+import { clearDownloads } from '@/services/downloads';
 
 import { heardNow } from './accessActions';
 import { clearLogbookCache, eraseLogbook } from './logbookSession';
@@ -31,6 +32,7 @@ async function leaveDevice(clearLogbook: (userId: string) => Promise<void>): Pro
     forgetSession(session),
     clearLogbook(session.user.id),
     clearReminders(),
+    clearDownloads(),
   ]);
 }
 

@@ -34,7 +34,7 @@ export function describeEntitlement(entitlement: Entitlement): string {
   const { kind, status, currentPeriodEnd: end, willRenew } = entitlement;
   if (kind === 'lifetime') return 'Permanent access, with nothing to renew';
   const deadline = pastDueDeadline(entitlement);
-  if (deadline) return `Past due · access ends ${dayText(deadline)}`;
+  if (deadline) return `Past due · access through ${dayText(deadline)}`;
   if (status !== 'active') return status === 'canceled' ? 'Canceled' : 'Expired';
   return end ? `Active · ${willRenew ? 'renews' : 'ends'} ${dayText(end)}` : 'Active';
 }

@@ -37,7 +37,7 @@ export function SignInScreen() {
         />
       )}
       <Text variant="caption" tone="secondary" align="center">
-        A personal logbook for Army aviators, not an official record.
+        The personal logbook for Army aviators
       </Text>
     </GateScreen>
   );

@@ -1,0 +1,3 @@
+export function prepareOfflineStart(): void {
+  // A phone has the app's code installed.
+}

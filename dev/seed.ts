@@ -1,0 +1,44 @@
+import { localDay } from '@rotorbook/domain';
+import {
+  findHolder,
+  findHoldings,
+  grantLifetime,
+} from '@rotorbook/server/modules/billing/entitlement.queries';
+
+import type { StackWithDesk } from './desk/desk';
+import { TEST_LOGINS, type TestLogin } from './logins';
+import { seedUnits } from './sample/units';
+import { startStack, type Stack } from './stack';
+
+/** The local store lives in memory, so it starts from what the database remembers of it. */
+export async function restockStore({ context: { db }, store }: StackWithDesk): Promise<void> {
+  for (const { email, restorable } of TEST_LOGINS) if (restorable) store.record(email);
+  for (const user of await db('users').select('id', 'email')) {
+    const { subscription } = await findHoldings(db, user);
+    if (!subscription) continue;
+    const { kind, currentPeriodEnd } = subscription;
+    if (kind !== 'lifetime' && currentPeriodEnd)
+      store.record(user.email, { ...subscription, kind, currentPeriodEnd });
+  }
+}
+
+async function createLogin(stack: Stack, { email, ...login }: TestLogin): Promise<void> {
+  const today = localDay(new Date());
+  await stack.createPilot({
+    email,
+    entitlement: login.subscription,
+    logbook: login.logbook?.(today),
+  });
+  if (login.lifetime) await grantLifetime(stack.context.db, [email]);
+  if (login.managesUnits) await seedUnits(stack, today);
+}
+
+/** Creates the test logins that are missing, and leaves the others as they were last used. */
+export async function seedLogins(databaseUrl: string): Promise<void> {
+  // A server of its own, so that nobody can sign in to an account that is half made.
+  const stack = await startStack({ databaseUrl });
+  for (const login of TEST_LOGINS) {
+    if (!(await findHolder(stack.context.db, login.email))) await createLogin(stack, login);
+  }
+  await stack.stop();
+}

@@ -1,0 +1,149 @@
+import { generateCareer } from '@rotorbook/dev/sample/career';
+import { formatDay } from '@rotorbook/domain';
+
+import { expectAccessible } from './support/accessibility';
+import {
+  answer,
+  appPath,
+  button,
+  daysFromToday,
+  openApp,
+  openTab,
+  signInByCode,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+import { flightRows, logFlight } from './support/flights';
+
+const logbookOf = (flights) => generateCareer({ seed: 1, flights, today: daysFromToday(0) });
+
+test('check 1: a new account meets the Paywall with monthly and annual prices', async ({
+  page,
+  stack,
+}) => {
+  await page.goto(appPath());
+  await signInByCode(page, stack, 'new@rotorbook.test');
+
+  await expect(page.getByRole('radio', { name: /Monthly.*\$6\.99/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Annual.*Save 28%.*\$59\.99/ })).toBeChecked();
+  await expect(page.getByText('Signed in as new@rotorbook.test')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  await button(page, 'Restore').click();
+  await expect(page.getByText('No active subscription found for this account')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('check 2: Restore finds an annual plan and opens the Logbook', async ({ page, stack }) => {
+  stack.store.record('restore@rotorbook.test', { kind: 'annual' });
+  await page.goto(appPath());
+  await signInByCode(page, stack, 'restore@rotorbook.test');
+
+  await button(page, 'Restore').click();
+
+  await expect(page.getByRole('heading', { name: 'Logbook', exact: true })).toBeVisible();
+});
+
+test('check 3: a lifetime user with a canceled subscription goes straight in', async ({
+  page,
+  stack,
+}) => {
+  const { email } = await stack.createPilot({ entitlement: { kind: 'lifetime' } });
+  await stack.store.change(email, { status: 'canceled' });
+  await page.goto(appPath());
+  await signInByCode(page, stack, email);
+
+  await expect(page.getByRole('heading', { name: 'Logbook', exact: true })).toBeVisible();
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('group', { name: 'Subscription' })).toContainText('Lifetime');
+  await expect(button(page, 'Manage subscription')).toBeHidden();
+});
+
+test('a pilot closes checkout, is declined, pays, and later cancels', async ({ page, stack }) => {
+  await openApp(page, await stack.createPilot({ entitlement: null }), 'paywall?checkout=paid');
+  await expect(page.getByText('The store has not confirmed your payment yet')).toBeVisible();
+
+  await button(page, 'Subscribe').click();
+  await button(page, 'Close checkout').click();
+  await expect(page.getByText('Checkout was closed before payment')).toBeVisible();
+
+  await button(page, 'Subscribe').click();
+  await button(page, 'Decline the payment').click();
+  await expect(page.getByText('Your payment was declined')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await button(page, 'Subscribe').click();
+  await button(page, 'Pay').click();
+  await openTab(page, 'Profile');
+  const subscription = page.getByRole('group', { name: 'Subscription' });
+  await expect(subscription).toContainText(/Monthly.*Active · renews/);
+
+  await button(page, 'Manage subscription').click();
+  await button(page, 'Cancel at period end').click();
+  await page.getByRole('link', { name: 'Back to Rotorbook' }).click();
+  await expect(subscription).toContainText('Active · ends');
+});
+
+test('the Paywall says when the store is down or the device is offline', async ({
+  page,
+  stack,
+  context,
+}) => {
+  stack.store.down = true;
+  await openApp(page, await stack.createPilot({ entitlement: null }));
+  await expect(page.getByText('Plans could not be loaded')).toBeVisible();
+  stack.store.down = false;
+
+  await context.setOffline(true);
+  await button(page, 'Try again').first().click();
+  await expect(page.getByText('You are offline')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(button(page, 'Subscribe')).toBeVisible();
+});
+
+test('a past-due pilot is told the day that access ends', async ({ page, stack }) => {
+  const currentPeriodEnd = new Date(`${daysFromToday(-2)}T12:00`).toISOString();
+  await openApp(
+    page,
+    await stack.createPilot({ entitlement: { status: 'past_due', currentPeriodEnd } }),
+  );
+
+  await expect(page.getByText(`Access ends ${formatDay(daysFromToday(5))}`)).toBeVisible();
+});
+
+test('a flight logged as the subscription lapses waits, and syncs after paying', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot({ logbook: logbookOf(2) });
+  await openApp(page, pilot);
+  await expect(flightRows(page)).toHaveCount(2);
+  await stack.store.change(pilot.email, { status: 'expired' });
+
+  await logFlight(page, { hours: { Day: '1.1' } });
+  await expect(page.getByRole('heading', { name: 'Your logbook is safe' })).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Subscribe').click();
+  await button(page, 'Pay').click();
+  await expect(flightRows(page)).toHaveCount(3);
+  await expect.poll(() => stack.context.db('flights').where({ user_id: pilot.id })).toHaveLength(3);
+});
+
+test('a lapsed pilot exports the logbook and deletes the account', async ({ page, stack }) => {
+  const pilot = await stack.createPilot({
+    logbook: logbookOf(3),
+    entitlement: { status: 'expired' },
+  });
+  await openApp(page, pilot);
+
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export flights' }).click();
+  const chunks = await (await (await downloading).createReadStream()).toArray();
+  expect(chunks.join('').trim().split('\r\n')).toHaveLength(4);
+
+  await button(page, 'Delete account').click();
+  await answer(page, 'Delete account');
+  await expect(button(page, 'Send code')).toBeVisible();
+  expect(await stack.context.db('flights').where({ user_id: pilot.id })).toEqual([]);
+});
