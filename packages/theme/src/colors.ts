@@ -18,7 +18,7 @@ const light = {
   actionTint: '#EEF2FE',
   scrim: 'rgba(13, 27, 42, 0.48)',
   /** Laid over whatever a pointer rests on. */
-  hover: 'rgba(13, 27, 42, 0.04)',
+  hover: 'rgba(13, 43, 107, 0.03)',
   dangerFill: '#C0262D',
   /** A dark surface that floats, such as a toast. */
   raised: '#1B2B42',
@@ -38,7 +38,7 @@ const dark: Palette = {
   actionText: '#8FB0FF',
   actionTint: '#18264A',
   scrim: 'rgba(0, 0, 0, 0.64)',
-  hover: 'rgba(255, 255, 255, 0.05)',
+  hover: 'rgba(143, 176, 255, 0.04)',
   raised: '#26364F',
 };
 

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { Platform } from 'react-native';
 
 import { confirm, type Question } from '@/store/confirmStore';
 
+import { useBrowserLeave } from './useBrowserLeave';
 import { useCloseTask } from './useCloseTask';
 
 const DISCARD: Question = {
@@ -36,12 +36,7 @@ export function useLeaveGuard(
     });
   }, [navigation, unsaved]);
 
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const askFirst = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
-  }, [unsaved]);
+  useBrowserLeave(unsaved, close);
 
   return (navigate = close) => {
     released.current = true;

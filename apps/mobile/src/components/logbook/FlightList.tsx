@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDeleteFlight } from '@/components/flight/useDeleteFlight';
+import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { PAGE_INSET, space } from '@/theme';
@@ -58,6 +59,7 @@ export function FlightList({ found, header, empty }: FlightListProps) {
         renderItem={renderEntry}
         keyExtractor={keyOf}
         getItemType={kindOf}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={LET_ROWS_MOVE}

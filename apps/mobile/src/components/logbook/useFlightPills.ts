@@ -1,4 +1,10 @@
-import { CATEGORY_LABELS, formatHours, TIME_FIELDS, type Flight } from '@rotorbook/domain';
+import {
+  CATEGORY_LABELS,
+  formatHours,
+  TIME_FIELDS,
+  type Flight,
+  type Tenths,
+} from '@rotorbook/domain';
 
 import type { PillProps } from '@/components/ui/Pill';
 import { useLogbook } from '@/store/logbookStore';
@@ -14,11 +20,14 @@ export function useFlightPills({ id, tenths, tagIds }: Flight): PillProps[] {
   const marks: PillProps[] = refused
     ? [{ label: 'Not synced', icon: 'alert-circle', swatch: accents.red }]
     : [];
-  const times = TIME_FIELDS.filter((field) => tenths[field] > 0).map((field) => ({
-    label: `${CATEGORY_LABELS[field]} ${formatHours(tenths[field])}`,
-  }));
   const tags = tagIds
     .flatMap((tagId) => tagsById.get(tagId) ?? [])
     .map((tag) => ({ label: tag.name, swatch: tagSwatch(tag.color, scheme) }));
-  return [...marks, ...times, ...tags];
+  return [...marks, ...timePills(tenths), ...tags];
+}
+
+export function timePills(tenths: Tenths): PillProps[] {
+  return TIME_FIELDS.filter((field) => tenths[field] > 0).map((field) => ({
+    label: `${CATEGORY_LABELS[field]} ${formatHours(tenths[field])}`,
+  }));
 }

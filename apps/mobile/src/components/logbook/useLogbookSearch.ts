@@ -1,6 +1,6 @@
 import { countFilterChoices, readFlightFilter, type FlightFilter } from '@rotorbook/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { useFoundFlights } from './useFoundFlights';
 
@@ -19,7 +19,8 @@ export function useLogbookSearch() {
   const [filter, keepFilter] = useState<FlightFilter>(
     () => (params.filter && readFlightFilter(params.filter)) || {},
   );
-  const found = useFoundFlights(filter, useDeferredValue(query));
+  // Not deferred: FlashList changes its layout as it renders, so that must not be interrupted.
+  const found = useFoundFlights(filter, query);
   const filterCount = countFilterChoices(filter);
 
   const setFilter = (next: FlightFilter) => {
@@ -34,6 +35,6 @@ export function useLogbookSearch() {
     setFilter({});
   };
 
-  const narrowed = filterCount > 0 || found.query.trim() !== '';
+  const narrowed = filterCount > 0 || query.trim() !== '';
   return { query, setQuery, filter, setFilter, filterCount, clear, narrowed, found };
 }

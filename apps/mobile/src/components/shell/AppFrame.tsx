@@ -1,3 +1,6 @@
+// Loaded with the root layout, so that it hears the browser's Back before the router does.
+import '@/hooks/useBrowserLeave';
+
 import type { ThemeChoice } from '@rotorbook/domain';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';

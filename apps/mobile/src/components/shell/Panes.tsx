@@ -38,7 +38,7 @@ export function Panes({ tabs, tasks }: PanesProps) {
           <Pane
             key={key}
             kind="task"
-            role={wide ? 'complementary' : 'main'}
+            role="main"
             onTop={index === tasks.length - 1}
             covered={index < tasks.length - 1}
             style={[styles.task, wide && styles.beside, { width: taskWidth }]}

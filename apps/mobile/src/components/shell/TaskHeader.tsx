@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
@@ -29,16 +29,19 @@ export function TaskHeader({
   actions,
 }: TaskHeaderProps) {
   const close = useCloseTask();
+  const [actionsWidth, setActionsWidth] = useState<number>(TOUCH_TARGET);
   usePageTitle(title);
   useEscapeKey(onLeave ?? close);
   return (
     <Row style={styles.header}>
-      <IconButton
-        icon={leave === 'close' ? 'close' : 'chevron-back'}
-        label={leave === 'close' ? 'Close' : 'Back'}
-        onPress={onLeave ?? close}
-      />
-      <Column gap="none" grow>
+      <Row style={[styles.side, styles.leave, { flexBasis: actionsWidth }]}>
+        <IconButton
+          icon={leave === 'close' ? 'close' : 'chevron-back'}
+          label={leave === 'close' ? 'Close' : 'Back'}
+          onPress={onLeave ?? close}
+        />
+      </Row>
+      <Column gap="none" style={styles.words}>
         <Text
           variant="heading"
           level={1}
@@ -60,8 +63,13 @@ export function TaskHeader({
           </Text>
         ) : null}
       </Column>
-      <Row justify="flex-end" style={styles.actions}>
-        {actions}
+      <Row justify="flex-end" style={styles.side}>
+        <Row
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {actions}
+        </Row>
       </Row>
     </Row>
   );
@@ -69,5 +77,9 @@ export function TaskHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: PAGE_INSET, paddingTop: space.sm, paddingBottom: space.xs },
+  side: { flexGrow: 1 },
+  // It mirrors the actions to keep the title central, and gives way first to a long one.
+  leave: { flexShrink: 1000, minWidth: TOUCH_TARGET },
   actions: { minWidth: TOUCH_TARGET },
+  words: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { themed } from '@/theme';
+import { palettes, themed } from '@/theme';
 
 import { RotorDisc } from './RotorDisc';
 
@@ -10,7 +10,7 @@ export function BrandMark({ size = 72 }: BrandMarkProps) {
   const styles = useStyles();
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius: size / 4 }]}>
-      <RotorDisc size={size * 0.75} />
+      <RotorDisc size={size * 0.75} color={palettes.light.onHero} />
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function Hero({
   return (
     <View {...rest} style={[styles.hero, style]}>
       <ThemeContext value={themes.navy}>
-        <RotorDisc size={204} style={styles.rotor} />
+        <RotorDisc size={204} color="rgba(255, 255, 255, 0.1)" style={styles.rotor} />
         <View style={styles.body}>
           {eyebrow ? (
             <Row justify="space-between" wrap>
@@ -70,7 +70,7 @@ const useStyles = themed(({ colors }) => ({
     borderRadius: corners.hero,
     boxShadow: elevation.hero,
   },
-  rotor: { position: 'absolute', top: -60, right: -48, opacity: 0.11 },
+  rotor: { position: 'absolute', top: -60, right: -48 },
   body: { flexGrow: 1, gap: space.sm, padding: space.md },
   eyebrow: {
     flexShrink: 1,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { PaneWidthContext } from '@/hooks/usePane';
-import { space } from '@/theme';
+import { space, themed } from '@/theme';
 
 import { Column } from './Column';
 import { Dialog, DIALOG_WIDTH } from './Dialog';
@@ -24,6 +24,7 @@ export type SheetProps = {
 };
 
 export function Sheet({ title, subtitle, visible = true, onClose, children, footer }: SheetProps) {
+  const styles = useStyles();
   const { width } = useWindowDimensions();
   if (!visible) return null;
   return (
@@ -61,9 +62,14 @@ export function Sheet({ title, subtitle, visible = true, onClose, children, foot
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
   header: { paddingTop: space.xs, paddingLeft: space.md, paddingRight: space.xs },
   words: { paddingVertical: 10 },
   content: { gap: space.sm, padding: space.md, paddingTop: space.xxs },
-  footer: { padding: space.md, paddingTop: space.xs },
-});
+  footer: {
+    padding: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,121 @@
+import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
+
+import { expectAccessible } from './support/accessibility';
+import { answer, appPath, button, openApp, openTab } from './support/app';
+import { expect, test } from './support/fixtures';
+import { hoursField } from './support/flights';
+import { flightRow } from './support/logbook';
+
+const hawk = anAircraft();
+const later = aFlight({ date: '2024-03-20', aircraftId: hawk.id, tenths: { day: 23 } });
+const earlier = aFlight({ date: '2024-03-04', aircraftId: hawk.id });
+
+const dayHours = (page) => hoursField(page, 'Day');
+const selectedTab = (page) => page.getByRole('tab', { selected: true });
+
+test.beforeEach(async ({ page, stack }) => {
+  const logbook = aLogbook({ aircraft: [hawk], flights: [later, earlier] });
+  await openApp(page, await stack.createPilot({ logbook }));
+});
+
+test('a task hides the tabs from the keyboard, and Escape gives the focus back', async ({
+  page,
+}) => {
+  await flightRow(page, '20 Mar').press('Enter');
+  await expect(dayHours(page)).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Close')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+  await expect(flightRow(page, '20 Mar')).toBeFocused();
+  await expect(page).toHaveTitle('Logbook · Rotorbook');
+});
+
+test('Escape closes only the question that it raised', async ({ page }) => {
+  await flightRow(page, '20 Mar').click();
+  await dayHours(page).press('ArrowUp');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(dayHours(page)).toHaveValue('2.4');
+});
+
+test('Back, Forward and a reload keep the place', async ({ page }) => {
+  await openTab(page, 'Profile');
+  await expect(page).toHaveURL(/profile$/);
+  await page.goBack();
+  await flightRow(page, '20 Mar').click();
+  await expect(page).toHaveURL(appPath(`flight/${later.id}`));
+  await page.goBack();
+  await expect(selectedTab(page)).toHaveAccessibleName('Logbook');
+  await page.goForward();
+  await expect(dayHours(page)).toHaveValue('2.3');
+
+  await page.reload();
+  await expect(dayHours(page)).toHaveValue('2.3');
+  await button(page, 'Close').click();
+  await expect(selectedTab(page)).toHaveAccessibleName('Logbook');
+});
+
+test('the browser’s Back asks before it drops what was typed', async ({ page }) => {
+  await flightRow(page, '20 Mar').click();
+  await dayHours(page).fill('3.1');
+  await page.goBack();
+  await answer(page, 'Keep editing');
+  await expect(dayHours(page)).toHaveValue('3.1');
+  await expect(page).toHaveURL(appPath(`flight/${later.id}`));
+
+  await page.goBack();
+  await answer(page, 'Discard');
+  await expect(selectedTab(page)).toHaveAccessibleName('Logbook');
+  await expect(page).not.toHaveURL(/flight/);
+});
+
+test('a damaged link leads back to the Logbook', async ({ page }) => {
+  for (const path of ['nowhere', 'flights?filter=%7B']) {
+    await page.goto(appPath(path));
+    await button(page, 'Open the Logbook').click();
+    await expect(flightRow(page, '20 Mar')).toBeVisible();
+  }
+});
+
+test.describe('on a tablet in the dark', () => {
+  test.use({ viewport: { width: 820, height: 1100 }, colorScheme: 'dark' });
+
+  test('a flight opens beside the list, and another takes its place', async ({ page }) => {
+    await flightRow(page, '20 Mar').click();
+    await expect(dayHours(page)).toHaveValue('2.3');
+    await expectAccessible(page);
+    await flightRow(page, '4 Mar').click();
+    await expect(dayHours(page)).toHaveValue('1.5');
+
+    await button(page, 'Close').click();
+    await expect(button(page, 'Log flight')).toBeVisible();
+    await expectAccessible(page);
+  });
+
+  test('what was typed outlasts another row, another tab and a narrower window', async ({
+    page,
+  }) => {
+    await flightRow(page, '20 Mar').click();
+    await dayHours(page).fill('3.1');
+    await flightRow(page, '4 Mar').click();
+    await answer(page, 'Keep editing');
+
+    await page.setViewportSize({ width: 400, height: 1100 });
+    await expect(page.getByRole('tab')).toHaveCount(0);
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await expect(dayHours(page)).toHaveValue('3.1');
+
+    await flightRow(page, '4 Mar').click();
+    await answer(page, 'Discard');
+    await expect(dayHours(page)).toHaveValue('1.5');
+    await dayHours(page).fill('1.6');
+    await openTab(page, 'Profile');
+    await answer(page, 'Discard');
+    await expect(selectedTab(page)).toHaveAccessibleName('Profile');
+    await expect(dayHours(page)).toHaveCount(0);
+  });
+});
