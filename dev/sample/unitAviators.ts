@@ -44,7 +44,7 @@ function draft(
   const [primary, second] = career.aircraft;
   const keepsSecond = story === 'second_aircraft_lapsed';
   const gogglesUntil = shiftDays(today, -(DAYS_WITHOUT_GOGGLES[story] ?? 0));
-  const onLeave = { from: shiftDays(today, -75), to: shiftDays(today, -24) };
+  const onLeave = { from: shiftDays(today, -60), to: shiftDays(today, -24) };
 
   const rules = career.requirements
     .filter(({ aircraftIds }) => keepsSecond || !aircraftIds.some((id) => id === second?.id))
@@ -60,7 +60,8 @@ function draft(
       ...career.profile,
       displayName: name,
       rank,
-      birthMonth: partsOf(shiftMonths(today, story === 'behind_pace' ? 2 : 1 + (seed % 4))).month,
+      birthMonth: partsOf(shiftMonths(today, story === 'behind_pace' ? 2 : 1 + (name.length % 4)))
+        .month,
     },
     aircraft: career.aircraft.map((each) => {
       if (each === primary) return { ...each, designation: model };
@@ -68,6 +69,7 @@ function draft(
     }),
     requirements: story === 'new_to_the_app' ? [] : rules,
     flights: career.flights
+      .filter((_, index) => index % 3 !== 2)
       .filter(({ date, tenths }) => tenths.nvg === 0 || date <= gogglesUntil)
       .filter(({ date }) => story !== 'behind_pace' || date < onLeave.from || date > onLeave.to),
   };

@@ -1,6 +1,7 @@
 import type { Day } from '@rotorbook/domain';
 
 import type { Stack } from '../stack';
+import { enlist } from './enlist';
 import { type AviatorSketch, sketchLogbook } from './unitAviators';
 
 type Member = AviatorSketch & { daysSinceSync?: number };
@@ -64,7 +65,7 @@ export async function seedUnits(stack: Stack, today: Day) {
     })),
   );
 
-  async function enlist(member: Member, index: number) {
+  async function addAviator(member: Member, index: number) {
     const email = addressOf(member.name.slice(member.name.indexOf(' ') + 1));
     const pilot = await stack.createPilot({
       email,
@@ -75,12 +76,11 @@ export async function seedUnits(stack: Stack, today: Day) {
       .where({ id: pilot.id })
       .update({ last_synced_at: syncedAt, time_zone: timeZone });
     for (const { id } of units.filter(({ aviators }) => aviators.includes(member))) {
-      await manager.api.units.invite(id, email, 'aviator');
-      await pilot.api.units.accept(id, 'aviator');
+      await enlist({ manager, unitId: id }, pilot);
     }
   }
 
-  await Promise.all([...new Set(UNITS.flatMap(({ aviators }) => aviators))].map(enlist));
+  await Promise.all([...new Set(UNITS.flatMap(({ aviators }) => aviators))].map(addAviator));
   for (const { id, invited } of units) {
     await manager.api.units.inviteList(id, {
       addresses: invited.map(addressOf).join(),

@@ -1,24 +1,28 @@
 const BRACKETED = /<([^<>]*)>/g;
-const BETWEEN_WORDS = /[\s<>()[\]"\u200b]+/;
+const BETWEEN_WORDS = /[\s,<>()[\]"\u200b]+/;
 /** `dana.okafor.army.mil` is an address with a slip in it, and not somebody's name. */
-const MEANT_AS_ADDRESS = /@|\w\.[a-z]{2,}$/;
+const LOST_ITS_AT = /\w\.[a-z]{2,}$/;
 
 function addressesIn(piece: string): string[] {
   const bracketed = [...piece.matchAll(BRACKETED)].map((match) => (match[1] ?? '').trim());
-  const loose = piece.replace(BRACKETED, ' ').split(BETWEEN_WORDS);
-  return [...loose.filter((word) => MEANT_AS_ADDRESS.test(word)), ...bracketed].map((address) =>
+  const loose = piece
+    .replace(BRACKETED, ' ')
+    .split(BETWEEN_WORDS)
+    .filter((word) => word.includes('@') || (bracketed.length === 0 && LOST_ITS_AT.test(word)));
+  return [...loose, ...bracketed].map((address) =>
     address.replace(/^(mailto:|')|['.]$/gi, '').toLowerCase(),
   );
 }
 
 function addressesInEntry(entry: string): string[] {
-  const pieces = entry.split(',');
+  // A row of a spreadsheet is one person, whatever commas its cells hold.
+  const pieces = entry.includes('\t') ? [entry] : entry.split(',');
   return pieces.flatMap((piece, index) => {
     const found = addressesIn(piece);
     if (found.length > 0) return found;
     // The comma in `Okafor, Dana <dana@army.mil>` parts a name, and not two people.
-    const isSurname = /\S *[<\t]/.test(pieces[index + 1] ?? '');
-    return isSurname ? [] : [piece.trim()];
+    const isSurname = (pieces[index + 1] ?? '').trim().indexOf('<') > 0;
+    return isSurname ? [] : [piece.trim().replace(/\s+/g, ' ')];
   });
 }
 

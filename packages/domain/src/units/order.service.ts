@@ -20,6 +20,15 @@ function surnameKey(name: string): string {
   return `${beforeComma.slice(beforeComma.lastIndexOf(' ') + 1)} ${name}`;
 }
 
+export function sortBySurname<Person extends { name: string }>(
+  people: readonly Person[],
+): Person[] {
+  return people
+    .map((person) => ({ person, key: surnameKey(person.name) }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ person }) => person);
+}
+
 export const ROSTER_SORTS = ['status', 'name', 'hours', 'sync'] as const;
 export type RosterSort = (typeof ROSTER_SORTS)[number];
 
@@ -41,8 +50,5 @@ const COMPARISONS: Record<RosterSort, (a: RosterAviator, b: RosterAviator) => nu
 };
 
 export function sortRoster(aviators: readonly RosterAviator[], by: RosterSort): RosterAviator[] {
-  return aviators
-    .map((aviator) => ({ aviator, key: surnameKey(aviator.name) }))
-    .sort((a, b) => COMPARISONS[by](a.aviator, b.aviator) || compareText(a.key, b.key))
-    .map(({ aviator }) => aviator);
+  return sortBySurname(aviators).sort(COMPARISONS[by]);
 }

@@ -1,8 +1,8 @@
 import { formatHours } from '../hours/hours.format';
 import { STATUS_LABELS } from '../readiness/readiness.format';
 import { formatDaysAgo } from '../tag/tag.format';
-import { formatCount } from '../text/text.format';
-import { STALE_SYNC_DAYS } from './roster.service';
+import { countOf, formatCount } from '../text/text.format';
+import { isSyncStale, STALE_SYNC_DAYS } from './roster.service';
 import type { RosterAviator, RosterItem, RosterStatus } from './roster.validation';
 
 export const UNCONFIRMED_MEANING = `Unconfirmed means good by what was last synced, which was over ${STALE_SYNC_DAYS} days ago.`;
@@ -36,4 +36,11 @@ export function describeShortfall({ title, period }: RosterItem): string {
 
 export function describeNoShortfalls(daysAhead: number): string {
   return `Nothing that these aviators track has expired, expires within ${daysAhead} days or is behind pace.`;
+}
+
+/** An aviator who is missing from a list of shortfalls is not always in the clear. */
+export function describeBlindSpots(aviators: readonly RosterAviator[]): string | null {
+  const unknown = aviators.filter((aviator) => aviator.status === 'grey' || isSyncStale(aviator));
+  if (unknown.length === 0) return null;
+  return `This may miss shortfalls of ${countOf(unknown.length, 'aviator')} not set up or not synced lately.`;
 }

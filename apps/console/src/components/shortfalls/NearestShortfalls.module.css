@@ -3,14 +3,19 @@
 }
 
 .list a {
-  --icon-size: 1em;
-  display: flex;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
   align-items: center;
-  gap: 6px;
+  gap: 2px var(--space-xs);
   min-height: var(--touch);
   padding: 10px 0;
   border-top: 1px solid var(--hairline);
   font-weight: 600;
+  overflow-wrap: anywhere;
+}
+
+.list a > :last-child {
+  grid-column: 1 / -1;
 }
 
 .list a:hover,
@@ -18,11 +23,6 @@
   color: var(--action-text);
 }
 
-.list div {
-  flex: 1;
-  overflow-wrap: anywhere;
-}
-
 .all {
-  justify-content: center;
+  text-align: center;
 }

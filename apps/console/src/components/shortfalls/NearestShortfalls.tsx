@@ -5,24 +5,24 @@ import {
   SHORTFALL_HORIZONS,
   shortfallsOf,
 } from '@rotorbook/domain';
-import { chevronForwardOutline } from 'ionicons/icons';
 import { Link, useLocation } from 'react-router';
 
 import { useAviatorLink } from '../../hooks/useAviatorLink';
 import { StatusPill } from '../roster/StatusPill';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import styles from './NearestShortfalls.module.css';
 import { NoShortfalls } from './NoShortfalls';
 
 const SHOWN = 8;
+const ROSTER_ONLY = ['q', 'status', 'sort', 'order'];
 const [DAYS_AHEAD] = SHORTFALL_HORIZONS;
 
 type Props = { aviators: readonly RosterAviator[] };
 
 export function NearestShortfalls({ aviators }: Props) {
   const linkTo = useAviatorLink();
-  const { search } = useLocation();
+  const scope = new URLSearchParams(useLocation().search);
+  for (const name of ROSTER_ONLY) scope.delete(name);
   const shortfalls = shortfallsOf(aviators, DAYS_AHEAD);
   return (
     <div className="screen-only">
@@ -34,18 +34,18 @@ export function NearestShortfalls({ aviators }: Props) {
             {shortfalls.slice(0, SHOWN).map(({ key, aviator, item, status, badge }) => (
               <li key={key}>
                 <Link to={linkTo(aviator)}>
-                  <div>
-                    {aviator.name}
-                    <p className="caption">{describeShortfall(item)}</p>
-                  </div>
+                  {aviator.name}
                   <StatusPill status={status} label={badge} />
-                  <Icon icon={chevronForwardOutline} />
+                  <span className="caption">{describeShortfall(item)}</span>
                 </Link>
               </li>
             ))}
             {shortfalls.length > SHOWN && (
               <li>
-                <Link to={{ pathname: 'shortfalls', search }} className={styles.all}>
+                <Link
+                  to={{ pathname: 'shortfalls', search: scope.toString() }}
+                  className={styles.all}
+                >
                   See all {formatCount(shortfalls.length)}
                 </Link>
               </li>

@@ -1,4 +1,5 @@
 import {
+  describeBlindSpots,
   findByName,
   formatCount,
   type RosterAviator,
@@ -44,7 +45,8 @@ export function ShortfallBoard({ aviators }: Props) {
       unit: `of ${formatCount(scoped.length)}`,
     },
   ];
-  const nothing = filters.summary ? <NoMatches /> : <NoShortfalls daysAhead={daysAhead} />;
+  const blindSpots = describeBlindSpots(scoped);
+  const nothing = scoped.length === 0 ? <NoMatches /> : <NoShortfalls daysAhead={daysAhead} />;
 
   return (
     <>
@@ -66,6 +68,7 @@ export function ShortfallBoard({ aviators }: Props) {
       >
         <RosterFilters aviators={aviators} />
         {shortfalls.length > 0 ? <ShortfallTable shortfalls={shortfalls} /> : nothing}
+        {blindSpots && <p className="caption">{blindSpots}</p>}
       </Card>
     </>
   );

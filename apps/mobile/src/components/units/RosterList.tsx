@@ -1,4 +1,5 @@
 import {
+  describeBlindSpots,
   describeNoShortfalls,
   findByName,
   type Roster,
@@ -16,6 +17,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { ListCell } from '@/components/ui/ListCell';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
 import { PAGE_INSET, space } from '@/theme';
 
 import { AviatorSheet } from './AviatorSheet';
@@ -42,6 +44,7 @@ export function RosterList({ roster, notice, ...refresh }: RosterListProps) {
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState<string>();
   const found = findByName(roster.aviators, typed);
+  const blindSpots = list === 'shortfalls' && describeBlindSpots(found);
   const opened = roster.aviators.find(({ userId }) => userId === openId);
 
   const header = (
@@ -67,6 +70,11 @@ export function RosterList({ roster, notice, ...refresh }: RosterListProps) {
           ))}
         </ChipGroup>
       )}
+      {blindSpots ? (
+        <Text variant="caption" tone="secondary">
+          {blindSpots}
+        </Text>
+      ) : null}
     </Column>
   );
   const nothing =

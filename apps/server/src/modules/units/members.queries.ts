@@ -10,7 +10,7 @@ export async function selectMembers(db: Knex, unitId: string): Promise<UnitMembe
     .leftJoin('users', 'users.id', 'member.user_id')
     .where('member.unit_id', unitId)
     .whereNot('member.status', 'left')
-    .orderBy(['users.display_name', 'member.email', 'member.role'])
+    .orderBy('member.role')
     .select('member.id', 'member.email', 'member.role', 'member.status')
     .select('member.invited_at as invitedAt', 'users.display_name as displayName', 'users.rank');
   return rows.map((row) => {

@@ -1,5 +1,6 @@
 import {
   managesUnit,
+  sortBySurname,
   type LeaveRequest,
   type Membership,
   type Successor,
@@ -27,7 +28,9 @@ export function membershipsOf({ db }: ServerContext, user: User): Promise<Member
 }
 
 export function membersOf(context: ServerContext, call: UnitCall): Promise<UnitMember[]> {
-  return readAsManager(context, call, (db) => selectMembers(db, call.unitId));
+  return readAsManager(context, call, async (db) =>
+    sortBySurname(await selectMembers(db, call.unitId)),
+  );
 }
 
 export async function successorsOf(context: ServerContext, call: UnitCall): Promise<Successor[]> {
