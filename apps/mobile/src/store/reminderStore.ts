@@ -14,7 +14,6 @@ export const useReminderPermission = create<{ permission: ReminderPermission | n
 }));
 
 let lastJob: Promise<void> | undefined;
-let scheduled: string | undefined;
 
 /** One at a time, so that an old plan never lands after a new one. A failure stops nothing else. */
 function inTurn(job: () => Promise<void>): Promise<void> {
@@ -44,19 +43,11 @@ export function scheduleReminders(plan: readonly Reminder[]): Promise<void> {
   return inTurn(async () => {
     const permission = await reminders.readPermission();
     useReminderPermission.setState({ permission });
-    // In a new time zone the same mornings are other instants.
-    const wanted = JSON.stringify([plan, new Date().getTimezoneOffset()]);
-    if (permission !== 'on' || wanted === scheduled) return;
-    scheduled = undefined;
-    await reminders.schedule(plan);
-    scheduled = wanted;
+    if (permission === 'on') await reminders.schedule(plan);
   });
 }
 
 /** For sign-out: whoever holds the phone next sees none of this account's items. */
 export function clearReminders(): Promise<void> {
-  return inTurn(async () => {
-    scheduled = undefined;
-    await reminders.clear();
-  });
+  return inTurn(reminders.clear);
 }

@@ -26,9 +26,10 @@ const inOneFlight: Search = (rule, flights, start) => {
   const category = countedCategory(rule);
   const sorties = new Map<string, { tenths: number; tagged: boolean }>();
   for (let at = start, flight = flights[at]; flight; flight = flights[++at]) {
-    let tenths = categoryTenths(flight.tenths, category);
-    if (!tenths || !coversAircraft(rule, flight)) continue;
     let tagged = carriesTag(rule, flight);
+    if (!(tagged || flight.sortieId) || !coversAircraft(rule, flight)) continue;
+    let tenths = categoryTenths(flight.tenths, category);
+    if (!tenths) continue;
     if (flight.sortieId) {
       const rest = sorties.get(flight.sortieId);
       tenths += rest?.tenths ?? 0;

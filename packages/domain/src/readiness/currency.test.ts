@@ -44,7 +44,7 @@ test('with no qualifying flight it is red and says what to fly', () => {
   expect(assess(hoistRule, [flown(1)])).toMatchObject({
     status: 'red',
     badge: 'No qualifying flight',
-    advice: 'Fly Hoist to become current',
+    advice: 'Fly Hoist to be current',
   });
 });
 

@@ -35,6 +35,7 @@ function progressIn(
     remainingTenths: Math.max(0, minTenths - loggedTenths),
     percent: percentOf(loggedTenths, minTenths),
     paceTenths: Math.floor((minTenths * daysGone) / days),
+    pacePercent: percentOf(daysGone, days),
     adjustedFor: adjustment?.reason ?? null,
   };
 }

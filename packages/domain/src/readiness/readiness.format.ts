@@ -76,7 +76,7 @@ export function adviceOf(
   if (standing === 'expired') return `Expired after ${day}`;
   if (status === 'green' && standing !== 'unmet') return `Good through ${day}`;
   const task = whatToFly(rule, neededTenths, names);
-  return standing === 'no_flight' ? `${task} to become current` : `${task} by ${day}`;
+  return standing === 'no_flight' ? `${task} to be current` : `${task} by ${day}`;
 }
 
 /** `9.0 of 12.0 · 75%`. A period that asks for nothing gives its reason: `9.0 h · Waived`. */

@@ -71,7 +71,9 @@ export function assessLogbook(logbook: StatusLogbook, day: Day): Readiness {
     .map((rule) => assessInLogbook(rule, logbook, day))
     .sort(
       (a, b) =>
-        mostUrgentFirst(a, b) || compareText(a.title, b.title) || compareText(a.rule.id, b.rule.id),
+        mostUrgentFirst(a, b) ||
+        compareText(a.title.toLowerCase(), b.title.toLowerCase()) ||
+        compareText(a.rule.id, b.rule.id),
     );
   return {
     day,

@@ -30,6 +30,8 @@ export type PeriodProgress = DayRange & {
   percent: number;
   /** What an even pace would have logged before the day judged. */
   paceTenths: number;
+  /** How much of the period had gone by then. */
+  pacePercent: number;
   /** The reason for this period's adjustment, if it has one. */
   adjustedFor: string | null;
 };

@@ -75,3 +75,9 @@ export function nextDueDate({ dueDate, repeatMonths }: RequirementFields): Day |
   const next = shiftMonths(dueDate, repeatMonths);
   return dueDate === monthEnd(dueDate) ? monthEnd(next) : next;
 }
+
+/** With over half a cycle to run, a whole cycle more may be too long, as when marked done twice. */
+export function isDoneEarly({ dueDate, repeatMonths }: RequirementFields, today: Day): boolean {
+  if (dueDate === null || repeatMonths === null) return false;
+  return dueDate > shiftMonths(today, Math.ceil(repeatMonths / 2));
+}

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   describeRule,
+  isDoneEarly,
   nextDueDate,
   requirementFieldsSchema,
   ruleFromTemplate,
@@ -62,6 +63,18 @@ test.each([
   ['2026-03-31', null, null],
 ])('an item due %s that repeats in %s months is next due %s', (dueDate, repeatMonths, next) => {
   expect(nextDueDate(aRequirement({ kind: 'readiness_item', dueDate, repeatMonths }))).toBe(next);
+});
+
+test('an item is done early when over half its cycle is still to run', () => {
+  const physical = aRequirement({
+    kind: 'readiness_item',
+    dueDate: '2027-03-31',
+    repeatMonths: 12,
+  });
+  expect(['2026-03-20', '2026-12-31'].map((day) => isDoneEarly(physical, day))).toEqual([
+    true,
+    false,
+  ]);
 });
 
 describe('templates', () => {

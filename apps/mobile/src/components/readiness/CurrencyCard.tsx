@@ -1,8 +1,8 @@
 import { formatLastFlown, type CurrencyGroup } from '@rotorbook/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Spread } from '@/components/ui/Spread';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
@@ -16,14 +16,14 @@ export function CurrencyCard({ group: { title, lastFlownOn, items } }: CurrencyC
   return (
     <View role="group" aria-label={title}>
       <RowGroup>
-        <Row justify="space-between" wrap style={styles.heading}>
+        <Spread style={styles.heading}>
           <Text variant="heading" level={3}>
             {title}
           </Text>
           <Text variant="caption" tone="secondary">
             {items[0]?.standing !== 'loading' && formatLastFlown(lastFlownOn, today)}
           </Text>
-        </Row>
+        </Spread>
         {items.map((item) => (
           <RuleRow key={item.rule.id} item={item} />
         ))}
@@ -33,5 +33,5 @@ export function CurrencyCard({ group: { title, lastFlownOn, items } }: CurrencyC
 }
 
 const styles = StyleSheet.create({
-  heading: { rowGap: 0, paddingHorizontal: space.md, paddingVertical: space.sm },
+  heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -13,8 +13,13 @@ type DashboardProps = { readiness: Readiness; onCheckDay: () => void };
 export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
   const hasColumns = useHasColumns();
   const minimums = minimumsOf(readiness);
-  const [mostUrgent] = readiness.items;
+  const mostUrgent = readiness.items.find(({ rule }) => rule.kind !== 'semiannual_min');
+  // In one column, an overdue physical must not hide below a screenful of green.
+  const itemsLead =
+    mostUrgent?.rule.kind === 'readiness_item' && ['red', 'amber'].includes(mostUrgent.status);
   const items = <ItemsSection readiness={readiness} />;
+  const itemsFirst = hasColumns || itemsLead;
+
   return (
     <SideBySide>
       <>
@@ -23,11 +28,11 @@ export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
         ) : (
           mostUrgent && <NextUpHero item={mostUrgent} />
         )}
-        {hasColumns && items}
+        {itemsFirst && items}
       </>
       <>
         <CurrencySection readiness={readiness} onCheckDay={onCheckDay} />
-        {!hasColumns && items}
+        {!itemsFirst && items}
       </>
     </SideBySide>
   );

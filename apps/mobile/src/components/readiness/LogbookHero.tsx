@@ -37,8 +37,7 @@ export function LogbookHero() {
   const logbook = useLogbook();
   const readiness = useReadiness();
   // Read outside the hero, so that in daylight the badge is bright against the navy.
-  const { accents } = useTheme();
-  const swatch = readiness.status === 'grey' ? undefined : accents[readiness.status];
+  const swatch = useTheme().accents[readiness.status];
   const frame = {
     corner: <WorstStatusLink readiness={readiness} swatch={swatch} />,
     actions: bandActions(logbook.flights[0]?.id),
@@ -49,7 +48,7 @@ export function LogbookHero() {
     const hasPeriod = minimumsOf(readiness).length > 0 && logbook.profile.birthMonth !== null;
     return (
       <Hero {...frame} eyebrow={hasPeriod ? 'This period' : recentDays}>
-        <Skeleton label="Loading hours" height={hasPeriod ? 54 : 66} />
+        <Skeleton label="Loading hours" height={54} />
       </Hero>
     );
   }

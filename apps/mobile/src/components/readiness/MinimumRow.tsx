@@ -8,11 +8,13 @@ import {
 } from '@rotorbook/domain';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
+import { Column } from '@/components/ui/Column';
+import { Spread } from '@/components/ui/Spread';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { corners, space, TOUCH_TARGET } from '@/theme';
 
+import { PeriodBar } from './PeriodBar';
 import { PeriodMeter } from './PeriodMeter';
 import { StatusLine } from './StatusLine';
 import { useOpenRule } from './useOpenRule';
@@ -22,14 +24,15 @@ type MinimumRowProps = { item: AssessedRule };
 export function MinimumRow({ item }: MinimumRowProps) {
   const openRule = useOpenRule();
   const { rule, title, status, standing, period, missedPeriod } = item;
-  const isOpen = period !== null && standing !== 'met';
+  const met = standing === 'met' ? period : null;
+  const unmet = met ? null : period;
   const statusWord = standing === 'unmet' ? STATUS_LABELS[status] : item.badge;
-  const missed = missedPeriod && `Ended ${formatDay(missedPeriod.end, missedPeriod.end)}`;
+  const ended = missedPeriod ? `Ended ${formatDay(missedPeriod.end, missedPeriod.end)}` : '';
   const spoken = [
     `${title}: ${statusWord}`,
-    missedPeriod && `${missed}: ${formatProgress(missedPeriod)}`,
+    missedPeriod && `${ended}: ${formatProgress(missedPeriod)}`,
     period && formatProgress(period),
-    isOpen && formatPace(period),
+    unmet && formatPace(unmet),
   ];
 
   return (
@@ -38,36 +41,36 @@ export function MinimumRow({ item }: MinimumRowProps) {
       onPress={() => openRule(rule.id)}
       style={styles.row}
     >
-      <Row justify="space-between" wrap style={styles.line}>
-        <Text weight="bold">{ruleShortName({ ...rule, name: title })}</Text>
+      <Spread>
+        <Text weight="bold" style={styles.name}>
+          {ruleShortName({ ...rule, name: title })}
+        </Text>
+        {met && (
+          <Text variant="caption" tone="secondary" tabular>
+            {formatProgress(met)}
+          </Text>
+        )}
         <StatusLine status={status} label={statusWord} />
-      </Row>
-      {missedPeriod && (
-        <>
-          <PeriodMeter label={`${title}, missed period`} progress={missedPeriod} status="red" />
-          <Row justify="space-between" wrap style={styles.line}>
-            <Text variant="caption" tone="red" tabular>
-              {formatProgress(missedPeriod)}
-            </Text>
-            <Text variant="caption" tone="red">
-              {missed}
-            </Text>
-          </Row>
-        </>
-      )}
-      {period && (
-        <>
-          <PeriodMeter label={title} progress={period} status={missedPeriod ? undefined : status} />
-          <Row justify="space-between" wrap style={styles.line}>
-            <Text variant="caption" tone="secondary" tabular>
-              {formatProgress(period)}
-            </Text>
-            <Text variant="caption" tone="secondary" tabular>
-              {isOpen && formatPace(period)}
-            </Text>
-          </Row>
-        </>
-      )}
+      </Spread>
+      <Column gap="xs">
+        {met && <PeriodMeter label={title} progress={met} status={status} />}
+        {missedPeriod && (
+          <PeriodBar
+            label={`${title}, missed period`}
+            progress={missedPeriod}
+            status="red"
+            note={ended}
+          />
+        )}
+        {unmet && (
+          <PeriodBar
+            label={title}
+            progress={unmet}
+            status={missedPeriod ? undefined : status}
+            note={formatPace(unmet)}
+          />
+        )}
+      </Column>
     </Tappable>
   );
 }
@@ -83,5 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: corners.control,
   },
-  line: { rowGap: 0 },
+  name: { flexGrow: 1 },
 });

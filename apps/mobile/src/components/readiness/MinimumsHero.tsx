@@ -5,7 +5,7 @@ import { Fragment } from 'react';
 import type { Action } from '@/components/ui/action';
 import { Divider } from '@/components/ui/Divider';
 import { Hero } from '@/components/ui/Hero';
-import { Row } from '@/components/ui/Row';
+import { Spread } from '@/components/ui/Spread';
 import { Text } from '@/components/ui/Text';
 
 import { MinimumRow } from './MinimumRow';
@@ -33,18 +33,16 @@ export function MinimumsHero({ minimums }: MinimumsHeroProps) {
       corner={first && <Text weight="bold">{formatDaysLeft(first.daysLeft ?? 0)}</Text>}
       actions={needsBirthMonth ? [SET_BIRTH_MONTH] : undefined}
     >
-      {needsBirthMonth && (
-        <Text tone="secondary">Your birth month sets the dates of each period.</Text>
-      )}
+      {needsBirthMonth && <Text tone="secondary">Your birth month sets its dates.</Text>}
       {minimums.map((item) => (
         <Fragment key={item.rule.id}>
           {item === firstYearly && item.period && (
             <>
               <Divider />
-              <Row justify="space-between" wrap>
+              <Spread>
                 <Text variant="badge">Year · {formatRange(item.period)}</Text>
                 <Text variant="badge">{formatDaysLeft(item.daysLeft ?? 0)}</Text>
-              </Row>
+              </Spread>
             </>
           )}
           <MinimumRow item={item} />

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
 
-const DAYS_AHEAD = [14, 30, 60] as const;
+const DAYS_AHEAD = [14, 30] as const;
 
 type OtherDaySheetProps = { day?: Day; onChoose: (day: Day) => void; onClose: () => void };
 

@@ -1,4 +1,4 @@
-import { percentOf, type PeriodProgress, type Status } from '@rotorbook/domain';
+import type { PeriodProgress, Status } from '@rotorbook/domain';
 
 import { Meter } from '@/components/ui/Meter';
 
@@ -6,13 +6,13 @@ type PeriodMeterProps = { label: string; progress: PeriodProgress; status?: Stat
 
 /** A period's hours, with a mark where an even pace would be while there is still time to fly. */
 export function PeriodMeter({ label, progress, status }: PeriodMeterProps) {
-  const { percent, paceTenths, minTenths, remainingTenths } = progress;
-  const hasPace = remainingTenths > 0 && paceTenths < minTenths;
+  const { percent, pacePercent, remainingTenths } = progress;
+  const hasPace = remainingTenths > 0 && pacePercent < 100;
   return (
     <Meter
       label={label}
       percent={percent}
-      pacePercent={hasPace ? percentOf(paceTenths, minTenths) : undefined}
+      pacePercent={hasPace ? pacePercent : undefined}
       status={status}
     />
   );

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { themed } from '@/theme';
 
-const HEIGHT = 20;
+const HEIGHT = 16;
 const UNFLOWN_HEIGHT = 4;
 
 type RecentDaysProps = { tenthsByDay: readonly number[] };
@@ -28,7 +28,15 @@ export function RecentDays({ tenthsByDay }: RecentDaysProps) {
 }
 
 const useStyles = themed(({ colors }) => ({
-  days: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: HEIGHT },
+  // It takes a meter's room, so that the hero is one height with a minimum or without.
+  days: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 3,
+    height: HEIGHT,
+    marginTop: -6,
+    marginBottom: -2,
+  },
   day: { flex: 1, backgroundColor: colors.well, borderRadius: 2 },
   flown: { backgroundColor: colors.actionText },
 }));

@@ -7,7 +7,7 @@ import { STATUS_ICONS } from '@/components/ui/statusIcons';
 import { Tappable } from '@/components/ui/Tappable';
 import { corners, space, TOUCH_TARGET, type Swatch } from '@/theme';
 
-type WorstStatusLinkProps = { readiness: Readiness; swatch?: Swatch };
+type WorstStatusLinkProps = { readiness: Readiness; swatch: Swatch };
 
 export function WorstStatusLink({ readiness, swatch }: WorstStatusLinkProps) {
   const label = formatWorstCount(readiness);

@@ -1,9 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { completionFormSchema, formatDay, nextDueDate, type Requirement } from '@rotorbook/domain';
+import {
+  completionFormSchema,
+  formatDay,
+  isDoneEarly,
+  nextDueDate,
+  type Requirement,
+} from '@rotorbook/domain';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { FormDateField } from '@/components/ui/FormDateField';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { toastFailure, useAttempt } from '@/hooks/useAttempt';
@@ -46,6 +53,11 @@ export function MarkDoneSheet({ rule, onClose }: MarkDoneSheetProps) {
     >
       <FormDateField control={control} name="lastDoneOn" label="Done on" max={today} />
       <FormDateField control={control} name="dueDate" label="Next due" />
+      {rule.dueDate && isDoneEarly(rule, today) && (
+        <Notice
+          message={`It is not due until ${formatDay(rule.dueDate)}, so check that the next date is right.`}
+        />
+      )}
     </Sheet>
   );
 }

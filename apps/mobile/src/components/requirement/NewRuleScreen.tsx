@@ -7,9 +7,8 @@ import {
 } from '@rotorbook/domain';
 import { useLocalSearchParams } from 'expo-router';
 
-import { TaskScreen } from '@/components/shell/TaskScreen';
+import { OnceComplete } from '@/components/shell/OnceComplete';
 import { Notice } from '@/components/ui/Notice';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
 
@@ -27,17 +26,12 @@ export function NewRuleScreen() {
 
   if (kind) return <RuleForm rule={customRule(kind, today)} />;
   if (!template || !isTemplateId(template)) return <TemplatePicker only={knownKind(start.only)} />;
-  if (!logbook.loaded) {
-    return (
-      <TaskScreen title="Add requirement">
-        <Skeleton count={2} height={160} />
-      </TaskScreen>
-    );
-  }
   return (
-    <RuleForm
-      rule={startingRule(template, logbook, today, aircraft)}
-      notice={<Notice message={TEMPLATE_CAUTION} />}
-    />
+    <OnceComplete title="Add requirement">
+      <RuleForm
+        rule={startingRule(template, logbook, today, aircraft)}
+        notice={<Notice message={TEMPLATE_CAUTION} />}
+      />
+    </OnceComplete>
   );
 }

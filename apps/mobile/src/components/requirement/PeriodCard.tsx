@@ -18,7 +18,6 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { toastFailure } from '@/hooks/useAttempt';
 
@@ -65,18 +64,20 @@ export function PeriodCard({ variant, rule, progress, status, adjustable }: Peri
       }
     >
       <Column gap="xs">
-        <Text variant="number">{formatProgress(progress)}</Text>
-        {progress.minTenths > 0 && (
-          <PeriodMeter label={title} progress={progress} status={status} />
-        )}
-        <Row justify="space-between" wrap gap="xxs">
+        <Column gap="none">
           <Text variant="caption" tone="secondary">
             {formatRange(progress)}
           </Text>
-          <Text variant="caption" weight="semibold">
-            {fellShort ? `${formatHours(remainingTenths)} h short` : formatPace(progress)}
-          </Text>
-        </Row>
+          <Text variant="number">{formatProgress(progress)}</Text>
+        </Column>
+        {progress.minTenths > 0 && (
+          <>
+            <PeriodMeter label={title} progress={progress} status={status} />
+            <Text variant="caption" weight="semibold">
+              {fellShort ? `${formatHours(remainingTenths)} h short` : formatPace(progress)}
+            </Text>
+          </>
+        )}
       </Column>
       {adjustedFor !== null && (
         <Notice
@@ -86,7 +87,10 @@ export function PeriodCard({ variant, rule, progress, status, adjustable }: Peri
         />
       )}
       {adjustable && variant === 'missed' && (
-        <ChipGroup label="If this period was settled, say how">
+        <ChipGroup
+          label="If it was settled, say how"
+          hint="Otherwise it stays red until this period is met"
+        >
           <Chip label="Prorated" onPress={prorate} />
           {EXCUSES.map((reason) => (
             <Chip

@@ -16,7 +16,17 @@ export function RuleDock({ item: { rule, standing }, onEdit }: RuleDockProps) {
     return <Button label="Set birth month" onPress={() => router.push('/edit-profile')} />;
   }
   if (rule.kind !== 'readiness_item') {
-    return <Button label="Log flight" icon="add" onPress={() => router.push('/flight/new')} />;
+    const params = {
+      ...(rule.aircraftIds.length > 0 && { aircraft: rule.aircraftIds[0] }),
+      ...(rule.tagId && { tag: rule.tagId }),
+    };
+    return (
+      <Button
+        label="Log flight"
+        icon="add"
+        onPress={() => router.push({ pathname: '/flight/new', params })}
+      />
+    );
   }
   return (
     <>

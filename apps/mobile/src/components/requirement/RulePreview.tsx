@@ -1,10 +1,11 @@
 import {
   assessInLogbook,
+  countOf,
   formatProgress,
   ruleDraftSchema,
   type RequirementFields,
 } from '@rotorbook/domain';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
@@ -12,7 +13,6 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
-import { space } from '@/theme';
 
 import type { RuleControl } from './ruleForm.types';
 
@@ -27,22 +27,30 @@ export function RulePreview({ control, toRule }: RulePreviewProps) {
   const logbook = useLogbook();
   const today = useToday();
   const draft = useWatch({ control });
+  const mistakes = Object.keys(useFormState({ control }).errors).length;
   // The name has no bearing on status, so a missing one does not hold the preview back.
   const fields = ruleDraftSchema([]).safeParse({ ...draft, name: 'Preview' }).data;
   const item = fields && assessInLogbook(toRule(fields), logbook, today);
+  const detail = item?.period && !item.missedPeriod ? formatProgress(item.period) : item?.advice;
 
   return (
     <Row role="status" aria-label="Status today" aria-live="polite" wrap style={styles.preview}>
-      {item && <StatusBadge status={item.status} label={item.badge} />}
-      <Text variant="caption" tone="secondary">
-        {item?.period && !item.missedPeriod
-          ? formatProgress(item.period)
-          : (item?.advice ?? 'Its status shows here as you fill it in')}
-      </Text>
+      {mistakes > 0 ? (
+        <Text variant="caption" weight="semibold" tone="red">
+          {countOf(mistakes, 'field')} to correct
+        </Text>
+      ) : (
+        <>
+          {item && <StatusBadge status={item.status} label={item.badge} />}
+          <Text variant="caption" tone="secondary">
+            {detail ?? 'Its status shows here as you fill it in'}
+          </Text>
+        </>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { minHeight: 24, rowGap: space.xxs },
+  preview: { minHeight: 24 },
 });

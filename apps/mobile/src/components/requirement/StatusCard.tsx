@@ -1,16 +1,21 @@
-import { countOf, describeRule, formatDay, whatToFly, type AssessedRule } from '@rotorbook/domain';
-import { StyleSheet } from 'react-native';
+import {
+  describeRule,
+  formatDay,
+  shiftDays,
+  whatToFly,
+  type AssessedRule,
+} from '@rotorbook/domain';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Divider } from '@/components/ui/Divider';
+import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Stat } from '@/components/ui/Stat';
 import { STATUS_ICONS } from '@/components/ui/statusIcons';
 import { Text } from '@/components/ui/Text';
 import { useLogbook } from '@/store/logbookStore';
-import { space } from '@/theme';
 
 const EXPIRY_LABELS = {
   currency: 'Last good day',
@@ -43,23 +48,25 @@ export function StatusCard({ item }: StatusCardProps) {
       {isJudged && (
         <>
           <Divider />
-          <Row justify="space-between" align="flex-start" wrap style={styles.facts}>
+          <Grid columns={3} minCellWidth={114}>
             <Stat
               size="small"
               label="Last done"
               value={lastDoneOn ? formatDay(lastDoneOn) : 'No record'}
             />
+            {expiresOn && status === 'green' && standing !== 'met' && (
+              <Stat
+                size="small"
+                label="Turns amber"
+                value={formatDay(shiftDays(expiresOn, -rule.warnDays))}
+              />
+            )}
             {expiresOn && (
               <Stat size="small" label={EXPIRY_LABELS[rule.kind]} value={formatDay(expiresOn)} />
             )}
-            <Stat size="small" label="Warning" value={countOf(rule.warnDays, 'day')} />
-          </Row>
+          </Grid>
         </>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: { columnGap: space.sm },
-});

@@ -13,6 +13,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useLogbook } from '@/store/logbookStore';
 
 import { newRule } from './newRule';
 
@@ -34,7 +35,7 @@ const ICONS: Record<TemplateId, IconName> = {
 };
 
 const CUSTOM: Record<RequirementKind, { title: string; subtitle: string }> = {
-  currency: { title: 'Custom currency', subtitle: 'Any kind of flying within a number of days' },
+  currency: { title: 'Custom currency', subtitle: 'Any flying within a window' },
   semiannual_min: { title: 'Custom minimum', subtitle: 'Any hours in a period or a year' },
   readiness_item: { title: 'Custom item', subtitle: 'Anything with a due date' },
 };
@@ -42,6 +43,11 @@ const CUSTOM: Record<RequirementKind, { title: string; subtitle: string }> = {
 type TemplatePickerProps = { only?: RequirementKind };
 
 export function TemplatePicker({ only }: TemplatePickerProps) {
+  const rules = useLogbook((logbook) => logbook.requirements);
+  // Currency is added once for each aircraft, so having one says little.
+  const isAdded = ({ kind, name }: { kind: RequirementKind; name: string }) =>
+    kind !== 'currency' && rules.some((rule) => rule.kind === kind && rule.name === name);
+
   return (
     <TaskScreen title="Add requirement">
       <Notice message={TEMPLATE_CAUTION} />
@@ -53,6 +59,7 @@ export function TemplatePicker({ only }: TemplatePickerProps) {
               icon={ICONS[template]}
               title={RULE_TEMPLATES[template].name}
               subtitle={RULE_TEMPLATES[template].summary}
+              value={isAdded(RULE_TEMPLATES[template]) ? 'Added' : undefined}
               onPress={() => newRule({ template })}
             />
           ))}

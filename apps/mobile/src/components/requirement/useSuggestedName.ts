@@ -6,7 +6,12 @@ import { useLogbook } from '@/store/logbookStore';
 
 /** Until the aviator types a name, it follows what counts, so "NVG" never labels a day rule. */
 export function useSuggestedName(
-  { control, getValues, setValue }: UseFormReturn<RuleDraft, unknown, RequirementFields>,
+  {
+    control,
+    getValues,
+    setValue,
+    formState: { isSubmitted },
+  }: UseFormReturn<RuleDraft, unknown, RequirementFields>,
   startingName: string,
 ): void {
   const tags = useLogbook((logbook) => logbook.tags);
@@ -17,8 +22,8 @@ export function useSuggestedName(
   useEffect(() => {
     if (suggestion === '' || suggestion === previous.current) return;
     if (['', previous.current].includes(getValues('name').trim())) {
-      setValue('name', suggestion, { shouldDirty: true });
+      setValue('name', suggestion, { shouldDirty: true, shouldValidate: isSubmitted });
     }
     previous.current = suggestion;
-  }, [suggestion, getValues, setValue]);
+  }, [suggestion, isSubmitted, getValues, setValue]);
 }

@@ -1,0 +1,145 @@
+import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/sample/builders';
+
+import { expectAccessible } from './support/accessibility';
+import { answer, button, daysFromToday, openApp, openTab } from './support/app';
+import { expect, test } from './support/fixtures';
+import { logFlight } from './support/flights';
+import { liveOn, ruleRow } from './support/readiness';
+
+const GREEN = 'rgb(11, 122, 75)';
+const AMBER = 'rgb(138, 90, 0)';
+const RED = 'rgb(192, 38, 45)';
+const RED_ON_NAVY = 'rgb(255, 138, 142)';
+
+const hawk = anAircraft();
+const currency = aRequirement({ aircraftIds: [hawk.id] });
+const flown = (date, tenths = { day: 15 }) => aFlight({ date, aircraftId: hawk.id, tenths });
+const pilotWith = (stack, requirements, flights) =>
+  stack.createPilot({
+    logbook: aLogbook({ profile: { birthMonth: 3 }, aircraft: [hawk], requirements, flights }),
+  });
+
+test('check 7: a 60-day currency last flown 40 days ago is amber with 20 days left', async ({
+  page,
+  stack,
+}) => {
+  await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-40))]));
+  await button(page, 'Status: 1 due soon').click();
+
+  await expect(ruleRow(page, 'UH-60M currency').getByText('20 days left')).toHaveCSS(
+    'color',
+    AMBER,
+  );
+  await expectAccessible(page);
+});
+
+test('check 8: 9 of 12 hours shows 75%, and turns red once the period has ended', async ({
+  page,
+  stack,
+}) => {
+  const minimum = aRequirement({ kind: 'semiannual_min', createdOn: '2025-10-01' });
+  await liveOn(page, '2026-03-31');
+  await openApp(
+    page,
+    await pilotWith(stack, [minimum], [flown('2026-01-10', { day: 90 })]),
+    'readiness',
+  );
+
+  const row = ruleRow(page, 'Total hours');
+  await expect(row.getByText('9.0 of 12.0 · 75%')).toBeVisible();
+  await expect(row).toContainText('Due soon');
+  await expect(row).toContainText('3.0 h to go · behind pace');
+
+  await page.clock.fastForward('12:01:00');
+  await expect(row.getByText('Missed')).toHaveCSS('color', RED_ON_NAVY);
+  await expect(row.getByText('9.0 of 12.0 · 75%')).toHaveCSS('color', RED_ON_NAVY);
+  await expect(row.getByText('0.0 of 12.0 · 0%')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('logging a flight turns an aircraft’s currency from red to green, and deleting it turns it back', async ({
+  page,
+  stack,
+}) => {
+  await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-66))]), 'readiness');
+  const row = ruleRow(page, 'UH-60M currency');
+  await expect(row.getByText('6 days over')).toHaveCSS('color', RED);
+
+  await openTab(page, 'Logbook');
+  await expect(button(page, 'Status: 1 expired')).toBeVisible();
+  await logFlight(page, { hours: { Day: '1.5' } });
+  await expect(page.getByText('hours in 1 flight')).toBeVisible();
+  await button(page, 'Status: 1 good').click();
+  await expect(row.getByText('60 days left')).toHaveCSS('color', GREEN);
+
+  await row.click();
+  await expect(page.getByText(/renewed on .*, 6 days later/)).toBeVisible();
+  await page.getByRole('group', { name: 'Qualifying flights' }).getByRole('button').click();
+  await button(page, 'Delete flight').click();
+  await answer(page, 'Delete flight');
+  await expect(page.getByRole('group', { name: 'Status' }).getByText('6 days over')).toHaveCSS(
+    'color',
+    RED,
+  );
+});
+
+test('the detail gives the rule, the last time it was done and why a flight did not count', async ({
+  page,
+  stack,
+}) => {
+  const goggles = { ...currency, name: 'NVG currency', category: 'nvg', minTenths: 10 };
+  const flights = [
+    flown('2026-01-10', { night: 30, nvg: 30 }),
+    flown('2026-03-01', { night: 6, nvg: 6 }),
+  ];
+  await liveOn(page, '2026-03-04');
+  await openApp(page, await pilotWith(stack, [goggles], flights), `requirement/${goggles.id}`);
+
+  const status = page.getByRole('group', { name: 'Status' });
+  await expect(status).toContainText('Fly 1.0 h NVG by 11 Mar');
+  await expect(status).toContainText('one flight of at least 1.0 h NVG');
+  await expect(status).toContainText(/Last done\s*10 Jan 2026/);
+  await expect(page.getByRole('group', { name: 'Did not count' })).toContainText(
+    '0.6 h NVG, needs 1.0',
+  );
+  await expectAccessible(page);
+});
+
+test('another day is marked as not today, on the dashboard and in the detail', async ({
+  page,
+  stack,
+}) => {
+  await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-1))]), 'readiness');
+  const row = ruleRow(page, 'UH-60M currency');
+  const banner = page.getByRole('status').filter({ hasText: 'Not today' });
+
+  await button(page, 'Check another day').click();
+  await page.getByLabel('Day to check').fill(daysFromToday(62));
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Show / }).click();
+  await expect(row).toContainText('3 days over');
+
+  await page.reload();
+  await expect(banner).toBeVisible();
+  await expectAccessible(page);
+  await row.click();
+  await expect(page.getByRole('group', { name: 'Status' })).toContainText('3 days over');
+  await expect(banner).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Back to today').click();
+  await expect(row).toContainText('59 days left');
+  await expect(banner).toBeHidden();
+  await expect(page).toHaveURL(/readiness$/);
+});
+
+test('nothing has a colour until the first sync has ended', async ({ page, stack }) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(/\/sync(\?|$)/, (route) => held.then(() => route.fallback()));
+  await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-1))]));
+  await expect(button(page, 'Status: Loading')).toBeVisible();
+
+  release();
+  await expect(button(page, 'Status: 1 good')).toBeVisible();
+});

@@ -1,0 +1,156 @@
+import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/sample/builders';
+
+import { expectAccessible } from './support/accessibility';
+import { answer, button, openApp } from './support/app';
+import { expect, test } from './support/fixtures';
+import { liveOn, ruleRow } from './support/readiness';
+
+const hawk = anAircraft();
+const medevac = anAircraft({ designation: 'HH-60M' });
+const flights = [
+  aFlight({ date: '2026-01-10', aircraftId: hawk.id, tenths: { day: 90 } }),
+  aFlight({ date: '2026-04-02', aircraftId: medevac.id, tenths: { night: 7, nvg: 7 } }),
+  aFlight({ date: '2026-04-09', aircraftId: hawk.id, tenths: { night: 3, nvg: 3 } }),
+];
+const minimum = aRequirement({ kind: 'semiannual_min', createdOn: '2025-10-01' });
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const preview = (page) => page.getByRole('status', { name: 'Status today' });
+
+/** Opens Readiness on 10 April, just into the first period of a pilot born in March. */
+async function openReadiness(page, stack, requirements = []) {
+  const logbook = aLogbook({
+    profile: { birthMonth: 3 },
+    aircraft: [hawk, medevac],
+    flights,
+    requirements,
+  });
+  const pilot = await stack.createPilot({ logbook });
+  await liveOn(page, '2026-04-10');
+  await openApp(page, pilot, 'readiness');
+  return pilot;
+}
+
+async function startFrom(page, template) {
+  await button(page, 'Add requirement').click();
+  await page.getByRole('button', { name: new RegExp(`^${template} `) }).click();
+}
+
+test('a template is edited with its status shown live, and reaches the server', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await openReadiness(page, stack);
+  await button(page, 'Choose a template').click();
+  await expect(page.getByText('Check these against your DA 7120 task list')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^NVG currency/ }).click();
+  await expect(preview(page)).toContainText('No qualifying flight');
+
+  await page.getByRole('checkbox', { name: 'HH-60M' }).check();
+  await page.getByRole('button', { name: /^More options/ }).click();
+  await page.getByRole('switch', { name: /^Hours add up/ }).click();
+  await expect(preview(page)).toContainText('52 days left');
+  await expectAccessible(page);
+
+  await button(page, 'Save currency').click();
+  await expect(ruleRow(page, 'UH-60M/HH-60M NVG currency')).toContainText('52 days left');
+  const storedRules = async () =>
+    (await pilot.api.sync.pull({})).changes.filter(({ kind }) => kind === 'requirement');
+  await expect
+    .poll(storedRules)
+    .toMatchObject([{ record: { minTenths: 10, accumulate: true, createdOn: '2026-04-10' } }]);
+});
+
+test('bad input gets a message at its field, and what was typed is kept', async ({
+  page,
+  stack,
+}) => {
+  await openReadiness(page, stack, [aRequirement({ aircraftIds: [hawk.id] })]);
+  await startFrom(page, 'Aircraft currency');
+  await field(page, 'Window').fill('0');
+  await field(page, 'Window').press('Enter');
+  await expect(field(page, 'Window')).toHaveAccessibleDescription(
+    'The window must be from 1 to 3,650 days',
+  );
+  await expect(field(page, 'Name')).toHaveAccessibleDescription(
+    /You already have Aircraft currency/,
+  );
+
+  await button(page, 'Close').click();
+  await answer(page, 'Keep editing');
+  await expect(field(page, 'Window')).toHaveValue('0');
+  await button(page, 'Close').click();
+  await answer(page, 'Discard');
+
+  await page.getByRole('button', { name: /^Hood hours/ }).click();
+  await button(page, 'Save minimum').click();
+  await expect(field(page, 'Hours required')).toHaveAccessibleDescription(
+    'Enter the hours required',
+  );
+  await button(page, 'Close').click();
+
+  await page.getByRole('button', { name: /^Custom item/ }).click();
+  await field(page, 'Name').fill('Dunker');
+  await button(page, 'Save item').click();
+  await expect(page.getByText('Choose a due date')).toBeVisible();
+  await page.getByLabel('Due date').fill('2026-04-10');
+  await button(page, 'Save item').click();
+  await expect(ruleRow(page, 'Dunker')).toContainText('Last day');
+});
+
+test('a task rule makes its tag in place and takes the tag’s name', async ({ page, stack }) => {
+  await openReadiness(page, stack);
+  await startFrom(page, 'Hoist');
+  await button(page, 'New tag').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Sling load');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Name')).toHaveValue('Sling load');
+  await button(page, 'Save currency').click();
+  await expect(ruleRow(page, 'Sling load')).toContainText('No qualifying flight');
+});
+
+test('a missed period outlasts an edit of the hours, and ends when it is settled', async ({
+  page,
+  stack,
+}) => {
+  await openReadiness(page, stack, [minimum]);
+  const missed = page.getByRole('group', { name: 'Missed period', exact: true });
+  await ruleRow(page, 'Total hours').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Hours required').fill('8');
+  await button(page, 'Save minimum').click();
+  await expect(page.getByRole('group', { name: 'This period', exact: true })).toContainText(
+    '1.0 of 8.0 · 12%',
+  );
+  await expect(missed).toContainText('9.0 of 12.0 · 75%');
+  await expectAccessible(page);
+
+  await button(page, 'Prorated').click();
+  await field(page, 'Hours required').fill('10');
+  await answer(page, 'Save adjustment');
+  await expect(missed).toContainText('9.0 of 10.0 · 90%');
+
+  await button(page, 'Waived').click();
+  await expect(page.getByRole('group', { name: 'Status' })).toContainText('Fly 7.0 h by 30 Sep');
+  await button(page, 'Undo').click();
+  await expect(missed).toContainText('9.0 of 10.0 · 90%');
+});
+
+test('a repeating item is marked done, and then deleted', async ({ page, stack }) => {
+  await openReadiness(page, stack, [aRequirement({ kind: 'readiness_item', repeatMonths: 12 })]);
+  await expect(ruleRow(page, 'Flight physical')).toContainText('10 days over');
+  await ruleRow(page, 'Flight physical').click();
+  await button(page, 'Mark done').click();
+  await expect(page.getByLabel('Next due')).toHaveValue('2027-03-31');
+  await expectAccessible(page);
+  await answer(page, 'Save');
+  await expect(page.getByRole('group', { name: 'Status' })).toContainText(
+    /355 days left.*Last done\s*10 Apr 2026/,
+  );
+
+  await button(page, 'Edit').click();
+  await button(page, 'Delete item').click();
+  await answer(page, 'Delete');
+  await expect(page.getByRole('heading', { name: 'No requirements yet' })).toBeVisible();
+});
