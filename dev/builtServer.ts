@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
+import { promisify } from 'node:util';
 
 import type { Settings } from '@rotorbook/server/config/config';
 
@@ -13,8 +14,13 @@ async function freePort(): Promise<number> {
   return port;
 }
 
+export async function bundleServer(): Promise<void> {
+  const cwd = new URL('../apps/server', import.meta.url);
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/build.ts'], { cwd });
+}
+
 /** Runs what `npm start` runs: the production build, in its own process, on settings alone. */
-export async function startBuiltServer(settings: Settings) {
+export async function startBuiltServer(settings: Settings, { quiet = false } = {}) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const server = spawn(process.execPath, ['apps/server/dist/main.js'], {
@@ -24,23 +30,34 @@ export async function startBuiltServer(settings: Settings) {
       ...settings,
       APP_FOLDER: '',
       CONSOLE_FOLDER: '',
+      HOST: '',
       PORT: String(port),
       PUBLIC_URL: url,
     },
-    stdio: ['ignore', 'inherit', 'inherit'],
   });
-  const exited = once(server, 'exit');
+  const exited = once(server, 'close');
+
+  let output = '';
+  for (const stream of [server.stdout, server.stderr]) {
+    stream.setEncoding('utf8').on('data', (text: string) => {
+      output += text;
+      if (!quiet) process.stderr.write(text);
+    });
+  }
 
   while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
-    if (server.exitCode !== null) throw new Error('The server did not start. Run `npm run build`.');
-    await pause(50);
+    if (await Promise.race([exited, pause(50)])) {
+      throw new Error(`The server did not start. Has \`npm run build\` run?\n${output}`);
+    }
   }
 
   return {
     url,
     pid: Number(server.pid),
-    async stop() {
-      server.kill();
+    output: () => output,
+    exitCode: () => server.exitCode,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      server.kill(signal);
       await exited;
     },
   };

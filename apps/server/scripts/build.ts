@@ -1,10 +1,8 @@
-import { rm } from 'node:fs/promises';
-
 import { build } from 'esbuild';
 
 import manifest from '../package.json' with { type: 'json' };
 
-await rm('dist', { recursive: true, force: true });
+// An earlier build's chunks stay: a server that is still running may yet load one in a worker.
 await build({
   entryPoints: ['src/main.ts', 'src/workers/worker.ts', 'src/cli/grantLifetime.ts'],
   entryNames: '[name]',

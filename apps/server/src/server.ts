@@ -18,6 +18,8 @@ import { unitsRoutes } from './modules/units/units.routes';
 import { webRoutes } from './modules/web/web.routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** Much quicker than the default level, for a few more bytes. */
+const GZIP_LEVEL = 3;
 const UPLOAD_DEADLINE_MS = 5 * 60_000;
 
 /** Routes load at `ready()` or `listen()`. */
@@ -36,7 +38,11 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.setNotFoundHandler(sendNotFound);
 
   protectResponses(app, config);
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: GZIP_LEVEL },
+  });
   guardRoutes(app, context);
   describeRoutes(app);
 

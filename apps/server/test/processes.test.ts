@@ -1,13 +1,14 @@
+import { bundleServer, startBuiltServer } from '@rotorbook/dev/builtServer';
 import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
-import { createScratchDatabase } from '@rotorbook/dev/scratchDatabase';
-import { bundleServer, startServerProcess } from '@rotorbook/dev/serverProcess';
+import { createDatabaseIfMissing, createScratchDatabase } from '@rotorbook/dev/scratchDatabase';
 import { startStack } from '@rotorbook/dev/stack';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { apiAt, edit, follower, outcomesOf, pullAll, push } from './support/syncCalls';
 
 let stack;
-beforeAll(async () => void ([stack] = await Promise.all([startStack(), bundleServer()])));
+beforeAll(async () => void (stack = await startStack()));
+beforeAll(() => bundleServer());
 afterAll(() => stack.stop());
 
 const hawk = anAircraft();
@@ -16,7 +17,10 @@ const newPilot = () => stack.createPilot({ logbook: { aircraft: [hawk] } });
 const PATIENTLY = { timeout: 20_000 };
 
 async function launch(settings = {}) {
-  const server = await startServerProcess({ ...stack.settings, ...settings });
+  const server = await startBuiltServer(
+    { ...stack.settings, LOG_LEVEL: 'info', ...settings },
+    { quiet: true },
+  );
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }
@@ -34,9 +38,7 @@ async function stallPush(api, changes) {
 
 describe('one process', () => {
   it('will not start without a setting, and names it', async () => {
-    await expect(launch({ SMTP_HOST: '' })).rejects.toThrow(
-      /exited with 1:.*\nSMTP_HOST is not set/,
-    );
+    await expect(launch({ SMTP_HOST: '' })).rejects.toThrow('SMTP_HOST is not set.');
   });
 
   it('keeps nothing of a push that it is killed in, and takes the retry once', async () => {
@@ -57,12 +59,25 @@ describe('one process', () => {
     const [pilot, server] = await Promise.all([newPilot(), launch()]);
     const { reply, release } = await stallPush(apiAt(server, pilot), [newFlight()]);
 
-    const exitCode = server.stop();
+    const stopped = server.stop();
     await expect.poll(server.output, PATIENTLY).toContain('stopping');
     await release();
 
     expect(outcomesOf(await reply)).toEqual(['applied']);
-    expect(await exitCode).toBe(0);
+    await stopped;
+    expect(server.exitCode()).toBe(0);
+  });
+
+  it('outlives the loss of its database connections', async () => {
+    const database = await createScratchDatabase();
+    onTestFinished(database.drop);
+    const { url } = await launch({ DATABASE_URL: database.url });
+    const statusOf = async (path) => (await fetch(url + path)).status;
+
+    await database.drop();
+    expect([await statusOf('/health/ready'), await statusOf('/health')]).toEqual([503, 200]);
+    await createDatabaseIfMissing(database.url);
+    await expect.poll(() => statusOf('/health/ready'), PATIENTLY).toBe(200);
   });
 
   it('runs a worker from the bundle', async () => {

@@ -239,6 +239,14 @@ describe('limits', () => {
     expect(new Set(outcomesOf(reply))).toEqual(new Set(['applied']));
   });
 
+  it('pauses bulk pushes past the hourly allowance, but not everyday ones', async () => {
+    const { api } = await pilotWith();
+    await push(api, flights(21, ''));
+    await stack.context.db('rate_limits').update({ points: 200_000 });
+    await expect(push(api, flights(21, ''))).rejects.toThrow('too many changes. Try again in');
+    expect(outcomesOf(await push(api, flights(1, '')))).toEqual(['applied']);
+  });
+
   it('names the limit that a push is past', async () => {
     const { api } = await pilotWith();
     await expect(push(api, flights(501, ''))).rejects.toThrow('A push can hold up to 500 changes');

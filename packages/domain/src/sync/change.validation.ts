@@ -20,6 +20,14 @@ const CAPACITY: Partial<Record<RecordKind, [count: number, noun: string]>> = {
 
 export type Problem = { problem: string };
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** The same schema, quicker over the hundreds of records in a push. */
+function compiled<Schema extends z.ZodType>(schema: Schema): Schema {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as Schema;
+}
+
 function problemIn({ issues }: z.ZodError): Problem {
   // Our own messages name their field. Those of the library, which all start alike, do not.
   const describe = ({ message, path }: z.core.$ZodIssue) =>
@@ -28,7 +36,7 @@ function problemIn({ issues }: z.ZodError): Problem {
 }
 
 export function readStamp(kind: RecordKind, record: unknown): RecordStamp | Problem {
-  const { data, error } = stampSchema.safeParse(record);
+  const { data, error } = compiled(stampSchema).safeParse(record);
   if (error) return problemIn(error);
   return kind === 'profile' && data.deleted ? { problem: 'A profile cannot be deleted' } : data;
 }
@@ -39,7 +47,7 @@ export function readRecord(
   record: unknown,
   ledger: Ledger,
 ): KindedRecord | Problem {
-  const { data, error } = recordSchemas[kind].safeParse(record);
+  const { data, error } = compiled(recordSchemas[kind]).safeParse(record);
   if (error) return problemIn(error);
   const kinded = { kind, record: data } as KindedRecord;
   const { aircraft, tag } = referencesOf(kinded);

@@ -70,8 +70,6 @@ function flights(table: Table): void {
   table.uuid('import_batch_id');
   table.check('total_hrs > 0 and total_hrs <= 24', [], 'total_within_a_day');
   table.check('sim_hrs = 0 or day_hrs + night_hrs = 0', [], 'sim_stands_alone');
-  table.index(['user_id', 'revision']);
-  table.index(['user_id', 'date', 'id']);
 }
 
 function requirements(table: Table): void {
@@ -148,6 +146,10 @@ const TABLES: Record<string, (table: Table) => void> = {
 
 export async function up(db: Knex): Promise<void> {
   for (const [name, build] of Object.entries(TABLES)) await db.schema.createTable(name, build);
+  // Both conditions hold for every row. They keep these indexes from look-ups by id: for a user who
+  // is new to its statistics, PostgreSQL would pick one and read the whole career for each key.
+  await db.raw('create index on flights (user_id, revision) where revision is not null');
+  await db.raw('create index on flights (user_id, date, id) where date is not null');
 }
 
 export async function down(db: Knex): Promise<void> {

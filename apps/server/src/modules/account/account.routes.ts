@@ -1,6 +1,7 @@
 import { accountSchema, codeCheckSchema, codeRequestSchema, signInSchema } from '@rotorbook/domain';
 import { z } from 'zod';
 
+import { networkOf } from '../../http/network';
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import { accountOf, deleteAccount, signIn } from './account.service';
 import { mailCode, redeemCode } from './code.service';
@@ -19,7 +20,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
       },
     },
     async ({ body, ip }) => {
-      await mailCode(context, body.email, ip);
+      await mailCode(context, body.email, networkOf(ip));
       return { sent: true };
     },
   );
@@ -35,7 +36,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
       },
     },
     async ({ body, ip }) => {
-      await redeemCode(context, body, ip);
+      await redeemCode(context, body, networkOf(ip));
       return signIn(context, body.email);
     },
   );

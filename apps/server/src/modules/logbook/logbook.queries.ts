@@ -1,10 +1,18 @@
-import type { RecordKind, RecordOf, SyncedRecord } from '@rotorbook/domain';
+import {
+  TIME_FIELDS,
+  type DayRange,
+  type RecordKind,
+  type RecordOf,
+  type SyncedRecord,
+} from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import { fieldsOf, RECORD_TABLES } from './logbook.tables';
 
 /** A record with its seven kinds of time laid flat, as `selectRecords` gives it. */
 export type RecordRow = Record<string, unknown>;
+
+const OUTSIDE_THE_RECORD = new Set([...TIME_FIELDS, 'mergedInto']);
 
 /** Selects every field of a kind, for any user and with tombstones: the caller narrows it. */
 export function selectRecords(
@@ -24,8 +32,10 @@ export function selectOwned(db: Knex, userId: string, kind: RecordKind) {
 }
 
 export function recordFromRow<Kind extends RecordKind>(kind: Kind, row: RecordRow): RecordOf<Kind> {
-  const { day, night, weather, hood, nvg, nvs, sim, mergedInto, ...record } = row;
+  const record: RecordRow = {};
+  for (const field in row) if (!OUTSIDE_THE_RECORD.has(field)) record[field] = row[field];
   if (kind === 'flight' || kind === 'brought_forward') {
+    const { day, night, weather, hood, nvg, nvs, sim } = row;
     record.tenths = { day, night, weather, hood, nvg, nvs, sim };
   }
   return record as RecordOf<Kind>;
@@ -41,11 +51,12 @@ export async function findLive<Kind extends RecordKind>(
   db: Knex,
   userId: string,
   kind: Kind,
+  dated?: DayRange,
 ): Promise<RecordOf<Kind>[]> {
-  const rows = await selectOwned(db, userId, kind).where(
-    kind === 'profile' ? {} : { deleted: false },
-  );
-  return rows.map((row) => recordFromRow(kind, row));
+  const live = selectOwned(db, userId, kind);
+  if (kind !== 'profile') live.where({ deleted: false });
+  if (dated) live.whereBetween('date', [dated.start, dated.end]);
+  return (await live).map((row) => recordFromRow(kind, row));
 }
 
 /** Runs several reads against one moment. Inside a transaction it is that transaction. */

@@ -4,6 +4,7 @@ import {
   profileFieldsSchema,
   RECORD_KINDS,
   type Day,
+  type DayRange,
   type Logbook,
   type SyncedRecord,
 } from '@rotorbook/domain';
@@ -34,7 +35,8 @@ export function todayOf(context: Pick<ServerContext, 'now'>, user: Pick<User, 't
   return dayInZone(context.now(), user.timeZone);
 }
 
-export function readLogbook(db: Knex, userId: string): Promise<Logbook> {
+/** With `flown`, the logbook holds only the flights of those days. */
+export function readLogbook(db: Knex, userId: string, flown?: DayRange): Promise<Logbook> {
   return inSnapshot(db, async (snapshot) => {
     const [profile] = await findLive(snapshot, userId, 'profile');
     return {
@@ -43,7 +45,7 @@ export function readLogbook(db: Knex, userId: string): Promise<Logbook> {
       tags: await findLive(snapshot, userId, 'tag'),
       requirements: await findLive(snapshot, userId, 'requirement'),
       broughtForward: await findLive(snapshot, userId, 'brought_forward'),
-      flights: (await findLive(snapshot, userId, 'flight')).sort(newestFirst),
+      flights: (await findLive(snapshot, userId, 'flight', flown)).sort(newestFirst),
     };
   });
 }

@@ -8,34 +8,7 @@ import {
   type RecordOf,
 } from '@rotorbook/domain';
 
-/** How one field of a record is stored, as SQL. With no `write`, it is not in the row itself. */
-type Field = { read: string; write?: { column: string; type: string; value: string } };
-
-/** Makes a `Field` once it is told the field's name. */
-type Storage = (field: string) => Field;
-
-const column =
-  (name: string, type = 'text'): Storage =>
-  (field) => ({ read: name, write: { column: name, type, value: `"${field}"` } });
-
-/** Tenths in a record, hours in its column. */
-const hours =
-  (name: string): Storage =>
-  (field) => ({
-    read: `(${name} * 10)::int`,
-    write: { column: name, type: 'int', value: `"${field}" * 0.1` },
-  });
-
-const instant =
-  (name: string): Storage =>
-  (field) => ({
-    ...column(name, 'timestamptz')(field),
-    read: `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-  });
-
-const computed =
-  (read: string): Storage =>
-  () => ({ read });
+import { column, computed, hours, idList, instant, json, type Storage } from './logbook.columns';
 
 const STAMP = {
   id: column('id', 'uuid'),
@@ -53,7 +26,7 @@ const HOURS_IN_AIRCRAFT = {
   ...Object.fromEntries(TIME_FIELDS.map((field) => [field, hours(`${field}_hrs`)])),
 };
 
-export type RecordTable<Kind extends RecordKind> = {
+type RecordTable<Kind extends RecordKind> = {
   name: string;
   fields: Record<string, Storage>;
   /** A text column that only the server has, and how a record fills it. */
@@ -98,7 +71,7 @@ export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<Kind> } = {
       ...STAMP,
       kind: column('kind'),
       name: column('name'),
-      aircraftIds: column('aircraft_ids', 'uuid[]'),
+      aircraftIds: idList('aircraft_ids'),
       category: column('category'),
       tagId: column('tag_id', 'uuid'),
       minTenths: hours('min_hours'),
@@ -111,7 +84,7 @@ export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<Kind> } = {
       repeatMonths: column('repeat_months', 'int'),
       lastDoneOn: column('last_done_on', 'date'),
       createdOn: column('created_on', 'date'),
-      adjustments: column('adjustments', 'jsonb'),
+      adjustments: json('adjustments'),
     },
   },
   brought_forward: {
@@ -120,7 +93,7 @@ export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<Kind> } = {
       ...STAMP,
       ...HOURS_IN_AIRCRAFT,
       asOf: column('as_of', 'date'),
-      duties: column('duties', 'jsonb'),
+      duties: json('duties'),
       combatTenths: hours('combat_hrs'),
       imminentDangerTenths: hours('imminent_danger_hrs'),
     },
@@ -147,7 +120,7 @@ export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<Kind> } = {
   },
 };
 
-export function fieldsOf(kind: RecordKind): (Field & { name: string })[] {
+export function fieldsOf(kind: RecordKind): (Storage & { name: string })[] {
   const { fields } = RECORD_TABLES[kind];
-  return Object.entries(fields).map(([name, storage]) => ({ name, ...storage(name) }));
+  return Object.entries(fields).map(([name, storage]) => ({ name, ...storage }));
 }

@@ -1,12 +1,16 @@
 import type { Flight, RecordKind, RecordOf } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
+import type { RecordRow } from './logbook.queries';
 import { fieldsOf, RECORD_TABLES } from './logbook.tables';
 
 export type Revision = { revision: number; epoch: string };
 
 type Written<Kind extends RecordKind> = { record: RecordOf<Kind>; mergedInto?: string };
 type Write = { userId: string; revision: number; importBatchId?: string };
+type Column = { column: string; type: string; values: unknown[] };
+
+const namesOf = (columns: Column[]) => columns.map(({ column }) => column);
 
 /** Holds the user's row until the transaction ends. False if the account is gone. */
 export async function lockUser(trx: Knex, userId: string): Promise<boolean> {
@@ -35,27 +39,33 @@ export async function raiseRevision(
   return rows[0];
 }
 
-/** The kind's columns, and a SELECT list and a FROM item that fill them from one JSON parameter. */
-function rowsFromJson(kind: RecordKind) {
-  const { derived } = RECORD_TABLES[kind];
-  const stored = fieldsOf(kind).flatMap(({ name, write }) => (write ? [{ name, ...write }] : []));
-  if (derived)
-    stored.push({ name: 'derived', column: derived.column, type: 'text', value: 'derived' });
-  const types = stored.map(({ name, type }) => `"${name}" ${type}`);
-  return {
-    columns: stored.map(({ column }) => column),
-    values: stored.map(({ value }) => value),
-    source: `json_to_recordset(?) as given(${types.join()})`,
+/** The records turned on their side: for each column, its value in every record. */
+function columnsOf<Kind extends RecordKind>(
+  kind: Kind,
+  records: readonly Written<Kind>[],
+): Column[] {
+  const valueOf = (field: string, written: Written<Kind>): unknown => {
+    const record: RecordRow & { tenths?: RecordRow } = written.record;
+    return field === 'mergedInto' ? written.mergedInto : (record[field] ?? record.tenths?.[field]);
   };
+  const columns = fieldsOf(kind).flatMap(({ name, write }) => {
+    if (!write) return [];
+    const { encode = (value) => value } = write;
+    return { ...write, values: records.map((each) => encode(valueOf(name, each)) ?? null) };
+  });
+  const { derived } = RECORD_TABLES[kind];
+  if (!derived) return columns;
+  const values = records.map(({ record }) => derived.of(record));
+  return [...columns, { column: derived.column, type: 'text', values }];
 }
 
-function toJson<Kind extends RecordKind>(kind: Kind, records: readonly Written<Kind>[]): string {
-  const { derived } = RECORD_TABLES[kind];
-  const rows = records.map(({ record, mergedInto }) => {
-    const { tenths, tagIds, ...fields }: Partial<Flight> = record;
-    return Object.assign(fields, tenths, { mergedInto, derived: derived?.of(record) });
-  });
-  return JSON.stringify(rows);
+/** A SELECT whose rows are made from one array for each column. */
+function rowsOf(trx: Knex, columns: Column[]): Knex.Raw {
+  return trx.raw(
+    `select ${columns.map(({ column, type }) => `given.${column}::${type}`).join()}
+       from unnest(${columns.map(() => '?::text[]').join()}) as given(${namesOf(columns).join()})`,
+    columns.map(({ values }) => values as Knex.Value),
+  );
 }
 
 /** Writes all the records of one kind in one statement. */
@@ -65,28 +75,26 @@ export async function upsertRecords<Kind extends RecordKind>(
   kind: Kind,
   records: readonly Written<Kind>[],
 ): Promise<void> {
-  const { columns, values, source } = rowsFromJson(kind);
-  const json = toJson(kind, records);
+  const columns = columnsOf(kind, records);
   if (kind === 'profile') {
-    const profile = `(${columns.join()}) = (select ${values.join()} from ${source})`;
-    await trx.raw(`update users set ${profile} where id = ?`, [json, userId]);
+    const update = `update users set (${namesOf(columns).join()}) = (?) where id = ?`;
+    await trx.raw(update, [rowsOf(trx, columns), userId]);
     return;
   }
 
+  const fill = (column: string, type: string, value: unknown) =>
+    columns.push({ column, type, values: records.map(() => value) });
+  fill('revision', 'int', revision);
   // Only an import names a batch, so a later edit leaves the flight in the batch that brought it.
-  const shared = {
-    revision,
-    ...(kind === 'flight' && importBatchId && { import_batch_id: importBatchId }),
-  };
-  const written = [...Object.keys(shared), ...columns];
-  const updates = written
-    .filter((name) => name !== 'id')
-    .map((name) => `${name} = excluded.${name}`);
+  if (kind === 'flight' && importBatchId) fill('import_batch_id', 'uuid', importBatchId);
+
+  const names = namesOf(columns);
+  const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
   await trx.raw(
-    `insert into ${RECORD_TABLES[kind].name} (user_id, ${written.join()})
-     select ?, ${Object.keys(shared).fill('?').join()}, ${values.join()} from ${source}
+    `insert into ${RECORD_TABLES[kind].name} (user_id, ${names.join()})
+     select ?, * from (?) as written
      on conflict (user_id, id) do update set ${updates.join()}`,
-    [userId, ...Object.values(shared), json],
+    [userId, rowsOf(trx, columns)],
   );
 }
 

@@ -1,4 +1,4 @@
-import type { RecordKind, SyncedRecord } from '@rotorbook/domain';
+import { LATEST_DAY, type RecordKind, type SyncedRecord } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import { selectOwned, syncedFromRow } from '../logbook/logbook.queries';
@@ -12,9 +12,11 @@ function selectWindow(db: Knex, kind: RecordKind, { userId, after, upTo, sent }:
   if (kind === 'profile') return records.whereRaw('?', [sent?.kind !== kind]);
 
   records.where('revision', '>', after).where('revision', '<=', upTo);
-  if (sent?.kind !== kind) return records;
-  return kind === 'flight'
-    ? records.whereRaw('(date, id) < (?, ?)', [sent.date, sent.id])
+  const isFlight = kind === 'flight';
+  // Naming the date lets the index on it give the order.
+  if (sent?.kind !== kind) return isFlight ? records.where('date', '<=', LATEST_DAY) : records;
+  return isFlight
+    ? records.whereRaw('date <= ? and (date, id) < (?, ?)', [sent.date, sent.date, sent.id])
     : records.where('id', '<', sent.id);
 }
 

@@ -36,8 +36,10 @@ export async function findHistory(
   const { rows } = await db.raw<{ rows: SettledChange[] }>(
     `select change_id as "changeId", record_id as "recordId", outcome, device_id as "deviceId",
             sequence::float8, made_at::float8 as "madeAt"
-       from settled_changes where user_id = ? and record_id = any(?)`,
-    [userId, recordIds],
+       from unnest(?::uuid[]) as wanted,
+            lateral (select * from settled_changes
+                      where user_id = ? and record_id = wanted order by change_id) as found`,
+    [[...new Set(recordIds)], userId],
   );
   return rows;
 }

@@ -12,6 +12,7 @@ import type { Knex } from 'knex';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import type { RateLimit } from '../../db/rateLimiter';
 import { writeLogbook } from '../logbook/logbook.service';
 import { writeCursor } from './cursor';
 import { standingOf } from './head.service';
@@ -19,7 +20,16 @@ import { findFlightsTouching, findHeld, findHistory, insertHistory } from './pus
 
 type Target = { kind: string; id: string };
 
-const identified = z.object({ id: idSchema() });
+/** A push up to this size is not counted, which spares it a write. */
+const EVERYDAY_PUSH = 20;
+const BULK_CHANGES: RateLimit = {
+  name: 'bulk-changes',
+  points: 200_000,
+  seconds: 60 * 60,
+  message: 'This account has sent too many changes.',
+};
+
+const identified = z.compile(z.object({ id: idSchema() }));
 
 /** The small kinds that are read whole to settle a change of each kind. */
 const NEEDED: Record<RecordKind, RecordKind[]> = {
@@ -61,13 +71,16 @@ async function readHeld(trx: Knex, userId: string, targets: Target[]): Promise<S
   return held.concat(flights);
 }
 
-export function push(
+export async function push(
   context: ServerContext,
   { userId, sessionId }: { userId: string; sessionId: string },
   sent: SentPush,
 ): Promise<PushReply> {
   // Read before waiting for the lock, which would make every edit look later than it was.
   const now = context.now();
+  const { length } = sent.changes;
+  if (length > EVERYDAY_PUSH) await context.limiter.take(BULK_CHANGES, userId, length);
+
   return writeLogbook(context.db, userId, async ({ trx, save }) => {
     const { head, cursor, reset } = await standingOf(trx, userId, sent.since);
     if (reset) return { results: [], cursor: sent.since ?? '', reset };

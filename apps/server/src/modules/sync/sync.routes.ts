@@ -1,4 +1,5 @@
 import { pushRequestSchema } from '@rotorbook/domain';
+import { z } from 'zod';
 
 import type { Routes } from '../../http/routes';
 import { pull } from './pull.service';
@@ -33,7 +34,7 @@ export const syncRoutes: Routes = async (app, { context }) => {
       schema: {
         summary: 'Push queued edits and deletes',
         description: 'Each change gets its own answer. Its record has the form that a pull gives.',
-        body: pushRequestSchema,
+        body: z.compile(pushRequestSchema),
         response: { 200: pushReplySchema },
       },
       serializerCompiler: asStored,
