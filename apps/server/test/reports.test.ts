@@ -36,6 +36,17 @@ it('builds a US Letter PDF that another server process sends to its owner', asyn
   );
 });
 
+it('charts a single month against the months before it', async () => {
+  const earlier = aFlight({ aircraftId: aircraft.id, date: '2024-02-01', tenths: { day: 37 } });
+  const flights = [...logbook.flights, earlier];
+  const { api } = await stack.createPilot({ logbook: { ...logbook, flights } });
+  const { url } = await api.reports.generate({ ...request, to: '2025-01-31' });
+
+  const [page] = await pdfPages(await api.reports.download(url));
+  expect(page.join()).toContain('3.7');
+  expect(page).toContain('Total 1 1.5 – – – – – – 1.5');
+});
+
 it("dates a report on the aviator's own day", async () => {
   const { api, id } = await stack.createPilot();
   await stack.context.db('users').where({ id }).update({ time_zone: 'Asia/Seoul' });

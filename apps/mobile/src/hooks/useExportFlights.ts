@@ -27,7 +27,8 @@ async function exportFlights(api: Api, today: Day): Promise<void> {
   const records = await gatherRecords(api);
   if (records.flights.length === 0) return showToast('There are no flights to export');
   const filename = `rotorbook-flights-${today}.csv`;
-  const delivery = await deliverFile({ filename, type: 'csv', content: flightsAsCsv(records) });
+  const content = new TextEncoder().encode(flightsAsCsv(records));
+  const delivery = await deliverFile({ filename, type: 'csv', content });
   const flights = countOf(records.flights.length, 'flight');
   if (records.deviceOnly) {
     showToast(`The server could not be reached, so the file has the ${flights} on this device`);

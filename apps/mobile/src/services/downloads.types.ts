@@ -6,7 +6,7 @@ export const FILE_TYPES = {
 export type Download = {
   filename: string;
   type: keyof typeof FILE_TYPES;
-  content: string | Uint8Array<ArrayBuffer>;
+  content: Uint8Array<ArrayBuffer>;
 };
 
 /** A share sheet does not say whether the file went anywhere, so a phone can only offer it. */

@@ -1,14 +1,19 @@
 import { formatHours } from '../hours/hours.format';
-import { countOf } from '../text/text.format';
+import type { Tenths } from '../hours/hours.types';
+import type { Totals } from '../reports/totals.types';
+import { categoryWord } from '../requirement/requirement.format';
+import { countOf, joinWords } from '../text/text.format';
+import { hoursBeyondEntry } from './broughtForward.service';
 
-/** Says which logged flights an entry of `entryTenths` stands in for. Null when there are none. */
-export function coverageWords(
-  entryTenths: number,
-  covered: { flights: number; total: number },
-): string | null {
+/** Says which logged flights an entry stands in for. Null when there are none. */
+export function coverageWords(entered: Tenths, covered: Totals): string | null {
   if (covered.flights === 0) return null;
   const flights = `${countOf(covered.flights, 'logged flight')} (${formatHours(covered.total)} h)`;
-  const held = `${flights} on or before this date ${covered.flights === 1 ? 'is' : 'are'} not counted again.`;
-  if (covered.total <= entryTenths) return held;
-  return `${held} That is ${formatHours(covered.total - entryTenths)} h more than these totals hold.`;
+  const verb = covered.flights === 1 ? 'is' : 'are';
+  const held = `${flights} on or before this date ${verb} not counted again.`;
+  const beyond = hoursBeyondEntry(entered, covered).map(
+    ({ category, tenths }) => `${formatHours(tenths)} ${categoryWord(category)}`,
+  );
+  if (beyond.length === 0) return held;
+  return `${held} These totals fall short of that by ${joinWords(beyond)} hours.`;
 }

@@ -1,4 +1,6 @@
 import type { Flight } from '../flight/flight.validation';
+import { categoryTenths } from '../hours/hours.service';
+import type { Tenths, TimeCategory } from '../hours/hours.types';
 import { compareText } from '../text/text.service';
 import type { BroughtForward, BroughtForwardFields } from './broughtForward.validation';
 
@@ -19,4 +21,16 @@ export function coversFlight(
   flight: Flight,
 ): boolean {
   return flight.aircraftId === entry.aircraftId && flight.date <= entry.asOf;
+}
+
+const COMPARED: TimeCategory[] = ['aircraft', 'sim', 'night', 'nvg', 'nvs', 'hood', 'weather'];
+
+/** Logged time that a career leaves out because the entry standing in for it states less. */
+export function hoursBeyondEntry(entered: Tenths, covered: Tenths, categories = COMPARED) {
+  return categories
+    .map((category) => ({
+      category,
+      tenths: categoryTenths(covered, category) - categoryTenths(entered, category),
+    }))
+    .filter(({ tenths }) => tenths > 0);
 }

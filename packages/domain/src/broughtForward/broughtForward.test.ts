@@ -1,6 +1,8 @@
-import { anAircraft } from '@rotorbook/dev/sample/builders';
+import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
 import { expect, it } from 'vitest';
 
+import { tenthsOf } from '../hours';
+import { totalsOf } from '../reports';
 import { coverageWords } from './broughtForward.format';
 import { broughtForwardDraftOf, broughtForwardDraftSchema } from './broughtForwardDraft.validation';
 
@@ -59,8 +61,10 @@ it.each([
 });
 
 it('says when the flights that an entry stands in for hold more than it does', () => {
-  expect(coverageWords(100, { flights: 0, total: 0 })).toBeNull();
-  expect(coverageWords(100, { flights: 8, total: 125 })).toBe(
-    '8 logged flights (12.5 h) on or before this date are not counted again. That is 2.5 h more than these totals hold.',
+  const entered = tenthsOf({ day: 1000, night: 100, nvg: 5 });
+  const flights = [{ night: 20, nvg: 15 }, { sim: 25 }].map((tenths) => aFlight({ tenths }));
+  expect(coverageWords(entered, totalsOf([]))).toBeNull();
+  expect(coverageWords(entered, totalsOf(flights))).toBe(
+    '2 logged flights (4.5 h) on or before this date are not counted again. These totals fall short of that by 2.5 simulator and 1.0 NVG hours.',
   );
 });

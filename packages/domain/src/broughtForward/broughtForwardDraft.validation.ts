@@ -5,8 +5,8 @@ import type { Day } from '../day/day.types';
 import { DUTY_POSITIONS } from '../flight/flight.choices';
 import { flightContextProblems } from '../flight/flight.validation';
 import { formatHours } from '../hours/hours.format';
-import { tenthsOf, totalTenths } from '../hours/hours.service';
-import { TIME_FIELDS, type TimeField } from '../hours/hours.types';
+import { tenthsOf } from '../hours/hours.service';
+import { TIME_FIELDS, type Tenths } from '../hours/hours.types';
 import { typedHoursSchema } from '../hours/hours.validation';
 import { broughtForwardFieldsSchema, type BroughtForwardFields } from './broughtForward.validation';
 
@@ -31,15 +31,22 @@ const typedEntry = z.object({
   aircraftId: z.string().min(1, 'Choose an aircraft'),
   asOf: z.string().min(1, 'Choose the date of these totals'),
   tenths: z.record(z.enum(TIME_FIELDS), typedTotal),
-  duties: z
-    .array(z.object({ dutyPosition: z.string(), tenths: optionalTotal }))
-    .overwrite((duties) => duties.filter((duty) => duty.tenths !== null)),
+  duties: z.array(z.object({ dutyPosition: z.string(), tenths: optionalTotal })),
   combatTenths: optionalTotal,
   imminentDangerTenths: optionalTotal,
 });
 
 /** An entry as its form holds it, with every figure still text. */
 export type BroughtForwardDraft = z.input<typeof typedEntry>;
+
+function withoutBlankDuties(
+  entry: z.output<typeof typedEntry>,
+): z.input<typeof broughtForwardFieldsSchema> {
+  const duties = entry.duties.flatMap(({ dutyPosition, tenths }) =>
+    tenths === null ? [] : { dutyPosition, tenths },
+  );
+  return { ...entry, duties };
+}
 
 export function broughtForwardDraftSchema(today: Day, fleet: readonly Aircraft[]) {
   const fields = broughtForwardFieldsSchema.superRefine(({ aircraftId, asOf, tenths }, context) => {
@@ -49,7 +56,7 @@ export function broughtForwardDraftSchema(today: Day, fleet: readonly Aircraft[]
       context.addIssue({ code: 'custom', path: path[0] === 'date' ? ['asOf'] : path, message });
     }
   });
-  return typedEntry.pipe<z.ZodType<BroughtForwardFields>>(fields);
+  return typedEntry.transform(withoutBlankDuties).pipe(fields);
 }
 
 export function broughtForwardDraftOf(entry: Partial<BroughtForwardFields>): BroughtForwardDraft {
@@ -69,8 +76,9 @@ export function broughtForwardDraftOf(entry: Partial<BroughtForwardFields>): Bro
   };
 }
 
-/** The total so far, with whatever cannot be read yet as zero. */
-export function broughtForwardDraftTotal(typed: BroughtForwardDraft['tenths']): number {
-  const read = (field: TimeField) => typedTotal.safeParse(typed[field]).data ?? 0;
-  return totalTenths(tenthsOf({ day: read('day'), night: read('night'), sim: read('sim') }));
+/** The hours so far, with whatever cannot be read yet as zero. */
+export function broughtForwardDraftTenths(typed: BroughtForwardDraft['tenths']): Tenths {
+  const tenths = tenthsOf();
+  for (const field of TIME_FIELDS) tenths[field] = typedTotal.safeParse(typed[field]).data ?? 0;
+  return tenths;
 }

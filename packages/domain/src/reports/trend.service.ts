@@ -19,7 +19,7 @@ import type { FlightTrend, Trend, TrendBar, TrendEntry, TrendSeries } from './tr
 
 const MAX_SERIES = 5;
 const MAX_MONTH_BARS = 36;
-const MAX_TICK_STEPS = 4;
+const MAX_TICK_STEPS = 5;
 
 function seriesOf(entries: readonly TrendEntry[], labelOf: (key: string) => string): TrendSeries[] {
   const sums = new Map<string, number>();
@@ -82,14 +82,17 @@ export function buildTrend(
   return { unit, series, bars: stacked, ticks };
 }
 
-/** One month is seen against the eleven before it, and a span of years loses its empty ends. */
+/** The days that a range's trend draws on: one month is seen against the eleven before it. */
+export function trendReach(range: DayRange): DayRange {
+  return isSameRange(range, monthRange(range.start)) ? monthsUpTo(range.end, 12) : range;
+}
+
+/** A span of years loses its empty ends. */
 function chartedRange(flights: Logbook['flights'], range: DayRange): DayRange {
-  if (isSameRange(range, monthRange(range.start))) return monthsUpTo(range.end, 12);
+  if (range.start >= monthsUpTo(range.end, MAX_MONTH_BARS).start) return trendReach(range);
   const flown = flightsDuring(flights, range);
   const [first, last] = [flown.at(-1)?.date ?? range.end, flown[0]?.date ?? range.end];
-  return range.start < monthsUpTo(range.end, MAX_MONTH_BARS).start
-    ? overlapOf(range, { start: monthStart(first), end: monthEnd(last) })
-    : range;
+  return overlapOf(range, { start: monthStart(first), end: monthEnd(last) });
 }
 
 /** `focus` is the range's own bar, where the chart shows more than the range. */

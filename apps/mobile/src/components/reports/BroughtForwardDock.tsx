@@ -1,9 +1,11 @@
 import {
-  broughtForwardDraftTotal,
+  broughtForwardDraftTenths,
   coverageWords,
   coversFlight,
   formatHours,
+  hoursBeyondEntry,
   totalsOf,
+  totalTenths,
   type BroughtForwardDraft,
 } from '@rotorbook/domain';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -24,10 +26,11 @@ export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDock
   const [aircraftId, asOf, tenths] = useWatch({ control, name: ['aircraftId', 'asOf', 'tenths'] });
   const flights = useLogbook((logbook) => logbook.flights);
 
-  const total = broughtForwardDraftTotal(tenths);
+  const entered = broughtForwardDraftTenths(tenths);
+  const total = totalTenths(entered);
   const covered = totalsOf(flights.filter((flight) => coversFlight({ aircraftId, asOf }, flight)));
   // Until hours are typed there is nothing for the logged flights to exceed.
-  const held = total || covered.total;
+  const held = total > 0 ? entered : covered;
   const coverage = coverageWords(held, covered);
   return (
     <>
@@ -36,7 +39,10 @@ export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDock
         <FieldError message="Correct the marked fields above" />
       ) : (
         coverage !== null && (
-          <Text variant="caption" tone={covered.total > held ? 'amber' : 'secondary'}>
+          <Text
+            variant="caption"
+            tone={hoursBeyondEntry(held, covered).length > 0 ? 'amber' : 'secondary'}
+          >
             {coverage}
           </Text>
         )

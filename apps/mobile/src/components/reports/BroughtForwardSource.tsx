@@ -6,7 +6,7 @@ import { NewAircraftSheet } from '@/components/catalog/NewAircraftSheet';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { DateField } from '@/components/ui/DateField';
+import { FormDateField } from '@/components/ui/FormDateField';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
 
@@ -16,7 +16,6 @@ type BroughtForwardSourceProps = { ownAircraftId?: string };
 export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   const aircraft = useController({ control, name: 'aircraftId' });
-  const asOf = useController({ control, name: 'asOf' });
   const today = useToday();
   const fleet = useLogbook((logbook) => logbook.aircraft);
   const entries = useLogbook((logbook) => logbook.broughtForward);
@@ -40,13 +39,12 @@ export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProp
           ))}
         <Chip label="New aircraft" icon="add" onPress={() => setAdding(true)} />
       </ChipGroup>
-      <DateField
+      <FormDateField
+        control={control}
+        name="asOf"
         label="As of"
         hint="The last day that your DA 759 covers"
-        value={asOf.field.value || null}
         max={today}
-        onChange={asOf.field.onChange}
-        error={asOf.fieldState.error?.message}
       />
       <NewAircraftSheet
         visible={adding}

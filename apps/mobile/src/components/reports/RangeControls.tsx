@@ -42,7 +42,12 @@ export function RangeControls({ unit, range, show, zoomTo }: ReportView) {
               onPress={() => setChoosing(true)}
               style={styles.title}
             >
-              <Text variant="heading" align="center" aria-live="polite">
+              <Text
+                variant={unit === 'month' || unit === 'year' ? 'heading' : 'body'}
+                weight="bold"
+                align="center"
+                aria-live="polite"
+              >
                 {rangeTitle(range)}
               </Text>
             </Tappable>

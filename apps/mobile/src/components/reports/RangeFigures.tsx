@@ -42,7 +42,7 @@ export function RangeFigures({ totals, range }: RangeFiguresProps) {
   const openFigure = useOpenFigure(range);
   return (
     <View role="group" aria-label="Totals for these dates">
-      <Grid columns={3} minCellWidth={112}>
+      <Grid columns={3} minCellWidth={106}>
         {SHOWN.map((category) => {
           const label = CATEGORY_LABELS[category];
           const open = () => openFigure(label, { categories: [category] });

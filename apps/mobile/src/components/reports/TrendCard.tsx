@@ -75,7 +75,7 @@ export function TrendCard({ logbook, range }: TrendCardProps) {
             style={styles.series}
           >
             <Pill
-              label={`${label} ${formatHours(tenths)}`}
+              label={`${label}\u2002${formatHours(tenths)}`}
               dotColor={seriesColors[scheme][place]}
             />
           </Tappable>
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     marginVertical: -6,
+    paddingVertical: 10,
     borderRadius: corners.badge,
   },
 });

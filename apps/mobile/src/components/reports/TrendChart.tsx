@@ -10,7 +10,7 @@ import { TrendBars } from './TrendBars';
 
 const PLOT_HEIGHT = 148;
 const PHONE_PLOT_WIDTH = 296;
-const AXIS_WIDTH = 28;
+const AXIS_WIDTH = 30;
 const LABEL_WIDTH = 34;
 
 type TrendChartProps = {
@@ -24,14 +24,14 @@ export function TrendChart({ trend, selected, onSelect }: TrendChartProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(PHONE_PLOT_WIDTH);
-  const plot = { width, height: PLOT_HEIGHT };
+  const plot = { width, height: PLOT_HEIGHT * Math.max(1, fontScale * 0.7) };
   const labelWidth = LABEL_WIDTH * fontScale;
   const lineHeight = typeScale.badge.lineHeight * fontScale;
   const layout = layOutTrend(trend, plot, labelWidth);
   const axisText = { variant: 'badge', weight: 'regular', tone: 'secondary' } as const;
 
   return (
-    <View style={[styles.chart, { paddingBottom: 2 * lineHeight }]}>
+    <View style={[styles.chart, { paddingBottom: (trend.unit === 'month' ? 2 : 1) * lineHeight }]}>
       <View aria-hidden style={{ width: AXIS_WIDTH * fontScale }}>
         {layout.gridlines.map(({ y, label }) => (
           <Text key={label} {...axisText} style={[styles.tick, { top: y - lineHeight / 2 }]}>
@@ -42,7 +42,7 @@ export function TrendChart({ trend, selected, onSelect }: TrendChartProps) {
       <View
         role="radiogroup"
         aria-label={`Hours by ${trend.unit}`}
-        style={styles.plot}
+        style={[styles.plot, { height: plot.height }]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
         {layout.columns.map(({ bar }) => (
@@ -77,9 +77,9 @@ export function TrendChart({ trend, selected, onSelect }: TrendChartProps) {
 const useStyles = themed(({ colors }) => ({
   chart: { flexDirection: 'row', marginVertical: space.xxs },
   tick: { position: 'absolute', right: 6 },
-  plot: { flex: 1, flexDirection: 'row', height: PLOT_HEIGHT },
+  plot: { flex: 1, flexDirection: 'row' },
   slot: { flex: 1, marginTop: -space.xxs, borderRadius: corners.badge / 2 },
   selected: { backgroundColor: colors.hairline },
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  label: { position: 'absolute', top: PLOT_HEIGHT + space.xxs, textAlign: 'center' },
+  label: { position: 'absolute', top: '100%', marginTop: space.xxs, textAlign: 'center' },
 }));

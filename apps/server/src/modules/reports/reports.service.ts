@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FlightRecords, ReportLink, ReportRequest } from '@rotorbook/domain';
+import {
+  trendReach,
+  type FlightRecords,
+  type ReportLink,
+  type ReportRequest,
+} from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
@@ -31,11 +36,13 @@ export async function createReport(
 ): Promise<ReportLink> {
   await context.limiter.take(DOWNLOAD_LIMIT, user.id);
   const today = todayOf(context, user);
+  const range = { start: from, end: to };
+  const flown = type === 'summary' ? trendReach(range) : undefined;
   const pdf = await context.workers.run('reports', {
     type,
-    range: { start: from, end: to },
+    range,
     withNotes,
-    logbook: await readLogbook(context.db, user.id),
+    logbook: await readLogbook(context.db, user.id, flown),
     email: user.email,
     today,
   });

@@ -13,7 +13,7 @@ function broughtForwardTable({ carried, broughtForward, logged, totals }: Career
     rows: [
       ...carried.map((each) => ({
         cells: [each.label, formatDay(each.entry.asOf), ...categoryCells(each.totals)],
-        notes: [coverageWords(each.totals.total, each.covered.totals)],
+        notes: [coverageWords(each.totals, each.covered.totals)],
       })),
       { cells: ['Brought forward', null, ...categoryCells(broughtForward)], kind: 'total' },
       { cells: ['Other logged flights', null, ...categoryCells(logged)] },

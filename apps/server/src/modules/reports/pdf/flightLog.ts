@@ -39,7 +39,7 @@ export function flightLog({ flights, aircraft, tags }: Logbook, withNotes: boole
   return {
     title: 'Flights',
     size: 7.25,
-    columns: [...FLIGHT_COLUMNS, ...categoryColumns(34)],
+    columns: [...FLIGHT_COLUMNS, ...categoryColumns(33)],
     rows: oldestFirst.map((flight) => ({
       cells: [
         formatDay(flight.date),

@@ -19,7 +19,7 @@ const countCell = (count: number) => (count > 0 ? formatCount(count) : '–');
 export function categoryColumns(width: number): Column[] {
   return PRINTED.map((category) => ({
     heading: CATEGORY_LABELS[category],
-    width: category === 'weather' ? Math.max(width, 38) : width,
+    width: category === 'weather' || category === 'total' ? Math.max(width, 38) : width,
     figures: true,
     bold: category === 'total',
   }));

@@ -31,6 +31,8 @@ export class Paper {
   y: number = PAGE.top;
   private page: Drawing[] = [];
   private readonly pages = [this.page];
+  /** Saves setting the colour again for each cell of a row. */
+  private textColor: string | null = null;
   private readonly doc: PDFKit.PDFDocument;
 
   constructor(info: PDFKit.DocumentInfo) {
@@ -43,6 +45,7 @@ export class Paper {
 
   draw(drawing: Drawing): void {
     this.page.push(drawing);
+    this.textColor = null;
   }
 
   /** One line, with its top at `y`. */
@@ -50,7 +53,9 @@ export class Paper {
     const { size, face = 'regular', color = INK.text, align = 'left' } = style;
     const line = printable(text);
     const left = align === 'left' ? x : x - this.widthOf(line, style) / (align === 'right' ? 1 : 2);
-    this.draw((doc) => doc.font(face, size).fillColor(color).text(line, left, y, ONE_LINE));
+    if (color !== this.textColor) this.page.push((doc) => doc.fillColor(color));
+    this.textColor = color;
+    this.page.push((doc) => doc.font(face, size).text(line, left, y, ONE_LINE));
   }
 
   widthOf(text: string, { face = 'regular', size }: TextStyle): number {
@@ -86,8 +91,13 @@ export class Paper {
     return this.y + height <= PAGE.bottom;
   }
 
+  private openPage(page: Drawing[]): void {
+    this.page = page;
+    this.textColor = null;
+  }
+
   turnPage(): void {
-    this.page = [];
+    this.openPage([]);
     this.pages.push(this.page);
     this.y = PAGE.top;
   }
@@ -100,7 +110,7 @@ export class Paper {
   /** `stamp` adds to each page in turn, counting from 1. */
   finish(stamp: (page: number, count: number) => void): Promise<Buffer> {
     this.pages.forEach((page, index) => {
-      this.page = page;
+      this.openPage(page);
       stamp(index + 1, this.pages.length);
       this.doc.addPage({ size: 'LETTER', margin: 0 });
       for (const drawing of page.splice(0)) drawing(this.doc);
