@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import type { Pilot, Stack } from '@rotorbook/dev/stack';
 import type { Day } from '@rotorbook/domain';
+import { readLogbook } from '@rotorbook/server/modules/logbook/logbook.service';
 
 import { button } from './app';
 
@@ -22,18 +24,25 @@ export const hoursField = (page: Page, label: string) =>
 export const choice = (page: Page, row: string, name: string | RegExp) =>
   page.getByRole('group', { name: row, exact: true }).getByRole('radio', { name, exact: true });
 
-export const flightRows = (page: Page) =>
-  page
-    .getByRole('group', { name: 'Flights', exact: true })
-    .getByRole('button', { name: /\d hours,/ });
+export const flightRows = (page: Page, name = /\d hours,/) =>
+  page.getByRole('group', { name: 'Flights', exact: true }).getByRole('button', { name });
+
+/** Picks a row's value, from behind its last chip if the row has no room for it. */
+export async function choose(page: Page, row: string, name: string): Promise<void> {
+  const more = page.getByRole('group', { name: row, exact: true }).getByRole('button');
+  await more.waitFor();
+  if (await choice(page, row, name).isVisible()) return choice(page, row, name).click();
+  await more.click();
+  await page.getByRole('dialog').getByRole('radio', { name, exact: true }).click();
+}
 
 export async function fillFlight(
   page: Page,
   { hours, date, aircraft, duty, tags = [], notes }: FlightEntry,
 ): Promise<void> {
   if (date) await page.getByLabel('Flight date').fill(date);
-  if (aircraft) await choice(page, 'Aircraft', aircraft).click();
-  if (duty) await choice(page, 'Duty', duty).click();
+  if (aircraft) await choose(page, 'Aircraft', aircraft);
+  if (duty) await choose(page, 'Duty', duty);
   for (const [label, text] of Object.entries(hours)) await hoursField(page, label).fill(text);
   for (const name of tags) await page.getByRole('checkbox', { name, exact: true }).check();
   if (notes) await page.getByRole('textbox', { name: 'Notes' }).fill(notes);
@@ -50,3 +59,7 @@ export async function logFlight(page: Page, entry: FlightEntry): Promise<void> {
   await fillFlight(page, entry);
   await saveFlight(page);
 }
+
+/** Waits on the pilot's logbook as PostgreSQL has it. */
+export const onServer = (stack: Stack, pilot: Pilot) =>
+  expect.poll(() => readLogbook(stack.context.db, pilot.id));

@@ -1,7 +1,15 @@
 import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/sample/builders';
 import { expect, test } from 'vitest';
 
-import { aircraftFormSchema, aircraftUsage, isSimulatorModel, rulesNeedingAircraft } from '.';
+import {
+  aircraftFormSchema,
+  aircraftUsage,
+  currencyTemplatesFor,
+  isSimulatorModel,
+  rulesNeedingAircraft,
+  standardModel,
+  suggestModels,
+} from '.';
 
 const hawk = anAircraft();
 const medevac = anAircraft({ designation: 'HH-60M' });
@@ -49,4 +57,16 @@ test('a rule depends on an aircraft only when it has no other to fly', () => {
   expect(rulesNeedingAircraft({ aircraft, requirements }, hawk.id)).toEqual(
     requirements.slice(0, 2),
   );
+});
+
+test('common models are suggested as they are typed, and lend their spelling', () => {
+  expect(suggestModels(aircraft, 'h 60')).toEqual(['UH-60V', 'MH-60M']);
+  expect(['ch47f', 'Mi-17'].map(standardModel)).toEqual(['CH-47F', 'Mi-17']);
+});
+
+test('currency is offered to a real aircraft that has none', () => {
+  expect(currencyTemplatesFor(hawk, [])).toEqual(['aircraft_currency', 'nvg_currency']);
+  expect(currencyTemplatesFor(anAircraft({ designation: 'AH-64E' }), [])).toContain('nvs_currency');
+  expect(currencyTemplatesFor(anAircraft({ designation: '2B60M' }), [])).toEqual([]);
+  expect(currencyTemplatesFor(hawk, [aRequirement({ aircraftIds: [hawk.id] })])).toEqual([]);
 });

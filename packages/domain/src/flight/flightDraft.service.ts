@@ -12,13 +12,20 @@ export type FlightDraft = Omit<FlightFields, 'tenths' | 'crewSeat'> & {
   hours: HoursEntry;
 };
 
-type Catalog = Pick<Logbook, 'aircraft' | 'flights'>;
+/** The aircraft and tag that a new flight is meant for, as when it is to renew a currency. */
+export type FlightIntent = { aircraftId?: string; tagId?: string };
 
 /** Today, with the aircraft, tail, mission, duty and seat of the last flight, and no hours. */
-export function draftOfNewFlight({ aircraft, flights }: Catalog, today: Day): FlightDraft {
-  const activeIds = aircraft.filter((each) => !each.archived).map((each) => each.id);
-  const last = flights.find((flight) => activeIds.includes(flight.aircraftId));
-  const onlyId = activeIds.length === 1 ? activeIds[0] : undefined;
+export function draftOfNewFlight(
+  { aircraft, tags, flights }: Logbook,
+  today: Day,
+  intent: FlightIntent = {},
+): FlightDraft {
+  const active = aircraft.filter((each) => !each.archived);
+  const intended = active.filter((each) => each.id === intent.aircraftId);
+  const likelyIds = (intended.length > 0 ? intended : active).map((each) => each.id);
+  const last = flights.find((flight) => likelyIds.includes(flight.aircraftId));
+  const onlyId = likelyIds.length === 1 ? likelyIds[0] : undefined;
   return {
     date: today,
     aircraftId: last?.aircraftId ?? onlyId ?? '',
@@ -27,7 +34,7 @@ export function draftOfNewFlight({ aircraft, flights }: Catalog, today: Day): Fl
     dutyPosition: last?.dutyPosition ?? '',
     crewSeat: last?.crewSeat ?? null,
     hours: hoursEntryOf(tenthsOf()),
-    tagIds: [],
+    tagIds: tags.filter((tag) => tag.id === intent.tagId).map((tag) => tag.id),
     notes: '',
     source: 'manual',
     sortieId: null,

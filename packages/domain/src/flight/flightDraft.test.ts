@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { tenthsOf } from '../hours';
 import {
+  detailsForAircraft,
   draftDiffers,
   draftOfNewFlight,
   draftOfRepeat,
@@ -19,7 +20,7 @@ const trainer = anAircraft({ designation: '2B60M' });
 const retired = anAircraft({ designation: 'UH-60L', archived: true });
 const fleet = [hawk, trainer, retired];
 const last = aFlight({ aircraftId: hawk.id, notes: 'Gusty', source: 'import', sortieId: hawk.id });
-const fresh = draftOfNewFlight({ aircraft: fleet, flights: [last] }, today);
+const fresh = draftOfNewFlight(aLogbook({ aircraft: fleet, flights: [last] }), today);
 
 const withHours = (typed, mode = 'categories') => ({
   ...fresh,
@@ -54,6 +55,15 @@ describe('opening', () => {
       hawk.id,
     );
     expect(draftOfNewFlight(aLogbook({ aircraft: fleet }), today).aircraftId).toBe('');
+  });
+
+  test('a flight meant for an aircraft and a tag opens on them', () => {
+    const hoist = aTag();
+    const logbook = aLogbook({ aircraft: fleet, tags: [hoist], flights: [last] });
+    expect(
+      draftOfNewFlight(logbook, today, { aircraftId: trainer.id, tagId: hoist.id }),
+    ).toMatchObject({ aircraftId: trainer.id, tailNumber: '', tagIds: [hoist.id] });
+    expect(draftOfNewFlight(logbook, today, { aircraftId: 'gone', tagId: 'gone' })).toEqual(fresh);
   });
 
   test('a repeat copies hours and live tags, and not notes, source or sortie', () => {
@@ -138,4 +148,23 @@ test('a draft differs by what it would save, and by anything half typed', () => 
   expect(draftDiffers(saved, withHours({ D: '1.6' }, 'conditions'))).toBe(true);
   expect(draftDiffers(fresh, withHours({ NG: '1:' }, 'conditions'))).toBe(true);
   expect(draftDiffers(fresh, { ...fresh, notes: 'Dust' })).toBe(true);
+});
+
+describe('changing aircraft', () => {
+  const usual = { tailNumber: '0326984', dutyPosition: 'PI', crewSeat: 'left' };
+  const flights = [last, aFlight({ aircraftId: retired.id, ...usual })];
+
+  test('brings the details of its last flight, and never leaves the old tail behind', () => {
+    expect(detailsForAircraft(fresh, retired.id, flights)).toEqual(usual);
+    expect(detailsForAircraft(fresh, trainer.id, flights)).toEqual({
+      tailNumber: '',
+      dutyPosition: 'PC',
+      crewSeat: 'right',
+    });
+  });
+
+  test('keeps what was entered for this flight', () => {
+    const entered = { tailNumber: '2121000', dutyPosition: 'IP', crewSeat: 'other' };
+    expect(detailsForAircraft({ ...fresh, ...entered }, retired.id, flights)).toEqual(entered);
+  });
 });

@@ -3,6 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { FlightScreen } from '@/components/flight/FlightScreen';
 
 export default function NewFlightRoute() {
-  const { repeat } = useLocalSearchParams<{ repeat?: string }>();
-  return <FlightScreen key={repeat} repeatId={repeat} />;
+  const { repeat, aircraft, tag } = useLocalSearchParams<{
+    repeat?: string;
+    aircraft?: string;
+    tag?: string;
+  }>();
+  return <FlightScreen key={repeat} repeatId={repeat} aircraftId={aircraft} tagId={tag} />;
 }

@@ -9,8 +9,6 @@ import type { Edit } from '@/store/logbookActions';
 import { type CatalogItem, nameOfItem, withArchived } from './catalogEdits';
 import { RetireSheet } from './RetireSheet';
 
-const EFFECT = 'It leaves the pickers, and its flights keep it';
-
 type ArchiveRowProps = { item: CatalogItem; rules: readonly Requirement[]; onDone: () => void };
 
 /** Archives or restores in one tap, and asks first only where requirements are at stake. */
@@ -33,7 +31,7 @@ export function ArchiveRow({ item, rules, onDone }: ArchiveRowProps) {
       <ListRow
         icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
         title={archived ? 'Restore' : 'Archive'}
-        subtitle={archived ? 'It returns to the pickers' : EFFECT}
+        subtitle={archived ? 'Offer it for new flights again' : 'Hide it from new flights'}
         chevron={false}
         onPress={() =>
           archived || rules.length === 0 ? toggle().catch(toastFailure) : setAsking(true)
@@ -42,7 +40,7 @@ export function ArchiveRow({ item, rules, onDone }: ArchiveRowProps) {
       {asking && (
         <RetireSheet
           title={`Archive ${name}?`}
-          message={`${EFFECT}.`}
+          message="It will not be offered for new flights. Past flights and totals stay as they are."
           confirmLabel="Archive"
           rules={rules}
           onConfirm={toggle}

@@ -1,7 +1,8 @@
-import { countOf, type Requirement, ruleTitle } from '@rotorbook/domain';
+import { countOf, describeRule, type Requirement, ruleTitle } from '@rotorbook/domain';
 import { useState } from 'react';
 
-import { Notice } from '@/components/ui/Notice';
+import { Field } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -56,20 +57,27 @@ export function RetireSheet({
     >
       <Text tone="secondary">{message}</Text>
       {rules.length > 0 && (
-        <>
-          <Notice
-            title={`${countOf(rules.length, 'requirement depends', 'requirements depend')} on it`}
-            message={rules.map((rule) => ruleTitle(rule, logbook)).join('\n')}
-          />
+        <Field
+          label={`${countOf(rules.length, 'requirement depends', 'requirements depend')} on it`}
+        >
           <RowGroup>
+            {rules.map((rule) => (
+              <ListRow
+                key={rule.id}
+                icon="shield-checkmark-outline"
+                accent="grey"
+                title={ruleTitle(rule, logbook)}
+                subtitle={describeRule(rule, logbook)}
+              />
+            ))}
             <SwitchRow
-              title={isOne ? 'Remove that requirement too' : 'Remove those requirements too'}
+              title={`Remove ${isOne ? 'it' : 'them'} too`}
               subtitle={`If kept, ${isOne ? 'it' : 'they'} will turn red`}
               value={removesRules}
               onChange={setRemovesRules}
             />
           </RowGroup>
-        </>
+        </Field>
       )}
     </Sheet>
   );

@@ -2,18 +2,9 @@ import type { TagFields, tagFieldsSchema } from '@rotorbook/domain';
 import { type Control, useController } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { TAG_COLORS, type TagColor, tagSwatch, useTheme } from '@/theme';
 
-const COLOR_NAMES: Record<TagColor, string> = {
-  blue: 'Blue',
-  violet: 'Violet',
-  magenta: 'Magenta',
-  cyan: 'Cyan',
-  slate: 'Slate',
-};
+import { ColorChoice } from './ColorChoice';
 
 type TagInputsProps = {
   control: Control<z.input<typeof tagFieldsSchema>, unknown, TagFields>;
@@ -22,7 +13,6 @@ type TagInputsProps = {
 };
 
 export function TagInputs({ control, autoFocus, onSubmit }: TagInputsProps) {
-  const { scheme } = useTheme();
   const { field } = useController({ control, name: 'color' });
   return (
     <>
@@ -35,17 +25,7 @@ export function TagInputs({ control, autoFocus, onSubmit }: TagInputsProps) {
         autoFocus={autoFocus}
         onSubmitEditing={onSubmit}
       />
-      <ChipGroup label="Color">
-        {TAG_COLORS.map((color) => (
-          <Chip
-            key={color}
-            label={COLOR_NAMES[color]}
-            dotColor={tagSwatch(color, scheme).text}
-            selected={field.value === color}
-            onPress={() => field.onChange(color)}
-          />
-        ))}
-      </ChipGroup>
+      <ColorChoice value={field.value} onChange={field.onChange} />
     </>
   );
 }

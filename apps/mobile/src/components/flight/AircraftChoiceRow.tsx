@@ -2,9 +2,14 @@ import { aircraftUsage } from '@rotorbook/domain';
 import { useState } from 'react';
 
 import { NewAircraftSheet } from '@/components/catalog/NewAircraftSheet';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Button } from '@/components/ui/Button';
+import { PickerSheet } from '@/components/ui/PickerSheet';
 import { useLogbook } from '@/store/logbookStore';
+
+import { ChoiceRow } from './ChoiceRow';
+import { useFitsOnLine } from './useFitsOnLine';
+
+const ADD_LABELS = ['New aircraft', 'New', ''];
 
 type AircraftChoiceRowProps = {
   value: string;
@@ -16,27 +21,60 @@ type AircraftChoiceRowProps = {
 export function AircraftChoiceRow({ value, onChange, error }: AircraftChoiceRowProps) {
   const aircraft = useLogbook((logbook) => logbook.aircraft);
   const flights = useLogbook((logbook) => logbook.flights);
+  const fitsOnLine = useFitsOnLine();
   const [ownId] = useState(value);
+  const [picking, setPicking] = useState(false);
   const [adding, setAdding] = useState(false);
-  const offered = aircraftUsage({ aircraft, flights })
+
+  const choices = aircraftUsage({ aircraft, flights })
     .map((usage) => usage.aircraft)
-    .filter(({ id, archived }) => !archived || id === ownId);
+    .filter(({ id, archived }) => !archived || id === ownId)
+    .map(({ id, designation }) => ({ value: id, label: designation }));
+  const addLabel = ADD_LABELS.find((last) =>
+    fitsOnLine([...choices.map(({ label }) => label), last]),
+  );
+  const add = { label: 'New aircraft', icon: 'add', onPress: () => setAdding(true) } as const;
+
+  const newAircraft = adding && (
+    <NewAircraftSheet
+      onClose={() => setAdding(false)}
+      onCreated={({ id }) => {
+        setPicking(false);
+        onChange(id);
+      }}
+    />
+  );
 
   return (
     <>
-      <ChipGroup inline label="Aircraft" error={error}>
-        {offered.map(({ id, designation }) => (
-          <Chip key={id} label={designation} selected={id === value} onPress={() => onChange(id)} />
-        ))}
-        <Chip
-          icon="add"
-          label={offered.length < 2 ? 'New aircraft' : ''}
-          aria-label="New aircraft"
-          onPress={() => setAdding(true)}
+      <ChoiceRow
+        label="Aircraft"
+        choices={choices}
+        value={value}
+        onChange={onChange}
+        error={error}
+        more={
+          addLabel === undefined
+            ? { label: 'More', 'aria-label': 'More aircraft', onPress: () => setPicking(true) }
+            : { ...add, label: addLabel, 'aria-label': add.label }
+        }
+      />
+      {picking ? (
+        <PickerSheet
+          title="Aircraft"
+          options={choices}
+          value={value}
+          onChange={onChange}
+          onClose={() => setPicking(false)}
+          footer={
+            <>
+              <Button {...add} variant="tinted" />
+              {newAircraft}
+            </>
+          }
         />
-      </ChipGroup>
-      {adding && (
-        <NewAircraftSheet onClose={() => setAdding(false)} onCreated={({ id }) => onChange(id)} />
+      ) : (
+        newAircraft
       )}
     </>
   );

@@ -1,20 +1,13 @@
-import { useWindowDimensions } from 'react-native';
-
 import type { Action } from '@/components/ui/action';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { usePaneWidth } from '@/hooks/usePane';
 
-import { type Choice, fitChoices } from './fitChoices';
-
-/** The page's and the card's insets, and the label's column. */
-const AROUND_CHIPS = 122;
-const NARROWEST_LINE = 230;
+import { useFitsOnLine } from './useFitsOnLine';
 
 type ChoiceRowProps<Value> = {
   label: string;
   /** Likeliest first. */
-  choices: readonly Choice<Value>[];
+  choices: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
   error?: string;
@@ -22,6 +15,7 @@ type ChoiceRowProps<Value> = {
   more: Action & { 'aria-label'?: string };
 };
 
+/** One line of chips: the chosen one, and as many of the likeliest as fit. */
 export function ChoiceRow<Value extends string>({
   label,
   choices,
@@ -30,9 +24,14 @@ export function ChoiceRow<Value extends string>({
   error,
   more,
 }: ChoiceRowProps<Value>) {
-  const { fontScale } = useWindowDimensions();
-  const width = Math.max(NARROWEST_LINE, usePaneWidth() - AROUND_CHIPS);
-  const shown = fitChoices(choices, value, { width, fontScale, lastLabel: more.label });
+  const fitsOnLine = useFitsOnLine();
+  const leading = (count: number) =>
+    choices.filter((choice, index) => index < count || choice.value === value);
+  const firstOver = choices.findIndex(
+    (_, index) => !fitsOnLine([...leading(index + 1), more].map((chip) => chip.label)),
+  );
+  const shown = firstOver === -1 ? choices : leading(firstOver);
+
   return (
     <ChipGroup inline label={label} error={error}>
       {shown.map((choice) => (

@@ -1,4 +1,4 @@
-import { EARLIEST_DAY, formatDay, shiftDays } from '@rotorbook/domain';
+import { type Day, EARLIEST_DAY, formatDay, shiftDays } from '@rotorbook/domain';
 import { useController } from 'react-hook-form';
 
 import { Chip } from '@/components/ui/Chip';
@@ -7,35 +7,33 @@ import { DateChip } from '@/components/ui/DateChip';
 import { useToday } from '@/hooks/useToday';
 
 import type { FlightControl } from './flightForm';
+import { useFitsOnLine } from './useFitsOnLine';
 
 type DateRowProps = { control: FlightControl };
 
 export function DateRow({ control }: DateRowProps) {
   const today = useToday();
+  const fitsOnLine = useFitsOnLine();
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'date' });
   const yesterday = shiftDays(today, -1);
-  const isOtherDay = value !== today && value !== yesterday;
+  const otherDay = value === today || value === yesterday ? '' : formatDay(value);
+  const todayInFull = `Today, ${formatDay(today, today)}`;
+  const hasRoom = fitsOnLine([todayInFull, 'Yesterday', otherDay]);
+  const chip = (label: string, day: Day) => (
+    <Chip label={label} selected={value === day} onPress={() => onChange(day)} />
+  );
+
   return (
     <ChipGroup inline label="Date" error={fieldState.error?.message}>
-      <Chip
-        label={value === today ? `Today, ${formatDay(today, today)}` : 'Today'}
-        selected={value === today}
-        onPress={() => onChange(today)}
-      />
-      {!isOtherDay && (
-        <Chip
-          label={value === yesterday ? `Yesterday, ${formatDay(value, value)}` : 'Yesterday'}
-          selected={value === yesterday}
-          onPress={() => onChange(yesterday)}
-        />
-      )}
+      {chip(hasRoom ? todayInFull : 'Today', today)}
+      {(hasRoom || !otherDay) && chip('Yesterday', yesterday)}
       <DateChip
         label="Flight date"
-        text={isOtherDay ? formatDay(value) : undefined}
-        selected={isOtherDay}
+        text={otherDay}
+        selected={otherDay !== ''}
         value={value}
         min={EARLIEST_DAY}
         max={today}

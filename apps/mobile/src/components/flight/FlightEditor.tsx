@@ -7,19 +7,20 @@ import {
   type FlightFields,
 } from '@rotorbook/domain';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
-import { type FieldErrors, useForm, useFormState, useWatch } from 'react-hook-form';
-import { Keyboard, type ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useToday } from '@/hooks/useToday';
 import { haptic } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { useLogbook } from '@/store/logbookStore';
+import { dismissToast, useToast } from '@/store/toastStore';
+import { space } from '@/theme';
 
 import { DetailsCard } from './DetailsCard';
 import { FlightDock } from './FlightDock';
@@ -27,6 +28,7 @@ import { HoursCard } from './HoursCard';
 import { saveFlight } from './saveFlight';
 import { TagsAndNotesCard } from './TagsAndNotesCard';
 import { useDeleteFlight } from './useDeleteFlight';
+import { useRevealProblems } from './useRevealProblems';
 
 export type FlightEditorProps = { opening: FlightDraft; editing?: Flight };
 
@@ -51,25 +53,20 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
   const leave = useLeaveGuard(changed);
   const deleteFlight = useDeleteFlight();
   const { attempt, ...progress } = useAttempt();
-  const still = useReducedMotion();
-  const scroll = useRef<ScrollView>(null);
-  const [detailsHeight, setDetailsHeight] = useState(0);
+  const { scrollRef, contentRef, wrongBoxRef } = useRevealProblems(control);
+
+  useEffect(() => {
+    // The last save's toast would hide the dock's warning. One that offers Undo may stay.
+    if (!useToast.getState().toast?.action) dismissToast();
+  }, []);
 
   const keep = async (fields: FlightFields) => {
     if (await saveFlight({ ...fields, id }, editing)) leave();
   };
 
-  const showFirstProblem = ({ hours, tagIds, notes, ...details }: FieldErrors<FlightDraft>) => {
-    haptic('error');
-    const animated = !still;
-    if (Object.keys(details).length > 0) scroll.current?.scrollTo({ y: 0, animated });
-    else if (hours) scroll.current?.scrollTo({ y: detailsHeight, animated });
-    else scroll.current?.scrollToEnd({ animated });
-  };
-
   const save = () => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    attempt(handleSubmit(keep, showFirstProblem));
+    attempt(handleSubmit(keep, () => haptic('error')));
   };
 
   const remove = async () => {
@@ -93,7 +90,7 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
           </>
         )
       }
-      scrollRef={scroll}
+      scrollRef={scrollRef}
       dock={
         <FlightDock
           id={id}
@@ -105,11 +102,15 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
         />
       }
     >
-      <View onLayout={({ nativeEvent }) => setDetailsHeight(nativeEvent.layout.height)}>
+      <View ref={contentRef} collapsable={false} style={styles.cards}>
         <DetailsCard form={form} isNew={!editing} />
+        <HoursCard form={form} simulator={simulator} wrongBoxRef={wrongBoxRef} onEnter={save} />
+        <TagsAndNotesCard control={control} />
       </View>
-      <HoursCard form={form} simulator={simulator} onEnter={save} />
-      <TagsAndNotesCard control={control} />
     </TaskScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: space.sm },
+});

@@ -4,6 +4,7 @@ import {
   draftOfRepeat,
   draftOfSavedFlight,
   type FlightDraft,
+  type FlightIntent,
   type HoursMode,
   inHoursMode,
 } from '@rotorbook/domain';
@@ -16,13 +17,14 @@ import { useCloseTask } from '@/hooks/useCloseTask';
 import { useToday } from '@/hooks/useToday';
 import { type LogbookView, useLogbook } from '@/store/logbookStore';
 import { usePreferences } from '@/store/preferenceStore';
+import { useSyncState } from '@/store/syncStore';
 
 import { FlightEditor, type FlightEditorProps } from './FlightEditor';
 
-type FlightScreenProps = { editId?: string; repeatId?: string };
+type FlightScreenProps = FlightIntent & { editId?: string; repeatId?: string };
 
 function startOf(
-  { editId, repeatId }: FlightScreenProps,
+  { editId, repeatId, ...intent }: FlightScreenProps,
   logbook: LogbookView,
   today: Day,
   mode: HoursMode,
@@ -32,8 +34,7 @@ function startOf(
     return { ...draft, hours: inHoursMode(draft.hours, mode, simulator) ?? draft.hours };
   };
   const sourceId = editId ?? repeatId;
-  if (!logbook.loaded) return null;
-  if (!sourceId) return { opening: inUsualMode(draftOfNewFlight(logbook, today)) };
+  if (!sourceId) return { opening: inUsualMode(draftOfNewFlight(logbook, today, intent)) };
 
   const source = logbook.flights.find((flight) => flight.id === sourceId);
   if (!source) return null;
@@ -47,10 +48,13 @@ export function FlightScreen(props: FlightScreenProps) {
   const logbook = useLogbook();
   const today = useToday();
   const mode = usePreferences((preferences) => preferences.hoursMode);
+  const stuck = useSyncState(({ problem }) => problem !== null);
   const close = useCloseTask();
   const [started, setStarted] = useState<FlightEditorProps | null>(null);
 
-  const start = started ?? startOf(props, logbook, today, mode);
+  // Defaults come from the last flight, so it is waited for, unless the first sync is stuck.
+  const hasDefaults = logbook.complete || logbook.flights.length > 0 || (logbook.loaded && stuck);
+  const start = started ?? (hasDefaults ? startOf(props, logbook, today, mode) : null);
   if (start !== started) setStarted(start);
   if (start) return <FlightEditor {...start} />;
 

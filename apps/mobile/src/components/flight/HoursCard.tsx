@@ -1,13 +1,14 @@
 import { type HoursEntry, hoursRepair, inHoursMode, shownHoursBoxes } from '@rotorbook/domain';
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
 import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { setPreferences } from '@/store/preferenceStore';
+import { space } from '@/theme';
 
 import type { FlightForm } from './flightForm';
 import { HoursInput } from './HoursInput';
@@ -18,11 +19,18 @@ const SWITCHES = {
   conditions: { to: 'categories', label: 'Enter by category' },
 } as const;
 
-type HoursCardProps = { form: FlightForm; simulator: boolean; onEnter: () => void };
+type HoursCardProps = {
+  form: FlightForm;
+  simulator: boolean;
+  /** Is given the first box that has a message. */
+  wrongBoxRef: Ref<View>;
+  onEnter: () => void;
+};
 
 export function HoursCard({
   form: { control, setValue, trigger },
   simulator,
+  wrongBoxRef,
   onEnter,
 }: HoursCardProps) {
   const hours = useWatch({ control, name: 'hours' });
@@ -30,6 +38,8 @@ export function HoursCard({
   const [unswitchable, setUnswitchable] = useState('');
   const typedNow = JSON.stringify(hours);
   const repair = errors.hours ? hoursRepair(hours, simulator) : null;
+  const boxes = shownHoursBoxes(hours, simulator);
+  const wrongBox = boxes.find((box) => errors.hours?.typed?.[box]);
   const { to, label } = SWITCHES[hours.mode];
 
   const replace = (entry: HoursEntry) => {
@@ -56,8 +66,8 @@ export function HoursCard({
         />
       )}
       <Grid>
-        {shownHoursBoxes(hours, simulator).map((box) => (
-          <Column key={box} gap="xs">
+        {boxes.map((box) => (
+          <View key={box} ref={box === wrongBox ? wrongBoxRef : null} style={styles.box}>
             <HoursInput control={control} box={box} onEnter={onEnter} />
             {repair?.box === box && (
               <Button
@@ -67,7 +77,7 @@ export function HoursCard({
                 onPress={() => replace(repair.repaired)}
               />
             )}
-          </Column>
+          </View>
         ))}
       </Grid>
       {hours.mode === 'conditions' && (
@@ -80,3 +90,7 @@ export function HoursCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { gap: space.xs },
+});

@@ -25,7 +25,12 @@ export function SeatRow({ control, designation }: SeatRowProps) {
         choices={seats.filter((seat, index) => index < LIKELY_SEATS || seat.value === value)}
         value={value}
         onChange={onChange}
-        more={{ label: 'More', 'aria-label': 'More seats', onPress: () => setOpen(true) }}
+        more={{
+          label: '',
+          icon: 'ellipsis-horizontal',
+          'aria-label': 'More seats',
+          onPress: () => setOpen(true),
+        }}
       />
       {open && (
         <PickerSheet

@@ -5,6 +5,7 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { SyncGroup } from '@/components/sync/SyncGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SideBySide } from '@/components/ui/SideBySide';
+import { UnitsGroup } from '@/components/units/UnitsGroup';
 
 import { IdentityCard } from './IdentityCard';
 import { LogbookGroup } from './LogbookGroup';
@@ -23,6 +24,7 @@ export function ProfileScreen() {
           </RowGroup>
         </>
         <>
+          <UnitsGroup />
           <SyncGroup />
           <SubscriptionGroup />
           <AccountGroup />

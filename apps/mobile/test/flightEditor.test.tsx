@@ -1,0 +1,130 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/sample/builders';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { BackHandler, Keyboard } from 'react-native';
+
+import { saveRecord } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
+
+import { renderApp, settle } from './support/renderApp';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+const hawk = anAircraft();
+const last = aFlight({ aircraftId: hawk.id, date: '2026-02-20' });
+const logbook = aLogbook({
+  aircraft: [hawk],
+  requirements: [aRequirement({ aircraftIds: [hawk.id] })],
+  flights: [last],
+});
+
+const flights = () => useLogbook.getState().flights;
+const button = (name) => screen.getByRole('button', { name });
+
+async function press(name) {
+  fireEvent.press(button(name));
+  await settle(500);
+}
+
+async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}
+
+async function openEditor(now = new Date(2026, 2, 4, 18, 30)) {
+  jest.useFakeTimers({ now });
+  const app = await renderApp({ logbook });
+  await press('Log flight');
+  await type('Day hours', '1,5');
+  return app;
+}
+
+test('a double tap saves once, with the number that is still being typed', async () => {
+  const { pathname } = await openEditor();
+  expect(screen.getByLabelText('Day hours')).toHaveProp('inputMode', 'decimal');
+  expect(screen.getByText('Renews UH-60M currency to 3 May')).toBeOnTheScreen();
+
+  fireEvent(screen.getByLabelText('Day hours'), 'submitEditing');
+  await settle();
+  expect(flights()).toHaveLength(1);
+
+  fireEvent.press(button('Save flight'));
+  await press('Save flight');
+  expect(flights()).toMatchObject([{ date: '2026-03-04', tenths: { day: 15 } }, { id: last.id }]);
+  expect(notificationAsync).toHaveBeenLastCalledWith('success');
+  expect(pathname()).toBe('/');
+});
+
+test('a refused save puts the keyboard away and promises no renewal until it is put right', async () => {
+  await openEditor();
+  await type('NVG hours', '0.5');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  await press('Save flight');
+
+  expect(screen.getByText('NVG cannot exceed night hours')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Renews/)).toBeNull();
+  expect(dismiss).toHaveBeenCalled();
+  expect(notificationAsync).toHaveBeenLastCalledWith('error');
+
+  await type('Night hours', '1');
+  expect(screen.queryByText('NVG cannot exceed night hours')).toBeNull();
+  expect(screen.getByText(/^Renews/)).toBeOnTheScreen();
+});
+
+test('the system calendar stops at today and gives the day that it shows', async () => {
+  await openEditor();
+  await press('Flight date');
+  const calendar = screen.UNSAFE_getByType(DateTimePicker);
+  expect(calendar.props.maximumDate.getDate()).toBe(4);
+  act(() => calendar.props.onValueChange({}, new Date(2026, 1, 27, 23, 59)));
+  await press('Done');
+  await press('Save flight');
+  expect(flights()[0].date).toBe('2026-02-27');
+});
+
+test('a flight begun before midnight keeps its day', async () => {
+  await openEditor(new Date(2026, 2, 4, 23, 59));
+  await settle(120_000);
+  expect(screen.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
+  await press('Save flight');
+  expect(flights()[0].date).toBe('2026-03-04');
+});
+
+test('the back button asks before it discards', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const { pathname } = await openEditor();
+  const pressBack = () => act(async () => listen.mock.calls.findLast(([, handle]) => handle()));
+
+  await pressBack();
+  await press('Keep editing');
+  expect(screen.getByLabelText('Day hours')).toHaveDisplayValue('1,5');
+
+  await pressBack();
+  await press('Discard');
+  expect(pathname()).toBe('/');
+  expect(flights()).toHaveLength(1);
+});
+
+test('a save that the device cannot store says so, and can be tried again', async () => {
+  await openEditor();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  await press('Save flight');
+  expect(screen.getByText(/storage/)).toBeOnTheScreen();
+  expect(flights()).toHaveLength(1);
+
+  await press('Save flight');
+  expect(flights()).toHaveLength(2);
+});
+
+test('a change that arrives meanwhile leaves the form as it was typed', async () => {
+  await openEditor();
+  await act(() => saveRecord('flight', { ...last, dutyPosition: 'IP' }));
+  await press('Save flight');
+  expect(flights()[0]).toMatchObject({ dutyPosition: 'PC', tenths: { day: 15 } });
+});

@@ -1,0 +1,104 @@
+import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
+import { formatDay } from '@rotorbook/domain';
+
+import { expectAccessible } from './support/accessibility';
+import { answer, button, daysFromToday, openApp } from './support/app';
+import { expect, test } from './support/fixtures';
+import { onServer } from './support/flights';
+
+const hawk = anAircraft();
+const lima = anAircraft({ designation: 'UH-60L' });
+const hoist = aTag();
+const logbook = aLogbook({
+  aircraft: [hawk, lima],
+  tags: [hoist],
+  requirements: [
+    aRequirement({ aircraftIds: [lima.id] }),
+    aRequirement({ name: 'Rescue hoist', category: 'tag', tagId: hoist.id }),
+  ],
+  flights: [-5, -20].map((days) =>
+    aFlight({ aircraftId: lima.id, date: daysFromToday(days), tagIds: [hoist.id] }),
+  ),
+});
+
+const row = (page, group, name) =>
+  page.getByRole('group', { name: group, exact: true }).getByRole('button', { name });
+
+test('an aircraft is renamed, archived with its rule, and restored', async ({ page, stack }) => {
+  const pilot = await stack.createPilot({ logbook });
+  await openApp(page, pilot, 'profile');
+  await row(page, 'Records', 'Aircraft & Tags').click();
+  await expect(row(page, 'Aircraft', 'UH-60L')).toContainText('2 flights · 3.0 h');
+  await expectAccessible(page);
+
+  await row(page, 'Aircraft', 'UH-60L').click();
+  await page.getByRole('textbox', { name: 'Model' }).fill('uh60m');
+  await page.getByRole('switch', { name: 'Simulator' }).click();
+  await answer(page, 'Save');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText([
+    'You already have UH-60M',
+    'it cannot be a simulator',
+  ]);
+  await expectAccessible(page);
+  await page.getByRole('textbox', { name: 'Model' }).fill('UH-60A/L');
+  await page.getByRole('switch', { name: 'Simulator' }).click();
+  await answer(page, 'Save');
+
+  await row(page, 'Aircraft', 'UH-60A/L').click();
+  await page.getByRole('button', { name: /^Archive/ }).click();
+  await expect(page.getByRole('dialog', { name: 'Archive UH-60A/L?' })).toContainText(
+    '1 requirement depends on it',
+  );
+  await answer(page, 'Archive');
+  await expect(row(page, 'Archived', 'UH-60A/L')).toBeVisible();
+  await onServer(stack, pilot).toMatchObject({
+    requirements: [{ name: 'Rescue hoist' }],
+    flights: [{}, {}],
+  });
+
+  await button(page, 'New aircraft').click();
+  await page.getByRole('textbox', { name: 'Model' }).fill('uh60a/l');
+  await answer(page, 'Restore UH-60A/L');
+  await expect(row(page, 'Aircraft', 'UH-60A/L')).toContainText('2 flights');
+});
+
+test('a tag shows when it was last done, and leaves its flights when deleted', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot({ logbook });
+  await openApp(page, pilot, 'aircraft-and-tags');
+  await button(page, 'New tag').click();
+  await page.keyboard.type(' HOIST\n');
+  await expect(page.getByText('You already have Hoist')).toBeVisible();
+  await answer(page, 'Close');
+
+  await button(page, 'Last done').click();
+  const lastDone = button(page, `Hoist ${formatDay(daysFromToday(-5))} · 2 flights 5 days ago`);
+  await expect(lastDone).toBeVisible();
+  await expectAccessible(page);
+  await lastDone.click();
+  await expect(page.getByRole('main').getByRole('button', { name: /1\.5 hours/ })).toHaveCount(2);
+  await button(page, 'Back').click();
+  await expect(lastDone).toBeVisible();
+  await button(page, 'Back').click();
+
+  await row(page, 'Tags', 'Hoist').click();
+  await page.getByRole('radio', { name: 'violet' }).click();
+  await answer(page, 'Save');
+  await onServer(stack, pilot).toMatchObject({ tags: [{ color: 'violet' }] });
+
+  await row(page, 'Tags', 'Hoist').click();
+  await answer(page, 'Delete');
+  await expect(page.getByRole('dialog', { name: 'Delete Hoist?' })).toContainText(
+    /removed from 2 flights.*Rescue hoist/,
+  );
+  await page.getByRole('switch', { name: 'Remove it too' }).click();
+  await expectAccessible(page);
+  await answer(page, 'Delete tag');
+  await onServer(stack, pilot).toMatchObject({
+    tags: [],
+    requirements: [{}, {}],
+    flights: [{ tagIds: [] }, { tagIds: [] }],
+  });
+});
