@@ -1,26 +1,33 @@
 import {
   assessLogbook,
   type Day,
+  isBehindPace,
   type Logbook,
   monthEnd,
   partsOf,
   shiftDays,
   shiftMonths,
+  type Readiness,
   type Status,
 } from '@rotorbook/domain';
 
 import { generateCareer } from './career';
 
-/** Why an aviator stands as they do. */
+const worstIs = (status: Status, title: RegExp) => (readiness: Readiness) =>
+  readiness.status === status &&
+  readiness.items.some((item) => item.status === status && title.test(item.title));
+
+/** Why an aviator stands as they do, and how to tell that a logbook says so. */
 const STORIES = {
-  current: 'green',
-  behind_pace: 'green',
-  physical_due: 'amber',
-  goggles_due: 'amber',
-  goggles_lapsed: 'red',
-  second_aircraft_lapsed: 'red',
-  new_to_the_app: 'grey',
-} satisfies Record<string, Status>;
+  current: ({ status }) => status === 'green',
+  behind_pace: ({ status, items }) =>
+    status === 'green' && items.some(({ period }) => period && isBehindPace(period)),
+  physical_due: worstIs('amber', /physical/),
+  goggles_due: worstIs('amber', /NVG currency/),
+  goggles_lapsed: worstIs('red', /NVG currency/),
+  second_aircraft_lapsed: worstIs('red', /UH-60L/),
+  new_to_the_app: ({ status }) => status === 'grey',
+} satisfies Record<string, (readiness: Readiness) => boolean>;
 
 export type AviatorSketch = {
   rank: string;
@@ -75,11 +82,11 @@ function draft(
   };
 }
 
-/** Tries careers from `seed` on, until chance gives one with the status that the story calls for. */
+/** Tries careers from `seed` on, until chance gives one that fits the story. */
 export function sketchLogbook(sketch: AviatorSketch, seed: number, today: Day): Logbook {
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const logbook = draft(sketch, seed + tries, today);
-    if (assessLogbook(logbook, today).status === STORIES[sketch.story ?? 'current']) return logbook;
+    if (STORIES[sketch.story ?? 'current'](assessLogbook(logbook, today))) return logbook;
   }
   throw new Error(`No sample career fits ${sketch.name}`);
 }

@@ -41,8 +41,11 @@ export function CodeForm({ email, onBack }: Props) {
     return () => clearInterval(timer);
   }, []);
 
+  const submit = form.handleSubmit(({ code }) => verify.mutate(code));
+  const submitWhenWhole = () => codeCheckSchema.safeParse(form.getValues()).success && submit();
+
   return (
-    <form noValidate onSubmit={form.handleSubmit(({ code }) => verify.mutate(code))}>
+    <form noValidate onSubmit={submit}>
       <Field
         label="Six-digit code"
         hint={`Sent to ${email}`}
@@ -54,7 +57,7 @@ export function CodeForm({ email, onBack }: Props) {
             autoComplete="one-time-code"
             autoFocus
             {...control}
-            {...form.register('code')}
+            {...form.register('code', { onChange: submitWhenWhole })}
           />
         )}
       </Field>
