@@ -17,7 +17,7 @@ const STORE_CALLS = {
   name: 'store-calls',
   points: 30,
   seconds: 60,
-  message: 'Too many requests to the store. Wait a minute and try again.',
+  message: 'Too many requests to the store.',
 };
 
 export const billingRoutes: Routes = async (app, { context }) => {
