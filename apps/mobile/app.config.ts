@@ -3,10 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.rotorbook';
 const BUILD_NUMBER = 1;
 
-const { EXPO_PUBLIC_API_URL, EAS_BUILD, SENTRY_ORG, SENTRY_PROJECT } = process.env;
-
 // The app refuses such an address too, but only once it is installed.
-if (EAS_BUILD && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   throw new Error('A store build needs EXPO_PUBLIC_API_URL set to an https:// address.');
 }
 
@@ -25,6 +23,9 @@ const config: ExpoConfig = {
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -65,7 +66,7 @@ const config: ExpoConfig = {
     ],
     [
       '@sentry/react-native/expo',
-      { organization: SENTRY_ORG ?? '', project: SENTRY_PROJECT ?? '' },
+      { organization: process.env.SENTRY_ORG ?? '', project: process.env.SENTRY_PROJECT ?? '' },
     ],
     './plugins/withStorageLimit',
   ],

@@ -1,16 +1,19 @@
-import { useEffect, useId } from 'react';
+import { useLayoutEffect, useId } from 'react';
 import { create } from 'zustand';
 
-const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+type Pile = 'dialogs' | 'overlays';
 
-/** True in the caller that mounted last. */
-export function useIsTopLayer(): boolean {
+const usePiles = create<Record<Pile, string[]>>(() => ({ dialogs: [], overlays: [] }));
+
+/** True in the caller that mounted last, of those in one pile. */
+export function useIsTopLayer(pile: Pile): boolean {
   const id = useId();
-  useEffect(() => enterLayer(id), [id]);
-  return useLayers(({ ids }) => ids.at(-1) === id);
+  useLayoutEffect(() => enterPile(pile, id), [pile, id]);
+  return usePiles((piles) => piles[pile].at(-1) === id);
 }
 
-function enterLayer(id: string): () => void {
-  useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
-  return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
+function enterPile(pile: Pile, id: string): () => void {
+  usePiles.setState((piles) => ({ [pile]: [...piles[pile], id] }));
+  return () =>
+    usePiles.setState((piles) => ({ [pile]: piles[pile].filter((each) => each !== id) }));
 }

@@ -5,6 +5,7 @@ html {
 
 * {
   scrollbar-width: thin;
+  text-rendering: geometricPrecision;
 }
 
 /* No specificity, so that a component's own outline styles win. */

@@ -53,12 +53,12 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
         </Text>
       </View>
       <View style={styles.body}>
-        <Text weight="bold">
-          {model}{' '}
-          <Text variant="caption" weight="regular" tone="secondary">
+        <View style={styles.names}>
+          <Text weight="bold">{model}</Text>
+          <Text variant="caption" tone="secondary">
             {details.join(' · ')}
           </Text>
-        </Text>
+        </View>
         <View style={styles.pills}>
           {/* Keys by position let a reused row keep its pills. */}
           {pills.map((pill, index) => (
@@ -90,5 +90,6 @@ const useStyles = themed(({ colors }) => ({
   date: { alignItems: 'center', minWidth: 36 },
   day: { lineHeight: 26 },
   body: { flex: 1, gap: space.xxs },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
 }));

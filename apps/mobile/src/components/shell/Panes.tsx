@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SlideIn } from '@/components/ui/SlideIn';
+import { TapShield } from '@/components/ui/TapShield';
 import { PaneWidthContext } from '@/hooks/usePane';
 import { themed } from '@/theme';
 
@@ -47,6 +48,7 @@ export function Panes({ tabs, tasks }: PanesProps) {
           </Pane>
         ))}
       </PaneWidthContext>
+      <TapShield screenKey={tasks.at(-1)?.key} />
     </View>
   );
 }

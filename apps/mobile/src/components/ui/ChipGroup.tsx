@@ -19,9 +19,15 @@ type ChipGroupProps = FieldWords & {
   inline?: boolean;
 };
 
+/** Whether an `inline` group has the room to put its label before its chips. */
+export function useChipLabelInline(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return usePaneWidth() >= INLINE_FROM * fontScale;
+}
+
 export function ChipGroup({ children, inline, ...words }: ChipGroupProps) {
   const { fontScale } = useWindowDimensions();
-  const hasRoom = usePaneWidth() >= INLINE_FROM * fontScale;
+  const hasRoom = useChipLabelInline();
   const chips = (
     <View role="group" aria-label={words.label} style={styles.chips}>
       {children}

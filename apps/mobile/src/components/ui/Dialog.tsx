@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTopLayer } from '@/hooks/useIsTopLayer';
 import { useIsWide } from '@/hooks/usePane';
 import { elevation, space, themed } from '@/theme';
 
 import { SlideIn } from './SlideIn';
+import { TapShield } from './TapShield';
 
 export const DIALOG_WIDTH = 480;
 
@@ -20,6 +22,7 @@ type DialogProps = {
 /** The floating panel behind sheets and questions: at the foot of a phone, central on a tablet. */
 export function Dialog({ label, onClose, children, overlay }: DialogProps) {
   const styles = useStyles();
+  const onTop = useIsTopLayer('dialogs');
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   const clearance = {
@@ -33,6 +36,7 @@ export function Dialog({ label, onClose, children, overlay }: DialogProps) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && !onTop}
       onRequestClose={onClose}
     >
       {/* Not a button, so that the keyboard's focus starts inside the panel. */}
@@ -48,6 +52,7 @@ export function Dialog({ label, onClose, children, overlay }: DialogProps) {
           </SlideIn>
         </View>
       </KeyboardAvoidingView>
+      <TapShield screenKey={label} />
       {overlay}
     </Modal>
   );

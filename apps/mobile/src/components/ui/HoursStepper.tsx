@@ -1,5 +1,5 @@
 import { MAX_FLIGHT_TENTHS, readHours } from '@rotorbook/domain';
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { haptic } from '@/services/haptics';
@@ -37,6 +37,7 @@ export function HoursStepper({
   const shared = useInputStyles();
   const styles = useStyles();
   const input = useInput(rest, error);
+  const [room, setRoom] = useState(Infinity);
 
   const step = (steps: number) => {
     const typed = readHours(rest.value)?.tenths ?? 0;
@@ -69,13 +70,31 @@ export function HoursStepper({
           autoComplete="off"
           maxLength={8}
           selectTextOnFocus
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
           onKeyPress={stepByArrow}
           {...input.props}
-          style={[shared.text, styles.number, rest.value === '' && styles.blank]}
+          style={[
+            shared.text,
+            styles.number,
+            rest.value === '' && styles.blank,
+            { fontSize: sizeToFit(rest.value, room) },
+          ]}
         />
         <StepButton icon="add" label={`Increase ${label}`} onStep={step} />
       </View>
     </Field>
+  );
+}
+
+// A clipped number would read as another one.
+function sizeToFit(text: string, room: number): number {
+  const ems = [...text].reduce(
+    (sum, character) => sum + (/[.,:]/.test(character) ? 0.28 : 0.64),
+    0,
+  );
+  return Math.max(
+    typeScale.badge.fontSize,
+    Math.min(typeScale.number.fontSize, Math.floor(room / Math.max(1, ems))),
   );
 }
 
@@ -90,7 +109,7 @@ const useStyles = themed(({ colors }) => ({
   },
   focused: { backgroundColor: colors.actionTint },
   number: {
-    fontSize: typeScale.number.fontSize,
+    marginHorizontal: -2,
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
     letterSpacing: -0.3,

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View, type AccessibilityProps } from 'react-native';
+import {
+  ActivityIndicator,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 
 import { space, themed, useTheme, type Accent } from '@/theme';
 
@@ -7,6 +12,9 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+// With less room than this, the value drops under the words.
+const LEAST_WORDS_WIDTH = 110;
 
 export type ListRowProps = AccessibilityProps & {
   title: string;
@@ -40,27 +48,30 @@ export function ListRow({
   ...rest
 }: ListRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { tones } = useTheme();
   const hasChevron = chevron ?? (onPress !== undefined && !destructive);
   const content = (
     <>
       {icon ? <IconTile icon={icon} accent={destructive ? 'red' : accent} /> : leading}
-      <View style={styles.words}>
-        <Text weight="semibold" tone={destructive ? 'red' : 'primary'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
+      <View style={styles.middle}>
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+          <Text weight="semibold" tone={destructive ? 'red' : 'primary'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text tone="secondary" style={styles.end}>
+            {value}
           </Text>
         ) : null}
+        {trailing ? <View style={styles.end}>{trailing}</View> : null}
       </View>
-      {value ? (
-        <Text tone="secondary" align="right" style={styles.end}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing ? <View style={styles.end}>{trailing}</View> : null}
       {busy && <ActivityIndicator aria-hidden size="small" color={tones.secondary} />}
       {hasChevron && !busy && (
         <View style={styles.chevron}>
@@ -92,7 +103,15 @@ const useStyles = themed(({ colors }) => ({
     borderColor: colors.hairline,
     outlineOffset: -3,
   },
-  words: { flex: 1 },
-  end: { maxWidth: '50%' },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xxs,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  end: { maxWidth: '100%' },
   chevron: { marginHorizontal: -space.xxs },
 }));

@@ -8,7 +8,7 @@ import { Toast } from './Toast';
  * a sheet, and iOS presents a second modal only from inside the first.
  */
 export function Overlays() {
-  if (!useIsTopLayer()) return null;
+  if (!useIsTopLayer('overlays')) return null;
   return (
     <>
       <Toast />

@@ -1,9 +1,11 @@
 import { useId, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/theme';
 
 import { useInputStyles } from './inputStyles';
+
+const onWeb = Platform.OS === 'web';
 
 /** What every typed input needs: themed props, the link to its error, and its box's outline. */
 export function useInput(given: TextInputProps, error?: string) {
@@ -17,7 +19,9 @@ export function useInput(given: TextInputProps, error?: string) {
     keyboardAppearance: scheme,
     ...(error ? { 'aria-invalid': true, 'aria-describedby': errorId } : null),
     ...given,
+    selectTextOnFocus: given.selectTextOnFocus && !onWeb,
     onFocus: (event) => {
+      if (given.selectTextOnFocus && onWeb) selectWhole(event.target);
       setFocused(true);
       given.onFocus?.(event);
     },
@@ -28,4 +32,15 @@ export function useInput(given: TextInputProps, error?: string) {
   };
   const invalid = focused ? styles.invalidFocused : styles.invalid;
   return { props, errorId, focused, outline: error ? invalid : focused && styles.focused };
+}
+
+// Safari needs the text selected again a moment later. React Native for Web does that even once a
+// key has been typed, so that on a busy page 2.1 becomes .1.
+function selectWhole(input: unknown): void {
+  if (!(input instanceof HTMLInputElement)) return;
+  const { value } = input;
+  input.select();
+  setTimeout(() => {
+    if (input.value === value && input.matches(':focus')) input.select();
+  });
 }
