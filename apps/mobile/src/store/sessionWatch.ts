@@ -7,14 +7,20 @@ import { checkAccess, noteTimePassing } from './accessActions';
 import { closeLogbook, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
 import { loseSession } from './sessionActions';
-import { setSession, useSession } from './sessionStore';
+import { resumeSession, useSession } from './sessionStore';
 
 const RECHECK_INTERVAL_MS = 5 * 60_000;
+const PATIENCE_MS = 3000;
 
+/**
+ * The server gets a moment to answer before the cached entitlement is judged, so that a pilot who
+ * comes back online after weeks is not asked to connect.
+ */
 function recheck({ billing }: Connection): void {
-  noteTimePassing();
-  // With no answer, the cached entitlement stands.
-  checkAccess(billing.getEntitlement).catch(() => undefined);
+  const patience = setTimeout(noteTimePassing, PATIENCE_MS);
+  void checkAccess(billing.getEntitlement)
+    .catch(noteTimePassing)
+    .finally(() => clearTimeout(patience));
 }
 
 /** Gives the services the session's token, and answers their 401s and 402s. */
@@ -47,7 +53,7 @@ export function watchSession(connection: Connection): () => void {
 
   void loadSession()
     .catch(() => null)
-    .then(setSession)
+    .then(resumeSession)
     .then(prompt);
 
   return () => {
