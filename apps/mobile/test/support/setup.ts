@@ -11,6 +11,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
 jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomValues };

@@ -1,0 +1,22 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { useToday } from '@/hooks/useToday';
+
+import { changeAppState } from './support/appState';
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 4, 23, 58, 30) }));
+
+test('turns at midnight', () => {
+  const { result } = renderHook(useToday);
+  act(() => jest.advanceTimersByTime(89_999));
+  expect(result.current).toBe('2026-03-04');
+  act(() => jest.advanceTimersByTime(1));
+  expect(result.current).toBe('2026-03-05');
+});
+
+test('turns on return to the foreground, as no timer runs in the background', () => {
+  const { result } = renderHook(useToday);
+  jest.setSystemTime(new Date(2026, 2, 9, 6));
+  changeAppState('active');
+  expect(result.current).toBe('2026-03-09');
+});
