@@ -1,5 +1,5 @@
 import { aircraftKey } from '../aircraft/aircraft.service';
-import { isEmptyCell, readSeat, splitModel } from './cells.reader';
+import { isEmptyCell, readDuty, readSeat, splitModel } from './cells.reader';
 import { groupedBy } from './grouping';
 import type { ImportEntry, WrittenSlice } from './imports.types';
 
@@ -42,7 +42,8 @@ export function stintsOf(block: readonly ImportEntry[]): Stint[] {
       )
         continue;
       const before = slice.duty ? undefined : parts.at(-1);
-      const duty = before?.duty ?? (slice.duty.length <= 3 ? slice.duty.toUpperCase() : slice.duty);
+      const duty =
+        before?.duty ?? readDuty(slice.duty.length <= 3 ? slice.duty.toUpperCase() : slice.duty);
       parts.push({ ...slice, duty, seat: slice.seat || modelSeat || (before?.seat ?? ''), entry });
     }
   }

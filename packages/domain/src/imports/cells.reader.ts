@@ -3,7 +3,7 @@ import {
   CONDITIONS,
   type ConditionSymbol,
 } from '../condition/condition.service';
-import { normalizeTail, type CrewSeat } from '../flight/flight.choices';
+import { DUTY_POSITIONS, normalizeTail, type CrewSeat } from '../flight/flight.choices';
 import { formatHours, readHours } from '../hours/hours.format';
 import type { Unreadable } from './imports.types';
 
@@ -38,6 +38,12 @@ export function readCondition(text: string): ConditionSymbol | undefined {
       upper === CONDITION_WORDS[symbol] ||
       upper === CONDITIONS[symbol].meaning.toUpperCase(),
   );
+}
+
+/** `p.c.` is `PC`. A custom duty stays as written. */
+export function readDuty(text: string): string {
+  const symbol = text.normalize('NFKC').replace(/\./g, '').toUpperCase();
+  return DUTY_POSITIONS.find((duty) => duty === symbol) ?? text;
 }
 
 const SEAT_SPELLINGS: [CrewSeat, RegExp][] = [

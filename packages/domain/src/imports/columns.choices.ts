@@ -29,9 +29,14 @@ export const COLUMN_ROLES = {
     headings: 'seat, crew seat, seat position, seat id, crew position, crew station, s',
   },
   day: { label: 'Day hours', headings: 'day, d' },
-  night: { label: 'Night hours, NVG and NVS included', headings: 'night, nite' },
+  night: {
+    label: 'Night hours',
+    detail: 'NVG and NVS time is part of it',
+    headings: 'night, nite',
+  },
   unaided: {
-    label: 'Unaided night hours (N)',
+    label: 'Unaided night hours',
+    detail: 'NVG, NVS, hood and weather time come on top',
     headings: 'unaided night, night unaided, unaided, n',
   },
   weather: { label: 'Weather hours', headings: 'weather, wx, w, imc, actual instrument, actual' },
@@ -45,18 +50,25 @@ export const COLUMN_ROLES = {
     label: 'Simulator hours',
     headings: 'sim, simulator, flight simulator, simulated flight, synthetic',
   },
-  total: { label: 'Total hours', headings: 'total, total flight, duration' },
+  total: {
+    label: 'Total hours',
+    detail: 'If the file has only a total, match it as Day hours',
+    headings: 'total, total flight, duration',
+  },
   condition: {
-    label: 'Condition symbol (D, N, NG…)',
+    label: 'Condition symbol',
+    detail: 'D, DS, N, NG, NS, H or W',
     headings:
       'fs, fs id, flight symbol, condition, flight condition, condition symbol, flt cond, cond, conditions, mode',
   },
   hours: {
-    label: 'Hours in that condition',
+    label: 'Condition’s hours',
+    detail: 'The time flown under the symbol beside it',
     headings: 'hr, hrs, hours, time flown, hours flown, hrs flown, time',
   },
   blockHours: {
-    label: 'Hours of the whole flight',
+    label: 'Aircraft’s flight time',
+    detail: 'Checked against your own time',
     headings: 'flt hrs, flight hours, flight hrs, flight time, flt time',
   },
   takeoff: {
@@ -74,7 +86,7 @@ export const COLUMN_ROLES = {
   hoist: { label: 'Hoist cycles', headings: 'hoist cyc, hoist cycles' },
   tags: { label: 'Tags', headings: 'tags, tag, labels' },
   notes: { label: 'Notes', headings: 'notes, note, remarks, remark, comments, comment' },
-  simulator: { label: 'Aircraft is a simulator (yes or no)', headings: 'aircraft is simulator' },
+  simulator: { label: 'Is a simulator', detail: 'Yes or No', headings: 'aircraft is simulator' },
   sortie: { label: 'Sortie ID', headings: 'sortie id' },
 } as const;
 

@@ -2,6 +2,7 @@ import type { ImportEntry } from './imports.types';
 
 const RANK = /^(WO1|CW[2-5]|[12]LT|CPT|MAJ|LTC|COL)$/;
 const CLOSING_LINE = /\b(LAST ?(ENTRY|ITEM)|NOTHING FOLLOWS)\b/;
+const UNNAMED = 'The line under yours has no name, and its time was counted as yours.';
 
 function wordsOf(name: string): string[] {
   return name
@@ -40,7 +41,11 @@ export function crewLines(entries: readonly ImportEntry[]): ImportEntry[] {
     if (CLOSING_LINE.test(key)) continue;
     const above = lines.at(-1);
     const goesOn = !key && entry.slices && above?.cells.name && flightOf(above) === flightOf(entry);
-    lines.push(goesOn ? { ...entry, cells: { ...entry.cells, name: above.cells.name } } : entry);
+    lines.push(
+      goesOn
+        ? { ...entry, cells: { ...entry.cells, name: above.cells.name }, warning: UNNAMED }
+        : entry,
+    );
   }
   return lines;
 }
@@ -64,8 +69,8 @@ export function chooseCrew(
   profileName: string,
 ): string[] {
   if (asked.length > 0) {
-    const keys = asked.map(crewKey);
-    return names.filter((name) => keys.includes(crewKey(name)));
+    const byKey = new Map(names.map((name) => [crewKey(name), name]));
+    return asked.flatMap((name) => byKey.get(crewKey(name)) ?? []);
   }
   const likely = names.length === 1 ? names : names.filter((name) => namesAgree(name, profileName));
   return likely.length === 1 ? [...likely] : [];
@@ -86,6 +91,10 @@ export function ownEntries(
     if (entry.problem || keys.includes(key) || (!key && names.length === 1)) return entry;
     return key
       ? []
-      : { ...entry, problem: 'This line has no name, so its hours could be anyone’s.' };
+      : {
+          ...entry,
+          slices: undefined,
+          problem: 'This line has no name, so its hours could be anyone’s.',
+        };
   });
 }

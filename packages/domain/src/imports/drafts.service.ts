@@ -3,7 +3,7 @@ import { flightContextProblems } from '../flight/flight.validation';
 import { formatHours } from '../hours/hours.format';
 import { totalTenths } from '../hours/hours.service';
 import { blocksOf, flightKey, stintsOf, type Stint } from './blocks.service';
-import { quoted, readHoursCell, readSeat, splitModel } from './cells.reader';
+import { quoted, readDuty, readHoursCell, readSeat, splitModel } from './cells.reader';
 import { splitTags } from './export.format';
 import type { ModelFinder } from './fleet.service';
 import { hoursOfColumns, hoursOfSlices } from './hours.reader';
@@ -50,7 +50,7 @@ function draftOf(
     simulator: model.simulator,
     tailNumber: tail,
     mission,
-    dutyPosition: duty,
+    dutyPosition: isOwnExport(entry) ? duty : readDuty(duty),
     crewSeat,
     tenths,
     tags: splitTags(isOwnExport(entry) ? tags : tags.replace(/[,|]/g, '; ')),
@@ -81,8 +81,9 @@ function stintDraft(
     notes: gathered('notes').join('\n'),
     tags: gathered('tags').join('; '),
   };
+  const warning = parts.find((part) => part.entry.warning)?.entry.warning;
   const draft = draftOf(
-    { ...entry, cells },
+    { ...entry, cells, warning },
     (simulator) => hoursOfSlices(parts, simulator),
     sortieId,
     context,

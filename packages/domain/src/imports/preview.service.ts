@@ -75,6 +75,7 @@ export function previewImport(
   const crewMembers = crewNames(opened.flatMap((source) => source.entries));
   const chosenCrew = chooseCrew(crewMembers, context.crewMembers, logbook.profile.displayName);
   const modelOf = modelFinder(logbook.aircraft, choices.aircraft);
+  const orders = new Map(choices.dateOrders.map(({ source, order }) => [source, order]));
   const loggedTails = new Set(logbook.flights.map((flight) => flight.tailNumber));
   const twins = groupedBy(logbook.flights, importHash);
   const held: Held[] = flownOf(logbook);
@@ -83,10 +84,7 @@ export function previewImport(
 
   const sources = opened.map(({ entries, workbook = false, ...source }, index) => {
     const shown = dateOrderOf(new Set(entries.map((entry) => entry.cells.date ?? '')));
-    const order =
-      choices.dateOrders.find((each) => each.source === source.name)?.order ??
-      shown ??
-      'month_first';
+    const order = orders.get(source.name) ?? shown ?? 'month_first';
     const own = respelled(ownEntries(entries, chosenCrew), { order, today, loggedTails, workbook });
 
     for (const row of rowsOf(draftsOf(own, { today: latestDay, modelOf, newId }), index, held)) {

@@ -11,6 +11,7 @@ export type OpenedSource = PreviewSource & { entries: ImportEntry[]; workbook?: 
 /** The pilot's own matching of these headings, made now or remembered. */
 export type MatchFinder = (headings: string[]) => Omit<ColumnMatch, 'headings'> | undefined;
 
+const BLANK_FORM = 'This DA Form 2408-12 is blank: it lists no crew and no hours.';
 const NO_TABLE =
   'No table of flights was found. It needs a header row, such as Date, Aircraft, Duty, Day, with dated rows under it.';
 const SAMPLES_PER_COLUMN = 3;
@@ -55,6 +56,7 @@ function openTable(name: string, table: ImportTable, matchFor: MatchFinder): Ope
 export function openSource(source: ImportSource, matchFor: MatchFinder): OpenedSource {
   const { name } = source;
   if (source.kind === 'table') return openTable(name, source.table, matchFor);
-  if (source.kind === 'form') return { name, entries: crewLines(source.entries) };
-  return { name, entries: [], problem: source.problem };
+  if (source.kind === 'unreadable') return { name, entries: [], problem: source.problem };
+  const entries = crewLines(source.entries);
+  return { name, entries, problem: entries.length === 0 ? BLANK_FORM : undefined };
 }

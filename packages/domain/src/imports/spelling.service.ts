@@ -39,6 +39,6 @@ export function respelled(entries: readonly ImportEntry[], spelling: Spelling): 
     const warning = padded
       ? `The tail ${tailText} was read as ${tail}, with the zero that spreadsheets drop.`
       : undefined;
-    return { ...entry, cells: { ...entry.cells, date, tail }, warning };
+    return { ...entry, cells: { ...entry.cells, date, tail }, warning: entry.warning ?? warning };
   });
 }

@@ -19,7 +19,7 @@ const IMPORT_RATE = {
   name: 'imports',
   points: 600,
   seconds: 600,
-  message: 'That is a lot of imports. Wait a few minutes and try again.',
+  message: 'That is a lot of imports.',
 };
 
 // As JSON, the longest import's field names weigh about as much as the largest file.

@@ -1,6 +1,13 @@
-import { findHeader, IMPORT_LIMITS, IMPORT_TOO_LONG, type ImportTable } from '@rotorbook/domain';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import {
+  findHeader,
+  IMPORT_LIMITS,
+  IMPORT_TOO_LONG,
+  MAX_IMPORT_BYTES,
+  type ImportSource,
+  type ImportTable,
+} from '@rotorbook/domain';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { UnreadableFile } from './unreadable';
@@ -56,8 +63,13 @@ function separatorOf(text: string): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export function readCsv(bytes: Buffer): ImportTable {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+export function readCsv(name: string, bytes: Buffer): ImportSource[] {
+  const { encoding } = chardet.detect(bytes, {
+    maxBytes: MAX_IMPORT_BYTES,
+    includeEncodings: ['utf-8', 'cp1252'],
+  });
+  // The decoder itself knows UTF-16, by its byte order mark.
+  const text = legacyHookDecode(bytes, encoding ?? undefined).replace(/\r\n?/g, '\n');
   const rows = splitRows(text, separatorOf(text));
   if (!rows)
     throw new UnreadableFile(
@@ -65,5 +77,6 @@ export function readCsv(bytes: Buffer): ImportTable {
     );
   if (rows.length === 0) throw new UnreadableFile('The file is empty.');
   if (rows.length > MOST_LINES) throw new UnreadableFile(IMPORT_TOO_LONG);
-  return { rows, workbook: false, endsMidLine: !text.endsWith('\n') };
+  const table = { rows, workbook: false, endsMidLine: !text.endsWith('\n') };
+  return [{ name, kind: 'table', table }];
 }

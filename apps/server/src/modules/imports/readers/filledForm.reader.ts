@@ -1,12 +1,12 @@
-import { CREW_LINES, readEach, SLICES_PER_LINE, type FormBlock } from './form.types';
+import { CREW_LINES, readEach, type FormBlock } from './form.types';
 
-export type FormField = { name: string; value: string };
+type FormField = { name: string; value: string };
 
 // The field names of DA Form 2408-12, MAR 2014. Ranks and personal identifiers are never read.
 const HEADER = { date: 'COMBOBOX4', tail: 'SERIAL_NO', aircraft: 'MODEL' };
+const SLICE = { duty: 'DS', condition: 'FS', hours: 'HR', seat: 'S' };
 const BLOCKS = [
   {
-    page: 'Page1',
     cells: {
       flightNumber: 'FLIGHT',
       takeoff: 'FIELD6',
@@ -18,7 +18,6 @@ const BLOCKS = [
     sliceLetters: 'ABCD',
   },
   {
-    page: 'Page2',
     cells: {
       flightNumber: 'FLTD_B',
       takeoff: 'FIELD12',
@@ -30,7 +29,6 @@ const BLOCKS = [
     sliceLetters: 'EFGH',
   },
   {
-    page: 'Page2',
     cells: {
       flightNumber: 'FLTD_C',
       takeoff: 'FIELD15',
@@ -43,31 +41,23 @@ const BLOCKS = [
   },
 ];
 
-// `form1[0].Page1[0].MODEL[0]`. A tool that joins forms may add to either end to keep names apart.
-const FIELD_NAME = /(Page[12])\[\d+\]\.(\w+)\[\d+\][^.]*$/;
+/** `MODEL` of `form1[0].Page1[0].MODEL[0]`. Tools that join forms add to both ends, or drop the path. */
+const shortName = (name: string) => /^\w*/.exec(name.slice(name.lastIndexOf('.') + 1))?.[0];
 
-/** The flight blocks on a page of the fillable form. A page with other fields has none. */
+/** The flight blocks among one page's fields. Names recur between the pages, but not on one. */
 export function filledBlocks(fields: readonly FormField[]): FormBlock[] {
-  const values = new Map(
-    fields.map(({ name, value }) => [FIELD_NAME.exec(name)?.slice(1).join('.'), value]),
-  );
+  const values = new Map(fields.map(({ name, value }) => [shortName(name), value]));
+  const read = (name: string) => values.get(name) ?? '';
 
-  return BLOCKS.filter(({ page }) => [...values.keys()].some((key) => key?.startsWith(page))).map(
-    (block) => {
-      const read = (name: string) => values.get(`${block.page}.${name}`) ?? '';
-      return {
-        header: block.page === 'Page1' ? readEach(HEADER, read) : undefined,
-        cells: readEach(block.cells, read),
-        crew: CREW_LINES.map((line) => {
-          const suffix = line === 0 ? '' : `_${line}`;
-          const slices = SLICES_PER_LINE.map((nth) =>
-            readEach({ duty: 'DS', condition: 'FS', hours: 'HR', seat: 'S' }, (symbol) =>
-              read(`${symbol}_${block.sliceLetters[nth]}${suffix}`),
-            ),
-          );
-          return { name: read(block.name + suffix), slices };
-        }),
-      };
-    },
-  );
+  return BLOCKS.filter((block) => values.has(block.name)).map((block) => ({
+    header: block === BLOCKS[0] ? readEach(HEADER, read) : undefined,
+    cells: readEach(block.cells, read),
+    crew: CREW_LINES.map((line) => {
+      const suffix = line === 0 ? '' : `_${line}`;
+      const slices = [...block.sliceLetters].map((letter) =>
+        readEach(SLICE, (symbol) => read(`${symbol}_${letter}${suffix}`)),
+      );
+      return { name: read(block.name + suffix), slices };
+    }),
+  }));
 }

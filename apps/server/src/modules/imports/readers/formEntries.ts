@@ -44,10 +44,13 @@ export function formEntries(pages: readonly FormPage[]): ImportEntry[] {
 
   const entries: ImportEntry[] = [];
   let form: FormBlock[] = [];
-  for (const { number, hasText, blocks } of pages) {
-    if (!hasText) {
+  for (const { number, blocks } of pages) {
+    if (blocks.length === 0) {
       entries.push(
-        pageProblem(number, 'This page has no text. If it is a scan, its flights were not read.'),
+        pageProblem(
+          number,
+          'No DA Form 2408-12 was found on this page. If it is a scan, its flights were not read.',
+        ),
       );
       form = [];
     }
@@ -65,7 +68,6 @@ export function formEntries(pages: readonly FormPage[]): ImportEntry[] {
       );
     }
   }
-  if (entries.length === 0)
-    throw new UnreadableFile('This DA Form 2408-12 is blank: it lists no crew and no hours.');
+
   return entries;
 }

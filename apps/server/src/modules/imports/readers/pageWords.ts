@@ -38,3 +38,17 @@ export function wordsOf(allItems: readonly TextItem[]): Word[] {
       );
     });
 }
+
+/** A field's value, placed about where its baseline would be printed. */
+export function wordInBox(
+  text: string,
+  [left, bottom, right, top]: [number, number, number, number],
+): Word {
+  return {
+    text,
+    x: left,
+    middle: (left + right) / 2,
+    y: bottom + (top - bottom) / 3,
+    joinsPrevious: false,
+  };
+}

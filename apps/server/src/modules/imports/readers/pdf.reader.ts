@@ -1,39 +1,51 @@
-import { formatCount, IMPORT_LIMITS, type ImportEntry } from '@rotorbook/domain';
+import { formatCount, IMPORT_LIMITS, type ImportSource } from '@rotorbook/domain';
 import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { filledBlocks, type FormField } from './filledForm.reader';
+import { filledBlocks } from './filledForm.reader';
 import { formEntries, type FormPage } from './formEntries';
-import { wordsOf } from './pageWords';
+import { wordInBox, wordsOf } from './pageWords';
 import { printedBlocks } from './printedForm.reader';
 import { UnreadableFile } from './unreadable';
 
-type Annotation = { fieldName?: string; fieldValue?: string | string[] | null };
+type Annotation = {
+  subtype: string;
+  rect: [left: number, bottom: number, right: number, top: number];
+  fieldName?: string;
+  fieldValue?: string | string[] | null;
+  contentsObj?: { str: string };
+};
 
-/** pdf.js fills these from XFA data too. A list box gives an array. */
-function fieldsOf(annotations: readonly Annotation[]): FormField[] {
-  return annotations.map(({ fieldName = '', fieldValue }) => ({
+/** Fields, which pdf.js fills from XFA data too, and text boxes typed over the page. */
+function fieldsOf(annotations: readonly Annotation[]) {
+  return annotations.map(({ subtype, rect, fieldName = '', fieldValue, contentsObj }) => ({
     name: fieldName,
-    value: [fieldValue].flat().join(' ').trim(),
+    value: [subtype === 'FreeText' ? contentsObj?.str : fieldValue].flat().join(' ').trim(),
+    rect,
   }));
 }
 
+/** By field names where the page has the form's own, and otherwise by where things stand. */
 async function readPage(page: PDFPageProxy): Promise<FormPage> {
   const number = page.pageNumber;
   const fields = fieldsOf(await page.getAnnotations());
-  const filled = filledBlocks(fields);
-  if (filled.length > 0 && fields.some((field) => field.value))
-    return { number, hasText: true, blocks: filled };
+  const named = filledBlocks(fields);
+  if (named.some((block) => block.crew.some((line) => line.name)))
+    return { number, hasText: true, blocks: named };
 
-  const words = wordsOf((await page.getTextContent()).items.filter((item) => 'str' in item));
-  const printed = printedBlocks(words);
+  const { items } = await page.getTextContent();
+  const typed = fields
+    .filter((field) => field.value)
+    .map(({ value, rect }) => wordInBox(value, rect));
+  const words = [...wordsOf(items.filter((item) => 'str' in item)), ...typed];
+  const placed = printedBlocks(words);
   return {
     number,
-    hasText: words.length + filled.length > 0,
-    blocks: printed.length > 0 ? printed : filled,
+    hasText: words.length + named.length > 0,
+    blocks: placed.length > 0 ? placed : named,
   };
 }
 
-export async function readPdf(bytes: Buffer): Promise<ImportEntry[]> {
+export async function readPdf(name: string, bytes: Buffer): Promise<ImportSource[]> {
   // pdf.js would read what is left of a cut-off file as if it were all.
   if (bytes.lastIndexOf('%%EOF') <= bytes.lastIndexOf(' obj')) {
     throw new UnreadableFile('This PDF is cut off before its end. Download or save it again.');
@@ -54,7 +66,7 @@ export async function readPdf(bytes: Buffer): Promise<ImportEntry[]> {
     for (let number = 1; number <= document.numPages; number++) {
       pages.push(await readPage(await document.getPage(number)));
     }
-    return formEntries(pages);
+    return [{ name, kind: 'form', entries: formEntries(pages) }];
   } catch (error) {
     if (!(error instanceof Error) || error.name !== 'PasswordException') throw error;
     throw new UnreadableFile(

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, type ImportTable } from '@rotorbook/domain';
+import { IMPORT_LIMITS, type ImportSource } from '@rotorbook/domain';
 import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 
@@ -41,9 +41,7 @@ function cellText(cell: unknown): string {
 }
 
 /** Each sheet that holds anything. */
-export async function readXlsx(
-  bytes: Uint8Array,
-): Promise<{ sheet: string; table: ImportTable }[]> {
+export async function readXlsx(name: string, bytes: Buffer): Promise<ImportSource[]> {
   const sheets = (await readWorkbook(withinUnpackedCap(bytes))).flatMap(({ sheet, data }) => {
     const rows = data
       .map((cells, index) => ({
@@ -54,5 +52,9 @@ export async function readXlsx(
     return rows.length > 0 ? { sheet, table: { rows, workbook: true, endsMidLine: false } } : [];
   });
   if (sheets.length === 0) throw new UnreadableFile('The workbook is empty.');
-  return sheets;
+  return sheets.map(({ sheet, table }) => ({
+    name: sheets.length > 1 ? `${name} (${sheet})` : name,
+    kind: 'table',
+    table,
+  }));
 }

@@ -1,0 +1,107 @@
+import { tenthsOf } from '@rotorbook/domain';
+import { screen, userEvent } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
+
+import { renderApp, settle } from './support/renderApp';
+
+const mockCache = new Map();
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
+  File: function File(uri) {
+    return { bytes: async () => mockCache.get(uri), delete: () => mockCache.delete(uri) };
+  },
+}));
+
+const CSV = 'Date,Aircraft,Duty,Day\n2025-03-04,UH-60M,PI,1.5\n';
+const flight = {
+  date: '2025-03-04',
+  aircraft: 'UH-60M',
+  tailNumber: '',
+  mission: '',
+  dutyPosition: 'PI',
+  crewSeat: 'other',
+  tenths: tenthsOf({ day: 15 }),
+  tags: [],
+  notes: '',
+  previewed: { revision: 3, twins: 0 },
+};
+const preview = {
+  crewMembers: [],
+  chosenCrew: [],
+  sources: [{ name: 'März log.csv' }],
+  newAircraft: [],
+  rows: [{ status: 'new', flight, source: 0, line: 2, place: 'Line 2' }],
+};
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+/** The picker copies the file into the cache under a name of its own. */
+function pickFile(size = CSV.length) {
+  const uri = 'file:///cache/DocumentPicker/7f3a.csv';
+  mockCache.set(uri, new TextEncoder().encode(CSV));
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: 'März log.csv', size }],
+  });
+  return press('Choose files');
+}
+
+const openImport = (routes) =>
+  renderApp({ url: '/import', routes: { 'GET /imports': () => ({ batches: [] }), ...routes } });
+
+test('a picked file goes out in a form that Expo’s fetch can encode, and its copy is deleted', async () => {
+  const parse = jest.fn(() => preview);
+  await openImport({ 'POST /imports/parse': parse });
+  await pickFile();
+  expect(await screen.findByText('1 new')).toBeOnTheScreen();
+
+  const { body } = await convertFormDataAsync(parse.mock.calls[0][0].body);
+  expect(new TextDecoder().decode(body)).toContain(
+    `name="file"; filename="M%C3%A4rz%20log.csv"\r\n\r\n${CSV}`,
+  );
+  expect(mockCache.size).toBe(0);
+});
+
+test('nothing is sent when the picker is cancelled or the file is too large', async () => {
+  const parse = jest.fn();
+  await openImport({ 'POST /imports/parse': parse });
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  await press('Choose files');
+  await pickFile(21 * 2 ** 20);
+  expect(await screen.findByText(/up to 20 MB/)).toBeOnTheScreen();
+  expect(parse).not.toHaveBeenCalled();
+  expect(mockCache.size).toBe(0);
+});
+
+test('a slow reading offers another try after 15 seconds', async () => {
+  const parse = jest.fn(() => preview).mockImplementationOnce(() => new Promise(() => undefined));
+  await openImport({ 'POST /imports/parse': parse });
+  await pickFile();
+  await screen.findByText('Reading…');
+  await settle(15_000);
+  await press('Try again');
+  expect(await screen.findByText('1 new')).toBeOnTheScreen();
+});
+
+test('a failed confirmation keeps the preview, and its retry is the same batch', async () => {
+  const confirm = jest
+    .fn(() => ({ imported: 1, skipped: 0, tenths: 15 }))
+    .mockImplementationOnce(() => new Response('', { status: 502 }));
+  await openImport({ 'POST /imports/parse': () => preview, 'POST /imports/confirm': confirm });
+  await pickFile();
+  await press('Import 1 flight');
+  expect(await screen.findByText(/not answering/)).toBeOnTheScreen();
+  await press('Import 1 flight');
+  expect(await screen.findByText('1 flight imported')).toBeOnTheScreen();
+
+  const [first, second] = confirm.mock.calls.map(([call]) => call.body);
+  expect(first).toEqual({
+    batchId: expect.any(String),
+    filename: 'März log.csv',
+    flights: [flight],
+  });
+  expect(second).toEqual(first);
+});

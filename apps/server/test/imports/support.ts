@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+
+import { aLogbook } from '@rotorbook/dev/sample/builders';
+import { strToU8, zipSync } from 'fflate';
+
+import parseFiles from '../../src/modules/imports/imports.worker';
+
+export const sample = (name) => readFileSync(new URL(`cases/${name}`, import.meta.url));
+
+/** What the worker makes of one file for an empty logbook: the preview, or `{refusal}`. */
+export async function previewOf(content, crewMember) {
+  try {
+    const preview = await parseFiles({
+      files: [{ name: 'file', bytes: Buffer.from(content) }],
+      crewMembers: crewMember ? [crewMember] : [],
+      choices: { dateOrders: [], aircraft: [] },
+      matches: new Map(),
+      logbook: aLogbook(),
+      revision: 0,
+      today: '2026-03-15',
+      latestDay: '2026-03-15',
+    });
+    return JSON.parse(preview);
+  } catch (error) {
+    if (error.name !== 'Refusal') throw error;
+    return { refusal: error.message };
+  }
+}
+
+/** The rows without what differs between two savings of one file. */
+export async function flightsOf(content, crewMember) {
+  const { rows, refusal } = await previewOf(content, crewMember);
+  return (
+    refusal ??
+    rows.map(({ status, flight }) => ({ status, ...flight, sortieId: Boolean(flight?.sortieId) }))
+  );
+}
+
+const STYLES = { date: 1, time: 2, duration: 3 };
+
+function cellXml(cell, column, row) {
+  const at = `${String.fromCharCode(65 + column)}${row + 1}`;
+  if (cell === '') return '';
+  if (typeof cell === 'string') return `<c r="${at}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (typeof cell === 'number') return `<c r="${at}"><v>${cell}</v></c>`;
+  const [[style, days]] = Object.entries(cell);
+  return `<c r="${at}" s="${STYLES[style]}"><v>${days}</v></c>`;
+}
+
+/** An xlsx file. A cell is text, a number, or a count of days as `{date}`, `{time}` or `{duration}`. */
+export function workbookOf(sheets, { from1904 = false } = {}) {
+  const each = (write) =>
+    Object.keys(sheets)
+      .map((name, index) => write(index + 1, name))
+      .join('');
+  const office = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${office}"><workbookPr date1904="${Number(from1904)}"/><sheets>${each((id, name) => `<sheet name="${name}" sheetId="${id}" r:id="r${id}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((id) => `<Relationship Id="r${id}" Type="${office}/worksheet" Target="worksheets/sheet${id}.xml"/>`)}<Relationship Id="s" Type="${office}/styles" Target="styles.xml"/></Relationships>`,
+    'xl/styles.xml': `<styleSheet><cellXfs>${[0, 14, 20, 46].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs></styleSheet>`,
+  };
+  Object.values(sheets).forEach((rows, index) => {
+    const xml = rows.map(
+      (cells, row) =>
+        `<row r="${row + 1}">${cells.map((cell, column) => cellXml(cell, column, row)).join('')}</row>`,
+    );
+    parts[`xl/worksheets/sheet${index + 1}.xml`] =
+      `<worksheet><sheetData>${xml.join('')}</sheetData></worksheet>`;
+  });
+  return zipSync(
+    Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])),
+  );
+}

@@ -1,0 +1,146 @@
+import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { stillUnsaved } from '../confirm.service';
+import { rowsOf, statusesOf } from './previewOf';
+
+const apache = anAircraft({ designation: 'AH-64E' });
+const hawk = anAircraft();
+
+/** Each row is `tail|seat|duty|condition|hours`, on one day in one aircraft. */
+const cafrs = (...rows) =>
+  [
+    'DATE|ACFT|SERIAL|SEAT|DUTY|CONDITION|HRS',
+    ...rows.map((row) => `2025-03-04|AH-64E|${row}`),
+  ].join('\n');
+const typed = (tailNumber, day, more) =>
+  aFlight({
+    date: '2025-03-04',
+    aircraftId: apache.id,
+    dutyPosition: 'PI',
+    tailNumber,
+    tenths: { day },
+    ...more,
+  });
+const holding = (...flights) => ({ logbook: { aircraft: [apache, hawk], flights } });
+
+test('a typed flight with the same date, tail, total and duty is a duplicate, and is named', () => {
+  const [row] = rowsOf(cafrs('15-03055|F|pi|NS|1.5'), holding(typed('1503055', 15)));
+  expect(row).toMatchObject({
+    status: 'duplicate',
+    reason: 'Matches 1.5 h as PI in AH-64E 1503055, in your logbook.',
+  });
+});
+
+test('one saved flight marks one of two twins: the more alike', () => {
+  const twins = cafrs('|F|PI|D|1.5', '|B|PI|D|1.5');
+  expect(statusesOf(twins, holding(typed('', 15, { crewSeat: 'back' })))).toEqual([
+    'new',
+    'duplicate',
+  ]);
+  expect(statusesOf(twins, holding(typed('', 15, { crewSeat: 'front' })))).toEqual([
+    'duplicate',
+    'new',
+  ]);
+  expect(statusesOf(cafrs('||PI|N|1.5', '||PI|D|1.5'), holding(typed('', 15)))).toEqual([
+    'new',
+    'duplicate',
+  ]);
+  expect(statusesOf(twins, holding(typed('', 15), typed('', 15)))).toEqual([
+    'duplicate',
+    'duplicate',
+  ]);
+});
+
+const [D, N] = ['duplicate', 'new'];
+test.each([
+  ['one flight against two rows', ['111||PC|D|1.3', '111||IP|D|1.2'], [typed('111', 25)], [D, D]],
+  ['two flights against one row', ['111||PI|D|2.5'], [typed('111', 10), typed('111', 15)], [D]],
+  ['a blank tail in the logbook', ['111||PC|D|1.3', '222||PC|D|1.2'], [typed('', 25)], [D, D]],
+  ['a blank tail in the file', ['||PI|D|2.5'], [typed('111', 10), typed('222', 15)], [D]],
+  [
+    'a blank tail against one of two tails',
+    ['111||PI|D|1', '222||PI|D|2'],
+    [typed('', 20)],
+    [N, D],
+  ],
+  ['a tail typed as its last digits', ['1503055||PI|D|1'], [typed('055', 10)], [D]],
+  [
+    'what is left after a twin',
+    ['111||PI|D|2', '111||PC|D|1', '111||IP|D|2'],
+    [typed('111', 20), typed('111', 30)],
+    [D, D, D],
+  ],
+  [
+    'each tail by itself',
+    ['111||PC|D|1', '222||PC|D|2'],
+    [typed('111', 10), typed('222', 5)],
+    [D, N],
+  ],
+  ['another tail', ['111||PI|D|2.5'], [typed('222', 25)], [N]],
+  ['another aircraft', ['111||PC|D|2.5'], [typed('111', 25, { aircraftId: hawk.id })], [N]],
+  ['another day', ['111||PI|D|2.5'], [typed('111', 25, { date: '2025-03-05' })], [N]],
+])('the same flying cut differently: %s', (_, rows, flights, statuses) => {
+  expect(statusesOf(cafrs(...rows), holding(...flights))).toEqual(statuses);
+});
+
+test('rows that add up to other hours are new, and say what the day holds', () => {
+  const reason = 'That day already holds 2.4 h as PI in AH-64E 111, in your logbook.';
+  expect(rowsOf(cafrs('111||PC|D|1.3', '111||IP|D|1.2'), holding(typed('111', 24)))).toMatchObject([
+    { status: N, reason },
+    { status: N, reason },
+  ]);
+});
+
+test('rows of a CAFRS file never duplicate each other', () => {
+  expect(statusesOf(cafrs('111||PI|D|1', '111||PI|D|1'))).toEqual([N, N]);
+});
+
+test('a spreadsheet row is a duplicate only when every cell repeats', () => {
+  const sheet = (...ids) =>
+    ['Date|Aircraft|Duty|Day|ID', ...ids.map((id) => `2025-03-04|AH-64E|PI|1|${id}`)].join('\n');
+  expect(rowsOf(sheet('a', 'b', 'a'))).toMatchObject([
+    { status: N },
+    { status: N },
+    { status: D, reason: 'Repeats line 2.' },
+  ]);
+});
+
+test('each file is matched against those before it as if they were saved', () => {
+  const rows = rowsOf([
+    cafrs('111||PI|D|1'),
+    cafrs('111||PI|D|1', '111||PI|D|1'),
+    cafrs('||PC|D|2'),
+  ]);
+  expect(rows.map((row) => row.status)).toEqual([N, D, N, D]);
+  expect(rows[1].reason).toContain('file1.csv');
+});
+
+test('whatever the logbook holds, a file that was imported has nothing new, in preview or on confirming', () => {
+  const tail = fc.constantFrom('', '111', '222');
+  const row = fc.tuple(
+    tail,
+    fc.constantFrom('F', 'B'),
+    fc.constantFrom('PI', 'PC'),
+    fc.constantFrom('D', 'NS'),
+    fc.constantFrom(1, 2),
+  );
+  const flight = fc.tuple(tail, fc.constantFrom(10, 20, 30)).map((parts) => typed(...parts));
+
+  const property = fc.property(
+    fc.array(row, { minLength: 1, maxLength: 5 }),
+    fc.array(flight, { maxLength: 3 }),
+    (rows, before) => {
+      const file = cafrs(...rows.map((cells) => cells.join('|')));
+      const fresh = rowsOf(file, holding(...before)).flatMap((each) =>
+        each.status === N ? each.flight : [],
+      );
+      const saved = fresh.map((each) => aFlight({ ...each, aircraftId: apache.id }));
+      const after = holding(...before, ...saved);
+      expect(statusesOf(file, after)).not.toContain(N);
+      expect(stillUnsaved(fresh, after.logbook, new Set(saved.map(({ id }) => id)))).toEqual([]);
+    },
+  );
+  fc.assert(property, { seed: 240812, numRuns: 1000 });
+});
