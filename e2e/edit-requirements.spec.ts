@@ -77,7 +77,7 @@ test('bad input gets a message at its field, and what was typed is kept', async 
     /You already have Aircraft currency/,
   );
 
-  await button(page, 'Close').click();
+  await page.goBack();
   await answer(page, 'Keep editing');
   await expect(field(page, 'Window')).toHaveValue('0');
   await button(page, 'Close').click();

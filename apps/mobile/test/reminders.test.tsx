@@ -42,7 +42,7 @@ beforeEach(() => {
 });
 
 test('permission is asked at the first saved requirement, and reminders come in the local morning', async () => {
-  await renderApp({ logbook: logbookWith(), url: '/requirement/new?template=aircraft_currency' });
+  await renderApp({ logbook: logbookWith(), url: '/requirement/new/aircraft_currency' });
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
 
   await press('Save currency');
@@ -58,10 +58,10 @@ test('a refusal changes nothing else, is not asked again, and shows in Profile',
   phone.answer = { status: 'denied', granted: false, canAskAgain: false };
   const { restart } = await renderApp({
     logbook: logbookWith(),
-    url: '/requirement/new?template=aircraft_currency',
+    url: '/requirement/new/aircraft_currency',
   });
   await press('Save currency');
-  await restart('/requirement/new?template=flight_physical');
+  await restart('/requirement/new/flight_physical');
   await press('Save item');
   expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
   expect(scheduled()).toEqual([]);

@@ -172,6 +172,11 @@ describe('the evidence', () => {
     ]);
   });
 
+  test('names a simulator that the rule does not cover', () => {
+    const flights = [flown(2, { aircraftId: lima.id, tenths: { sim: 20 } })];
+    expect(reasons({ countsSimulator: true }, flights)).toEqual(['In the UH-60L']);
+  });
+
   test('reaches back to the flight that an expired currency ran from', () => {
     const flights = [
       flown(1, { aircraftId: lima.id }),

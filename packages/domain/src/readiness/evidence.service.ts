@@ -50,7 +50,8 @@ function weigh<Entry extends StatusFlight>(
   if (!coversAircraft(rule, flight)) {
     const [flown] = ruleDesignations({ aircraftIds: [flight.aircraftId] }, names);
     // Nobody expects a flight in one aircraft to keep them current in another.
-    return countsAnyFlying(rule.category) ? null : missed(`In the ${flown}`);
+    const isObvious = countsAnyFlying(rule.category) && flight.tenths.sim === 0;
+    return isObvious ? null : missed(`In the ${flown}`);
   }
   const needed = rule.kind === 'currency' && !rule.accumulate ? (rule.minTenths ?? 0) : 0;
   const whole = sortie

@@ -5,7 +5,7 @@ import {
   type Readiness,
 } from '@rotorbook/domain';
 
-import { newRule } from '@/components/requirement/newRule';
+import { chooseTemplate, newRule } from '@/components/requirement/newRule';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -39,7 +39,7 @@ export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps)
               title={designation}
               subtitle="Add its currency"
               trailing={<StatusBadge status="grey" label="Not set up" />}
-              onPress={() => newRule({ template: 'aircraft_currency', aircraft: id })}
+              onPress={() => newRule('aircraft_currency', id)}
             />
           ))}
         </RowGroup>
@@ -50,7 +50,7 @@ export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps)
             icon="add"
             title="Add currency"
             subtitle="Aircraft, NVG, hoist or your own"
-            onPress={() => newRule({ only: 'currency' })}
+            onPress={() => chooseTemplate('currency')}
           />
         </RowGroup>
       )}

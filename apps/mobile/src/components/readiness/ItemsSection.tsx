@@ -1,6 +1,6 @@
 import { RULE_KIND_LABELS, type Readiness } from '@rotorbook/domain';
 
-import { newRule } from '@/components/requirement/newRule';
+import { chooseTemplate } from '@/components/requirement/newRule';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
@@ -20,7 +20,7 @@ export function ItemsSection({ readiness }: ItemsSectionProps) {
           icon="add"
           title="Add an item"
           subtitle="Flight physical, evaluations and exams"
-          onPress={() => newRule({ only: 'readiness_item' })}
+          onPress={() => chooseTemplate('readiness_item')}
         />
       )}
     </RowGroup>

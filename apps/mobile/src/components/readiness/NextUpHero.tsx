@@ -1,6 +1,6 @@
 import { STATUS_LABELS, type AssessedRule } from '@rotorbook/domain';
 
-import { newRule } from '@/components/requirement/newRule';
+import { chooseTemplate } from '@/components/requirement/newRule';
 import { Column } from '@/components/ui/Column';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +19,7 @@ export function NextUpHero({ item: { status, title, advice } }: NextUpHeroProps)
         {
           label: 'Add a semiannual minimum',
           icon: 'add',
-          onPress: () => newRule({ only: 'semiannual_min' }),
+          onPress: () => chooseTemplate('semiannual_min'),
         },
       ]}
     >

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { FirstRunCard } from '@/components/onboarding/FirstRunCard';
-import { newRule } from '@/components/requirement/newRule';
+import { chooseTemplate } from '@/components/requirement/newRule';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,7 +29,7 @@ export function ReadinessScreen() {
       <TabScreen
         title="Readiness"
         subtitle={formatStatusCounts(readiness)}
-        actions={<IconButton icon="add" label="Add requirement" onPress={() => newRule()} />}
+        actions={<IconButton icon="add" label="Add requirement" onPress={() => chooseTemplate()} />}
         refreshControl={<RefreshControl {...refresh} />}
       >
         <FirstRunCard />
@@ -40,7 +40,7 @@ export function ReadinessScreen() {
             icon="shield-checkmark-outline"
             title="No requirements yet"
             message="Add your currency, minimums and due dates to see at a glance whether you can fly."
-            actions={[{ label: 'Choose a template', onPress: () => newRule() }]}
+            actions={[{ label: 'Choose a template', onPress: () => chooseTemplate() }]}
           />
         )}
       </TabScreen>

@@ -5,31 +5,29 @@ import {
   startingRule,
   TEMPLATE_CAUTION,
 } from '@rotorbook/domain';
-import { useLocalSearchParams } from 'expo-router';
 
 import { OnceComplete } from '@/components/shell/OnceComplete';
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
 
-import type { RuleStart } from './newRule';
 import { RuleForm } from './RuleForm';
 import { TemplatePicker } from './TemplatePicker';
 
-const knownKind = (text?: string) => REQUIREMENT_KINDS.find((kind) => kind === text);
+/** `start` names a template, or a kind for a custom rule. */
+type NewRuleScreenProps = { start: string; aircraftId?: string };
 
-export function NewRuleScreen() {
-  const { template, aircraft, ...start } = useLocalSearchParams<RuleStart>();
+export function NewRuleScreen({ start, aircraftId }: NewRuleScreenProps) {
   const logbook = useLogbook();
   const today = useToday();
-  const kind = knownKind(start.kind);
+  const kind = REQUIREMENT_KINDS.find((each) => each === start);
 
   if (kind) return <RuleForm rule={customRule(kind, today)} />;
-  if (!template || !isTemplateId(template)) return <TemplatePicker only={knownKind(start.only)} />;
+  if (!isTemplateId(start)) return <TemplatePicker />;
   return (
     <OnceComplete title="Add requirement">
       <RuleForm
-        rule={startingRule(template, logbook, today, aircraft)}
+        rule={startingRule(start, logbook, today, aircraftId)}
         notice={<Notice message={TEMPLATE_CAUTION} />}
       />
     </OnceComplete>

@@ -89,7 +89,7 @@ export function PeriodCard({ variant, rule, progress, status, adjustable }: Peri
       {adjustable && variant === 'missed' && (
         <ChipGroup
           label="If it was settled, say how"
-          hint="Otherwise it stays red until this period is met"
+          hint="Otherwise it stays red until the new one is met"
         >
           <Chip label="Prorated" onPress={prorate} />
           {EXCUSES.map((reason) => (

@@ -15,8 +15,6 @@ import { useLogbook } from '@/store/logbookStore';
 
 import { EvidenceList } from './EvidenceList';
 
-const QUALIFYING = 'Qualifying flights';
-
 const counts = ({ missedBy }: Evidence<Flight>) => missedBy === null;
 
 type RuleFlightsProps = { item: AssessedRule; day: Day };
@@ -32,17 +30,14 @@ export function RuleFlights({ item, day }: RuleFlightsProps) {
   const closed = item.missedPeriod
     ? evidenceDuring(item.missedPeriod, item.rule, logbook).filter(counts)
     : [];
+  const title = item.rule.accumulate ? 'Flights that add up' : 'Qualifying flights';
   const since = `since ${formatDay(range.start, day)}`;
 
   return (
     <>
-      <EvidenceList
-        title={QUALIFYING}
-        note={`${qualifying.length} ${since}`}
-        entries={qualifying}
-      />
+      <EvidenceList title={title} note={`${qualifying.length} ${since}`} entries={qualifying} />
       {qualifying.length === 0 && (
-        <RowGroup title={QUALIFYING}>
+        <RowGroup title={title}>
           <ListRow
             icon="book-outline"
             accent="grey"

@@ -68,7 +68,7 @@ export function RuleForm({ rule, notice }: RuleFormProps) {
   useSuggestedName(form, rule.name);
 
   const toRule = (fields: RequirementFields) =>
-    saved ? reviseRule(saved, fields, calendar) : fields;
+    rule.id ? reviseRule(saved ?? rule, fields, calendar) : fields;
   const store = handleSubmit(
     async (fields) => {
       const stored = await saveRecord('requirement', { ...toRule(fields), id });

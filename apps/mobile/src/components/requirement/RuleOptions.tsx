@@ -9,9 +9,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { RuleFieldsProps } from './ruleForm.types';
 
 export function RuleOptions({ control, onSubmit }: RuleFieldsProps) {
-  const [kind, category, hours, warnDays] = useWatch({
+  const [kind, category, hours, warnDays, aircraftIds] = useWatch({
     control,
-    name: ['kind', 'category', 'minTenths', 'warnDays'],
+    name: ['kind', 'category', 'minTenths', 'warnDays', 'aircraftIds'],
   });
   const {
     field: { value: countsSimulator, onChange: setCountsSimulator },
@@ -50,6 +50,9 @@ export function RuleOptions({ control, onSubmit }: RuleFieldsProps) {
           {offersSimulator && (
             <SwitchRow
               title="Simulator flights count"
+              subtitle={
+                aircraftIds.length > 0 ? 'Choose the simulator under Aircraft too' : undefined
+              }
               value={countsSimulator}
               onChange={setCountsSimulator}
             />

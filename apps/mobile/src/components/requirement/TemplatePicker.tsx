@@ -40,9 +40,10 @@ const CUSTOM: Record<RequirementKind, { title: string; subtitle: string }> = {
   readiness_item: { title: 'Custom item', subtitle: 'Anything with a due date' },
 };
 
-type TemplatePickerProps = { only?: RequirementKind };
+type TemplatePickerProps = { only?: string };
 
 export function TemplatePicker({ only }: TemplatePickerProps) {
+  const asked = REQUIREMENT_KINDS.find((kind) => kind === only);
   const rules = useLogbook((logbook) => logbook.requirements);
   // Currency is added once for each aircraft, so having one says little.
   const isAdded = ({ kind, name }: { kind: RequirementKind; name: string }) =>
@@ -51,7 +52,7 @@ export function TemplatePicker({ only }: TemplatePickerProps) {
   return (
     <TaskScreen title="Add requirement">
       <Notice message={TEMPLATE_CAUTION} />
-      {(only ? [only] : REQUIREMENT_KINDS).map((kind) => (
+      {(asked ? [asked] : REQUIREMENT_KINDS).map((kind) => (
         <RowGroup key={kind} title={RULE_KIND_LABELS[kind]}>
           {templatesOf(kind).map((template) => (
             <ListRow
@@ -60,14 +61,14 @@ export function TemplatePicker({ only }: TemplatePickerProps) {
               title={RULE_TEMPLATES[template].name}
               subtitle={RULE_TEMPLATES[template].summary}
               value={isAdded(RULE_TEMPLATES[template]) ? 'Added' : undefined}
-              onPress={() => newRule({ template })}
+              onPress={() => newRule(template)}
             />
           ))}
           <ListRow
             icon="create-outline"
             accent="grey"
             {...CUSTOM[kind]}
-            onPress={() => newRule({ kind })}
+            onPress={() => newRule(kind)}
           />
         </RowGroup>
       ))}

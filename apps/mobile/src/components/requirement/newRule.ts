@@ -1,14 +1,15 @@
 import type { RequirementKind, TemplateId } from '@rotorbook/domain';
 import { router } from 'expo-router';
 
-/** With neither `template` nor `kind`, the templates come first: all, or `only` one kind's. */
-export type RuleStart = {
-  only?: RequirementKind;
-  kind?: RequirementKind;
-  template?: TemplateId;
-  aircraft?: string;
-};
+/** Opens the templates: all of them, or `only` one kind's. */
+export function chooseTemplate(only?: RequirementKind): void {
+  router.push({ pathname: '/requirement/new', params: only ? { only } : {} });
+}
 
-export function newRule(params: RuleStart = {}): void {
-  router.push({ pathname: '/requirement/new', params });
+/** Opens the form on a template, or on a custom rule of a kind. */
+export function newRule(start: TemplateId | RequirementKind, aircraft?: string): void {
+  router.push({
+    pathname: '/requirement/new/[start]',
+    params: aircraft ? { start, aircraft } : { start },
+  });
 }

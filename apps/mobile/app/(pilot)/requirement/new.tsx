@@ -1,1 +1,0 @@
-export { NewRuleScreen as default } from '@/components/requirement/NewRuleScreen';

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { TemplatePicker } from '@/components/requirement/TemplatePicker';
+
+export default function TemplatesRoute() {
+  const { only } = useLocalSearchParams<{ only?: string }>();
+  return <TemplatePicker only={only} />;
+}
