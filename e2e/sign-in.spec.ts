@@ -64,3 +64,20 @@ test('signing out revokes this session, and signing out everywhere revokes all',
   await expect(button(page, 'Send code')).toBeVisible();
   expect(await stateOf(laptop)).toBe('signed_out');
 });
+
+test('signing out in one tab closes the logbook in the others, even offline', async ({
+  page,
+  context,
+  stack,
+}) => {
+  await openApp(page, await stack.createPilot(), 'profile');
+  const otherTab = await context.newPage();
+  await otherTab.goto(appPath());
+  await expect(otherTab.getByText('No flights yet')).toBeVisible();
+
+  await button(page, 'Sign out').click();
+  await context.setOffline(true);
+  await answer(page, 'Sign out');
+
+  await expect(button(otherTab, 'Send code')).toBeVisible();
+});

@@ -38,11 +38,20 @@ export function connectSession(services: Services): Connection {
 /** Resumes the stored session, and keeps access and the logbook in step with it until stopped. */
 export function watchSession(connection: Connection): () => void {
   const prompt = () => recheck(connection);
+  const resume = () =>
+    loadSession()
+      .catch(() => null)
+      .then(resumeSession)
+      .then(prompt);
   const timer = setInterval(prompt, RECHECK_INTERVAL_MS);
   const stops = [
     () => clearInterval(timer),
     onForeground(prompt),
     onNetworkChange(prompt),
+    tokenVault.onChangeElsewhere(() => {
+      setSession(null);
+      void resume();
+    }),
     useSession.subscribe(({ gate, session }, before) => {
       if (gate === before.gate) return;
       if (session) return openLogbook({ userId: session.user.id, api: connection.api });
@@ -51,10 +60,7 @@ export function watchSession(connection: Connection): () => void {
     }),
   ];
 
-  void loadSession()
-    .catch(() => null)
-    .then(resumeSession)
-    .then(prompt);
+  void resume();
 
   return () => {
     useSession.setState(useSession.getInitialState());
