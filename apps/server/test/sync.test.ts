@@ -94,6 +94,11 @@ describe('push and pull', () => {
     expect((await pullAll(api)).live('flight')).toHaveLength(1);
   });
 
+  it('names the field that a push lacks', async () => {
+    const { api } = await stack.createPilot();
+    await expect(api.sync.push({ changes: [] })).rejects.toThrow(/^sentAt: /);
+  });
+
   it('applies a retry once, even after an edit on another device', async () => {
     const { api } = await pilotWith();
     const flight = flightInHawk();

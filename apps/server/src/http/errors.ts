@@ -1,3 +1,4 @@
+import { describeIssue } from '@rotorbook/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
@@ -14,7 +15,8 @@ function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Ref
   const { statusCode = 500, code, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const [issue] = error.validation;
-    return new Refusal(400, 'invalid_request', issue?.message ?? message);
+    const path = issue?.instancePath.split('/').filter(Boolean) ?? [];
+    return new Refusal(400, 'invalid_request', describeIssue({ message, ...issue, path }));
   }
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const limit = formatSize(request.routeOptions.bodyLimit);

@@ -28,11 +28,14 @@ function compiled<Schema extends z.ZodType>(schema: Schema): Schema {
   return compiledSchemas.get(schema) as Schema;
 }
 
+/** Our own messages name their field. Those of the library, which all start alike, do not. */
+export function describeIssue({ message, path }: { message: string; path: PropertyKey[] }): string {
+  const namesNoField = path.length > 0 && /^(Invalid |Too (big|small):)/.test(message);
+  return namesNoField ? `${path.join('.')}: ${message}` : message;
+}
+
 function problemIn({ issues }: z.ZodError): Problem {
-  // Our own messages name their field. Those of the library, which all start alike, do not.
-  const describe = ({ message, path }: z.core.$ZodIssue) =>
-    /^(Invalid|Too) /.test(message) ? `${path.join('.')}: ${message}` : message;
-  return { problem: [...new Set(issues.slice(0, 3).map(describe))].join('. ') };
+  return { problem: [...new Set(issues.slice(0, 3).map(describeIssue))].join('. ') };
 }
 
 export function readStamp(kind: RecordKind, record: unknown): RecordStamp | Problem {

@@ -1,23 +1,13 @@
 import type { RecordKind, SettledChange, SyncedRecord } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import { selectOwned, syncedFromRow } from '../logbook/logbook.queries';
+import { selectOwned, syncedFromRow, type RecordRow } from '../logbook/logbook.queries';
 
-export async function findHeld(
-  db: Knex,
-  userId: string,
-  kind: RecordKind,
-): Promise<SyncedRecord[]> {
-  return (await selectOwned(db, userId, kind)).map((row) => syncedFromRow(kind, row));
-}
+type Ids = Record<'flight' | 'aircraft' | 'tag', string[]>;
 
 /** The flights with these ids, in these aircraft or with these tags. */
-export async function findFlightsTouching(
-  db: Knex,
-  userId: string,
-  ids: Record<'flight' | 'aircraft' | 'tag', string[]>,
-): Promise<SyncedRecord[]> {
-  const rows = await selectOwned(db, userId, 'flight').where((any) => {
+function selectFlightsTouching(db: Knex, userId: string, ids: Ids) {
+  return selectOwned(db, userId, 'flight').where((any) => {
     any.whereRaw('id = any(?)', [ids.flight]);
     if (ids.aircraft.length > 0) any.orWhereRaw('aircraft_id = any(?)', [ids.aircraft]);
     if (ids.tag.length > 0) {
@@ -25,7 +15,26 @@ export async function findFlightsTouching(
       any.orWhereRaw(`id in (${tagged})`, [userId, ids.tag]);
     }
   });
-  return rows.map((row) => syncedFromRow('flight', row));
+}
+
+/** Every record of these kinds in one statement, but of flights only those that touch `ids`. */
+export async function findHeld(
+  db: Knex,
+  userId: string,
+  kinds: RecordKind[],
+  ids: Ids,
+): Promise<SyncedRecord[]> {
+  if (kinds.length === 0) return [];
+  const { rows } = await db.raw<{ rows: { kind: RecordKind; row: RecordRow }[] }>(
+    kinds
+      .map(() => 'select ?::text as kind, to_json(held) as row from ? as held')
+      .join(' union all '),
+    kinds.flatMap((kind) => [
+      kind,
+      kind === 'flight' ? selectFlightsTouching(db, userId, ids) : selectOwned(db, userId, kind),
+    ]),
+  );
+  return rows.map(({ kind, row }) => syncedFromRow(kind, row));
 }
 
 export async function findHistory(

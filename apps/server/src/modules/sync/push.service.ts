@@ -16,7 +16,7 @@ import type { RateLimit } from '../../db/rateLimiter';
 import { writeLogbook } from '../logbook/logbook.service';
 import { writeCursor } from './cursor';
 import { standingOf } from './head.service';
-import { findFlightsTouching, findHeld, findHistory, insertHistory } from './push.queries';
+import { findHeld, findHistory, insertHistory } from './push.queries';
 
 type Target = { kind: string; id: string };
 
@@ -31,14 +31,14 @@ const BULK_CHANGES: RateLimit = {
 
 const identified = z.compile(z.object({ id: idSchema() }));
 
-/** The small kinds that are read whole to settle a change of each kind. */
+/** The kinds that are read to settle a change of each kind. */
 const NEEDED: Record<RecordKind, RecordKind[]> = {
   profile: ['profile'],
-  aircraft: ['aircraft', 'tag', 'requirement', 'brought_forward'],
-  tag: ['aircraft', 'tag', 'requirement'],
+  aircraft: ['aircraft', 'requirement', 'brought_forward', 'flight'],
+  tag: ['tag', 'requirement', 'flight'],
   requirement: ['aircraft', 'tag', 'requirement'],
   brought_forward: ['aircraft', 'brought_forward'],
-  flight: ['aircraft', 'tag'],
+  flight: ['aircraft', 'tag', 'flight'],
 };
 
 function targetsOf(changes: readonly SentChange[]): Target[] {
@@ -54,21 +54,13 @@ async function readHeld(trx: Knex, userId: string, targets: Target[]): Promise<S
   const kinds = new Set(
     RECORD_KINDS.flatMap((kind) => (idsOf(kind).length > 0 ? NEEDED[kind] : [])),
   );
-  let held: SyncedRecord[] = [];
-  for (const kind of kinds) {
-    const found = await findHeld(trx, userId, kind);
-    // New hours can bring a deleted aircraft back, into a merge that rules must then follow.
-    if (kind === 'aircraft' && found.some(({ record }) => record.deleted)) kinds.add('requirement');
-    held = held.concat(found);
-  }
+  const ids = { flight: idsOf('flight'), aircraft: idsOf('aircraft'), tag: idsOf('tag') };
+  const held = await findHeld(trx, userId, [...kinds], ids);
 
-  const heldIds = new Set(held.map(({ record }) => record.id));
-  const flights = await findFlightsTouching(trx, userId, {
-    flight: idsOf('flight'),
-    aircraft: idsOf('aircraft').filter((id) => heldIds.has(id)),
-    tag: idsOf('tag').filter((id) => heldIds.has(id)),
-  });
-  return held.concat(flights);
+  // New hours can bring a deleted aircraft back, into a merge that rules must then follow.
+  const mayRevive = held.some(({ kind, record }) => kind === 'aircraft' && record.deleted);
+  if (!mayRevive || kinds.has('requirement')) return held;
+  return held.concat(await findHeld(trx, userId, ['requirement'], ids));
 }
 
 export async function push(
