@@ -2,12 +2,13 @@ import { loadSession } from '@/data/storedSession';
 import { onForeground } from '@/services/foreground';
 import { onNetworkChange } from '@/services/network';
 import type { Connection, Services } from '@/services/services';
+import { tokenVault } from '@/services/tokenVault';
 
 import { checkAccess, noteTimePassing } from './accessActions';
 import { closeLogbook, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
 import { loseSession } from './sessionActions';
-import { resumeSession, useSession } from './sessionStore';
+import { resumeSession, setSession, useSession } from './sessionStore';
 
 const RECHECK_INTERVAL_MS = 5 * 60_000;
 const PATIENCE_MS = 3000;
