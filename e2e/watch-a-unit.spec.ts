@@ -67,6 +67,7 @@ test('another day shows who will still be NVG current', async ({ page }) => {
 
   await expect(rowOf(page, 'Novak')).toContainText('Expired');
   await expect(rowOf(page, 'Raman')).toContainText('Due soon');
+  await expect(hero(page)).toContainText(/NVG currency · \d+ of 13 current/);
   await expect(button(page, 'Check another day')).toBeFocused();
   await openView(page, 'Shortfalls');
   await expect(button(page, 'Back to today')).toBeVisible();

@@ -1,92 +1,99 @@
 import {
-  assessLogbook,
   type Day,
-  isBehindPace,
   type Logbook,
   monthEnd,
   partsOf,
+  periodOf,
+  type Requirement,
   shiftDays,
   shiftMonths,
-  type Readiness,
-  type Status,
 } from '@rotorbook/domain';
 
+import { aFlight, aLogbook, aRequirement } from './builders';
 import { generateCareer } from './career';
 
-const worstIs = (status: Status, title: RegExp) => (readiness: Readiness) =>
-  readiness.status === status &&
-  readiness.items.some((item) => item.status === status && title.test(item.title));
-
-/** Why an aviator stands as they do, and how to tell that a logbook says so. */
-const STORIES = {
-  current: ({ status }) => status === 'green',
-  behind_pace: ({ status, items }) =>
-    status === 'green' && items.some(({ period }) => period && isBehindPace(period)),
-  physical_due: worstIs('amber', /physical/),
-  goggles_due: worstIs('amber', /NVG currency/),
-  goggles_lapsed: worstIs('red', /NVG currency/),
-  second_aircraft_lapsed: worstIs('red', /UH-60L/),
-  new_to_the_app: ({ status }) => status === 'grey',
-} satisfies Record<string, (readiness: Readiness) => boolean>;
+type Story =
+  | 'behind_pace'
+  | 'physical_due'
+  | 'goggles_due'
+  | 'goggles_lapsed'
+  | 'second_aircraft_lapsed'
+  | 'new_to_the_app';
 
 export type AviatorSketch = {
   rank: string;
   name: string;
-  story?: keyof typeof STORIES;
+  /** Why the aviator is not simply current. */
+  story?: Story;
   model?: string;
+  daysSinceSync?: number;
 };
 
-const DAYS_WITHOUT_GOGGLES: Partial<Record<keyof typeof STORIES, number>> = {
-  goggles_due: 38,
-  goggles_lapsed: 62,
-};
-const MAX_TRIES = 500;
+const DAYS_SINCE_GOGGLES: Partial<Record<Story, number>> = { goggles_due: 49, goggles_lapsed: 64 };
 
-function draft(
-  { rank, name, story = 'current', model = 'UH-60M' }: AviatorSketch,
+function taskList(
+  { story, model }: AviatorSketch,
+  { aircraft, tags }: Logbook,
   seed: number,
   today: Day,
-): Logbook {
-  const career = generateCareer({ seed, flights: 130 + (seed % 7) * 70, today });
-  const [primary, second] = career.aircraft;
-  const keepsSecond = story === 'second_aircraft_lapsed';
-  const gogglesUntil = shiftDays(today, -(DAYS_WITHOUT_GOGGLES[story] ?? 0));
-  const onLeave = { from: shiftDays(today, -60), to: shiftDays(today, -24) };
+): Requirement[] {
+  if (story === 'new_to_the_app') return [];
+  const [primary, second] = aircraft.map(({ id }) => ({ aircraftIds: [id] }));
+  const yearly = (name: string, dueDate: Day) =>
+    ({ kind: 'readiness_item', name, dueDate, repeatMonths: 12 }) as const;
+  const monthsOff = (months: number) => monthEnd(shiftMonths(today, months));
 
-  const rules = career.requirements
-    .filter(({ aircraftIds }) => keepsSecond || !aircraftIds.some((id) => id === second?.id))
-    .filter(({ category }) => category !== 'tag' || model === 'HH-60M')
-    .map((rule) =>
-      rule.name === 'Flight physical' && story !== 'physical_due'
-        ? { ...rule, dueDate: monthEnd(shiftMonths(today, 2 + (seed % 9))), lastDoneOn: null }
-        : rule,
-    );
-  return {
-    ...career,
-    profile: {
-      ...career.profile,
-      displayName: name,
-      rank,
-      birthMonth: partsOf(shiftMonths(today, story === 'behind_pace' ? 2 : 1 + (name.length % 4)))
-        .month,
-    },
-    aircraft: career.aircraft.map((each) => {
-      if (each === primary) return { ...each, designation: model };
-      return each === second ? { ...each, archived: !keepsSecond } : each;
-    }),
-    requirements: story === 'new_to_the_app' ? [] : rules,
-    flights: career.flights
-      .filter((_, index) => index % 3 !== 2)
-      .filter(({ date, tenths }) => tenths.nvg === 0 || date <= gogglesUntil)
-      .filter(({ date }) => story !== 'behind_pace' || date < onLeave.from || date > onLeave.to),
-  };
+  const rules: Partial<Requirement>[] = [
+    { ...primary },
+    { ...primary, name: 'NVG currency', category: 'nvg', minTenths: 10 },
+    { kind: 'semiannual_min', name: 'Aircraft hours', category: 'aircraft', minTenths: 480 },
+    { kind: 'semiannual_min', name: 'NVG hours', category: 'nvg', minTenths: 90 },
+    yearly(
+      'Flight physical',
+      story === 'physical_due' ? shiftDays(today, 24) : monthsOff(2 + (seed % 9)),
+    ),
+    yearly('Standardization evaluation', monthsOff(2 + (seed % 5))),
+  ];
+  if (story === 'second_aircraft_lapsed') rules.push({ ...second });
+  if (model === 'HH-60M')
+    rules.push({ name: 'Hoist', category: 'tag', tagId: tags[0]?.id, windowDays: 90 });
+  return rules.map(aRequirement);
 }
 
-/** Tries careers from `seed` on, until chance gives one that fits the story. */
+/** A career that is bent to tell the sketch's story, whatever day it is. */
 export function sketchLogbook(sketch: AviatorSketch, seed: number, today: Day): Logbook {
-  for (let tries = 0; tries < MAX_TRIES; tries++) {
-    const logbook = draft(sketch, seed + tries, today);
-    if (STORIES[sketch.story ?? 'current'](assessLogbook(logbook, today))) return logbook;
-  }
-  throw new Error(`No sample career fits ${sketch.name}`);
+  const { rank, name, story, model = 'UH-60M', daysSinceSync = 0 } = sketch;
+  const career = generateCareer({
+    seed,
+    flights: 200 + (seed % 5) * 60,
+    today: shiftDays(today, -daysSinceSync),
+  });
+  const [primary, second] = career.aircraft;
+  // Two months or more are left of every period, so no minimum is due soon.
+  const birthMonth = partsOf(shiftMonths(today, story ? 2 : 2 + (seed % 3))).month;
+
+  const lastGoggles = aFlight({
+    date: shiftDays(
+      today,
+      -((story && DAYS_SINCE_GOGGLES[story]) ?? daysSinceSync + 2 + (seed % 9)),
+    ),
+    aircraftId: primary?.id,
+    tenths: { night: 18, nvg: 18 },
+    tagIds: career.tags.slice(0, 1).map(({ id }) => id),
+  });
+  const grounded = { from: periodOf(today, birthMonth).start, to: shiftDays(today, -21) };
+  const flights = career.flights
+    .filter(({ date, tenths }) => tenths.nvg === 0 || date < lastGoggles.date)
+    .filter(({ date }) => story !== 'behind_pace' || date < grounded.from || date > grounded.to);
+
+  return aLogbook({
+    profile: { displayName: name, rank, birthMonth },
+    aircraft: career.aircraft.map((each) => {
+      if (each === primary) return { ...each, designation: model };
+      return each === second ? { ...each, archived: story !== 'second_aircraft_lapsed' } : each;
+    }),
+    tags: career.tags,
+    requirements: taskList(sketch, career, seed, today),
+    flights: [lastGoggles, ...flights],
+  });
 }

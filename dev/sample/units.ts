@@ -4,13 +4,11 @@ import type { Stack } from '../stack';
 import { enlist } from './enlist';
 import { type AviatorSketch, sketchLogbook } from './unitAviators';
 
-type Member = AviatorSketch & { daysSinceSync?: number };
-
 const DAY_MS = 24 * 60 * 60_000;
 
-const IN_BOTH: Member = { rank: 'CW4', name: 'James Whitfield' };
+const IN_BOTH: AviatorSketch = { rank: 'CW4', name: 'James Whitfield' };
 
-const UNITS: { name: string; aviators: Member[]; invited: string[] }[] = [
+const UNITS: { name: string; aviators: AviatorSketch[]; invited: string[] }[] = [
   {
     name: 'A Company',
     aviators: [
@@ -45,6 +43,8 @@ const UNITS: { name: string; aviators: Member[]; invited: string[] }[] = [
   },
 ];
 
+export const SAMPLE_AVIATORS = [...new Set(UNITS.flatMap(({ aviators }) => aviators))];
+
 const addressOf = (name: string) => `${name}@rotorbook.test`.toLowerCase();
 
 /** Gives `manager@rotorbook.test` two units, filled through the API as a manager would fill them. */
@@ -65,11 +65,11 @@ export async function seedUnits(stack: Stack, today: Day) {
     })),
   );
 
-  async function addAviator(member: Member, index: number) {
+  async function addAviator(member: AviatorSketch, index: number) {
     const email = addressOf(member.name.slice(member.name.indexOf(' ') + 1));
     const pilot = await stack.createPilot({
       email,
-      logbook: sketchLogbook(member, 1000 * (index + 1), today),
+      logbook: sketchLogbook(member, index, today),
     });
     const syncedAt = new Date(now().getTime() - (member.daysSinceSync ?? 0) * DAY_MS);
     await db('users')
@@ -80,7 +80,7 @@ export async function seedUnits(stack: Stack, today: Day) {
     }
   }
 
-  await Promise.all([...new Set(UNITS.flatMap(({ aviators }) => aviators))].map(addAviator));
+  await Promise.all(SAMPLE_AVIATORS.map(addAviator));
   for (const { id, invited } of units) {
     await manager.api.units.inviteList(id, {
       addresses: invited.map(addressOf).join(),

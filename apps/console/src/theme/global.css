@@ -95,6 +95,14 @@ a {
   white-space: nowrap;
 }
 
+.two-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .spoken {
   position: absolute;
   width: 1px;

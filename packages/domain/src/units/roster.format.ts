@@ -2,7 +2,13 @@ import { formatHours } from '../hours/hours.format';
 import { STATUS_LABELS } from '../readiness/readiness.format';
 import { formatDaysAgo } from '../tag/tag.format';
 import { countOf, formatCount } from '../text/text.format';
-import { isSyncStale, STALE_SYNC_DAYS } from './roster.service';
+import {
+  isSyncStale,
+  leadingItem,
+  type RosterScope,
+  rosterStatus,
+  STALE_SYNC_DAYS,
+} from './roster.service';
 import type { RosterAviator, RosterItem, RosterStatus } from './roster.validation';
 
 export const UNCONFIRMED_MEANING = `Unconfirmed means good by what was last synced, which was over ${STALE_SYNC_DAYS} days ago.`;
@@ -43,4 +49,17 @@ export function describeBlindSpots(aviators: readonly RosterAviator[]): string |
   const unknown = aviators.filter((aviator) => aviator.status === 'grey' || isSyncStale(aviator));
   if (unknown.length === 0) return null;
   return `This may miss shortfalls of ${countOf(unknown.length, 'aviator')} not set up or not synced lately.`;
+}
+
+/** `UH-60M aviators`, or `UH-60M NVG currency · 10 of 13 current`. Blank for a whole roster. */
+export function describeScope(
+  scoped: readonly RosterAviator[],
+  { aircraft = '', topic }: RosterScope,
+): string {
+  if (!topic) return aircraft && `${aircraft} aviators`;
+  const name = `${aircraft} ${topic}`.trim();
+  if (scoped.some(leadingItem)) return name;
+  // Someone who is due soon is still current on the day judged.
+  const current = scoped.filter((aviator) => ['green', 'amber'].includes(rosterStatus(aviator)));
+  return `${name} · ${formatCount(current.length)} of ${formatCount(scoped.length)} current`;
 }

@@ -22,7 +22,10 @@ export function Subscribe({ email }: Props) {
     >
       <Loaded query={plans}>{(offer) => <PlanForm plans={offer.plans} />}</Loaded>
       <div className={styles.foot}>
-        <p className="caption">Signed in as {email}</p>
+        <p className="caption">
+          Signed in as {email}. Without a plan, you can still leave a unit or delete your account in
+          the Rotorbook app.
+        </p>
         <Button variant="quiet" onClick={signOut}>
           Sign out
         </Button>

@@ -2,6 +2,7 @@ import {
   type AviatorDetail,
   describeLastSync,
   formatHours,
+  isSyncStale,
   leadingItem,
   rosterStatus,
   rosterStatusLabel,
@@ -47,6 +48,7 @@ export function AviatorHero({ aviator }: Props) {
         {items.length > 0
           ? formatStatusCounts({ counts: countStatuses(items) })
           : 'No requirements yet'}
+        {isSyncStale(aviator) && ' at last sync'}
       </p>
     </Hero>
   );

@@ -1,7 +1,7 @@
 .bar {
   display: flex;
   gap: 2px;
-  min-width: 13rem;
+  min-width: 9rem;
   height: 8px;
   margin: 6px 0 var(--space-xs);
   overflow: hidden;

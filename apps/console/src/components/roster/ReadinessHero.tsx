@@ -15,7 +15,7 @@ export function ReadinessHero({ recentTenths, scope, ...counts }: Props) {
   return (
     <Hero
       label="Readiness"
-      eyebrow={scope && `${scope} only`}
+      eyebrow={scope}
       figures={[{ value: formatHours(recentTenths), unit: 'h', label }]}
     >
       <StatusCounts {...counts} />

@@ -1,6 +1,7 @@
 import {
   countOf,
   countRoster,
+  describeScope,
   findByName,
   formatCount,
   type Roster,
@@ -40,7 +41,7 @@ export function RosterBoard({ roster: { aviators, recentTenths } }: Props) {
       <ReadinessHero
         counts={counts}
         recentTenths={recentTenths}
-        scope={[filters.aircraft, topic].filter(Boolean).join(' · ')}
+        scope={describeScope(scoped, filters)}
         filter={filters}
       />
       <Layout as="aside">

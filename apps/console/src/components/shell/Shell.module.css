@@ -30,6 +30,6 @@
 @media screen and (min-width: 64em) {
   .shell {
     display: grid;
-    grid-template-columns: 13.5rem minmax(0, 1fr);
+    grid-template-columns: clamp(12.5rem, 15vw, 15rem) minmax(0, 1fr);
   }
 }

@@ -23,14 +23,6 @@
   font-weight: 600;
 }
 
-.entry > :last-child {
-  display: -webkit-box;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
-}
-
 .entry:hover,
 .entry[aria-current='true'] {
   background: var(--well);
@@ -58,12 +50,12 @@
   }
 
   .views {
-    order: 1;
+    order: 2;
     width: 100%;
   }
 
   .units {
-    flex: 1 1 12rem;
+    flex: 1 1 0;
   }
 
   .views,
@@ -71,9 +63,41 @@
     overflow-x: auto;
   }
 
-  .entry {
-    flex: none;
-    max-width: 16rem;
+  .entry,
+  .entry > :last-child {
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
+  .entry > :last-child {
+    display: block;
+  }
+
+  .units a {
+    min-width: 5.5rem;
+    max-width: max-content;
+    flex: 1 1 0;
+  }
+
+  .units a > :first-child {
+    display: none;
+  }
+
+  .units button {
+    position: sticky;
+    right: 0;
+    background: var(--card);
+  }
+
+  .account {
+    margin-left: auto;
+  }
+}
+
+@media (max-width: 40em) {
+  .units {
+    flex-basis: 100%;
+    order: 1;
   }
 }
 

@@ -48,7 +48,7 @@ export function Sidebar() {
   ) => (
     <Link key={to} to={linkTo(to)} aria-current={current} className={styles.entry}>
       <Icon icon={icon} />
-      <span>{label}</span>
+      <span className="two-lines">{label}</span>
     </Link>
   );
 

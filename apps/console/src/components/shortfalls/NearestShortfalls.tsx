@@ -34,7 +34,7 @@ export function NearestShortfalls({ aviators }: Props) {
             {shortfalls.slice(0, SHOWN).map(({ key, aviator, item, status, badge }) => (
               <li key={key}>
                 <Link to={linkTo(aviator)}>
-                  {aviator.name}
+                  <span className="two-lines">{aviator.name}</span>
                   <StatusPill status={status} label={badge} />
                   <span className="caption">{describeShortfall(item)}</span>
                 </Link>

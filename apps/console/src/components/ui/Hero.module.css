@@ -3,7 +3,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-sm) var(--space-xxl);
+  gap: var(--space-sm) clamp(var(--space-lg), 3.4vw, var(--space-xxl));
   min-height: 104px;
   padding: var(--space-sm) 24px;
   overflow: hidden;
@@ -48,9 +48,16 @@
 .figure {
   display: grid;
   gap: 2px;
-  padding-right: var(--space-sm);
   color: var(--on-hero-secondary);
   font-weight: 600;
+}
+
+.figure:not(:last-child) {
+  padding-right: var(--space-sm);
+}
+
+.figure:last-child {
+  flex: 1 1 7rem;
 }
 
 .figure strong {

@@ -1,7 +1,7 @@
 .meter {
   display: grid;
   gap: 3px;
-  min-width: 6rem;
+  min-width: 5.25rem;
   white-space: nowrap;
 }
 

@@ -44,6 +44,10 @@
   break-inside: avoid;
 }
 
+.table td {
+  font-size: 0.875rem;
+}
+
 .table tbody th {
   min-width: 9rem;
   font-weight: 600;

@@ -8,11 +8,11 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useApi } from '@/hooks/useServices';
 import { confirm } from '@/store/confirmStore';
 
+import { LeaveAction } from './LeaveAction';
 import { useMembershipChange } from './useMemberships';
 
 const MOST_LISTED = 30;
@@ -60,7 +60,7 @@ export function HandOverSheet({
       title={`Leave ${unitName}`}
       subtitle="You are its only manager"
       onClose={onClose}
-      footer={<SubmitButton label="Dissolve unit" destructive onPress={dissolve} {...progress} />}
+      footer={<LeaveAction label="Dissolve unit" onPress={dissolve} {...progress} />}
     >
       <Text>
         {data && successors.length === 0

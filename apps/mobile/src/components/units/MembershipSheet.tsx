@@ -1,10 +1,10 @@
 import { describeManagers, type Membership } from '@rotorbook/domain';
 
 import { Sheet } from '@/components/ui/Sheet';
-import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useApi } from '@/hooks/useServices';
 import { confirm } from '@/store/confirmStore';
 
+import { LeaveAction } from './LeaveAction';
 import { SharingTerms } from './SharingTerms';
 import { useMembershipChange } from './useMemberships';
 
@@ -35,7 +35,7 @@ export function MembershipSheet({ membership, onClose, onLeft }: MembershipSheet
       title={unitName}
       subtitle={describeManagers(membership)}
       onClose={onClose}
-      footer={<SubmitButton label="Leave unit" destructive onPress={leave} {...progress} />}
+      footer={<LeaveAction label="Leave unit" onPress={leave} {...progress} />}
     >
       <SharingTerms role={role} heading="Its managers see" />
     </Sheet>

@@ -2,11 +2,17 @@ import type { Shortfall } from '@rotorbook/domain';
 
 import { Pill } from '@/components/ui/Pill';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { useTheme } from '@/theme';
+
+const ICONS = { unconfirmed: 'cloud-offline-outline', behind: 'trending-down' } as const;
 
 type RosterBadgeProps = { status: Shortfall['status']; label: string };
 
 export function RosterBadge({ status, label }: RosterBadgeProps) {
-  if (status === 'unconfirmed') return <Pill icon="cloud-offline-outline" label={label} />;
-  if (status === 'behind') return <Pill icon="trending-down" label={label} />;
-  return <StatusBadge status={status} label={label} />;
+  const { accents } = useTheme();
+  return status === 'unconfirmed' || status === 'behind' ? (
+    <Pill icon={ICONS[status]} label={label} swatch={accents.grey} />
+  ) : (
+    <StatusBadge status={status} label={label} />
+  );
 }

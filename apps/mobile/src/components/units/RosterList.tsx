@@ -10,8 +10,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ListCell } from '@/components/ui/ListCell';
@@ -59,16 +57,12 @@ export function RosterList({ roster, notice, ...refresh }: RosterListProps) {
         onChangeText={setTyped}
       />
       {list === 'shortfalls' && (
-        <ChipGroup label="Within" inline>
-          {SHORTFALL_HORIZONS.map((days) => (
-            <Chip
-              key={days}
-              label={`${days} days`}
-              selected={days === daysAhead}
-              onPress={() => setDaysAhead(days)}
-            />
-          ))}
-        </ChipGroup>
+        <Segments
+          label="Look ahead"
+          options={SHORTFALL_HORIZONS.map((days) => ({ value: days, label: `${days} days` }))}
+          value={daysAhead}
+          onChange={setDaysAhead}
+        />
       )}
       {blindSpots ? (
         <Text variant="caption" tone="secondary">
