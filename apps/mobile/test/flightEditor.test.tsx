@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { BackHandler, Keyboard } from 'react-native';
 
-import { saveRecord } from '@/store/logbookActions';
+import { deleteRecord, saveRecord } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 
 import { renderApp, settle } from './support/renderApp';
@@ -127,4 +127,21 @@ test('a change that arrives meanwhile leaves the form as it was typed', async ()
   await act(() => saveRecord('flight', { ...last, dutyPosition: 'IP' }));
   await press('Save flight');
   expect(flights()[0]).toMatchObject({ dutyPosition: 'PC', tenths: { day: 15 } });
+});
+
+test('a missed decimal point is pointed out', async () => {
+  await openEditor();
+  await type('Day hours', '15');
+  expect(screen.getByText('A long flight: check the decimal point')).toBeOnTheScreen();
+});
+
+test.each([
+  ['closes its untouched editor', '1.5', '/'],
+  ['leaves an editor with changes open', '2.5', `/flight/${last.id}`],
+])('a flight deleted elsewhere %s', async (_, hours, path) => {
+  const { pathname } = await renderApp({ logbook, url: `/flight/${last.id}` });
+  await type('Day hours', hours);
+  await act(() => deleteRecord('flight', last.id));
+  await settle();
+  expect(pathname()).toBe(path);
 });

@@ -34,3 +34,8 @@ export function findAlreadyLogged(
   if (editing && looksAlike(entered, editing)) return undefined;
   return flights.find((flight) => looksAlike(entered, flight) && flight.id !== entered.id);
 }
+
+/** Few flights reach ten hours, and 15 typed for 1.5 always does. */
+export function looksTooLong({ tenths }: Pick<Flight, 'tenths'>): boolean {
+  return totalTenths(tenths) >= 100;
+}

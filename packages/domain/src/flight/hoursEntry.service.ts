@@ -8,7 +8,7 @@ import {
   tenthsToSlices,
 } from '../condition/condition.service';
 import { formatHours, readHours } from '../hours/hours.format';
-import { tenthsOf, totalTenths } from '../hours/hours.service';
+import { tenthsOf } from '../hours/hours.service';
 import { type Tenths, TIME_FIELDS, type TimeField } from '../hours/hours.types';
 import { MAX_FLIGHT_TENTHS } from '../hours/hours.validation';
 

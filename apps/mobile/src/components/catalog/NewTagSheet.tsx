@@ -14,7 +14,7 @@ import { TagInputs } from './TagInputs';
 type NewTagSheetProps = { visible?: boolean; onClose: () => void; onCreated?: (tag: Tag) => void };
 
 /** Each new tag starts on the next colour. */
-function blankTag(): Partial<TagFields> {
+function blankTag(): Partial<TagFields> & { name: string } {
   return { name: '', color: TAG_COLORS[useLogbook.getState().tags.length % TAG_COLORS.length] };
 }
 

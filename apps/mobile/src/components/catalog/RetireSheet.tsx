@@ -61,6 +61,12 @@ export function RetireSheet({
           label={`${countOf(rules.length, 'requirement depends', 'requirements depend')} on it`}
         >
           <RowGroup>
+            <SwitchRow
+              title={`Remove ${isOne ? 'it' : 'them'} too`}
+              subtitle={`If kept, ${isOne ? 'it' : 'they'} will turn red`}
+              value={removesRules}
+              onChange={setRemovesRules}
+            />
             {rules.map((rule) => (
               <ListRow
                 key={rule.id}
@@ -70,12 +76,6 @@ export function RetireSheet({
                 subtitle={describeRule(rule, logbook)}
               />
             ))}
-            <SwitchRow
-              title={`Remove ${isOne ? 'it' : 'them'} too`}
-              subtitle={`If kept, ${isOne ? 'it' : 'they'} will turn red`}
-              value={removesRules}
-              onChange={setRemovesRules}
-            />
           </RowGroup>
         </Field>
       )}

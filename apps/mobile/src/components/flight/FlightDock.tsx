@@ -7,6 +7,7 @@ import {
   type FlightDraft,
   flightDraftSchema,
   formatHours,
+  looksTooLong,
   totalTenths,
 } from '@rotorbook/domain';
 import { StyleSheet, View } from 'react-native';
@@ -53,6 +54,8 @@ export function FlightDock({
     }
     if (findAlreadyLogged({ ...data, id }, logbook.flights, editing))
       return { status: 'amber', label: 'Looks already logged' };
+    if (looksTooLong(data))
+      return { status: 'amber', label: 'A long flight: check the decimal point' };
     const renewal = describeRenewal({ ...data, id }, logbook, today);
     return renewal ? { status: 'green', label: renewal } : null;
   };

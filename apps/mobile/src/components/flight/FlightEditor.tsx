@@ -6,13 +6,11 @@ import {
   flightDraftSchema,
   type FlightFields,
 } from '@rotorbook/domain';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { TaskScreen } from '@/components/shell/TaskScreen';
-import { IconButton } from '@/components/ui/IconButton';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
@@ -25,9 +23,9 @@ import { space } from '@/theme';
 import { DetailsCard } from './DetailsCard';
 import { FlightDock } from './FlightDock';
 import { HoursCard } from './HoursCard';
+import { SavedFlightActions } from './SavedFlightActions';
 import { saveFlight } from './saveFlight';
 import { TagsAndNotesCard } from './TagsAndNotesCard';
-import { useDeleteFlight } from './useDeleteFlight';
 import { useRevealProblems } from './useRevealProblems';
 
 export type FlightEditorProps = { opening: FlightDraft; editing?: Flight };
@@ -51,7 +49,6 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
   const changed = draftDiffers(opening, draft, simulator);
 
   const leave = useLeaveGuard(changed);
-  const deleteFlight = useDeleteFlight();
   const { attempt, ...progress } = useAttempt();
   const { scrollRef, contentRef, wrongBoxRef } = useRevealProblems(control);
 
@@ -69,27 +66,10 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
     attempt(handleSubmit(keep, () => haptic('error')));
   };
 
-  const remove = async () => {
-    // Undo must bring back the flight as it stands, which another device may have changed.
-    const saved = useLogbook.getState().flights.find((flight) => flight.id === id);
-    if (!saved || (await deleteFlight(saved))) leave();
-  };
-
   return (
     <TaskScreen
       title={editing ? 'Edit flight' : 'New flight'}
-      actions={
-        editing && (
-          <>
-            <IconButton
-              icon="repeat"
-              label="Repeat flight"
-              onPress={() => router.replace({ pathname: '/flight/new', params: { repeat: id } })}
-            />
-            <IconButton icon="trash-outline" label="Delete flight" tone="red" onPress={remove} />
-          </>
-        )
-      }
+      actions={editing && <SavedFlightActions id={id} changed={changed} leave={leave} />}
       scrollRef={scrollRef}
       dock={
         <FlightDock

@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useChipLabelInline } from '@/components/ui/ChipGroup';
 import { usePaneWidth } from '@/hooks/usePane';
 import { TOUCH_TARGET } from '@/theme';
 
-/** The page's and the card's insets, the label's column, and a little to spare. */
-const AROUND_CHIPS = 125;
-const NARROWEST_LINE = 230;
+/** The page's and the card's insets, and a little to spare. */
+const INSETS = 69;
+const LABEL_COLUMN = 56;
 const CHIP_PADDING = 24;
 const CHIP_GAP = 6;
 
@@ -23,7 +24,8 @@ const textWidth = (text: string) => [...text].reduce((sum, each) => sum + charac
  */
 export function useFitsOnLine(): (labels: readonly string[]) => boolean {
   const { fontScale } = useWindowDimensions();
-  const line = Math.max(NARROWEST_LINE, usePaneWidth() - AROUND_CHIPS);
+  const labelColumn = useChipLabelInline() ? LABEL_COLUMN * fontScale : 0;
+  const line = usePaneWidth() - INSETS - labelColumn;
   const chipWidth = (label: string) =>
     Math.max(TOUCH_TARGET, textWidth(label) * fontScale + CHIP_PADDING);
   return (labels) =>

@@ -14,8 +14,8 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Grid } from '@/components/ui/Grid';
+import { Stat } from '@/components/ui/Stat';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
@@ -57,7 +57,7 @@ export function ProfileForm() {
           control={control}
           name="displayName"
           label="Name"
-          hint="Heads your reports, and finds your lines on a 2408-12"
+          hint="For reports, and to find you on a 2408-12"
           autoCapitalize="words"
           autoComplete="name"
           enterKeyHint="next"
@@ -85,11 +85,15 @@ export function ProfileForm() {
             />
           ))}
         </Grid>
-        <Text variant="caption" tone="secondary" aria-live="polite">
-          {birthMonth.value
-            ? `Your current semiannual period is ${formatRange(periodOf(today, birthMonth.value))}.`
-            : 'Your first semiannual period starts in the month after it.'}
-        </Text>
+        <Stat
+          size="small"
+          label="Current semiannual period"
+          value={
+            birthMonth.value
+              ? formatRange(periodOf(today, birthMonth.value))
+              : 'Set by your birth month'
+          }
+        />
       </Card>
     </TaskScreen>
   );
