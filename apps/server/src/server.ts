@@ -18,8 +18,6 @@ import { unitsRoutes } from './modules/units/units.routes';
 import { webRoutes } from './modules/web/web.routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
-/** Much quicker than the default level, for a few more bytes. */
-const GZIP_LEVEL = 3;
 const UPLOAD_DEADLINE_MS = 5 * 60_000;
 
 /** Routes load at `ready()` or `listen()`. */
@@ -41,7 +39,9 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
-    zlibOptions: { level: GZIP_LEVEL },
+    // At a low level a page of flights is packed in less time than handing it to a thread takes.
+    zlibOptions: { level: 3 },
+    syncThreshold: 1024 * 1024,
   });
   guardRoutes(app, context);
   describeRoutes(app);

@@ -8,9 +8,15 @@ export type Revision = { revision: number; epoch: string };
 
 type Written<Kind extends RecordKind> = { record: RecordOf<Kind>; mergedInto?: string };
 type Write = { userId: string; revision: number; importBatchId?: string };
-type Column = { column: string; type: string; values: unknown[] };
+type Column<Kind extends RecordKind> = {
+  column: string;
+  type: string;
+  valueIn: (written: Written<Kind>) => unknown;
+};
 
-const namesOf = (columns: Column[]) => columns.map(({ column }) => column);
+const KEY = ['user_id', 'id'];
+
+const namesOf = (columns: { column: string }[]) => columns.map(({ column }) => column);
 
 /** Holds the user's row until the transaction ends. False if the account is gone. */
 export async function lockUser(trx: Knex, userId: string): Promise<boolean> {
@@ -39,33 +45,40 @@ export async function raiseRevision(
   return rows[0];
 }
 
-/** The records turned on their side: for each column, its value in every record. */
-function columnsOf<Kind extends RecordKind>(
-  kind: Kind,
-  records: readonly Written<Kind>[],
-): Column[] {
-  const valueOf = (field: string, written: Written<Kind>): unknown => {
-    const record: RecordRow & { tenths?: RecordRow } = written.record;
-    return field === 'mergedInto' ? written.mergedInto : (record[field] ?? record.tenths?.[field]);
-  };
+function columnsOf<Kind extends RecordKind>(kind: Kind): Column<Kind>[] {
   const columns = fieldsOf(kind).flatMap(({ name, write }) => {
     if (!write) return [];
-    const { encode = (value) => value } = write;
-    return { ...write, values: records.map((each) => encode(valueOf(name, each)) ?? null) };
+    const { column, type, encode = (value) => value } = write;
+    const valueIn = (written: Written<Kind>) => {
+      const record: RecordRow & { tenths?: RecordRow } = written.record;
+      return name === 'mergedInto'
+        ? written.mergedInto
+        : encode(record[name] ?? record.tenths?.[name]);
+    };
+    return { column, type, valueIn };
   });
   const { derived } = RECORD_TABLES[kind];
-  if (!derived) return columns;
-  const values = records.map(({ record }) => derived.of(record));
-  return [...columns, { column: derived.column, type: 'text', values }];
+  if (derived) {
+    columns.push({
+      column: derived.column,
+      type: 'text',
+      valueIn: ({ record }) => derived.of(record),
+    });
+  }
+  return columns;
 }
 
-/** A SELECT whose rows are made from one array for each column. */
-function rowsOf(trx: Knex, columns: Column[]): Knex.Raw {
-  return trx.raw(
-    `select ${columns.map(({ column, type }) => `given.${column}::${type}`).join()}
-       from unnest(${columns.map(() => '?::text[]').join()}) as given(${namesOf(columns).join()})`,
-    columns.map(({ values }) => values as Knex.Value),
-  );
+/** A SELECT that gives a row for each record, all from one parameter. */
+function rowsOf<Kind extends RecordKind>(
+  trx: Knex,
+  columns: Column<Kind>[],
+  records: readonly Written<Kind>[],
+): Knex.Raw {
+  const cells = columns.map(({ type }, index) => `(cells ->> ${index})::${type}`);
+  const rows = records.map((written) => columns.map(({ valueIn }) => valueIn(written)));
+  return trx.raw(`select ${cells.join()} from jsonb_array_elements(?) as cells`, [
+    JSON.stringify(rows),
+  ]);
 }
 
 /** Writes all the records of one kind in one statement. */
@@ -75,26 +88,28 @@ export async function upsertRecords<Kind extends RecordKind>(
   kind: Kind,
   records: readonly Written<Kind>[],
 ): Promise<void> {
-  const columns = columnsOf(kind, records);
+  const columns = columnsOf(kind);
   if (kind === 'profile') {
     const update = `update users set (${namesOf(columns).join()}) = (?) where id = ?`;
-    await trx.raw(update, [rowsOf(trx, columns), userId]);
+    await trx.raw(update, [rowsOf(trx, columns, records), userId]);
     return;
   }
 
   const fill = (column: string, type: string, value: unknown) =>
-    columns.push({ column, type, values: records.map(() => value) });
+    columns.push({ column, type, valueIn: () => value });
+  fill('user_id', 'uuid', userId);
   fill('revision', 'int', revision);
   // Only an import names a batch, so a later edit leaves the flight in the batch that brought it.
   if (kind === 'flight' && importBatchId) fill('import_batch_id', 'uuid', importBatchId);
 
   const names = namesOf(columns);
-  const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
+  const updates = names
+    .filter((name) => !KEY.includes(name))
+    .map((name) => `${name} = excluded.${name}`);
   await trx.raw(
-    `insert into ${RECORD_TABLES[kind].name} (user_id, ${names.join()})
-     select ?, * from (?) as written
-     on conflict (user_id, id) do update set ${updates.join()}`,
-    [userId, rowsOf(trx, columns)],
+    `insert into ${RECORD_TABLES[kind].name} (${names.join()}) ?
+     on conflict (${KEY.join()}) do update set ${updates.join()}`,
+    [rowsOf(trx, columns, records)],
   );
 }
 
