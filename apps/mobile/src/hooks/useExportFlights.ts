@@ -1,4 +1,4 @@
-import type { Api } from '@rotorbook/client';
+import { failedWith, type Api } from '@rotorbook/client';
 import { countOf, flightsAsCsv, withQueuedRecords, type Day } from '@rotorbook/domain';
 
 import { reportFailure } from '@/services/crashReports';
@@ -18,7 +18,7 @@ async function gatherRecords(api: Api) {
     return { ...withQueuedRecords(await api.reports.flightRecords(), queued), deviceOnly: false };
   } catch (error) {
     const logbook = useLogbook.getState();
-    if (!logbook.complete) throw error;
+    if (!logbook.complete || !failedWith(error, 'offline', 'timeout', 'server')) throw error;
     return { ...logbook, deviceOnly: true };
   }
 }

@@ -5,15 +5,22 @@ import { categoryWord } from '../requirement/requirement.format';
 import { countOf, joinWords } from '../text/text.format';
 import { hoursBeyondEntry } from './broughtForward.service';
 
-/** Says which logged flights an entry stands in for. Null when there are none. */
-export function coverageWords(entered: Tenths, covered: Totals): string | null {
-  if (covered.flights === 0) return null;
-  const flights = `${countOf(covered.flights, 'logged flight')} (${formatHours(covered.total)} h)`;
-  const verb = covered.flights === 1 ? 'is' : 'are';
-  const held = `${flights} on or before this date ${verb} not counted again.`;
+/** Says which logged flights an entry stands in for. Blank when there are none. */
+export function coveredFlightsWords({ flights, total }: Totals): string {
+  if (flights === 0) return '';
+  const logged = `${countOf(flights, 'logged flight')} (${formatHours(total)} h)`;
+  return `${logged} on or before this date ${flights === 1 ? 'is' : 'are'} not counted again.`;
+}
+
+/** Says by how much an entry is less than those flights. Blank when it is not. */
+export function shortEntryWords(entered: Tenths, covered: Tenths): string {
   const beyond = hoursBeyondEntry(entered, covered).map(
     ({ category, tenths }) => `${formatHours(tenths)} ${categoryWord(category)}`,
   );
-  if (beyond.length === 0) return held;
-  return `${held} These totals fall short of that by ${joinWords(beyond)} hours.`;
+  if (beyond.length === 0) return '';
+  return `These totals are ${joinWords(beyond)} hours short of what was logged.`;
+}
+
+export function coverageWords(entered: Tenths, covered: Totals): string {
+  return `${coveredFlightsWords(covered)} ${shortEntryWords(entered, covered)}`.trim();
 }

@@ -1,10 +1,7 @@
 import {
   broughtForwardDraftTenths,
-  coverageWords,
-  coversFlight,
   formatHours,
-  hoursBeyondEntry,
-  totalsOf,
+  shortEntryWords,
   totalTenths,
   type BroughtForwardDraft,
 } from '@rotorbook/domain';
@@ -16,36 +13,26 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Stat } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
-import { useLogbook } from '@/store/logbookStore';
+
+import { useCoveredTotals } from './useCoveredTotals';
 
 type BroughtForwardDockProps = { busy: boolean; failure?: string; onSave: () => void };
 
 export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDockProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   const { errors } = useFormState({ control });
-  const [aircraftId, asOf, tenths] = useWatch({ control, name: ['aircraftId', 'asOf', 'tenths'] });
-  const flights = useLogbook((logbook) => logbook.flights);
-
-  const entered = broughtForwardDraftTenths(tenths);
+  const entered = broughtForwardDraftTenths(useWatch({ control, name: 'tenths' }));
   const total = totalTenths(entered);
-  const covered = totalsOf(flights.filter((flight) => coversFlight({ aircraftId, asOf }, flight)));
-  // Until hours are typed there is nothing for the logged flights to exceed.
-  const held = total > 0 ? entered : covered;
-  const coverage = coverageWords(held, covered);
+  const short = shortEntryWords(entered, useCoveredTotals());
+  const invalid = Object.keys(errors).length > 0;
   return (
     <>
       {failure ? <Notice tone="red" message={failure} /> : null}
-      {Object.keys(errors).length > 0 ? (
-        <FieldError message="Correct the marked fields above" />
-      ) : (
-        coverage !== null && (
-          <Text
-            variant="caption"
-            tone={hoursBeyondEntry(held, covered).length > 0 ? 'amber' : 'secondary'}
-          >
-            {coverage}
-          </Text>
-        )
+      {invalid && <FieldError message="Correct the marked fields above" />}
+      {!invalid && total > 0 && short !== '' && (
+        <Text variant="caption" tone="amber">
+          {short}
+        </Text>
       )}
       <Row gap="md">
         <Stat label="Total" value={`${formatHours(total)} h`} />

@@ -18,7 +18,7 @@ export function BroughtForwardGroup({ carried, title }: BroughtForwardGroupProps
         <ListRow
           key={entry.id}
           title={`${label}, as of ${formatDay(entry.asOf)}`}
-          subtitle={coverageWords(totals, covered.totals) ?? undefined}
+          subtitle={coverageWords(totals, covered.totals)}
           trailing={
             <Text weight="bold" tabular>
               {formatHours(totals.total)}

@@ -1,4 +1,4 @@
-import type { BroughtForwardDraft } from '@rotorbook/domain';
+import { coveredFlightsWords, type BroughtForwardDraft } from '@rotorbook/domain';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
@@ -10,12 +10,15 @@ import { FormDateField } from '@/components/ui/FormDateField';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
 
+import { useCoveredTotals } from './useCoveredTotals';
+
 type BroughtForwardSourceProps = { ownAircraftId?: string };
 
 /** Which aircraft the totals are for, of those that have none yet, and their date. */
 export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   const aircraft = useController({ control, name: 'aircraftId' });
+  const covered = useCoveredTotals();
   const today = useToday();
   const fleet = useLogbook((logbook) => logbook.aircraft);
   const entries = useLogbook((logbook) => logbook.broughtForward);
@@ -43,7 +46,7 @@ export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProp
         control={control}
         name="asOf"
         label="As of"
-        hint="The last day that your DA 759 covers"
+        hint={coveredFlightsWords(covered) || 'The last day that your DA 759 covers'}
         max={today}
       />
       <NewAircraftSheet

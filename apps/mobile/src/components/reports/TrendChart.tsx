@@ -31,7 +31,15 @@ export function TrendChart({ trend, selected, onSelect }: TrendChartProps) {
   const axisText = { variant: 'badge', weight: 'regular', tone: 'secondary' } as const;
 
   return (
-    <View style={[styles.chart, { paddingBottom: (trend.unit === 'month' ? 2 : 1) * lineHeight }]}>
+    <View
+      style={[
+        styles.chart,
+        {
+          paddingTop: lineHeight / 2,
+          paddingBottom: (trend.unit === 'month' ? 2 : 1) * lineHeight,
+        },
+      ]}
+    >
       <View aria-hidden style={{ width: AXIS_WIDTH * fontScale }}>
         {layout.gridlines.map(({ y, label }) => (
           <Text key={label} {...axisText} style={[styles.tick, { top: y - lineHeight / 2 }]}>
@@ -75,7 +83,7 @@ export function TrendChart({ trend, selected, onSelect }: TrendChartProps) {
 }
 
 const useStyles = themed(({ colors }) => ({
-  chart: { flexDirection: 'row', marginVertical: space.xxs },
+  chart: { flexDirection: 'row', marginBottom: space.xxs },
   tick: { position: 'absolute', right: 6 },
   plot: { flex: 1, flexDirection: 'row' },
   slot: { flex: 1, marginTop: -space.xxs, borderRadius: corners.badge / 2 },

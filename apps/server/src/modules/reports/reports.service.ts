@@ -24,7 +24,7 @@ const DOWNLOAD_LIMIT = {
   name: 'reports',
   points: 60,
   seconds: 600,
-  message: 'That is too many reports and exports at once. Try again in ten minutes.',
+  message: 'That is too many reports and exports at once.',
 };
 
 const expiryLine = (context: ServerContext) => new Date(context.now().getTime() - KEPT_MS);
