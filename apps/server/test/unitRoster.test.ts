@@ -1,7 +1,14 @@
 import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { enlist, foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
-import { assessLogbook, RULE_CATEGORIES, shareReadiness, shiftDays } from '@rotorbook/domain';
+import {
+  assessLogbook,
+  recentFlying,
+  sumOfTenths,
+  RULE_CATEGORIES,
+  shareReadiness,
+  shiftDays,
+} from '@rotorbook/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
@@ -33,7 +40,8 @@ const anyFlight = fc.record({
         { day: some },
         { sim: some },
         { night: some + 2, nvg: some },
-        { night: some, nvs: some },
+        { night: some, nvs: some, nvg: 1 },
+        { day: some + 3, hood: some },
         { day: some, hood: some, weather: 1 },
       ),
     ),
@@ -84,7 +92,10 @@ it('gives every aviator the status that their phone shows, today and on later da
     items.map((item) => [item.status, item.badge, item.expiresOn]),
   ];
   for (const day of [0, 1, 45, 200, 800].map((ahead) => shiftDays(TODAY, ahead))) {
-    const { aviators } = await unit.manager.api.units.roster(unit.unitId, day);
+    const { aviators, recentTenths } = await unit.manager.api.units.roster(unit.unitId, day);
+    expect(recentTenths).toBe(
+      sumOfTenths([...logbooks.values()].map(({ flights }) => recentFlying(flights, TODAY).tenths)),
+    );
     expect(aviators).toHaveLength(logbooks.size);
     for (const aviator of aviators) {
       const logbook = logbooks.get(aviator.userId);

@@ -1,38 +1,40 @@
 import { shiftDays } from '../day/day.service';
 import type { Day } from '../day/day.types';
-import { RECENT_DAYS } from '../readiness/dashboard.service';
 import { lastQualification } from '../readiness/currency.service';
+import { recentFlying } from '../readiness/dashboard.service';
 import type { StatusFlight, StatusLogbook } from '../readiness/readiness.types';
-import { indexOnOrBefore } from '../readiness/scope.service';
-import { periodBefore } from '../requirement/period.service';
+import { periodBefore, periodOf } from '../requirement/period.service';
 import type { Requirement } from '../requirement/requirement.validation';
 
 // How far back status reaches, so that a roster need not read whole careers.
 
-/** The first day of the periods that are summed to judge `day`, or of `today`'s recent flying. */
-export function summedSince(
+/** In order, the days that bound the periods summed to judge `day`, and `today`'s recent flying. */
+export function summingCuts(
   { profile: { birthMonth }, requirements }: Pick<StatusLogbook, 'profile' | 'requirements'>,
   today: Day,
   day: Day,
-): Day {
-  const recent = shiftDays(today, -RECENT_DAYS);
-  const minimums = requirements.filter((rule) => rule.kind === 'semiannual_min');
-  if (!birthMonth || minimums.length === 0) return recent;
-  const span = minimums.some((rule) => rule.span === 'year') ? 'year' : 'half_year';
-  const { start } = periodBefore(day, birthMonth, span);
-  return start < recent ? start : recent;
+): Day[] {
+  const cuts = [recentFlying([], today).range.start, shiftDays(today, 1)];
+  if (!birthMonth) return cuts;
+  const minimums = requirements.filter(({ kind }) => kind === 'semiannual_min');
+  for (const span of new Set(minimums.map((rule) => rule.span))) {
+    cuts.push(periodBefore(day, birthMonth, span).start, periodOf(day, birthMonth, span).start);
+  }
+  return cuts.sort();
 }
 
 /** A currency is settled by its newest qualifying flights. With none among these, look further. */
 export function lacksQualifyingFlight(
-  rule: Requirement,
+  currency: Requirement,
   newest: readonly StatusFlight[],
-  day: Day,
 ): boolean {
-  return rule.kind === 'currency' && !lastQualification(rule, newest, indexOnOrBefore(newest, day));
+  return !lastQualification(currency, newest, 0);
 }
 
-/** A young minimum judges a closed period only if its aircraft had been flown before it. */
-export function turnsOnEarlierFlying(rule: Requirement, since: Day): boolean {
-  return rule.kind === 'semiannual_min' && (rule.createdOn === null || rule.createdOn > since);
+/** A young minimum may judge a closed period because its aircraft had been flown before it. */
+export function turnsOnEarlierFlying(
+  { kind, createdOn }: Requirement,
+  cuts: readonly Day[],
+): boolean {
+  return kind === 'semiannual_min' && (createdOn === null || cuts.some((cut) => cut < createdOn));
 }

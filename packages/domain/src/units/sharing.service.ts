@@ -2,14 +2,21 @@ import { monthEnd, monthStart } from '../day/day.service';
 import type { Day } from '../day/day.types';
 import { CATEGORY_LABELS } from '../hours/hours.types';
 import { leadingMinimum } from '../readiness/dashboard.service';
-import { assessLogbook } from '../readiness/readiness.service';
-import type { AssessedRule, StatusLogbook } from '../readiness/readiness.types';
+import { assessInLogbook, assessLogbook } from '../readiness/readiness.service';
+import type {
+  AssessedRule,
+  Readiness,
+  StatusFlight,
+  StatusLogbook,
+} from '../readiness/readiness.types';
 import { flightsDuring, tenthsToward } from '../readiness/scope.service';
+import { mostUrgentFirst, worstStatus } from '../readiness/status.service';
 import type { Logbook } from '../record/record.types';
 import { summarizeCareer } from '../reports/career.service';
 import { monthsOf } from '../reports/span.service';
 import { describeRule, ruleDesignations } from '../requirement/requirement.format';
 import type { Requirement } from '../requirement/requirement.validation';
+import { compareText } from '../text/text.service';
 import { sumOfTenths } from './roster.service';
 import type { RosterItem } from './roster.validation';
 
@@ -54,11 +61,14 @@ function shareItem(item: AssessedRule, logbook: RosterLogbook): RosterItem {
   };
 }
 
-function share<Item>(logbook: RosterLogbook, day: Day, itemOf: (item: AssessedRule) => Item) {
-  const readiness = assessLogbook(logbook, day);
+function share<Item>(
+  logbook: RosterLogbook,
+  readiness: Pick<Readiness, 'day' | 'status' | 'items'>,
+  itemOf: (item: AssessedRule) => Item,
+) {
   const flown = logbook.aircraft.filter(({ archived, simulator }) => !archived && !simulator);
   return {
-    day,
+    day: readiness.day,
     status: readiness.status,
     aircraft: flown.map(({ designation }) => designation).sort(),
     items: readiness.items.map(itemOf),
@@ -66,9 +76,21 @@ function share<Item>(logbook: RosterLogbook, day: Day, itemOf: (item: AssessedRu
   };
 }
 
-/** The phone's own assessment, cut down to what a manager may see. */
-export function shareReadiness(logbook: RosterLogbook, day: Day) {
-  return share(logbook, day, (item) => shareItem(item, logbook));
+/** The phone's own assessment, cut down to what a manager may see. A rule can bring its own flights. */
+export function shareReadiness(
+  logbook: RosterLogbook,
+  day: Day,
+  flightsByRule?: ReadonlyMap<Requirement, readonly StatusFlight[]>,
+) {
+  const items = logbook.requirements
+    .map((rule) => {
+      const flights = flightsByRule?.get(rule) ?? logbook.flights;
+      return assessInLogbook(rule, { ...logbook, flights }, day);
+    })
+    .sort((a, b) => mostUrgentFirst(a, b) || compareText(a.title + a.rule.id, b.title + b.rule.id));
+  return share(logbook, { day, status: worstStatus(items), items }, (item) =>
+    shareItem(item, logbook),
+  );
 }
 
 function monthlyProgress(
@@ -86,7 +108,7 @@ function monthlyProgress(
 
 /** As `shareReadiness`, with each rule in words, its progress by month, and career totals. */
 export function shareDetail(logbook: Logbook, day: Day) {
-  const readiness = share(logbook, day, (item) => ({
+  const readiness = share(logbook, assessLogbook(logbook, day), (item) => ({
     ...shareItem(item, logbook),
     rule: describeRule(item.rule, logbook),
     monthlyTenths: monthlyProgress(item, logbook, day),

@@ -55,9 +55,9 @@ export async function assessAviators(
   const assessed = [];
   for (const batch of batchesOf(sharing, AVIATORS_AT_ONCE)) {
     const judged = batch.map((aviator) => withDays(context, aviator, on));
-    for (const { aviator, logbook } of await readStatusLogbooks(db, judged)) {
+    for (const { aviator, logbook, flightsByRule } of await readStatusLogbooks(db, judged)) {
       assessed.push({
-        shared: { ...identityOf(aviator), ...shareReadiness(logbook, aviator.day) },
+        shared: { ...identityOf(aviator), ...shareReadiness(logbook, aviator.day, flightsByRule) },
         unitIds: aviator.unitIds,
         recentTenths: recentFlying(logbook.flights, aviator.today).tenths,
       });

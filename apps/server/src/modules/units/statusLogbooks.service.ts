@@ -3,35 +3,38 @@ import {
   lacksQualifyingFlight,
   type Requirement,
   type RosterLogbook,
+  shiftDays,
   type StatusFlight,
-  summedSince,
+  summingCuts,
   turnsOnEarlierFlying,
-  compareText,
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import {
-  type OlderFlights,
-  selectFlightsSince,
-  selectLiveByUser,
-  selectOlderFlights,
-  type SharingAviator,
-} from './roster.queries';
+import { selectLiveByUser, type SharingAviator } from './roster.queries';
+import { selectNewestFlights, selectSummedFlights } from './statusFlights.queries';
 
 export type JudgedAviator = SharingAviator & { today: Day; day: Day };
-type Reading = { aviator: JudgedAviator; logbook: RosterLogbook; since: Day };
-type OpenRule = { reading: Reading; rule: Requirement };
 
-/** Nearly always holds a lapsed currency's last qualifying flight. */
-const FIRST_LOOK_FLIGHTS = 12;
+type Reading = {
+  aviator: JudgedAviator;
+  cuts: Day[];
+  /** Its flights are sums, which is all that most minimums need. */
+  logbook: RosterLogbook;
+  /** The flights for each rule that needs others. */
+  flightsByRule: Map<Requirement, readonly StatusFlight[]>;
+};
 
-async function readRecent(db: Knex, aviators: readonly JudgedAviator[]): Promise<Reading[]> {
+type RuleReading = Reading & { rule: Requirement };
+
+/** How many flights each look back takes. The first nearly always holds a qualifying one. */
+const LOOKS = [2, 30, null];
+
+async function readRules(db: Knex, aviators: readonly JudgedAviator[]): Promise<Reading[]> {
   const userIds = aviators.map(({ userId }) => userId);
   const aircraft = await selectLiveByUser(db, 'aircraft', userIds);
   const tags = await selectLiveByUser(db, 'tag', userIds);
   const requirements = await selectLiveByUser(db, 'requirement', userIds);
-
-  const readings = aviators.map((aviator): Reading => {
+  return aviators.map((aviator) => {
     const { userId, birthMonth, today, day } = aviator;
     const logbook = {
       profile: { birthMonth },
@@ -40,65 +43,77 @@ async function readRecent(db: Knex, aviators: readonly JudgedAviator[]): Promise
       requirements: requirements.get(userId) ?? [],
       flights: [],
     };
-    return { aviator, logbook, since: summedSince(logbook, today, day) };
+    return { aviator, logbook, cuts: summingCuts(logbook, today, day), flightsByRule: new Map() };
   });
-  const flights = await selectFlightsSince(
-    db,
-    readings.map(({ aviator, since }) => ({ userId: aviator.userId, since })),
-  );
-  readings.forEach(({ logbook }, index) => (logbook.flights = flights[index] ?? []));
-  return readings;
 }
 
-function olderFlightsFor({ reading, rule }: OpenRule, count: number | null): OlderFlights {
-  const { kind, aircraftIds, category, tagId } = rule;
-  const scope = { userId: reading.aviator.userId, before: reading.since, aircraftIds, tagId };
-  // Any one flight in its aircraft tells a minimum all that it asks.
-  return kind === 'currency'
-    ? { ...scope, category, count }
-    : { ...scope, category: null, count: 1 };
-}
-
-/** Finds the older flights that each open rule turns on, and adds them to `found` by id. */
-async function lookBack(
-  db: Knex,
-  open: readonly OpenRule[],
-  count: number | null,
-  found: Map<Reading, Map<unknown, StatusFlight>>,
-): Promise<void> {
-  const answers = await selectOlderFlights(
-    db,
-    open.map((each) => olderFlightsFor(each, count)),
-  );
-  const stillOpen = open.filter(({ reading, rule }, index) => {
-    const older = answers[index] ?? [];
-    for (const flight of older) found.get(reading)?.set(flight.id, flight);
-    return (
-      older.length === count &&
-      lacksQualifyingFlight(rule, [...reading.logbook.flights, ...older], reading.aviator.day)
+async function addSums(db: Knex, readings: readonly Reading[]): Promise<void> {
+  const asked = readings.map(({ aviator: { userId, day }, logbook, cuts }) => {
+    const countedTagIds = logbook.requirements.flatMap(({ kind, tagId }) =>
+      kind === 'semiannual_min' && tagId ? [tagId] : [],
     );
+    return { userId, through: day, cuts, countedTagIds };
   });
-  if (stillOpen.length > 0) await lookBack(db, stillOpen, null, found);
+  const sums = await selectSummedFlights(db, asked);
+  readings.forEach(({ logbook }, index) => (logbook.flights = sums[index] ?? []));
 }
 
-/** For each aviator, a part of their logbook that is judged just as the whole would be. */
-export async function readStatusLogbooks(db: Knex, aviators: readonly JudgedAviator[]) {
-  const readings = await readRecent(db, aviators);
-  const open = readings.flatMap((reading) => {
-    const { aviator, logbook, since } = reading;
-    return logbook.requirements
-      .filter(
-        (rule) =>
-          lacksQualifyingFlight(rule, logbook.flights, aviator.day) ||
-          turnsOnEarlierFlying(rule, since),
-      )
-      .map((rule) => ({ reading, rule }));
-  });
-  const found = new Map(readings.map((reading) => [reading, new Map<unknown, StatusFlight>()]));
-  await lookBack(db, open, FIRST_LOOK_FLIGHTS, found);
+/** Any one earlier flight in its aircraft tells a young minimum all that it asks. */
+async function addEarlierFlights(db: Knex, rules: readonly RuleReading[]): Promise<void> {
+  if (rules.length === 0) return;
+  const asked = rules.map(
+    ({ aviator: { userId, day }, rule: { aircraftIds }, cuts: [since = day] }) => {
+      return {
+        userId,
+        through: shiftDays(since, -1),
+        aircraftIds,
+        category: null,
+        tagId: null,
+        count: 1,
+      };
+    },
+  );
+  const earlier = await selectNewestFlights(db, asked);
+  rules.forEach(({ flightsByRule, rule, logbook }, index) =>
+    flightsByRule.set(rule, logbook.flights.concat(earlier[index] ?? [])),
+  );
+}
 
-  return [...found].map(([{ aviator, logbook }, byId]) => {
-    const older = [...byId.values()].sort((a, b) => compareText(b.date, a.date));
-    return { aviator, logbook: { ...logbook, flights: [...logbook.flights, ...older] } };
-  });
+async function addQualifyingFlights(db: Knex, currencies: readonly RuleReading[]): Promise<void> {
+  let open = currencies;
+  for (const count of LOOKS) {
+    if (open.length === 0) return;
+    const asked = open.map(
+      ({ aviator: { userId, day }, rule: { aircraftIds, category, tagId } }) => {
+        return { userId, through: day, aircraftIds, category, tagId, count };
+      },
+    );
+    const found = await selectNewestFlights(db, asked);
+    open = open.filter(({ flightsByRule, rule }, index) => {
+      const flights = found[index] ?? [];
+      flightsByRule.set(rule, flights);
+      return flights.length === count && lacksQualifyingFlight(rule, flights);
+    });
+  }
+}
+
+/** For each aviator, a small part of their logbook that is judged just as the whole would be. */
+export async function readStatusLogbooks(
+  db: Knex,
+  aviators: readonly JudgedAviator[],
+): Promise<Reading[]> {
+  const readings = await readRules(db, aviators);
+  const rules = readings.flatMap((reading) =>
+    reading.logbook.requirements.map((rule) => ({ ...reading, rule })),
+  );
+  await addSums(db, readings);
+  await addEarlierFlights(
+    db,
+    rules.filter(({ rule, cuts }) => turnsOnEarlierFlying(rule, cuts)),
+  );
+  await addQualifyingFlights(
+    db,
+    rules.filter(({ rule }) => rule.kind === 'currency'),
+  );
+  return readings;
 }
