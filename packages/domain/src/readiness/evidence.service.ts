@@ -21,7 +21,7 @@ import {
 export type Evidence<Entry> = { flight: Entry; tenths: number; missedBy: string | null };
 
 /** `restoredOn` is null while the lapse lasts. */
-export type Lapse = { expiredAfter: Day; restoredOn: Day | null };
+type Lapse = { expiredAfter: Day; restoredOn: Day | null };
 
 /** The days whose flights explain a status: the open period, or the window and what set it. */
 export function evidenceRange(item: AssessedRule, day: Day): DayRange | null {

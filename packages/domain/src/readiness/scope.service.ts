@@ -60,6 +60,6 @@ export function countedCategory(rule: RequirementFields): TimeCategory {
 
 /** What one entry adds toward a rule. */
 export function tenthsToward(rule: RequirementFields, flight: StatusFlight): number {
-  if (!coversAircraft(rule, flight) || !carriesTag(rule, flight)) return 0;
+  if (!carriesTag(rule, flight) || !coversAircraft(rule, flight)) return 0;
   return categoryTenths(flight.tenths, countedCategory(rule));
 }

@@ -13,10 +13,10 @@ export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
 export const RULE_CATEGORIES = [...TIME_CATEGORIES, 'tag'] as const;
 export type RuleCategory = (typeof RULE_CATEGORIES)[number];
 
-export const PERIOD_SPANS = ['half_year', 'year'] as const;
+const PERIOD_SPANS = ['half_year', 'year'] as const;
 export type PeriodSpan = (typeof PERIOD_SPANS)[number];
 
-export const DEFAULT_WARN_DAYS = 30;
+const DEFAULT_WARN_DAYS = 30;
 export const MAX_MINIMUM_TENTHS = 9999;
 
 function wholeNumber(label: string, min: number, max: number, unit: string) {
