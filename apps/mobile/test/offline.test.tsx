@@ -111,7 +111,7 @@ test('shows a long first sync’s progress, and no status until it ends', async 
       'GET /sync': jest.fn(pull).mockImplementationOnce(pull).mockImplementationOnce(never),
     },
   });
-  expect(screen.getByText('Loading your logbook – 1,000 of 1,202')).toBeOnTheScreen();
+  expect(screen.getByText('Loading your logbook – 83%')).toBeOnTheScreen();
   expect(screen.queryByText(/days left/)).toBeNull();
 
   await settle(15_000);

@@ -1,3 +1,5 @@
 export function restartApp(): void {
-  window.location.assign(`${process.env.EXPO_BASE_URL ?? ''}/`);
+  // Expo's development server ignores the base path.
+  const base = process.env.NODE_ENV === 'development' ? '' : process.env.EXPO_BASE_URL;
+  window.location.assign(`${base ?? ''}/`);
 }

@@ -1,8 +1,10 @@
 import { failedWith } from '@rotorbook/client';
 
+const LEAST = 10;
+
 /**
  * How many records to move in one call. A weak signal may never carry the most before the
- * deadline, so the size falls sharply after a timeout and creeps back with each success.
+ * deadline, and a proxy may turn it down, so the size falls sharply and creeps back with success.
  */
 export function createCallSize(most: number) {
   let size = most;
@@ -13,7 +15,7 @@ export function createCallSize(most: number) {
         size = Math.min(most, Math.ceil(size * 1.25));
         return reply;
       } catch (error) {
-        if (failedWith(error, 'timeout')) size = Math.max(most / 50, Math.ceil(size / 4));
+        if (failedWith(error, 'timeout', 'server')) size = Math.max(LEAST, Math.ceil(size / 4));
         throw error;
       }
     },

@@ -37,9 +37,9 @@ export function createPuller(replica: Replica, { api, now, timeZone, onState }: 
         onReset();
         Object.assign(pulling, { fromStart: hasCopy(), unstored: [], received: 0 });
       }
-      pulling.cursor = cursor;
-      pulling.unstored.push(changes);
       pulling.received += changes.length;
+      pulling.unstored.push(changes);
+      pulling.cursor = cursor;
       if (!hasMore) break;
       onState({ progress: { received: pulling.received, total: pulling.received + remaining } });
 

@@ -15,6 +15,7 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
   const accepted = new Set<string>();
   const refusals = new Map<string, string>();
   const batchSize = createCallSize(MAX_PUSH_CHANGES);
+  let justStarted = true;
   let vouched: { from: string | null; cursor: string } | null = null;
 
   /** The copy's cursor, or the server's word for the same place that also covers our pushes. */
@@ -58,13 +59,14 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
     hasNews,
     forgetAnswers,
 
-    /** Refused changes go along with any new one, which may be what they were waiting for. */
+    /** Refused changes go again at each start and with any new one: their cause may have passed. */
     async push(): Promise<void> {
-      const waiting = hasNews() ? unaccepted().sort(byKind) : [];
+      const waiting = hasNews() || justStarted ? unaccepted().sort(byKind) : [];
       while (waiting.length > 0) {
         const outcome = await batchSize.attempt((size) => send(waiting.splice(0, size)));
         if (outcome === 'pull_first') return;
       }
+      justStarted = false;
     },
 
     /** Marks the refused, and drops the accepted with the earlier edits of their records. */

@@ -1,4 +1,4 @@
-import { countOf, formatCount, percentOf } from '@rotorbook/domain';
+import { countOf, percentOf } from '@rotorbook/domain';
 
 import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
@@ -18,11 +18,10 @@ export function ConnectionNotice() {
   const retry = { label: refreshing ? 'Trying…' : 'Retry', onPress: onRefresh };
 
   if (progress) {
-    const { received, total } = progress;
-    const message = `Loading your logbook – ${formatCount(received)} of ${formatCount(total)}`;
+    const percent = percentOf(progress.received, progress.total);
     return (
-      <Notice icon="cloud-download-outline" message={message}>
-        <Meter label="Loading your logbook" percent={percentOf(received, total)} />
+      <Notice icon="cloud-download-outline" message={`Loading your logbook – ${percent}%`}>
+        <Meter label="Loading your logbook" percent={percent} />
       </Notice>
     );
   }

@@ -1,0 +1,70 @@
+import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { readLogbook } from '@rotorbook/server/modules/logbook/logbook.service';
+
+import { answer, button, openApp, openTab, signInByCode } from './support/app';
+import { expect, test } from './support/fixtures';
+import { flightRows, logFlight } from './support/flights';
+
+const hawk = anAircraft();
+const logbook = {
+  aircraft: [hawk],
+  flights: [aFlight({ aircraftId: hawk.id, notes: 'Synced note' })],
+};
+
+const flightsOf = async ({ context }, pilot) => (await readLogbook(context.db, pilot.id)).flights;
+
+test('an ended session leads to sign-in, and back with the queue intact', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot({ logbook });
+  await openApp(page, pilot);
+  await expect(flightRows(page)).toHaveCount(1);
+  await page.context().setOffline(true);
+  await logFlight(page, { hours: { Day: '2.0' } });
+
+  await pilot.api.account.signOutEverywhere();
+  await page.context().setOffline(false);
+  await expect(button(page, 'Send code')).toBeVisible();
+  await page.reload();
+  expect(await flightsOf(stack, pilot)).toHaveLength(1);
+
+  await signInByCode(page, stack, pilot.email);
+  await expect(flightRows(page)).toHaveCount(2);
+  await expect.poll(() => flightsOf(stack, pilot)).toHaveLength(2);
+});
+
+test('a second account sees nothing of the first, whose queue waits for it', async ({
+  page,
+  context,
+  stack,
+}) => {
+  const [first, second] = [await stack.createPilot({ logbook }), await stack.createPilot()];
+  async function signOut(warning: string) {
+    await openTab(page, 'Profile');
+    await button(page, 'Sign out').click();
+    await expect(page.getByText(warning)).toBeVisible();
+    await answer(page, 'Sign out');
+    await expect(button(page, 'Send code')).toBeVisible();
+  }
+
+  await openApp(page, first);
+  await expect(flightRows(page)).toHaveCount(1);
+  await context.setOffline(true);
+  await logFlight(page, { hours: { Day: '2.0' } });
+  await signOut('1 change not yet synced');
+  await context.setOffline(false);
+  await expect
+    .poll(async () => JSON.stringify(await context.storageState({ indexedDB: true })))
+    .not.toContain('Synced note');
+
+  await signInByCode(page, stack, second.email);
+  await expect(page.getByText('No flights yet')).toBeVisible();
+  await expect(page.getByText(/UH-60M|pending|could not sync/)).toHaveCount(0);
+  await signOut('Your logbook leaves this device');
+
+  await signInByCode(page, stack, first.email);
+  await expect(flightRows(page)).toHaveCount(2);
+  await expect.poll(() => flightsOf(stack, first)).toHaveLength(2);
+  expect(await flightsOf(stack, second)).toEqual([]);
+});

@@ -1,0 +1,144 @@
+import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { formatDay } from '@rotorbook/domain';
+
+import { expectAccessible } from './support/accessibility';
+import { answer, appPath, button, daysFromToday, openApp, openTab } from './support/app';
+import { expect, test } from './support/fixtures';
+import { fillFlight, flightRows, logFlight, saveFlight } from './support/flights';
+
+const hawk = anAircraft();
+const logbook = { aircraft: [hawk], flights: [aFlight({ aircraftId: hawk.id })] };
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
+const flightsOf = async (pilot) => (await pilot.api.reports.flightRecords()).flights;
+
+test('check 9: an offline edit shows 1 pending, and appears on the web after reconnecting', async ({
+  page,
+  context,
+  stack,
+  newDevice,
+}) => {
+  const pilot = await stack.createPilot({ logbook });
+  const web = await newDevice(DESKTOP);
+  await web.clock.install();
+  await openApp(web, pilot);
+  await openApp(page, pilot);
+  await expect(flightRows(page)).toHaveCount(1);
+
+  await context.setOffline(true);
+  await flightRows(page).click();
+  await fillFlight(page, { hours: { Day: '2.7' } });
+  await saveFlight(page);
+  await expect(page.getByText('Offline – 1 change pending')).toBeVisible();
+  await expect(flightRows(page)).toContainText('2.7');
+  await expect(flightRows(web)).toContainText('1.5');
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await expect(page.getByText(/Offline/)).toBeHidden();
+  await web.clock.fastForward('00:30');
+  await expect(flightRows(web)).toContainText('2.7');
+});
+
+test('an open tab reaches its screens offline, and Profile tells how sync stands', async ({
+  page,
+  context,
+  stack,
+}) => {
+  await openApp(page, await stack.createPilot({ logbook }));
+  await expect(flightRows(page)).toHaveCount(1);
+  await context.setOffline(true);
+  await logFlight(page, { hours: { Day: '2.0' } });
+  await logFlight(page, { hours: { Day: '3.0' } });
+
+  for (const name of ['Readiness', 'Reports', 'Profile'] as const) {
+    await openTab(page, name);
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    await expect(page.getByText('Offline – 2 changes pending')).toBeVisible();
+  }
+  const sync = page.getByRole('group', { name: 'Sync' });
+  await expect(sync).toContainText('2 changes pending');
+  await button(page, 'Sync now').click();
+  await expect(
+    page.getByText('No connection. Check your signal and try again.').last(),
+  ).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(sync).toContainText(/Up to date.*Last synced .* at \d\d:\d\d/);
+});
+
+test('a flight dated by a fast clock is refused with the server’s message, and fixed', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot({ logbook });
+  await page.clock.install({ time: `${daysFromToday(5)}T12:00` });
+  await openApp(page, pilot);
+  await expect(flightRows(page)).toHaveCount(1);
+  await logFlight(page, { hours: { Day: '2.0' } });
+
+  await expect(page.getByText('1 change could not sync')).toBeVisible();
+  await page.reload();
+  await button(page, 'Review').click();
+  const refused = page.getByRole('group', { name: `Flight on ${formatDay(daysFromToday(5))}` });
+  await expect(refused).toContainText('The date cannot be in the future');
+  await expectAccessible(page);
+
+  await answer(page, 'Fix');
+  await fillFlight(page, { hours: {}, date: daysFromToday(0) });
+  await saveFlight(page);
+  await expect(page.getByText('1 change could not sync')).toBeHidden();
+  await expect.poll(() => flightsOf(pilot)).toMatchObject([{ date: daysFromToday(0) }, {}]);
+});
+
+test('two tabs share one queue, and either sends all of it', async ({ page, context, stack }) => {
+  const pilot = await stack.createPilot({ logbook });
+  await openApp(page, pilot);
+  const other = await context.newPage();
+  await other.goto(appPath());
+  for (const tab of [page, other]) await expect(flightRows(tab)).toHaveCount(1);
+
+  await context.setOffline(true);
+  await Promise.all([
+    logFlight(page, { hours: { Day: '2.0' } }),
+    logFlight(other, { hours: { Day: '3.0' } }),
+  ]);
+  for (const tab of [page, other]) {
+    await expect(tab.getByText('Offline – 2 changes pending')).toBeVisible();
+    await expect(flightRows(tab)).toHaveCount(3);
+  }
+
+  await other.close();
+  await context.setOffline(false);
+  await expect.poll(() => flightsOf(pilot)).toHaveLength(3);
+});
+
+test.describe('with the server in Seoul', () => {
+  const homeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  test.beforeEach(() => void (process.env.TZ = 'Asia/Seoul'));
+  test.afterEach(() => void (process.env.TZ = homeZone));
+
+  test('a flight logged at 18:30 in Los Angeles keeps its date on a device there', async ({
+    stack,
+    newDevice,
+  }) => {
+    const pilot = await stack.createPilot({ logbook });
+    async function openIn(timezoneId: string) {
+      const page = await newDevice({ timezoneId });
+      await page.clock.install({ time: '2026-03-04T18:30:00-08:00' });
+      await openApp(page, pilot);
+      return page;
+    }
+
+    const losAngeles = await openIn('America/Los_Angeles');
+    await expect(flightRows(losAngeles)).toHaveCount(1);
+    await logFlight(losAngeles, { hours: { Day: '2.0' } });
+    await expect.poll(() => flightsOf(pilot)).toMatchObject([{ date: '2026-03-04' }, {}]);
+
+    for (const page of [losAngeles, await openIn('Asia/Seoul')]) {
+      await expect(flightRows(page).filter({ hasText: '2.0' })).toHaveAccessibleName(
+        /\b4 Mar 2026/,
+      );
+    }
+  });
+});
