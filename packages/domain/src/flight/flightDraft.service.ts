@@ -91,6 +91,6 @@ export function detailsForAircraft(
   return {
     tailNumber: isOwnTail ? tailNumber : (after?.tailNumber ?? ''),
     dutyPosition: isOwnDuty || !after ? dutyPosition : after.dutyPosition,
-    crewSeat: isOwnSeat || !after ? crewSeat : after.crewSeat,
+    crewSeat: isOwnSeat ? crewSeat : (after?.crewSeat ?? null),
   };
 }

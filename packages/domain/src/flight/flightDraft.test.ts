@@ -154,12 +154,12 @@ describe('changing aircraft', () => {
   const usual = { tailNumber: '0326984', dutyPosition: 'PI', crewSeat: 'left' };
   const flights = [last, aFlight({ aircraftId: retired.id, ...usual })];
 
-  test('brings the details of its last flight, and never leaves the old tail behind', () => {
+  test('brings the details of its last flight, and never leaves the old tail or seat behind', () => {
     expect(detailsForAircraft(fresh, retired.id, flights)).toEqual(usual);
     expect(detailsForAircraft(fresh, trainer.id, flights)).toEqual({
       tailNumber: '',
       dutyPosition: 'PC',
-      crewSeat: 'right',
+      crewSeat: null,
     });
   });
 
