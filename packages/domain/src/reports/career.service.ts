@@ -11,9 +11,9 @@ import {
   sumTotals,
   totalsOf,
 } from './totals.service';
-import type { CareerSummary, Totals } from './totals.types';
+import type { CareerSummary } from './totals.types';
 
-type Career = Pick<Logbook, 'flights' | 'broughtForward'>;
+type Career = Pick<Logbook, 'flights' | 'broughtForward' | 'aircraft'>;
 
 /** Parts the flights that hours brought forward already hold from those that add to them. */
 function divideCareer({ flights, broughtForward }: Career, through: Day) {
@@ -36,17 +36,8 @@ function divideCareer({ flights, broughtForward }: Career, through: Day) {
   };
 }
 
-/** Hours brought forward and logged flights together, with no hour counted twice. */
-export function careerTotals(career: Career): Totals {
-  const { added, carried } = divideCareer(career, LATEST_DAY);
-  return sumTotals([totalsOf(added), ...carried.map((each) => each.totals)]);
-}
-
-/** The career as it stood at the end of `through`. */
-export function summarizeCareer(
-  logbook: Career & Pick<Logbook, 'aircraft'>,
-  through: Day = LATEST_DAY,
-): CareerSummary {
+/** Hours brought forward and logged flights up to the end of `through`, none counted twice. */
+export function summarizeCareer(logbook: Career, through: Day = LATEST_DAY): CareerSummary {
   const parts = divideCareer(logbook, through);
   const logged = summarizeFlights(parts.added, logbook.aircraft);
   const modelOf = breakdownLabeller('aircraft', logbook.aircraft);
