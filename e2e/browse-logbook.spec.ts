@@ -61,6 +61,24 @@ test('a 3,000-hour career scrolls to its first flight and keeps its place', asyn
   await expect(page.getByRole('searchbox')).toBeInViewport();
 });
 
+test('a logbook that could not be fetched is not shown as empty', async ({ page, stack }) => {
+  await page.route('**/sync*', (route) => route.abort());
+  await openApp(page, await stack.createPilot({ logbook }));
+  await expect(page.getByRole('heading', { name: 'Waiting for your flights' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('rows are read in the order that they are seen, also once reused', async ({ page, stack }) => {
+  const flights = [2, 3, 4, 5].map((day) =>
+    aFlight({ date: `2024-03-0${day}`, aircraftId: hawk.id, mission: day < 4 ? 'Service' : '' }),
+  );
+  await openApp(page, await stack.createPilot({ logbook: { ...logbook, flights } }));
+  await page.getByRole('searchbox').fill('service');
+  await expect(flightRows(page)).toHaveText([/^03/, /^02/]);
+  await button(page, 'Clear search').click();
+  await expect(flightRows(page)).toHaveText([/^05/, /^04/, /^03/, /^02/]);
+});
+
 test('a swipe uncovers Repeat without opening the flight', async ({ page, stack }) => {
   await openApp(page, await stack.createPilot({ logbook }));
   await expect(page.getByText('2 flights · 3.8 h')).toHaveCount(2);

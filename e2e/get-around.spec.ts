@@ -73,6 +73,35 @@ test('the browser’s Back asks before it drops what was typed', async ({ page }
   await expect(page).not.toHaveURL(/flight/);
 });
 
+test('a phone browser’s keyboard hides neither the field nor Save', async ({ page }) => {
+  const visibleHeight = 480;
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  await flightRow(page, '20 Mar').click();
+  await notes.focus();
+  // Chromium on a desktop has no such keyboard, so this sends what a phone's would.
+  await page.evaluate((value) => {
+    Object.defineProperty(visualViewport, 'height', { value });
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, visibleHeight);
+
+  for (const control of [notes, button(page, 'Save flight')]) {
+    const bottom = () => control.evaluate((element) => element.getBoundingClientRect().bottom);
+    await expect.poll(bottom).toBeLessThan(visibleHeight);
+  }
+});
+
+test('a double tap does not answer the question that it raised', async ({ page }) => {
+  await flightRow(page, '20 Mar').click();
+  await button(page, 'Delete flight').click({ trial: true });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, 'Delete flight').click();
+  await page.getByRole('dialog').getByText('Delete flight').click({ force: true });
+  await page.clock.resume();
+
+  await answer(page, 'Cancel');
+  await expect(dayHours(page)).toHaveValue('2.3');
+});
+
 test('a damaged link leads back to the Logbook', async ({ page }) => {
   for (const path of ['nowhere', 'flights?filter=%7B']) {
     await page.goto(appPath(path));

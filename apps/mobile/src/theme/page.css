@@ -17,3 +17,8 @@ html {
 input[type='search']::-webkit-search-cancel-button {
   display: none;
 }
+
+body #root,
+body [aria-modal] {
+  height: calc(100% - var(--keyboard, 0px));
+}

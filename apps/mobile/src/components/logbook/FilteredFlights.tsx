@@ -2,10 +2,10 @@ import type { FlightFilter } from '@rotorbook/domain';
 
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useCloseTask } from '@/hooks/useCloseTask';
 import { useLogbook } from '@/store/logbookStore';
 
+import { AwaitedFlights } from './AwaitedFlights';
 import { FlightList } from './FlightList';
 import { useFoundFlights } from './useFoundFlights';
 
@@ -24,7 +24,7 @@ export function FilteredFlights({ title, filter }: FilteredFlightsProps) {
       actions={[{ label: 'Go back', onPress: close }]}
     />
   ) : (
-    <Skeleton label="Loading flights" count={5} />
+    <AwaitedFlights />
   );
   return (
     <TaskScreen title={title} subtitle={found.summary} leave="back" scroll={false}>

@@ -39,5 +39,5 @@ export function LogbookAside({ filter, onChange, width, hidden }: LogbookAsidePr
 const styles = StyleSheet.create({
   aside: { flexGrow: 0, flexShrink: 0 },
   hidden: { display: 'none' },
-  content: { gap: space.sm, padding: PAGE_INSET, paddingLeft: space.xs },
+  content: { gap: space.sm, padding: PAGE_INSET, paddingTop: space.xs, paddingLeft: space.xs },
 });

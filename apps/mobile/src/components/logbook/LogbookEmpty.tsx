@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
 import { EmptyView } from '@/components/ui/EmptyView';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useLogbook } from '@/store/logbookStore';
+
+import { AwaitedFlights } from './AwaitedFlights';
 
 type LogbookEmptyProps = { onClear: () => void };
 
@@ -10,7 +11,7 @@ type LogbookEmptyProps = { onClear: () => void };
 export function LogbookEmpty({ onClear }: LogbookEmptyProps) {
   const complete = useLogbook((logbook) => logbook.complete);
   const hasFlights = useLogbook((logbook) => logbook.flights.length > 0);
-  if (!complete) return <Skeleton label="Loading flights" count={5} />;
+  if (!complete) return <AwaitedFlights />;
   return hasFlights ? (
     <EmptyView
       icon="search-outline"

@@ -6,7 +6,7 @@ import { LogbookHero } from '@/components/readiness/LogbookHero';
 import { TaskOpenContext, usePaneLayout } from '@/components/shell/usePaneLayout';
 import { Column } from '@/components/ui/Column';
 import { useLogbook } from '@/store/logbookStore';
-import { PAGE_INSET, space } from '@/theme';
+import { space } from '@/theme';
 
 import { FlightList } from './FlightList';
 import { LogbookAside } from './LogbookAside';
@@ -58,5 +58,5 @@ export function LogbookScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
-  header: { paddingTop: PAGE_INSET, paddingBottom: space.sm },
+  header: { paddingTop: space.xs, paddingBottom: space.sm },
 });

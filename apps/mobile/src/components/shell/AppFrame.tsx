@@ -13,6 +13,7 @@ import { ThemeContext, themes, type Theme } from '@/theme';
 import { applyTheme } from '@/theme/applyTheme';
 
 import { GestureRoot } from './GestureRoot';
+import { keepAboveKeyboard } from './keepAboveKeyboard';
 
 type AppFrameProps = { theme: ThemeChoice; children: ReactNode };
 
@@ -23,6 +24,7 @@ export function AppFrame({ theme: choice, children }: AppFrameProps) {
 
   useLayoutEffect(() => applyTheme(theme, choice), [theme, choice]);
   useEffect(() => watchReducedMotion(), []);
+  useEffect(() => keepAboveKeyboard(), []);
 
   return (
     <ThemeContext value={theme}>

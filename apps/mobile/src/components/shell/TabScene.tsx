@@ -25,10 +25,11 @@ export function TabScene({ children }: TabSceneProps) {
     >
       {showing && (
         <Column gap="xs" style={styles.banners}>
-          {/* The gap after this is a margin that exists only while there is a banner. */}
+          {/* The gaps beside these two keep a banner clear of the edge and of the tab. */}
           <View />
           <SyncBanner />
           <PastDueNotice />
+          <View />
         </Column>
       )}
       {children}

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     maxWidth: 1280,
     gap: space.sm,
     padding: PAGE_INSET,
+    paddingTop: space.xs,
     paddingBottom: space.xl,
   },
 });

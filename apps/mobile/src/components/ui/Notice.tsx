@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { corners, PAGE_INSET, space, TOUCH_TARGET, useTheme, type Accent } from '@/theme';
+import { corners, space, TOUCH_TARGET, useTheme, type Accent } from '@/theme';
 
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
@@ -23,27 +23,19 @@ type NoticeProps = {
   tone?: Accent;
   icon?: IconName;
   action?: Action;
-  /** A banner runs from edge to edge. */
-  variant?: 'box' | 'banner';
   children?: ReactNode;
 };
 
-export function Notice({
-  message,
-  title,
-  tone = 'action',
-  icon,
-  action,
-  variant = 'box',
-  children,
-}: NoticeProps) {
-  const { tint } = useTheme().accents[tone];
+export function Notice({ message, title, tone = 'action', icon, action, children }: NoticeProps) {
+  const { accents, colors } = useTheme();
+  // Grey's own tint would be lost on the page.
+  const tint = tone === 'grey' ? colors.hairline : accents[tone].tint;
   useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, styles[variant], { backgroundColor: tint }]}
+      style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon name={icon ?? ICONS[tone]} size={18} tone={tone} />
       <View style={styles.content}>
@@ -69,9 +61,14 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: space.xs, minHeight: TOUCH_TARGET, paddingVertical: 13 },
-  box: { paddingHorizontal: space.sm, borderRadius: corners.control },
-  banner: { paddingHorizontal: PAGE_INSET },
+  notice: {
+    flexDirection: 'row',
+    gap: space.xs,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 13,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.control,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

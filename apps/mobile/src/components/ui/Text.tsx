@@ -54,7 +54,7 @@ const useTones = themed(({ tones }) => ({
 }));
 
 // Text gives way in a row, so that a long name wraps and pushes nothing off the screen.
-const base = { fontFamily, flexShrink: 1 };
+const base = { fontFamily, flexShrink: 1, minWidth: 0 };
 
 const styles = StyleSheet.create({
   figure: {
