@@ -28,7 +28,7 @@ const ids = (records) => records.map(({ id }) => id);
 const daysAgo = (max) => fc.noBias(fc.nat(max)).map((days) => shiftDays(TODAY, -days));
 
 const anyFlight = fc.record({
-  date: fc.oneof(daysAgo(450), daysAgo(1200)),
+  date: fc.oneof(daysAgo(120), daysAgo(450), daysAgo(1200)),
   aircraftId: fc.constantFrom(...ids(fleet)),
   tagIds: fc.oneof(fc.constant([]), fc.subarray(ids(tags))),
   sortieId: fc.constantFrom(null, null, crypto.randomUUID(), crypto.randomUUID()),
@@ -60,6 +60,12 @@ const anyRule = fc.record({
   createdOn: fc.option(daysAgo(500)),
 });
 
+const CAPPED_MINIMUMS = ['unaided_night', 'night_vision', 'instrument'].map((category) => ({
+  kind: 'semiannual_min',
+  category,
+  createdOn: TODAY,
+}));
+
 const anyLogbook = fc
   .record({
     profile: fc.record({ birthMonth: fc.option(fc.integer({ min: 1, max: 12 })) }),
@@ -72,7 +78,7 @@ const anyLogbook = fc
       aircraft: fleet,
       tags,
       flights: flights.map(aFlight),
-      requirements: rules.map(aRequirement),
+      requirements: [...rules, ...CAPPED_MINIMUMS].map(aRequirement),
     }),
   );
 
