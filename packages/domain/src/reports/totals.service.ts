@@ -46,12 +46,14 @@ export function sumTotals(parts: readonly Totals[]): Totals {
 export function groupFlights(flights: readonly Flight[], by: Breakdown): Map<string, Flight[]> {
   const field = BREAKDOWN_FIELDS[by];
   const groups = new Map<string, [string, Flight[]]>();
-  for (const flight of flights) {
-    const key = flight[field].toLowerCase();
-    const group = groups.get(key);
-    if (group) group[1].push(flight);
-    else groups.set(key, [flight[field], [flight]]);
-  }
+  const bySpelling = new Map<string, Flight[]>();
+  const meet = (spelling: string) => {
+    const group = groups.get(spelling.toLowerCase()) ?? [spelling, []];
+    groups.set(spelling.toLowerCase(), group);
+    bySpelling.set(spelling, group[1]);
+    return group[1];
+  };
+  for (const flight of flights) (bySpelling.get(flight[field]) ?? meet(flight[field])).push(flight);
   return new Map(groups.values());
 }
 

@@ -38,7 +38,9 @@ export function RangeSummary({ logbook, lastFlown }: RangeSummaryProps) {
         <SideBySide>
           <Column>
             <TrendCard logbook={logbook} range={range} />
-            {flights.length > 0 && <RangeFigures totals={summary.totals} range={range} />}
+            <AfterFirstPaint>
+              {flights.length > 0 && <RangeFigures totals={summary.totals} range={range} />}
+            </AfterFirstPaint>
           </Column>
           {flights.length > 0 ? (
             <AfterFirstPaint>
