@@ -30,7 +30,7 @@ for (const name of ['form-table.csv', 'form-filled.pdf']) {
     await openApp(page, pilot);
     await button(page, 'Add').click();
     await fillFlight(page, { date: '2025-10-03', duty: 'PC', hours: { Day: '2.1' } });
-    await button(page, 'Other tail number').click();
+    await button(page, 'Add tail number').click();
     await page.getByRole('dialog').getByRole('textbox').fill('13-20624');
     await page.keyboard.press('Enter');
 
@@ -91,9 +91,16 @@ test('a pilot overrules each assumption, leaves a row out, and later undoes the 
   await expect(page.getByText('Unknown condition symbol "ZZ"')).toBeVisible();
   await page.getByRole('checkbox', { name: '4 Mar 2025' }).click();
   await button(page, 'Make it night').click();
-  for (const name of ['Add the Hoist tag', 'Day comes first', 'AVCATT']) {
-    await page.getByRole('switch', { name }).click();
-    await expect(page.getByRole('switch', { name })).toBeChecked();
+  await page.getByRole('switch', { name: 'Add the Hoist tag' }).click();
+  for (const [row, control] of [
+    ['Dates Month first', page.getByRole('radio', { name: 'Day first' })],
+    ['Aircraft to be added', page.getByRole('switch', { name: 'AVCATT' })],
+  ]) {
+    await page.getByRole('button', { name: row }).click();
+    await control.click();
+    await expect(control).toBeChecked();
+    await expectAccessible(page);
+    await answer(page, 'Done');
   }
   await expectAccessible(page);
   await button(page, 'Import 2 flights').click();
@@ -169,9 +176,9 @@ test('a scan is refused with its cause, and offline the screen asks for a connec
   await expect(page.getByRole('alert')).toContainText('This is a scan');
 
   await page.context().setOffline(true);
-  await pick(page, 'docs/examples/flights.csv');
   await expect(page.getByText('Import needs a connection')).toBeVisible();
   await page.context().setOffline(false);
-  await button(page, 'Try again').first().click();
+  await expect(page.getByText('Import needs a connection')).toBeHidden();
+  await pick(page, 'docs/examples/flights.csv');
   await expect(button(page, 'Import 4 flights')).toBeVisible();
 });

@@ -2,8 +2,14 @@ import { tenthsOf } from '@rotorbook/domain';
 import { screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 import { renderApp, settle } from './support/renderApp';
+
+// Tests get Node's FormData. A phone has React Native's, with Expo's patch.
+global.FormData = jest
+  .requireActual('expo/src/winter/FormData')
+  .installFormDataPatch(NativeFormData);
 
 const mockCache = new Map();
 

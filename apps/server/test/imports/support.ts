@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { aLogbook } from '@rotorbook/dev/sample/builders';
 import { strToU8, zipSync } from 'fflate';
 
 import parseFiles from '../../src/modules/imports/imports.worker';
@@ -15,12 +14,14 @@ export async function previewOf(content, crewMember) {
       crewMembers: crewMember ? [crewMember] : [],
       choices: { dateOrders: [], aircraft: [] },
       matches: new Map(),
-      logbook: aLogbook(),
+      profileName: '',
+      aircraft: [],
+      flightsJson: '[]',
       revision: 0,
       today: '2026-03-15',
       latestDay: '2026-03-15',
     });
-    return JSON.parse(preview);
+    return JSON.parse(Buffer.from(preview));
   } catch (error) {
     if (error.name !== 'Refusal') throw error;
     return { refusal: error.message };

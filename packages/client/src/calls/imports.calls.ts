@@ -6,7 +6,7 @@ import type {
   ImportResult,
 } from '@rotorbook/domain';
 
-import type { Transport } from '../transport';
+import { CALL_DEADLINE_MS, type Transport } from '../transport';
 
 /** A browser's File, or on a phone the part of one that Expo's fetch reads. */
 export type ImportFile = Pick<File, 'name' | 'size' | 'bytes'>;
@@ -19,6 +19,7 @@ export type ImportRequest = {
 
 // Long enough to send 20 MB on a weak signal and have it read.
 const deadlineMs = 180_000;
+const MS_PER_FLIGHT = 10;
 
 export function importsCalls(transport: Transport) {
   return {
@@ -31,7 +32,10 @@ export function importsCalls(transport: Transport) {
     },
 
     confirm: (body: ImportConfirmation) =>
-      transport.json<ImportResult>('POST', '/imports/confirm', { body, deadlineMs }),
+      transport.json<ImportResult>('POST', '/imports/confirm', {
+        body,
+        deadlineMs: CALL_DEADLINE_MS + body.flights.length * MS_PER_FLIGHT,
+      }),
 
     list: () => transport.json<{ batches: ImportBatch[] }>('GET', '/imports'),
 

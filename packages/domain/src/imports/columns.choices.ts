@@ -81,7 +81,8 @@ export const COLUMN_ROLES = {
   },
   name: {
     label: 'Crew member’s name',
-    headings: 'name, crew member, crew member name, crew name, aviator, aviator name, pilot name',
+    headings:
+      'name, crew member, crew member name, crew name, aviator, aviator name, pilot name, full name, last name, surname',
   },
   hoist: { label: 'Hoist cycles', headings: 'hoist cyc, hoist cycles' },
   tags: { label: 'Tags', headings: 'tags, tag, labels' },

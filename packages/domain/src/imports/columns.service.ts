@@ -44,8 +44,8 @@ export const isHeadingOf = (role: ColumnRole, cell: string) => meaningOf(cell)?.
 /** Whether hours come as slices, each with a condition symbol, and not as a column per category. */
 export const hasSlices = (roles: ColumnRoles) => roles.includes('condition');
 
-const hasCategories = (roles: ColumnRoles) =>
-  roles.some((role) => role === 'day' || role === 'night' || role === 'unaided' || role === 'sim');
+const CATEGORY_ROLES: ColumnRoles = ['day', 'night', 'unaided', 'sim'];
+const hasCategories = (roles: ColumnRoles) => roles.some((role) => CATEGORY_ROLES.includes(role));
 
 /** Where two headings mean the same, the surer one keeps the role. */
 function withoutRivals(
@@ -66,8 +66,13 @@ function withoutRivals(
 export function guessRoles(headings: readonly string[]): ColumnRoles {
   const found = headings.map(meaningOf);
   const all = found.map((meaning) => meaning?.role ?? null);
-  const sliced = hasSlices(all) && !hasCategories(all);
-  const roles = withoutRivals(found, sliced ? SLICE_ROLES : []);
+  // One lone "Day" or "Sim" beside symbols and their hours is a weekday or a tick box.
+  const categories = all.filter((role) => CATEGORY_ROLES.includes(role)).length;
+  const sliced = hasSlices(all) && categories <= (all.includes('hours') ? 1 : 0);
+  const roles = withoutRivals(found, sliced ? SLICE_ROLES : []).map((role, column) =>
+    // Away from a symbol, "Time" is as likely to be the time of day.
+    !sliced && headingKey(headings[column] ?? '') === 'TIME' ? null : role,
+  );
 
   // "Hours", "Flight time" and "Total" stand in for one another. CAFRS's TOTAL is a subtotal.
   const sums: ColumnRole[] = sliced
@@ -76,7 +81,7 @@ export function guessRoles(headings: readonly string[]): ColumnRoles {
   const chosen = sums.find((role) => roles.includes(role));
   return roles.map((role) => {
     if (role === chosen) return sliced ? 'hours' : 'total';
-    if (sliced) return role === 'total' ? null : role;
+    if (sliced) return role === 'total' || CATEGORY_ROLES.includes(role) ? null : role;
     return role === 'condition' || role === 'hours' || role === 'blockHours' ? null : role;
   });
 }

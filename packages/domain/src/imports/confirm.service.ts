@@ -8,7 +8,7 @@ import type { Logbook } from '../record/record.types';
 import type { RecordStamp } from '../record/record.validation';
 import { tagKey } from '../tag/tag.service';
 import type { Tag } from '../tag/tag.validation';
-import { findDuplicates, flownOf } from './duplicates.service';
+import { findDuplicates, type SavedFlown } from './duplicates.service';
 import { groupedBy } from './grouping';
 import { importHash } from './hash.service';
 import type { Unreadable } from './imports.types';
@@ -28,13 +28,13 @@ export function previewedRevision(flights: readonly ImportFlight[]): number {
  */
 export function stillUnsaved(
   flights: readonly ImportFlight[],
-  logbook: Pick<Logbook, 'aircraft' | 'flights'>,
-  changedIds: ReadonlySet<string>,
+  saved: readonly SavedFlown[],
 ): ImportFlight[] {
+  const since = previewedRevision(flights);
   const seen = new Map(flights.map((flight) => [importHash(flight), flight.previewed?.twins ?? 0]));
-  const arrivals = [...groupedBy(flownOf(logbook), importHash)].flatMap(([hash, twins]) =>
+  const arrivals = [...groupedBy(saved, importHash)].flatMap(([hash, twins]) =>
     twins
-      .filter(({ id }) => changedIds.has(id))
+      .filter(({ revision }) => revision > since)
       .slice(0, Math.max(0, twins.length - (seen.get(hash) ?? 0))),
   );
   const { matches } = findDuplicates(flights, arrivals);
@@ -85,10 +85,10 @@ export function importedRecords(
       ...new Set(tags.map((name) => (knownTags.get(tagKey(name)) ?? createTag(name)).id)),
     ];
     const record: Flight = {
-      ...fields,
       aircraftId: aircraft.id,
       tagIds,
       source: 'import',
+      ...fields,
       ...newStamp(),
     };
     records.push({ kind: 'flight', record });

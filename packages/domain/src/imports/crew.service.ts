@@ -37,7 +37,7 @@ const flightOf = ({ block, cells }: ImportEntry) =>
 export function crewLines(entries: readonly ImportEntry[]): ImportEntry[] {
   const lines: ImportEntry[] = [];
   for (const entry of entries) {
-    const key = crewKey(entry.cells.name ?? '');
+    const key = entry.cells.name ? crewKey(entry.cells.name) : '';
     if (CLOSING_LINE.test(key)) continue;
     const above = lines.at(-1);
     const goesOn = !key && entry.slices && above?.cells.name && flightOf(above) === flightOf(entry);

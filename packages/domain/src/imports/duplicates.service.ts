@@ -1,7 +1,6 @@
 import { aircraftKey } from '../aircraft/aircraft.service';
 import { totalTenths } from '../hours/hours.service';
 import { TIME_FIELDS } from '../hours/hours.types';
-import type { Logbook } from '../record/record.types';
 import { groupedBy } from './grouping';
 import { importHash } from './hash.service';
 import type { ImportFlight } from './imports.validation';
@@ -12,11 +11,8 @@ export type Flown = Pick<
   'date' | 'aircraft' | 'tailNumber' | 'mission' | 'dutyPosition' | 'crewSeat' | 'tenths' | 'notes'
 >;
 
-/** The saved flights, each with its aircraft's model. */
-export function flownOf({ aircraft, flights }: Pick<Logbook, 'aircraft' | 'flights'>) {
-  const models = new Map(aircraft.map(({ id, designation }) => [id, designation]));
-  return flights.map((flight) => ({ ...flight, aircraft: models.get(flight.aircraftId) ?? '' }));
-}
+/** A saved flight, with the revision of the logbook that last changed it. */
+export type SavedFlown = Flown & { revision: number };
 
 export const tenthsFlown = (flights: readonly Flown[]) =>
   flights.reduce((sum, { tenths }) => sum + totalTenths(tenths), 0);

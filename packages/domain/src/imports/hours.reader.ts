@@ -53,6 +53,20 @@ const asSlices = ({ day, night, nvg, nvs, hood, weather }: Tenths): ConditionSli
   { symbol: 'W', tenths: weather },
 ];
 
+function readAmounts(cells: ImportEntry['cells'], warnings: string[]) {
+  const amounts = { unaided: 0, total: 0, tenths: tenthsOf() };
+  for (const role of [...TIME_FIELDS, 'unaided', 'total'] as const) {
+    // Beside day hours the total is only a check.
+    const isCheck = role === 'total' && cells.day !== undefined;
+    const amount = readHoursCell(cells[role] ?? '', isCheck ? [] : warnings);
+    if (typeof amount !== 'number') {
+      if (!isCheck) return amount;
+    } else if (role === 'unaided' || role === 'total') amounts[role] = amount;
+    else amounts.tenths[role] = amount;
+  }
+  return amounts;
+}
+
 /**
  * The hours of a row with a column per category. The categories nest, as in the editor, unless the
  * sheet is kept the Army's way: it has a column of unaided night, or a total that only their sum gives.
@@ -62,16 +76,9 @@ export function hoursOfColumns(
   simulator: boolean,
 ): HoursRead | Unreadable {
   const warnings: string[] = [];
-  const amounts = { ...tenthsOf(), unaided: 0, total: 0 };
-  for (const role of [...TIME_FIELDS, 'unaided', 'total'] as const) {
-    const amount = readHoursCell(
-      cells[role] ?? '',
-      role === 'total' && cells.day !== undefined ? [] : warnings,
-    );
-    if (typeof amount !== 'number') return amount;
-    amounts[role] = amount;
-  }
-  const { unaided, total, ...tenths } = amounts;
+  const amounts = readAmounts(cells, warnings);
+  if ('problem' in amounts) return amounts;
+  const { unaided, total, tenths } = amounts;
   const onlyUnaided = cells.unaided !== undefined && cells.night === undefined;
   if (onlyUnaided) tenths.night = unaided;
 

@@ -1,5 +1,5 @@
 export { COLUMN_ROLE_NAMES, COLUMN_ROLES, type ColumnRole } from './columns.choices';
-export { findHeader } from './columns.service';
+export { columnsProblem, findHeader } from './columns.service';
 export * from './confirm.service';
 export { namesAgree } from './crew.service';
 export type { DateOrder } from './date.reader';

@@ -1,10 +1,9 @@
 import type { Day } from '../day/day.types';
-import type { Logbook } from '../record/record.types';
 import { chooseCrew, crewNames, ownEntries } from './crew.service';
 import { dateOrderOf } from './date.reader';
 import { draftsOf } from './drafts.service';
 import { matchReason, sameDayReason, type Held } from './duplicates.format';
-import { findDuplicates, flownOf } from './duplicates.service';
+import { findDuplicates, type Flown } from './duplicates.service';
 import { modelFinder, type Model } from './fleet.service';
 import { groupedBy } from './grouping';
 import { importHash } from './hash.service';
@@ -15,7 +14,9 @@ import type { OpenedSource } from './sources.service';
 import { respelled } from './spelling.service';
 
 export type PreviewContext = {
-  logbook: Pick<Logbook, 'profile' | 'aircraft' | 'flights'>;
+  aircraft: readonly Model[];
+  flights: readonly Flown[];
+  profileName: string;
   /** The logbook's revision, by which confirmation knows what has changed since. */
   revision: number;
   /** The aviator's own day, which settles two-digit years. */
@@ -71,14 +72,14 @@ export function previewImport(
   opened: readonly OpenedSource[],
   context: PreviewContext,
 ): ImportPreview {
-  const { logbook, revision, today, latestDay, choices, newId } = context;
+  const { aircraft, flights, revision, today, latestDay, choices, newId } = context;
   const crewMembers = crewNames(opened.flatMap((source) => source.entries));
-  const chosenCrew = chooseCrew(crewMembers, context.crewMembers, logbook.profile.displayName);
-  const modelOf = modelFinder(logbook.aircraft, choices.aircraft);
+  const chosenCrew = chooseCrew(crewMembers, context.crewMembers, context.profileName);
+  const modelOf = modelFinder(aircraft, choices.aircraft);
   const orders = new Map(choices.dateOrders.map(({ source, order }) => [source, order]));
-  const loggedTails = new Set(logbook.flights.map((flight) => flight.tailNumber));
-  const twins = groupedBy(logbook.flights, importHash);
-  const held: Held[] = flownOf(logbook);
+  const loggedTails = new Set(flights.map((flight) => flight.tailNumber));
+  const twins = groupedBy(flights, importHash);
+  const held: Held[] = [...flights];
   const nothingRead = opened.every((source) => source.problem);
   const rows: ImportRow[] = [];
 
@@ -92,7 +93,7 @@ export function previewImport(
       if (!row.flight) continue;
       row.flight.previewed = { revision, twins: twins.get(importHash(row.flight))?.length ?? 0 };
       if (row.status === 'new' && index < opened.length - 1)
-        held.push({ ...row.flight, file: source.name });
+        held.push({ file: source.name, ...row.flight });
     }
     if (source.problem && nothingRead) {
       rows.push({
@@ -110,7 +111,7 @@ export function previewImport(
     crewMembers,
     chosenCrew,
     sources,
-    newAircraft: newAircraftOf(rows, logbook.aircraft),
+    newAircraft: newAircraftOf(rows, aircraft),
     rows,
   };
 }

@@ -47,9 +47,7 @@ function openTable(name: string, table: ImportTable, matchFor: MatchFinder): Ope
   }
 
   const entries = crewLines(tableEntries(table, index, columns));
-  return entries.length > 0
-    ? { name, entries, columns, workbook: table.workbook }
-    : { ...noFlights, columns };
+  return entries.length > 0 ? { name, entries, columns, workbook: table.workbook } : noFlights;
 }
 
 /** Brings a form and a table to the one shape that the rest of the pipeline reads. */

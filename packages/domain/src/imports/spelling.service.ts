@@ -35,6 +35,8 @@ export function respelled(entries: readonly ImportEntry[], spelling: Spelling): 
     const tail = loggedTails.has(tailText)
       ? tailText
       : readTail(tailText, isOwnExport(entry) ? loggedTails : knownTails, surelySerial);
+    if (date === dateText && tail === tailText) return entry;
+
     const padded = tail.startsWith('0') && /^[1-9]/.test(tailText);
     const warning = padded
       ? `The tail ${tailText} was read as ${tail}, with the zero that spreadsheets drop.`

@@ -1,6 +1,6 @@
 import { TIME_FIELDS } from '../hours/hours.types';
 import { unguardCell } from '../reports/csv.format';
-import type { ColumnRole } from './columns.choices';
+import { SLICE_ROLES, type ColumnRole } from './columns.choices';
 import { hasSlices, isHeadingOf, type ColumnRoles } from './columns.service';
 import { looksLikeDate } from './date.reader';
 import type { ImportEntry, ImportTable, TableRow, WrittenSlice } from './imports.types';
@@ -9,24 +9,25 @@ import type { ColumnMatch } from './imports.validation';
 const HOURS_ROLES: readonly (ColumnRole | null)[] = [...TIME_FIELDS, 'unaided', 'hours'];
 const SUM_WORD = /\b(sub-?)?totals?\b|\bforward\b|^sum\b/i;
 
-/** The nth condition column goes with the nth duty, hours and seat column, or with the only one. */
-function sliceReader({ roles, duty }: ColumnMatch): (cells: string[]) => WrittenSlice[] {
-  const columnsOf = (wanted: ColumnRole) =>
-    roles.flatMap((role, column) => (role === wanted ? column : []));
-  const cellReader = (role: ColumnRole) => {
-    const columns = columnsOf(role);
-    const shared = columns.length === 1 && role !== 'hours';
-    return (cells: string[], nth: number) => cells[columns[shared ? 0 : nth] ?? -1] ?? '';
-  };
-  const [dutyOf, hoursOf, seatOf] = [cellReader('duty'), cellReader('hours'), cellReader('seat')];
-  const conditions = columnsOf('condition');
-  return (cells) =>
-    conditions.map((column, nth) => ({
-      duty: dutyOf(cells, nth) || duty,
-      condition: cells[column] ?? '',
-      hours: hoursOf(cells, nth),
-      seat: seatOf(cells, nth),
+/** The nth duty, condition, hours and seat columns make a slice. A lone duty or seat serves all. */
+function sliceReader({ headings, roles, duty }: ColumnMatch): (cells: string[]) => WrittenSlice[] {
+  const numberOf = (column: number) => Number(headings[column]?.replace(/\D/g, ''));
+  const [duties = [], conditions = [], hours = [], seats = []] = SLICE_ROLES.map((wanted) =>
+    roles
+      .flatMap((role, column) => (role === wanted ? column : []))
+      .sort((a, b) => numberOf(a) - numberOf(b)),
+  );
+  const longest = hours.length > conditions.length ? hours : conditions;
+
+  return (cells) => {
+    const at = (column = -1) => cells[column] ?? '';
+    return longest.map((_, nth) => ({
+      duty: at(duties[duties.length > 1 ? nth : 0]) || duty,
+      condition: at(conditions[nth]),
+      hours: at(hours[nth]),
+      seat: at(seats[seats.length > 1 ? nth : 0]),
     }));
+  };
 }
 
 function cellsByRole(row: TableRow, { roles, duty }: ColumnMatch): ImportEntry['cells'] {
@@ -71,7 +72,9 @@ function widthProblem(row: TableRow, roles: ColumnRoles, table: ImportTable): st
     row.cells.length < roles.length &&
     row.cells.some(looksLikeDate) &&
     (table.rows.at(-2)?.cells.length ?? 0) >= roles.length;
-  return isCut ? 'The file is cut off in the middle of this row.' : undefined;
+  return isCut
+    ? 'The file seems cut off in this row. If the row is whole, end it with a line break.'
+    : undefined;
 }
 
 /** The entries under the header, which is `table.rows[headerIndex]`. */

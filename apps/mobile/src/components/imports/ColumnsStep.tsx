@@ -3,6 +3,7 @@ import {
   COLUMN_ROLE_NAMES,
   COLUMN_ROLES,
   columnMatchSchema,
+  columnsProblem,
   DUTY_POSITIONS,
   type ColumnRole,
   type PreviewSource,
@@ -28,8 +29,6 @@ import type { Reading } from './useImportPreview';
 
 type ColumnsStepProps = {
   name: string;
-  /** Why the columns as they stand gave no flights. */
-  problem?: string;
   columns: NonNullable<PreviewSource['columns']>;
   reading: Reading;
   onBack: () => void;
@@ -40,7 +39,6 @@ type Choice = ColumnRole | typeof LEAVE_OUT;
 
 export function ColumnsStep({
   name,
-  problem,
   columns: { samples, ...match },
   reading,
   onBack,
@@ -86,7 +84,12 @@ export function ColumnsStep({
         title="Match the columns"
         message="Say what each column holds. Rotorbook remembers it for files with these headings."
       />
-      {problem ? <Notice message={problem} /> : null}
+      <Notice
+        message={
+          columnsProblem({ roles: roles.value, duty: duty.value }) ??
+          'Everything that a flight needs is matched.'
+        }
+      />
       <RowGroup>
         {roles.value.map((role, column) => (
           <ListRow
@@ -120,7 +123,7 @@ export function ColumnsStep({
       )}
       {open === undefined ? null : (
         <PickerSheet
-          title={`What is in ${headingOf(open)}?`}
+          title={`What is in “${headingOf(open)}”?`}
           subtitle={samples[open]?.join(' · ')}
           options={options}
           value={roles.value[open] ?? LEAVE_OUT}

@@ -63,7 +63,7 @@ export function PreviewStep({
         preview={preview}
         tagHoist={tagHoist}
         setTagHoist={setTagHoist}
-        onRevise={reading.revise}
+        reading={reading}
         onMatchColumns={onMatchColumns}
       />
       <RowControls rows={preview.rows} shown={shown} view={view} onView={setView} onTick={tick} />

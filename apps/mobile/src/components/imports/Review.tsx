@@ -49,7 +49,7 @@ export function Review({ preview, reading, onSaved }: ReviewProps) {
       <ColumnsStep
         key={source.name}
         name={source.name}
-        problem={source.problem}
+
         columns={source.columns}
         reading={reading}
         onBack={onBack}

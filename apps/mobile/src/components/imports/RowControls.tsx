@@ -23,7 +23,7 @@ export function RowControls({ rows, shown, view, onView, onTick }: RowControlsPr
   );
   const ticked = shown.filter((row) => row.ticked);
   // Duplicates are ticked one at a time, so that no single tap doubles a career.
-  const fresh = shown.filter(ROW_VIEWS.New);
+  const fresh = shown.filter((row) => row.status === 'new');
   const action =
     ticked.length > 0
       ? { label: 'Select none', onPress: () => onTick(ticked, false) }

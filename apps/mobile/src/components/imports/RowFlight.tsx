@@ -1,4 +1,10 @@
-import { formatDay, formatHours, totalTenths, type ImportFlight } from '@rotorbook/domain';
+import {
+  formatDay,
+  formatHours,
+  SEAT_LABELS,
+  totalTenths,
+  type ImportFlight,
+} from '@rotorbook/domain';
 import { StyleSheet } from 'react-native';
 
 import { timePills } from '@/components/logbook/useFlightPills';
@@ -24,7 +30,7 @@ export function RowFlight({ flight, status, ticked, onToggle }: RowFlightProps) 
   const { accents } = useTheme();
   const day = formatDay(flight.date);
   const hours = formatHours(totalTenths(flight.tenths));
-  const seat = flight.crewSeat === 'other' ? '' : `${flight.crewSeat} seat`;
+  const seat = flight.crewSeat === 'other' ? '' : SEAT_LABELS[flight.crewSeat];
   const details = [
     flight.aircraft,
     flight.tailNumber,

@@ -80,7 +80,7 @@ export function SummaryStep({ outcome, onImportMore }: SummaryStepProps) {
       ) : null}
       <Text variant="caption" tone="secondary">
         {hasErrors
-          ? 'Fix the rows with errors and import the file again: only they will be new. '
+          ? 'Fix the rows with errors and import the file again: what is saved already is skipped. '
           : ''}
         You can undo this import under Past imports.
       </Text>

@@ -3,11 +3,9 @@ import type { ImportRow } from '@rotorbook/domain';
 /** The ways to narrow the preview, by their labels. */
 export const ROW_VIEWS = {
   All: () => true,
-  New: (row) => row.status === 'new',
   Duplicates: (row) => row.status === 'duplicate',
   Errors: (row) => row.status === 'error',
-  'To check': (row) =>
-    row.status === 'new' && Boolean(row.reason ?? row.warnings ?? row.instrument),
+  Check: (row) => row.status === 'new' && Boolean(row.reason ?? row.warnings ?? row.instrument),
 } satisfies Record<string, (row: ImportRow) => boolean>;
 
 export type RowView = keyof typeof ROW_VIEWS;

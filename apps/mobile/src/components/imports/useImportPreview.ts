@@ -47,6 +47,9 @@ export function useImportPreview() {
       parsing.mutate(request, { onSuccess: (preview) => setShown({ request, preview }) });
   };
 
+  // A second switch may be flipped before the first has been answered.
+  const latest = parsing.isPending ? parsing.variables : shown?.request;
+
   return {
     preview: shown?.preview,
     files: parsing.variables?.files ?? [],
@@ -54,7 +57,7 @@ export function useImportPreview() {
     failure: failedWith(parsing.error, 'offline') ? NEEDS_CONNECTION : parsing.error?.message,
     worthRetrying: failedWith(parsing.error, 'offline', 'timeout', 'server'),
     open: (files: ImportFile[]) => parse(files.length > 0 ? { files } : undefined),
-    revise: (revision: Revision) => parse(shown && revised(shown.request, revision)),
+    revise: (revision: Revision) => parse(latest && revised(latest, revision)),
     retry: () => parse(parsing.variables),
     close: () => {
       parsing.reset();

@@ -20,10 +20,14 @@ import {
   findBatches,
   findBatchFlights,
   findBatchResult,
-  findFlightIdsChangedSince,
+  findFlownJson,
+  findRevision,
   insertBatch,
   markUndone,
 } from './imports.queries';
+
+// One statement for a whole career would hold several copies of it in memory.
+const RECORDS_PER_WRITE = 2500;
 
 /** Saves all or nothing. A batch that is sent again gets its first answer. */
 export function confirmImport(
@@ -35,23 +39,15 @@ export function confirmImport(
     const earlier = await findBatchResult(trx, { userId, id });
     if (earlier) return earlier;
 
-    const aircraft = await findLive(trx, userId, 'aircraft');
-    const changed = new Set(
-      await findFlightIdsChangedSince(trx, userId, previewedRevision(flights)),
-    );
-    const unsaved =
-      changed.size > 0
-        ? stillUnsaved(
-            flights,
-            { aircraft, flights: await findLive(trx, userId, 'flight') },
-            changed,
-          )
-        : flights;
+    const unchanged = previewedRevision(flights) === (await findRevision(trx, userId));
+    const unsaved = unchanged
+      ? flights
+      : stillUnsaved(flights, JSON.parse(await findFlownJson(trx, userId)));
 
     const createdAt = now();
     const updatedAt = createdAt.toISOString();
     const records = importedRecords(unsaved, {
-      aircraft,
+      aircraft: await findLive(trx, userId, 'aircraft'),
       tags: await findLive(trx, userId, 'tag'),
       today: latestDayOnEarth(createdAt),
       tagColors: TAG_COLORS,
@@ -65,7 +61,9 @@ export function confirmImport(
       tenths: tenthsFlown(unsaved),
     };
     await insertBatch(trx, { ...result, userId, id, filename, createdAt });
-    await save(records, { importBatchId: id });
+    for (let start = 0; start < records.length; start += RECORDS_PER_WRITE) {
+      await save(records.slice(start, start + RECORDS_PER_WRITE), { importBatchId: id });
+    }
     return result;
   });
 }

@@ -1,4 +1,4 @@
-import type { Flight, ImportBatch, ImportResult } from '@rotorbook/domain';
+import { TIME_FIELDS, type Flight, type ImportBatch, type ImportResult } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import { recordFromRow, selectOwned } from '../logbook/logbook.queries';
@@ -17,15 +17,19 @@ export async function findRevision(db: Knex, userId: string): Promise<number> {
   return Number(revision);
 }
 
-export async function findFlightIdsChangedSince(
-  db: Knex,
-  userId: string,
-  revision: number,
-): Promise<string[]> {
-  return db('flights')
-    .where({ user_id: userId, deleted: false })
-    .whereRaw('revision > ?::bigint', [revision])
-    .pluck('id');
+/** Every live flight as a `SavedFlown`, in one JSON text that can cross to a worker unparsed. */
+export async function findFlownJson(db: Knex, userId: string): Promise<string> {
+  const tenths = TIME_FIELDS.map((field) => `'${field}', "${field}"`);
+  const live = selectOwned(db, userId, 'flight').select('revision').where({ deleted: false });
+  const { rows } = await db.raw<{ rows: [{ json: string }] }>(
+    `select coalesce(json_agg(flown), '[]')::text as json
+       from (select date, designation as aircraft, "tailNumber", mission, "dutyPosition", "crewSeat",
+                    notes, flight.revision, json_build_object(${tenths.join()}) as tenths
+               from ? as flight
+               join aircraft on aircraft.user_id = ? and aircraft.id = "aircraftId") as flown`,
+    [live, userId],
+  );
+  return rows[0].json;
 }
 
 export async function findBatchResult(db: Knex, key: BatchKey): Promise<ImportResult | undefined> {

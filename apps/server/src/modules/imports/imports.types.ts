@@ -7,4 +7,8 @@ export type ParseRequest = { files: Upload[]; crewMembers: string[]; choices: Im
 /** Columns as the pilot matched them, by the digest of their headings. */
 export type ColumnMatches = Map<string, Omit<ColumnMatch, 'headings'>>;
 
-export type ParseJob = Omit<PreviewContext, 'newId'> & { files: Upload[]; matches: ColumnMatches };
+export type ParseJob = Omit<PreviewContext, 'newId' | 'flights'> & {
+  files: Upload[];
+  matches: ColumnMatches;
+  flightsJson: string;
+};

@@ -17,12 +17,13 @@ function refusePast(rows: number): void {
   if (rows > IMPORT_LIMITS.rows) throw new Refusal(413, 'too_large', IMPORT_TOO_LONG);
 }
 
-/** Gives the preview as JSON text, which the main thread can pass on without a pause. */
+/** Gives the preview as the bytes of its JSON, which the main thread can pass on without a pause. */
 export default async function parseFiles({
   files,
   matches,
+  flightsJson,
   ...context
-}: ParseJob): Promise<string> {
+}: ParseJob): Promise<Uint8Array> {
   const matchFor = (headings: string[]) => matches.get(headingsDigest(headings));
   const opened: OpenedSource[] = [];
   for (const file of files) {
@@ -38,7 +39,11 @@ export default async function parseFiles({
       files.length > 1 ? `${first.name}: ${first.problem}` : first.problem,
     );
   }
-  const preview = previewImport(opened, { ...context, newId: randomUUID });
+  const preview = previewImport(opened, {
+    ...context,
+    flights: JSON.parse(flightsJson),
+    newId: randomUUID,
+  });
   refusePast(preview.rows.length);
-  return JSON.stringify(preview);
+  return new TextEncoder().encode(JSON.stringify(preview));
 }

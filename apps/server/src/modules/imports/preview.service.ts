@@ -2,22 +2,29 @@ import { latestDayOnEarth } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
 import type { User } from '../account/account.types';
-import { inSnapshot } from '../logbook/logbook.queries';
-import { readLogbook, todayOf } from '../logbook/logbook.service';
+import { findLive, inSnapshot } from '../logbook/logbook.queries';
+import { todayOf } from '../logbook/logbook.service';
 import { headingsDigest } from './headings';
-import { findColumnMatches, findRevision, saveColumnMatches } from './imports.queries';
+import {
+  findColumnMatches,
+  findFlownJson,
+  findRevision,
+  saveColumnMatches,
+} from './imports.queries';
 import type { ParseRequest } from './imports.types';
 
-/** The preview as JSON text. Nothing of the files is kept but how the pilot matched their columns. */
+/** The preview as JSON. Nothing of the files is kept but how the pilot matched their columns. */
 export async function previewFiles(
   context: ServerContext,
   user: User,
   request: ParseRequest,
-): Promise<string> {
+): Promise<Buffer> {
   const { db, workers, now } = context;
   const { remembered, ...saved } = await inSnapshot(db, async (snapshot) => ({
     revision: await findRevision(snapshot, user.id),
-    logbook: await readLogbook(snapshot, user.id),
+    profileName: (await findLive(snapshot, user.id, 'profile'))[0]?.displayName ?? '',
+    aircraft: await findLive(snapshot, user.id, 'aircraft'),
+    flightsJson: await findFlownJson(snapshot, user.id),
     remembered: await findColumnMatches(snapshot, user.id),
   }));
   const chosen = new Map(
@@ -32,5 +39,5 @@ export async function previewFiles(
     matches: new Map([...remembered, ...chosen]),
   });
   await saveColumnMatches(db, user.id, chosen, now());
-  return preview;
+  return Buffer.from(preview.buffer);
 }

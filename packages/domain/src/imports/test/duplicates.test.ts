@@ -1,12 +1,9 @@
-import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { aFlight } from '@rotorbook/dev/sample/builders';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { stillUnsaved } from '../confirm.service';
 import { rowsOf, statusesOf } from './previewOf';
-
-const apache = anAircraft({ designation: 'AH-64E' });
-const hawk = anAircraft();
 
 /** Each row is `tail|seat|duty|condition|hours`, on one day in one aircraft. */
 const cafrs = (...rows) =>
@@ -14,16 +11,13 @@ const cafrs = (...rows) =>
     'DATE|ACFT|SERIAL|SEAT|DUTY|CONDITION|HRS',
     ...rows.map((row) => `2025-03-04|AH-64E|${row}`),
   ].join('\n');
-const typed = (tailNumber, day, more) =>
-  aFlight({
-    date: '2025-03-04',
-    aircraftId: apache.id,
-    dutyPosition: 'PI',
-    tailNumber,
-    tenths: { day },
-    ...more,
-  });
-const holding = (...flights) => ({ logbook: { aircraft: [apache, hawk], flights } });
+const typed = (tailNumber, day, more) => ({
+  ...aFlight({ date: '2025-03-04', dutyPosition: 'PI', tailNumber, tenths: { day } }),
+  aircraft: 'AH-64E',
+  revision: 1,
+  ...more,
+});
+const holding = (...flights) => ({ logbook: { flights } });
 
 test('a typed flight with the same date, tail, total and duty is a duplicate, and is named', () => {
   const [row] = rowsOf(cafrs('15-03055|F|pi|NS|1.5'), holding(typed('1503055', 15)));
@@ -79,7 +73,7 @@ test.each([
     [D, N],
   ],
   ['another tail', ['111||PI|D|2.5'], [typed('222', 25)], [N]],
-  ['another aircraft', ['111||PC|D|2.5'], [typed('111', 25, { aircraftId: hawk.id })], [N]],
+  ['another aircraft', ['111||PC|D|2.5'], [typed('111', 25, { aircraft: 'UH-60M' })], [N]],
   ['another day', ['111||PI|D|2.5'], [typed('111', 25, { date: '2025-03-05' })], [N]],
 ])('the same flying cut differently: %s', (_, rows, flights, statuses) => {
   expect(statusesOf(cafrs(...rows), holding(...flights))).toEqual(statuses);
@@ -136,10 +130,12 @@ test('whatever the logbook holds, a file that was imported has nothing new, in p
       const fresh = rowsOf(file, holding(...before)).flatMap((each) =>
         each.status === N ? each.flight : [],
       );
-      const saved = fresh.map((each) => aFlight({ ...each, aircraftId: apache.id }));
-      const after = holding(...before, ...saved);
-      expect(statusesOf(file, after)).not.toContain(N);
-      expect(stillUnsaved(fresh, after.logbook, new Set(saved.map(({ id }) => id)))).toEqual([]);
+      const after = [
+        ...before,
+        ...fresh.map((each) => ({ ...each, revision: each.previewed.revision + 1 })),
+      ];
+      expect(statusesOf(file, holding(...after))).not.toContain(N);
+      expect(stillUnsaved(fresh, after)).toEqual([]);
     },
   );
   fc.assert(property, { seed: 240812, numRuns: 1000 });

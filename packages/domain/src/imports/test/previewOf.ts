@@ -1,9 +1,7 @@
-import { aLogbook } from '@rotorbook/dev/sample/builders';
-
 import { previewImport } from '../preview.service';
 import { openSource } from '../sources.service';
 
-export const TODAY = '2026-03-15';
+const TODAY = '2026-03-15';
 
 function tableOf(text, index) {
   const rows = text
@@ -23,7 +21,9 @@ export function previewOf(tables, { logbook = {}, crewMembers = [], match, ...ch
     .flat()
     .map((text, index) => openSource(tableOf(text, index), () => match));
   return previewImport(opened, {
-    logbook: aLogbook(logbook),
+    aircraft: logbook.aircraft ?? [],
+    flights: logbook.flights ?? [],
+    profileName: logbook.profile?.displayName ?? '',
     revision: 7,
     today: TODAY,
     latestDay: TODAY,

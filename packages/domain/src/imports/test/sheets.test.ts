@@ -64,6 +64,10 @@ test.each([
   ['Day|Night|NVG|Total', '1|2|1.5|4.5', { day: 10, night: 35, nvg: 15 }],
   ['D|N|NG|H', '1|2|1.5|0.5', { day: 15, night: 35, nvg: 15, hood: 5 }],
   ['Day|Night|Unaided|NVG', '1|2|0.5|1.5', { day: 10, night: 20, nvg: 15 }],
+  ['Time|Night', '20:30|1', { night: 10 }],
+  ['Day|Total', '1|#REF!', { day: 10 }],
+  ['HR 2|FS 1|FS 2|HR 1', '2|D|NG|1', { day: 10, night: 20, nvg: 20 }],
+  ['Day|FS_ID|HRS', 'Fri|N|1', { night: 10 }],
   ['Total Time|Night', '3|1', { day: 20, night: 10 }],
 ])('%s with %s loses no hour', (headings, cells, hours) => {
   expect(hoursOf(hoursUnder(headings, cells))).toEqual(hours);
