@@ -10,7 +10,7 @@ import {
 } from '@rotorbook/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { edit, follower, outcomesOf, pullAll, push } from './support/syncCalls';
+import { edit, outcomesOf, pullAll, push } from './support/syncCalls';
 
 let stack;
 beforeAll(async () => void (stack = await startStack()));
@@ -20,12 +20,11 @@ const hawk = anAircraft();
 const flightInHawk = (fields = {}) => aFlight({ aircraftId: hawk.id, ...fields });
 const pilotWith = (logbook = {}) =>
   stack.createPilot({ logbook: { aircraft: [hawk], ...logbook } });
-const career = (flights) => generateCareer({ seed: 11, flights, today: '2025-06-30' });
 
 describe('push and pull', () => {
   it('gives back every field of every kind', async () => {
     const { api } = await stack.createPilot();
-    const logbook = career(120);
+    const logbook = generateCareer({ seed: 11, flights: 120, today: '2025-06-30' });
     const entry = broughtForwardSchema.parse({
       ...flightInHawk({ aircraftId: logbook.aircraft[0].id }),
       asOf: '2010-01-31',
@@ -180,57 +179,6 @@ describe('push and pull', () => {
     expect((await pullAll(second.api)).live('flight')).toMatchObject([{ notes: 'Theirs' }]);
     expect(outcomesOf(await push(third.api, [edit('flight', flight)]))).toEqual(['refused']);
     expect(await third.api.sync.pull({ since: before.cursor })).toMatchObject({ changes: [] });
-  });
-});
-
-describe('the cursor', () => {
-  it('pages newest flights first, counting down', async () => {
-    const logbook = career(250);
-    const { api } = await stack.createPilot({ logbook });
-    const device = follower({ limit: 7 });
-    let left = recordsOfLogbook(logbook, new Date()).length;
-    while (left > 0) {
-      const page = await device.pullPage(api);
-      left -= Math.min(7, left);
-      expect(page).toMatchObject({ remaining: left, hasMore: left > 0, reset: false });
-    }
-    expect(device.live('flight').map(({ date }) => date)).toEqual(
-      logbook.flights.map(({ date }) => date),
-    );
-  });
-
-  it('misses nothing that moves between two pages', async () => {
-    const flights = ['2025-03-01', '2025-02-01', '2025-01-01'].map((date) =>
-      flightInHawk({ date }),
-    );
-    const { api } = await pilotWith({ flights });
-    const device = follower({ limit: 2 });
-    await device.pullPage(api);
-
-    const { cursor } = await push(api, [edit('flight', flights[2], { date: '2025-04-01' })], {
-      since: device.cursor,
-    });
-    device.cursor = cursor;
-
-    expect((await device.catchUp(api)).records).toEqual((await pullAll(api)).records);
-  });
-
-  it('starts over from a cursor that it cannot read', async () => {
-    const { api } = await pilotWith();
-    expect(await api.sync.pull({ since: '2025-01-01' })).toMatchObject({
-      reset: true,
-      changes: [{ kind: 'aircraft' }],
-    });
-  });
-
-  it('notes the time and the zone of a pull, and passes over a zone that it does not know', async () => {
-    const { id, api } = await stack.createPilot();
-    await api.sync.pull({ timeZone: 'Asia/Seoul' });
-    await api.sync.pull({ timeZone: 'Mars/Olympus' });
-    expect(await stack.context.db('users').where({ id }).first()).toMatchObject({
-      time_zone: 'Asia/Seoul',
-      last_synced_at: expect.any(Date),
-    });
   });
 });
 

@@ -9,6 +9,7 @@ export type PullWindow = { userId: string; after: number; upTo: number; sent: Cu
 
 function selectWindow(db: Knex, kind: RecordKind, { userId, after, upTo, sent }: PullWindow) {
   const records = selectOwned(db, userId, kind);
+  // There is one profile, so it is in the window unless it has just been sent.
   if (kind === 'profile') return records.whereRaw('?', [sent?.kind !== kind]);
 
   records.where('revision', '>', after).where('revision', '<=', upTo);
