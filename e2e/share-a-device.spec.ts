@@ -1,17 +1,14 @@
 import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
-import { readLogbook } from '@rotorbook/server/modules/logbook/logbook.service';
 
 import { answer, button, openApp, openTab, signInByCode } from './support/app';
 import { expect, test } from './support/fixtures';
-import { flightRows, logFlight } from './support/flights';
+import { flightRows, logFlight, onServer } from './support/flights';
 
 const hawk = anAircraft();
 const logbook = {
   aircraft: [hawk],
   flights: [aFlight({ aircraftId: hawk.id, notes: 'Synced note' })],
 };
-
-const flightsOf = async ({ context }, pilot) => (await readLogbook(context.db, pilot.id)).flights;
 
 test('an ended session leads to sign-in, and back with the queue intact', async ({
   page,
@@ -27,11 +24,11 @@ test('an ended session leads to sign-in, and back with the queue intact', async 
   await page.context().setOffline(false);
   await expect(button(page, 'Send code')).toBeVisible();
   await page.reload();
-  expect(await flightsOf(stack, pilot)).toHaveLength(1);
+  await onServer(stack, pilot).toHaveProperty('flights.length', 1);
 
   await signInByCode(page, stack, pilot.email);
   await expect(flightRows(page)).toHaveCount(2);
-  await expect.poll(() => flightsOf(stack, pilot)).toHaveLength(2);
+  await onServer(stack, pilot).toHaveProperty('flights.length', 2);
 });
 
 test('a second account sees nothing of the first, whose queue waits for it', async ({
@@ -65,6 +62,6 @@ test('a second account sees nothing of the first, whose queue waits for it', asy
 
   await signInByCode(page, stack, first.email);
   await expect(flightRows(page)).toHaveCount(2);
-  await expect.poll(() => flightsOf(stack, first)).toHaveLength(2);
-  expect(await flightsOf(stack, second)).toEqual([]);
+  await onServer(stack, first).toHaveProperty('flights.length', 2);
+  await onServer(stack, second).toHaveProperty('flights', []);
 });

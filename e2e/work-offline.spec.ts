@@ -4,13 +4,11 @@ import { formatDay } from '@rotorbook/domain';
 import { expectAccessible } from './support/accessibility';
 import { answer, appPath, button, daysFromToday, openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
-import { fillFlight, flightRows, logFlight, saveFlight } from './support/flights';
+import { fillFlight, flightRows, logFlight, onServer, saveFlight } from './support/flights';
 
 const hawk = anAircraft();
 const logbook = { aircraft: [hawk], flights: [aFlight({ aircraftId: hawk.id })] };
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
-
-const flightsOf = async (pilot) => (await pilot.api.reports.flightRecords()).flights;
 
 test('check 9: an offline edit shows 1 pending, and appears on the web after reconnecting', async ({
   page,
@@ -22,6 +20,7 @@ test('check 9: an offline edit shows 1 pending, and appears on the web after rec
   const web = await newDevice(DESKTOP);
   await web.clock.install();
   await openApp(web, pilot);
+  await expect(flightRows(web)).toHaveCount(1);
   await openApp(page, pilot);
   await expect(flightRows(page)).toHaveCount(1);
 
@@ -88,7 +87,7 @@ test('a flight dated by a fast clock is refused with the server’s message, and
   await fillFlight(page, { hours: {}, date: daysFromToday(0) });
   await saveFlight(page);
   await expect(page.getByText('1 change could not sync')).toBeHidden();
-  await expect.poll(() => flightsOf(pilot)).toMatchObject([{ date: daysFromToday(0) }, {}]);
+  await onServer(stack, pilot).toMatchObject({ flights: [{ date: daysFromToday(0) }, {}] });
 });
 
 test('two tabs share one queue, and either sends all of it', async ({ page, context, stack }) => {
@@ -110,7 +109,7 @@ test('two tabs share one queue, and either sends all of it', async ({ page, cont
 
   await other.close();
   await context.setOffline(false);
-  await expect.poll(() => flightsOf(pilot)).toHaveLength(3);
+  await onServer(stack, pilot).toHaveProperty('flights.length', 3);
 });
 
 test.describe('with the server in Seoul', () => {
@@ -118,7 +117,7 @@ test.describe('with the server in Seoul', () => {
   test.beforeEach(() => void (process.env.TZ = 'Asia/Seoul'));
   test.afterEach(() => void (process.env.TZ = homeZone));
 
-  test('a flight logged at 18:30 in Los Angeles keeps its date on a device there', async ({
+  test('a flight logged at 18:30 in Los Angeles keeps its date on a device in Seoul', async ({
     stack,
     newDevice,
   }) => {
@@ -133,7 +132,7 @@ test.describe('with the server in Seoul', () => {
     const losAngeles = await openIn('America/Los_Angeles');
     await expect(flightRows(losAngeles)).toHaveCount(1);
     await logFlight(losAngeles, { hours: { Day: '2.0' } });
-    await expect.poll(() => flightsOf(pilot)).toMatchObject([{ date: '2026-03-04' }, {}]);
+    await onServer(stack, pilot).toMatchObject({ flights: [{ date: '2026-03-04' }, {}] });
 
     for (const page of [losAngeles, await openIn('Asia/Seoul')]) {
       await expect(flightRows(page).filter({ hasText: '2.0' })).toHaveAccessibleName(

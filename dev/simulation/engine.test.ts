@@ -108,6 +108,15 @@ it('keeps a refused change with its message, and the good edit beneath it', asyn
   );
 });
 
+it('tries a refused change again at the next start', async () => {
+  const { app, open, pilot } = await onWire();
+  await app.save(editFlight({ date: '2199-01-01' }));
+  await app.sync();
+  vi.setSystemTime('2199-01-02');
+  await (await open()).sync();
+  expect(await flightsOf(pilot)).toMatchObject([{ date: '2199-01-01' }]);
+});
+
 it('takes a deleted tag off its flights at once, and leaves it on its rule', async () => {
   const { app } = await onWire();
   await app.save([{ kind: 'tag', fields: hoist, deleted: true }]);
