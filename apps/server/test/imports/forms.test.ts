@@ -1,3 +1,5 @@
+import { deflateSync } from 'node:zlib';
+
 import { formPdf } from '@rotorbook/dev/sample/forms';
 import { degrees, PDFDocument } from 'pdf-lib';
 import PdfKit from 'pdfkit';
@@ -158,6 +160,24 @@ async function memo(options) {
   return Buffer.concat(await pdf.toArray());
 }
 
+async function withOneByteChanged() {
+  const bytes = Buffer.from(await printed());
+  bytes[bytes.indexOf('endstream') - 200] ^= 1;
+  return bytes;
+}
+
+async function oversizedPage() {
+  const pdf = await PDFDocument.create();
+  pdf.addPage().node.addContentStream(
+    pdf.context.register(
+      pdf.context.stream(deflateSync(Buffer.alloc(101 * 2 ** 20), { level: 1 }), {
+        Filter: 'FlateDecode',
+      }),
+    ),
+  );
+  return pdf.save();
+}
+
 async function blankPages(count) {
   const pdf = await PDFDocument.create();
   for (let page = 0; page < count; page++) pdf.addPage();
@@ -175,6 +195,8 @@ test.each([
     'blank',
   ],
   ['a cut-off file', () => sample('form-filled.pdf').subarray(0, 300_000), 'cut off'],
+  ['a damaged page', withOneByteChanged, 'damaged'],
+  ['a page that unpacks past the cap', oversizedPage, 'more than 100 MB'],
   ['1,001 pages', () => blankPages(1001), '1,000 pages'],
 ])('%s is refused with its cause', async (_, make, cause) => {
   expect(await flightsOf(await make())).toContain(cause);

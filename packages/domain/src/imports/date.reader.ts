@@ -14,7 +14,7 @@ const TIME = /(T|,?\s+)\d{1,2}:\d\d.*$/;
 const EITHER_ORDER = /^(\d{1,2})([/. -]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 
 // A date cell that has lost its format shows the spreadsheet's count of days: 45933 is 3 Oct 2025.
-const DAY_NUMBER = /^(3[3-9]|[45]\d)\d{3}(\.\d+)?$/;
+const DAY_NUMBER = /^[345]\d{4}(\.\d+)?$/;
 const DAY_ZERO = '1899-12-30';
 
 /** Each spelling that needs no guess, with the positions of its year, month and day. */

@@ -9,6 +9,7 @@ export const IMPORT_LIMITS = {
 } as const;
 
 export const MAX_IMPORT_BYTES = IMPORT_LIMITS.megabytes * 2 ** 20;
+export const MAX_UNPACKED_BYTES = IMPORT_LIMITS.unpackedMegabytes * 2 ** 20;
 
 export const IMPORT_TOO_LARGE = `An import can be up to ${IMPORT_LIMITS.megabytes} MB in ${IMPORT_LIMITS.files} files. Split it and import each part.`;
 export const IMPORT_TOO_LONG =

@@ -101,7 +101,11 @@ export function tableEntries(
       problem,
     };
     if (!slicesOf) {
-      const whole = match.roles.map((_, column) => row.cells[column]).join('\n');
+      const whole = match.roles
+        .map((_, column) => row.cells[column])
+        .join('|')
+        .replace(/\s+/g, ' ')
+        .toLowerCase();
       entry.repeats = firstPlaces.get(whole);
       if (!entry.repeats) firstPlaces.set(whole, place);
     }

@@ -1,6 +1,4 @@
-import type { ImportFile } from '@rotorbook/client';
+import type { useFileDrop as useWebFileDrop } from './useFileDrop.web';
 
 /** Phones have nothing to drop files from. */
-export function useFileDrop(_onDrop: (files: ImportFile[]) => void) {
-  return { possible: false, hovering: false };
-}
+export const useFileDrop: typeof useWebFileDrop = () => ({ possible: false, hovering: false });

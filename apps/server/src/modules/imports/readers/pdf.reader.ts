@@ -4,6 +4,7 @@ import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legac
 import { filledBlocks } from './filledForm.reader';
 import { formEntries, type FormPage } from './formEntries';
 import { wordInBox, wordsOf } from './pageWords';
+import { checkPdf } from './pdfChecks';
 import { printedBlocks } from './printedForm.reader';
 import { UnreadableFile } from './unreadable';
 
@@ -46,10 +47,7 @@ async function readPage(page: PDFPageProxy): Promise<FormPage> {
 }
 
 export async function readPdf(name: string, bytes: Buffer): Promise<ImportSource[]> {
-  // pdf.js would read what is left of a cut-off file as if it were all.
-  if (bytes.lastIndexOf('%%EOF') <= bytes.lastIndexOf(' obj')) {
-    throw new UnreadableFile('This PDF is cut off before its end. Download or save it again.');
-  }
+  checkPdf(bytes);
   const loading = getDocument({
     data: new Uint8Array(bytes),
     verbosity: VerbosityLevel.ERRORS,

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, type ImportSource } from '@rotorbook/domain';
+import { IMPORT_LIMITS, MAX_UNPACKED_BYTES, type ImportSource } from '@rotorbook/domain';
 import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 
@@ -15,7 +15,7 @@ function withinUnpackedCap(bytes: Uint8Array): Uint8Array {
   const filter = ({ name, size, originalSize }: UnzipFileInfo) => {
     if (!/\.(xml|rels)$/.test(name)) return false;
     unpacked += Math.max(size, originalSize);
-    if (unpacked <= IMPORT_LIMITS.unpackedMegabytes * 2 ** 20) return true;
+    if (unpacked <= MAX_UNPACKED_BYTES) return true;
     throw new UnreadableFile(
       `This workbook unpacks to more than ${IMPORT_LIMITS.unpackedMegabytes} MB. Save the sheet of flights as CSV.`,
     );
