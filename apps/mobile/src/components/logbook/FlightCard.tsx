@@ -8,6 +8,7 @@ import {
 } from '@rotorbook/domain';
 import { View, type AccessibilityProps } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -55,9 +56,7 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
       <View style={styles.body}>
         <View style={styles.names}>
           <Text weight="bold">{model}</Text>
-          <Text variant="caption" tone="secondary">
-            {details.join(' · ')}
-          </Text>
+          <Caption>{details.join(' · ')}</Caption>
         </View>
         <View style={styles.pills}>
           {/* Keys by position let a reused row keep its pills. */}
@@ -65,11 +64,7 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
             <Pill key={index} {...pill} />
           ))}
         </View>
-        {excerpt ? (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {excerpt}
-          </Text>
-        ) : null}
+        <Caption numberOfLines={1}>{excerpt}</Caption>
       </View>
       <Text variant="number" maxFontSizeMultiplier={1.4}>
         {hours}

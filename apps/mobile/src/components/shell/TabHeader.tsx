@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -20,11 +21,7 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
         <Text variant="title" level={1}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption>{subtitle}</Caption>
       </Column>
       {actions}
     </Row>

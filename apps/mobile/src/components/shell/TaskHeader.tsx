@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -51,17 +52,9 @@ export function TaskHeader({
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            tone="secondary"
-            align="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption align="center" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {subtitle}
+        </Caption>
       </Column>
       <Row justify="flex-end" style={styles.side}>
         <Row

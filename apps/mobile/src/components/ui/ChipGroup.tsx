@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePaneWidth } from '@/hooks/usePane';
 import { TOUCH_TARGET } from '@/theme';
 
+import { Caption } from './Caption';
 import { Column } from './Column';
 import { Field, type FieldWords } from './Field';
 import { FieldError } from './FieldError';
 import { Row } from './Row';
-import { Text } from './Text';
 
 const INLINE_FROM = 340;
 const LABEL_WIDTH = 52;
@@ -37,9 +37,7 @@ export function ChipGroup({ children, inline, ...words }: ChipGroupProps) {
   return (
     <Row gap="xxs" align="flex-start">
       <View style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}>
-        <Text variant="caption" tone="secondary">
-          {words.label}
-        </Text>
+        <Caption>{words.label}</Caption>
       </View>
       <Column gap="xxs" grow>
         {chips}

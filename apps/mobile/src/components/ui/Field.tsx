@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Caption } from './Caption';
 import { Column } from './Column';
 import { FieldError } from './FieldError';
-import { Text } from './Text';
 
 export type FieldWords = { label: string; hint?: string; error?: string };
 
@@ -12,16 +12,10 @@ type FieldProps = FieldWords & { children: ReactNode; errorId?: string };
 export function Field({ label, hint, error, errorId, children }: FieldProps) {
   return (
     <Column gap="xxs">
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       {children}
       <FieldError id={errorId} message={error} />
-      {hint && !error ? (
-        <Text variant="caption" tone="secondary">
-          {hint}
-        </Text>
-      ) : null}
+      {!error && <Caption>{hint}</Caption>}
     </Column>
   );
 }

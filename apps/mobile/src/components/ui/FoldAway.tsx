@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { corners, space } from '@/theme';
 
+import { Caption } from './Caption';
 import { Card } from './Card';
 import { Column } from './Column';
 import { Icon } from './Icon';
@@ -34,11 +35,7 @@ export function FoldAway({
       <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.header}>
         <Column gap="none" grow>
           <Text weight="semibold">{title}</Text>
-          {summary && !open ? (
-            <Text variant="caption" tone="secondary">
-              {summary}
-            </Text>
-          ) : null}
+          {!open && <Caption>{summary}</Caption>}
         </Column>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
       </Tappable>

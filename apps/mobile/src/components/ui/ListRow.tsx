@@ -8,6 +8,7 @@ import {
 
 import { space, themed, useTheme, type Accent } from '@/theme';
 
+import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
@@ -59,11 +60,7 @@ export function ListRow({
           <Text weight="semibold" tone={destructive ? 'red' : 'primary'}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="secondary">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Caption>{subtitle}</Caption>
         </View>
         {value ? (
           <Text tone="secondary" style={styles.end}>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Action } from './action';
+import { Caption } from './Caption';
 import { Card } from './Card';
 import { Column } from './Column';
 import { SectionHeading } from './SectionHeading';
-import { Text } from './Text';
 
 type RowGroupProps = {
   children: ReactNode;
@@ -23,11 +23,7 @@ export function RowGroup({ children, title, note, action, footnote }: RowGroupPr
       <Card style={styles.card}>
         <View style={styles.rows}>{children}</View>
       </Card>
-      {footnote ? (
-        <Text variant="caption" tone="secondary">
-          {footnote}
-        </Text>
-      ) : null}
+      <Caption>{footnote}</Caption>
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/theme';
 
 import type { Action } from './action';
+import { Caption } from './Caption';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
@@ -20,11 +21,7 @@ export function SectionHeading({ title, note, action, style }: SectionHeadingPro
       <Text variant="heading" level={2}>
         {title}
       </Text>
-      {note ? (
-        <Text variant="caption" tone="secondary">
-          {note}
-        </Text>
-      ) : null}
+      <Caption>{note}</Caption>
       {action && <TextLink {...action} />}
     </View>
   );

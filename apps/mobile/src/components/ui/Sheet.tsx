@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { PaneWidthContext } from '@/hooks/usePane';
 import { space, themed } from '@/theme';
 
+import { Caption } from './Caption';
 import { Column } from './Column';
 import { Dialog, DIALOG_WIDTH } from './Dialog';
 import { FormScroll } from './FormScroll';
@@ -35,11 +36,7 @@ export function Sheet({ title, subtitle, visible = true, onClose, children, foot
             <Text variant="heading" level={2}>
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="secondary">
-                {subtitle}
-              </Text>
-            ) : null}
+            <Caption>{subtitle}</Caption>
           </Column>
           <IconButton
             icon="close"

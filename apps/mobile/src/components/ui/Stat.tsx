@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Caption } from './Caption';
 import { Text } from './Text';
 
 type StatProps = { label: string; value: string; note?: string; size?: 'regular' | 'small' };
@@ -8,17 +9,11 @@ type StatProps = { label: string; value: string; note?: string; size?: 'regular'
 export function Stat({ label, value, note, size = 'regular' }: StatProps) {
   return (
     <View>
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text variant={size === 'small' ? 'body' : 'number'} weight="bold" tabular>
         {value}
       </Text>
-      {note ? (
-        <Text variant="caption" tone="secondary">
-          {note}
-        </Text>
-      ) : null}
+      <Caption>{note}</Caption>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { fontFamily, themed, typeScale, type Tone } from '@/theme';
 
 export type TextVariant = keyof typeof typeScale;
 
-type TextProps = NativeTextProps & {
+export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   tone?: Tone;
   weight?: 'regular' | 'medium' | 'semibold' | 'bold';
