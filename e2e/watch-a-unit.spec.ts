@@ -5,15 +5,17 @@ import { seedUnits } from '@rotorbook/dev/sample/units';
 import { expectAccessible } from './support/accessibility';
 import { answer, button, daysFromToday } from './support/app';
 import { DESK, openConsole, openView, rowHeads, rowOf } from './support/console';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
+
+const test = base.extend({
+  manager: [
+    async ({ stack }, provide) => provide((await seedUnits(stack, daysFromToday(0))).manager),
+    { scope: 'worker' },
+  ],
+});
 
 test.use(DESK);
-
-let manager;
-test.beforeAll(async ({ stack }) => {
-  ({ manager } = await seedUnits(stack, daysFromToday(0)));
-});
-test.beforeEach(({ page, stack }) => openConsole(page, stack, manager));
+test.beforeEach(({ page, stack, manager }) => openConsole(page, stack, manager));
 
 const hero = (page) => page.getByRole('region', { name: 'Readiness' });
 
