@@ -117,6 +117,20 @@ it('tries a refused change again at the next start', async () => {
   expect(await flightsOf(pilot)).toMatchObject([{ date: '2199-01-01' }]);
 });
 
+it('keeps numbering its edits upward across a restart, while a refused one stays queued', async () => {
+  const { app, open, pilot } = await onWire();
+  await app.save([
+    { kind: 'flight', fields: aFlight({ aircraftId: hawk.id, date: '2199-01-01' }) },
+  ]);
+  for (const notes of ['one', 'two']) await app.save(editFlight({ notes }));
+  await app.sync();
+
+  const restarted = await open();
+  await restarted.save(editFlight({ notes: 'three' }));
+  await restarted.sync();
+  expect(await flightsOf(pilot)).toMatchObject([{ notes: 'three' }]);
+});
+
 it('takes a deleted tag off its flights at once, and leaves it on its rule', async () => {
   const { app } = await onWire();
   await app.save([{ kind: 'tag', fields: hoist, deleted: true }]);

@@ -55,7 +55,11 @@ export async function createFaultyDevice(surroundings: Surroundings, tabCount: n
     restart,
     signOutAndIn: () => restart(() => emptyFolder(cache)),
     damageCache: () =>
-      restart(async () => cache.set(random.pick(['index', ...(await cache.keys())]), '{"vers')),
+      restart(async () => {
+        const keys = await cache.keys();
+        const key = random.pick(['index', ...keys]);
+        if (keys.includes(key)) await cache.set(key, '{"vers');
+      }),
     setStorageFull(full: boolean): void {
       disk.usage.limit = full ? disk.usage.bytes + random.between(0, 1500) : roomyLimit;
     },

@@ -30,59 +30,70 @@ export function createOutbox(folder: KeyValueStorage, newKey: () => string) {
     return known?.length === 1 ? known : readStored<QueuedChange[]>(folder, key);
   }
 
-  return {
-    /** Oldest first. */
-    changes: (): QueuedChange[] => [...saves.values()].flat(),
+  /** Oldest first. */
+  const changes = (): QueuedChange[] => [...saves.values()].flat();
 
-    unreadable: () => unreadableKeys.length,
+  async function read(): Promise<void> {
+    const keys = [...(await folder.keys())].sort();
+    const found = await Promise.all(keys.map(readSave));
+    saves = new Map();
+    unreadableKeys = [];
+    keys.forEach((key, index) => {
+      const save = found[index];
+      if (save === 'unreadable') unreadableKeys.push(key);
+      else if (save) saves.set(key, save);
+    });
+    lastSequence = Math.max(lastSequence, parseInt(keys.at(-1) ?? '0', 10));
+  }
 
-    async read(): Promise<void> {
-      const keys = [...(await folder.keys())].sort();
-      const found = await Promise.all(keys.map(readSave));
-      saves = new Map();
-      unreadableKeys = [];
-      keys.forEach((key, index) => {
-        const save = found[index];
-        if (save === 'unreadable') unreadableKeys.push(key);
-        else if (save) saves.set(key, save);
-      });
-      lastSequence = Math.max(lastSequence, parseInt(keys.at(-1) ?? '0', 10));
-    },
+  /** Stores all of `news` or none. */
+  async function add(news: readonly NewChange[]): Promise<void> {
+    const place = { queueId: changes()[0]?.queueId ?? newKey(), sequence: ++lastSequence };
+    const save = news.map((change) => ({ ...change, ...place, changeId: newKey() }));
+    const text = toStoredText(save);
+    if (text.length > MAX_VALUE_LENGTH) {
+      throw new StorageFailure('That is too much to save at once. Nothing was changed.');
+    }
+    const key = `${String(place.sequence).padStart(SEQUENCE_DIGITS, '0')}-${newKey()}`;
+    await folder.set(key, text);
+    saves.set(key, save);
+  }
 
-    /** Stores all of `news` or none. */
-    async add(news: readonly NewChange[]): Promise<void> {
-      const [oldest] = saves.values();
-      const place = { queueId: oldest?.[0]?.queueId ?? newKey(), sequence: ++lastSequence };
-      const changes = news.map((change) => ({ ...change, ...place, changeId: newKey() }));
-      const text = toStoredText(changes);
-      if (text.length > MAX_VALUE_LENGTH) {
-        throw new StorageFailure('That is too much to save at once. Nothing was changed.');
+  /**
+   * The last key is the only record of how far the sequence has come, and the server takes a lower
+   * number for an older edit. So while earlier saves remain, an empty save holds its place.
+   */
+  async function remove(key: string): Promise<void> {
+    const others = [...saves.keys(), ...unreadableKeys].filter((other) => other !== key);
+    if (others.length > 0 && others.every((other) => other < key)) {
+      if (saves.get(key)?.length === 0) return;
+      await add([]);
+    }
+    await folder.remove(key);
+    saves.delete(key);
+    unreadableKeys = unreadableKeys.filter((other) => other !== key);
+  }
+
+  /**
+   * Keeps, replaces or (with null) drops each change. It goes oldest first, so that stopping
+   * halfway never uncovers an edit that a later one replaced.
+   */
+  async function revise(revised: (change: QueuedChange) => QueuedChange | null): Promise<void> {
+    for (const [key, before] of [...saves]) {
+      const after = before.flatMap((change) => revised(change) ?? []);
+      if (after.length === 0) {
+        await remove(key);
+      } else if (before.some((change, index) => change !== after[index])) {
+        await folder.set(key, toStoredText(after));
+        saves.set(key, after);
       }
-      const key = `${String(place.sequence).padStart(SEQUENCE_DIGITS, '0')}-${newKey()}`;
-      await folder.set(key, text);
-      saves.set(key, changes);
-    },
+    }
+  }
 
-    /**
-     * Keeps, replaces or (with null) drops each change. It goes oldest first, so that stopping
-     * halfway never uncovers an edit that a later one replaced.
-     */
-    async revise(revised: (change: QueuedChange) => QueuedChange | null): Promise<void> {
-      for (const [key, before] of saves) {
-        const after = before.flatMap((change) => revised(change) ?? []);
-        if (after.length === 0) {
-          await folder.remove(key);
-          saves.delete(key);
-        } else if (before.some((change, index) => change !== after[index])) {
-          await folder.set(key, toStoredText(after));
-          saves.set(key, after);
-        }
-      }
-    },
+  async function dropUnreadable(): Promise<void> {
+    for (const key of unreadableKeys) await remove(key);
+    await revise((change) => change);
+  }
 
-    async dropUnreadable(): Promise<void> {
-      await Promise.all(unreadableKeys.map((key) => folder.remove(key)));
-      unreadableKeys = [];
-    },
-  };
+  return { changes, unreadable: () => unreadableKeys.length, read, add, revise, dropUnreadable };
 }

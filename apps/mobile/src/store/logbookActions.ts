@@ -3,6 +3,7 @@ import type { KindedRecord, RecordKind, RecordOf } from '@rotorbook/domain';
 import type { Edit, FieldsOf } from '@/sync/edits';
 import { LIST_OF_KIND } from '@/sync/logbookView';
 import { lastByRecord } from '@/sync/recordLists';
+import type { RefusedChange } from '@/sync/sync.types';
 
 import { currentLogbook } from './logbookSession';
 import { useLogbook } from './logbookStore';
@@ -41,7 +42,7 @@ export async function pendingRecords(): Promise<KindedRecord[]> {
   return [...lastByRecord(await currentLogbook().engine.queuedChanges()).values()];
 }
 
-export async function discardRefused(change: KindedRecord): Promise<void> {
+export async function discardRefused(change: RefusedChange): Promise<void> {
   const { engine, schedule } = currentLogbook();
   await engine.discardRefused(change);
   schedule.prompt();

@@ -10,7 +10,7 @@ import { createPuller } from './pull';
 import { createPusher } from './push';
 import { recordKey } from './recordLists';
 import { createReplica } from './replica';
-import type { EngineOptions, SyncProblem } from './sync.types';
+import type { EngineOptions, RefusedChange, SyncProblem } from './sync.types';
 import { untilClosed } from './untilClosed';
 
 export type Engine = ReturnType<typeof startEngine>;
@@ -80,9 +80,14 @@ export function startEngine(given: EngineOptions) {
       return replica.queued();
     },
 
-    discardRefused: (refused: KindedRecord) =>
+    /** Earlier refused edits of the record go with it. Any other edit stays. */
+    discardRefused: (refused: RefusedChange) =>
       replica.reviseQueue((change) =>
-        change.refusal && recordKey(change) === recordKey(refused) ? null : change,
+        change.refusal &&
+        change.sequence <= refused.sequence &&
+        recordKey(change) === recordKey(refused)
+          ? null
+          : change,
       ),
 
     discardUnreadable: replica.dropUnreadable,

@@ -37,32 +37,33 @@ export function createReplica(options: EngineOptions, onChange: () => void) {
 
   const write = (step: () => Promise<void>) => inTurn(CANNOT_WRITE, step).finally(tabs.announce);
 
+  /** Reads what storage holds that memory does not: all at start-up, later another tab's writes. */
+  async function catchUp(): Promise<void> {
+    const readingOutbox = outbox.read();
+    const showNewest = () => readingOutbox.then(onChange, () => undefined);
+    await Promise.allSettled([readingOutbox, cache.read(showNewest)]);
+    await readingOutbox;
+  }
+
   return {
     copy: cache.copy,
     queued: outbox.changes,
     unreadable: outbox.unreadable,
     idle: () => lastStep,
 
-    /** Catches up with storage: at start-up, and after another tab has written. */
-    read: () =>
-      inTurn(CANNOT_READ, async () => {
-        const readingOutbox = outbox.read();
-        const showNewest = () => readingOutbox.then(onChange, () => undefined);
-        await Promise.allSettled([readingOutbox, cache.read(showNewest)]);
-        await readingOutbox;
-      }),
+    read: () => inTurn(CANNOT_READ, catchUp),
 
     enqueue: (records: readonly KindedRecord[]) =>
       write(async () => {
-        // This save must come after any that another tab has just made.
-        await outbox.read();
+        // This save must come after whatever another tab has just saved or synced.
+        await catchUp();
         const held = cache.copy().records;
         const queued = outbox.changes();
         await outbox.add(records.map((each) => ({ ...each, basedOn: baseOf(each, held, queued) })));
       }),
 
     reviseQueue: (revised: (change: QueuedChange) => QueuedChange | null) =>
-      write(() => outbox.revise(revised)),
+      write(() => catchUp().then(() => outbox.revise(revised))),
 
     dropUnreadable: () => write(outbox.dropUnreadable),
 
