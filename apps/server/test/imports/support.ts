@@ -21,7 +21,7 @@ export async function previewOf(content, crewMember) {
       today: '2026-03-15',
       latestDay: '2026-03-15',
     });
-    return JSON.parse(Buffer.from(preview));
+    return JSON.parse(Buffer.concat(preview));
   } catch (error) {
     if (error.name !== 'Refusal') throw error;
     return { refusal: error.message };

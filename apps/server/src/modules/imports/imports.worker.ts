@@ -5,6 +5,7 @@ import {
   IMPORT_TOO_LONG,
   openSource,
   previewImport,
+  type ImportPreview,
   type OpenedSource,
 } from '@rotorbook/domain';
 
@@ -13,17 +14,18 @@ import { headingsDigest } from './headings';
 import type { ParseJob } from './imports.types';
 import { readUpload } from './readers/upload.reader';
 
+const ROWS_PER_PART = 200;
+
 function refusePast(rows: number): void {
   if (rows > IMPORT_LIMITS.rows) throw new Refusal(413, 'too_large', IMPORT_TOO_LONG);
 }
 
-/** Gives the preview as the bytes of its JSON, which the main thread can pass on without a pause. */
-export default async function parseFiles({
+async function previewOf({
   files,
   matches,
   flightsJson,
   ...context
-}: ParseJob): Promise<Uint8Array> {
+}: ParseJob): Promise<ImportPreview> {
   const matchFor = (headings: string[]) => matches.get(headingsDigest(headings));
   const opened: OpenedSource[] = [];
   for (const file of files) {
@@ -45,5 +47,17 @@ export default async function parseFiles({
     newId: randomUUID,
   });
   refusePast(preview.rows.length);
-  return new TextEncoder().encode(JSON.stringify(preview));
+  return preview;
+}
+
+/** The preview's JSON in parts, so that neither thread ever holds it as one long string. */
+export default async function parseFiles(job: ParseJob): Promise<Uint8Array[]> {
+  const { rows, ...rest } = await previewOf(job);
+  const encoder = new TextEncoder();
+  const parts = [encoder.encode(`${JSON.stringify(rest).slice(0, -1)},"rows":[`)];
+  for (let start = 0; start < rows.length; start += ROWS_PER_PART) {
+    const listed = JSON.stringify(rows.slice(start, start + ROWS_PER_PART)).slice(1, -1);
+    parts.push(encoder.encode(start > 0 ? `,${listed}` : listed));
+  }
+  return [...parts, encoder.encode(']}')];
 }

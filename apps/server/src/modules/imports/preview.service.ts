@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { latestDayOnEarth } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
@@ -18,7 +20,7 @@ export async function previewFiles(
   context: ServerContext,
   user: User,
   request: ParseRequest,
-): Promise<Buffer> {
+): Promise<Readable> {
   const { db, workers, now } = context;
   const { remembered, ...saved } = await inSnapshot(db, async (snapshot) => ({
     revision: await findRevision(snapshot, user.id),
@@ -39,5 +41,5 @@ export async function previewFiles(
     matches: new Map([...remembered, ...chosen]),
   });
   await saveColumnMatches(db, user.id, chosen, now());
-  return Buffer.from(preview.buffer);
+  return Readable.from(preview, { objectMode: false });
 }
