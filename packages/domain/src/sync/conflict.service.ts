@@ -4,6 +4,9 @@ import type { SentChange } from './sync.validation';
 /** Clocks that agree this closely are taken for one clock seen through different delays. */
 const SAME_CLOCK_MS = 30_000;
 
+/** Reviving an aircraft and merging it each add a millisecond, and neither is anyone's edit. */
+const TIDYING_MS = 2;
+
 /** The device that sent a push, and the moment of sending by its clock and by the server's. */
 export type Sender = { deviceId: string; sentAt: number; now: number };
 
@@ -42,7 +45,12 @@ export function isLastWrite({ change, timing, heldAt, history, now }: Contest): 
       (change.sequence !== undefined || Math.abs(skewOf(past) - skewOf(timing)) < SAME_CLOCK_MS),
   );
   if (ownEdits.some((own) => own.sequence > timing.sequence)) return false;
-  if (ownEdits.some((own) => own.outcome === 'applied' && own.madeAt === heldAt)) return true;
-  if (change.basedOn && Date.parse(change.basedOn) === heldAt) return true;
+
+  const isHeld = (version: number) =>
+    version <= heldAt &&
+    version >= heldAt - TIDYING_MS &&
+    !history.some(({ outcome, madeAt }) => outcome === 'applied' && madeAt > version);
+  if (ownEdits.some((own) => own.outcome === 'applied' && isHeld(own.madeAt))) return true;
+  if (change.basedOn && isHeld(Date.parse(change.basedOn))) return true;
   return timing.madeAt >= Math.min(heldAt, now);
 }

@@ -142,6 +142,15 @@ describe('aircraft and tags', () => {
     expect(server.get(rule)).toMatchObject({ aircraftIds: [hawk.id], tagId: hoist.id });
   });
 
+  it('take a rename made before their merge was heard of, whatever the clock', () => {
+    const server = aServer();
+    const twin = aTag({ updatedAt: at(0) });
+    server.push([change('tag', twin, { sequence: 1 })], { deviceId: 'phone' });
+    const renamed = { ...twin, name: 'Winch', updatedAt: at(-DAY) };
+    server.push([change('tag', renamed, { sequence: 2 })], { now: 60, deviceId: 'phone' });
+    expect(server.get(twin)).toMatchObject({ name: 'Winch', deleted: false });
+  });
+
   it('merge again when a merge is offered back', () => {
     const server = aServer();
     const winch = aTag({ name: 'Winch' });
