@@ -1,1 +1,2 @@
 export * from './account.validation';
+export * from './signIn.format';

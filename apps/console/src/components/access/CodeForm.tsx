@@ -1,63 +1,62 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { codeCheckSchema } from '@rotorbook/domain';
+import { describeResend, readTypedCode } from '@rotorbook/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { api } from '../../services/api';
 import { sessionToken } from '../../services/storedValue';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
 import styles from './Doorway.module.css';
-
-const RESEND_SECONDS = 30;
 
 type Props = { email: string; onBack: () => void };
 
 export function CodeForm({ email, onBack }: Props) {
-  const form = useForm({
-    resolver: zodResolver(codeCheckSchema),
-    defaultValues: { email, code: '' },
-  });
-  const [wait, setWait] = useState(RESEND_SECONDS);
-  const onError = ({ message }: Error) => form.setError('code', { message }, { shouldFocus: true });
+  const [code, setCode] = useState('');
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  const { label, waiting } = describeResend(sentAt, now);
 
   const verify = useMutation({
-    mutationFn: (code: string) => api.account.verifyCode(email, code),
+    mutationFn: (digits: string) => api.account.verifyCode(email, digits),
     onSuccess: ({ token }) => sessionToken.set(token),
-    onError,
   });
   const resend = useMutation({
     mutationFn: () => api.account.requestCode(email),
     onSuccess() {
-      form.reset();
-      setWait(RESEND_SECONDS);
+      verify.reset();
+      setCode('');
+      setSentAt(Date.now());
     },
-    onError,
   });
 
   useEffect(() => {
-    const timer = setInterval(() => setWait((seconds) => Math.max(0, seconds - 1)), 1000);
+    const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
 
-  const submit = form.handleSubmit(({ code }) => verify.mutate(code));
-  const submitWhenWhole = () => codeCheckSchema.safeParse(form.getValues()).success && submit();
+  function take(text: string) {
+    const typed = readTypedCode(text);
+    setCode(typed.code);
+    if (typed.isWhole && typed.code !== code) verify.mutate(typed.code);
+  }
 
   return (
-    <form noValidate onSubmit={submit}>
-      <Field
-        label="Six-digit code"
-        hint={`Sent to ${email}`}
-        error={form.formState.errors.code?.message}
-      >
+    <form
+      onSubmit={(event) => {
+        event.preventDefault();
+        verify.mutate(code);
+      }}
+    >
+      <Field label="Six-digit code" hint={`Sent to ${email}`} error={verify.error?.message}>
         {(control) => (
           <input
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
             {...control}
-            {...form.register('code', { onChange: submitWhenWhole })}
+            value={code}
+            onChange={(event) => take(event.target.value)}
           />
         )}
       </Field>
@@ -66,17 +65,18 @@ export function CodeForm({ email, onBack }: Props) {
       </Button>
       <div className={styles.links}>
         <Button variant="quiet" onClick={onBack}>
-          Change e-mail
+          Use another address
         </Button>
         <Button
           variant="quiet"
-          disabled={wait > 0}
+          disabled={waiting}
           busy={resend.isPending}
           onClick={() => resend.mutate()}
         >
-          {wait > 0 ? `Resend in ${wait} s` : 'Resend code'}
+          {label}
         </Button>
       </div>
+      {resend.error && <Notice variant="failure">{resend.error.message}</Notice>}
     </form>
   );
 }

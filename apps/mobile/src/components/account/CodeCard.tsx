@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { readTypedCode } from '@rotorbook/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,30 +8,25 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useApi } from '@/hooks/useServices';
 import { signIn } from '@/store/sessionActions';
 import { space, typeScale } from '@/theme';
 
 import { ResendLink } from './ResendLink';
 
-const CODE_LENGTH = 6;
-
 type CodeCardProps = { email: string; onBack: () => void };
 
 export function CodeCard({ email, onBack }: CodeCardProps) {
   const api = useApi();
   const [code, setCode] = useState('');
-  const checking = useMutation({ mutationFn: (digits: string) => signIn(api, email, digits) });
+  const { attempt, busy, failure } = useAttempt();
+  const check = (digits: string) => attempt(() => signIn(api, email, digits));
 
-  function check(digits: string) {
-    if (!checking.isPending) checking.mutate(digits);
-  }
-
-  // A pasted code may come with spaces, or with the rest of its line.
   function take(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
-    setCode(digits);
-    if (digits.length === CODE_LENGTH && digits !== code) check(digits);
+    const typed = readTypedCode(text);
+    setCode(typed.code);
+    if (typed.isWhole && typed.code !== code) check(typed.code);
   }
 
   return (
@@ -42,7 +37,7 @@ export function CodeCard({ email, onBack }: CodeCardProps) {
       <TextField
         label="Code"
         value={code}
-        error={checking.error?.message}
+        error={failure}
         onChangeText={take}
         onSubmitEditing={() => check(code)}
         inputMode="numeric"
@@ -51,7 +46,7 @@ export function CodeCard({ email, onBack }: CodeCardProps) {
         selectTextOnFocus
         style={styles.code}
       />
-      <Button label="Sign in" busy={checking.isPending} onPress={() => check(code)} />
+      <Button label="Sign in" busy={busy} onPress={() => check(code)} />
       <Row justify="space-between" gap="lg" wrap style={styles.links}>
         <TextLink label="Use another address" onPress={onBack} />
         <ResendLink email={email} />

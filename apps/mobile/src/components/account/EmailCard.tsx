@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@rotorbook/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useApi } from '@/hooks/useServices';
 
 type EmailCardProps = { email: string; sessionEnded: boolean; onSent: (email: string) => void };
@@ -18,13 +18,12 @@ export function EmailCard({ email, sessionEnded, onSent }: EmailCardProps) {
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
   });
-  const sending = useMutation({
-    mutationFn: api.account.requestCode,
-    onSuccess: (_reply, sentTo) => onSent(sentTo),
+  const { attempt, ...sending } = useAttempt();
+  const send = handleSubmit(async (typed) => {
+    await api.account.requestCode(typed.email);
+    onSent(typed.email);
   });
-  const submit = handleSubmit((values) => {
-    if (!sending.isPending) sending.mutate(values.email);
-  });
+  const submit = () => attempt(send);
 
   return (
     <Card title="Sign in">
@@ -48,10 +47,9 @@ export function EmailCard({ email, sessionEnded, onSent }: EmailCardProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
-      {sending.error && <Notice tone="red" message={sending.error.message} />}
-      <Button label="Send code" busy={sending.isPending} onPress={submit} />
+      <SubmitButton label="Send code" {...sending} onPress={submit} />
     </Card>
   );
 }

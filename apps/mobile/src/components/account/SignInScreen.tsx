@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Column } from '@/components/ui/Column';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/store/sessionStore';
 import { space } from '@/theme';
@@ -36,9 +37,7 @@ export function SignInScreen() {
           onSent={(sentTo) => setStep({ email: sentTo, codeSent: true })}
         />
       )}
-      <Text variant="caption" tone="secondary" align="center">
-        The personal logbook for Army aviators
-      </Text>
+      <Caption align="center">The personal logbook for Army aviators</Caption>
     </GateScreen>
   );
 }

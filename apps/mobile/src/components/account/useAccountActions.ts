@@ -1,13 +1,12 @@
 import type { Api } from '@rotorbook/client';
 import { lastManagerWarning } from '@rotorbook/domain';
-import { useMutation } from '@tanstack/react-query';
 
+import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useServices';
 import { confirm, type Question } from '@/store/confirmStore';
 import { deleteAccount, signOut, signOutEverywhere } from '@/store/sessionActions';
 import { useEntitlement } from '@/store/sessionStore';
 import { useSyncState } from '@/store/syncStore';
-import { showToast } from '@/store/toastStore';
 
 import {
   deleteAccountQuestion,
@@ -20,13 +19,9 @@ function useAfterAsking(
   act: (api: Api) => Promise<void>,
 ) {
   const api = useApi();
-  const { isPending, mutate } = useMutation({
-    async mutationFn() {
-      if (await confirm(await questionOf(api))) await act(api);
-    },
-    onError: (error) => showToast(error.message, { failed: true }),
+  return useAction(async () => {
+    if (await confirm(await questionOf(api))) await act(api);
   });
-  return { busy: isPending, onPress: () => mutate() };
 }
 
 /** The ways to leave, each as the props of its row. */
