@@ -23,7 +23,8 @@ function SignedIn({ children }: Props) {
     );
   }
   const { user, entitlement, serverTime } = account.data;
-  return hasAccess(entitlement, new Date(serverTime)) ? children : <Subscribe email={user.email} />;
+  if (hasAccess(entitlement, new Date(serverTime))) return children;
+  return <Subscribe email={user.email} lapsed={entitlement !== null} />;
 }
 
 /** Stands in for any view until there is a session with access, and leaves the address as it is. */

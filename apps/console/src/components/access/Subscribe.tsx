@@ -5,11 +5,12 @@ import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Doorway } from './Doorway';
 import styles from './Doorway.module.css';
+import { ManageSubscription } from './ManageSubscription';
 import { PlanForm } from './PlanForm';
 
-type Props = { email: string };
+type Props = { email: string; lapsed: boolean };
 
-export function Subscribe({ email }: Props) {
+export function Subscribe({ email, lapsed }: Props) {
   const plans = useQuery({
     queryKey: ['plans'],
     queryFn: () => api.billing.plans(navigator.language),
@@ -26,6 +27,7 @@ export function Subscribe({ email }: Props) {
           Signed in as {email}. Without a plan, you can still leave a unit or delete your account in
           the Rotorbook app.
         </p>
+        {lapsed && <ManageSubscription />}
         <Button variant="quiet" onClick={signOut}>
           Sign out
         </Button>

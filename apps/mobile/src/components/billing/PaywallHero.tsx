@@ -1,4 +1,5 @@
 import { Column } from '@/components/ui/Column';
+import { Grid } from '@/components/ui/Grid';
 import { Hero } from '@/components/ui/Hero';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -26,14 +27,14 @@ export function PaywallHero({ lapsed }: PaywallHeroProps) {
             : 'One subscription for phone, tablet and web.'}
         </Text>
       </Column>
-      <Column gap="xs">
+      <Grid minCellWidth={340}>
         {FEATURES.map(([icon, feature]) => (
           <Row key={icon} gap="sm">
             <Icon name={icon} tone="action" />
             <Text weight="medium">{feature}</Text>
           </Row>
         ))}
-      </Column>
+      </Grid>
     </Hero>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { useBilling } from '@/hooks/useServices';
 
 import { PlanOption } from './PlanOption';
@@ -57,9 +57,7 @@ export function PlanChoice({ buying, onBuy }: PlanChoiceProps) {
           />
         ))}
       </Column>
-      <Text variant="caption" tone="secondary">
-        {renewalTerms(chosen)}
-      </Text>
+      <Caption>{renewalTerms(chosen)}</Caption>
       <Button label="Subscribe" busy={buying} onPress={() => onBuy(chosen.id)} />
     </>
   );

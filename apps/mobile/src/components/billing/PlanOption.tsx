@@ -1,10 +1,10 @@
 import { PLAN_LABELS, PLAN_UNITS, type Plan } from '@rotorbook/domain';
 
 import { CheckMark } from '@/components/ui/CheckMark';
-import { Column } from '@/components/ui/Column';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { corners, space, themed, useTheme } from '@/theme';
 
@@ -36,14 +36,12 @@ export function PlanOption({ plan, savingPercent, chosen, onPress }: PlanOptionP
             />
           )}
         </Row>
-        <Column gap="none" align="flex-end">
+        <Row gap="xxs" align="baseline" wrap>
           <Text variant="heading" tabular>
             {plan.localizedPrice}
           </Text>
-          <Text variant="caption" tone="secondary">
-            a {PLAN_UNITS[plan.period]}
-          </Text>
-        </Column>
+          <Caption>a {PLAN_UNITS[plan.period]}</Caption>
+        </Row>
       </Row>
     </Tappable>
   );
@@ -53,7 +51,8 @@ const useStyles = themed(({ colors }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
+    minHeight: 64,
     padding: space.sm,
     borderWidth: 2,
     borderColor: colors.hairline,

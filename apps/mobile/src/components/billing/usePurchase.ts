@@ -1,8 +1,8 @@
 import { CHECKOUT_MESSAGES, checkoutOutcomeOf, NO_SUBSCRIPTION_FOUND } from '@rotorbook/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAttempt } from '@/hooks/useAttempt';
 import { useBilling } from '@/hooks/useServices';
 import { checkAccess } from '@/store/accessActions';
 
@@ -10,29 +10,34 @@ import { checkAccess } from '@/store/accessActions';
 export function usePurchase() {
   const billing = useBilling();
   const returnedWith = checkoutOutcomeOf(useLocalSearchParams().checkout);
+  const [message, setMessage] = useState('');
+  const buying = useAttempt();
+  const asking = useAttempt();
 
-  const { mutate: askStore, ...asking } = useMutation({
-    mutationFn: async (messageIfNone: string) =>
-      (await checkAccess(billing.restore)) ? null : messageIfNone,
-  });
-  const buying = useMutation({
-    mutationFn: billing.purchase,
-    onMutate: asking.reset,
-    onSuccess: (outcome) => outcome && askStore(CHECKOUT_MESSAGES[outcome]),
-  });
-
-  useEffect(() => {
-    if (returnedWith) askStore(CHECKOUT_MESSAGES[returnedWith]);
-  }, [returnedWith, askStore]);
-
-  return {
-    message: (buying.error ?? asking.error)?.message ?? asking.data,
-    buying: buying.isPending,
-    restoring: asking.isPending,
-    buy: buying.mutate,
-    restore() {
-      buying.reset();
-      askStore(NO_SUBSCRIPTION_FOUND);
-    },
+  const explained = (work: () => Promise<void>) => () => {
+    setMessage('');
+    return work().catch((error: Error) => setMessage(error.message));
   };
+  const askStore = (messageIfNone: string) =>
+    asking.attempt(
+      explained(async () => {
+        if (!(await checkAccess(billing.restore))) setMessage(messageIfNone);
+      }),
+    );
+  const buy = (planId: string) =>
+    buying.attempt(
+      explained(async () => {
+        const outcome = await billing.purchase(planId);
+        if (outcome) askStore(CHECKOUT_MESSAGES[outcome]);
+      }),
+    );
+
+  // In a browser, checkout takes over the tab and comes back with its outcome in the address.
+  const onReturn = useEffectEvent(askStore);
+  useEffect(() => {
+    if (returnedWith) onReturn(CHECKOUT_MESSAGES[returnedWith]);
+  }, [returnedWith]);
+
+  const restore = () => askStore(NO_SUBSCRIPTION_FOUND);
+  return { message, buying: buying.busy, restoring: asking.busy, buy, restore };
 }

@@ -3,7 +3,7 @@ import { countOf } from '@rotorbook/domain';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { toastFailure, useAttempt } from '@/hooks/useAttempt';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { syncNow } from '@/store/logbookActions';
 import { useSyncState } from '@/store/syncStore';
@@ -26,10 +26,8 @@ function standingOf(state: SyncState): { title: string; icon: IconName } {
 export function SyncGroup() {
   const state = useSyncState();
   const today = useToday();
-  const { attempt, busy } = useAttempt();
+  const sync = useAction(() => syncNow().then(() => showToast('Synced')));
   const { lastSyncedAt } = state;
-
-  const sync = () => attempt(() => syncNow().then(() => showToast('Synced'), toastFailure));
 
   return (
     <RowGroup title="Sync">
@@ -41,7 +39,7 @@ export function SyncGroup() {
             : 'Your logbook is still loading'
         }
       />
-      <ListRow title="Sync now" icon="sync-outline" chevron={false} busy={busy} onPress={sync} />
+      <ListRow title="Sync now" icon="sync-outline" chevron={false} {...sync} />
     </RowGroup>
   );
 }
