@@ -1,6 +1,6 @@
 export * from './dashboard.service';
 export * from './evidence.service';
-export { isBehindPace, lastClosedPeriod } from './minimum.service';
+export { lastClosedPeriod } from './minimum.service';
 export {
   formatDaysLeft,
   formatLastFlown,
@@ -16,4 +16,4 @@ export * from './readiness.types';
 export * from './reminder.service';
 export * from './renewal.service';
 export { flightsDuring, tenthsToward } from './scope.service';
-export { countStatuses, mostUrgentFirst, worstStatus } from './status.service';
+export { countStatuses, worstStatus } from './status.service';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Spread } from '@/components/ui/Spread';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
@@ -20,9 +21,9 @@ export function CurrencyCard({ group: { title, lastFlownOn, items } }: CurrencyC
           <Text variant="heading" level={3}>
             {title}
           </Text>
-          <Text variant="caption" tone="secondary">
+          <Caption>
             {items[0]?.standing !== 'loading' && formatLastFlown(lastFlownOn, today)}
-          </Text>
+          </Caption>
         </Spread>
         {items.map((item) => (
           <RuleRow key={item.rule.id} item={item} />

@@ -1,6 +1,7 @@
 import {
   currencyByAircraft,
   RULE_KIND_LABELS,
+  STATUS_LABELS,
   untrackedAircraft,
   type Readiness,
 } from '@rotorbook/domain';
@@ -38,7 +39,7 @@ export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps)
               key={id}
               title={designation}
               subtitle="Add its currency"
-              trailing={<StatusBadge status="grey" label="Not set up" />}
+              trailing={<StatusBadge status="grey" label={STATUS_LABELS.grey} />}
               onPress={() => newRule('aircraft_currency', id)}
             />
           ))}

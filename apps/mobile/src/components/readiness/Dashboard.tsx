@@ -1,7 +1,6 @@
 import { minimumsOf, type Readiness } from '@rotorbook/domain';
 
 import { SideBySide } from '@/components/ui/SideBySide';
-import { useHasColumns, useIsWide } from '@/hooks/usePane';
 
 import { CurrencySection } from './CurrencySection';
 import { ItemsSection } from './ItemsSection';
@@ -11,31 +10,22 @@ import { NextUpHero } from './NextUpHero';
 type DashboardProps = { readiness: Readiness; onCheckDay: () => void };
 
 export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
-  const hasColumns = useHasColumns();
-  const isWide = useIsWide();
   const minimums = minimumsOf(readiness);
   const mostUrgent = readiness.items.find(({ rule }) => rule.kind !== 'semiannual_min');
-  // In one column, an overdue physical must not hide below a screenful of green.
+  // An overdue physical must not hide below a screenful of green.
   const itemsLead =
     mostUrgent?.rule.kind === 'readiness_item' && ['red', 'amber'].includes(mostUrgent.status);
-  const items = <ItemsSection readiness={readiness} />;
-  // In a wide window they keep their place, and the keyboard's focus, when a detail opens beside.
-  const itemsFirst = isWide || hasColumns || itemsLead;
+  const currency = <CurrencySection key="currency" readiness={readiness} onCheckDay={onCheckDay} />;
+  const items = <ItemsSection key="items" readiness={readiness} />;
 
   return (
-    <SideBySide>
-      <>
-        {minimums.length > 0 ? (
-          <MinimumsHero minimums={minimums} />
-        ) : (
-          mostUrgent && <NextUpHero item={mostUrgent} />
-        )}
-        {itemsFirst && items}
-      </>
-      <>
-        <CurrencySection readiness={readiness} onCheckDay={onCheckDay} />
-        {!itemsFirst && items}
-      </>
-    </SideBySide>
+    <>
+      {minimums.length > 0 ? (
+        <MinimumsHero minimums={minimums} />
+      ) : (
+        mostUrgent && <NextUpHero item={mostUrgent} />
+      )}
+      <SideBySide>{itemsLead ? [items, currency] : [currency, items]}</SideBySide>
+    </>
   );
 }

@@ -56,12 +56,13 @@ export function LogbookHero() {
   const minimum = leadingMinimum(readiness);
   if (minimum?.period) {
     const { rule, period, status, missedPeriod, title } = minimum;
+    const unit = ruleUnit(rule, logbook);
     return (
       <Hero
         {...frame}
         eyebrow={`This ${rule.span === 'year' ? 'year' : 'period'} · ends ${formatDay(period.end, period.end)}`}
         figure={formatHours(period.loggedTenths)}
-        unit={`of ${formatHours(period.minTenths)} ${ruleUnit(rule, logbook)}`}
+        unit={period.minTenths > 0 ? `of ${formatHours(period.minTenths)} ${unit}` : unit}
       >
         <PeriodMeter label={title} progress={period} status={missedPeriod ? undefined : status} />
       </Hero>

@@ -9,8 +9,10 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
 import { Spread } from '@/components/ui/Spread';
 import { Tappable } from '@/components/ui/Tappable';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { corners, space, TOUCH_TARGET } from '@/theme';
 
@@ -45,12 +47,10 @@ export function MinimumRow({ item }: MinimumRowProps) {
         <Text weight="bold" style={styles.name}>
           {ruleShortName({ ...rule, name: title })}
         </Text>
-        {met && (
-          <Text variant="caption" tone="secondary" tabular>
-            {formatProgress(met)}
-          </Text>
-        )}
-        <StatusLine status={status} label={statusWord} />
+        <Row wrap>
+          {met && <Caption tabular>{formatProgress(met)}</Caption>}
+          <StatusLine status={status} label={statusWord} />
+        </Row>
       </Spread>
       <Column gap="xs">
         {met && <PeriodMeter label={title} progress={met} status={status} />}
@@ -77,7 +77,6 @@ export function MinimumRow({ item }: MinimumRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    justifyContent: 'center',
     gap: space.xxs,
     minHeight: TOUCH_TARGET,
     marginHorizontal: -space.xs,

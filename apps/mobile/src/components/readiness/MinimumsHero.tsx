@@ -1,6 +1,5 @@
 import { formatDaysLeft, formatRange, type AssessedRule } from '@rotorbook/domain';
 import { router } from 'expo-router';
-import { Fragment } from 'react';
 
 import type { Action } from '@/components/ui/action';
 import { Divider } from '@/components/ui/Divider';
@@ -8,7 +7,7 @@ import { Hero } from '@/components/ui/Hero';
 import { Spread } from '@/components/ui/Spread';
 import { Text } from '@/components/ui/Text';
 
-import { MinimumRow } from './MinimumRow';
+import { MinimumList } from './MinimumList';
 
 const SET_BIRTH_MONTH: Action = {
   label: 'Set birth month',
@@ -23,6 +22,7 @@ export function MinimumsHero({ minimums }: MinimumsHeroProps) {
   const dated = minimums.filter(({ period }) => period !== null);
   const [first] = dated;
   const firstYearly = dated.find(({ rule }) => rule.span !== first?.rule.span);
+  const yearly = minimums.filter(({ rule }) => rule.span === firstYearly?.rule.span);
   const needsBirthMonth = minimums.some(({ standing }) => standing === 'no_birth_month');
 
   return (
@@ -34,20 +34,17 @@ export function MinimumsHero({ minimums }: MinimumsHeroProps) {
       actions={needsBirthMonth ? [SET_BIRTH_MONTH] : undefined}
     >
       {needsBirthMonth && <Text tone="secondary">Your birth month sets its dates.</Text>}
-      {minimums.map((item) => (
-        <Fragment key={item.rule.id}>
-          {item === firstYearly && item.period && (
-            <>
-              <Divider />
-              <Spread>
-                <Text variant="badge">Year · {formatRange(item.period)}</Text>
-                <Text variant="badge">{formatDaysLeft(item.daysLeft ?? 0)}</Text>
-              </Spread>
-            </>
-          )}
-          <MinimumRow item={item} />
-        </Fragment>
-      ))}
+      <MinimumList minimums={minimums.filter((item) => !yearly.includes(item))} />
+      {firstYearly?.period && (
+        <>
+          <Divider />
+          <Spread>
+            <Text variant="badge">Year · {formatRange(firstYearly.period)}</Text>
+            <Text variant="badge">{formatDaysLeft(firstYearly.daysLeft ?? 0)}</Text>
+          </Spread>
+          <MinimumList minimums={yearly} />
+        </>
+      )}
     </Hero>
   );
 }
