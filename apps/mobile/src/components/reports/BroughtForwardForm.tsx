@@ -10,7 +10,7 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
@@ -65,10 +65,10 @@ export function BroughtForwardForm({ editing }: BroughtForwardFormProps) {
         title="Hours brought forward"
         dock={<BroughtForwardDock {...progress} onSave={submit} />}
       >
-        <Text variant="caption" tone="secondary">
+        <Caption>
           Enter one aircraft’s totals from your DA 759. They count in career totals only, never
           toward currency or minimums.
-        </Text>
+        </Caption>
         <BroughtForwardSource ownAircraftId={editing?.aircraftId} />
         <BroughtForwardHours onSubmit={submit} />
         {editing && (

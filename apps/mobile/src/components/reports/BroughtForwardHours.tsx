@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { FoldAway } from '@/components/ui/FoldAway';
 import { Grid } from '@/components/ui/Grid';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { useLogbook } from '@/store/logbookStore';
 
 import { TotalField } from './TotalField';
@@ -61,10 +61,10 @@ export function BroughtForwardHours({ onSubmit }: BroughtForwardHoursProps) {
         startsOpen={[combat, danger, ...duties.map((duty) => duty.tenths)].some(Boolean)}
         forceOpen={Boolean(errors.duties ?? errors.combatTenths ?? errors.imminentDangerTenths)}
       >
-        <Text variant="caption" tone="secondary">
+        <Caption>
           What you leave blank is taken from your logged flights up to that date. The rest shows as
           “Not itemized”.
-        </Text>
+        </Caption>
         <FieldError message={errors.duties?.root?.message ?? errors.duties?.message} />
         <Grid>
           {duties.map(({ dutyPosition }, index) => (

@@ -49,12 +49,13 @@ export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProp
         hint={coveredFlightsWords(covered) || 'The last day that your DA 759 covers'}
         max={today}
       />
-      <NewAircraftSheet
-        visible={adding}
-        offersCurrency={false}
-        onClose={() => setAdding(false)}
-        onCreated={({ id }) => aircraft.field.onChange(id)}
-      />
+      {adding && (
+        <NewAircraftSheet
+          offersCurrency={false}
+          onClose={() => setAdding(false)}
+          onCreated={({ id }) => aircraft.field.onChange(id)}
+        />
+      )}
     </Card>
   );
 }

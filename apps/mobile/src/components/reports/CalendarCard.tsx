@@ -12,7 +12,7 @@ import {
 
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 
 import { MiniMonth } from './MiniMonth';
 import { MonthCalendar } from './MonthCalendar';
@@ -45,9 +45,9 @@ export function CalendarCard({ flights, range, onOpenMonth }: CalendarCardProps)
         </Grid>
       )}
       {shown !== range && (
-        <Text variant="caption" tone="secondary">
+        <Caption>
           Showing {formatMonth(shown.start)} to {formatMonth(shown.end)}, the latest months flown.
-        </Text>
+        </Caption>
       )}
     </Card>
   );

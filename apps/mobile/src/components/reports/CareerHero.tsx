@@ -12,7 +12,7 @@ import { Hero } from '@/components/ui/Hero';
 import { Row } from '@/components/ui/Row';
 import { Stat } from '@/components/ui/Stat';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { corners, space, TOUCH_TARGET } from '@/theme';
 
 import { useOpenFigure } from './useOpenFigure';
@@ -44,9 +44,7 @@ export function CareerHero({ career, onGenerate }: CareerHeroProps) {
       eyebrow="Career"
       corner={
         broughtForward.total > 0 && (
-          <Text variant="caption" tone="secondary">
-            With {formatHours(broughtForward.total)} brought forward
-          </Text>
+          <Caption>With {formatHours(broughtForward.total)} brought forward</Caption>
         )
       }
       figure={formatHours(totals.total)}
@@ -55,7 +53,12 @@ export function CareerHero({ career, onGenerate }: CareerHeroProps) {
     >
       <Row gap="none" wrap style={styles.figures}>
         {figures.map(({ label, tenths, filter }) => (
-          <Tappable key={label} onPress={() => openFigure(label, filter)} style={styles.figure}>
+          <Tappable
+            key={label}
+            disabled={tenths === 0}
+            onPress={() => openFigure(label, filter)}
+            style={styles.figure}
+          >
             <Stat label={label} value={formatHours(tenths)} size="small" />
           </Tappable>
         ))}

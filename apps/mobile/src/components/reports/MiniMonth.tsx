@@ -48,6 +48,7 @@ export function MiniMonth({ month, days, onPress }: MiniMonthProps) {
             <Path
               key={color}
               d={drawn.map((square) => square.path).join('')}
+              fill={color}
               stroke={color}
               strokeWidth={4.2}
               strokeLinejoin="round"
@@ -60,6 +61,6 @@ export function MiniMonth({ month, days, onPress }: MiniMonthProps) {
 }
 
 const styles = StyleSheet.create({
-  month: { gap: space.xxs, borderRadius: corners.badge / 2 },
+  month: { gap: space.xxs, maxWidth: 120, borderRadius: corners.badge / 2 },
   squares: { aspectRatio: 7 / 6, pointerEvents: 'none' },
 });

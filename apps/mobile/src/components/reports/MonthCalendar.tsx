@@ -44,7 +44,7 @@ export function MonthCalendar({ month, days }: MonthCalendarProps) {
         </Text>
       </Tappable>
     ) : (
-      <View key={weekday} aria-hidden style={style}>
+      <View key={weekday} aria-hidden style={[style, day !== null && styles.unflown]}>
         <Text {...CELL_TEXT} variant="caption" tone="secondary">
           {number}
         </Text>
@@ -77,11 +77,11 @@ const useStyles = themed(({ colors }) => ({
   cell: {
     flex: 1,
     justifyContent: 'center',
-    minHeight: TOUCH_TARGET,
     borderWidth: 1.5,
     borderColor: 'transparent',
-    borderRadius: corners.control,
+    borderRadius: corners.badge,
   },
-  flown: { backgroundColor: colors.actionFill },
+  unflown: { minHeight: 32, backgroundColor: colors.well },
+  flown: { minHeight: TOUCH_TARGET, backgroundColor: colors.actionFill },
   today: { borderColor: colors.text },
 }));

@@ -2,6 +2,7 @@ import { formatHours } from '@rotorbook/domain';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { corners, seriesColors, space, themed, TOUCH_TARGET } from '@/theme';
 
@@ -32,11 +33,7 @@ export function ShareRow({ label, note, tenths, sim, whole, onPress }: ShareRowP
         <View style={[styles.aircraft, shareOf(tenths - sim)]} />
         {sim > 0 && <View style={[styles.sim, shareOf(sim)]} />}
       </View>
-      {note ? (
-        <Text variant="caption" tone="secondary">
-          {note}
-        </Text>
-      ) : null}
+      <Caption>{note}</Caption>
     </>
   );
   return onPress ? (

@@ -19,7 +19,7 @@ export const RANGE_UNITS = [
   { value: 'custom', label: 'Custom' },
 ] as const;
 
-export type RangeUnit = (typeof RANGE_UNITS)[number]['value'];
+type RangeUnit = (typeof RANGE_UNITS)[number]['value'];
 
 export type ReportView = ReturnType<typeof useReportRange>;
 

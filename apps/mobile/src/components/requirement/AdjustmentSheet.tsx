@@ -21,7 +21,11 @@ type AdjustmentSheetProps = {
 };
 
 export function AdjustmentSheet({ period, onSave, onClose }: AdjustmentSheetProps) {
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     defaultValues: { minTenths: '', reason: 'Prorated' },
     resolver: zodResolver(adjustmentFormSchema()),
   });
@@ -32,6 +36,7 @@ export function AdjustmentSheet({ period, onSave, onClose }: AdjustmentSheetProp
     <Sheet
       title="Adjust one period"
       subtitle={formatRange(period)}
+      unsaved={isDirty}
       onClose={onClose}
       footer={<SubmitButton label="Save adjustment" {...saving} onPress={save} />}
     >

@@ -24,7 +24,11 @@ type MarkDoneSheetProps = { rule: Requirement; onClose: () => void };
 export function MarkDoneSheet({ rule, onClose }: MarkDoneSheetProps) {
   const today = useToday();
   const closeDetail = useCloseTask();
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     defaultValues: { lastDoneOn: today, dueDate: nextDueDate(rule) },
     resolver: zodResolver(completionFormSchema(today)),
   });
@@ -41,6 +45,7 @@ export function MarkDoneSheet({ rule, onClose }: MarkDoneSheetProps) {
     <Sheet
       title="Mark done"
       subtitle={rule.name}
+      unsaved={isDirty}
       onClose={onClose}
       footer={
         <>

@@ -18,6 +18,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { toastFailure } from '@/hooks/useAttempt';
 
@@ -65,9 +66,7 @@ export function PeriodCard({ variant, rule, progress, status, adjustable }: Peri
     >
       <Column gap="xs">
         <Column gap="none">
-          <Text variant="caption" tone="secondary">
-            {formatRange(progress)}
-          </Text>
+          <Caption>{formatRange(progress)}</Caption>
           <Text variant="number">{formatProgress(progress)}</Text>
         </Column>
         {progress.minTenths > 0 && (

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
@@ -42,9 +43,7 @@ export function RulePreview({ control, toRule }: RulePreviewProps) {
       ) : (
         <>
           {item && <StatusBadge status={item.status} label={item.badge} />}
-          <Text variant="caption" tone="secondary">
-            {detail ?? 'Its status shows here as you fill it in'}
-          </Text>
+          <Caption>{detail ?? 'Its status shows here as you fill it in'}</Caption>
         </>
       )}
     </Row>

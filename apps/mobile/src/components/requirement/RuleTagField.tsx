@@ -27,11 +27,9 @@ export function RuleTagField({ control }: RuleTagFieldProps) {
           ))}
         <Chip label="New tag" icon="add" onPress={() => setCreating(true)} />
       </ChipGroup>
-      <NewTagSheet
-        visible={creating}
-        onClose={() => setCreating(false)}
-        onCreated={({ id }) => onChange(id)}
-      />
+      {creating && (
+        <NewTagSheet onClose={() => setCreating(false)} onCreated={({ id }) => onChange(id)} />
+      )}
     </>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  describeLastSync,
-  type RosterAviator,
-  rosterStatus,
-  UNCONFIRMED_MEANING,
-} from '@rotorbook/domain';
+import { type RosterAviator, rosterStatus, UNCONFIRMED_MEANING } from '@rotorbook/domain';
 
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,14 +7,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 
 import { RosterBadge } from './RosterBadge';
+import { lastSyncLine } from './rosterLines';
 
 type AviatorSheetProps = { aviator: RosterAviator; onClose: () => void };
 
 export function AviatorSheet({ aviator, onClose }: AviatorSheetProps) {
   const { name, aircraft, items } = aviator;
-  const lastSync = `Last sync: ${describeLastSync(aviator).toLowerCase()}`;
+  const subtitle = [...aircraft, lastSyncLine(aviator)].join(' · ');
   return (
-    <Sheet title={name} subtitle={[...aircraft, lastSync].join(' · ')} onClose={onClose}>
+    <Sheet title={name} subtitle={subtitle} onClose={onClose}>
       {rosterStatus(aviator) === 'unconfirmed' && <Notice message={UNCONFIRMED_MEANING} />}
       {items.length === 0 ? (
         <EmptyView

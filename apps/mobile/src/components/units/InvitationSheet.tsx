@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { useApi } from '@/hooks/useServices';
 
 import { SharingTerms } from './SharingTerms';
@@ -39,9 +39,9 @@ export function InvitationSheet({ invitation, lapsed, onClose }: InvitationSheet
       footer={footer}
     >
       <SharingTerms role={role} heading="If you accept, its managers see" />
-      <Text variant="caption" tone="secondary">
+      <Caption>
         {lapsed ? 'Subscribe to accept this invitation.' : 'You can leave at any time.'}
-      </Text>
+      </Caption>
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
+import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 
@@ -19,9 +20,7 @@ export function RosterCard({ line: { aviator, status, badge, detail }, onPress }
           <Text weight="bold">{aviator.name}</Text>
           <RosterBadge status={status} label={badge} />
         </Row>
-        <Text variant="caption" tone="secondary">
-          {detail}
-        </Text>
+        <Caption>{detail}</Caption>
       </Column>
     </Card>
   );

@@ -15,7 +15,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { ListCell } from '@/components/ui/ListCell';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { PAGE_INSET, space } from '@/theme';
 
 import { AviatorSheet } from './AviatorSheet';
@@ -64,11 +64,7 @@ export function RosterList({ roster, notice, ...refresh }: RosterListProps) {
           onChange={setDaysAhead}
         />
       )}
-      {blindSpots ? (
-        <Text variant="caption" tone="secondary">
-          {blindSpots}
-        </Text>
-      ) : null}
+      <Caption>{blindSpots}</Caption>
     </Column>
   );
   const nothing =

@@ -14,10 +14,12 @@ import {
 /** A card in either list. */
 export type RosterLine = Omit<Shortfall, 'item'> & { detail: string };
 
+export function lastSyncLine(aviator: RosterAviator): string {
+  return `Last sync: ${describeLastSync(aviator).toLowerCase()}`;
+}
+
 function withStaleness(detail: string, aviator: RosterAviator): string {
-  return isSyncStale(aviator)
-    ? `${detail}\nLast sync: ${describeLastSync(aviator).toLowerCase()}`
-    : detail;
+  return isSyncStale(aviator) ? `${detail}\n${lastSyncLine(aviator)}` : detail;
 }
 
 export function aviatorLines(aviators: readonly RosterAviator[]): RosterLine[] {
