@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { BroughtForwardScreen } from '@/components/reports/BroughtForwardScreen';
+import { BroughtForwardScreen } from '@/components/broughtForward/BroughtForwardScreen';
 import { OnceComplete } from '@/components/shell/OnceComplete';
 
 export default function BroughtForwardRoute() {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BrandMark } from '@/components/ui/BrandMark';
-import { Column } from '@/components/ui/Column';
 import { Caption } from '@/components/ui/Caption';
+import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/store/sessionStore';
 import { space } from '@/theme';

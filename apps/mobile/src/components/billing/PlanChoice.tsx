@@ -4,10 +4,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Caption } from '@/components/ui/Caption';
 import { useBilling } from '@/hooks/useServices';
 
 import { PlanOption } from './PlanOption';

@@ -1,10 +1,10 @@
 import { PLAN_LABELS, PLAN_UNITS, type Plan } from '@rotorbook/domain';
 
+import { Caption } from '@/components/ui/Caption';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
-import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { corners, space, themed, useTheme } from '@/theme';
 

@@ -1,9 +1,9 @@
 import { formatLastFlown, type CurrencyGroup } from '@rotorbook/domain';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Spread } from '@/components/ui/Spread';
-import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';

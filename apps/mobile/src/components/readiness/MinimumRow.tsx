@@ -8,11 +8,11 @@ import {
 } from '@rotorbook/domain';
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Spread } from '@/components/ui/Spread';
 import { Tappable } from '@/components/ui/Tappable';
-import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { corners, space, TOUCH_TARGET } from '@/theme';
 

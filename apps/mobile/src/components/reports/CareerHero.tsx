@@ -8,11 +8,11 @@ import {
 } from '@rotorbook/domain';
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Hero } from '@/components/ui/Hero';
 import { Row } from '@/components/ui/Row';
 import { Stat } from '@/components/ui/Stat';
 import { Tappable } from '@/components/ui/Tappable';
-import { Caption } from '@/components/ui/Caption';
 import { corners, space, TOUCH_TARGET } from '@/theme';
 
 import { useOpenFigure } from './useOpenFigure';

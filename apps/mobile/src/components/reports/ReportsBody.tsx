@@ -2,15 +2,15 @@ import { summarizeCareer, type Logbook } from '@rotorbook/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { BroughtForwardGroup } from '@/components/broughtForward/BroughtForwardGroup';
+import { ShortEntryNotice } from '@/components/broughtForward/ShortEntryNotice';
 import { EmptyView } from '@/components/ui/EmptyView';
 
 import { AfterFirstPaint } from './AfterFirstPaint';
-import { BroughtForwardGroup } from './BroughtForwardGroup';
 import { CareerHero } from './CareerHero';
 import { CareerSection } from './CareerSection';
-import { GenerateReportSheet } from './GenerateReportSheet';
-import { RangeSummary } from './RangeSummary';
-import { ShortEntryNotice } from './ShortEntryNotice';
+import { GenerateReportSheet } from './pdf/GenerateReportSheet';
+import { RangeSummary } from './range/RangeSummary';
 
 type ReportsBodyProps = { logbook: Logbook };
 

@@ -1,8 +1,8 @@
 import { formatHours } from '@rotorbook/domain';
 import { View } from 'react-native';
 
-import { Tappable } from '@/components/ui/Tappable';
 import { Caption } from '@/components/ui/Caption';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { corners, seriesColors, space, themed, TOUCH_TARGET } from '@/theme';
 

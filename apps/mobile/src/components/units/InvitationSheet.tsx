@@ -1,10 +1,10 @@
 import { describeManagers, type Membership } from '@rotorbook/domain';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { Caption } from '@/components/ui/Caption';
 import { useApi } from '@/hooks/useServices';
 
 import { SharingTerms } from './SharingTerms';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
-import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 

@@ -10,12 +10,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { ListCell } from '@/components/ui/ListCell';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segments } from '@/components/ui/Segments';
-import { Caption } from '@/components/ui/Caption';
 import { PAGE_INSET, space } from '@/theme';
 
 import { AviatorSheet } from './AviatorSheet';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditRuleScreen } from '@/components/requirement/EditRuleScreen';
+import { EditRuleScreen } from '@/components/requirement/editor/EditRuleScreen';
 
 export default function EditRequirementRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { TemplatePicker } from '@/components/requirement/TemplatePicker';
+import { TemplatePicker } from '@/components/requirement/editor/TemplatePicker';
 
 export default function TemplatesRoute() {
   const { only } = useLocalSearchParams<{ only?: string }>();

@@ -10,6 +10,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { deleteRule } from '@/components/requirement/ruleActions';
+import { useCalendar } from '@/components/requirement/useCalendar';
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -28,11 +30,9 @@ import { CurrencyFields } from './CurrencyFields';
 import { ItemFields } from './ItemFields';
 import { MinimumFields } from './MinimumFields';
 import { RevisionNotice } from './RevisionNotice';
-import { deleteRule } from './ruleActions';
 import { RuleOptions } from './RuleOptions';
 import { RulePreview } from './RulePreview';
 import { RuleScopeCard } from './RuleScopeCard';
-import { useCalendar } from './useCalendar';
 import { useSuggestedName } from './useSuggestedName';
 
 const KINDS = {

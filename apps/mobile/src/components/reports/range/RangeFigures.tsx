@@ -9,12 +9,11 @@ import {
 } from '@rotorbook/domain';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenFigure } from '@/components/reports/useOpenFigure';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
 import { Stat } from '@/components/ui/Stat';
 import { space } from '@/theme';
-
-import { useOpenFigure } from './useOpenFigure';
 
 type RangeFiguresProps = { totals: Totals; range: DayRange };
 

@@ -8,9 +8,9 @@ import {
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Row } from '@/components/ui/Row';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';

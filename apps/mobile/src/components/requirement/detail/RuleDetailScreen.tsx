@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 
 import { OtherDayBanner } from '@/components/readiness/OtherDayBanner';
 import { useOtherDay } from '@/components/readiness/useOtherDay';
+import { MissingRule } from '@/components/requirement/MissingRule';
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useReadiness } from '@/hooks/useReadiness';
 
 import { LapseNotice } from './LapseNotice';
-import { MissingRule } from './MissingRule';
 import { RuleDock } from './RuleDock';
 import { RuleFlights } from './RuleFlights';
 import { RulePeriods } from './RulePeriods';

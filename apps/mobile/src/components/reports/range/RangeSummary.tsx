@@ -9,16 +9,16 @@ import {
 } from '@rotorbook/domain';
 import { useRouter } from 'expo-router';
 
+import { AfterFirstPaint } from '@/components/reports/AfterFirstPaint';
+import { CalendarCard } from '@/components/reports/calendar/CalendarCard';
+import { TrendCard } from '@/components/reports/trend/TrendCard';
 import { Column } from '@/components/ui/Column';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { SideBySide } from '@/components/ui/SideBySide';
 
-import { AfterFirstPaint } from './AfterFirstPaint';
-import { CalendarCard } from './CalendarCard';
 import { RangeBreakdown } from './RangeBreakdown';
 import { RangeControls } from './RangeControls';
 import { RangeFigures } from './RangeFigures';
-import { TrendCard } from './TrendCard';
 import { useReportRange } from './useReportRange';
 
 type RangeSummaryProps = { logbook: Logbook; lastFlown: Day };

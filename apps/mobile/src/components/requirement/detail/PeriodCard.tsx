@@ -13,17 +13,17 @@ import {
 import { useState } from 'react';
 
 import { PeriodMeter } from '@/components/readiness/PeriodMeter';
+import { changeRule } from '@/components/requirement/ruleActions';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Column } from '@/components/ui/Column';
 import { Notice } from '@/components/ui/Notice';
-import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { toastFailure } from '@/hooks/useAttempt';
 
 import { AdjustmentSheet } from './AdjustmentSheet';
-import { changeRule } from './ruleActions';
 
 /** Each of these asks nothing more of the period. */
 const EXCUSES = ['Waived', 'Made up', 'Not all logged here'];

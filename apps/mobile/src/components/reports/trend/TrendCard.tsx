@@ -9,6 +9,8 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BREAKDOWN_WORDS, datesOf, keysFilter } from '@/components/reports/breakdowns';
+import { useOpenFigure } from '@/components/reports/useOpenFigure';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -19,9 +21,7 @@ import { useOpenFlights } from '@/hooks/useOpenFlights';
 import { haptic } from '@/services/haptics';
 import { corners, seriesColors, space, TOUCH_TARGET, useTheme } from '@/theme';
 
-import { BREAKDOWN_WORDS, datesOf, keysFilter } from './breakdowns';
 import { TrendChart } from './TrendChart';
-import { useOpenFigure } from './useOpenFigure';
 
 type TrendCardProps = { logbook: Logbook; range: DayRange };
 

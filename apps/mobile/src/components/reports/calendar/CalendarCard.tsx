@@ -10,9 +10,9 @@ import {
   type Month,
 } from '@rotorbook/domain';
 
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
-import { Caption } from '@/components/ui/Caption';
 
 import { MiniMonth } from './MiniMonth';
 import { MonthCalendar } from './MonthCalendar';

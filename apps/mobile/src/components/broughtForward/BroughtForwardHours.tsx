@@ -6,11 +6,11 @@ import {
 } from '@rotorbook/domain';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { FoldAway } from '@/components/ui/FoldAway';
 import { Grid } from '@/components/ui/Grid';
-import { Caption } from '@/components/ui/Caption';
 import { useLogbook } from '@/store/logbookStore';
 
 import { TotalField } from './TotalField';

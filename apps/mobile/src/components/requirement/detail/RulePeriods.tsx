@@ -1,9 +1,9 @@
 import { lastClosedPeriod, type AssessedRule, type Day } from '@rotorbook/domain';
 
+import { useCalendar } from '@/components/requirement/useCalendar';
 import { useLogbook } from '@/store/logbookStore';
 
 import { PeriodCard } from './PeriodCard';
-import { useCalendar } from './useCalendar';
 
 type RulePeriodsProps = { item: AssessedRule; day: Day };
 

@@ -1,12 +1,12 @@
 import { formatRange, periodOf } from '@rotorbook/domain';
 import { useController } from 'react-hook-form';
 
+import { RuleHoursField } from '@/components/requirement/RuleHoursField';
+import { useCalendar } from '@/components/requirement/useCalendar';
 import { Field } from '@/components/ui/Field';
 import { Segments } from '@/components/ui/Segments';
 
 import type { RuleFieldsProps } from './ruleForm.types';
-import { RuleHoursField } from './RuleHoursField';
-import { useCalendar } from './useCalendar';
 
 const SPANS = [
   { value: 'half_year', label: 'Semiannual' },

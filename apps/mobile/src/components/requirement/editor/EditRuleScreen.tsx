@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { MissingRule } from '@/components/requirement/MissingRule';
 import { useLogbook } from '@/store/logbookStore';
 
-import { MissingRule } from './MissingRule';
 import { RuleForm } from './RuleForm';
 
 type EditRuleScreenProps = { id: string };

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { reportRangeSchema, type DayRange } from '@rotorbook/domain';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { datesOf } from '@/components/reports/breakdowns';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 
-import { datesOf } from './breakdowns';
 import { RangeFields } from './RangeFields';
 
 type CustomRangeSheetProps = {

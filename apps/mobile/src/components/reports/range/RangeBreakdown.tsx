@@ -1,11 +1,10 @@
 import { BREAKDOWNS, type Breakdown, type DayRange, type HoursSummary } from '@rotorbook/domain';
 import { useState } from 'react';
 
+import { BreakdownList } from '@/components/reports/BreakdownList';
+import { BREAKDOWN_WORDS } from '@/components/reports/breakdowns';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
-
-import { BreakdownList } from './BreakdownList';
-import { BREAKDOWN_WORDS } from './breakdowns';
 
 type RangeBreakdownProps = { summary: HoursSummary; range: DayRange };
 

@@ -8,14 +8,13 @@ import {
   type TemplateId,
 } from '@rotorbook/domain';
 
+import { newRule } from '@/components/requirement/newRule';
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useLogbook } from '@/store/logbookStore';
-
-import { newRule } from './newRule';
 
 const ICONS: Record<TemplateId, IconName> = {
   aircraft_currency: 'navigate-outline',

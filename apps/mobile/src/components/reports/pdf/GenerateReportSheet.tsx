@@ -10,6 +10,9 @@ import {
 } from '@rotorbook/domain';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { datesOf } from '@/components/reports/breakdowns';
+import { RangeFields } from '@/components/reports/range/RangeFields';
+import { useReportRange } from '@/components/reports/range/useReportRange';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -21,11 +24,8 @@ import { useApi } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useSyncState } from '@/store/syncStore';
 
-import { datesOf } from './breakdowns';
 import { generateReport } from './generateReport';
-import { RangeFields } from './RangeFields';
 import { ReportPreview } from './ReportPreview';
-import { useReportRange } from './useReportRange';
 
 const TYPES = [
   { value: 'summary', label: 'Summary' },

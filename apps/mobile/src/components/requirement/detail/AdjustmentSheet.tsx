@@ -7,12 +7,11 @@ import {
 } from '@rotorbook/domain';
 import { useForm } from 'react-hook-form';
 
+import { RuleHoursField } from '@/components/requirement/RuleHoursField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useAttempt } from '@/hooks/useAttempt';
-
-import { RuleHoursField } from './RuleHoursField';
 
 type AdjustmentSheetProps = {
   period: DayRange;

@@ -8,6 +8,7 @@ import {
 } from '@rotorbook/domain';
 import { useForm } from 'react-hook-form';
 
+import { changeRule, deleteRule } from '@/components/requirement/ruleActions';
 import { Button } from '@/components/ui/Button';
 import { FormDateField } from '@/components/ui/FormDateField';
 import { Notice } from '@/components/ui/Notice';
@@ -16,8 +17,6 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { toastFailure, useAttempt } from '@/hooks/useAttempt';
 import { useCloseTask } from '@/hooks/useCloseTask';
 import { useToday } from '@/hooks/useToday';
-
-import { changeRule, deleteRule } from './ruleActions';
 
 type MarkDoneSheetProps = { rule: Requirement; onClose: () => void };
 

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
+import { RuleHoursField } from '@/components/requirement/RuleHoursField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Grid } from '@/components/ui/Grid';
 
 import type { RuleFieldsProps } from './ruleForm.types';
-import { RuleHoursField } from './RuleHoursField';
 
 export function CurrencyFields({ control, onSubmit }: RuleFieldsProps) {
   const accumulate = useWatch({ control, name: 'accumulate' });
