@@ -2,6 +2,7 @@ import { pdfPages } from '@rotorbook/dev/pdfText';
 import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { generateCareer } from '@rotorbook/dev/sample/career';
 import { broughtForwardSchema, REPORT_TYPES, totalsOf } from '@rotorbook/domain';
+import { jobFor } from '@rotorbook/server/modules/reports/reportJob';
 import drawReport from '@rotorbook/server/modules/reports/reports.worker';
 import { describe, expect, it } from 'vitest';
 
@@ -14,7 +15,9 @@ async function print(type, logbook, job = {}) {
   const whole = aLogbook({ aircraft: [blackHawk], ...logbook });
   const email = 'pilot@rotorbook.test';
   return pdfPages(
-    await drawReport({ type, range, withNotes: false, email, today, logbook: whole, ...job }),
+    await drawReport(
+      jobFor({ type, range, withNotes: false, email, today, logbook: whole, ...job }),
+    ),
   );
 }
 

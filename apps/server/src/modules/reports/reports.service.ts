@@ -11,6 +11,7 @@ import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
 import type { User } from '../account/account.types';
 import { readLogbook, todayOf } from '../logbook/logbook.service';
+import { jobFor } from './reportJob';
 import {
   deleteReportsMadeBy,
   findReportFile,
@@ -38,7 +39,7 @@ export async function createReport(
   const today = todayOf(context, user);
   const range = { start: from, end: to };
   const flown = type === 'summary' ? trendReach(range) : undefined;
-  const pdf = await context.workers.run('reports', {
+  const job = jobFor({
     type,
     range,
     withNotes,
@@ -46,6 +47,7 @@ export async function createReport(
     email: user.email,
     today,
   });
+  const pdf = await context.workers.run('reports', job);
 
   const id = randomUUID();
   const filename = `rotorbook-${type}-${type === 'summary' ? `${from}-to-${to}` : today}.pdf`;

@@ -1,9 +1,13 @@
-import type { Day, DayRange, Logbook, ReportType } from '@rotorbook/domain';
+import type {
+  CareerSummary,
+  Day,
+  DayRange,
+  Logbook,
+  Readiness,
+  ReportType,
+} from '@rotorbook/domain';
 
-import type { Paper } from './pdf/paper';
-
-/** All that a worker needs to draw one report. */
-export type ReportJob = {
+export type ReportOrder = {
   type: ReportType;
   range: DayRange;
   withNotes: boolean;
@@ -13,8 +17,10 @@ export type ReportJob = {
   today: Day;
 };
 
-/** What one type of report puts under the shared letterhead. */
-export type ReportBody = {
-  dates(job: ReportJob): string;
-  draw(paper: Paper, job: ReportJob): void;
-};
+/** All that a worker needs to draw one report. Its logbook holds only the flights that it shows. */
+export type ReportJob = ReportOrder &
+  (
+    | { type: 'summary' }
+    | { type: 'career'; career: CareerSummary }
+    | { type: 'readiness'; readiness: Readiness }
+  );

@@ -1,21 +1,33 @@
-import { REPORT_TITLES } from '@rotorbook/domain';
+import { formatDay, formatRange, REPORT_TITLES } from '@rotorbook/domain';
 
-import { careerReport } from './pdf/careerReport';
+import { drawCareer } from './pdf/careerReport';
+import { drawRangeAnnex } from './pdf/hoursSections';
 import { drawMasthead, stampPage } from './pdf/letterhead';
 import { Paper } from './pdf/paper';
-import { readinessReport } from './pdf/readinessReport';
-import { summaryReport } from './pdf/summaryReport';
+import { drawReadiness } from './pdf/readinessReport';
+import { drawSummary } from './pdf/summaryReport';
 import type { ReportJob } from './reports.types';
 
-const BODIES = { summary: summaryReport, career: careerReport, readiness: readinessReport };
+/** Status is always today's, whatever the range: a past day's green would mislead its reader. */
+function datesOf({ type, range, today }: ReportJob): string {
+  if (type === 'readiness') return `Status on ${formatDay(today)}`;
+  if (type === 'career') return `Through ${formatDay(range.end < today ? range.end : today)}`;
+  return formatRange(range);
+}
+
+function drawBody(paper: Paper, job: ReportJob): void {
+  if (job.type === 'summary') return drawSummary(paper, job);
+  if (job.type === 'career') drawCareer(paper, job.career);
+  else drawReadiness(paper, job.readiness, job.logbook);
+  drawRangeAnnex(paper, job);
+}
 
 export default function drawReport(job: ReportJob): Promise<Uint8Array> {
   const { rank, displayName } = job.logbook.profile;
-  const body = BODIES[job.type];
   const letterhead = {
     title: REPORT_TITLES[job.type],
     aviator: `${rank} ${displayName || job.email}`.trim(),
-    dates: body.dates(job),
+    dates: datesOf(job),
     madeOn: job.today,
   };
   const paper = new Paper({
@@ -24,6 +36,6 @@ export default function drawReport(job: ReportJob): Promise<Uint8Array> {
     Creator: 'Rotorbook',
   });
   drawMasthead(paper, letterhead);
-  body.draw(paper, job);
+  drawBody(paper, job);
   return paper.finish((page, count) => stampPage(paper, letterhead, page, count));
 }

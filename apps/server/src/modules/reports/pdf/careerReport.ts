@@ -1,9 +1,9 @@
-import { coverageWords, formatDay, summarizeCareer, type CareerSummary } from '@rotorbook/domain';
+import { coverageWords, formatDay, type CareerSummary } from '@rotorbook/domain';
 
-import type { ReportBody } from '../reports.types';
 import { drawParagraph } from './blocks';
-import { drawBreakdowns, drawHeadline, drawRangeAnnex } from './hoursSections';
+import { drawBreakdowns, drawHeadline } from './hoursSections';
 import { categoryCells, categoryColumns } from './hoursTables';
+import type { Paper } from './paper';
 import { drawTable, type Table } from './table';
 
 function broughtForwardTable({ carried, broughtForward, logged, totals }: CareerSummary): Table {
@@ -22,20 +22,14 @@ function broughtForwardTable({ carried, broughtForward, logged, totals }: Career
   };
 }
 
-export const careerReport: ReportBody = {
-  dates: ({ range, today }) => `Through ${formatDay(range.end < today ? range.end : today)}`,
-
-  draw(paper, job) {
-    const career = summarizeCareer(job.logbook, job.range.end);
-    drawHeadline(paper, career);
-    if (career.totals.total > 0) drawBreakdowns(paper, career);
-    if (career.carried.length > 0) {
-      drawTable(paper, broughtForwardTable(career));
-      drawParagraph(
-        paper,
-        'Entered by the aviator from earlier records. Where they give no duty or mission, the hours are “Not itemized” above.',
-      );
-    }
-    drawRangeAnnex(paper, job);
-  },
-};
+export function drawCareer(paper: Paper, career: CareerSummary): void {
+  drawHeadline(paper, career);
+  if (career.totals.total > 0) drawBreakdowns(paper, career);
+  if (career.carried.length > 0) {
+    drawTable(paper, broughtForwardTable(career));
+    drawParagraph(
+      paper,
+      'Entered by the aviator from earlier records. Where they give no duty or mission, the hours are “Not itemized” above.',
+    );
+  }
+}

@@ -1,5 +1,4 @@
 import {
-  assessLogbook,
   describeRule,
   formatDay,
   formatPace,
@@ -12,12 +11,11 @@ import {
   type AssessedRule,
   type Day,
   type Logbook,
+  type Readiness,
   type RequirementKind,
 } from '@rotorbook/domain';
 
-import type { ReportBody } from '../reports.types';
 import { drawFigures, drawNothing } from './blocks';
-import { drawRangeAnnex } from './hoursSections';
 import { PAGE, type Paper } from './paper';
 import { drawStatusMark } from './statusMark';
 import { drawTable, type Table } from './table';
@@ -59,26 +57,20 @@ function itemTable(kind: RequirementKind, rows: Row[]): Table {
   };
 }
 
-/** Status is always today's, whatever the range: a past day's green would mislead its reader. */
-export const readinessReport: ReportBody = {
-  dates: ({ today }) => `Status on ${formatDay(today)}`,
-
-  draw(paper, job) {
-    const { status, counts, items } = assessLogbook(job.logbook, job.today);
-    drawFigures(paper, [
-      { label: 'Overall status', value: STATUS_LABELS[status] },
-      ...STATUSES.filter((each) => each !== 'grey' || counts.grey > 0).map((each) => ({
-        label: `Items ${STATUS_LABELS[each].toLowerCase()}`,
-        value: String(counts[each]),
-      })),
-    ]);
-    if (items.length === 0) drawNothing(paper, 'No requirements have been set up.');
-    for (const kind of REQUIREMENT_KINDS) {
-      const rows = items
-        .filter((item) => item.rule.kind === kind)
-        .map((item) => itemRow(paper, item, job.logbook));
-      if (rows.length > 0) drawTable(paper, itemTable(kind, rows));
-    }
-    drawRangeAnnex(paper, job);
-  },
-};
+export function drawReadiness(paper: Paper, readiness: Readiness, logbook: Logbook): void {
+  const { status, counts, items } = readiness;
+  drawFigures(paper, [
+    { label: 'Overall status', value: STATUS_LABELS[status] },
+    ...STATUSES.filter((each) => each !== 'grey' || counts.grey > 0).map((each) => ({
+      label: `Items ${STATUS_LABELS[each].toLowerCase()}`,
+      value: String(counts[each]),
+    })),
+  ]);
+  if (items.length === 0) drawNothing(paper, 'No requirements have been set up.');
+  for (const kind of REQUIREMENT_KINDS) {
+    const rows = items
+      .filter((item) => item.rule.kind === kind)
+      .map((item) => itemRow(paper, item, logbook));
+    if (rows.length > 0) drawTable(paper, itemTable(kind, rows));
+  }
+}
