@@ -55,7 +55,9 @@ export function pushTo(logbook: MemoryLogbook, request: SentPush, sessionId: str
   const { results, writes, settled } = settlePush(request, {
     held: logbook.rows.map((row) => row.entry),
     history: logbook.history,
+    recordCount: logbook.rows.length,
     now: new Date(),
+    timeZone: 'UTC',
     sessionId,
   });
   writeRecords(logbook, writes);

@@ -98,7 +98,7 @@ test('shows progress on a slow call, offers a retry after 15 seconds, and retrie
 
 test('shows a long first sync’s progress, and no status until it ends', async () => {
   const date = localDay(new Date());
-  const flights = Array.from({ length: 1200 }, () => aFlight({ aircraftId: hawk.id, date }));
+  const flights = Array.from({ length: 2400 }, () => aFlight({ aircraftId: hawk.id, date }));
   const pull = memoryRoutes['GET /sync'];
   await renderApp({
     url: '/readiness',

@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import type { ServerContext } from './context';
 import { guardRoutes } from './http/access';
+import { allowEmptyBodies } from './http/emptyBodies';
 import { sendError, sendNotFound } from './http/errors';
 import { protectResponses } from './http/headers';
 import { loggingOptions } from './http/logging';
@@ -44,6 +45,7 @@ export function createServer(context: ServerContext): FastifyInstance {
     syncThreshold: 1024 * 1024,
   });
   guardRoutes(app, context);
+  allowEmptyBodies(app);
   describeRoutes(app);
 
   app.register(healthRoutes, { context });

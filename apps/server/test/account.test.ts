@@ -1,5 +1,6 @@
 import { generateCareer } from '@rotorbook/dev/sample/career';
 import { startStack } from '@rotorbook/dev/stack';
+import { digestOf } from '@rotorbook/server/digest';
 import { removeExpiredRows } from '@rotorbook/server/cleanUp';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
@@ -163,7 +164,9 @@ it('deletes an account with all its data, and with nobody else’s', async () =>
   await leaver.api.account.remove();
 
   const rows = await everyRow(stack.context.db);
-  for (const trace of [leaver.id, email, 'Private remark']) expect(rows).not.toContain(trace);
+  for (const trace of [leaver.id, email, digestOf(email), 'Private remark']) {
+    expect(rows).not.toContain(trace);
+  }
   await expect(leaver.api.account.read()).rejects.toMatchObject(SIGNED_OUT);
   expect((await pullAll(stayer.api)).live('flight')).toHaveLength(60);
   expect((await (await signIn()).read()).user.id).not.toBe(leaver.id);

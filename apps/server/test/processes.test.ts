@@ -28,10 +28,10 @@ async function launch(settings = {}) {
 /** Starts a push and holds it after its flights are written, before it commits. */
 async function stallPush(api, changes) {
   const blocker = await stack.context.db.transaction();
-  await blocker.raw('lock table settled_changes in exclusive mode');
+  await blocker.raw('lock table push_receipts in exclusive mode');
   const reply = push(api, changes).catch((failure) => failure);
   const waiting = () =>
-    blocker('pg_locks').whereRaw(`relation = 'settled_changes'::regclass and not granted`);
+    blocker('pg_locks').whereRaw(`relation = 'push_receipts'::regclass and not granted`);
   await expect.poll(waiting, PATIENTLY).toHaveLength(1);
   return { reply, release: () => blocker.commit() };
 }

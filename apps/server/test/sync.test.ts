@@ -5,6 +5,7 @@ import { startStack } from '@rotorbook/dev/stack';
 import {
   broughtForwardSchema,
   importHash,
+  MAX_LOGBOOK_RECORDS,
   MAX_NOTES_LENGTH,
   MAX_PUSH_CHANGES,
 } from '@rotorbook/domain';
@@ -198,6 +199,25 @@ describe('limits', () => {
     await stack.context.db('rate_limits').update({ points: 200_000 });
     await expect(push(api, flights(21, ''))).rejects.toThrow('too many changes. Try again in');
     expect(outcomesOf(await push(api, flights(1, '')))).toEqual(['applied']);
+  });
+
+  it('takes no new record into a full logbook, by push or import, but still takes edits', async () => {
+    const kept = flightInHawk();
+    const { id, api } = await pilotWith({ flights: [kept] });
+    const { db } = stack.context;
+    await db('users')
+      .where({ id })
+      .increment('record_count', MAX_LOGBOOK_RECORDS - 3);
+
+    const reply = await push(api, [...flights(2, ''), edit('flight', kept, { notes: 'Edited' })]);
+
+    expect(outcomesOf(reply)).toEqual(['applied', 'refused', 'applied']);
+    expect(reply.results[1].message).toContain('up to 200,000 records');
+    const imported = [{ ...flightInHawk({ date: '2001-01-01' }), aircraft: hawk.designation }];
+    await expect(
+      api.imports.confirm({ batchId: crypto.randomUUID(), filename: 'old.csv', flights: imported }),
+    ).rejects.toMatchObject({ code: 'logbook_full' });
+    expect((await pullAll(api)).live('flight')).toHaveLength(2);
   });
 
   it('names the limit that a push is past', async () => {

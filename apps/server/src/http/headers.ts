@@ -27,8 +27,6 @@ function contentPolicy({ crashReportOrigin }: Config) {
 export function protectResponses(app: FastifyInstance, config: Config): void {
   app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(config) },
-    // The app opens the store's checkout in a window of its own.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     xFrameOptions: { action: 'deny' },
   });
   app.register(cors, {

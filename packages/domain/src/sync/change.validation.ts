@@ -7,6 +7,7 @@ import { recordShape, type RecordStamp } from '../record/record.validation';
 import { formatCount } from '../text/text.format';
 import type { Ledger } from './ledger.service';
 import { referencesOf } from './references.service';
+import { sentChangeSchema, type SentChange } from './sync.validation';
 
 const stampSchema = z.object(recordShape, 'Each change needs a record');
 
@@ -38,19 +39,30 @@ function problemIn({ issues }: z.ZodError): Problem {
   return { problem: [...new Set(issues.slice(0, 3).map(describeIssue))].join('. ') };
 }
 
-export function readStamp(kind: RecordKind, record: unknown): RecordStamp | Problem {
-  const { data, error } = compiled(stampSchema).safeParse(record);
+/** Null in a field that cannot be null means that the field was left out. */
+function check<Schema extends z.ZodType>(schema: Schema, sent: unknown) {
+  const result = compiled(schema).safeParse(sent);
+  if (result.success || typeof sent !== 'object' || sent === null) return result;
+  const given = Object.entries(sent).filter(([, value]) => value !== null);
+  return schema.safeParse(Object.fromEntries(given));
+}
+
+export function readChange(sent: unknown): SentChange | (Problem & { changeId: string }) {
+  const { data, error } = check(sentChangeSchema, sent);
+  if (!error) return data;
+  const { changeId } = Object(sent) as { changeId?: unknown };
+  return { changeId: typeof changeId === 'string' ? changeId : '', ...problemIn(error) };
+}
+
+export function readStamp({ kind, record }: SentChange): RecordStamp | Problem {
+  const { data, error } = check(stampSchema, record);
   if (error) return problemIn(error);
   return kind === 'profile' && data.deleted ? { problem: 'A profile cannot be deleted' } : data;
 }
 
 /** The record in its stored form, if its fields are valid and what it points to exists. */
-export function readRecord(
-  kind: RecordKind,
-  record: unknown,
-  ledger: Ledger,
-): KindedRecord | Problem {
-  const { data, error } = compiled(recordSchemas[kind]).safeParse(record);
+export function readRecord({ kind, record }: SentChange, ledger: Ledger): KindedRecord | Problem {
+  const { data, error } = check(recordSchemas[kind], record);
   if (error) return problemIn(error);
   const kinded = { kind, record: data } as KindedRecord;
   const { aircraft, tag } = referencesOf(kinded);

@@ -10,24 +10,34 @@ const TIDYING_MS = 2;
 /** The device that sent a push, and the moment of sending by its clock and by the server's. */
 export type Sender = { deviceId: string; sentAt: number; now: number };
 
-export type Timing = Pick<SettledChange, 'deviceId' | 'sequence' | 'madeAt'>;
+export type Timing = Pick<SettledChange, 'deviceId' | 'stampedAt' | 'sequence' | 'madeAt'>;
 
 /** Trusts only how long ago the device says the edit was, so a wrong clock gains nothing. */
 export function timingOf(change: SentChange, updatedAt: string, sender: Sender): Timing {
   const { deviceId, now } = sender;
   const sentAt = change.offeredBack ? now : sender.sentAt;
-  const editedAt = Math.min(Date.parse(updatedAt), sentAt);
+  const stampedAt = Date.parse(updatedAt);
+  const editedAt = Math.min(stampedAt, sentAt);
   return {
     deviceId,
+    stampedAt,
     sequence: change.sequence ?? editedAt,
     madeAt: Math.max(0, now - (sentAt - editedAt)),
   };
 }
 
+/** Two devices that each count their changes from 1 share ids, so the id alone proves nothing. */
+export function isRetryOf(past: SettledChange, change: SentChange, timing: Timing): boolean {
+  return (
+    past.changeId === change.changeId &&
+    (past.deviceId === timing.deviceId || past.stampedAt === timing.stampedAt)
+  );
+}
+
 type Contest = {
   change: SentChange;
   timing: Timing;
-  /** `updatedAt` of the version on the server. */
+  /** When the version on the server was made. */
   heldAt: number;
   /** The earlier changes to the same record. */
   history: readonly SettledChange[];

@@ -7,6 +7,7 @@ export type Ledger = ReturnType<typeof openLedger>;
 export function openLedger(held: readonly SyncedRecord[]) {
   const byKind = new Map<RecordKind, Map<string, SyncedRecord>>();
   const untouched = new Set<unknown>(held);
+  let count = 0;
 
   function recordsOf<Kind extends RecordKind>(kind: Kind) {
     const records = byKind.get(kind) ?? new Map();
@@ -15,15 +16,19 @@ export function openLedger(held: readonly SyncedRecord[]) {
   }
 
   function put(synced: SyncedRecord): void {
-    recordsOf(synced.kind).set(synced.record.id, synced);
+    const records = recordsOf(synced.kind);
+    if (!records.has(synced.record.id)) count++;
+    records.set(synced.record.id, synced);
   }
 
   held.forEach(put);
+  const heldCount = count;
   return {
     put,
     find: <Kind extends RecordKind>(kind: Kind, id: string) => recordsOf(kind).get(id),
     live: <Kind extends RecordKind>(kind: Kind) =>
       [...recordsOf(kind).values()].filter(({ record }) => !record.deleted),
+    added: () => count - heldCount,
     changed: () =>
       [...byKind.values()].flatMap((records) =>
         [...records.values()].filter((each) => !untouched.has(each)),

@@ -1,9 +1,15 @@
 import { latestDayOnEarth } from '../day/day.service';
-import { RECORD_KINDS } from '../record/record.kinds';
+import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import { settleChange, type Settling, type Verdict } from './change.service';
+import { readChange } from './change.validation';
 import { openLedger, type Ledger } from './ledger.service';
 import { keepFlownAircraft, mergeNamesakes, repointAll } from './merge.service';
-import type { ChangeResult, SettledChange, SyncedRecord } from './sync.types';
+import {
+  MAX_LOGBOOK_RECORDS,
+  type ChangeResult,
+  type SettledChange,
+  type SyncedRecord,
+} from './sync.types';
 import type { SentChange, SentPush } from './sync.validation';
 
 type PushGround = {
@@ -14,42 +20,58 @@ type PushGround = {
   held: readonly SyncedRecord[];
   /** At least the earlier changes to the records that the push names. */
   history: readonly SettledChange[];
+  /** How many records the whole logbook has, with tombstones. */
+  recordCount: number;
   now: Date;
+  timeZone: string;
   /** Stands for the device where the push names none. */
   sessionId: string;
 };
 
 type Settlement = { results: ChangeResult[]; writes: SyncedRecord[]; settled: SettledChange[] };
 
-const UNKNOWN_KIND: Verdict = { problem: `A kind is one of ${RECORD_KINDS.join(', ')}` };
+function resultOf({ changeId, kind }: SentChange, verdict: Verdict, ledger: Ledger): ChangeResult {
+  if ('problem' in verdict) return refusal(changeId, verdict.problem);
+  const { outcome, id, stored } = verdict;
+  const present = ledger.find(kind, id);
+  if (!present || present === stored) return { changeId, outcome };
+  const { record, mergedInto } = present;
+  return { changeId, outcome, record, ...(mergedInto && { mergedInto }) };
+}
 
-function resultOf({ changeId }: SentChange, verdict: Verdict, ledger: Ledger): ChangeResult {
-  if ('problem' in verdict) return { changeId, outcome: 'refused', message: verdict.problem };
-  const { record, mergedInto } = ledger.find(verdict.kind, verdict.id) ?? {};
-  return { changeId, outcome: verdict.outcome, record, ...(mergedInto && { mergedInto }) };
+function refusal(changeId: string, message: string): ChangeResult {
+  return { changeId, outcome: 'refused', message };
+}
+
+/** Kind by kind and merges last, so that a change may be sent before what it points to. */
+function turnOf({ kind, mergedInto }: SentChange): number {
+  return RECORD_KINDS.indexOf(kind) * 2 + (mergedInto ? 1 : 0);
 }
 
 function openHistory(past: readonly SettledChange[]) {
   const byRecord = new Map<string, SettledChange[]>();
   const settled: SettledChange[] = [];
-  const historyOf = (recordId: string) => byRecord.get(recordId) ?? [];
   const file = (change: SettledChange) => {
-    const changes = historyOf(change.recordId);
+    const changes = byRecord.get(change.recordId) ?? [];
     changes.push(change);
     byRecord.set(change.recordId, changes);
   };
   past.forEach(file);
-  const remember = (change: SettledChange) => {
-    file(change);
-    settled.push(change);
+  return {
+    settled,
+    historyOf: (kind: RecordKind, recordId: string) =>
+      byRecord.get(recordId)?.filter((change) => change.kind === kind) ?? [],
+    remember(change: SettledChange): void {
+      file(change);
+      settled.push(change);
+    },
   };
-  return { historyOf, remember, settled };
 }
 
 /** Decides a push: each change's answer, the records to store and the changes to remember. */
 export function settlePush(
   push: SentPush,
-  { held, history, now, sessionId }: PushGround,
+  { held, history, recordCount, now, timeZone, sessionId }: PushGround,
 ): Settlement {
   const before = openLedger(held.filter(({ kind }) => kind === 'aircraft' || kind === 'tag'));
   const ledger = openLedger(held);
@@ -61,27 +83,26 @@ export function settlePush(
     sentAt: Date.parse(push.sentAt),
     now: now.getTime(),
     today: latestDayOnEarth(now),
+    timeZone,
+    room: MAX_LOGBOOK_RECORDS - recordCount,
   };
 
-  // Kind by kind and merges last, so that a change may come before what it points to.
-  const changes = [
-    ...push.changes.filter((each) => !each.mergedInto),
-    ...push.changes.filter((each) => each.mergedInto),
-  ];
-  const verdicts = new Map<SentChange, Verdict>();
-  for (const kind of RECORD_KINDS) {
-    for (const change of changes) {
-      if (change.kind === kind) verdicts.set(change, settleChange(kind, change, settling));
-    }
-  }
+  const results: ChangeResult[] = [];
+  const readable: { change: SentChange; place: number }[] = [];
+  push.changes.map(readChange).forEach((change, place) => {
+    if ('problem' in change) results[place] = refusal(change.changeId, change.problem);
+    else readable.push({ change, place });
+  });
+  const judged = readable
+    .sort((a, b) => turnOf(a.change) - turnOf(b.change) || a.place - b.place)
+    .map(({ change, place }) => ({ change, place, verdict: settleChange(change, settling) }));
+
   keepFlownAircraft(ledger);
   mergeNamesakes(ledger, before, 'aircraft');
   mergeNamesakes(ledger, before, 'tag');
   repointAll(ledger);
 
-  return {
-    results: push.changes.map((each) => resultOf(each, verdicts.get(each) ?? UNKNOWN_KIND, ledger)),
-    writes: ledger.changed(),
-    settled,
-  };
+  for (const { change, place, verdict } of judged)
+    results[place] = resultOf(change, verdict, ledger);
+  return { results, writes: ledger.changed(), settled };
 }

@@ -29,7 +29,9 @@ function aServer() {
     const ground = {
       held: [...held.values()],
       history,
+      recordCount: held.size,
       now: new Date(at(now)),
+      timeZone: 'Pacific/Kiritimati',
       sessionId: 'session',
     };
     const { results, writes, settled } = settlePush(
@@ -71,7 +73,9 @@ describe('last write wins', () => {
   });
 
   it('and no edit is later than now', () => {
-    expect(aServer().push([note('future', DAY)])[0].record.updatedAt).toBe(at(0));
+    const server = aServer();
+    server.push([note('future', DAY)], { now: 5 });
+    expect(server.get(flight).updatedAt).toBe(at(5));
   });
 
   it('for an edit made while the last was still on its way, with only the basic fields', () => {
@@ -83,8 +87,8 @@ describe('last write wins', () => {
 
   it('for an edit of the current version, though the clock was corrected since', () => {
     const server = aServer();
-    const [{ record }] = server.push([note('tablet', 0)], { deviceId: 'tablet' });
-    server.push([note('phone', -3 * DAY, { basedOn: record.updatedAt })], {
+    server.push([note('tablet', 0)], { deviceId: 'tablet' });
+    server.push([note('phone', -3 * DAY, { basedOn: server.get(flight).updatedAt })], {
       now: 60,
       deviceId: 'phone',
     });

@@ -1,7 +1,11 @@
 import type { KindedRecord, RecordKind } from '../record/record.kinds';
 
 export const MAX_PUSH_CHANGES = 500;
-export const PULL_PAGE_SIZE = 1000;
+export const PULL_PAGE_SIZE = 2000;
+
+/** Tombstones count, since the server and every device keep them. */
+export const MAX_LOGBOOK_RECORDS = 200_000;
+export const LOGBOOK_FULL = 'A logbook can hold up to 200,000 records, deleted ones included';
 
 export const CHANGE_OUTCOMES = ['applied', 'superseded', 'refused'] as const;
 export type ChangeOutcome = (typeof CHANGE_OUTCOMES)[number];
@@ -37,7 +41,7 @@ export type ChangeResult = {
   outcome: ChangeOutcome;
   /** Why the change was refused. */
   message?: string;
-  /** What the server now holds under the change's id. */
+  /** What the server holds under the record's id, where that is not this change's version. */
   record?: KindedRecord['record'];
   mergedInto?: string;
 };
@@ -63,9 +67,12 @@ export type PullReply = {
 /** What the server remembers of a change that it did not refuse. */
 export type SettledChange = {
   changeId: string;
+  kind: RecordKind;
   recordId: string;
   outcome: Exclude<ChangeOutcome, 'refused'>;
   deviceId: string;
+  /** The record's `updatedAt` as it was sent, in milliseconds. */
+  stampedAt: number;
   /** The change's own, or the device's clock where it gave none. */
   sequence: number;
   /** When the edit was made, in milliseconds by the server's clock. */

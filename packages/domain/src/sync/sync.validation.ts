@@ -1,30 +1,32 @@
 import { z } from 'zod';
 
 import { instantSchema } from '../day/day.validation';
+import { RECORD_KINDS } from '../record/record.kinds';
+import { typedText } from '../text/text.validation';
 import { MAX_PUSH_CHANGES } from './sync.types';
 
-const token = (name: string) => {
-  const message = `${name} must be 1 to 100 printable ASCII characters`;
-  return z.string(message).regex(/^[ -~]{1,100}$/, message);
-};
+const CHANGE_ID = 'changeId must be text of up to 1,000 characters';
 
-// The kind and the record are checked one change at a time, so that a bad one blocks no other.
-const sentChangeSchema = z.object({
-  changeId: token('changeId'),
-  kind: z.string('Each change needs a kind'),
-  record: z.unknown().optional(),
-  sequence: z.int('sequence must be a whole number').optional(),
-  basedOn: instantSchema.nullish(),
-  offeredBack: z.boolean().optional(),
-  mergedInto: z.string().optional(),
-});
+export const sentChangeSchema = z.object(
+  {
+    changeId: z.string(CHANGE_ID).max(1000, CHANGE_ID),
+    kind: z.enum(RECORD_KINDS, `A kind is one of ${RECORD_KINDS.join(', ')}`),
+    record: z.unknown().optional(),
+    sequence: z.int('sequence must be a whole number').optional(),
+    basedOn: instantSchema.nullish(),
+    offeredBack: z.boolean().optional(),
+    mergedInto: z.string().optional(),
+  },
+  'A change has a changeId, a kind and a record',
+);
 
 export const pushRequestSchema = z.object({
   sentAt: instantSchema,
-  deviceId: token('deviceId').optional(),
+  deviceId: typedText('deviceId', 100).optional(),
   since: z.string().nullish(),
+  // A malformed change is let through here and refused alone, so that it blocks no other.
   changes: z
-    .array(sentChangeSchema, 'changes must be a list')
+    .array(sentChangeSchema.or(z.unknown()), 'changes must be a list')
     .max(MAX_PUSH_CHANGES, `A push can hold up to ${MAX_PUSH_CHANGES} changes`),
 });
 

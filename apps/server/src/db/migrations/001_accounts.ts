@@ -12,17 +12,21 @@ export async function up(db: Knex): Promise<void> {
     table.text('time_zone').notNullable().defaultTo('UTC');
     table.timestamp('last_synced_at');
     table.integer('revision').notNullable().defaultTo(0);
+    table.integer('record_count').notNullable().defaultTo(0);
     // The revision at which each kind of record last changed, so that a pull skips the others.
     table.jsonb('kind_revisions').notNullable().defaultTo('{}');
     table.timestamp('created_at').notNullable().defaultTo(db.fn.now());
     table.check('email = lower(email)');
   });
 
-  // How many accounts have been deleted in each of 4,096 groups of addresses. It names nobody.
-  await db.schema.createTable('deletion_counts', (table) => {
-    table.text('address_group').primary();
-    table.integer('deletions').notNullable();
+  // A salt for each of 4,096 groups of addresses. In one row, nothing shows which was last changed.
+  await db.schema.createTable('id_salts', (table) => {
+    table.integer('id').primary();
+    table.specificType('salts', 'uuid[]').notNullable();
   });
+  await db.raw(
+    'insert into id_salts select 1, array_agg(gen_random_uuid()) from generate_series(1, 4096)',
+  );
 
   await db.schema.createTable('sessions', (table) => {
     table.text('token_hash').primary();
@@ -49,7 +53,7 @@ export async function up(db: Knex): Promise<void> {
 }
 
 export async function down(db: Knex): Promise<void> {
-  for (const table of ['rate_limits', 'sign_in_codes', 'sessions', 'deletion_counts', 'users']) {
+  for (const table of ['rate_limits', 'sign_in_codes', 'sessions', 'id_salts', 'users']) {
     await db.schema.dropTable(table);
   }
 }

@@ -132,15 +132,12 @@ const TABLES: Record<string, (table: Table) => void> = {
     table.text('epoch').notNullable();
     table.primary(['user_id', 'revision']);
   },
-  settled_changes(table) {
+  push_receipts(table) {
     owned(table);
-    table.uuid('record_id').notNullable();
-    table.text('change_id').notNullable();
-    table.text('outcome').notNullable();
-    table.text('device_id').notNullable();
-    table.bigInteger('sequence').notNullable();
-    table.bigInteger('made_at').notNullable();
-    table.primary(['user_id', 'record_id', 'change_id']);
+    table.timestamp('created_at').notNullable().index();
+    table.specificType('record_ids', 'uuid[]').notNullable();
+    table.text('changes').notNullable();
+    table.index('user_id');
   },
 };
 
@@ -150,6 +147,8 @@ export async function up(db: Knex): Promise<void> {
   // is new to its statistics, PostgreSQL would pick one and read the whole career for each key.
   await db.raw('create index on flights (user_id, revision) where revision is not null');
   await db.raw('create index on flights (user_id, date, id) where date is not null');
+  // Compressing a receipt takes longer than writing it.
+  await db.raw('alter table push_receipts alter changes set storage external');
 }
 
 export async function down(db: Knex): Promise<void> {

@@ -1,11 +1,13 @@
 import type { Account, SignIn } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
-import { entitlementOf, releaseBillingOf } from '../billing/entitlement.service';
+import { revokeLifetime } from '../billing/entitlement.queries';
+import { entitlementOf } from '../billing/entitlement.service';
 import { releaseUnitsOf } from '../units/release.service';
 import { deleteUser, ensureUser } from './account.queries';
 import type { User } from './account.types';
 import { deleteCode } from './code.queries';
+import { forgetCodesSent } from './code.service';
 import { startSession } from './session.service';
 
 export async function accountOf(context: ServerContext, user: User): Promise<Account> {
@@ -25,8 +27,9 @@ export async function signIn(context: ServerContext, email: string): Promise<Sig
 export async function deleteAccount(context: ServerContext, user: User): Promise<void> {
   await context.db.transaction(async (trx) => {
     await releaseUnitsOf(trx, user.id);
-    await releaseBillingOf({ db: trx }, user);
+    await revokeLifetime(trx, user.email);
     await deleteCode(trx, user.email);
     await deleteUser(trx, user);
   });
+  await forgetCodesSent(context, user.email);
 }

@@ -55,10 +55,11 @@ export async function mailCode(
 
 /** Uses the code up, or refuses. */
 export async function redeemCode(
-  { db, limiter, now }: ServerContext,
+  context: ServerContext,
   { email, code }: { email: string; code: string },
   network: string,
 ): Promise<void> {
+  const { db, limiter, now } = context;
   await limiter.take(NETWORK_TRIES, network);
   const held = await spendTry(db, email, now());
   if (!held)
@@ -66,6 +67,10 @@ export async function redeemCode(
   if (!(await claimCode(db, email, await hashCode(code, held.salt)))) {
     throw new Refusal(400, 'wrong_code', 'That code is not right. Check it and try again.');
   }
+  await forgetCodesSent(context, email);
+}
+
+export async function forgetCodesSent({ limiter }: ServerContext, email: string): Promise<void> {
   for (const limit of ADDRESS_LIMITS) await limiter.forget(limit, email);
 }
 

@@ -6,7 +6,6 @@ import {
   claimRecheck,
   expireEnded,
   findHoldings,
-  revokeLifetime,
   saveSubscription,
   type AccountHolder,
 } from './entitlement.queries';
@@ -56,12 +55,4 @@ export async function entitlementOf(
     throw error;
   }
   return (await findHoldings(context.db, user)).subscription;
-}
-
-/** A lifetime grant is kept by address, so deleting the user's row does not reach it. */
-export function releaseBillingOf(
-  { db }: Pick<ServerContext, 'db'>,
-  user: AccountHolder,
-): Promise<void> {
-  return revokeLifetime(db, user.email);
 }

@@ -1,31 +1,39 @@
 import {
   dayInZone,
+  LOGBOOK_FULL,
+  MAX_LOGBOOK_RECORDS,
   newestFirst,
   profileFieldsSchema,
   RECORD_KINDS,
   type Day,
   type DayRange,
   type Logbook,
+  type RecordKind,
   type SyncedRecord,
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { Refusal } from '../../refusal';
 import type { User } from '../account/account.types';
 import { signedOut } from '../account/session.service';
 import { findLive, inSnapshot } from './logbook.queries';
 import {
+  deleteFlightTags,
+  insertFlightTags,
   lockUser,
   raiseRevision,
-  replaceFlightTags,
   upsertRecords,
   type Revision,
+  type Write,
 } from './write.queries';
 
 type SaveOptions = { importBatchId?: string };
 
-export type LogbookWriter = {
+type LogbookWriter = {
   trx: Knex.Transaction;
+  /** How many records the logbook had when this writer's turn came, with tombstones. */
+  recordCount: number;
   /** Stores valid records, each at most once, as they are, under one new revision. */
   save: (records: readonly SyncedRecord[], options?: SaveOptions) => Promise<Revision | null>;
 };
@@ -50,23 +58,36 @@ export function readLogbook(db: Knex, userId: string, flown?: DayRange): Promise
   });
 }
 
-async function saveRecords(
+/** Gives how many of the records are new. */
+async function saveKind(
   trx: Knex,
-  userId: string,
+  write: Write,
+  kind: RecordKind,
   records: readonly SyncedRecord[],
-  options: SaveOptions = {},
-): Promise<Revision | null> {
-  const kinds = RECORD_KINDS.filter((kind) => records.some((each) => each.kind === kind));
-  if (kinds.length === 0) return null;
-  const raised = await raiseRevision(trx, userId, kinds);
-  const write = { ...options, userId, revision: raised.revision };
-  for (const kind of kinds) {
-    const ofKind = records.filter((each) => each.kind === kind);
-    await upsertRecords(trx, write, kind, ofKind);
-  }
-  const flights = records.filter((each) => each.kind === 'flight').map(({ record }) => record);
-  if (flights.length > 0) await replaceFlightTags(trx, userId, flights);
-  return raised;
+): Promise<number> {
+  const ofKind = records.filter((each) => each.kind === kind);
+  const added = await upsertRecords(trx, write, kind, ofKind);
+  const flights = ofKind.filter((each) => each.kind === 'flight').map(({ record }) => record);
+  if (flights.length > added) await deleteFlightTags(trx, write.userId, flights);
+  await insertFlightTags(trx, write.userId, flights);
+  return added;
+}
+
+function writerFor(trx: Knex.Transaction, userId: string, recordCount: number): LogbookWriter {
+  let room = MAX_LOGBOOK_RECORDS - recordCount;
+  return {
+    trx,
+    recordCount,
+    async save(records, options) {
+      const kinds = RECORD_KINDS.filter((kind) => records.some((each) => each.kind === kind));
+      if (kinds.length === 0) return null;
+      const raised = await raiseRevision(trx, userId, kinds);
+      const write = { ...options, userId, revision: raised.revision };
+      for (const kind of kinds) room -= await saveKind(trx, write, kind, records);
+      if (room < 0) throw new Refusal(409, 'logbook_full', LOGBOOK_FULL);
+      return raised;
+    },
+  };
 }
 
 /**
@@ -79,7 +100,8 @@ export function writeLogbook<Result>(
   work: (writer: LogbookWriter) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (trx) => {
-    if (!(await lockUser(trx, userId))) throw signedOut();
-    return work({ trx, save: (records, options) => saveRecords(trx, userId, records, options) });
+    const locked = await lockUser(trx, userId);
+    if (!locked) throw signedOut();
+    return work(writerFor(trx, userId, locked.recordCount));
   });
 }

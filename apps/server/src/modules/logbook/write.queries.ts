@@ -7,7 +7,7 @@ import { fieldsOf, RECORD_TABLES } from './logbook.tables';
 export type Revision = { revision: number; epoch: string };
 
 type Written<Kind extends RecordKind> = { record: RecordOf<Kind>; mergedInto?: string };
-type Write = { userId: string; revision: number; importBatchId?: string };
+export type Write = { userId: string; revision: number; importBatchId?: string };
 type Column<Kind extends RecordKind> = {
   column: string;
   type: string;
@@ -18,10 +18,12 @@ const KEY = ['user_id', 'id'];
 
 const namesOf = (columns: { column: string }[]) => columns.map(({ column }) => column);
 
-/** Holds the user's row until the transaction ends. False if the account is gone. */
-export async function lockUser(trx: Knex, userId: string): Promise<boolean> {
-  const locked = await trx('users').where({ id: userId }).forNoKeyUpdate().first('id');
-  return locked !== undefined;
+/** Holds the user's row until the transaction ends. Gives nothing if the account is gone. */
+export async function lockUser(
+  trx: Knex,
+  userId: string,
+): Promise<{ recordCount: number } | undefined> {
+  return trx('users').where({ id: userId }).forNoKeyUpdate().first('record_count as recordCount');
 }
 
 export async function raiseRevision(
@@ -81,18 +83,18 @@ function rowsOf<Kind extends RecordKind>(
   ]);
 }
 
-/** Writes all the records of one kind in one statement. */
+/** Writes all the records of one kind in one statement, and gives how many of them are new. */
 export async function upsertRecords<Kind extends RecordKind>(
   trx: Knex,
   { userId, revision, importBatchId }: Write,
   kind: Kind,
   records: readonly Written<Kind>[],
-): Promise<void> {
+): Promise<number> {
   const columns = columnsOf(kind);
   if (kind === 'profile') {
     const update = `update users set (${namesOf(columns).join()}) = (?) where id = ?`;
     await trx.raw(update, [rowsOf(trx, columns, records), userId]);
-    return;
+    return 0;
   }
 
   const fill = (column: string, type: string, value: unknown) =>
@@ -106,22 +108,35 @@ export async function upsertRecords<Kind extends RecordKind>(
   const updates = names
     .filter((name) => !KEY.includes(name))
     .map((name) => `${name} = excluded.${name}`);
-  await trx.raw(
-    `insert into ${RECORD_TABLES[kind].name} (${names.join()}) ?
-     on conflict (${KEY.join()}) do update set ${updates.join()}`,
-    [rowsOf(trx, columns, records)],
+  // PostgreSQL leaves xmax at 0 on a row that the statement inserted rather than updated.
+  const { rows } = await trx.raw<{ rows: [{ added: number }] }>(
+    `with written as (
+       insert into ${RECORD_TABLES[kind].name} (${names.join()}) ?
+       on conflict (${KEY.join()}) do update set ${updates.join()}
+       returning xmax = 0 as is_new)
+     update users set record_count = record_count + added
+       from (select count(*)::int as added from written where is_new) as counted
+      where id = ?
+     returning added`,
+    [rowsOf(trx, columns, records), userId],
   );
+  return rows[0].added;
 }
 
-export async function replaceFlightTags(
+export async function deleteFlightTags(
   trx: Knex,
   userId: string,
   flights: readonly Flight[],
 ): Promise<void> {
-  await trx.raw('delete from flight_tags where user_id = ? and flight_id = any(?)', [
-    userId,
-    flights.map(({ id }) => id),
-  ]);
+  const ids = flights.map(({ id }) => id);
+  await trx.raw('delete from flight_tags where user_id = ? and flight_id = any(?)', [userId, ids]);
+}
+
+export async function insertFlightTags(
+  trx: Knex,
+  userId: string,
+  flights: readonly Flight[],
+): Promise<void> {
   const links = flights.flatMap(({ id, tagIds }) =>
     tagIds.map((tag, position) => ({ flight: id, tag, position })),
   );

@@ -8,10 +8,11 @@ const cursorSchema = z.object({
   seen: z.object({ revision, epoch: z.hex() }),
   /** The device has every change up to this revision. */
   after: revision,
-  /** Between the pages of one pull: the revision that they go up to, and the last record sent. */
+  /** Between the pages of one pull: their upper revision, what is left, and the last record sent. */
   paging: z
     .object({
       upTo: revision,
+      remaining: z.int32().min(1),
       kind: z.enum(RECORD_KINDS),
       id: idSchema(),
       date: daySchema.nullable(),

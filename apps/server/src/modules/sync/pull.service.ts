@@ -6,14 +6,14 @@ import type { User } from '../account/account.types';
 import { inSnapshot } from '../logbook/logbook.queries';
 import { writeCursor, type Cursor } from './cursor';
 import { standingOf } from './head.service';
-import { countInWindow, findInWindow, noteSync } from './pull.queries';
+import { countInWindow, findInWindow, noteSync, readInIndexOrder } from './pull.queries';
 import type { PullQuery } from './sync.schemas';
 
 /** "Last synced" is this exact, so that most pulls write nothing. */
 const NOTE_EVERY_MS = 60_000;
 
-function pagingAfter({ kind, record }: SyncedRecord, upTo: number): Cursor['paging'] {
-  return { upTo, kind, id: record.id, date: kind === 'flight' ? record.date : null };
+function placeOf({ kind, record }: SyncedRecord) {
+  return { kind, id: record.id, date: kind === 'flight' ? record.date : null };
 }
 
 /**
@@ -29,19 +29,21 @@ async function readPage(db: Knex, userId: string, { since, limit }: PullQuery): 
     (kind) => (head.kindRevisions[kind] ?? 0) > after,
   );
 
+  if (after === 0 || sent) await readInIndexOrder(db);
   const changes: SyncedRecord[] = [];
-  let remaining = 0;
   for (const kind of kinds) {
-    const found = await findInWindow(db, kind, window, limit - changes.length);
-    changes.push(...found);
-    if (changes.length === limit)
-      remaining += (await countInWindow(db, kind, window)) - found.length;
+    changes.push(...(await findInWindow(db, kind, window, limit - changes.length)));
   }
 
+  // Only the first page counts. Records can leave the window later, but none can join it.
+  const isFull = changes.length === limit;
+  const remaining = isFull
+    ? (sent?.remaining ?? (await countInWindow(db, kinds, window))) - limit
+    : 0;
   const last = changes.at(-1);
   const next: Cursor =
     last && remaining > 0
-      ? { seen, after, paging: pagingAfter(last, window.upTo) }
+      ? { seen, after, paging: { upTo: window.upTo, remaining, ...placeOf(last) } }
       : { seen, after: window.upTo };
   return {
     cursor: writeCursor(next),

@@ -1,4 +1,4 @@
-import type { RecordKind, SettledChange, SyncedRecord } from '@rotorbook/domain';
+import type { RecordKind, SyncedRecord } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import {
@@ -43,35 +43,4 @@ export async function findHeld(
   });
   const rows: { kind: RecordKind; row: RecordRow }[] = await db.unionAll(selects);
   return rows.map(({ kind, row }) => syncedFromRow(kind, row));
-}
-
-export async function findHistory(
-  db: Knex,
-  userId: string,
-  recordIds: string[],
-): Promise<SettledChange[]> {
-  const { rows } = await db.raw<{ rows: SettledChange[] }>(
-    `select change_id as "changeId", record_id as "recordId", outcome, device_id as "deviceId",
-            sequence::float8, made_at::float8 as "madeAt"
-       from unnest(?::uuid[]) as wanted,
-            lateral (select * from settled_changes
-                      where user_id = ? and record_id = wanted order by change_id) as found`,
-    [[...new Set(recordIds)], userId],
-  );
-  return rows;
-}
-
-export async function insertHistory(
-  db: Knex,
-  userId: string,
-  settled: SettledChange[],
-): Promise<void> {
-  if (settled.length === 0) return;
-  await db.raw(
-    `insert into settled_changes
-       (user_id, change_id, record_id, outcome, device_id, sequence, made_at)
-     select ?, * from json_to_recordset(?) as given(
-       "changeId" text, "recordId" uuid, outcome text, "deviceId" text, sequence int8, "madeAt" int8)`,
-    [userId, JSON.stringify(settled)],
-  );
 }

@@ -4,7 +4,6 @@ import {
   settlePush,
   type PushReply,
   type RecordKind,
-  type SentChange,
   type SentPush,
   type SyncedRecord,
 } from '@rotorbook/domain';
@@ -13,10 +12,12 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
+import type { Session } from '../account/account.types';
 import { writeLogbook } from '../logbook/logbook.service';
 import { writeCursor } from './cursor';
 import { standingOf } from './head.service';
-import { findHeld, findHistory, insertHistory } from './push.queries';
+import { findHeld } from './push.queries';
+import { deleteReceiptsBefore, findHistory, insertReceipt } from './receipt.queries';
 
 type Target = { kind: string; id: string };
 
@@ -29,7 +30,10 @@ const BULK_CHANGES: RateLimit = {
   message: 'This account has sent too many changes.',
 };
 
-const identified = z.compile(z.object({ id: idSchema() }));
+/** Longer than a deployment. A retry that comes later still is judged by its time alone. */
+const RECEIPT_KEPT_MS = 400 * 24 * 60 * 60_000;
+
+const targeted = z.compile(z.object({ kind: z.string(), record: z.object({ id: idSchema() }) }));
 
 /** The kinds that are read to settle a change of each kind. */
 const NEEDED: Record<RecordKind, RecordKind[]> = {
@@ -41,10 +45,10 @@ const NEEDED: Record<RecordKind, RecordKind[]> = {
   flight: ['aircraft', 'tag', 'flight'],
 };
 
-function targetsOf(changes: readonly SentChange[]): Target[] {
-  return changes.flatMap(({ kind, record }) => {
-    const { data } = identified.safeParse(record);
-    return data ? [{ kind, id: data.id }] : [];
+function targetsOf({ changes }: SentPush): Target[] {
+  return changes.flatMap((change) => {
+    const { data } = targeted.safeParse(change);
+    return data ? [{ kind: data.kind, id: data.record.id }] : [];
   });
 }
 
@@ -65,28 +69,31 @@ async function readHeld(trx: Knex, userId: string, targets: Target[]): Promise<S
 
 export async function push(
   context: ServerContext,
-  { userId, sessionId }: { userId: string; sessionId: string },
+  { id: sessionId, user }: Pick<Session, 'id' | 'user'>,
   sent: SentPush,
 ): Promise<PushReply> {
+  const { id: userId, timeZone } = user;
   // Read before waiting for the lock, which would make every edit look later than it was.
   const now = context.now();
   const { length } = sent.changes;
   if (length > EVERYDAY_PUSH) await context.limiter.take(BULK_CHANGES, userId, length);
 
-  return writeLogbook(context.db, userId, async ({ trx, save }) => {
+  return writeLogbook(context.db, userId, async ({ trx, recordCount, save }) => {
     const { head, cursor, reset } = await standingOf(trx, userId, sent.since);
     if (reset) return { results: [], cursor: sent.since ?? '', reset };
 
-    const targets = targetsOf(sent.changes);
+    const targets = targetsOf(sent);
+    const recordIds = targets.map(({ id }) => id);
     const held = await readHeld(trx, userId, targets);
-    const history = await findHistory(
-      trx,
-      userId,
-      targets.map(({ id }) => id),
-    );
-    const { results, writes, settled } = settlePush(sent, { held, history, now, sessionId });
+    const history = await findHistory(trx, userId, recordIds);
+    const ground = { held, history, recordCount, now, timeZone, sessionId };
+    const { results, writes, settled } = settlePush(sent, ground);
     const seen = (await save(writes)) ?? head.latest;
-    await insertHistory(trx, userId, settled);
+    await insertReceipt(trx, userId, settled, now);
     return { results, cursor: writeCursor({ ...cursor, seen }), reset };
   });
+}
+
+export function removeExpiredReceipts({ db, now }: ServerContext): Promise<void> {
+  return deleteReceiptsBefore(db, new Date(now().getTime() - RECEIPT_KEPT_MS));
 }

@@ -33,12 +33,13 @@ export const syncRoutes: Routes = async (app, { context }) => {
       bodyLimit: MAX_PUSH_BYTES,
       schema: {
         summary: 'Push queued edits and deletes',
-        description: 'Each change gets its own answer. Its record has the form that a pull gives.',
+        description:
+          'Each change gets its own answer, in order. Its record has the form that a pull gives.',
         body: z.compile(pushRequestSchema),
         response: { 200: pushReplySchema },
       },
       serializerCompiler: asStored,
     },
-    ({ user, sessionId, body }) => push(context, { userId: user.id, sessionId }, body),
+    ({ user, sessionId, body }) => push(context, { id: sessionId, user }, body),
   );
 };
