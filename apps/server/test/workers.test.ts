@@ -1,7 +1,8 @@
 import { createWorkerPool } from '@rotorbook/server/workers/pool';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
-const pool = createWorkerPool(new URL('support/unrulyWorker.js', import.meta.url));
+const WORKER = new URL('support/unrulyWorker.js', import.meta.url);
+const pool = createWorkerPool(WORKER);
 afterAll(pool.close);
 
 it('stops a job at its deadline, and runs the next', async () => {
@@ -17,4 +18,13 @@ it('stops a job at its memory limit, and runs the next', async () => {
     cause: { code: 'ERR_WORKER_OUT_OF_MEMORY' },
   });
   expect(await pool.run('imports', 'calm')).toBe('calm');
+});
+
+it('stops a job whose buffers outgrow its memory, long before its deadline', async () => {
+  const small = createWorkerPool(WORKER, { threadMegabytes: 100 });
+  onTestFinished(small.close);
+  await expect(small.run('imports', 'unpack', { deadlineMs: Infinity })).rejects.toMatchObject({
+    code: 'too_heavy',
+  });
+  expect(await small.run('imports', 'calm')).toBe('calm');
 });

@@ -7,6 +7,9 @@ import type { Job, JobName, JobOutcome } from './worker';
 
 const DEADLINE_MS = 60_000;
 const HEAP_MEGABYTES = 512;
+/** A thread's heap and buffers together. */
+const THREAD_MEGABYTES = 768;
+const WATCH_MS = 100;
 const MAX_THREADS = 4;
 const MAX_WAITING_JOBS = 32;
 const IDLE_MS = 10 * 60_000;
@@ -17,8 +20,22 @@ function ranOutOfMemory(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
 }
 
+/**
+ * Signals once a job is late, or the process has grown too much since it began. A thread's heap
+ * limit leaves out its buffers, and a busy thread cannot be asked about them.
+ */
+function watchJob(deadlineMs: number, allowedMegabytes: () => number) {
+  const [startedAt, startBytes] = [performance.now(), process.memoryUsage.rss()];
+  const overrun = new AbortController();
+  const timer = setInterval(() => {
+    const grown = (process.memoryUsage.rss() - startBytes) / 2 ** 20;
+    if (performance.now() - startedAt > deadlineMs || grown > allowedMegabytes()) overrun.abort();
+  }, WATCH_MS);
+  return { signal: overrun.signal, stopWatching: () => clearInterval(timer) };
+}
+
 /** Runs heavy jobs off the event loop. A job past its deadline or its memory loses its thread. */
-export function createWorkerPool(workerFile: URL) {
+export function createWorkerPool(workerFile: URL, { threadMegabytes = THREAD_MEGABYTES } = {}) {
   const pool = new Piscina({
     filename: workerFile.href,
     minThreads: 0,
@@ -35,9 +52,11 @@ export function createWorkerPool(workerFile: URL) {
     if (pool.queueSize >= MAX_WAITING_JOBS) {
       throw new Refusal(503, 'busy', 'The server is busy. Try again in a moment.');
     }
-    const signal = AbortSignal.timeout(deadlineMs);
+    const allowedMegabytes = () => threadMegabytes * Math.max(1, pool.threads.length);
+    const { signal, stopWatching } = watchJob(deadlineMs, allowedMegabytes);
     const outcome: JobOutcome<Awaited<ReturnType<Job<Name>>>> = await pool
       .run({ name, input }, { signal })
+      .finally(stopWatching)
       .catch((cause: unknown) => {
         if (!signal.aborted && !ranOutOfMemory(cause)) throw cause;
         const message = 'That is too much to handle at once. Try it in smaller parts.';
