@@ -145,6 +145,24 @@ test('a pilot matches the columns of an unknown table once', async ({ page, stac
   await expect(rows(page, 'New')).toHaveAccessibleName(/2 May 2025, 1.5 hours, UH-72A, PC/);
 });
 
+test('a pilot says once that a sheet with no total counts NVG on top of night', async ({
+  page,
+  stack,
+}) => {
+  const sheet = (day) =>
+    file('mine.csv', `Date,Aircraft,Duty,Night,NVG\n2025-05-${day},UH-72A,PI,1.0,0.5\n`);
+  await openApp(page, await stack.createPilot(), 'import');
+  await pick(page, sheet('01'));
+  await expect(rows(page, 'New')).toHaveAccessibleName(/1.0 hours/);
+  await page.getByRole('switch', { name: 'Add all time columns' }).click();
+  await expect(rows(page, 'New')).toHaveAccessibleName(/1.5 hours/);
+  await button(page, 'Import 1 flight').click();
+
+  await button(page, 'Import more').click();
+  await pick(page, sheet('02'));
+  await expect(rows(page, 'New')).toHaveAccessibleName(/2 May 2025, 1.5 hours/);
+});
+
 test('a dropped file of 5,000 rows is previewed with only a screenful drawn', async ({
   page,
   stack,

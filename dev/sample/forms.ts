@@ -52,7 +52,7 @@ function addField(page: PDFPage, name: string, box: number[], value: string): vo
   const { context, catalog } = page.doc;
   const [T, V] = [PDFString.of(name), PDFString.of(value)];
   const widget = context.register(
-    context.obj({ Type: 'Annot', Subtype: 'Widget', FT: 'Tx', Rect: box, T, V }),
+    context.obj({ Type: 'Annot', Subtype: 'Widget', FT: 'Tx', Rect: box, P: page.ref, T, V }),
   );
   page.node.addAnnot(widget);
   catalog.getOrCreateAcroForm().addField(widget);

@@ -114,6 +114,28 @@ describe('confirming', () => {
     expect((await logbookOf(pilot)).flights).toHaveLength(4);
   });
 
+  test.each([
+    ['twins', ['PI,D,1.5', 'PI,D,1.5']],
+    ['flights of equal length', ['PI,D,1.5', 'PC,NG,1.5']],
+  ])('saves %s of one preview one by one, each once, and again after an undo', async (_, rows) => {
+    const pilot = await stack.createPilot();
+    const lines = rows.map((row) => `2025-03-04,AH-64E,${row}\n`).join('');
+    const files = [fileOf('log.csv', `DATE,ACFT,DUTY,CONDITION,HRS\n${lines}`)];
+    const [first, second] = flightsIn(await pilot.api.imports.parse({ files }));
+    const onAnotherDevice = flightsIn(await pilot.api.imports.parse({ files }));
+    const imported = async (...sent) => (await confirm(pilot, ...sent)).imported;
+
+    const batchId = randomUUID();
+    expect(await imported([second], batchId)).toBe(1);
+    expect(await imported([second])).toBe(0);
+    expect(await imported([first])).toBe(1);
+    expect(await imported([first, second])).toBe(0);
+    expect(await imported(onAnotherDevice)).toBe(0);
+    await pilot.api.imports.undo(batchId);
+    expect(await imported([first, second])).toBe(1);
+    expect((await logbookOf(pilot)).flights).toHaveLength(2);
+  });
+
   test('skips a flight that was typed after the preview', async () => {
     const pilot = await stack.createPilot({ logbook: { aircraft: [chinook] } });
     const flights = flightsIn(await parse(pilot, 'cafrs-detailed.csv'));

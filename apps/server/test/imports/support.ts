@@ -33,7 +33,12 @@ export async function flightsOf(content, crewMember) {
   const { rows, refusal } = await previewOf(content, crewMember);
   return (
     refusal ??
-    rows.map(({ status, flight }) => ({ status, ...flight, sortieId: Boolean(flight?.sortieId) }))
+    rows.map(({ status, flight }) => ({
+      status,
+      ...flight,
+      previewed: null,
+      sortieId: Boolean(flight?.sortieId),
+    }))
   );
 }
 

@@ -4,6 +4,7 @@ import type { Flight } from '../flight/flight.validation';
 import { formatHours } from '../hours/hours.format';
 import { totalTenths } from '../hours/hours.service';
 import { CATEGORY_LABELS, TIME_FIELDS } from '../hours/hours.types';
+import type { ImportEntry } from './imports.types';
 
 /** The header of Rotorbook's own CSV. */
 export const EXPORT_HEADINGS = [
@@ -21,6 +22,9 @@ export const EXPORT_HEADINGS = [
   'Sortie ID',
   'ID',
 ];
+
+/** Only our export says of each aircraft whether it is a simulator. Its text is taken as it stands. */
+export const isOwnExport = (entry: ImportEntry) => entry.cells.simulator !== undefined;
 
 const joinTags = (names: readonly string[]) =>
   names.map((name) => name.replace(/;/g, ';;')).join('; ');

@@ -1,6 +1,6 @@
 import type { Tenths } from '../hours/hours.types';
-import type { ColumnRole } from './columns.choices';
 import type { ImportFlight } from './imports.validation';
+import type { ColumnRole } from './tables/columns.choices';
 
 export type TableRow = {
   line: number;
@@ -19,6 +19,8 @@ export type ImportTable = {
   endsMidLine: boolean;
 };
 
+export type EntryCells = Partial<Record<ColumnRole, string>>;
+
 export type WrittenSlice = { duty: string; condition: string; hours: string; seat: string };
 
 /** What every reader gives: one line of a table or one crew line of a form, still as text. */
@@ -27,7 +29,7 @@ export type ImportEntry = {
   line: number;
   /** Where a person finds it: `Line 5`, `Page 2, flight 3`. */
   place: string;
-  cells: Partial<Record<ColumnRole, string>>;
+  cells: EntryCells;
   /** Absent where the hours are in `cells`, by category. */
   slices?: WrittenSlice[];
   /** The form's flight block. A table's blocks are worked out from its cells. */

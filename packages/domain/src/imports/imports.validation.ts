@@ -5,10 +5,10 @@ import { flightFieldsSchema, MAX_FLIGHT_TAGS } from '../flight/flight.validation
 import { idSchema } from '../record/record.validation';
 import { tagFieldsSchema } from '../tag/tag.validation';
 import { typedText } from '../text/text.validation';
-import { COLUMN_ROLE_NAMES } from './columns.choices';
-import { columnsProblem } from './columns.service';
-import { DATE_ORDERS } from './date.reader';
+import { DATE_ORDERS } from './cells/date.reader';
 import { IMPORT_LIMITS, IMPORT_TOO_LONG } from './imports.limits';
+import { COLUMN_ROLE_NAMES } from './tables/columns.choices';
+import { columnsProblem } from './tables/columns.service';
 
 export const MAX_FILENAME_LENGTH = 255;
 
@@ -25,10 +25,15 @@ export const importFlightSchema = z.lazy(() =>
       .max(MAX_FLIGHT_TAGS, `A flight can carry up to ${MAX_FLIGHT_TAGS} tags`)
       .default([]),
     previewed: z
-      .object({ revision: z.int().min(0), twins: z.int().min(0) })
+      .object({
+        id: idSchema(),
+        row: z.int().min(0).max(IMPORT_LIMITS.rows),
+        revision: z.int().min(0),
+        twins: z.int().min(0),
+      })
       .optional()
       .describe(
-        'What the preview saw of the logbook. Without it, any saved match skips the flight.',
+        'The preview and row that it came from, and what that preview saw of the logbook. Without it, any saved match skips the flight.',
       ),
   }),
 );

@@ -1,17 +1,17 @@
 import type { Day } from '../day/day.types';
-import { chooseCrew, crewNames, ownEntries } from './crew.service';
-import { dateOrderOf } from './date.reader';
-import { draftsOf } from './drafts.service';
-import { matchReason, sameDayReason, type Held } from './duplicates.format';
-import { findDuplicates, type Flown } from './duplicates.service';
-import { modelFinder, type Model } from './fleet.service';
+import { dateOrderOf } from './cells/date.reader';
+import { respelled } from './cells/spelling.service';
+import { chooseCrew, crewNames, ownEntries } from './drafts/crew.service';
+import { draftsOf } from './drafts/drafts.service';
+import { modelFinder, type Model } from './drafts/fleet.service';
+import { matchReason, sameDayReason, type Held } from './duplicates/duplicates.format';
+import { findDuplicates, type Flown } from './duplicates/duplicates.service';
+import { importHash } from './duplicates/hash.service';
 import { groupedBy } from './grouping';
-import { importHash } from './hash.service';
 import type { Draft } from './imports.types';
 import type { ImportChoices } from './imports.validation';
-import type { ImportPreview, ImportRow } from './replies.validation';
+import type { ImportPreview, ImportRow, PreviewSource } from './replies.validation';
 import type { OpenedSource } from './sources.service';
-import { respelled } from './spelling.service';
 
 export type PreviewContext = {
   aircraft: readonly Model[];
@@ -67,6 +67,11 @@ function newAircraftOf(rows: readonly ImportRow[], owned: readonly Model[]): Mod
   return [...kinds].map(([designation, simulator]) => ({ designation, simulator }));
 }
 
+/** A client that reads only the rows must still learn why there are none. */
+function headerError({ problem }: PreviewSource, source: number): ImportRow {
+  return { status: 'error', reason: problem, source, line: 1, place: 'Header' };
+}
+
 /** Converts, validates and finds duplicates. Each source is compared with those before it too. */
 export function previewImport(
   opened: readonly OpenedSource[],
@@ -78,10 +83,10 @@ export function previewImport(
   const modelOf = modelFinder(aircraft, choices.aircraft);
   const orders = new Map(choices.dateOrders.map(({ source, order }) => [source, order]));
   const loggedTails = new Set(flights.map((flight) => flight.tailNumber));
-  const twins = groupedBy(flights, importHash);
+  const byHash = groupedBy(flights, importHash);
   const held: Held[] = [...flights];
-  const nothingRead = opened.every((source) => source.problem);
   const rows: ImportRow[] = [];
+  const id = newId();
 
   const sources = opened.map(({ entries, workbook = false, ...source }, index) => {
     const shown = dateOrderOf(new Set(entries.map((entry) => entry.cells.date ?? '')));
@@ -91,18 +96,10 @@ export function previewImport(
     for (const row of rowsOf(draftsOf(own, { today: latestDay, modelOf, newId }), index, held)) {
       rows.push(row);
       if (!row.flight) continue;
-      row.flight.previewed = { revision, twins: twins.get(importHash(row.flight))?.length ?? 0 };
+      const twins = byHash.get(importHash(row.flight))?.length ?? 0;
+      row.flight.previewed = { id, row: rows.length - 1, revision, twins };
       if (row.status === 'new' && index < opened.length - 1)
         held.push({ file: source.name, ...row.flight });
-    }
-    if (source.problem && nothingRead) {
-      rows.push({
-        status: 'error',
-        reason: source.problem,
-        source: index,
-        line: 1,
-        place: 'Header',
-      });
     }
     return { ...source, dateOrder: shown ? order : undefined };
   });
@@ -112,6 +109,6 @@ export function previewImport(
     chosenCrew,
     sources,
     newAircraft: newAircraftOf(rows, aircraft),
-    rows,
+    rows: sources.every((source) => source.problem) ? sources.map(headerError) : rows,
   };
 }

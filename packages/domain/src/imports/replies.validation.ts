@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { instantSchema } from '../day/day.validation';
 import { flightFieldsSchema } from '../flight/flight.validation';
-import { COLUMN_ROLE_NAMES } from './columns.choices';
-import { DATE_ORDERS } from './date.reader';
+import { DATE_ORDERS } from './cells/date.reader';
 import { importFlightSchema } from './imports.validation';
+import { COLUMN_ROLE_NAMES } from './tables/columns.choices';
 
 const rowSchema = z.lazy(() =>
   z.object({

@@ -1,10 +1,12 @@
-import { columnsProblem, findHeader, guessRoles } from './columns.service';
-import { crewLines } from './crew.service';
-import { looksLikeDate } from './date.reader';
+import { looksLikeDate } from './cells/date.reader';
+import { crewLines } from './drafts/crew.service';
 import type { ImportEntry, ImportSource, ImportTable, TableRow } from './imports.types';
 import type { ColumnMatch } from './imports.validation';
 import type { PreviewSource } from './replies.validation';
-import { tableEntries } from './table.reader';
+import { columnsProblem } from './tables/columns.service';
+import { splitAtHeader } from './tables/header.reader';
+import { guessRoles } from './tables/headings.reader';
+import { tableEntries } from './tables/table.reader';
 
 export type OpenedSource = PreviewSource & { entries: ImportEntry[]; workbook?: boolean };
 
@@ -14,6 +16,7 @@ export type MatchFinder = (headings: string[]) => Omit<ColumnMatch, 'headings'> 
 const BLANK_FORM = 'This DA Form 2408-12 is blank: it lists no crew and no hours.';
 const NO_TABLE =
   'No table of flights was found. It needs a header row, such as Date, Aircraft, Duty, Day, with dated rows under it.';
+const NO_FLIGHTS = 'There are no flights under the header row.';
 const SAMPLES_PER_COLUMN = 3;
 const SAMPLED_ROWS = 200;
 const SHOWN_LENGTH = 80;
@@ -24,30 +27,27 @@ function samplesOf(rows: readonly TableRow[], column: number): string[] {
 }
 
 function openTable(name: string, table: ImportTable, matchFor: MatchFinder): OpenedSource {
-  const { index } = findHeader(table.rows);
-  const headings = table.rows[index]?.cells.map((cell) => cell.slice(0, SHOWN_LENGTH));
-  if (!headings) return { name, entries: [], problem: NO_TABLE };
-  const noFlights = { name, entries: [], problem: 'There are no flights under the header row.' };
-  const body = table.rows.slice(index + 1, index + 1 + SAMPLED_ROWS);
-  if (body.length === 0) return noFlights;
+  const unread = (problem: string) => ({ name, entries: [], problem });
+  const header = splitAtHeader(table.rows);
+  const headings = header.headings.map((heading) => heading.slice(0, SHOWN_LENGTH));
+  const sampled = header.body.slice(0, SAMPLED_ROWS);
+  if (headings.length === 0) return unread(NO_TABLE);
+  if (sampled.length === 0) return unread(NO_FLIGHTS);
 
-  const { roles, duty } = matchFor(headings) ?? { roles: guessRoles(headings), duty: '' };
-  const columns = {
-    headings,
-    roles,
-    duty,
-    samples: headings.map((_, column) => samplesOf(body, column)),
-  };
+  const match = matchFor(headings);
+  const { roles, duty } = match ?? { roles: guessRoles(headings), duty: '' };
+  const samples = headings.map((_, column) => samplesOf(sampled, column));
+  const columns = { headings, roles, duty, samples };
   const problem = columnsProblem(columns);
   if (problem) {
-    const hasDates = body.some((row) => row.cells.some(looksLikeDate));
-    return hasDates
-      ? { name, entries: [], columns, problem }
-      : { name, entries: [], problem: NO_TABLE };
+    const hasDates = sampled.some((row) => row.cells.some(looksLikeDate));
+    return hasDates ? { ...unread(problem), columns } : unread(NO_TABLE);
   }
 
-  const entries = crewLines(tableEntries(table, index, columns));
-  return entries.length > 0 ? { name, entries, columns, workbook: table.workbook } : noFlights;
+  const entries = crewLines(tableEntries(table, header.body, columns));
+  // The pilot's own matching is remembered, so a wrong one must stay open to change.
+  if (entries.length === 0) return { ...unread(NO_FLIGHTS), columns: match && columns };
+  return { name, entries, columns, workbook: table.workbook };
 }
 
 /** Brings a form and a table to the one shape that the rest of the pipeline reads. */

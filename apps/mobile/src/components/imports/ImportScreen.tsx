@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { PickStep } from './PickStep';
+import { PickStep } from './pick/PickStep';
 import { ReadingStep } from './ReadingStep';
 import { Review } from './Review';
 import { SummaryStep, type ImportOutcome } from './SummaryStep';

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { confirm, type Question } from '@/store/confirmStore';
 
-import { ColumnsStep } from './ColumnsStep';
-import { CrewStep } from './CrewStep';
-import { PreviewStep } from './PreviewStep';
+import { PreviewStep } from './preview/PreviewStep';
+import { useRowChoices } from './preview/useRowChoices';
+import { ColumnsStep } from './questions/ColumnsStep';
+import { CrewStep } from './questions/CrewStep';
 import type { ImportOutcome } from './SummaryStep';
 import type { Reading } from './useImportPreview';
-import { useRowChoices } from './useRowChoices';
 
 type ReviewProps = {
   preview: ImportPreview;
@@ -49,7 +49,6 @@ export function Review({ preview, reading, onSaved }: ReviewProps) {
       <ColumnsStep
         key={source.name}
         name={source.name}
-
         columns={source.columns}
         reading={reading}
         onBack={onBack}

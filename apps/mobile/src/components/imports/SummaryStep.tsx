@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCloseTask } from '@/hooks/useCloseTask';
 
-import type { ChosenRow } from './useRowChoices';
+import type { ChosenRow } from './preview/useRowChoices';
 
 export type ImportOutcome = ImportResult &
   Pick<ImportPreview, 'newAircraft'> & { rows: readonly ChosenRow[] };

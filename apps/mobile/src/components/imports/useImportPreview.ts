@@ -10,7 +10,7 @@ import { syncNow } from '@/store/logbookActions';
 import { NEEDS_CONNECTION } from './importWords';
 
 /** An answer or an overruled assumption. It stands until the files change. */
-export type Revision = Partial<ImportChoices> & { crewMembers?: string[] };
+type Revision = Partial<ImportChoices> & { crewMembers?: string[] };
 
 export type Reading = ReturnType<typeof useImportPreview>;
 

@@ -8,6 +8,8 @@ export async function up(db: Knex): Promise<void> {
     table.integer('rows_total').notNullable();
     table.integer('rows_imported').notNullable();
     table.decimal('total_hrs', 8, 1).notNullable();
+    table.uuid('preview_id');
+    table.specificType('preview_rows', 'integer[]').notNullable();
     table.timestamp('created_at').notNullable();
     table.timestamp('undone_at');
     table.primary(['user_id', 'id']);

@@ -4,13 +4,16 @@ import {
   importedRecords,
   latestDayOnEarth,
   previewedRevision,
+  previewIdOf,
   stillUnsaved,
   tenthsFlown,
   type ImportBatch,
   type ImportConfirmation,
+  type ImportFlight,
   type ImportResult,
 } from '@rotorbook/domain';
 import { TAG_COLORS } from '@rotorbook/theme';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
@@ -21,6 +24,7 @@ import {
   findBatchFlights,
   findBatchResult,
   findFlownJson,
+  findPreviewBatches,
   findRevision,
   insertBatch,
   markUndone,
@@ -28,6 +32,18 @@ import {
 
 // One statement for a whole career would hold several copies of it in memory.
 const RECORDS_PER_WRITE = 2500;
+
+/** A preview can be confirmed in parts: each row is saved once, and none duplicates another. */
+async function unsavedOf(trx: Knex, userId: string, flights: ImportFlight[]) {
+  if (previewedRevision(flights) === (await findRevision(trx, userId))) return flights;
+
+  const previewId = previewIdOf(flights);
+  const parts = previewId ? await findPreviewBatches(trx, userId, previewId) : [];
+  const taken = new Set(parts.flatMap((part) => part.rows));
+  const untaken = flights.filter(({ previewed }) => !previewed || !taken.has(previewed.row));
+  const partIds = parts.map((part) => part.id);
+  return stillUnsaved(untaken, JSON.parse(await findFlownJson(trx, userId, partIds)));
+}
 
 /** Saves all or nothing. A batch that is sent again gets its first answer. */
 export function confirmImport(
@@ -39,11 +55,7 @@ export function confirmImport(
     const earlier = await findBatchResult(trx, { userId, id });
     if (earlier) return earlier;
 
-    const unchanged = previewedRevision(flights) === (await findRevision(trx, userId));
-    const unsaved = unchanged
-      ? flights
-      : stillUnsaved(flights, JSON.parse(await findFlownJson(trx, userId)));
-
+    const unsaved = await unsavedOf(trx, userId, flights);
     const createdAt = now();
     const updatedAt = createdAt.toISOString();
     const records = importedRecords(unsaved, {
@@ -60,7 +72,15 @@ export function confirmImport(
       skipped: flights.length - unsaved.length,
       tenths: tenthsFlown(unsaved),
     };
-    await insertBatch(trx, { ...result, userId, id, filename, createdAt });
+    await insertBatch(trx, {
+      ...result,
+      userId,
+      id,
+      filename,
+      createdAt,
+      previewId: previewIdOf(flights),
+      previewRows: unsaved.flatMap(({ previewed }) => previewed?.row ?? []),
+    });
     for (let start = 0; start < records.length; start += RECORDS_PER_WRITE) {
       await save(records.slice(start, start + RECORDS_PER_WRITE), { importBatchId: id });
     }

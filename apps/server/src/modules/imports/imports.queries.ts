@@ -9,6 +9,14 @@ const REMEMBERED_MATCHES = 200;
 
 type BatchKey = { userId: string; id: string };
 
+type NewBatch = BatchKey &
+  ImportResult & {
+    filename: string;
+    previewId: string | null;
+    previewRows: number[];
+    createdAt: Date;
+  };
+
 const batchOf = (db: Knex, { userId, id }: BatchKey) =>
   db('import_batches').where({ user_id: userId, id });
 
@@ -17,10 +25,19 @@ export async function findRevision(db: Knex, userId: string): Promise<number> {
   return Number(revision);
 }
 
-/** Every live flight as a `SavedFlown`, in one JSON text that can cross to a worker unparsed. */
-export async function findFlownJson(db: Knex, userId: string): Promise<string> {
+/** What duplicates are found by, of every live flight, as JSON that crosses to a worker unparsed. */
+export async function findFlownJson(
+  db: Knex,
+  userId: string,
+  exceptBatches: string[] = [],
+): Promise<string> {
   const tenths = TIME_FIELDS.map((field) => `'${field}', "${field}"`);
-  const live = selectOwned(db, userId, 'flight').select('revision').where({ deleted: false });
+  const live = selectOwned(db, userId, 'flight')
+    .select('revision')
+    .where({ deleted: false })
+    .where((flight) =>
+      flight.whereNull('import_batch_id').orWhereNotIn('import_batch_id', exceptBatches),
+    );
   const { rows } = await db.raw<{ rows: [{ json: string }] }>(
     `select coalesce(json_agg(flown), '[]')::text as json
        from (select date, designation as aircraft, "tailNumber", mission, "dutyPosition", "crewSeat",
@@ -40,10 +57,18 @@ export async function findBatchResult(db: Knex, key: BatchKey): Promise<ImportRe
   );
 }
 
-export async function insertBatch(
+/** The standing batches that were saved from one preview, and which of its rows each took. */
+export function findPreviewBatches(
   db: Knex,
-  batch: BatchKey & ImportResult & { filename: string; createdAt: Date },
-): Promise<void> {
+  userId: string,
+  previewId: string,
+): Promise<{ id: string; rows: number[] }[]> {
+  return db('import_batches')
+    .where({ user_id: userId, preview_id: previewId, undone_at: null })
+    .select('id', 'preview_rows as rows');
+}
+
+export async function insertBatch(db: Knex, batch: NewBatch): Promise<void> {
   await db('import_batches').insert({
     id: batch.id,
     user_id: batch.userId,
@@ -51,6 +76,8 @@ export async function insertBatch(
     rows_total: batch.imported + batch.skipped,
     rows_imported: batch.imported,
     total_hrs: batch.tenths / 10,
+    preview_id: batch.previewId,
+    preview_rows: batch.previewRows,
     created_at: batch.createdAt,
   });
 }

@@ -71,3 +71,10 @@ test('hours that follow no name are an error, never the pilot’s', () => {
 test('no row carries a name or a personal identifier', () => {
   expect(JSON.stringify(previewOf(crew, named('Maria Reyes')).rows)).not.toMatch(/REYES|MUNOZ|MR1/);
 });
+
+test.each(['PERS_NAME', 'Soldier Name', 'Name (Last, First MI)'])(
+  '%s lists the crew',
+  (heading) => {
+    expect(previewOf(crew.replace('NAME', heading)).crewMembers).toHaveLength(3);
+  },
+);

@@ -68,6 +68,10 @@ test.each([
   ['Day|Total', '1|#REF!', { day: 10 }],
   ['HR 2|FS 1|FS 2|HR 1', '2|D|NG|1', { day: 10, night: 20, nvg: 20 }],
   ['Day|FS_ID|HRS', 'Fri|N|1', { night: 10 }],
+  ['D|N|NG', '||2', { night: 20, nvg: 20 }],
+  ['D|DS|N|NS', '1|0.5||2', { day: 15, night: 20, nvs: 20 }],
+  ['Day|Night|NVG|Hood|Total', '1|0.5|0.4|0.3|1.9', { day: 10, night: 9, nvg: 4, hood: 3 }],
+  ['Hours|Night|Total', '1.5|1|12.5', { day: 5, night: 10 }],
   ['Total Time|Night', '3|1', { day: 20, night: 10 }],
 ])('%s with %s loses no hour', (headings, cells, hours) => {
   expect(hoursOf(hoursUnder(headings, cells))).toEqual(hours);
@@ -77,6 +81,52 @@ test('a total that fits no reading gets a warning', () => {
   expect(hoursUnder('Day|Total', '1|1.8').warnings).toEqual([
     expect.stringContaining('total is 1.8 h'),
   ]);
+});
+
+test('a running total is no cause for a warning, and a total alone is an error that says so', () => {
+  expect(hoursUnder('Day|Total', '1|601.8').warnings).toBeUndefined();
+  expect(hoursUnder('Day|Total', '|1.4').reason).toContain('total is 1.4 h');
+});
+
+test.each([
+  ['on top of night', '1.5', { night: 20, nvg: 10 }],
+  ['as part of night', '1', { night: 10, nvg: 10 }],
+])('a row with no total counts NVG %s where the other rows do', (_, total, hours) => {
+  const rows = rowsOf(`Date|Aircraft|Duty|Day|Night|NVG|Total
+    2025-05-02|UH-60M|PI||1|1|
+    2025-05-03|UH-60M|PI||1|0.5|${total}`);
+  expect(hoursOf(rows[0])).toEqual(hours);
+});
+
+test.each(['UH-60M SIM||1|1|1|', 'UH-60M|SIM|1|1|1|', 'UH-60M|Sim 2|2|||', '2B60M||||1|2'])(
+  'the simulator period %s is sim time alone',
+  (cells) => {
+    const sheet = `Date|Duty|Aircraft|Tail|Day|Night|NVG|Sim\n2025-05-02|PI|${cells}`;
+    expect(rowsOf(sheet).map(hoursOf)).toEqual([{ sim: 20 }]);
+  },
+);
+
+test.each([
+  ['"|PI', 'aircraft model'],
+  ['N/A|PI', 'aircraft model'],
+  ['UH-60M|"', 'duty position'],
+])('%s does not name the %s', (cells, what) => {
+  const [row] = rowsOf(`Date|Aircraft|Duty|Day\n2025-05-02|${cells}|1`);
+  expect(row.reason).toBe(`The ${what} is missing.`);
+});
+
+test.each([
+  'Date|Aircraft|Duty|Landings||Conditions of flight|||Total\n|||Day|Night|Day|Night|NVG|',
+  'Date|Aircraft|Duty|Landings||Hours|||\n|Type||Day|Night|Day|Night|NVG|Total',
+])('a header on two rows is read as one, and landings are not hours', (header) => {
+  const rows = rowsOf(`My log\n${header}\n2025-05-02|UH-60M|PI|4|3|0.5|2|1.5|2.5`);
+  expect(rows.map(hoursOf)).toEqual([{ day: 5, night: 20, nvg: 15 }]);
+});
+
+test('a matching that finds no flights can still be changed', () => {
+  const match = { roles: [null, 'date', 'aircraft', 'day'], duty: 'PC' };
+  const [source] = previewOf('When|Bird|Moon|Sun\n2025-05-02|UH-60M||1.5', { match }).sources;
+  expect(source).toMatchObject({ problem: expect.stringContaining('no flights'), columns: match });
 });
 
 test('a tail gets back the zero that a spreadsheet dropped, where there is reason to', () => {

@@ -62,6 +62,16 @@ test('with no takeoff time or flight number, each row is a flight', () => {
   ]);
 });
 
+test('a slice under merged cells is an error, never passed over as a subtotal', () => {
+  const rows = rowsOf(cafrs('10/3/2025|CH-47F|||PI|D|1', '|||||NG|2', '||||||3'));
+  expect(rows.map(hoursOf)).toEqual([{ day: 10 }, 'The date is missing.']);
+});
+
+test.each(['AH-64E (BS)', 'AH-64E(bs)', 'AH-64E BS'])('%s is the back seat', (model) => {
+  const [{ flight }] = rowsOf(cafrs(`10/3/2025|${model}|||PI|D|1`));
+  expect(flight).toMatchObject({ aircraft: 'AH-64E', crewSeat: 'back' });
+});
+
 test('hood and weather follow the other slices, and the other reading is offered', () => {
   const [byNight] = rowsOf(form('PI|N|1.0||PI|W|0.5'));
   expect(hoursOf(byNight)).toEqual({ night: 15, weather: 5 });

@@ -1,7 +1,6 @@
 import type { ImportSource } from '@rotorbook/domain';
 
-import { IS_A_SCAN } from './formEntries';
-import { UnreadableFile } from './unreadable';
+import { IS_A_SCAN, UnreadableFile } from './unreadable';
 
 export type Upload = { name: string; bytes: Uint8Array };
 
@@ -24,7 +23,7 @@ const FORMATS: (Format & { signature: RegExp })[] = [
   },
   {
     signature: /%PDF-\d/,
-    load: async () => (await import('./pdf.reader')).readPdf,
+    load: async () => (await import('./pdf/pdf.reader')).readPdf,
     failure: 'This PDF is damaged or cut off. Download or save it again.',
   },
   {

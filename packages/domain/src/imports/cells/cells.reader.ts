@@ -1,0 +1,88 @@
+import {
+  CONDITION_SYMBOLS,
+  CONDITIONS,
+  type ConditionSymbol,
+} from '../../condition/condition.service';
+import { DUTY_POSITIONS, normalizeTail, type CrewSeat } from '../../flight/flight.choices';
+import { formatHours, readHours } from '../../hours/hours.format';
+import type { Unreadable } from '../imports.types';
+
+/** A cell's text for a message, kept short. */
+export const quoted = (text: string) => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
+
+/** What people type into a cell to say that it holds nothing. */
+export const isEmptyCell = (text: string) => /^([\u2010-\u2015-]*|N\/A|NULL)$/i.test(text);
+
+/** Empty, or a ditto mark, which must not become the name of an aircraft or a duty. */
+export const namesNothing = (text: string) => isEmptyCell(text) || /^["'“”〃]+$/.test(text);
+
+/** Tenths, with a line added to `warnings` if they were rounded. */
+export function readHoursCell(text: string, warnings: string[]): number | Unreadable {
+  if (isEmptyCell(text)) return 0;
+  const bare = text.replace(/(\d) ?(h|hrs?|hours?)\.?$/i, '$1').replace(/^(\d+:\d\d):\d\d$/, '$1');
+  const reading = bare.length <= 24 ? readHours(bare) : null;
+  if (!reading) return { problem: `${quoted(text)} is not a number of hours. Write 1.5 or 1:30.` };
+  if (!reading.exact) warnings.push(`${text} was rounded to ${formatHours(reading.tenths)} h.`);
+  return reading.tenths;
+}
+
+const CONDITION_WORDS: Partial<Record<ConditionSymbol, string>> = {
+  N: 'NIGHT',
+  NG: 'NVG',
+  NS: 'NVS',
+  W: 'WX',
+};
+
+export function readCondition(text: string): ConditionSymbol | undefined {
+  const upper = text.toUpperCase();
+  return CONDITION_SYMBOLS.find(
+    (symbol) =>
+      upper === symbol ||
+      upper === CONDITION_WORDS[symbol] ||
+      upper === CONDITIONS[symbol].meaning.toUpperCase(),
+  );
+}
+
+/** `p.c.` is `PC`. A custom duty stays as written. */
+export function readDuty(text: string): string {
+  const symbol = text.normalize('NFKC').replace(/\./g, '').toUpperCase();
+  return DUTY_POSITIONS.find((duty) => duty === symbol) ?? text;
+}
+
+const SEAT_SPELLINGS: [CrewSeat, RegExp][] = [
+  ['left', /^(LS?|LH|LEFT( SEAT)?)$/i],
+  ['right', /^(RS?|RH|RIGHT( SEAT)?)$/i],
+  ['front', /^(FS?|FRONT( SEAT)?)$/i],
+  ['back', /^(BS?|(BACK|REAR|AFT)( SEAT)?)$/i],
+  ['other', /^(O|OTHER)$/i],
+];
+
+export function readSeat(text: string): CrewSeat | undefined {
+  if (isEmptyCell(text)) return 'other';
+  return SEAT_SPELLINGS.find(([, spelling]) => spelling.test(text))?.[0];
+}
+
+/** CAFRS writes a tandem aircraft's seat after its model: `AH-64E (FS)`. */
+export function splitModel(text: string): { model: string; seat: string } {
+  const found = /[ (]([FB]S)\)?$/i.exec(text);
+  return { model: text.slice(0, found?.index).trim(), seat: found?.[1] ?? '' };
+}
+
+const SERIAL_DIGITS = 7;
+
+/**
+ * A spreadsheet turns the serial 0820123 into the number 820123. The zeros go back where the full
+ * serial is known, and one goes back unasked where the digits are `surelySerial`.
+ */
+export function readTail(
+  text: string,
+  knownTails: ReadonlySet<string>,
+  surelySerial: boolean,
+): string {
+  const tail = isEmptyCell(text) ? '' : normalizeTail(text.replace(/^'|^="|"$|\.0$/g, ''));
+  if (!/^[1-9]\d{3,5}(\.0)?$/.test(text)) return tail;
+  const serial = tail.padStart(SERIAL_DIGITS, '0');
+  return knownTails.has(serial) || (surelySerial && tail.length === SERIAL_DIGITS - 1)
+    ? serial
+    : tail;
+}

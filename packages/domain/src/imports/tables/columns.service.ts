@@ -1,0 +1,33 @@
+import { joinWords } from '../../text/text.format';
+import { CATEGORY_ROLES, COLUMN_ROLES, SLICE_ROLES, type ColumnRoles } from './columns.choices';
+
+/** Whether hours come as slices, each with a condition symbol, and not as a column per category. */
+export const hasSlices = (roles: ColumnRoles) => roles.includes('condition');
+
+/** Why no flight could be read with these roles, or null when one could. */
+export function columnsProblem(match: { roles: ColumnRoles; duty: string }): string | null {
+  const { roles, duty } = match;
+  const sliced = hasSlices(roles);
+  const hasCategories = roles.some((role) => CATEGORY_ROLES.includes(role));
+  const missing = [
+    !roles.includes('date') && 'the date',
+    !roles.includes('aircraft') && 'the aircraft model',
+    !roles.includes('duty') && !duty && 'the duty position',
+    sliced && !roles.includes('hours') && 'the hours in each condition',
+    !sliced && !hasCategories && 'day, night or simulator hours',
+  ].filter((what) => what !== false);
+  if (missing.length > 0) {
+    const advice = roles.includes('aircraft')
+      ? ''
+      : ' If the file names no model, add a column for it.';
+    return `No column is matched to ${joinWords(missing, 'or')}.${advice}`;
+  }
+  if (sliced && hasCategories) {
+    return 'Match either a condition symbol or columns of day and night hours, not both.';
+  }
+  const twice = roles.find(
+    (role, column) =>
+      role && roles.indexOf(role) < column && !(sliced && SLICE_ROLES.includes(role)),
+  );
+  return twice ? `Two columns are matched to ${COLUMN_ROLES[twice].label}.` : null;
+}
