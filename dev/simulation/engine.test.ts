@@ -1,4 +1,5 @@
 import { CALL_DEADLINE_MS } from '@rotorbook/client';
+import { PULL_PAGE_SIZE } from '@rotorbook/domain';
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { createMemoryStorage } from '../memory/memoryStorage';
@@ -162,7 +163,7 @@ it('sends and shows nothing more once it is closed', async () => {
 it('keeps its copy whole while a long pull is cut off, and carries on from there', async () => {
   const { app, wire, open } = await onWire();
   const tablet = await open({ storage: createMemoryStorage() });
-  for (let count = 0; count < 3; count++) await tablet.save(newFlights(500));
+  while (tablet.logbook.flights.length <= PULL_PAGE_SIZE) await tablet.save(newFlights(500));
   await tablet.sync();
 
   wire.carry = vi.fn((send) => send());
@@ -170,7 +171,7 @@ it('keeps its copy whole while a long pull is cut off, and carries on from there
   await expect(app.sync()).rejects.toMatchObject({ kind: 'offline' });
   expect(app.logbook).toMatchObject({ complete: true, flights: [flight] });
   await app.sync();
-  expect(app.logbook.flights).toHaveLength(1501);
+  expect(app.logbook.flights).toEqual(tablet.logbook.flights);
   expect(wire.carry).toHaveBeenCalledTimes(3);
 });
 

@@ -8,7 +8,10 @@ import { judge } from './journal';
 import { simulate } from './simulate';
 import { createWorld } from './world';
 
-const seeds = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 20) }, (_, at) => at + 1);
+// An edit after a merge, behind an older save that is still queued, and in a tab that missed a sync.
+const RARE_CASES = [154, 727, 900];
+const length = Number(process.env.SIMULATION_SEEDS ?? 20);
+const seeds = [...new Set([...Array.from({ length }, (_, at) => at + 1), ...RARE_CASES])];
 const clock = { time: 0 };
 const tally = {};
 let stack;
