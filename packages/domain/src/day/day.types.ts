@@ -6,3 +6,6 @@ export type Month = string;
 
 /** Both ends are included. */
 export type DayRange = { start: Day; end: Day };
+
+export const EARLIEST_DAY = '1940-01-01';
+export const LATEST_DAY = '2199-12-31';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-export const EARLIEST_DAY = '1940-01-01';
-export const LATEST_DAY = '2199-12-31';
+import { EARLIEST_DAY, LATEST_DAY } from './day.types';
+
+export { LATEST_DAY } from './day.types';
 
 export const daySchema = z.iso
   .date({ error: 'Enter a real date', abort: true })

@@ -1,2 +1,3 @@
 export * from './firstRun.service';
 export * from './profile.validation';
+export * from './starterRules.service';
