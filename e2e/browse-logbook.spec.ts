@@ -61,6 +61,17 @@ test('a 3,000-hour career scrolls to its first flight and keeps its place', asyn
   await expect(page.getByRole('searchbox')).toBeInViewport();
 });
 
+test('the search box stays in view when the hero gives way to results', async ({ page, stack }) => {
+  const career = generateCareer({ seed: 4, flights: 100, today: daysFromToday(0) });
+  await openApp(page, await stack.createPilot({ logbook: career }));
+  await flightRows(page).first().hover();
+  await page.mouse.wheel(0, 220);
+  await expect(page.getByRole('heading', { name: 'Logbook' })).not.toBeInViewport();
+  await page.getByRole('searchbox').press('t');
+  await expect(button(page, 'Log flight')).toBeHidden();
+  await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
+});
+
 test('a logbook that could not be fetched is not shown as empty', async ({ page, stack }) => {
   await page.route('**/sync*', (route) => route.abort());
   await openApp(page, await stack.createPilot({ logbook }));

@@ -72,6 +72,7 @@ test('a tag shows when it was last done, and leaves its flights when deleted', a
   await page.keyboard.type(' HOIST\n');
   await expect(page.getByText('You already have Hoist')).toBeVisible();
   await answer(page, 'Close');
+  await answer(page, 'Discard');
 
   await button(page, 'Last done').click();
   const lastDone = button(page, `Hoist ${formatDay(daysFromToday(-5))} · 2 flights 5 days ago`);
@@ -101,4 +102,19 @@ test('a tag shows when it was last done, and leaves its flights when deleted', a
     requirements: [{}, {}],
     flights: [{ tagIds: [] }, { tagIds: [] }],
   });
+});
+
+test('a small phone shows each model whole, on a chip and in a sentence', async ({
+  page,
+  stack,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, await stack.createPilot({ logbook }), 'aircraft-and-tags');
+  await button(page, 'New aircraft').click();
+  const label = await page.getByRole('radio').getByText('MH-60M').boundingBox();
+  expect(label.height).toBeLessThan(20);
+
+  await page.getByRole('textbox', { name: 'Model' }).fill('uh60m');
+  await answer(page, 'Add aircraft');
+  await expect(page.getByRole('alert').getByText('UH-60M')).toHaveCSS('white-space', 'nowrap');
 });

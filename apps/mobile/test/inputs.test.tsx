@@ -3,6 +3,7 @@ import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
+import { DialogHost } from '@/components/shell/layers/DialogHost';
 import { DateField } from '@/components/ui/DateField';
 import { HoursStepper } from '@/components/ui/HoursStepper';
 
@@ -22,6 +23,7 @@ describe('the date field', () => {
     const onChange = jest.fn();
     await renderAsync(
       <DateField label="Due" value="2026-03-04" max="2026-03-31" onChange={onChange} />,
+      { wrapper: DialogHost },
     );
     fireEvent.press(screen.getByRole('button', { name: 'Due' }));
     return onChange;

@@ -1,18 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { confirm, type Question } from '@/store/confirmStore';
+import { confirmDiscard, type Question } from '@/store/confirmStore';
 
 import { useBrowserLeave } from './useBrowserLeave';
 import { useCloseTask } from './useCloseTask';
-
-const DISCARD: Question = {
-  title: 'Discard changes?',
-  message: 'What you entered has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
 
 /**
  * While `unsaved`, asks before this task screen is left by any way. Returns the way out that does
@@ -25,7 +17,7 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const close = useCloseTask();
   const released = useRef(false);
-  const ask = useEffectEvent(() => confirm({ ...DISCARD, ...words }));
+  const ask = useEffectEvent(() => confirmDiscard(words));
 
   useEffect(() => {
     if (!unsaved) return;

@@ -24,3 +24,15 @@ export function confirm(question: Question): Promise<boolean> {
     useQuestion.setState({ question: { ...question, answer } });
   });
 }
+
+/** Asks before a screen or a sheet drops what was entered. */
+export function confirmDiscard(words?: Partial<Question>): Promise<boolean> {
+  return confirm({
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+    ...words,
+  });
+}

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-export type ToastOptions = {
+type ToastOptions = {
   action?: { label: string; onPress: () => void };
   failed?: boolean;
 };
 
-export type ToastContent = ToastOptions & { message: string };
+type ToastContent = ToastOptions & { message: string };
 
 export const useToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 

@@ -18,7 +18,6 @@ input[type='search']::-webkit-search-cancel-button {
   display: none;
 }
 
-body #root,
-body [aria-modal] {
+body #root {
   height: calc(100% - var(--keyboard, 0px));
 }

@@ -53,7 +53,7 @@ export function slicesToTenths(
   return tenths;
 }
 
-export type SlicedFlight = { slices: ConditionSlice[]; instrumentAtNight: boolean };
+type SlicedFlight = { slices: ConditionSlice[]; instrumentAtNight: boolean };
 
 /**
  * The reverse of `slicesToTenths`. Null when no slices give exactly these hours, as for hood

@@ -37,9 +37,9 @@ export const flightSchema = flightFieldsSchema.extend(recordShape);
 export type FlightFields = z.output<typeof flightFieldsSchema>;
 export type Flight = z.output<typeof flightSchema>;
 
-export type FlightProblem = { path: string[]; message: string };
+type FlightProblem = { path: string[]; message: string };
 
-export type FlightContext = {
+type FlightContext = {
   /** The device's own day; on the server, `latestDayOnEarth`. */
   today: Day;
   aircraft?: Pick<Aircraft, 'designation' | 'simulator'>;

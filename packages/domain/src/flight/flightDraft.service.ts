@@ -41,17 +41,23 @@ export function draftOfNewFlight(
   };
 }
 
-export function draftOfSavedFlight(flight: Flight, tags: Logbook['tags']): FlightDraft {
+/** Keeps every tag, also one that a first sync has not brought yet. */
+export function draftOfSavedFlight(flight: Flight): FlightDraft {
   const { id, updatedAt, deleted, tenths, ...fields } = flight;
-  const tagIds = flight.tagIds.filter((tagId) => tags.some((tag) => tag.id === tagId));
-  return { ...fields, tagIds, hours: hoursEntryOf(tenths) };
+  return { ...fields, hours: hoursEntryOf(tenths) };
 }
 
 /** The same flying again today. Notes, origin and sortie belong to the first flight alone. */
 export function draftOfRepeat(flight: Flight, tags: Logbook['tags'], today: Day): FlightDraft {
-  const activeTags = tags.filter((tag) => !tag.archived);
-  const draft = draftOfSavedFlight(flight, activeTags);
-  return { ...draft, date: today, notes: '', source: 'manual', sortieId: null };
+  const tagIds = flight.tagIds.filter((id) => tags.some((tag) => tag.id === id && !tag.archived));
+  return {
+    ...draftOfSavedFlight(flight),
+    tagIds,
+    date: today,
+    notes: '',
+    source: 'manual',
+    sortieId: null,
+  };
 }
 
 function substanceOf(draft: FlightDraft, simulator: boolean): string {

@@ -86,7 +86,7 @@ describe('opening', () => {
     const schema = flightDraftSchema(today, [...career.aircraft, hawk]);
     for (const flight of [...career.flights, last]) {
       const { id, updatedAt, deleted, ...fields } = flight;
-      expect(schema.parse(draftOfSavedFlight(flight, career.tags))).toEqual(fields);
+      expect(schema.parse(draftOfSavedFlight(flight))).toEqual(fields);
     }
   });
 });

@@ -5,7 +5,7 @@ import { MAX_FLIGHT_TENTHS } from '../hours/hours.validation';
 import { enteredTenths, type HoursEntry, hoursEntryOf } from './hoursEntry.service';
 
 /** `box` is where the message that it answers stands. */
-export type HoursRepair = { box: TimeField; label: string; repaired: HoursEntry };
+type HoursRepair = { box: TimeField; label: string; repaired: HoursEntry };
 
 function moveToSim(tenths: Tenths): HoursRepair | null {
   // Day 2.0 beside Sim 2.0 is one period written twice, so the two are never added.

@@ -7,7 +7,7 @@ export function formatHours(tenths: number): string {
 }
 
 /** `exact` is false when the text was not a whole tenth and `tenths` is the nearest one. */
-export type HoursReading = { tenths: number; exact: boolean };
+type HoursReading = { tenths: number; exact: boolean };
 
 const CLOCK = /^(\d*):([0-5]\d)$/;
 const DECIMAL = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;

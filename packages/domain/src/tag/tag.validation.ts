@@ -7,7 +7,7 @@ import { findTagNamed } from './tag.service';
 export const tagFieldsSchema = z.object({
   name: typedText('Tag name', 60).min(1, 'Enter a name for the tag'),
   /** A name from the theme's tag palette. Screens draw any other value in the first colour. */
-  color: typedText('Colour', 20).default('blue'),
+  color: typedText('Color', 20).default('blue'),
   archived: z.boolean().default(false),
 });
 

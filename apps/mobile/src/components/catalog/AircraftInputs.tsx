@@ -39,7 +39,7 @@ export function AircraftInputs({
         control={control}
         name="designation"
         label="Model"
-        placeholder={isNew ? 'Type it, or pick one below' : undefined}
+        placeholder={isNew ? 'Type or pick one' : undefined}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

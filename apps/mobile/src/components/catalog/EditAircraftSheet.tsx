@@ -5,7 +5,7 @@ import {
   aircraftFormSchema,
   rulesNeedingAircraft,
 } from '@rotorbook/domain';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -31,6 +31,7 @@ export function EditAircraftSheet({ aircraft, onClose }: EditAircraftSheetProps)
     resolver: zodResolver(aircraftFormSchema(others, hasFlownHours)),
     defaultValues: { designation, simulator, archived },
   });
+  const { isDirty } = useFormState({ control: form.control });
 
   const save = async (fields: AircraftFields) => {
     await saveRecord('aircraft', { ...fields, id });
@@ -41,6 +42,7 @@ export function EditAircraftSheet({ aircraft, onClose }: EditAircraftSheetProps)
   return (
     <Sheet
       title="Edit aircraft"
+      unsaved={isDirty}
       onClose={onClose}
       footer={<SubmitButton label="Save" onPress={submit} {...progress} />}
     >

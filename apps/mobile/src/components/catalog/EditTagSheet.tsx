@@ -7,7 +7,7 @@ import {
   type TagUsage,
 } from '@rotorbook/domain';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -35,6 +35,7 @@ export function EditTagSheet({ usage: { tag, flightCount }, onClose }: EditTagSh
     resolver: zodResolver(tagFormSchema(tags.filter((each) => each.id !== id))),
     defaultValues: { name, color, archived },
   });
+  const { isDirty } = useFormState({ control });
   const item: CatalogItem = { kind: 'tag', fields: tag };
   const rules = rulesNeedingTag(requirements, id);
 
@@ -53,6 +54,7 @@ export function EditTagSheet({ usage: { tag, flightCount }, onClose }: EditTagSh
   return (
     <Sheet
       title="Edit tag"
+      unsaved={isDirty}
       onClose={onClose}
       footer={<SubmitButton label="Save" onPress={submit} {...progress} />}
     >

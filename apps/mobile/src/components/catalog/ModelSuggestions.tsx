@@ -1,8 +1,7 @@
 import { aircraftKey, suggestModels } from '@rotorbook/domain';
 
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
-import { Grid } from '@/components/ui/Grid';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useLogbook } from '@/store/logbookStore';
 
 type ModelSuggestionsProps = { typed: string; onPick: (model: string) => void };
@@ -12,17 +11,15 @@ export function ModelSuggestions({ typed, onPick }: ModelSuggestionsProps) {
   const models = suggestModels(fleet, typed);
   if (models.length === 0) return null;
   return (
-    <Field label="Common models">
-      <Grid columns={3} minCellWidth={88}>
-        {models.map((model) => (
-          <Chip
-            key={model}
-            label={model}
-            selected={aircraftKey(model) === aircraftKey(typed)}
-            onPress={() => onPick(model)}
-          />
-        ))}
-      </Grid>
-    </Field>
+    <ChipGroup label="Common models">
+      {models.map((model) => (
+        <Chip
+          key={model}
+          label={model}
+          selected={aircraftKey(model) === aircraftKey(typed)}
+          onPress={() => onPick(model)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

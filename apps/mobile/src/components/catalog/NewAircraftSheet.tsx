@@ -10,7 +10,7 @@ import {
   type TemplateId,
 } from '@rotorbook/domain';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -27,7 +27,6 @@ import { currencyEdits } from './catalogEdits';
 import { CurrencyOffer } from './CurrencyOffer';
 
 type NewAircraftSheetProps = {
-  visible?: boolean;
   /** Turn it off where the aircraft may not be one that is still flown. */
   offersCurrency?: boolean;
   onClose: () => void;
@@ -36,7 +35,6 @@ type NewAircraftSheetProps = {
 
 /** Adds an aircraft with its currency. Naming an archived one restores it instead. */
 export function NewAircraftSheet({
-  visible,
   offersCurrency = true,
   onClose,
   onCreated,
@@ -50,6 +48,7 @@ export function NewAircraftSheet({
     resolver: zodResolver(aircraftFormSchema(fleet.filter((each) => !each.archived))),
     defaultValues: { designation: '', simulator: false },
   });
+  const { isDirty } = useFormState({ control: form.control });
   const [designation, simulator = false] = useWatch({
     control: form.control,
     name: ['designation', 'simulator'],
@@ -63,12 +62,6 @@ export function NewAircraftSheet({
     ? currencyTemplatesFor(archived ?? { designation, simulator }, rules)
     : [];
 
-  const close = () => {
-    onClose();
-    form.reset();
-    setDeclined([]);
-  };
-
   const add = async (typed: AircraftFields) => {
     const aircraft = archived ?? {
       ...typed,
@@ -80,7 +73,7 @@ export function NewAircraftSheet({
       { kind: 'aircraft', fields: { ...aircraft, archived: false } },
       ...currencyEdits(aircraft.id, wanted, today),
     ]);
-    close();
+    onClose();
     if (saved?.kind === 'aircraft') onCreated?.(saved.record);
     if (wanted.length > 0) void offerReminders();
   };
@@ -90,8 +83,8 @@ export function NewAircraftSheet({
   return (
     <Sheet
       title="New aircraft"
-      visible={visible}
-      onClose={close}
+      unsaved={isDirty}
+      onClose={onClose}
       footer={<SubmitButton label={label} onPress={submit} {...progress} />}
     >
       <AircraftInputs form={form} isNew onSubmit={submit} />

@@ -20,7 +20,7 @@ export function TagInputs({ control, autoFocus, onSubmit }: TagInputsProps) {
         control={control}
         name="name"
         label="Tag name"
-        placeholder="Such as Hoist or Dust landing"
+        placeholder="Such as Hoist"
         autoComplete="off"
         autoFocus={autoFocus}
         onSubmitEditing={onSubmit}

@@ -20,9 +20,9 @@ import { useLogbook } from '@/store/logbookStore';
 import { dismissToast, useToast } from '@/store/toastStore';
 import { space } from '@/theme';
 
-import { DetailsCard } from './DetailsCard';
+import { DetailsCard } from './details/DetailsCard';
 import { FlightDock } from './FlightDock';
-import { HoursCard } from './HoursCard';
+import { HoursCard } from './hours/HoursCard';
 import { SavedFlightActions } from './SavedFlightActions';
 import { saveFlight } from './saveFlight';
 import { TagsAndNotesCard } from './TagsAndNotesCard';

@@ -39,7 +39,7 @@ function startOf(
   const source = logbook.flights.find((flight) => flight.id === sourceId);
   if (!source) return null;
   return editId
-    ? { opening: inUsualMode(draftOfSavedFlight(source, logbook.tags)), editing: source }
+    ? { opening: inUsualMode(draftOfSavedFlight(source)), editing: source }
     : { opening: inUsualMode(draftOfRepeat(source, logbook.tags, today)) };
 }
 

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLogbook } from '@/store/logbookStore';
 
-import { useDeleteFlight } from './useDeleteFlight';
+import { deleteFlight } from './deleteFlight';
 
 type SavedFlightActionsProps = {
   id: string;
@@ -17,7 +17,6 @@ type SavedFlightActionsProps = {
 export function SavedFlightActions({ id, changed, leave }: SavedFlightActionsProps) {
   const saved = useLogbook((logbook) => logbook.flights.find((flight) => flight.id === id));
   const gone = useLogbook((logbook) => logbook.complete) && !saved;
-  const deleteFlight = useDeleteFlight();
 
   const followDeletion = useEffectEvent(() => {
     if (!changed) leave();

@@ -56,7 +56,7 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
       <View style={styles.body}>
         <View style={styles.names}>
           <Text weight="bold">{model}</Text>
-          <Caption>{details.join(' · ')}</Caption>
+          <Caption>{details.join('\u00a0· ')}</Caption>
         </View>
         <View style={styles.pills}>
           {/* Keys by position let a reused row keep its pills. */}

@@ -5,7 +5,6 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDeleteFlight } from '@/components/flight/useDeleteFlight';
 import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -30,10 +29,11 @@ export function FlightList({ found, header, empty }: FlightListProps) {
   const list = useRef<FlashListRef<Entry>>(null);
   const pathname = usePathname();
   const { bottom } = useSafeAreaInsets();
-  const deleteFlight = useDeleteFlight();
   const pullToRefresh = usePullToRefresh();
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
+  // What stands above the search box goes when a search begins, which could carry it out of view.
+  const searching = query.trim() !== '';
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [filter, searching]);
 
   const renderEntry = ({ item }: { item: Entry }) =>
     'month' in item ? (
@@ -43,12 +43,7 @@ export function FlightList({ found, header, empty }: FlightListProps) {
         style={styles.month}
       />
     ) : (
-      <FlightRow
-        flight={item}
-        open={pathname === `/flight/${item.id}`}
-        query={query}
-        onDelete={deleteFlight}
-      />
+      <FlightRow flight={item} open={pathname === `/flight/${item.id}`} query={query} />
     );
 
   return (

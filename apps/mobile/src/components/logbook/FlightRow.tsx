@@ -2,21 +2,17 @@ import type { Flight } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { SwipeRow } from '@/components/ui/SwipeRow';
-import type { SwipeAction } from '@/components/ui/swipeRow.types';
+import { deleteFlight } from '@/components/flight/deleteFlight';
+import { SwipeRow } from '@/components/ui/swipe/SwipeRow';
+import type { SwipeAction } from '@/components/ui/swipe/swipeRow.types';
 import { corners, space, themed } from '@/theme';
 
 import { FlightCard } from './FlightCard';
 
-type FlightRowProps = {
-  flight: Flight;
-  open: boolean;
-  query?: string;
-  onDelete: (flight: Flight) => void;
-};
+type FlightRowProps = { flight: Flight; open: boolean; query: string };
 
 /** A flight in a list: press to edit, swipe to repeat or delete. */
-export function FlightRow({ flight, open, query, onDelete }: FlightRowProps) {
+export function FlightRow({ flight, open, query }: FlightRowProps) {
   const styles = useStyles();
   const edit = () => {
     if (!open) router.push({ pathname: '/flight/[id]', params: { id: flight.id } });
@@ -24,7 +20,12 @@ export function FlightRow({ flight, open, query, onDelete }: FlightRowProps) {
   const repeat = () => router.push({ pathname: '/flight/new', params: { repeat: flight.id } });
   const actions: SwipeAction[] = [
     { label: 'Repeat', icon: 'repeat', onPress: repeat },
-    { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => onDelete(flight) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => deleteFlight(flight),
+    },
   ];
   return (
     <View style={styles.row}>

@@ -8,8 +8,8 @@ import { PaneWidthContext } from '@/hooks/usePane';
 import { useLogbook } from '@/store/logbookStore';
 import { PAGE_INSET, space } from '@/theme';
 
-import type { FilterProps } from './filter.types';
-import { FilterForm } from './FilterForm';
+import type { FilterProps } from './search/filter.types';
+import { FilterForm } from './search/FilterForm';
 
 type LogbookAsideProps = FilterProps & { width: number; hidden: boolean };
 

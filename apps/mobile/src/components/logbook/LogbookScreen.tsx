@@ -12,8 +12,8 @@ import { FlightList } from './FlightList';
 import { LogbookAside } from './LogbookAside';
 import { LogbookEmpty } from './LogbookEmpty';
 import { LogbookHeader } from './LogbookHeader';
-import { SearchControls } from './SearchControls';
-import { useLogbookSearch } from './useLogbookSearch';
+import { SearchControls } from './search/SearchControls';
+import { useLogbookSearch } from './search/useLogbookSearch';
 
 export function LogbookScreen() {
   const { wide, taskWidth } = usePaneLayout();

@@ -2,6 +2,7 @@ import { formatRange, monthName, periodOf } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { Divider } from '@/components/ui/Divider';
 import { Hero } from '@/components/ui/Hero';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useLogbook } from '@/store/logbookStore';
 import { useEmail } from '@/store/sessionStore';
-import { corners, space, themed } from '@/theme';
+import { corners, space, themed, typeScale } from '@/theme';
 
 function initialsOf(name: string): string {
   const [first = '', ...rest] = name.split(/\s+/).map(([letter]) => letter);
@@ -47,12 +48,10 @@ export function IdentityCard() {
           )}
         </View>
         <Column gap="none" grow>
-          <Text variant="number" level={2}>
+          <Text variant="heading" level={2} style={typeScale.number}>
             {`${rank} ${displayName}`.trim() || 'Aviator'}
           </Text>
-          <Text variant="caption" tone="secondary">
-            {email}
-          </Text>
+          <Caption>{email}</Caption>
         </Column>
       </Row>
       <Divider />

@@ -61,6 +61,7 @@ export function ProfileForm() {
           autoCapitalize="words"
           autoComplete="name"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('rank')}
         />
         <FormTextField

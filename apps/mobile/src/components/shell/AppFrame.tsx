@@ -1,23 +1,23 @@
-// Loaded with the root layout, so that it hears the browser's Back before the router does.
-import '@/hooks/useBrowserLeave';
-
 import type { ThemeChoice } from '@rotorbook/domain';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { Overlays } from '@/components/ui/Overlays';
+import { QuestionDialog } from '@/components/ui/QuestionDialog';
+import { Toast } from '@/components/ui/Toast';
 import { watchReducedMotion } from '@/hooks/useReducedMotion';
 import { ThemeContext, themes, type Theme } from '@/theme';
 import { applyTheme } from '@/theme/applyTheme';
 
 import { GestureRoot } from './GestureRoot';
 import { keepAboveKeyboard } from './keepAboveKeyboard';
+import { DialogHost } from './layers/DialogHost';
+import { TapShield } from './layers/TapShield';
 
 type AppFrameProps = { theme: ThemeChoice; children: ReactNode };
 
-/** What every screen stands in: the theme, the status bar, toasts and questions. */
+/** What every screen stands in: the theme, the status bar, dialogs and toasts. */
 export function AppFrame({ theme: choice, children }: AppFrameProps) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[choice === 'system' ? system : choice];
@@ -31,8 +31,11 @@ export function AppFrame({ theme: choice, children }: AppFrameProps) {
       <ThemeProvider value={navigationTheme(theme)}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
         <GestureRoot style={[styles.frame, { backgroundColor: theme.colors.page }]}>
-          {children}
-          <Overlays />
+          <TapShield>
+            <DialogHost>{children}</DialogHost>
+            <QuestionDialog />
+            <Toast />
+          </TapShield>
         </GestureRoot>
       </ThemeProvider>
     </ThemeContext>

@@ -1,17 +1,15 @@
-import { useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { outOfReach } from '@/components/ui/outOfReach';
 
+import { useLayerFocus } from './layers/useLayerFocus';
 import { notePaneInUse, type PaneKind } from './paneRouter';
-import { usePaneFocus } from './usePaneFocus';
 
 type PaneProps = ViewProps & { kind: PaneKind; onTop: boolean; covered: boolean };
 
 /** Holds one screen. A covered one stays laid out, so a long list keeps its place. */
 export function Pane({ kind, onTop, covered, style, ...rest }: PaneProps) {
-  const ref = useRef<View>(null);
-  usePaneFocus(ref, onTop, kind);
+  const ref = useLayerFocus(onTop, kind === 'task' ? 'layer' : 'nowhere');
   const noteUse = () => {
     notePaneInUse(kind);
     return false;

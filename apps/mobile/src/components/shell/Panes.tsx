@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SlideIn } from '@/components/ui/SlideIn';
-import { TapShield } from '@/components/ui/TapShield';
 import { PaneWidthContext } from '@/hooks/usePane';
 import { themed } from '@/theme';
 
+import { EdgeSwipe } from './EdgeSwipe';
+import { shieldLastTap } from './layers/lastTap';
 import { Pane } from './Pane';
 import { TaskOpenContext, usePaneLayout } from './usePaneLayout';
 
@@ -20,8 +22,11 @@ export function Panes({ tabs, tasks }: PanesProps) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const { wide, contentWidth, taskWidth } = usePaneLayout();
-  const taskOpen = tasks.length > 0;
+  const topKey = tasks.at(-1)?.key;
+  const taskOpen = topKey !== undefined;
   const yielded = wide && taskOpen ? taskWidth : 0;
+  useLayoutEffect(() => shieldLastTap(), [topKey]);
+
   return (
     <View style={[styles.panes, { marginLeft: left, marginRight: right }]}>
       <Pane
@@ -35,27 +40,31 @@ export function Panes({ tabs, tasks }: PanesProps) {
         </TaskOpenContext>
       </Pane>
       <PaneWidthContext value={taskWidth}>
-        {tasks.map(({ key, screen }, index) => (
+        {tasks.map(({ key, screen }) => (
           <Pane
             key={key}
             kind="task"
             role="main"
-            onTop={index === tasks.length - 1}
-            covered={index < tasks.length - 1}
+            onTop={key === topKey}
+            covered={key !== topKey}
             style={[styles.task, wide && styles.beside, { width: taskWidth }]}
           >
-            <SlideIn style={styles.screen}>{screen}</SlideIn>
+            <EdgeSwipe enabled={!wide} onBack={router.back}>
+              <View style={styles.page}>
+                <SlideIn style={styles.screen}>{screen}</SlideIn>
+              </View>
+            </EdgeSwipe>
           </Pane>
         ))}
       </PaneWidthContext>
-      <TapShield screenKey={tasks.at(-1)?.key} />
     </View>
   );
 }
 
 const useStyles = themed(({ colors }) => ({
   panes: { flex: 1, overflow: 'hidden' },
-  task: { right: 0, backgroundColor: colors.page },
+  task: { right: 0 },
   beside: { borderLeftWidth: 1, borderColor: colors.hairline },
+  page: { flex: 1, backgroundColor: colors.page },
   screen: { flex: 1 },
 }));

@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PastDueNotice } from '@/components/billing/PastDueNotice';
-import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Column } from '@/components/ui/Column';
 import { outOfReach } from '@/components/ui/outOfReach';
-import { PAGE_INSET } from '@/theme';
+
+import { Banners } from './Banners';
 
 type TabSceneProps = { children: ReactNode };
 
@@ -23,15 +21,7 @@ export function TabScene({ children }: TabSceneProps) {
       {...outOfReach(!showing)}
       style={[styles.scene, !showing && styles.behind, { paddingTop: top }]}
     >
-      {showing && (
-        <Column gap="xs" style={styles.banners}>
-          {/* The gaps beside these two keep a banner clear of the edge and of the tab. */}
-          <View />
-          <SyncBanner />
-          <PastDueNotice />
-          <View />
-        </Column>
-      )}
+      {showing && <Banners />}
       {children}
     </View>
   );
@@ -39,7 +29,6 @@ export function TabScene({ children }: TabSceneProps) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  banners: { paddingHorizontal: PAGE_INSET },
   // Unlike `display`, this keeps the layout, without which a long list would draw every row.
   behind: { visibility: 'hidden' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,9 +7,10 @@ import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useBackKey } from '@/hooks/useBackKey';
 import { useCloseTask } from '@/hooks/useCloseTask';
-import { useEscapeKey } from '@/hooks/useEscapeKey';
 import { usePageTitle } from '@/hooks/usePageTitle';
+import { useDialogs } from '@/store/dialogStore';
 import { PAGE_INSET, space, TOUCH_TARGET } from '@/theme';
 
 export type TaskHeaderProps = {
@@ -30,9 +32,11 @@ export function TaskHeader({
   actions,
 }: TaskHeaderProps) {
   const close = useCloseTask();
+  const focused = useIsFocused();
+  const underDialog = useDialogs(({ dialogs }) => dialogs.size > 0);
   const [actionsWidth, setActionsWidth] = useState<number>(TOUCH_TARGET);
   usePageTitle(title);
-  useEscapeKey(onLeave ?? close);
+  useBackKey(focused && !underDialog, onLeave ?? close);
   return (
     <Row style={styles.header}>
       <Row style={[styles.side, styles.leave, { flexBasis: actionsWidth }]}>

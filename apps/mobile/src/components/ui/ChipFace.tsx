@@ -22,7 +22,7 @@ export function ChipFace({ label, selected, icon, dotColor }: ChipFaceProps) {
       {icon && <Icon name={icon} size={18} tone={tone} />}
       {dotColor ? <View style={[styles.dot, !selected && { backgroundColor: dotColor }]} /> : null}
       {label !== '' && (
-        <Text weight="semibold" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text weight="semibold" tone={tone} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       )}
@@ -39,8 +39,9 @@ const useStyles = themed(({ colors }) => ({
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
   },
   iconOnly: { paddingHorizontal: 0 },
   dot: { width: 8, height: 8, borderRadius: corners.pill, backgroundColor: colors.onAction },
-  label: { fontSize: 14 },
+  label: { fontSize: 14, lineHeight: 18 },
 }));

@@ -6,7 +6,9 @@ import { space } from '@/theme';
 // Leaves the field's error in view too.
 const ROOM_UNDER_FIELD = space.xxxl;
 
-type FormScrollProps = Omit<ScrollViewProps, 'onScroll'> & { ref?: Ref<ScrollView | null> };
+type FormScrollProps = Omit<ScrollViewProps, 'onScroll' | 'onLayout'> & {
+  ref?: Ref<ScrollView | null>;
+};
 
 /** A scroll view whose buttons work with the keyboard up, and that keeps the field above it. */
 export function FormScroll({ ref, ...rest }: FormScrollProps) {
@@ -15,9 +17,9 @@ export function FormScroll({ ref, ...rest }: FormScrollProps) {
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroll.current);
 
   useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => {
-      if (scroll.current) revealFocusedField(scroll.current, offset.current);
-    });
+    const shown = Keyboard.addListener('keyboardDidShow', () =>
+      revealFocusedField(scroll.current, offset.current),
+    );
     return () => shown.remove();
   }, []);
 
@@ -25,6 +27,8 @@ export function FormScroll({ ref, ...rest }: FormScrollProps) {
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
+      // Android reports its keyboard before this view has shrunk, and a dock can grow later.
+      onLayout={() => Keyboard.isVisible() && revealFocusedField(scroll.current, offset.current)}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
@@ -34,15 +38,15 @@ export function FormScroll({ ref, ...rest }: FormScrollProps) {
   );
 }
 
-function revealFocusedField(scroll: ScrollView, offset: number): void {
-  const viewport = scroll.getNativeScrollRef();
+function revealFocusedField(scroll: ScrollView | null, offset: number): void {
+  const viewport = scroll?.getNativeScrollRef();
   const field = TextInput.State.currentlyFocusedInput();
   if (!viewport || !field) return;
   viewport.measure((_x, _y, _width, visibleHeight) => {
     // This calls back only for a field inside this view, with its place in the whole content.
     field.measureLayout(viewport, (_left, top, _fieldWidth, height) => {
       const y = top + height + ROOM_UNDER_FIELD - visibleHeight;
-      if (y > offset) scroll.scrollTo({ y });
+      if (y > offset) scroll?.scrollTo({ y });
     });
   });
 }

@@ -1,41 +1,47 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { corners, space, themed } from '@/theme';
 
 import type { Action } from './action';
 import { Button } from './Button';
 
+// With less room than this for each, the actions stack.
+const LEAST_WIDTH = 125;
+
 type HeroBandProps = { actions: readonly Action[] };
 
 export function HeroBand({ actions }: HeroBandProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.band}>
-      {actions.map((action, index) => (
-        <Button
-          key={action.label}
-          {...action}
-          style={[
-            styles.action,
-            index === 0 ? styles.first : styles.later,
-            index === actions.length - 1 && styles.last,
-          ]}
-        />
+      {actions.map((action) => (
+        <View key={action.label} style={[styles.cell, { flexBasis: LEAST_WIDTH * fontScale }]}>
+          <Button {...action} style={styles.action} />
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = themed(({ colors }) => ({
-  band: { flexDirection: 'row', backgroundColor: colors.actionFill },
+  band: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.actionFill },
+  // Each draws a line after and under itself, and those at the hero's edge fall out of sight.
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    marginRight: -1,
+    marginBottom: -1,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.onHeroWell,
+  },
   action: {
-    flex: 1,
+    flexGrow: 1,
     paddingHorizontal: space.xs,
-    borderRadius: 0,
+    backgroundColor: 'transparent',
+    borderRadius: corners.hero,
     outlineColor: colors.onAction,
     outlineOffset: -4,
   },
-  first: { borderBottomLeftRadius: corners.hero },
-  later: { borderLeftWidth: 1, borderColor: colors.onHeroWell },
-  last: { borderBottomRightRadius: corners.hero },
 }));

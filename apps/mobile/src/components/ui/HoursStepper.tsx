@@ -1,6 +1,6 @@
 import { MAX_FLIGHT_TENTHS, readHours } from '@rotorbook/domain';
 import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { haptic } from '@/services/haptics';
 import { corners, themed, typeScale } from '@/theme';
@@ -37,6 +37,7 @@ export function HoursStepper({
   const shared = useInputStyles();
   const styles = useStyles();
   const input = useInput(rest, error);
+  const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(Infinity);
 
   const step = (steps: number) => {
@@ -77,7 +78,7 @@ export function HoursStepper({
             shared.text,
             styles.number,
             rest.value === '' && styles.blank,
-            { fontSize: sizeToFit(rest.value, room) },
+            { fontSize: sizeToFit(rest.value, room / fontScale) },
           ]}
         />
         <StepButton icon="add" label={`Increase ${label}`} onStep={step} />

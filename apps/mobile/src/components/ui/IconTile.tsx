@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme, type Accent } from '@/theme';
+import { useTheme, type Accent, type Swatch } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
-type IconTileProps = { icon: IconName; accent?: Accent; size?: number };
+type IconTileProps = { icon: IconName; accent?: Accent | Swatch; size?: number };
 
 /** An icon on a tinted square. */
 export function IconTile({ icon, accent = 'action', size = 34 }: IconTileProps) {
-  const { tint, text } = useTheme().accents[accent];
+  const { accents } = useTheme();
+  const { tint, text } = typeof accent === 'string' ? accents[accent] : accent;
   return (
     <View
       style={[

@@ -15,7 +15,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 // With less room than this, the value drops under the words.
-const LEAST_WORDS_WIDTH = 110;
+const LEAST_WORDS_WIDTH = 120;
 
 export type ListRowProps = AccessibilityProps & {
   title: string;

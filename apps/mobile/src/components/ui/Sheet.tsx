@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { PaneWidthContext } from '@/hooks/usePane';
+import { confirmDiscard } from '@/store/confirmStore';
 import { space, themed } from '@/theme';
 
 import { Caption } from './Caption';
 import { Column } from './Column';
-import { Dialog, DIALOG_WIDTH } from './Dialog';
+import { Dialog } from './Dialog';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
-import { Overlays } from './Overlays';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -18,43 +16,50 @@ export type SheetProps = {
   subtitle?: string;
   /** Leave it out where the sheet is mounted only while it is open. */
   visible?: boolean;
+  /** Whether closing would lose what was entered, and so must ask first. */
+  unsaved?: boolean;
   onClose: () => void;
   children: ReactNode;
   /** Stays in view under the scrolling content and above the keyboard. */
   footer?: ReactNode;
 };
 
-export function Sheet({ title, subtitle, visible = true, onClose, children, footer }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  visible = true,
+  unsaved,
+  onClose,
+  children,
+  footer,
+}: SheetProps) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   if (!visible) return null;
+
+  const close = async () => {
+    if (!unsaved || (await confirmDiscard())) onClose();
+  };
   return (
-    <Dialog label={title} onClose={onClose} overlay={<Overlays />}>
-      <PaneWidthContext value={Math.min(width, DIALOG_WIDTH)}>
-        <Row align="flex-start" style={styles.header}>
-          <Column gap="none" grow style={styles.words}>
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
-            <Caption>{subtitle}</Caption>
-          </Column>
-          <IconButton
-            icon="close"
-            label="Close"
-            variant="plain"
-            tone="secondary"
-            onPress={onClose}
-          />
-        </Row>
-        <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {children}
-        </FormScroll>
-        {footer ? (
-          <Column gap="xs" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
-      </PaneWidthContext>
+    <Dialog label={title} onClose={close}>
+      <Row align="flex-start" style={styles.header}>
+        <Column gap="none" grow style={styles.words}>
+          <Text variant="heading" level={2} numberOfLines={3} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Caption numberOfLines={4} maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Caption>
+        </Column>
+        <IconButton icon="close" label="Close" variant="plain" tone="secondary" onPress={close} />
+      </Row>
+      <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </FormScroll>
+      {footer ? (
+        <Column gap="xs" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
     </Dialog>
   );
 }

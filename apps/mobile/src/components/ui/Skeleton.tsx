@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, View, type DimensionValue } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { corners, space, themed } from '@/theme';
@@ -13,11 +13,10 @@ type SkeletonProps = {
   label?: string;
   count?: number;
   height?: number;
-  width?: DimensionValue;
 };
 
 /** Grey blocks that hold the place of what is loading. */
-export function Skeleton({ label = 'Loading', count = 1, height = 72, width }: SkeletonProps) {
+export function Skeleton({ label = 'Loading', count = 1, height = 72 }: SkeletonProps) {
   const styles = useStyles();
   const still = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -36,7 +35,7 @@ export function Skeleton({ label = 'Loading', count = 1, height = 72, width }: S
       accessible
       role="progressbar"
       aria-label={label}
-      style={[styles.blocks, { opacity, width }]}
+      style={[styles.blocks, { opacity }]}
     >
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.block, { height }]} />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Caption } from './Caption';
 import { Text } from './Text';
@@ -8,7 +8,7 @@ type StatProps = { label: string; value: string; note?: string; size?: 'regular'
 /** A bold number under a small grey label. */
 export function Stat({ label, value, note, size = 'regular' }: StatProps) {
   return (
-    <View>
+    <View style={styles.stat}>
       <Caption>{label}</Caption>
       <Text variant={size === 'small' ? 'body' : 'number'} weight="bold" tabular>
         {value}
@@ -17,3 +17,7 @@ export function Stat({ label, value, note, size = 'regular' }: StatProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stat: { maxWidth: '100%' },
+});

@@ -2,10 +2,10 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { fontFamily, themed, typeScale, type Tone } from '@/theme';
 
-export type TextVariant = keyof typeof typeScale;
+import { unbroken } from './unbroken';
 
 export type TextProps = NativeTextProps & {
-  variant?: TextVariant;
+  variant?: keyof typeof typeScale;
   tone?: Tone;
   weight?: 'regular' | 'medium' | 'semibold' | 'bold';
   align?: 'center' | 'right';
@@ -23,6 +23,7 @@ export function Text({
   tabular,
   level,
   style,
+  children,
   ...rest
 }: TextProps) {
   const tones = useTones();
@@ -38,7 +39,9 @@ export function Text({
         tabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {unbroken(children)}
+    </NativeText>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -14,12 +14,15 @@ import { TextLink } from './TextLink';
 
 const GLANCE_MS = 4000;
 const DECIDE_MS = 10_000;
-const ABOVE_TABS_AND_DOCK = 84;
+
+/** Clear of the tabs and the dock, which grow with the text. */
+const liftFor = (fontScale: number) => 40 + 44 * fontScale;
 
 /** Shows what `showToast` was given. Only its action takes a touch, so it blocks nothing. */
 export function Toast() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const toast = useToast((state) => state.toast);
   useAnnouncement(toast?.message);
 
@@ -35,10 +38,7 @@ export function Toast() {
   };
 
   return (
-    <View
-      aria-live="polite"
-      style={[styles.place, { bottom: insets.bottom + ABOVE_TABS_AND_DOCK }]}
-    >
+    <View aria-live="polite" style={[styles.place, { bottom: insets.bottom + liftFor(fontScale) }]}>
       {toast && (
         <SlideIn key={toast.message} role={toast.failed ? 'alert' : 'status'} style={styles.toast}>
           <ThemeContext value={themes.navy}>

@@ -8,8 +8,9 @@ import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { HoursStepper } from '@/components/ui/HoursStepper';
+import { useIsWide } from '@/hooks/usePane';
 
-import type { FlightControl } from './flightForm';
+import type { FlightControl } from '../flightForm';
 
 const isSymbol = (box: HoursBox): box is ConditionSymbol => box in CONDITIONS;
 
@@ -21,9 +22,17 @@ function wordsOf(box: HoursBox): { label: string; note?: string } {
   };
 }
 
-type HoursInputProps = { control: FlightControl; box: HoursBox; onEnter: () => void };
+type HoursInputProps = {
+  control: FlightControl;
+  box: HoursBox;
+  /** Whether typing starts here. */
+  first: boolean;
+  onEnter: () => void;
+};
 
-export function HoursInput({ control, box, onEnter }: HoursInputProps) {
+export function HoursInput({ control, box, first, onEnter }: HoursInputProps) {
+  // On a phone the keypad would hide the details before they had been seen.
+  const atDesk = useIsWide() && Platform.OS === 'web';
   // One box can cause or clear the message at another, so a change checks them all.
   const {
     field: { value, onChange },
@@ -35,6 +44,7 @@ export function HoursInput({ control, box, onEnter }: HoursInputProps) {
       value={value}
       onChangeText={onChange}
       error={fieldState.error?.message}
+      autoFocus={first && atDesk}
       enterKeyHint="done"
       // A phone keypad's Done only puts the keypad away.
       onSubmitEditing={Platform.OS === 'web' ? onEnter : undefined}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import type { FlightControl } from '../flightForm';
 import { ChoiceRow } from './ChoiceRow';
-import type { FlightControl } from './flightForm';
 import { TYPED_CHOICES, type TypedChoiceName } from './typedChoices';
 import { TypedChoiceSheet } from './TypedChoiceSheet';
 

@@ -1,4 +1,4 @@
-import { type Day, EARLIEST_DAY, formatDay, shiftDays } from '@rotorbook/domain';
+import { type Day, formatDay, shiftDays } from '@rotorbook/domain';
 import { useController } from 'react-hook-form';
 
 import { Chip } from '@/components/ui/Chip';
@@ -6,7 +6,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateChip } from '@/components/ui/DateChip';
 import { useToday } from '@/hooks/useToday';
 
-import type { FlightControl } from './flightForm';
+import type { FlightControl } from '../flightForm';
 import { useFitsOnLine } from './useFitsOnLine';
 
 type DateRowProps = { control: FlightControl };
@@ -35,7 +35,6 @@ export function DateRow({ control }: DateRowProps) {
         text={otherDay}
         selected={otherDay !== ''}
         value={value}
-        min={EARLIEST_DAY}
         max={today}
         onChange={onChange}
       />

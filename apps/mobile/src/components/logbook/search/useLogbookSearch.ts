@@ -2,7 +2,7 @@ import { countFilterChoices, readFlightFilter, type FlightFilter } from '@rotorb
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-import { useFoundFlights } from './useFoundFlights';
+import { useFoundFlights } from '../useFoundFlights';
 
 type Params = { filter?: string };
 

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { corners, space, themed } from '@/theme';
 
-import { Icon } from './Icon';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
 import type { SwipeAction } from './swipeRow.types';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 export const SWIPE_ACTION_WIDTH = 80;
 

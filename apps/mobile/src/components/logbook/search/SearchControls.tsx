@@ -1,9 +1,9 @@
 import { prepareSearch } from '@rotorbook/domain';
 
+import { Caption } from '@/components/ui/Caption';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
-import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { useLogbook } from '@/store/logbookStore';
 
@@ -38,15 +38,9 @@ export function SearchControls({ search, hasFilterButton }: SearchControlsProps)
       )}
       {search.narrowed && (
         <Row justify="space-between">
-          <Text
-            role="status"
-            aria-live="polite"
-            variant="caption"
-            weight="semibold"
-            tone="secondary"
-          >
+          <Caption role="status" aria-live="polite" weight="semibold">
             {search.found.summary}
-          </Text>
+          </Caption>
           <TextLink label="Clear all" onPress={search.clear} />
         </Row>
       )}

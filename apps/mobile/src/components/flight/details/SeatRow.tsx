@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 
 import { PickerSheet } from '@/components/ui/PickerSheet';
 
+import type { FlightControl } from '../flightForm';
 import { ChoiceRow } from './ChoiceRow';
-import type { FlightControl } from './flightForm';
 
 /** The aircraft's own two seats, and Other. */
 const LIKELY_SEATS = 3;
@@ -25,12 +25,7 @@ export function SeatRow({ control, designation }: SeatRowProps) {
         choices={seats.filter((seat, index) => index < LIKELY_SEATS || seat.value === value)}
         value={value}
         onChange={onChange}
-        more={{
-          label: '',
-          icon: 'ellipsis-horizontal',
-          'aria-label': 'More seats',
-          onPress: () => setOpen(true),
-        }}
+        more={{ label: 'More', 'aria-label': 'More seats', onPress: () => setOpen(true) }}
       />
       {open && (
         <PickerSheet

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { setPreferences } from '@/store/preferenceStore';
 import { space } from '@/theme';
 
-import type { FlightForm } from './flightForm';
+import type { FlightForm } from '../flightForm';
 import { HoursInput } from './HoursInput';
 import { SliceOutcome } from './SliceOutcome';
 
@@ -40,6 +40,7 @@ export function HoursCard({
   const repair = errors.hours ? hoursRepair(hours, simulator) : null;
   const boxes = shownHoursBoxes(hours, simulator);
   const wrongBox = boxes.find((box) => errors.hours?.typed?.[box]);
+  const blank = boxes.every((box) => hours.typed[box] === '');
   const { to, label } = SWITCHES[hours.mode];
 
   const replace = (entry: HoursEntry) => {
@@ -68,7 +69,12 @@ export function HoursCard({
       <Grid>
         {boxes.map((box) => (
           <View key={box} ref={box === wrongBox ? wrongBoxRef : null} style={styles.box}>
-            <HoursInput control={control} box={box} onEnter={onEnter} />
+            <HoursInput
+              control={control}
+              box={box}
+              first={blank && box === boxes[0]}
+              onEnter={onEnter}
+            />
             {repair?.box === box && (
               <Button
                 label={repair.label}

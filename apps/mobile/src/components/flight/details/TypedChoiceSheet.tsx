@@ -61,7 +61,12 @@ export function TypedChoiceSheet({
   );
 
   return (
-    <Sheet title={words.title} onClose={onClose} footer={<Button label="Done" onPress={submit} />}>
+    <Sheet
+      title={words.title}
+      unsaved={typed !== ''}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={submit} />}
+    >
       {isTail && input}
       {listed.length > 0 && (
         <ChipGroup label={words.listLabel}>

@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { useLogbook } from '@/store/logbookStore';
 import { space } from '@/theme';
 
+import type { FlightForm } from '../flightForm';
 import { AircraftChoiceRow } from './AircraftChoiceRow';
 import { DateRow } from './DateRow';
-import type { FlightForm } from './flightForm';
 import { SeatRow } from './SeatRow';
 import { TypedChoiceRow } from './TypedChoiceRow';
 

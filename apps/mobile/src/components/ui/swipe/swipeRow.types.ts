@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Action } from './action';
+import type { Action } from '../action';
 
 export type SwipeAction = Required<Action> & { destructive?: boolean };
 

@@ -1,17 +1,11 @@
-import {
-  CATEGORY_LABELS,
-  enteredTenths,
-  formatHours,
-  type HoursEntry,
-  instrumentLight,
-  TIME_FIELDS,
-} from '@rotorbook/domain';
+import { enteredTenths, type HoursEntry, instrumentLight } from '@rotorbook/domain';
 
+import { timePills } from '@/components/logbook/useFlightPills';
+import { Caption } from '@/components/ui/Caption';
 import { Field } from '@/components/ui/Field';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
 
 const LIGHTS = [
   { value: 'day', label: 'By day' },
@@ -27,8 +21,7 @@ type SliceOutcomeProps = {
 
 /** The categories that the 2408-12 slices fill, and the one choice that the form leaves open. */
 export function SliceOutcome({ hours, simulator, onInstrumentAtNight }: SliceOutcomeProps) {
-  const tenths = enteredTenths(hours, simulator);
-  const filled = TIME_FIELDS.filter((field) => tenths[field] > 0);
+  const filled = timePills(enteredTenths(hours, simulator));
   const light = simulator ? null : instrumentLight(hours);
   return (
     <>
@@ -43,11 +36,11 @@ export function SliceOutcome({ hours, simulator, onInstrumentAtNight }: SliceOut
         </Field>
       )}
       <Row wrap gap="xxs" role="group" aria-label="Logged as">
-        <Text variant="caption" tone="secondary">
+        <Caption>
           {filled.length > 0 ? 'Logged as ' : 'The conditions add up to the flight.'}
-        </Text>
-        {filled.map((field) => (
-          <Pill key={field} label={`${CATEGORY_LABELS[field]} ${formatHours(tenths[field])}`} />
+        </Caption>
+        {filled.map((pill) => (
+          <Pill key={pill.label} {...pill} />
         ))}
       </Row>
     </>

@@ -8,7 +8,8 @@ import type { Edit } from '@/store/logbookActions';
 
 import { describeFlight } from './describeFlight';
 
-async function deleteFlight(flight: Flight): Promise<boolean> {
+/** Asks, deletes, then offers Undo. Resolves to whether the flight is gone. */
+export async function deleteFlight(flight: Flight): Promise<boolean> {
   haptic('warning');
   const confirmed = await confirm({
     title: 'Delete this flight?',
@@ -21,9 +22,4 @@ async function deleteFlight(flight: Flight): Promise<boolean> {
   const kept: Edit = { kind: 'flight', fields: flight };
   const deletion = saveWithUndo('Flight deleted', [{ ...kept, deleted: true }], [kept]);
   return (await deletion.then(() => true, toastFailure)) ?? false;
-}
-
-/** Asks, deletes, then offers Undo. Resolves to whether the flight is gone. */
-export function useDeleteFlight(): (flight: Flight) => Promise<boolean> {
-  return deleteFlight;
 }

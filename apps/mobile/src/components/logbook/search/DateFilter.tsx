@@ -30,7 +30,7 @@ export function DateFilter({ filter, onChange }: FilterProps) {
           );
         })}
       </ChipGroup>
-      <Grid minCellWidth={165}>
+      <Grid minCellWidth={155}>
         <DateField
           label="From"
           placeholder="First flight"

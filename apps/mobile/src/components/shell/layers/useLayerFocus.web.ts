@@ -1,0 +1,32 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { FirstFocus } from './layer.types';
+
+/** A layer that comes back on top gets the focus where it had it. */
+export function useLayerFocus(onTop: boolean, first: FirstFocus): RefObject<View | null> {
+  const layer = useRef<View>(null);
+  const lastFocused = useRef<Element | null>(null);
+
+  useEffect(() => {
+    const element = layer.current;
+    if (!(element instanceof HTMLElement)) return;
+    const remember = () => {
+      lastFocused.current = document.activeElement;
+    };
+    element.addEventListener('focusin', remember);
+    if (element.contains(document.activeElement)) remember();
+    else if (onTop) entranceOf(element, lastFocused.current, first)?.focus({ preventScroll: true });
+    return () => element.removeEventListener('focusin', remember);
+  }, [onTop, first]);
+
+  return layer;
+}
+
+function entranceOf(layer: HTMLElement, last: Element | null, first: FirstFocus) {
+  if (last instanceof HTMLElement && last.isConnected) return last;
+  if (first === 'nowhere') return null;
+  if (first === 'button') return layer.querySelector('button');
+  layer.tabIndex = -1;
+  return layer;
+}
