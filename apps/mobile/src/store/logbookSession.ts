@@ -48,6 +48,17 @@ export function openLogbook({ userId, api }: { userId: string; api: Api }): void
   session = startSession(userId, api);
 }
 
+/** Resolves once the open logbook has something to show, even if storage failed. */
+export function newestFlightsRead(): Promise<void> {
+  return new Promise((resolve) => {
+    if (useLogbook.getState().loaded) return resolve();
+    const stop = useLogbook.subscribe(() => {
+      stop();
+      resolve();
+    });
+  });
+}
+
 /** Empties the screens and stops all calls at once. What is stored stays. */
 export function closeLogbook(): Promise<void> {
   if (session) {

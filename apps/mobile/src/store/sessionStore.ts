@@ -22,13 +22,6 @@ export function setSession(session: Session | null, endedFor: string | null = nu
   useSession.setState({ gate, session, endedFor });
 }
 
-/** A stored session that needs confirming keeps the app starting while the server is asked. */
-export function resumeSession(session: Session | null): void {
-  if (session && accessStanding(session.access, Date.now()) === 'unconfirmed')
-    useSession.setState({ session });
-  else setSession(session);
-}
-
 export const useEmail = () => useSession(({ session }) => session?.user.email ?? '');
 
 export const useEntitlement = () =>

@@ -1,3 +1,5 @@
+import { accessStanding } from '@rotorbook/domain';
+
 import { loadSession } from '@/data/storedSession';
 import { onForeground } from '@/services/foreground';
 import { onNetworkChange } from '@/services/network';
@@ -5,10 +7,10 @@ import type { Connection, Services } from '@/services/services';
 import { tokenVault } from '@/services/tokenVault';
 
 import { checkAccess, noteTimePassing } from './accessActions';
-import { closeLogbook, openLogbook } from './logbookSession';
+import { closeLogbook, newestFlightsRead, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
 import { loseSession } from './sessionActions';
-import { resumeSession, setSession, useSession } from './sessionStore';
+import { setSession, useSession } from './sessionStore';
 
 const RECHECK_INTERVAL_MS = 5 * 60_000;
 const PATIENCE_MS = 3000;
@@ -22,6 +24,19 @@ function recheck({ billing }: Connection): void {
   void checkAccess(billing.getEntitlement)
     .catch(noteTimePassing)
     .finally(() => clearTimeout(patience));
+}
+
+/**
+ * The app stays starting until the newest flights are read, so that its first screen is drawn once,
+ * whole and in the pilot's theme. Access that needs confirming is left to the recheck.
+ */
+async function resume(connection: Connection): Promise<void> {
+  const session = await loadSession().catch(() => null);
+  if (!session) return setSession(null);
+  useSession.setState({ session });
+  await newestFlightsRead();
+  if (accessStanding(session.access, Date.now()) !== 'unconfirmed') noteTimePassing();
+  recheck(connection);
 }
 
 /** Gives the services the session's token, and answers their 401s and 402s. */
@@ -39,11 +54,6 @@ export function connectSession(services: Services): Connection {
 /** Resumes the stored session, and keeps access and the logbook in step with it until stopped. */
 export function watchSession(connection: Connection): () => void {
   const prompt = () => recheck(connection);
-  const resume = () =>
-    loadSession()
-      .catch(() => null)
-      .then(resumeSession)
-      .then(prompt);
   const timer = setInterval(prompt, RECHECK_INTERVAL_MS);
   const stops = [
     () => clearInterval(timer),
@@ -51,17 +61,18 @@ export function watchSession(connection: Connection): () => void {
     onNetworkChange(prompt),
     tokenVault.onChangeElsewhere(() => {
       setSession(null);
-      void resume();
+      void resume(connection);
     }),
     useSession.subscribe(({ gate, session }, before) => {
-      if (gate === before.gate) return;
+      const accessChanged = gate !== before.gate && before.gate !== 'starting';
+      if (session?.token === before.session?.token && !accessChanged) return;
       if (session) return openLogbook({ userId: session.user.id, api: connection.api });
       serverQueries.clear();
       void closeLogbook();
     }),
   ];
 
-  void resume();
+  void resume(connection);
 
   return () => {
     useSession.setState(useSession.getInitialState());
