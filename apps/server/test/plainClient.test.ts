@@ -37,11 +37,11 @@ it.each(['', 'é 🚁\n', 'a\0b', '\ud800', 'x'.repeat(1000)])(
   },
 );
 
-it('does not take another device’s edit under the same changeId for a retry', async () => {
+it('does not take a new edit under the same changeId for a retry', async () => {
   const numbered = (fields) => [{ ...edit('flight', flight, fields), changeId: '1' }];
-  await send(numbered({ updatedAt: ago(60_000) }), { deviceId: 'phone' });
-  await send(numbered({ notes: 'Tablet' }), { deviceId: 'tablet' });
-  expect(await stored(flight)).toMatchObject({ notes: 'Tablet' });
+  await send(numbered({ updatedAt: ago(60_000) }));
+  await send(numbered({ notes: 'Second' }));
+  expect(await stored(flight)).toMatchObject({ notes: 'Second' });
 });
 
 it('refuses a malformed change alone, in its place', async () => {

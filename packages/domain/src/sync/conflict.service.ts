@@ -10,7 +10,7 @@ const TIDYING_MS = 2;
 /** The device that sent a push, and the moment of sending by its clock and by the server's. */
 export type Sender = { deviceId: string; sentAt: number; now: number };
 
-export type Timing = Pick<SettledChange, 'deviceId' | 'stampedAt' | 'sequence' | 'madeAt'>;
+type Timing = Pick<SettledChange, 'deviceId' | 'stampedAt' | 'sequence' | 'madeAt'>;
 
 /** Trusts only how long ago the device says the edit was, so a wrong clock gains nothing. */
 export function timingOf(change: SentChange, updatedAt: string, sender: Sender): Timing {
@@ -26,12 +26,9 @@ export function timingOf(change: SentChange, updatedAt: string, sender: Sender):
   };
 }
 
-/** Two devices that each count their changes from 1 share ids, so the id alone proves nothing. */
+/** A client may number each push's changes from 1, so the id alone does not make a retry. */
 export function isRetryOf(past: SettledChange, change: SentChange, timing: Timing): boolean {
-  return (
-    past.changeId === change.changeId &&
-    (past.deviceId === timing.deviceId || past.stampedAt === timing.stampedAt)
-  );
+  return past.changeId === change.changeId && past.stampedAt === timing.stampedAt;
 }
 
 type Contest = {

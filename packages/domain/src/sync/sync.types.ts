@@ -17,7 +17,7 @@ export type SyncedRecord<Kind extends RecordKind = RecordKind> = KindedRecord<Ki
 };
 
 export type Change = SyncedRecord & {
-  /** New for each edit, and the same on each retry of it. */
+  /** The same on each retry of an edit, as its record is. */
   changeId: string;
   /** Rises with each edit made under one `deviceId`, whatever that device's clock does. */
   sequence?: number;
