@@ -6,6 +6,8 @@ import { promisify } from 'node:util';
 
 import type { Settings } from '@rotorbook/server/config/config';
 
+import { inProject } from './project';
+
 async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
@@ -15,7 +17,7 @@ async function freePort(): Promise<number> {
 }
 
 export async function bundleServer(): Promise<void> {
-  const cwd = new URL('../apps/server', import.meta.url);
+  const cwd = inProject('apps/server');
   await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/build.ts'], { cwd });
 }
 
@@ -24,7 +26,7 @@ export async function startBuiltServer(settings: Settings, { quiet = false } = {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const server = spawn(process.execPath, ['apps/server/dist/main.js'], {
-    cwd: new URL('..', import.meta.url),
+    cwd: inProject(),
     env: {
       ...process.env,
       ...settings,

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { inProject } from './programs';
+import { inProject } from './project';
 
 const BUILDS = {
   web: 'apps/mobile/dist',
@@ -13,7 +13,7 @@ const BUILDS = {
 
 /** Text that would survive minifying, and the development file that it gives away. */
 const TELLTALES = {
-  '@rotorbook.test': 'dev/logins.ts',
+  '@rotorbook.test': 'dev/sample/logins.ts',
   'Marisol Reyes': 'dev/sample/career.ts',
   'Rotorbook dev desk': 'dev/desk/deskPages.ts',
   'Local store checkout': 'dev/store/storePages.ts',

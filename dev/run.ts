@@ -1,5 +1,6 @@
+import { expoProgram, runTogether } from './launch/programs';
 import { DEV_ORIGINS, DEV_PORTS } from './ports';
-import { expoProgram, inProject, runTogether } from './programs';
+import { inProject } from './project';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './scratchDatabase';
 
 await createDatabaseIfMissing(DEV_DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
@@ -10,7 +11,11 @@ await createDatabaseIfMissing(DEV_DATABASE_URL).catch((error: NodeJS.ErrnoExcept
 });
 
 await runTogether([
-  { name: 'server', command: 'tsx watch --clear-screen=false dev/serve.ts', cwd: inProject('') },
+  {
+    name: 'server',
+    command: 'tsx watch --clear-screen=false dev/launch/serve.ts',
+    cwd: inProject(),
+  },
   expoProgram('apps/mobile', { EXPO_PUBLIC_API_URL: DEV_ORIGINS.api }),
   {
     name: 'console',

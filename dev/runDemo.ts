@@ -1,6 +1,6 @@
-import { TEST_LOGINS } from './logins';
+import { expoProgram, runTogether } from './launch/programs';
 import { DEV_ORIGINS } from './ports';
-import { expoProgram, runTogether } from './programs';
+import { TEST_LOGINS } from './sample/logins';
 
 console.log(`Rotorbook demo: ${DEV_ORIGINS.app}`);
 console.log('Its data stays in your browser. Imports, PDF reports and units need `npm run dev`.');

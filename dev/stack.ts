@@ -1,15 +1,14 @@
-import { fileURLToPath } from 'node:url';
-
 import { readConfig, type Settings } from '@rotorbook/server/config/config';
 import { closeContext, createContext } from '@rotorbook/server/context';
 import { migrate } from '@rotorbook/server/db/migrate';
 import { createServer } from '@rotorbook/server/server';
 
-import { startInbox } from './inbox';
+import { startInbox } from './desk/inbox';
+import { inProject } from './project';
 import { createDatabaseIfMissing, createScratchDatabase } from './scratchDatabase';
 import { createPilot, type PilotOptions } from './stackPilots';
 
-export type { Pilot, PilotOptions } from './stackPilots';
+export type { Pilot } from './stackPilots';
 
 export type StackOptions = {
   /** Created if missing, and kept. Without it the stack makes a scratch database and drops it. */
@@ -22,10 +21,9 @@ export type StackOptions = {
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
-export const SOURCE_WORKER = new URL('sourceWorker.js', import.meta.url);
+const SOURCE_WORKER = new URL('sourceWorker.js', import.meta.url);
 
 const HOST = '127.0.0.1';
-const inProject = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 async function prepareDatabase(url: string | undefined) {
   if (!url) return createScratchDatabase();

@@ -4,9 +4,9 @@ import { deviceStorage } from '@/data/deviceStorage';
 import { joinOtherTabs } from '@/services/otherTabs';
 import { dismissToast, showToast } from '@/store/toastStore';
 
-import { TEST_LOGINS } from '../logins';
 import { addAccount, type MemoryState } from '../memory/memoryAccounts';
 import { createMemoryServer, NEEDS_SERVER } from '../memory/memoryServer';
+import { TEST_LOGINS } from '../sample/logins';
 
 const STATE_KEY = 'demo-server';
 const LIFETIME = { kind: 'lifetime', currentPeriodEnd: null, willRenew: false } as const;

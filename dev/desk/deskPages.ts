@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 
-import type { Inbox } from '../inbox';
-import { TEST_LOGINS } from '../logins';
+import { TEST_LOGINS } from '../sample/logins';
+import type { Inbox } from './inbox';
 import { sendPage } from './page';
 
 const MAILS_SHOWN = 20;

@@ -19,14 +19,14 @@ import {
 } from './memoryAccounts';
 import { pullFrom, pushTo } from './memorySync';
 
-export type MemoryCall = {
+type MemoryCall = {
   state: MemoryState;
   token: string;
   query: URLSearchParams;
   body: unknown;
 };
 
-export function accountOf({ state, token }: Pick<MemoryCall, 'state' | 'token'>): MemoryAccount {
+function accountOf({ state, token }: Pick<MemoryCall, 'state' | 'token'>): MemoryAccount {
   const account = state.accounts.find(({ tokens }) => tokens.includes(token));
   if (!account) throw new Refusal(401, 'signed_out', 'Sign in again to continue.');
   return account;

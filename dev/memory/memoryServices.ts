@@ -3,8 +3,8 @@ import { createApi, type TransportOptions } from '@rotorbook/client';
 import type { Services } from '@/services/services';
 import { useSession } from '@/store/sessionStore';
 
-import { createLocalBilling } from '../localBilling';
-import { TEST_LOGINS } from '../logins';
+import { TEST_LOGINS } from '../sample/logins';
+import { createLocalBilling } from './localBilling';
 import { MEMORY_URL } from './memoryServer';
 
 /** The app's services on an in-memory API's `fetch`, with local billing. */

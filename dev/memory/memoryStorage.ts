@@ -5,8 +5,6 @@ const MEGABYTE = 1024 * 1024;
 /** Android's cursor window. A larger value is written, and then cannot be read. */
 const READABLE_BYTES = 2 * MEGABYTE;
 
-export type MemoryStorage = ReturnType<typeof createMemoryStorage>;
-
 /** Device storage with Android's limits. Its 6 MB in all is the default that the app raises. */
 export function createMemoryStorage({ megabytes = 6 } = {}) {
   const values = new Map<string, { text: string; bytes: number }>();

@@ -5,7 +5,7 @@ import type { Random } from './random';
 type SliceRange = [symbol: ConditionSymbol, minTenths: number, maxTenths: number];
 type SortiePattern = { weight: number; slices: SliceRange[]; tags: string[]; notes: string[] };
 
-export type Sortie = { tenths: Tenths; tagName: string | null; notes: string };
+type Sortie = { tenths: Tenths; tagName: string | null; notes: string };
 
 const patterns: SortiePattern[] = [
   {

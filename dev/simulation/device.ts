@@ -19,8 +19,6 @@ export type DeviceOptions = {
   newId?: () => string;
 };
 
-export type RunningApp = Awaited<ReturnType<typeof startApp>>;
-
 /** The app's own sync engine, started on a device's storage, beside what its screens would show. */
 export async function startApp(options: DeviceOptions) {
   const { pilot, baseUrl, fetch, storage, tabs = joinOtherTabs(pilot.id) } = options;

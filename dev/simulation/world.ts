@@ -16,7 +16,7 @@ import { markOf, randomEdit } from './randomEdits';
 const DAY_MS = 86_400_000;
 
 /** The server must read `clock`, which only the simulation moves. */
-export type Setting = { stack: Stack; clock: { time: number }; tally: Tally };
+type Setting = { stack: Stack; clock: { time: number }; tally: Tally };
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 

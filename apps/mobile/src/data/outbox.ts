@@ -5,7 +5,7 @@ import { readStored, StorageFailure, toStoredText } from './storedFormat';
 
 const SEQUENCE_DIGITS = 10;
 
-export type NewChange = SyncedRecord & Pick<Change, 'basedOn' | 'offeredBack'>;
+type NewChange = SyncedRecord & Pick<Change, 'basedOn' | 'offeredBack'>;
 
 export type QueuedChange = Change & {
   /** Names the queue since it was last empty. Under one name, `sequence` only rises. */

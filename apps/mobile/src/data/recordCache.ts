@@ -16,7 +16,7 @@ export type Bookmark = {
 };
 
 /** The server's records, tombstones included, as of a cursor. */
-export type ServerCopy = Bookmark & { records: readonly SyncedRecord[] };
+type ServerCopy = Bookmark & { records: readonly SyncedRecord[] };
 
 type Index = Bookmark & { pageKeys: string[] };
 

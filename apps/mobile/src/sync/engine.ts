@@ -13,8 +13,6 @@ import { createReplica } from './replica';
 import type { EngineOptions, RefusedChange, SyncProblem } from './sync.types';
 import { untilClosed } from './untilClosed';
 
-export type Engine = ReturnType<typeof startEngine>;
-
 function problemOf(error: unknown): SyncProblem {
   if (error instanceof CallFailure) return { kind: error.kind, message: error.message };
   if (error instanceof StorageFailure) return { kind: 'storage', message: error.message };

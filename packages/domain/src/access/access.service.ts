@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Entitlement } from './access.validation';
 
-export const PAST_DUE_GRACE_DAYS = 7;
+const PAST_DUE_GRACE_DAYS = 7;
 export const OFFLINE_GRACE_DAYS = 7;
 
 /** Room for a clock that the network corrects by a little. */

@@ -11,7 +11,7 @@ type HoldingsRow = {
   will_renew: boolean;
 };
 
-export type Holdings = { lifetime: boolean; subscription: Entitlement | null };
+type Holdings = { lifetime: boolean; subscription: Entitlement | null };
 
 /** Runs on every request, so it reads the grant and the subscription in one statement. */
 export async function findHoldings(db: Knex, user: AccountHolder): Promise<Holdings> {

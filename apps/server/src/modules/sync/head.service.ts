@@ -4,7 +4,7 @@ import { signedOut } from '../account/session.service';
 import { readCursor, START, type Cursor } from './cursor';
 import { findHead, type Head } from './head.queries';
 
-export type Standing = { head: Head; cursor: Cursor; reset: boolean };
+type Standing = { head: Head; cursor: Cursor; reset: boolean };
 
 /** Sets a device's cursor beside the logbook. One that this database never issued starts over. */
 export async function standingOf(

@@ -5,7 +5,7 @@ import { selectOwned, syncedFromRow } from '../logbook/logbook.queries';
 import type { Cursor } from './cursor';
 
 /** The records last written after one revision and up to another, past those already sent. */
-export type PullWindow = { userId: string; after: number; upTo: number; sent: Cursor['paging'] };
+type PullWindow = { userId: string; after: number; upTo: number; sent: Cursor['paging'] };
 
 function selectWindow(db: Knex, kind: RecordKind, { userId, after, upTo, sent }: PullWindow) {
   const records = selectOwned(db, userId, kind);

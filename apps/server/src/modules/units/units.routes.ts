@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import { membersRoutes } from './members.routes';
 import { membershipRoutes } from './membership.routes';
-import { rosterRoutes } from './roster.routes';
+import { rosterRoutes } from './roster/roster.routes';
 import { callOf, unitParams } from './unitCall';
 import { createUnit, dissolveUnit, renameUnit } from './units.service';
 

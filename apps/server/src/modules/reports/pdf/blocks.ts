@@ -1,6 +1,6 @@
 import { INK, PAGE, type Paper, type TextStyle } from './paper';
 
-export type Figure = { label: string; value: string };
+type Figure = { label: string; value: string };
 
 export const HEADING_HEIGHT = 36;
 

@@ -2,7 +2,7 @@ import { formatDay, type Day } from '@rotorbook/domain';
 
 import { INK, PAGE, type Paper, type TextStyle } from './paper';
 
-export type Letterhead = {
+type Letterhead = {
   title: string;
   /** Rank and name. */
   aviator: string;

@@ -13,7 +13,7 @@ export type Row = {
   mark?: (y: number) => void;
 };
 
-export type Grid = { columns: readonly Column[]; left: number; width: number; size: number };
+type Grid = { columns: readonly Column[]; left: number; width: number; size: number };
 
 /** A measured slice of a table, which is never split across pages. */
 export type Band = { height: number; draw: (top: number) => void };

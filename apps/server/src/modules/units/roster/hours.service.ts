@@ -12,13 +12,13 @@ import {
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import type { ServerContext } from '../../context';
-import { todayOf } from '../logbook/logbook.service';
+import type { ServerContext } from '../../../context';
+import { todayOf } from '../../logbook/logbook.service';
+import type { UnitCall } from '../unitCall';
+import { readAsManager } from '../units.service';
 import { selectMonthlySums } from './hours.queries';
 import { selectSharingAviators, type SharingAviator } from './roster.queries';
 import { sharingAviator } from './roster.service';
-import type { UnitCall } from './unitCall';
-import { readAsManager } from './units.service';
 
 /** Whole months, up to the latest that any of the aviators has reached. */
 function lastMonths(

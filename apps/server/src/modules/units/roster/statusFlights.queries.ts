@@ -26,7 +26,7 @@ const OWN_FLIGHTS = 'flights where user_id = "userId" and date <= through and no
 const ITS_TAGS =
   'select tag_id from flight_tags where flight_tags.user_id = "userId" and flight_id = flights.id';
 
-export type SumsWanted = { userId: string; through: Day; cuts: Day[]; countedTagIds: string[] };
+type SumsWanted = { userId: string; through: Day; cuts: Day[]; countedTagIds: string[] };
 
 /**
  * The flights from the first of `cuts` on, newest first. Those that no minimum can tell apart are
@@ -48,7 +48,7 @@ export function selectSummedFlights(db: Knex, asked: readonly SumsWanted[]) {
   );
 }
 
-export type FlightsWanted = Pick<Requirement, 'aircraftIds' | 'category' | 'tagId'> & {
+type FlightsWanted = Pick<Requirement, 'aircraftIds' | 'category' | 'tagId'> & {
   userId: string;
   through: Day;
   /** Null for all of them. */

@@ -12,14 +12,14 @@ import {
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import type { ServerContext } from '../../context';
-import { Refusal } from '../../refusal';
-import { readLogbook, todayOf } from '../logbook/logbook.service';
-import { batchesOf } from './batches';
+import type { ServerContext } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { readLogbook, todayOf } from '../../logbook/logbook.service';
+import { batchesOf } from '../batches';
+import type { UnitCall } from '../unitCall';
+import { readAsManager } from '../units.service';
 import { selectSharingAviators, type SharingAviator } from './roster.queries';
 import { type JudgedAviator, readStatusLogbooks } from './statusLogbooks.service';
-import type { UnitCall } from './unitCall';
-import { readAsManager } from './units.service';
 
 /** Bounds the memory that a large unit takes, and how long others wait for the process. */
 const AVIATORS_AT_ONCE = 150;

@@ -1,7 +1,7 @@
 import type { DayRange, Month, UnitHoursQuery } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-export type MonthlySum = { userId: string; designation: string; month: Month; tenths: number };
+type MonthlySum = { userId: string; designation: string; month: Month; tenths: number };
 
 export async function selectMonthlySums(
   db: Knex,

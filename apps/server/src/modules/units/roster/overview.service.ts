@@ -6,13 +6,13 @@ import {
   type UnitsOverview,
 } from '@rotorbook/domain';
 
-import type { ServerContext } from '../../context';
-import type { User } from '../account/account.types';
-import { inSnapshot } from '../logbook/logbook.queries';
+import type { ServerContext } from '../../../context';
+import type { User } from '../../account/account.types';
+import { inSnapshot } from '../../logbook/logbook.queries';
+import { selectManagedUnits } from '../units.queries';
 import { sumHours } from './hours.service';
 import { selectSharingAviators } from './roster.queries';
 import { assessAviators, refusePastDay } from './roster.service';
-import { selectManagedUnits } from './units.queries';
 
 const MONTHS = 12;
 

@@ -1,8 +1,8 @@
-import { startStackWithDesk } from './desk/desk';
-import { signInCodeIn } from './inbox';
-import { TEST_LOGINS } from './logins';
-import { DEV_ORIGINS, DEV_PORTS } from './ports';
-import { DEV_DATABASE_URL } from './scratchDatabase';
+import { startStackWithDesk } from '../desk/desk';
+import { signInCodeIn } from '../desk/inbox';
+import { DEV_ORIGINS, DEV_PORTS } from '../ports';
+import { TEST_LOGINS } from '../sample/logins';
+import { DEV_DATABASE_URL } from '../scratchDatabase';
 import { restockStore, seedLogins } from './seed';
 
 const clientOrigins = [DEV_ORIGINS.app, DEV_ORIGINS.console].flatMap((origin) => [

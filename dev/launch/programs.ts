@@ -1,10 +1,7 @@
-import { fileURLToPath } from 'node:url';
-
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
-import { DEV_PORTS } from './ports';
-
-export const inProject = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+import { DEV_PORTS } from '../ports';
+import { inProject } from '../project';
 
 /** Expo's development server for the project in `folder`, on loopback and with no account. */
 export function expoProgram(

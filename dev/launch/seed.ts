@@ -5,10 +5,10 @@ import {
   grantLifetime,
 } from '@rotorbook/server/modules/billing/entitlement.queries';
 
-import type { StackWithDesk } from './desk/desk';
-import { TEST_LOGINS, type TestLogin } from './logins';
-import { seedUnits } from './sample/units';
-import { startStack, type Stack } from './stack';
+import type { StackWithDesk } from '../desk/desk';
+import { TEST_LOGINS, type TestLogin } from '../sample/logins';
+import { seedUnits } from '../sample/units';
+import { startStack, type Stack } from '../stack';
 
 /** The local store lives in memory, so it starts from what the database remembers of it. */
 export async function restockStore({ context: { db }, store }: StackWithDesk): Promise<void> {

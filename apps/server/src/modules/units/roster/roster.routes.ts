@@ -8,11 +8,11 @@ import {
   unitsOverviewSchema,
 } from '@rotorbook/domain';
 
-import type { Routes } from '../../http/routes';
+import type { Routes } from '../../../http/routes';
+import { callOf, unitParams } from '../unitCall';
 import { hoursOf } from './hours.service';
 import { overviewOf } from './overview.service';
 import { aviatorOf, rosterOf } from './roster.service';
-import { callOf, unitParams } from './unitCall';
 
 export const rosterRoutes: Routes = async (app, { context }) => {
   app.get(

@@ -1,6 +1,6 @@
 import type { Day, Entitlement, Logbook } from '@rotorbook/domain';
 
-import { generateCareer } from './sample/career';
+import { generateCareer } from './career';
 
 export type TestLogin = {
   email: string;

@@ -1,7 +1,7 @@
 import { memberName, type RecordOf } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import { recordFromRow, selectRecords } from '../logbook/logbook.queries';
+import { recordFromRow, selectRecords } from '../../logbook/logbook.queries';
 
 export type SharingAviator = {
   userId: string;

@@ -1,7 +1,7 @@
 import type { AccessReport, Entitlement } from '@rotorbook/domain';
 
-import type { BillingService } from '../apps/mobile/src/services/billing';
-import { localPlans, paidUp } from './store/plans';
+import type { BillingService } from '../../apps/mobile/src/services/billing';
+import { localPlans, paidUp } from '../store/plans';
 
 /** The signed-in account, wherever the caller keeps it. */
 type LocalAccount = {
