@@ -40,7 +40,13 @@ test('an ended session leads to sign-in and back to the same view', async ({ pag
 
   await manager.api.account.signOutEverywhere();
   await openView(page, 'Invitations');
-  await signInByCode(page, stack, manager.email);
+  await page.getByLabel('E-mail').fill(manager.email);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: /Resend in \d+ s/ })).toBeDisabled();
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('Enter the six-digit code');
+  await expectAccessible(page);
+  await page.getByLabel('Six-digit code').fill(`Code: ${stack.inbox.codeFor(manager.email)}.`);
   await expect(page.getByText('No open invitations')).toBeVisible();
 });
 
@@ -58,7 +64,9 @@ test('a pasted list goes out but for its bad address, and can be resent and with
   await expect(page.getByText('Sent 2 invitations.')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveText('pat@nowhere: This is not an e-mail address.');
   await expect(page.getByLabel('E-mail addresses')).toHaveValue('pat@nowhere');
+  await expectAccessible(page);
   await answer(page, 'Done');
+  await answer(page, 'Discard');
 
   await rowOf(page, dana).getByRole('button', { name: 'Resend' }).click();
   await expect(rowOf(page, dana)).toContainText('Sent again');
@@ -67,6 +75,44 @@ test('a pasted list goes out but for its bad address, and can be resent and with
   await rowOf(page, sean).getByRole('button', { name: 'Withdraw' }).click();
   await answer(page, 'Withdraw');
   await expect(rowHeads(page, 'Open invitations')).toHaveText([dana]);
+});
+
+test('Escape asks before it discards what was typed, however often it is pressed', async ({
+  page,
+  stack,
+}) => {
+  await openConsole(page, stack, (await foundUnit(stack)).manager);
+  const question = page.getByRole('dialog', { name: 'Discard changes?' });
+
+  for (const [opener, field] of [
+    ['Invite', 'E-mail addresses'],
+    ['New unit', 'Unit name'],
+  ]) {
+    await button(page, opener).click();
+    await page.getByLabel(field).fill('half typed');
+    for (const asked of [1, 0, 1, 0]) {
+      await page.keyboard.press('Escape');
+      await expect(question).toHaveCount(asked);
+    }
+    await expect(page.getByLabel(field)).toBeFocused();
+    await expect(page.getByLabel(field)).toHaveValue('half typed');
+
+    await answer(page, 'Cancel');
+    await expectAccessible(page);
+    await answer(page, 'Discard');
+    await expect(button(page, opener)).toBeFocused();
+  }
+});
+
+test('Escape closes only the dialog on top', async ({ page, stack }) => {
+  const { manager, unitId } = await foundUnit(stack);
+  await openConsole(page, stack, manager, `units/${unitId}/settings`);
+  await button(page, 'Leave').click();
+  await answer(page, 'Dissolve unit');
+  await expectAccessible(page);
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Hand over A Company');
 });
 
 test('a manager renames a unit, removes an aviator and hands the unit over', async ({
@@ -109,6 +155,7 @@ test('someone invited as a manager accepts in the console, and can dissolve the 
   await openConsole(page, stack, deputy);
 
   await button(page, 'Review').click();
+  await expectAccessible(page);
   await answer(page, 'Accept');
   await expect(title(page)).toHaveText('A Company');
 

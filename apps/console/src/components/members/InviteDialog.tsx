@@ -5,7 +5,7 @@ import {
   invitationListSchema,
   type UnitRole,
 } from '@rotorbook/domain';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useChange } from '../../hooks/useChange';
 import { useUnit } from '../../hooks/useUnits';
@@ -39,6 +39,7 @@ export function InviteDialog({ onClose }: Props) {
     control: form.control,
     name: 'role',
   }).field;
+  const addresses = useWatch({ control: form.control, name: 'addresses' });
   const send = useChange(
     (list: InvitationList) => api.units.inviteList(unitId, list),
     // What did not go stays in the box, to be put right and sent again.
@@ -50,6 +51,7 @@ export function InviteDialog({ onClose }: Props) {
     <Dialog
       title={`Invite to ${unitName}`}
       closeLabel={send.isSuccess ? 'Done' : 'Cancel'}
+      unsaved={addresses.trim() !== ''}
       onClose={onClose}
       onSubmit={form.handleSubmit((list) => send.mutate(list))}
       action={

@@ -33,6 +33,7 @@ export function UnitNameDialog({ unit, onClose }: Props) {
   return (
     <Dialog
       title={unit ? 'Rename unit' : 'New unit'}
+      unsaved={formState.isDirty}
       onClose={onClose}
       onSubmit={handleSubmit((fields) => save.mutate(fields))}
       action={

@@ -1,8 +1,8 @@
-import { type ReactNode, useId, useLayoutEffect, useRef } from 'react';
-import { createPortal } from 'react-dom';
+import { type ReactNode, useState } from 'react';
+import { flushSync } from 'react-dom';
 
 import { Button } from './Button';
-import styles from './Dialog.module.css';
+import { Modal } from './Modal';
 
 type Props = {
   title: string;
@@ -11,47 +11,48 @@ type Props = {
   /** The button that submits. */
   action: ReactNode;
   closeLabel?: string;
+  /** Something has been typed, so closing asks first. */
+  unsaved?: boolean;
   children: ReactNode;
 };
 
-/** A modal form, open for as long as it is mounted. */
-export function Dialog({
-  title,
-  onClose,
-  onSubmit,
-  action,
-  closeLabel = 'Cancel',
-  children,
-}: Props) {
-  const ref = useRef<HTMLDialogElement>(null);
-  const titleId = useId();
-
-  useLayoutEffect(() => {
-    const dialog = ref.current;
-    dialog?.showModal();
-    // Closing before the element goes is what returns the focus to the button that opened it.
-    return () => dialog?.close();
-  }, []);
-
-  return createPortal(
-    <dialog ref={ref} className={styles.dialog} aria-labelledby={titleId} onCancel={onClose}>
-      <form
-        noValidate
-        onSubmit={(event) => {
-          event.preventDefault();
-          // React would pass the event on to the form of a dialog that opened this one.
-          event.stopPropagation();
-          onSubmit();
-        }}
-      >
-        <h2 id={titleId}>{title}</h2>
-        {children}
-        <div className={styles.buttons}>
-          <Button onClick={onClose}>{closeLabel}</Button>
-          {action}
-        </div>
-      </form>
-    </dialog>,
-    document.body,
+export function Dialog({ onClose, action, closeLabel = 'Cancel', unsaved, ...form }: Props) {
+  const [asking, setAsking] = useState(false);
+  const close = unsaved ? () => setAsking(true) : onClose;
+  const keep = () => setAsking(false);
+  return (
+    <>
+      <Modal
+        {...form}
+        onDismiss={close}
+        buttons={
+          <>
+            <Button onClick={close}>{closeLabel}</Button>
+            {action}
+          </>
+        }
+      />
+      {asking && (
+        <Modal
+          title="Discard changes?"
+          onDismiss={keep}
+          onSubmit={() => {
+            // The question goes first, so that the focus finds its way back to the page.
+            flushSync(keep);
+            onClose();
+          }}
+          buttons={
+            <>
+              <Button onClick={keep}>Keep editing</Button>
+              <Button type="submit" variant="danger">
+                Discard
+              </Button>
+            </>
+          }
+        >
+          <p>What you entered has not been saved.</p>
+        </Modal>
+      )}
+    </>
   );
 }
