@@ -1,4 +1,4 @@
-import { ROSTER_SORTS, type RosterAviator, type RosterSort, sortRoster } from '@rotorbook/domain';
+import { ROSTER_SORTS, type RosterSort } from '@rotorbook/domain';
 
 import { useAddressChoice } from './useAddress';
 
@@ -10,10 +10,8 @@ export function useRosterOrder() {
     'ascending',
   );
   return {
-    inOrder(aviators: readonly RosterAviator[]) {
-      const sorted = sortRoster(aviators, by);
-      return direction === 'descending' ? sorted.reverse() : sorted;
-    },
+    by,
+    direction,
     /** For a column's heading. A second press turns the order round. */
     sortOn: (column: RosterSort) => ({
       direction: column === by ? direction : undefined,

@@ -1,7 +1,7 @@
 import type { Trend, TrendBar } from '@rotorbook/domain';
 import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from 'recharts';
 
-import { AXIS, CHART, GRID, HOURS_AXIS, TOOLTIP } from './chartStyle';
+import { CHART, GRID, HOURS_AXIS, TIME_AXIS, TOOLTIP } from './chartStyle';
 
 type Props = { label: string; trend: Trend };
 
@@ -11,7 +11,7 @@ export function BarPlot({ label, trend: { bars, series, ticks } }: Props) {
     <BarChart {...CHART} data={bars} aria-label={label} maxBarSize={52} barCategoryGap="16%">
       <CartesianGrid {...GRID} />
       <XAxis
-        {...AXIS}
+        {...TIME_AXIS}
         dataKey="title"
         interval="equidistantPreserveStart"
         tickFormatter={(title: string) => shortNames.get(title) ?? title}

@@ -1,7 +1,7 @@
 import type { ProgressPoint } from '@rotorbook/domain';
 import { Area, CartesianGrid, ComposedChart, Line, Tooltip, XAxis, YAxis } from 'recharts';
 
-import { AXIS, CHART, GRID, HOURS_AXIS, PROGRESS_COLORS, TOOLTIP } from './chartStyle';
+import { CHART, GRID, HOURS_AXIS, PROGRESS_COLORS, TIME_AXIS, TOOLTIP } from './chartStyle';
 
 type Props = { label: string; points: ProgressPoint[] };
 
@@ -15,7 +15,7 @@ export function ProgressPlot({ label, points }: Props) {
     <ComposedChart {...CHART} data={points} aria-label={label}>
       <CartesianGrid {...GRID} />
       <XAxis
-        {...AXIS}
+        {...TIME_AXIS}
         type="number"
         dataKey="daysGone"
         domain={[0, 'dataMax']}

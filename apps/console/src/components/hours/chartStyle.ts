@@ -9,7 +9,9 @@ export const CHART = {
 
 export const GRID = { vertical: false, stroke: 'var(--hairline)' };
 
-export const AXIS = { axisLine: false, tickLine: false, tick: { fill: 'var(--text-secondary)' } };
+const AXIS = { axisLine: false, tickLine: false, tick: { fill: 'var(--text-secondary)' } };
+
+export const TIME_AXIS = { ...AXIS, height: 'auto', tickMargin: 6 } as const;
 
 export const HOURS_AXIS = {
   ...AXIS,

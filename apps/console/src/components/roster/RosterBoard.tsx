@@ -8,8 +8,10 @@ import {
   rosterAsCsv,
   rosterStatus,
   scopeRoster,
+  sortRoster,
   UNCONFIRMED_MEANING,
 } from '@rotorbook/domain';
+import { useMemo } from 'react';
 
 import { useRosterFilters } from '../../hooks/useRosterFilters';
 import { useRosterOrder } from '../../hooks/useRosterOrder';
@@ -26,14 +28,15 @@ type Props = { roster: Roster };
 
 export function RosterBoard({ roster: { aviators, recentTenths } }: Props) {
   const filters = useRosterFilters();
-  const { topic, status, summary } = filters;
-  const { inOrder } = useRosterOrder();
-  const scoped = scopeRoster(aviators, filters);
+  const { aircraft, topic, status, search, summary } = filters;
+  const { by, direction } = useRosterOrder();
+  const scoped = useMemo(() => {
+    const sorted = sortRoster(scopeRoster(aviators, { aircraft, topic }), by);
+    return direction === 'descending' ? sorted.reverse() : sorted;
+  }, [aviators, aircraft, topic, by, direction]);
   const counts = countRoster(scoped);
-  const shown = inOrder(
-    findByName(scoped, filters.search).filter(
-      (aviator) => !status || rosterStatus(aviator) === status,
-    ),
+  const shown = findByName(scoped, search).filter(
+    (aviator) => !status || rosterStatus(aviator) === status,
   );
 
   return (

@@ -50,16 +50,13 @@
   }
 
   .views {
+    flex-wrap: wrap;
     order: 2;
     width: 100%;
   }
 
   .units {
     flex: 1 1 0;
-  }
-
-  .views,
-  .units {
     overflow-x: auto;
   }
 

@@ -5,6 +5,7 @@ import {
   SHORTFALL_HORIZONS,
   shortfallsOf,
 } from '@rotorbook/domain';
+import { useMemo } from 'react';
 import { Link, useLocation } from 'react-router';
 
 import { useAviatorLink } from '../../hooks/useAviatorLink';
@@ -23,7 +24,7 @@ export function NearestShortfalls({ aviators }: Props) {
   const linkTo = useAviatorLink();
   const scope = new URLSearchParams(useLocation().search);
   for (const name of ROSTER_ONLY) scope.delete(name);
-  const shortfalls = shortfallsOf(aviators, DAYS_AHEAD);
+  const shortfalls = useMemo(() => shortfallsOf(aviators, DAYS_AHEAD), [aviators]);
   return (
     <div className="screen-only">
       <Card title="Nearest shortfalls">

@@ -19,13 +19,12 @@ const DETAILS: Column<Shortfall>[] = [
     ),
   },
   {
-    heading: 'Standing',
-    cell: ({ status, badge }) => <StatusPill status={status} label={badge} />,
-  },
-  {
     heading: 'Due',
-    cell: ({ item }) => (
-      <span className="unbroken">{dueDayOf(item) ? formatDay(dueDayOf(item)) : 'Now'}</span>
+    cell: ({ item, status, badge }) => (
+      <>
+        <StatusPill status={status} label={badge} />
+        <p className="caption">{dueDayOf(item) ? formatDay(dueDayOf(item)) : 'Now'}</p>
+      </>
     ),
   },
   {

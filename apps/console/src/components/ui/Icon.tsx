@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import styles from './Icon.module.css';
 
 type Props = {
@@ -5,7 +7,8 @@ type Props = {
   icon: string;
 };
 
-export function Icon({ icon }: Props) {
+// React parses inner HTML again at each render, even when it is the same.
+export const Icon = memo(function Icon({ icon }: Props) {
   const markup = icon.slice(icon.indexOf(',') + 1);
   return <span aria-hidden className={styles.icon} dangerouslySetInnerHTML={{ __html: markup }} />;
-}
+});

@@ -23,7 +23,8 @@ type Props<Row> = {
   keyOf: (row: Row) => string;
 };
 
-const FIRST_ROWS = 60;
+// Every keystroke of a search draws these again.
+const FIRST_ROWS = 30;
 const MORE_ROWS = 200;
 
 export function Table<Row>({ label, columns, rows, keyOf }: Props<Row>) {
