@@ -145,9 +145,13 @@ describe('editing the hours', () => {
   });
 });
 
-test('a half that was waived does not waive the year that it becomes', () => {
+test.each([
+  [{ span: 'year' }, 120],
+  [{ category: 'nvg' }, 120],
+  [{ name: 'Hours', warnDays: 45 }, 0],
+])('a waived half that is edited with %o asks for %i tenths', (edit, remaining) => {
   const adjustments = [{ periodStart: '2026-04-01', minTenths: 0, reason: 'Waived' }];
   const calendar = { today: '2026-04-10', birthMonth };
-  const rule = reviseRule(minimum({ adjustments }), { span: 'year' }, calendar);
-  expect(assess(rule, [], calendar.today).period.remainingTenths).toBe(120);
+  const rule = reviseRule(minimum({ adjustments }), edit, calendar);
+  expect(assess(rule, [], calendar.today).period.remainingTenths).toBe(remaining);
 });

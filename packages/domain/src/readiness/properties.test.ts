@@ -8,6 +8,8 @@ import {
   compareText,
   daysBetween,
   lastLapse,
+  periodBefore,
+  periodOf,
   RULE_CATEGORIES,
   shiftDays,
   tenthsOf,
@@ -105,4 +107,48 @@ test('a lapse starts after a good day, and there has been no red since it ended'
     }
   };
   fc.assert(fc.property(anyCurrency, anyFlights, holds), { ...seeded, numRuns: 40 });
+});
+
+test('a flight adds its category’s time, and a simulator’s only where the rule takes it', () => {
+  const holds = (rule, flight) => {
+    const { day, night, sim, nvg, nvs, hood, weather } = flight.tenths;
+    const flown = day + night + (rule.countsSimulator ? sim : 0);
+    const byCategory = {
+      ...flight.tenths,
+      aircraft: day + night,
+      unaided_night: Math.max(0, night - nvg - nvs),
+      night_vision: Math.min(night, nvg + nvs),
+      instrument: Math.min(day + night, hood + weather),
+      total: rule.kind === 'currency' ? flown : day + night + sim,
+      tag: flight.tagIds.includes(rule.tagId) ? flown : 0,
+    };
+    const covered = rule.aircraftIds.length === 0 || rule.aircraftIds.includes(flight.aircraftId);
+    expect(tenthsToward(rule, flight)).toBe(covered ? byCategory[rule.category] : 0);
+  };
+  const rules = fc.oneof(anyCurrency, anyRule('semiannual_min'));
+  fc.assert(fc.property(rules, anyFlight, holds), seeded);
+});
+
+test('a minimum has the colour that its open and its closed period give it', () => {
+  const holds = (rule, flights, birthMonth, daysBack) => {
+    const day = shiftDays(today, -daysBack);
+    const [open, closed] = [periodOf, periodBefore].map((of) => of(day, birthMonth, rule.span));
+    const hoursIn = ({ start, end }) =>
+      flights
+        .filter(({ date }) => date >= start && date <= end && date <= day)
+        .reduce((sum, flight) => sum + tenthsToward(rule, flight), 0);
+    const flewBefore = ({ date, aircraftId }) =>
+      date < closed.start && (!rule.aircraftIds.length || rule.aircraftIds.includes(aircraftId));
+    const judged =
+      rule.createdOn <= closed.end ||
+      flights.some(flewBefore) ||
+      hoursIn(closed) >= rule.minTenths / 2;
+
+    let status = daysBetween(day, open.end) <= rule.warnDays ? 'amber' : 'green';
+    if (judged && hoursIn(closed) < rule.minTenths) status = 'red';
+    if (hoursIn(open) >= rule.minTenths) status = 'green';
+    expect(assess(rule, flights, day, birthMonth).status).toBe(status);
+  };
+  const minimums = anyRule('semiannual_min');
+  fc.assert(fc.property(minimums, anyFlights, upTo(12, 1), upTo(300), holds), seeded);
 });

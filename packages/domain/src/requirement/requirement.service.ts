@@ -49,22 +49,33 @@ function closedPeriods(rule: RequirementFields, { today, birthMonth }: Calendar)
   return periods;
 }
 
+/** A waiver of one half's hood hours is no waiver of a year's, or of NVG hours. */
+export function survivingAdjustments(
+  rule: RequirementFields,
+  edit: Pick<RequirementFields, 'span' | 'category' | 'tagId'>,
+): Adjustment[] {
+  if (edit.span !== rule.span) return [];
+  const countsTheSame =
+    edit.category === rule.category && (rule.category !== 'tag' || edit.tagId === rule.tagId);
+  return rule.adjustments.filter(({ reason }) => countsTheSame || reason === KEPT_HOURS_REASON);
+}
+
 /** Applies an edit. New hours hold from the open period on; closed ones keep what they had. */
 export function reviseRule<Rule extends RequirementFields>(
   rule: Rule,
   edit: Partial<RequirementFields>,
   calendar: Calendar,
 ): Rule {
+  const adjustments = survivingAdjustments(rule, { ...rule, ...edit });
   // The form has no fields for these, and another device may have changed them while it was open.
-  const { adjustments, lastDoneOn, createdOn } = rule;
+  const { lastDoneOn, createdOn } = rule;
   const revised = { ...rule, ...edit, adjustments, lastDoneOn, createdOn };
-  // A year starts with one of its halves, and must not inherit that half's waiver.
-  if (revised.span !== rule.span) return { ...revised, adjustments: [] };
+  if (revised.span !== rule.span) return revised;
 
   const { kind, minTenths } = rule;
   if (kind !== 'semiannual_min' || !minTenths || minTenths === revised.minTenths) return revised;
   const kept = closedPeriods(rule, calendar)
-    .filter((period) => !adjustmentFor(rule, period))
+    .filter((period) => !adjustmentFor(revised, period))
     .map((period) => ({ periodStart: period.start, minTenths, reason: KEPT_HOURS_REASON }));
   return { ...revised, adjustments: [...adjustments, ...kept] };
 }

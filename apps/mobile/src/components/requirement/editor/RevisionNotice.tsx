@@ -1,4 +1,4 @@
-import { readHours, type Requirement } from '@rotorbook/domain';
+import { readHours, survivingAdjustments, type Requirement } from '@rotorbook/domain';
 import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/ui/Notice';
@@ -9,15 +9,14 @@ type RevisionNoticeProps = { control: RuleControl; saved: Requirement };
 
 /** Says what an edit to a minimum does to its earlier periods. */
 export function RevisionNotice({ control, saved }: RevisionNoticeProps) {
-  const [span, hours] = useWatch({ control, name: ['span', 'minTenths'] });
+  const [span, category, tagId, hours] = useWatch({
+    control,
+    name: ['span', 'category', 'tagId', 'minTenths'],
+  });
   if (saved.kind !== 'semiannual_min') return null;
-  if (span !== saved.span) {
-    return (
-      saved.adjustments.length > 0 && (
-        <Notice message="A new kind of period starts without this rule’s adjustments." />
-      )
-    );
+  if (survivingAdjustments(saved, { span, category, tagId }).length < saved.adjustments.length) {
+    return <Notice message="A new period or category starts without this rule’s adjustments." />;
   }
-  if (readHours(hours)?.tenths === saved.minTenths) return null;
+  if (span !== saved.span || readHours(hours)?.tenths === saved.minTenths) return null;
   return <Notice message="The new hours hold from this period on. Closed periods keep theirs." />;
 }
