@@ -134,3 +134,15 @@ test('signing out removes them', async () => {
   expect(scheduled()).toEqual([]);
   expect(dismissAllNotificationsAsync).toHaveBeenCalled();
 });
+
+test('so does being signed out from another device', async () => {
+  phone.allow();
+  const { pilot } = await renderApp({ logbook: logbookWith(currency) });
+  expect(scheduled()).toHaveLength(2);
+
+  await pilot.api.account.signOutEverywhere();
+  await act(() => syncNow().catch(() => undefined));
+  await settle();
+  expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
+  expect(scheduled()).toEqual([]);
+});

@@ -21,7 +21,7 @@ export function loseSession(): void {
   const { session } = useSession.getState();
   if (!session) return;
   setSession(null, session.user.email);
-  void Promise.allSettled([forgetSession(session)]);
+  void Promise.allSettled([forgetSession(session), clearReminders(), clearDownloads()]);
 }
 
 async function leaveDevice(clearLogbook: (userId: string) => Promise<void>): Promise<void> {
