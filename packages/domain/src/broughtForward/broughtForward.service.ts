@@ -23,6 +23,11 @@ export function coversFlight(
   return flight.aircraftId === entry.aircraftId && flight.date <= entry.asOf;
 }
 
+/** An entry's duty hours divide its aircraft time, or its simulator time if it has no other. */
+export function dutyTimeKind(tenths: Tenths): 'aircraft' | 'sim' {
+  return categoryTenths(tenths, 'aircraft') > 0 ? 'aircraft' : 'sim';
+}
+
 const COMPARED: TimeCategory[] = ['aircraft', 'sim', 'night', 'nvg', 'nvs', 'hood', 'weather'];
 
 /** Logged time that a career leaves out because the entry standing in for it states less. */

@@ -12,6 +12,7 @@ import {
   type HoursProblem,
 } from '../hours/hours.validation';
 import { idSchema, recordShape } from '../record/record.validation';
+import { dutyTimeKind } from './broughtForward.service';
 
 const MAX_CAREER_TENTHS = 500_000;
 const MAX_DUTIES = 30;
@@ -40,11 +41,6 @@ const broughtForwardShape = z.object({
 });
 
 export type BroughtForwardFields = z.output<typeof broughtForwardShape>;
-
-/** An entry's duty hours divide its aircraft time, or its simulator time if it has no other. */
-export function dutyTimeKind(tenths: Tenths): 'aircraft' | 'sim' {
-  return categoryTenths(tenths, 'aircraft') > 0 ? 'aircraft' : 'sim';
-}
 
 function checkParts(entry: BroughtForwardFields, context: z.RefinementCtx): void {
   const refuse = (field: keyof BroughtForwardFields, message: string) =>

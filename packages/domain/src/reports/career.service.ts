@@ -1,6 +1,5 @@
 import { coversFlight, standingEntries } from '../broughtForward/broughtForward.service';
-import type { Day } from '../day/day.types';
-import { LATEST_DAY } from '../day/day.validation';
+import { LATEST_DAY, type Day } from '../day/day.types';
 import type { Flight } from '../flight/flight.validation';
 import type { Logbook } from '../record/record.types';
 import { itemize, joinRows } from './itemize.service';

@@ -1,4 +1,5 @@
-import { dutyTimeKind, type BroughtForward } from '../broughtForward/broughtForward.validation';
+import { dutyTimeKind } from '../broughtForward/broughtForward.service';
+import type { BroughtForward } from '../broughtForward/broughtForward.validation';
 import { MISSIONS } from '../flight/flight.choices';
 import { largestFirst } from './totals.service';
 import type { BreakdownRow, CarriedEntry } from './totals.types';
