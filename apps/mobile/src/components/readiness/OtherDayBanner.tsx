@@ -1,6 +1,7 @@
 import { formatDay, formatWeekday, type Day } from '@rotorbook/domain';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -9,24 +10,30 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useToday';
 import { corners, PAGE_INSET, space, themed } from '@/theme';
 
+// With less room than this, the link drops under the words.
+const LEAST_WORDS_WIDTH = 180;
+
 type OtherDayBannerProps = { day: Day; onLeave: () => void; variant?: 'banner' | 'box' };
 
 export function OtherDayBanner({ day, onLeave, variant = 'banner' }: OtherDayBannerProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isAhead = day > useToday();
   const title = `Not today: ${formatWeekday(day)} ${formatDay(day)}`;
   useAnnouncement(title);
   return (
     <Row role="status" wrap style={[styles.notice, styles[variant]]}>
-      <Icon name="calendar" tone="onAction" />
-      <View style={styles.words}>
-        <Text weight="bold" tone="onAction">
-          {title}
-        </Text>
-        <Text variant="caption" tone="onAction">
-          {isAhead ? 'With no more flying' : 'Today’s rules, without later flights'}
-        </Text>
-      </View>
+      <Row style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+        <Icon name="calendar" tone="onAction" />
+        <Column gap="none" grow>
+          <Text weight="bold" tone="onAction">
+            {title}
+          </Text>
+          <Text variant="caption" tone="onAction">
+            {isAhead ? 'With no more flying' : 'Today’s rules, without later flights'}
+          </Text>
+        </Column>
+      </Row>
       <TextLink label="Back to today" tone="onAction" onPress={onLeave} style={styles.link} />
     </Row>
   );
@@ -40,6 +47,6 @@ const useStyles = themed(({ colors }) => ({
   },
   banner: {},
   box: { borderRadius: corners.card },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexShrink: 1 },
   link: { outlineColor: colors.onAction },
 }));
