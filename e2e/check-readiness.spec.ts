@@ -139,7 +139,47 @@ test('nothing has a colour until the first sync has ended', async ({ page, stack
   await page.route(/\/sync(\?|$)/, (route) => held.then(() => route.fallback()));
   await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-1))]));
   await expect(button(page, 'Status: Loading')).toBeVisible();
+  await expectAccessible(page);
 
   release();
   await expect(button(page, 'Status: 1 good')).toBeVisible();
+});
+
+test.describe('in a wide, dark window', () => {
+  test.use({ viewport: { width: 1280, height: 800 }, colorScheme: 'dark' });
+
+  for (const [dueIn, sections] of [
+    [200, ['Currency', 'Training and other items']],
+    [-1, ['Training and other items', 'Currency']],
+  ]) {
+    test(`${sections[0]} leads, with a detail open or not, and the keyboard keeps its place`, async ({
+      page,
+      stack,
+    }) => {
+      const physical = aRequirement({ kind: 'readiness_item', dueDate: daysFromToday(dueIn) });
+      const pilot = await pilotWith(stack, [currency, physical], [flown(daysFromToday(-1))]);
+      await openApp(page, pilot, 'readiness');
+      const headings = page.getByRole('heading', { name: /^(Currency|Training and)/ });
+      await expect(headings).toHaveText(sections);
+
+      await ruleRow(page, 'Flight physical').press('Enter');
+      await expect(button(page, 'Mark done')).toBeVisible();
+      await expect(headings).toHaveText(sections);
+      await expectAccessible(page);
+
+      await page.keyboard.press('Escape');
+      await expect(button(page, 'Mark done')).toBeHidden();
+      await expect(ruleRow(page, 'Flight physical')).toBeFocused();
+    });
+  }
+});
+
+test('the address of a rule that is gone leads back to Readiness', async ({ page, stack }) => {
+  await openApp(page, await pilotWith(stack, [], []), `requirement/${currency.id}`);
+  await expect(page.getByText('Requirement not found')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Open Readiness').click();
+  await expect(page.getByRole('heading', { name: 'No requirements yet' })).toBeVisible();
+  await expectAccessible(page);
 });

@@ -88,12 +88,14 @@ test('bad input gets a message at its field, and what was typed is kept', async 
   await expect(field(page, 'Hours required')).toHaveAccessibleDescription(
     'Enter the hours required',
   );
+  await expectAccessible(page);
   await button(page, 'Close').click();
 
   await page.getByRole('button', { name: /^Custom item/ }).click();
   await field(page, 'Name').fill('Dunker');
   await button(page, 'Save item').click();
   await expect(page.getByText('Choose a due date')).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Due date').fill('2026-04-10');
   await button(page, 'Save item').click();
   await expect(ruleRow(page, 'Dunker')).toContainText('Last day');
@@ -102,6 +104,11 @@ test('bad input gets a message at its field, and what was typed is kept', async 
 test('a task rule makes its tag in place and takes the tag’s name', async ({ page, stack }) => {
   await openReadiness(page, stack);
   await startFrom(page, 'Hoist');
+  await page.getByRole('button', { name: /^What counts/ }).click();
+  await expect(page.getByRole('radio', { name: /^Flights with a tag/ })).toBeChecked();
+  await expectAccessible(page);
+  await answer(page, 'Close');
+
   await button(page, 'New tag').click();
   await page.getByRole('dialog').getByRole('textbox').fill('Sling load');
   await page.keyboard.press('Enter');
@@ -128,6 +135,9 @@ test('a missed period outlasts an edit of the hours, and ends when it is settled
 
   await button(page, 'Prorated').click();
   await field(page, 'Hours required').fill('10');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await answer(page, 'Keep editing');
   await answer(page, 'Save adjustment');
   await expect(missed).toContainText('9.0 of 10.0 · 90%');
 

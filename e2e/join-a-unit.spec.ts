@@ -52,6 +52,7 @@ test('check 11: a manager sees an aviator’s status until the aviator leaves', 
   await expect(desk.getByRole('region', { name: 'Requirements' })).toContainText('20 days left');
 
   await unitRow(page).click();
+  await expectAccessible(page);
   await answer(page, 'Leave unit');
   await answer(page, 'Leave');
   await expect(page.getByText('Not in a unit')).toBeVisible();
@@ -100,14 +101,33 @@ test('a manager reads the roster and shortfalls in the app, then hands the unit 
 
   await page.getByRole('radio', { name: 'Shortfalls' }).click();
   await expect(page.getByRole('button', { name: blank.email })).toHaveCount(0);
+  await expectAccessible(page);
   await okafor.click();
   await expect(page.getByRole('dialog')).toContainText('20 days left');
   await expectAccessible(page);
   await answer(page, 'Close');
 
   await button(page, 'Leave unit').click();
+  await expect(page.getByRole('dialog')).toContainText('CW2 Dana Okafor');
+  await expectAccessible(page);
   await answer(page, 'CW2 Dana Okafor');
   await answer(page, 'Hand over');
   await expect(page.getByText('Not in a unit')).toBeVisible();
   expect((await heir.api.units.roster(unit.unitId)).aviators).toHaveLength(2);
+});
+
+test('a roster that cannot be loaded in the app says so, and loads on another try', async ({
+  page,
+  stack,
+}) => {
+  const { manager, unitId } = await foundUnit(stack);
+  await page.route('**/roster*', (route) => route.abort());
+  await openApp(page, manager, `unit/${unitId}`);
+  await expect(page.getByText('The roster could not be loaded')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unroute('**/roster*');
+  await button(page, 'Try again').click();
+  await expect(page.getByText('No aviators yet')).toBeVisible();
+  await expectAccessible(page);
 });

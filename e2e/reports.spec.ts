@@ -4,7 +4,7 @@ import { pdfPages } from '@rotorbook/dev/pdfText';
 import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
 
 import { expectAccessible } from './support/accessibility';
-import { answer, button, openApp } from './support/app';
+import { answer, button, openApp, openTab } from './support/app';
 import { logFlight } from './support/flights';
 import { expect, test } from './support/fixtures';
 
@@ -43,6 +43,7 @@ test('check 10: a summary of three months downloads with the totals on the scree
   await openApp(page, await stack.createPilot({ logbook }), 'reports');
   await radio(page, 'Custom').click();
   await chooseDates(page, '2025-01-01', '2025-03-31');
+  await expectAccessible(page);
   await answer(page, 'Show totals');
   await expect(figure(page, 'Total')).toHaveAccessibleName('Total 7.6 4 flights');
   const onScreen = [];
@@ -77,6 +78,7 @@ test('a reversed range and a failed build each get a message, and the retry work
   await page.route('**/reports/*', (route) => route.abort(), { times: 1 });
   await answer(page, 'Generate PDF');
   await expect(page.getByText('Report could not be generated, try again')).toBeVisible();
+  await expectAccessible(page);
 
   const [career] = await pdfPages(await downloadedBy(page, button(page, 'Generate PDF')));
   expect(career).toContain('Total 2 6.1 – – – 0.8 – – 6.1');
@@ -145,6 +147,21 @@ test('hours brought forward join the career without counting a flight twice', as
   await expect(group(page, 'Career')).toContainText('11.6');
   await button(page, 'Undo').click();
   await expect(group(page, 'Career')).toContainText('2,005.5');
+});
+
+test('an empty logbook offers to take totals, and a link to removed ones says so', async ({
+  page,
+  stack,
+}) => {
+  await openApp(page, await stack.createPilot(), `brought-forward/${crypto.randomUUID()}`);
+  await expect(page.getByText('Those totals have been removed.')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Reports');
+  await expect(button(page, 'Enter totals')).toBeVisible();
+  await expect(button(page, 'PC 0.0')).toBeDisabled();
+  await expectAccessible(page);
 });
 
 test('a lapsed pilot exports every flight from the Paywall, queued ones too', async ({

@@ -83,6 +83,19 @@ test('a pilot closes checkout, is declined, pays, and later cancels', async ({ p
   await expect(subscription).toContainText('Active · ends');
 });
 
+test('a double tap on Subscribe starts one checkout', async ({ page, stack }) => {
+  const checkouts = [];
+  page.on('request', (request) => {
+    if (request.url().endsWith('/billing/checkout')) checkouts.push(request.method());
+  });
+  await openApp(page, await stack.createPilot({ entitlement: null }));
+
+  await button(page, 'Subscribe').evaluate((control) => [control.click(), control.click()]);
+
+  await expect(button(page, 'Pay')).toBeVisible();
+  expect(checkouts).toEqual(['POST']);
+});
+
 test('the Paywall says when the store is down or the device is offline', async ({
   page,
   stack,
@@ -96,6 +109,7 @@ test('the Paywall says when the store is down or the device is offline', async (
   await context.setOffline(true);
   await button(page, 'Try again').first().click();
   await expect(page.getByText('You are offline')).toBeVisible();
+  await expectAccessible(page);
 
   await context.setOffline(false);
   await expect(button(page, 'Subscribe')).toBeVisible();
@@ -109,6 +123,27 @@ test('a past-due pilot is told the day that access ends', async ({ page, stack }
   );
 
   await expect(page.getByText(`Access ends ${formatDay(daysFromToday(5))}`)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('after a week offline the app asks to connect, and opens once it can', async ({
+  page,
+  context,
+  stack,
+}) => {
+  await page.clock.install();
+  await openApp(page, await stack.createPilot({ logbook: logbookOf(2) }));
+  await expect(flightRows(page)).toHaveCount(2);
+
+  await context.setOffline(true);
+  await page.clock.fastForward(8 * 86_400_000);
+  await expect(page.getByRole('heading', { name: 'Connect to continue' })).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await expect(flightRows(page)).toHaveCount(2);
 });
 
 test('a flight logged as the subscription lapses waits, and syncs after paying', async ({

@@ -100,3 +100,11 @@ test("offline the export shares this device's flights, in place of an earlier fi
   expect(rows).toEqual([expect.stringMatching(/^2026-06-02,UH-60M,.*,"'=1\+1",/)]);
   expect(screen.getByText(/the 1 flight on this device/)).toBeOnTheScreen();
 });
+
+test('a tap on a bar of the trend gives that month’s figures', async () => {
+  await openReports();
+  expect(screen.getByText('June 2026 · 1.5 h')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'May 2026: 0.0 hours' }));
+  expect(screen.getByText('May 2026 · 0.0 h')).toBeOnTheScreen();
+});
