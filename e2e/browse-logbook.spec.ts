@@ -118,3 +118,17 @@ test('the keyboard walks the rows and reaches Delete', async ({ page, stack }) =
   await expect(flightRows(page)).toHaveCount(1);
   await expect(page.getByText('1 flight · 2.3 h')).toHaveCount(2);
 });
+
+test('a deleted flight’s focus does not pass to a row that is out of sight', async ({
+  page,
+  stack,
+}) => {
+  const career = generateCareer({ seed: 4, flights: 100, today: daysFromToday(0) });
+  await openApp(page, await stack.createPilot({ logbook: career }));
+  await flightRows(page).first().press('Enter');
+  await button(page, 'Delete flight').press('Enter');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete flight' }).press('Enter');
+  await expect(page.getByRole('tab')).toHaveCount(4);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Undo')).toBeFocused();
+});

@@ -131,11 +131,14 @@ test.describe('on a tablet in the dark', () => {
     await expectAccessible(page);
   });
 
-  test('a routine flight takes Enter, a number and Enter', async ({ page }) => {
+  test('a routine flight is typed, put right and saved with no Tab', async ({ page }) => {
     await expect(flightRow(page, '20 Mar')).toBeVisible();
     await button(page, 'Log flight').press('Enter');
     await expect(dayHours(page)).toBeFocused();
-    await page.keyboard.type('1.7\n');
+    await page.keyboard.type('1.75\n');
+    await expect(page.getByText('Hours go in tenths: try 1.8')).toBeVisible();
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('Enter');
     await expect(flightRow(page, '1.7 hours')).toBeVisible();
     await expect(button(page, 'Log flight')).toBeFocused();
   });

@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { EARLIEST_DAY, LATEST_DAY } from './day.types';
 
-export { LATEST_DAY } from './day.types';
-
 export const daySchema = z.iso
   .date({ error: 'Enter a real date', abort: true })
   .refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY, 'Enter a date from 1940 to 2199');

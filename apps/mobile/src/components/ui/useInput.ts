@@ -18,6 +18,8 @@ export function useInput(given: TextInputProps, error?: string) {
     placeholderTextColor: colors.textSecondary,
     keyboardAppearance: scheme,
     ...(error ? { 'aria-invalid': true, 'aria-describedby': errorId } : null),
+    // After an Enter that was refused, the text is put right where it stands.
+    ...(onWeb && given.onSubmitEditing ? { blurOnSubmit: false } : null),
     ...given,
     selectTextOnFocus: given.selectTextOnFocus && !onWeb,
     onFocus: (event) => {

@@ -30,9 +30,7 @@ export function AircraftChoiceRow({ value, onChange, error }: AircraftChoiceRowP
     .map((usage) => usage.aircraft)
     .filter(({ id, archived }) => !archived || id === ownId)
     .map(({ id, designation }) => ({ value: id, label: designation }));
-  const addLabel = ADD_LABELS.find((last) =>
-    fitsOnLine([...choices.map(({ label }) => label), last]),
-  );
+  const addLabel = ADD_LABELS.find((label) => fitsOnLine([...choices, { label, icon: 'add' }]));
   const add = { label: 'New aircraft', icon: 'add', onPress: () => setAdding(true) } as const;
 
   const newAircraft = adding && (

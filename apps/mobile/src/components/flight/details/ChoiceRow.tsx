@@ -27,9 +27,7 @@ export function ChoiceRow<Value extends string>({
   const fitsOnLine = useFitsOnLine();
   const leading = (count: number) =>
     choices.filter((choice, index) => index < count || choice.value === value);
-  const firstOver = choices.findIndex(
-    (_, index) => !fitsOnLine([...leading(index + 1), more].map((chip) => chip.label)),
-  );
+  const firstOver = choices.findIndex((_, index) => !fitsOnLine([...leading(index + 1), more]));
   const shown = firstOver === -1 ? choices : leading(firstOver);
 
   return (

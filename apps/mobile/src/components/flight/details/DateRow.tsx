@@ -21,7 +21,11 @@ export function DateRow({ control }: DateRowProps) {
   const yesterday = shiftDays(today, -1);
   const otherDay = value === today || value === yesterday ? '' : formatDay(value);
   const todayInFull = `Today, ${formatDay(today, today)}`;
-  const hasRoom = fitsOnLine([todayInFull, 'Yesterday', otherDay]);
+  const hasRoom = fitsOnLine([
+    { label: todayInFull },
+    { label: 'Yesterday' },
+    { label: otherDay, icon: 'calendar-outline' },
+  ]);
   const chip = (label: string, day: Day) => (
     <Chip label={label} selected={value === day} onPress={() => onChange(day)} />
   );

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import type { ChipFaceProps } from '@/components/ui/ChipFace';
 import { useChipLabelInline } from '@/components/ui/ChipGroup';
 import { usePaneWidth } from '@/hooks/usePane';
 import { TOUCH_TARGET } from '@/theme';
@@ -8,6 +9,7 @@ import { TOUCH_TARGET } from '@/theme';
 const INSETS = 69;
 const LABEL_COLUMN = 56;
 const CHIP_PADDING = 24;
+const CHIP_ICON = 24;
 const CHIP_GAP = 6;
 
 function characterWidth(character: string): number {
@@ -19,15 +21,18 @@ function characterWidth(character: string): number {
 const textWidth = (text: string) => [...text].reduce((sum, each) => sum + characterWidth(each), 0);
 
 /**
- * Whether chips with these labels fit on one line of the editor. It is a close guess, which spares
+ * Whether these chips fit on one line of the editor. It is a close guess, which spares
  * the editor a measuring pass; a line that it overfills just wraps.
  */
-export function useFitsOnLine(): (labels: readonly string[]) => boolean {
+export function useFitsOnLine(): (chips: readonly ChipFaceProps[]) => boolean {
   const { fontScale } = useWindowDimensions();
   const labelColumn = useChipLabelInline() ? LABEL_COLUMN * fontScale : 0;
   const line = usePaneWidth() - INSETS - labelColumn;
-  const chipWidth = (label: string) =>
-    Math.max(TOUCH_TARGET, textWidth(label) * fontScale + CHIP_PADDING);
-  return (labels) =>
-    labels.reduce((width, label) => width + CHIP_GAP + chipWidth(label), -CHIP_GAP) <= line;
+  const chipWidth = ({ label, icon }: ChipFaceProps) =>
+    Math.max(
+      TOUCH_TARGET,
+      textWidth(label) * fontScale + CHIP_PADDING + (icon && label ? CHIP_ICON : 0),
+    );
+  return (chips) =>
+    chips.reduce((width, chip) => width + CHIP_GAP + chipWidth(chip), -CHIP_GAP) <= line;
 }

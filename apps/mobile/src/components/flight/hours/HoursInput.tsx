@@ -5,12 +5,15 @@ import {
   type HoursBox,
 } from '@rotorbook/domain';
 import { useController } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { HoursStepper } from '@/components/ui/HoursStepper';
-import { useIsWide } from '@/hooks/usePane';
+import { WIDE_FROM } from '@/theme';
 
 import type { FlightControl } from '../flightForm';
+
+/** A window this tall shows the details and the first hours together. */
+const TALL_FROM = 640;
 
 const isSymbol = (box: HoursBox): box is ConditionSymbol => box in CONDITIONS;
 
@@ -31,8 +34,9 @@ type HoursInputProps = {
 };
 
 export function HoursInput({ control, box, first, onEnter }: HoursInputProps) {
-  // On a phone the keypad would hide the details before they had been seen.
-  const atDesk = useIsWide() && Platform.OS === 'web';
+  const { width, height } = useWindowDimensions();
+  // Elsewhere a keypad or a scroll would hide the details before they had been seen.
+  const atDesk = Platform.OS === 'web' && width >= WIDE_FROM && height >= TALL_FROM;
   // One box can cause or clear the message at another, so a change checks them all.
   const {
     field: { value, onChange },

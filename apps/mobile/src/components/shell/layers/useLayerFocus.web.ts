@@ -24,9 +24,15 @@ export function useLayerFocus(onTop: boolean, first: FirstFocus): RefObject<View
 }
 
 function entranceOf(layer: HTMLElement, last: Element | null, first: FirstFocus) {
-  if (last instanceof HTMLElement && last.isConnected) return last;
+  if (last instanceof HTMLElement && isInView(last)) return last;
   if (first === 'nowhere') return null;
   if (first === 'button') return layer.querySelector('button');
   layer.tabIndex = -1;
   return layer;
+}
+
+// A list reuses a deleted flight's row for one that is out of sight.
+function isInView(element: HTMLElement): boolean {
+  const { top, bottom } = element.getBoundingClientRect();
+  return bottom > 0 && top < window.innerHeight;
 }
