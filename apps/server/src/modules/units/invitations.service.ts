@@ -101,10 +101,8 @@ async function invite(
   const admit = doorkeeper(members, role);
 
   const outcomes: Outcome[] = [];
-  for (const batch of batchesOf(
-    addresses.map((address) => ({ address })),
-    MAILS_AT_ONCE,
-  )) {
+  const waiting = addresses.map((address) => ({ address }));
+  for (const batch of batchesOf(waiting, MAILS_AT_ONCE)) {
     const admitted = await advance(batch, async (address) => {
       admit(address);
       await limiter.take(PER_MANAGER, user.id);

@@ -61,18 +61,14 @@ async function addSums(db: Knex, readings: readonly Reading[]): Promise<void> {
 /** Any one earlier flight in its aircraft tells a young minimum all that it asks. */
 async function addEarlierFlights(db: Knex, rules: readonly RuleReading[]): Promise<void> {
   if (rules.length === 0) return;
-  const asked = rules.map(
-    ({ aviator: { userId, day }, rule: { aircraftIds }, cuts: [since = day] }) => {
-      return {
-        userId,
-        through: shiftDays(since, -1),
-        aircraftIds,
-        category: null,
-        tagId: null,
-        count: 1,
-      };
-    },
-  );
+  const asked = rules.map(({ aviator, rule, cuts }) => ({
+    userId: aviator.userId,
+    through: shiftDays(cuts[0] ?? aviator.day, -1),
+    aircraftIds: rule.aircraftIds,
+    category: null,
+    tagId: null,
+    count: 1,
+  }));
   const earlier = await selectNewestFlights(db, asked);
   rules.forEach(({ flightsByRule, rule, logbook }, index) =>
     flightsByRule.set(rule, logbook.flights.concat(earlier[index] ?? [])),
@@ -83,11 +79,10 @@ async function addQualifyingFlights(db: Knex, currencies: readonly RuleReading[]
   let open = currencies;
   for (const count of LOOKS) {
     if (open.length === 0) return;
-    const asked = open.map(
-      ({ aviator: { userId, day }, rule: { aircraftIds, category, tagId } }) => {
-        return { userId, through: day, aircraftIds, category, tagId, count };
-      },
-    );
+    const asked = open.map(({ aviator, rule }) => {
+      const { aircraftIds, category, tagId } = rule;
+      return { userId: aviator.userId, through: aviator.day, aircraftIds, category, tagId, count };
+    });
     const found = await selectNewestFlights(db, asked);
     open = open.filter(({ flightsByRule, rule }, index) => {
       const flights = found[index] ?? [];
