@@ -16,7 +16,7 @@ export async function previewOf(content, crewMember) {
       matches: new Map(),
       profileName: '',
       aircraft: [],
-      flightsJson: '[]',
+      packedFlights: '[]',
       revision: 0,
       today: '2026-03-15',
       latestDay: '2026-03-15',

@@ -4,7 +4,7 @@ import { groupedBy } from './grouping';
 import type { ImportFlight } from './imports.validation';
 
 /** A saved flight, with the revision of the logbook that last changed it. */
-type SavedFlown = Flown & { revision: number };
+export type SavedFlown = Flown & { revision: number };
 
 /** The revision of the oldest logbook that any of these flights was previewed against. */
 export function previewedRevision(flights: readonly ImportFlight[]): number {

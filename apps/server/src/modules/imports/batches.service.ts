@@ -19,11 +19,12 @@ import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
 import { findLive } from '../logbook/logbook.queries';
 import { writeLogbook } from '../logbook/logbook.service';
+import { unpackFlown } from './flown';
+import { findPackedFlown } from './flown.queries';
 import {
   findBatches,
   findBatchFlights,
   findBatchResult,
-  findFlownJson,
   findPreviewBatches,
   findRevision,
   insertBatch,
@@ -42,7 +43,7 @@ async function unsavedOf(trx: Knex, userId: string, flights: ImportFlight[]) {
   const taken = new Set(parts.flatMap((part) => part.rows));
   const untaken = flights.filter(({ previewed }) => !previewed || !taken.has(previewed.row));
   const partIds = parts.map((part) => part.id);
-  return stillUnsaved(untaken, JSON.parse(await findFlownJson(trx, userId, partIds)));
+  return stillUnsaved(untaken, unpackFlown(await findPackedFlown(trx, userId, partIds)));
 }
 
 /** Saves all or nothing. A batch that is sent again gets its first answer. */

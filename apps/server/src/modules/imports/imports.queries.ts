@@ -1,4 +1,4 @@
-import { TIME_FIELDS, type Flight, type ImportBatch, type ImportResult } from '@rotorbook/domain';
+import type { Flight, ImportBatch, ImportResult } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import { recordFromRow, selectOwned } from '../logbook/logbook.queries';
@@ -23,30 +23,6 @@ const batchOf = (db: Knex, { userId, id }: BatchKey) =>
 export async function findRevision(db: Knex, userId: string): Promise<number> {
   const [revision = 0] = await db('users').where({ id: userId }).pluck('revision');
   return Number(revision);
-}
-
-/** What duplicates are found by, of every live flight, as JSON that crosses to a worker unparsed. */
-export async function findFlownJson(
-  db: Knex,
-  userId: string,
-  exceptBatches: string[] = [],
-): Promise<string> {
-  const tenths = TIME_FIELDS.map((field) => `'${field}', "${field}"`);
-  const live = selectOwned(db, userId, 'flight')
-    .select('revision')
-    .where({ deleted: false })
-    .where((flight) =>
-      flight.whereNull('import_batch_id').orWhereNotIn('import_batch_id', exceptBatches),
-    );
-  const { rows } = await db.raw<{ rows: [{ json: string }] }>(
-    `select coalesce(json_agg(flown), '[]')::text as json
-       from (select date, designation as aircraft, "tailNumber", mission, "dutyPosition", "crewSeat",
-                    notes, flight.revision, json_build_object(${tenths.join()}) as tenths
-               from ? as flight
-               join aircraft on aircraft.user_id = ? and aircraft.id = "aircraftId") as flown`,
-    [live, userId],
-  );
-  return rows[0].json;
 }
 
 export async function findBatchResult(db: Knex, key: BatchKey): Promise<ImportResult | undefined> {

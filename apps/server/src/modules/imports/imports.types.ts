@@ -10,5 +10,5 @@ export type ColumnMatches = Map<string, Omit<ColumnMatch, 'headings'>>;
 export type ParseJob = Omit<PreviewContext, 'newId' | 'flights'> & {
   files: Upload[];
   matches: ColumnMatches;
-  flightsJson: string;
+  packedFlights: string;
 };

@@ -10,6 +10,7 @@ import {
 } from '@rotorbook/domain';
 
 import { Refusal } from '../../refusal';
+import { unpackFlown } from './flown';
 import { headingsDigest } from './headings';
 import type { ParseJob } from './imports.types';
 import { readUpload } from './readers/upload.reader';
@@ -23,7 +24,7 @@ function refusePast(rows: number): void {
 async function previewOf({
   files,
   matches,
-  flightsJson,
+  packedFlights,
   ...context
 }: ParseJob): Promise<ImportPreview> {
   const matchFor = (headings: string[]) => matches.get(headingsDigest(headings));
@@ -43,7 +44,7 @@ async function previewOf({
   }
   const preview = previewImport(opened, {
     ...context,
-    flights: JSON.parse(flightsJson),
+    flights: unpackFlown(packedFlights),
     newId: randomUUID,
   });
   refusePast(preview.rows.length);

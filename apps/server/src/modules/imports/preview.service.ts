@@ -6,13 +6,9 @@ import type { ServerContext } from '../../context';
 import type { User } from '../account/account.types';
 import { findLive, inSnapshot } from '../logbook/logbook.queries';
 import { todayOf } from '../logbook/logbook.service';
+import { findPackedFlown } from './flown.queries';
 import { headingsDigest } from './headings';
-import {
-  findColumnMatches,
-  findFlownJson,
-  findRevision,
-  saveColumnMatches,
-} from './imports.queries';
+import { findColumnMatches, findRevision, saveColumnMatches } from './imports.queries';
 import type { ParseRequest } from './imports.types';
 
 /** The preview as JSON. Nothing of the files is kept but how the pilot matched their columns. */
@@ -26,7 +22,7 @@ export async function previewFiles(
     revision: await findRevision(snapshot, user.id),
     profileName: (await findLive(snapshot, user.id, 'profile'))[0]?.displayName ?? '',
     aircraft: await findLive(snapshot, user.id, 'aircraft'),
-    flightsJson: await findFlownJson(snapshot, user.id),
+    packedFlights: await findPackedFlown(snapshot, user.id),
     remembered: await findColumnMatches(snapshot, user.id),
   }));
   const chosen = new Map(
