@@ -11,7 +11,7 @@ import { tableEntries } from './tables/table.reader';
 export type OpenedSource = PreviewSource & { entries: ImportEntry[]; workbook?: boolean };
 
 /** The pilot's own matching of these headings, made now or remembered. */
-export type MatchFinder = (headings: string[]) => Omit<ColumnMatch, 'headings'> | undefined;
+type MatchFinder = (headings: string[]) => Omit<ColumnMatch, 'headings'> | undefined;
 
 const BLANK_FORM = 'This DA Form 2408-12 is blank: it lists no crew and no hours.';
 const NO_TABLE =

@@ -25,7 +25,7 @@ function revised(
     choices: {
       dateOrders: [...(choices.dateOrders ?? []), ...(revision.dateOrders ?? [])],
       aircraft: [...(choices.aircraft ?? []), ...(revision.aircraft ?? [])],
-      columns: revision.columns,
+      columns: [...(choices.columns ?? []), ...(revision.columns ?? [])],
     },
   };
 }

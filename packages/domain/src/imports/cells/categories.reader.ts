@@ -13,7 +13,8 @@ const ON_TOP = {
   army: ['nvg', 'nvs', 'hood', 'weather'],
 } as const;
 
-export type Counting = keyof typeof ON_TOP;
+type Counting = keyof typeof ON_TOP;
+type Countings = [usual: Counting, ...others: Counting[]];
 
 const COUNTINGS = Object.keys(ON_TOP) as Counting[];
 const SAMPLED_ROWS = 500;
@@ -29,17 +30,18 @@ function readAmounts(cells: EntryCells, warnings: string[]) {
     if (typeof amount !== 'number') return amount;
     tenths[role === 'daySystem' ? 'day' : role] += amount;
   }
-  if (cells.day === undefined) {
-    const total = readHoursCell(cells.total ?? '', warnings);
-    return typeof total === 'number' ? { tenths, total } : total;
-  }
-  // Beside day hours the total is only a check, and a running total is none.
-  const total = readHoursCell(cells.total ?? '', []);
-  return { tenths, total: typeof total === 'number' && total <= MAX_FLIGHT_TENTHS ? total : 0 };
+  // Beside day hours the total is only a check, so one that cannot be read does no harm.
+  const isCheck = cells.day !== undefined;
+  const total = readHoursCell(cells.total ?? '', isCheck ? [] : warnings);
+  if (typeof total === 'number') return { tenths, total };
+  return isCheck ? { tenths, total: 0 } : total;
 }
 
-/** How a sheet counts: the way that gives most of its totals, or else as its headings suggest. */
-export function countingOf(entries: readonly ImportEntry[]): Counting {
+/**
+ * The ways that a sheet may count, its usual one first. Its totals decide, unless most of them fit
+ * no way, as running totals do. Then only its headings speak.
+ */
+export function countingsOf(entries: readonly ImportEntry[]): Countings {
   const rows = entries.slice(0, SAMPLED_ROWS).map((entry) => entry.cells);
   const checked = rows.flatMap((cells) => {
     const amounts = readAmounts(cells, []);
@@ -49,10 +51,12 @@ export function countingOf(entries: readonly ImportEntry[]): Counting {
     checked.filter(({ tenths, total }) => sumOf(tenths, counting) === total).length;
 
   const onlyUnaided = rows[0]?.unaided !== undefined && rows[0].night === undefined;
-  return COUNTINGS.reduce(
+  const byHeadings = onlyUnaided ? 'army' : 'nested';
+  const byTotals = COUNTINGS.reduce(
     (best, counting) => (fitsOf(counting) > fitsOf(best) ? counting : best),
-    onlyUnaided ? 'army' : 'nested',
+    byHeadings,
   );
+  return fitsOf(byTotals) > checked.length / 2 ? [byTotals, ...COUNTINGS] : [byHeadings];
 }
 
 function counted(tenths: Tenths, counting: Counting): Omit<HoursRead, 'warnings'> {
@@ -76,23 +80,24 @@ function simulated(tenths: Tenths, counting: Counting, total: number) {
   return { tenths: sim === total || sim === totalTenths(tenths) ? tenthsOf({ sim }) : tenths };
 }
 
-/** The hours of a row with a column per category. Its own total overrules the sheet's counting. */
+/** The hours of a row with a column per category. It is counted in the way that gives its total. */
 export function hoursOfCategories(
   cells: EntryCells,
-  usual: Counting,
+  countings: Countings,
   simulator: boolean,
 ): HoursRead | Unreadable {
   const warnings: string[] = [];
   const amounts = readAmounts(cells, warnings);
   if ('problem' in amounts) return amounts;
   const { tenths, total } = amounts;
+  const [usual] = countings;
   if (cells.day === undefined) tenths.day += Math.max(0, total - sumOf(tenths, usual));
 
-  const fitting = [usual, ...COUNTINGS].find((each) => total > 0 && sumOf(tenths, each) === total);
+  const fitting = countings.find((each) => total > 0 && sumOf(tenths, each) === total);
   const counting = fitting ?? usual;
   const read = simulator ? simulated(tenths, counting, total) : counted(tenths, counting);
   const sum = totalTenths(read.tenths);
-  if (total > 0 && total !== sum) {
+  if (total > 0 && total <= MAX_FLIGHT_TENTHS && total !== sum) {
     const mismatch = `The file’s total is ${formatHours(total)} h, but day, night and sim add up to ${formatHours(sum)} h.`;
     if (sum === 0) return { problem: mismatch };
     warnings.push(mismatch);

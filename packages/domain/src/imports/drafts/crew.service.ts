@@ -15,7 +15,7 @@ function wordsOf(name: string): string[] {
 }
 
 /** `Reyes, M.` and `REYES M` are one person. Blank for a line that names nobody. */
-export const crewKey = (name: string) => wordsOf(name).join(' ');
+const crewKey = (name: string) => wordsOf(name).join(' ');
 
 /** Whether the shorter name is part of the longer, by whole words and initials: `M Reyes`, `REYES MARIA`. */
 export function namesAgree(one: string, other: string): boolean {

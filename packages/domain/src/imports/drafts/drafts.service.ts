@@ -1,5 +1,5 @@
 import { formatHours } from '../../hours/hours.format';
-import { countingOf, hoursOfCategories } from '../cells/categories.reader';
+import { countingsOf, hoursOfCategories } from '../cells/categories.reader';
 import { readHoursCell } from '../cells/cells.reader';
 import { hoursOfSlices } from '../cells/slices.reader';
 import { tenthsFlown } from '../duplicates/duplicates.service';
@@ -63,14 +63,15 @@ export function draftsOf(entries: readonly ImportEntry[], context: DraftContext)
     return sorties.get(written) ?? null;
   };
   const formPlaces = new Map<string, string>();
-  const counting = countingOf(entries);
+  const countings = countingsOf(entries);
 
   return blocksOf(entries).flatMap((block): Draft | Draft[] => {
     const [entry] = block;
     const broken = block.find((each) => each.problem);
     if (broken?.problem) return { entry: broken, problem: broken.problem };
     if (!entry.slices) {
-      const readHours = (simulator: boolean) => hoursOfCategories(entry.cells, counting, simulator);
+      const readHours = (simulator: boolean) =>
+        hoursOfCategories(entry.cells, countings, simulator);
       return draftOf(entry, readHours, sortieIdOf(entry.cells.sortie), context);
     }
 

@@ -88,6 +88,12 @@ test('a running total is no cause for a warning, and a total alone is an error t
   expect(hoursUnder('Day|Total', '|1.4').reason).toContain('total is 1.4 h');
 });
 
+test('a running total that happens to fit does not double NVG time', () => {
+  const lines = [1.5, 3, 4.5, 6].map((total, day) => `2025-05-1${day}|UH-60M|PI||1.5|1.5|${total}`);
+  const rows = rowsOf(['Date|Aircraft|Duty|Day|Night|NVG|Total', ...lines].join('\n'));
+  expect(rows.map(hoursOf)).toEqual(Array(4).fill({ night: 15, nvg: 15 }));
+});
+
 test.each([
   ['on top of night', '1.5', { night: 20, nvg: 10 }],
   ['as part of night', '1', { night: 10, nvg: 10 }],

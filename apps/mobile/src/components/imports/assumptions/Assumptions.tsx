@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { HOIST_TAG, type RowChoices } from '../preview/useRowChoices';
 import type { Reading } from '../useImportPreview';
 import { ColumnsRow } from './ColumnsRow';
-import { CountingRow } from './CountingRow';
+import { CountingRows } from './CountingRows';
 import { CrewRows } from './CrewRows';
 import { DatesRow } from './DatesRow';
 import { NewAircraftRow } from './NewAircraftRow';
@@ -30,7 +30,7 @@ export function Assumptions({
       <CrewRows preview={preview} onChange={(crewMembers) => reading.revise({ crewMembers })} />
       <DatesRow sources={preview.sources} reading={reading} />
       <ColumnsRow sources={preview.sources} onMatch={onMatchColumns} />
-      <CountingRow sources={preview.sources} reading={reading} />
+      <CountingRows sources={preview.sources} reading={reading} />
       <NewAircraftRow aircraft={preview.newAircraft} reading={reading} />
       {hoists > 0 ? (
         <SwitchRow
