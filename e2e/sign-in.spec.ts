@@ -1,6 +1,9 @@
+import { anAircraft } from '@rotorbook/dev/sample/builders';
+
 import { expectAccessible } from './support/accessibility';
-import { answer, appPath, button, openApp } from './support/app';
+import { answer, appPath, button, openApp, reconnect, signInByCode } from './support/app';
 import { expect, test } from './support/fixtures';
+import { fillFlight, onServer, saveFlight } from './support/flights';
 
 test('a pilot mistypes, asks again, pastes the code and stays signed in', async ({
   page,
@@ -80,4 +83,21 @@ test('signing out in one tab closes the logbook in the others, even offline', as
   await answer(page, 'Sign out');
 
   await expect(button(otherTab, 'Send code')).toBeVisible();
+});
+
+test('a session that ends while a flight is being typed waits for its Save', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot({ logbook: { aircraft: [anAircraft()] } });
+  await openApp(page, pilot, 'flight/new');
+  await fillFlight(page, { hours: { Day: '1.4' }, aircraft: 'UH-60M', duty: 'PC' });
+
+  await pilot.api.account.signOutEverywhere();
+  await reconnect(page);
+  await saveFlight(page);
+
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await signInByCode(page, stack, pilot.email);
+  await onServer(stack, pilot).toMatchObject({ flights: [{ tenths: { day: 14 } }] });
 });

@@ -9,10 +9,11 @@ import {
   daysFromToday,
   openApp,
   openTab,
+  reconnect,
   signInByCode,
 } from './support/app';
 import { expect, test } from './support/fixtures';
-import { flightRows, logFlight } from './support/flights';
+import { fillFlight, flightRows, saveFlight } from './support/flights';
 
 const logbookOf = (flights) => generateCareer({ seed: 1, flights, today: daysFromToday(0) });
 
@@ -146,16 +147,19 @@ test('after a week offline the app asks to connect, and opens once it can', asyn
   await expect(flightRows(page)).toHaveCount(2);
 });
 
-test('a flight logged as the subscription lapses waits, and syncs after paying', async ({
+test('a flight being typed as the subscription lapses is saved, and syncs after paying', async ({
   page,
   stack,
 }) => {
   const pilot = await stack.createPilot({ logbook: logbookOf(2) });
   await openApp(page, pilot);
   await expect(flightRows(page)).toHaveCount(2);
-  await stack.store.change(pilot.email, { status: 'expired' });
+  await button(page, 'Log flight').click();
+  await fillFlight(page, { hours: { Day: '1.1' } });
 
-  await logFlight(page, { hours: { Day: '1.1' } });
+  await stack.store.change(pilot.email, { status: 'expired' });
+  await reconnect(page);
+  await saveFlight(page);
   await expect(page.getByRole('heading', { name: 'Your logbook is safe' })).toBeVisible();
   await expectAccessible(page);
 

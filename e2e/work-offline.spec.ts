@@ -1,4 +1,5 @@
 import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { generateCareer } from '@rotorbook/dev/sample/career';
 import { formatDay } from '@rotorbook/domain';
 
 import { expectAccessible } from './support/accessibility';
@@ -140,4 +141,33 @@ test.describe('with the server in Seoul', () => {
       );
     }
   });
+});
+
+test('a long first sync shows its progress, and no status until it ends', async ({
+  page,
+  stack,
+}) => {
+  const career = generateCareer({ seed: 1, flights: 2500, today: daysFromToday(0) });
+  const secondPage = new Promise((resolve) => page.route(/\/sync\?since=/, resolve, { times: 1 }));
+  await openApp(page, await stack.createPilot({ logbook: career }), 'readiness');
+
+  await expect(page.getByText(/Loading your logbook – \d+%/)).toBeVisible();
+  await expect(page.getByText(/days? (left|over)|^Good$/)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await (await secondPage).fallback();
+  await expect(page.getByText(/days over/).first()).toBeVisible();
+});
+
+// This page is left out of the check for console errors, since the crash logs one.
+test('a screen that crashes offers a way back', async ({ browser, stack }) => {
+  const page = await browser.newPage();
+  await page.route('**/units', (route) => route.fulfill({ json: { memberships: [null] } }));
+  await openApp(page, await stack.createPilot({ logbook }), 'profile');
+
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back to Logbook').click();
+  await expect(flightRows(page)).toHaveCount(1);
+  await page.close();
 });

@@ -65,3 +65,9 @@ export const answer = (page: Page, name: string) =>
     .last()
     .getByRole('button', { name, exact: true })
     .click();
+
+/** Drops the connection and brings it back, and waits until the app has asked about its account. */
+export async function reconnect(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await Promise.all([page.waitForResponse('**/account'), page.context().setOffline(false)]);
+}

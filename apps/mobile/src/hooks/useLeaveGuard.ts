@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { confirmDiscard, type Question } from '@/store/confirmStore';
+import { holdUnsavedForm } from '@/store/unsavedForms';
 
 import { useBrowserLeave } from './useBrowserLeave';
 import { useCloseTask } from './useCloseTask';
@@ -28,6 +29,7 @@ export function useLeaveGuard(
     });
   }, [navigation, unsaved]);
 
+  useEffect(() => (unsaved ? holdUnsavedForm() : undefined), [unsaved]);
   useBrowserLeave(unsaved, close);
 
   return (navigate = close) => {

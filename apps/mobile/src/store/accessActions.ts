@@ -2,25 +2,31 @@ import type { AccessReport, KnownAccess } from '@rotorbook/domain';
 
 import { updateSession } from '@/data/storedSession';
 
-import { setSession, useSession } from './sessionStore';
+import { currentToken, setSession, useSession } from './sessionStore';
+import { afterUnsavedForms } from './unsavedForms';
 
 export function heardNow({ entitlement, serverTime }: AccessReport): KnownAccess {
   const now = Date.now();
   return { entitlement, serverTime: Date.parse(serverTime), heardAt: now, latestSeen: now };
 }
 
-function changeAccess(change: (known: KnownAccess) => KnownAccess): void {
-  const { session } = useSession.getState();
-  if (!session) return;
-  const changed = { ...session, access: change(session.access) };
-  setSession(changed);
-  // If this is not stored, the next start only asks the server sooner.
-  updateSession(changed).catch(() => undefined);
+function changeAccess(token: string | null, change: (known: KnownAccess) => KnownAccess): void {
+  afterUnsavedForms(() => {
+    const { session } = useSession.getState();
+    if (session?.token !== token) return;
+    const changed = { ...session, access: change(session.access) };
+    setSession(changed);
+    // If this is not stored, the next start only asks the server sooner.
+    updateSession(changed).catch(() => undefined);
+  });
 }
 
 /** Judges the cached entitlement by the device's clock, and remembers how far that has run. */
 export function noteTimePassing(): void {
-  changeAccess((known) => ({ ...known, latestSeen: Math.max(known.latestSeen, Date.now()) }));
+  changeAccess(currentToken(), (known) => ({
+    ...known,
+    latestSeen: Math.max(known.latestSeen, Date.now()),
+  }));
 }
 
 let lastCheck: Promise<unknown> = Promise.resolve();
@@ -30,12 +36,11 @@ let lastCheck: Promise<unknown> = Promise.resolve();
  * so that a slow "no" from before a purchase cannot undo the "yes" after it.
  */
 export function checkAccess(ask: () => Promise<AccessReport>): Promise<boolean> {
-  const currentToken = () => useSession.getState().session?.token;
   const check = lastCheck.then(async () => {
     const token = currentToken();
     if (!token) return false;
-    const report = await ask();
-    if (token === currentToken()) changeAccess(() => heardNow(report));
+    const heard = heardNow(await ask());
+    changeAccess(token, () => heard);
     return useSession.getState().gate === 'open';
   });
   lastCheck = check.catch(() => undefined);

@@ -6,7 +6,8 @@ import { clearDownloads } from '@/services/downloads';
 import { heardNow } from './accessActions';
 import { clearLogbookCache, eraseLogbook } from './logbookSession';
 import { clearReminders } from './reminderStore';
-import { setSession, useSession } from './sessionStore';
+import { currentToken, setSession, useSession } from './sessionStore';
+import { afterUnsavedForms } from './unsavedForms';
 
 export async function signIn(api: Api, email: string, code: string): Promise<void> {
   const { token, user, ...report } = await api.account.verifyCode(email, code);
@@ -19,9 +20,11 @@ export async function signIn(api: Api, email: string, code: string): Promise<voi
 /** The server no longer knows the session. The logbook stays stored, queue and all. */
 export function loseSession(): void {
   const { session } = useSession.getState();
-  if (!session) return;
-  setSession(null, session.user.email);
-  void Promise.allSettled([forgetSession(session), clearReminders(), clearDownloads()]);
+  afterUnsavedForms(() => {
+    if (!session || session.token !== currentToken()) return;
+    setSession(null, session.user.email);
+    void Promise.allSettled([forgetSession(session), clearReminders(), clearDownloads()]);
+  });
 }
 
 async function leaveDevice(clearLogbook: (userId: string) => Promise<void>): Promise<void> {

@@ -22,6 +22,8 @@ export function setSession(session: Session | null, endedFor: string | null = nu
   useSession.setState({ gate, session, endedFor });
 }
 
+export const currentToken = () => useSession.getState().session?.token ?? null;
+
 export const useEmail = () => useSession(({ session }) => session?.user.email ?? '');
 
 export const useEntitlement = () =>

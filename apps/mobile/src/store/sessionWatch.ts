@@ -10,7 +10,7 @@ import { checkAccess, noteTimePassing } from './accessActions';
 import { closeLogbook, newestFlightsRead, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
 import { loseSession } from './sessionActions';
-import { setSession, useSession } from './sessionStore';
+import { currentToken, setSession, useSession } from './sessionStore';
 
 const RECHECK_INTERVAL_MS = 5 * 60_000;
 const PATIENCE_MS = 3000;
@@ -42,7 +42,7 @@ async function resume(connection: Connection): Promise<void> {
 /** Gives the services the session's token, and answers their 401s and 402s. */
 export function connectSession(services: Services): Connection {
   const connection: Connection = services.connect({
-    getToken: () => useSession.getState().session?.token ?? null,
+    getToken: currentToken,
     onFailure({ kind }) {
       if (kind === 'signed_out') loseSession();
       if (kind === 'no_access') recheck(connection);
