@@ -14,7 +14,7 @@ const BUILDS = {
 /** Text that would survive minifying, and the development file that it gives away. */
 const TELLTALES = {
   '@rotorbook.test': 'dev/sample/logins.ts',
-  'Marisol Reyes': 'dev/sample/career.ts',
+  'Pinnacle and slope landings': 'dev/sample/sorties.ts',
   'Rotorbook dev desk': 'dev/desk/deskPages.ts',
   'Local store checkout': 'dev/store/storePages.ts',
   'local-plan-': 'dev/store/plans.ts',

@@ -2,7 +2,7 @@ import type { UnitRole } from '@rotorbook/domain';
 
 import type { Pilot, Stack } from '../stack';
 
-type ManagedUnit = { manager: Pilot; unitId: string };
+export type ManagedUnit = { manager: Pilot; unitId: string };
 
 export async function foundUnit(
   stack: Pick<Stack, 'createPilot'>,
