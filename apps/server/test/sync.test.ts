@@ -79,6 +79,13 @@ describe('push and pull', () => {
     });
   });
 
+  it('gives out a stored flight that today’s rules would refuse, in a pull and an export', async () => {
+    const flight = { ...flightInHawk(), notes: 'x'.repeat(MAX_NOTES_LENGTH + 1) };
+    const { api } = await pilotWith({ flights: [flight] });
+    expect((await pullAll(api)).live('flight')).toMatchObject([{ notes: flight.notes }]);
+    expect((await api.reports.flightRecords()).flights).toMatchObject([{ notes: flight.notes }]);
+  });
+
   it('answers each change alone, whatever is wrong with its neighbours', async () => {
     const { api } = await pilotWith();
     const { results } = await push(api, [

@@ -22,3 +22,9 @@ export type Routes = FastifyPluginAsyncZod<{ context: ServerContext }>;
 
 /** The response of a route that answers with nothing. */
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
+
+/**
+ * Sends records unchecked, since they were checked on their way in. Checking again would be slow, and
+ * would lock a pilot out of the whole logbook on the day that a rule became stricter than one flight.
+ */
+export const asStored = () => (reply: unknown) => JSON.stringify(reply);

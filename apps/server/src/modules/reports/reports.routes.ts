@@ -6,7 +6,7 @@ import {
 } from '@rotorbook/domain';
 import { z } from 'zod';
 
-import type { Routes } from '../../http/routes';
+import { asStored, type Routes } from '../../http/routes';
 import { createReport, readFlightRecords, readReport } from './reports.service';
 
 export const reportsRoutes: Routes = async (app, { context }) => {
@@ -48,6 +48,7 @@ export const reportsRoutes: Routes = async (app, { context }) => {
         summary: 'Read every flight with its aircraft and tags, with or without a subscription',
         response: { 200: flightRecordsSchema },
       },
+      serializerCompiler: asStored,
     },
     (request) => readFlightRecords(context, request.user),
   );

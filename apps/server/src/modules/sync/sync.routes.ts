@@ -1,17 +1,13 @@
 import { pushRequestSchema } from '@rotorbook/domain';
 import { z } from 'zod';
 
-import type { Routes } from '../../http/routes';
+import { asStored, type Routes } from '../../http/routes';
 import { pull } from './pull.service';
 import { push } from './push.service';
 import { pullQuerySchema, pullReplySchema, pushReplySchema } from './sync.schemas';
 
 /** Room for a full push in which every flight has the longest notes, in any script. */
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
-
-// Records were checked on their way in. Checking again would be slow, and would lock a pilot out of
-// the whole logbook on the day that a rule became stricter than one old flight.
-const asStored = () => (reply: unknown) => JSON.stringify(reply);
 
 export const syncRoutes: Routes = async (app, { context }) => {
   app.get(
