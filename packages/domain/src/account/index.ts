@@ -1,2 +1,10 @@
-export * from './account.validation';
-export * from './signIn.format';
+export {
+  accountSchema,
+  codeCheckSchema,
+  codeRequestSchema,
+  emailSchema,
+  signInSchema,
+  type Account,
+  type SignIn,
+} from './account.validation';
+export { describeResend, readTypedCode } from './signIn.format';

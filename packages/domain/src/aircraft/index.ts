@@ -1,3 +1,20 @@
-export * from './aircraft.service';
-export * from './aircraft.usage';
-export * from './aircraft.validation';
+export {
+  aircraftKey,
+  findAircraftNamed,
+  isSimulatorModel,
+  standardModel,
+  suggestModels,
+} from './aircraft.service';
+export {
+  aircraftUsage,
+  currencyTemplatesFor,
+  rulesNeedingAircraft,
+  type AircraftUsage,
+} from './aircraft.usage';
+export {
+  aircraftFieldsSchema,
+  aircraftFormSchema,
+  aircraftSchema,
+  type Aircraft,
+  type AircraftFields,
+} from './aircraft.validation';

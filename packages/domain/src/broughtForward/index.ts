@@ -1,4 +1,13 @@
-export * from './broughtForward.format';
-export * from './broughtForward.service';
-export * from './broughtForward.validation';
-export * from './broughtForwardDraft.validation';
+export { coverageWords, coveredFlightsWords, shortEntryWords } from './broughtForward.format';
+export { coversFlight, hoursBeyondEntry } from './broughtForward.service';
+export {
+  broughtForwardSchema,
+  type BroughtForward,
+  type BroughtForwardFields,
+} from './broughtForward.validation';
+export {
+  broughtForwardDraftOf,
+  broughtForwardDraftSchema,
+  broughtForwardDraftTenths,
+  type BroughtForwardDraft,
+} from './broughtForwardDraft.validation';

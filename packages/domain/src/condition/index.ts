@@ -1,1 +1,7 @@
-export * from './condition.service';
+export {
+  CONDITION_SYMBOLS,
+  CONDITIONS,
+  slicesToTenths,
+  tenthsToSlices,
+  type ConditionSymbol,
+} from './condition.service';

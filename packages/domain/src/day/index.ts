@@ -1,4 +1,26 @@
-export * from './day.format';
-export * from './day.service';
-export * from './day.types';
-export * from './day.validation';
+export {
+  formatDay,
+  formatMonth,
+  formatRange,
+  formatWeekday,
+  MONTH_NAMES,
+  monthName,
+  shortMonthName,
+  WEEKDAY_NAMES,
+} from './day.format';
+export {
+  dayInZone,
+  dayOf,
+  daysBetween,
+  isWithin,
+  latestDayOnEarth,
+  localDay,
+  monthEnd,
+  monthOf,
+  monthStart,
+  partsOf,
+  shiftDays,
+  shiftMonths,
+} from './day.service';
+export { EARLIEST_DAY, LATEST_DAY, type Day, type DayRange, type Month } from './day.types';
+export { daySchema, instantSchema } from './day.validation';

@@ -1,4 +1,16 @@
-export * from './hours.format';
-export * from './hours.service';
-export * from './hours.types';
-export * from './hours.validation';
+export { formatHours, readHours } from './hours.format';
+export { addTenths, categoryTenths, percentOf, tenthsOf, totalTenths } from './hours.service';
+export {
+  CATEGORY_LABELS,
+  TIME_CATEGORIES,
+  TIME_FIELDS,
+  type Tenths,
+  type TimeCategory,
+  type TimeField,
+} from './hours.types';
+export {
+  flightHoursProblems,
+  MAX_FLIGHT_TENTHS,
+  nestingProblems,
+  typedHoursSchema,
+} from './hours.validation';

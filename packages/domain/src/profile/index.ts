@@ -1,3 +1,9 @@
-export * from './firstRun.service';
-export * from './profile.validation';
-export * from './starterRules.service';
+export { firstRunSteps } from './firstRun.service';
+export {
+  PROFILE_ID,
+  profileFieldsSchema,
+  THEME_CHOICES,
+  type ProfileFields,
+  type ThemeChoice,
+} from './profile.validation';
+export { starterChoicesSchema, starterRules } from './starterRules.service';

@@ -1,5 +1,13 @@
-export * from './dashboard.service';
-export * from './evidence.service';
+export {
+  currencyByAircraft,
+  leadingMinimum,
+  minimumsOf,
+  RECENT_DAYS,
+  recentFlying,
+  untrackedAircraft,
+  type CurrencyGroup,
+} from './dashboard.service';
+export { evidenceDuring, evidenceRange, lastLapse, type Evidence } from './evidence.service';
 export { lastClosedPeriod } from './minimum.service';
 export {
   formatDaysLeft,
@@ -11,9 +19,16 @@ export {
   STATUS_LABELS,
   whatToFly,
 } from './readiness.format';
-export * from './readiness.service';
-export * from './readiness.types';
-export * from './reminder.service';
-export * from './renewal.service';
+export { assessInLogbook, assessLogbook, assessRequirement } from './readiness.service';
+export {
+  STATUSES,
+  type AssessedRule,
+  type PeriodProgress,
+  type Readiness,
+  type Status,
+  type StatusFlight,
+} from './readiness.types';
+export { planReminders, type Reminder } from './reminder.service';
+export { describeRenewal } from './renewal.service';
 export { flightsDuring, tenthsToward } from './scope.service';
 export { countStatuses, worstStatus } from './status.service';

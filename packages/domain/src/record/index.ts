@@ -1,3 +1,9 @@
-export * from './record.kinds';
-export * from './record.types';
-export * from './record.validation';
+export {
+  RECORD_KINDS,
+  recordSchemas,
+  type KindedRecord,
+  type RecordKind,
+  type RecordOf,
+} from './record.kinds';
+export type { Logbook } from './record.types';
+export { idSchema, type RecordStamp } from './record.validation';

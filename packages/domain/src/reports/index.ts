@@ -1,11 +1,42 @@
-export * from './calendar.service';
-export * from './career.service';
-export * from './csv.format';
-export * from './export.service';
-export * from './report.validation';
-export * from './span.service';
+export { calendarRange, flyingDays, weeksOfMonth } from './calendar.service';
+export { summarizeCareer } from './career.service';
+export { flightsAsCsv, withQueuedRecords } from './export.service';
+export {
+  flightRecordsSchema,
+  REPORT_FAILED,
+  REPORT_TITLES,
+  REPORT_TYPES,
+  reportLinkSchema,
+  reportRangeSchema,
+  reportRequestSchema,
+  type FlightRecords,
+  type ReportLink,
+  type ReportRange,
+  type ReportRequest,
+  type ReportType,
+} from './report.validation';
+export {
+  isSameRange,
+  monthRange,
+  monthsOf,
+  monthsUpTo,
+  rangeTitle,
+  stepRange,
+  yearRange,
+} from './span.service';
 export { aircraftTimeOf, breakdownLabeller, summarizeFlights, totalsOf } from './totals.service';
-export * from './totals.types';
-export * from './trend.layout';
-export * from './trend.service';
-export * from './trend.types';
+export {
+  BREAKDOWNS,
+  TOTAL_CATEGORIES,
+  type Breakdown,
+  type BreakdownRow,
+  type BriefTotals,
+  type CareerSummary,
+  type CarriedEntry,
+  type HoursSummary,
+  type TotalCategory,
+  type Totals,
+} from './totals.types';
+export { layOutTrend } from './trend.layout';
+export { buildTrend, flightTrend, legendOf, trendReach } from './trend.service';
+export type { FlightTrend, PlotSize, Trend, TrendBar, TrendLayout } from './trend.types';

@@ -1,6 +1,16 @@
-export * from './facet.service';
-export * from './filter.service';
-export * from './filter.validation';
-export * from './listing.service';
-export * from './search.format';
-export * from './search.service';
+export {
+  chosenValues,
+  countFilterChoices,
+  FACET_LABELS,
+  FACETS,
+  facetValueLabel,
+  facetValues,
+  recentStarts,
+  toggleFacetValue,
+  type Facet,
+} from './facet.service';
+export { filterFlights } from './filter.service';
+export { readFlightFilter, type FlightFilter } from './filter.validation';
+export { listByMonth, type FlightListing } from './listing.service';
+export { formatCategorySums, formatFilterDates, formatFlightTally } from './search.format';
+export { noteExcerpt, prepareSearch, searchFlights } from './search.service';

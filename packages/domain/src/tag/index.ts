@@ -1,4 +1,10 @@
-export * from './tag.format';
-export * from './tag.service';
-export * from './tag.usage';
-export * from './tag.validation';
+export { formatDaysAgo } from './tag.format';
+export { findTagNamed, tagKey } from './tag.service';
+export { rulesNeedingTag, tagUsage, type TagUsage } from './tag.usage';
+export {
+  tagFieldsSchema,
+  tagFormSchema,
+  tagSchema,
+  type Tag,
+  type TagFields,
+} from './tag.validation';

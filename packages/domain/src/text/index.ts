@@ -1,3 +1,3 @@
-export * from './text.format';
-export * from './text.service';
-export * from './text.validation';
+export { countOf, formatCount, joinWords } from './text.format';
+export { compactCode, compareText } from './text.service';
+export { typedText } from './text.validation';
