@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
 
 import { Routes } from './components/root/Routes';
 import { ServicesProvider } from './components/root/ServicesProvider';
@@ -12,9 +13,13 @@ import type { Services } from './services/services';
 export function registerRotorbook(services: Services): void {
   void preventAutoHideAsync();
   listenForBrowserBack();
-  registerRootComponent(() => (
-    <ServicesProvider services={services}>
-      <Routes />
-    </ServicesProvider>
-  ));
+  const register = () =>
+    registerRootComponent(() => (
+      <ServicesProvider services={services}>
+        <Routes />
+      </ServicesProvider>
+    ));
+  // Starting with the bundle's top level still on the stack can make Chromium parse it all again.
+  if (Platform.OS === 'web') queueMicrotask(register);
+  else register();
 }
