@@ -7,6 +7,7 @@ import type { Job, JobName, JobOutcome } from './worker';
 
 const DEADLINE_MS = 60_000;
 const HEAP_MEGABYTES = 512;
+const YOUNG_HEAP_MEGABYTES = 12;
 /** A thread's heap and buffers together. */
 const THREAD_MEGABYTES = 768;
 const WATCH_MS = 100;
@@ -41,7 +42,12 @@ export function createWorkerPool(workerFile: URL, { threadMegabytes = THREAD_MEG
     minThreads: 0,
     maxThreads: Math.min(MAX_THREADS, availableParallelism()),
     idleTimeout: IDLE_MS,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+    resourceLimits: {
+      maxOldGenerationSizeMb: HEAP_MEGABYTES,
+      maxYoungGenerationSizeMb: YOUNG_HEAP_MEGABYTES,
+    },
+    // A thread that waits on Atomics is frozen, and cannot collect a finished job's garbage.
+    atomics: 'disabled',
   });
 
   async function run<Name extends JobName>(
