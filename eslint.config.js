@@ -55,6 +55,8 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  // Playwright reads what a fixture needs from its first parameter, even if that is nothing.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   boundary(['apps/**', 'packages/**']),
   boundary(
     ['packages/domain/**'],

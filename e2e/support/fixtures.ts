@@ -21,7 +21,7 @@ const EXPECTED_LOGS = /^Failed to load resource|^Service Worker registration blo
 
 export const test = base.extend<TestFixtures, { stack: StackWithDesk }>({
   stack: [
-    async ({ browserName: _ }, provide) => {
+    async ({}, provide) => {
       const stack = await startStackWithDesk({ settings: { ALLOWED_ORIGINS: DEV_ORIGINS.app } });
       await provide(stack);
       await stack.stop();
