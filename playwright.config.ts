@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '@rotorbook/dev/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.min(6, Math.ceil(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

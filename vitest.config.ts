@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
@@ -7,6 +8,8 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
     include: ['{packages,dev,apps/server,apps/console}/**/*.test.ts'],
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(8, Math.max(1, availableParallelism() - 1)),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

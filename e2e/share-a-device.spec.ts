@@ -10,10 +10,7 @@ const logbook = {
   flights: [aFlight({ aircraftId: hawk.id, notes: 'Synced note' })],
 };
 
-test('an ended session leads to sign-in, and back with the queue intact', async ({
-  page,
-  stack,
-}) => {
+test('unsent flights outlast an ended session', async ({ page, stack }) => {
   const pilot = await stack.createPilot({ logbook });
   await openApp(page, pilot);
   await expect(flightRows(page)).toHaveCount(1);

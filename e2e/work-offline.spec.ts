@@ -118,7 +118,7 @@ test.describe('with the server in Seoul', () => {
   test.beforeEach(() => void (process.env.TZ = 'Asia/Seoul'));
   test.afterEach(() => void (process.env.TZ = homeZone));
 
-  test('a flight logged at 18:30 in Los Angeles keeps its date on a device in Seoul', async ({
+  test('an evening flight in Los Angeles shows the same date in Seoul', async ({
     stack,
     newDevice,
   }) => {

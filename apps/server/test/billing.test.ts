@@ -127,7 +127,7 @@ describe('store events', () => {
 });
 
 describe('past the period’s end', () => {
-  test('a lost event neither grants free access nor locks a payer out', async () => {
+  test('the store is asked again, so an expiry or a payment counts without its event', async () => {
     const [leaver, payer] = [await subscriber(), await subscriber({ status: 'past_due' })];
     store.record(leaver.email, { status: 'expired' });
     store.record(payer.email, { status: 'active', currentPeriodEnd: inDays(31) });

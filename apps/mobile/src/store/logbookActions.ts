@@ -8,7 +8,7 @@ import type { RefusedChange } from '@/sync/sync.types';
 import { currentLogbook } from './logbookSession';
 import { useLogbook } from './logbookStore';
 
-export type { Edit, FieldsOf };
+export type { Edit };
 
 /** Stores every edit or none, and then shows them. Rejects with a message fit to show. */
 export async function saveRecords(edits: readonly Edit[]): Promise<KindedRecord[]> {

@@ -9,7 +9,7 @@ export const emailSchema = z
   .max(254, { error: 'That e-mail address is too long', abort: true })
   .regex(z.regexes.email, 'Enter a valid e-mail address');
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string('Enter the six-digit code')
   .trim()
   .regex(/^\d{6}$/, 'Enter the six-digit code');

@@ -1,6 +1,6 @@
 import { compactCode } from '../text/text.service';
 
-export const COMMON_MODELS = [
+const COMMON_MODELS = [
   'UH-60M',
   'UH-60L',
   'UH-60V',

@@ -28,7 +28,7 @@ export function hasInstrumentSlice(slices: readonly ConditionSlice[]): boolean {
   return hasLight(slices, undefined);
 }
 
-/** The guess for H and W: night when the flight has a night slice and no day slice. */
+/** The guess for H and W: they were flown at night if all the rest of the flight was. */
 export function assumesInstrumentAtNight(slices: readonly ConditionSlice[]): boolean {
   return hasLight(slices, 'night') && !hasLight(slices, 'day');
 }

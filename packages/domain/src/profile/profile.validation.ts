@@ -22,4 +22,3 @@ export const profileSchema = profileFieldsSchema.extend({
 });
 
 export type ProfileFields = z.output<typeof profileFieldsSchema>;
-export type Profile = z.output<typeof profileSchema>;

@@ -53,7 +53,7 @@ function monthNumber(month: string): number {
   return Number(month) || MONTH_NAMES.findIndex((name) => name.toUpperCase().startsWith(month)) + 1;
 }
 
-/** A two-digit year is the latest that is not after this one. */
+/** In 2026, `26` is 2026 and `27` is 1927: a flight is never in a year to come. */
 function fullYear(year: string, today: Day): number {
   if (year.length === 4) return Number(year);
   const thisYear = partsOf(today).year;

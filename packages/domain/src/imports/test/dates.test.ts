@@ -54,7 +54,7 @@ test('the pilot can switch the order', () => {
   expect(datesOf(previewOf(sheet('1/2/2025'), { dateOrders }))).toEqual(['2025-02-01']);
 });
 
-test('a two-digit year is the latest that is not after this year', () => {
+test('a short year is never read as a year to come', () => {
   expect(datesOf(previewOf(sheet('1 Jan 26', '1 Jan 00', '1 Jan 98', '1 Dec 26')))).toEqual([
     '2026-01-01',
     '2000-01-01',

@@ -101,7 +101,7 @@ test('a spreadsheet row is a duplicate only when every cell repeats', () => {
   ]);
 });
 
-test('each file is matched against those before it as if they were saved', () => {
+test('a flight in two of the files picked is new in the first only', () => {
   const rows = rowsOf([
     cafrs('111||PI|D|1'),
     cafrs('111||PI|D|1', '111||PI|D|1'),

@@ -45,7 +45,7 @@ test('titles, blank rows, repeated headers and subtotals are neither flights nor
   ]);
 });
 
-test('2:31 rounds to 2.5, with a note on the row and none in the flight', () => {
+test('odd minutes are rounded, which the preview says and the flight’s notes do not', () => {
   expect(hoursUnder('Day', '2:31')).toMatchObject({
     warnings: ['2:31 was rounded to 2.5 h.'],
     flight: { notes: '', tenths: { day: 25 } },
