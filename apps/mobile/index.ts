@@ -1,3 +1,6 @@
+// Other imports run on first use. Expo's runtime must come first, since it loads Sentry's chunk.
+import 'expo';
+
 import { createApi } from '@rotorbook/client';
 
 import { registerRotorbook } from '@/register';

@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// These settings are compiled into the code, and a cached build would keep their old values.
+config.cacheVersion += `|${process.env.EXPO_PUBLIC_API_URL}|${process.env.EXPO_PUBLIC_SENTRY_DSN}`;
+
 module.exports = config;
