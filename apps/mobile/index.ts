@@ -1,7 +1,5 @@
-// Other imports run on first use. Expo's runtime must come first, since it loads Sentry's chunk.
-import 'expo';
-
 import { createApi } from '@rotorbook/client';
+import { Platform } from 'react-native';
 
 import { registerRotorbook } from '@/register';
 import { startCrashReports } from '@/services/crashReports';
@@ -9,15 +7,21 @@ import { prepareOfflineStart } from '@/services/offlineStart';
 import { serverAddress } from '@/services/serverAddress';
 import { createServerBilling } from '@/services/serverBilling';
 
-const release = !__DEV__;
-const baseUrl = serverAddress(process.env.EXPO_PUBLIC_API_URL, release);
+function start(): void {
+  const release = !__DEV__;
+  const baseUrl = serverAddress(process.env.EXPO_PUBLIC_API_URL, release);
 
-startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
-if (release) prepareOfflineStart();
+  startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  if (release) prepareOfflineStart();
 
-registerRotorbook({
-  connect(session) {
-    const api = createApi({ baseUrl, ...session });
-    return { api, billing: createServerBilling(api) };
-  },
-});
+  registerRotorbook({
+    connect(session) {
+      const api = createApi({ baseUrl, ...session });
+      return { api, billing: createServerBilling(api) };
+    },
+  });
+}
+
+// Starting with the bundle's top level still on the stack can make Chromium parse it all again.
+if (Platform.OS === 'web') queueMicrotask(start);
+else start();

@@ -2,7 +2,6 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Platform } from 'react-native';
 
 import { Routes } from './components/root/Routes';
 import { ServicesProvider } from './components/root/ServicesProvider';
@@ -13,13 +12,9 @@ import type { Services } from './services/services';
 export function registerRotorbook(services: Services): void {
   void preventAutoHideAsync();
   listenForBrowserBack();
-  const register = () =>
-    registerRootComponent(() => (
-      <ServicesProvider services={services}>
-        <Routes />
-      </ServicesProvider>
-    ));
-  // Starting with the bundle's top level still on the stack can make Chromium parse it all again.
-  if (Platform.OS === 'web') queueMicrotask(register);
-  else register();
+  registerRootComponent(() => (
+    <ServicesProvider services={services}>
+      <Routes />
+    </ServicesProvider>
+  ));
 }

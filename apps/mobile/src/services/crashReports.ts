@@ -1,3 +1,6 @@
+// Expo's runtime fetches the chunk that `import()` asks for below, so it must have run.
+import 'expo';
+
 import { failedWith } from '@rotorbook/client';
 
 type Reporter = (error: unknown, what: string) => unknown;
