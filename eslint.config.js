@@ -60,10 +60,7 @@ export default defineConfig(
   boundary(['apps/**', 'packages/**']),
   boundary(
     ['packages/domain/**'],
-    forbid(
-      '^(?!\\.|zod|papaparse|date-fns/|@date-fns/)',
-      'The domain is pure: no React, Node or network.',
-    ),
+    forbid('^(?!\\.|zod|papaparse|date-fns/)', 'The domain is pure: no React, Node or network.'),
   ),
   ...appBoundaries,
   boundary(['apps/server/**/*.routes.ts'], forbid('\\.queries$', 'Routes call services.')),

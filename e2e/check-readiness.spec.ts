@@ -183,3 +183,14 @@ test('the address of a rule that is gone leads back to Readiness', async ({ page
   await expect(page.getByRole('heading', { name: 'No requirements yet' })).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a window that crosses the change to summer time keeps its last day', async ({
+  newDevice,
+  stack,
+}) => {
+  const page = await newDevice({ timezoneId: 'America/Los_Angeles' });
+  await liveOn(page, '2026-01-20');
+  await openApp(page, await pilotWith(stack, [currency], [flown('2026-01-10')]), 'readiness');
+
+  await expect(ruleRow(page, 'UH-60M currency')).toContainText('Good through 11 Mar');
+});

@@ -1,20 +1,18 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Day, DayRange, Month } from './day.types';
 
-// All arithmetic runs in UTC, where no day is skipped, repeated or 23 hours long.
-const toUtc = (day: Day): Date => new UTCDateMini(day);
+// Days are counted in UTC, where none is skipped, repeated or 23 hours long.
+const toUtc = (day: Day): Date => new Date(day);
 const fromUtc = (date: Date): Day => date.toISOString().slice(0, 10);
 
 const FURTHEST_ZONE_AHEAD_HOURS = 14;
 
 /** `month` counts from 1. Parts past their range roll over: month 13 is next January. */
 export function dayOf(year: number, month: number, dayOfMonth: number): Day {
-  return fromUtc(new UTCDateMini(year, month - 1, dayOfMonth));
+  return fromUtc(new Date(Date.UTC(year, month - 1, dayOfMonth)));
 }
 
 export function partsOf(day: Day): { year: number; month: number; dayOfMonth: number } {
@@ -26,12 +24,15 @@ export function partsOf(day: Day): { year: number; month: number; dayOfMonth: nu
 }
 
 export function shiftDays(day: Day, days: number): Day {
-  return fromUtc(addDays(toUtc(day), days));
+  return fromUtc(addHours(toUtc(day), days * 24));
 }
 
 /** Keeps the day of the month, or takes the month's last day where it has no such day. */
 export function shiftMonths(day: Day, months: number): Day {
-  return fromUtc(addMonths(toUtc(day), months));
+  // date-fns steps in the device's zone. From the 15th, no zone lands in another month.
+  const month = monthOf(fromUtc(addMonths(toUtc(`${monthOf(day)}-15`), months)));
+  const [sameDay, lastDay] = [month + day.slice(7), monthEnd(month)];
+  return sameDay < lastDay ? sameDay : lastDay;
 }
 
 /** Positive when `to` is later. */
@@ -48,12 +49,13 @@ export function monthStart(dayOrMonth: Day | Month): Day {
 }
 
 export function monthEnd(dayOrMonth: Day | Month): Day {
-  return fromUtc(lastDayOfMonth(toUtc(monthStart(dayOrMonth))));
+  const { year, month } = partsOf(monthStart(dayOrMonth));
+  return dayOf(year, month + 1, 0);
 }
 
 /** Sunday is 0. */
 export function weekdayOf(day: Day): number {
-  return toUtc(day).getDay();
+  return toUtc(day).getUTCDay();
 }
 
 export function isWithin(day: Day, range: DayRange): boolean {
@@ -79,5 +81,5 @@ export function dayInZone(instant: Date, timeZone: string): Day {
 
 /** The latest day that it is anywhere on Earth: the server's bound for "not in the future". */
 export function latestDayOnEarth(instant: Date): Day {
-  return fromUtc(new Date(instant.getTime() + FURTHEST_ZONE_AHEAD_HOURS * millisecondsInHour));
+  return fromUtc(addHours(instant, FURTHEST_ZONE_AHEAD_HOURS));
 }
