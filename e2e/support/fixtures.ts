@@ -23,7 +23,14 @@ export const test = base.extend<TestFixtures, { stack: StackWithDesk }>({
   stack: [
     async ({}, provide) => {
       const stack = await startStackWithDesk({ settings: { ALLOWED_ORIGINS: DEV_ORIGINS.app } });
-      await provide(stack);
+      // Tests date flights by this machine's day, so a pilot who has not synced lives in its zone.
+      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+      const createPilot: typeof stack.createPilot = async (options) => {
+        const pilot = await stack.createPilot(options);
+        await stack.context.db('users').where({ id: pilot.id }).update({ time_zone: timeZone });
+        return pilot;
+      };
+      await provide({ ...stack, createPilot });
       await stack.stop();
     },
     { scope: 'worker' },
