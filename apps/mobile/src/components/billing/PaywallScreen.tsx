@@ -1,11 +1,10 @@
 import { AccountGroup } from '@/components/account/AccountGroup';
 import { GateScreen } from '@/components/account/GateScreen';
+import { ExportFlightsRow } from '@/components/reports/ExportFlightsRow';
 import { Column } from '@/components/ui/Column';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { UnitsGroup } from '@/components/units/UnitsGroup';
-import { useExportFlights } from '@/hooks/useExportFlights';
 import { useEntitlement } from '@/store/sessionStore';
 
 import { PaywallHero } from './PaywallHero';
@@ -14,7 +13,6 @@ import { SubscriptionGroup } from './SubscriptionGroup';
 
 export function PaywallScreen() {
   const lapsed = useEntitlement() !== null;
-  const { exportFlights, exporting } = useExportFlights();
   return (
     <GateScreen title="Subscribe" maxWidth={880}>
       <PaywallHero lapsed={lapsed} />
@@ -23,13 +21,7 @@ export function PaywallScreen() {
         <Column>
           {lapsed && (
             <RowGroup title="Your logbook">
-              <ListRow
-                icon="share-outline"
-                title="Export flights"
-                subtitle="Every flight, as a CSV file"
-                busy={exporting}
-                onPress={exportFlights}
-              />
+              <ExportFlightsRow />
             </RowGroup>
           )}
           <SubscriptionGroup />

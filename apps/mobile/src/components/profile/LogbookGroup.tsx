@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
+import { ExportFlightsRow } from '@/components/reports/ExportFlightsRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useExportFlights } from '@/hooks/useExportFlights';
 
 export function LogbookGroup() {
-  const { exportFlights, exporting } = useExportFlights();
   return (
     <RowGroup title="Records">
       <ListRow
@@ -32,14 +31,7 @@ export function LogbookGroup() {
         subtitle="Or a CAFRS file or spreadsheet"
         onPress={() => router.push('/import')}
       />
-      <ListRow
-        icon="share-outline"
-        title="Export flights"
-        subtitle="Every flight, as a CSV file"
-        chevron={false}
-        busy={exporting}
-        onPress={exportFlights}
-      />
+      <ExportFlightsRow />
     </RowGroup>
   );
 }

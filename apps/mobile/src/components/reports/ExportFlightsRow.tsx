@@ -1,0 +1,16 @@
+import { ListRow } from '@/components/ui/ListRow';
+import { useExportFlights } from '@/hooks/useExportFlights';
+
+export function ExportFlightsRow() {
+  const { exportFlights, exporting } = useExportFlights();
+  return (
+    <ListRow
+      icon="share-outline"
+      title="Export flights"
+      subtitle="Every flight, as a CSV file"
+      chevron={false}
+      busy={exporting}
+      onPress={exportFlights}
+    />
+  );
+}
