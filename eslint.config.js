@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -21,15 +23,51 @@ function boundary(files, ...patterns) {
   };
 }
 
-// Each of the app's layers may import only those after it.
-const appLayers = [['app'], ['components'], ['hooks', 'store'], ['sync'], ['data', 'services']];
-const appBoundaries = appLayers.slice(1).map((folders, index) => {
-  const above = appLayers.slice(0, index + 1).flat();
-  return boundary(
-    folders.map((folder) => `apps/mobile/src/${folder}/**`),
-    forbid(`^(@|[./]+)/(${above.join('|')})/`, 'Imports run one way: see docs/architecture.md.'),
-  );
-});
+// Each layer may import only those after it.
+const LAYERS = ['app', 'features', 'shell', 'ui', 'store', 'services', 'theme'];
+
+/** Holds an app to its layers. A feature may use the index of those listed before it. */
+function layoutOf(app, features) {
+  const source = `apps/${app}/src`;
+  const oneWay = 'Imports run one way: see docs/architecture.md.';
+  const byIndex = forbid('^(@|[./]+)/features/[^/]+/', 'Use a feature through its index.');
+  const folders = readdirSync(new URL(`${source}/features`, import.meta.url));
+  return [
+    boundary([`apps/${app}/**`], byIndex),
+    ...LAYERS.slice(2).map((layer) => {
+      const above = LAYERS.slice(0, LAYERS.indexOf(layer)).join('|');
+      return boundary([`${source}/${layer}/**`], forbid(`^(@|[./]+)/(${above})(/|$)`, oneWay));
+    }),
+    ...folders.map((feature) => {
+      const allowed = features.slice(0, Math.max(0, features.indexOf(feature)));
+      const others = folders.filter((other) => other !== feature).join('|');
+      return boundary(
+        [`${source}/features/${feature}/**`],
+        byIndex,
+        forbid(`^(\\.\\./)+(${others})(/|$)`, byIndex.message),
+        forbid(`^(@|[./]+)/(app/|features/(?!(${allowed.join('|')})(/|$)))`, oneWay),
+      );
+    }),
+  ];
+}
+
+const APP_FEATURES = [
+  'account',
+  'sync',
+  'catalog',
+  'flight',
+  'units',
+  'onboarding',
+  'readiness',
+  'requirement',
+  'broughtForward',
+  'imports',
+  'reports',
+  'logbook',
+  'billing',
+  'profile',
+];
+const CONSOLE_FEATURES = ['access', 'members', 'hours', 'roster', 'overview', 'aviator'];
 
 export default defineConfig(
   globalIgnores(['**/dist*', '**/.expo', '**/expo-env.d.ts', 'test-results']),
@@ -62,7 +100,12 @@ export default defineConfig(
     ['packages/domain/**'],
     forbid('^(?!\\.|zod|papaparse|date-fns/)', 'The domain is pure: no React, Node or network.'),
   ),
-  ...appBoundaries,
+  boundary(
+    ['packages/sync/**'],
+    forbid('^(?!\\.|zod|@rotorbook/(client|domain)$)', 'The engine is handed its platform.'),
+  ),
+  ...layoutOf('mobile', APP_FEATURES),
+  ...layoutOf('console', CONSOLE_FEATURES),
   boundary(['apps/server/**/*.routes.ts'], forbid('\\.queries$', 'Routes call services.')),
   boundary(['apps/server/**/*.service.ts'], forbid('\\.routes$', 'Services know no routes.')),
   boundary(['apps/server/**/*.queries.ts'], forbid('\\.(routes|service)$', 'Queries come last.')),

@@ -4,6 +4,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
+  resolve: { tsconfigPaths: true },
   build: {
     // The content policy allows fonts from our own origin, and not as data URLs.
     assetsInlineLimit: 0,

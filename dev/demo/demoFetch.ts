@@ -1,6 +1,6 @@
 import { localDay } from '@rotorbook/domain';
 
-import { deviceStorage } from '@/data/deviceStorage';
+import { deviceStorage } from '@/services/deviceStorage';
 import { joinOtherTabs } from '@/services/otherTabs';
 import { dismissToast, showToast } from '@/store/toastStore';
 

@@ -6,8 +6,7 @@ import {
   pushRequestSchema,
 } from '@rotorbook/domain';
 import { Refusal } from '@rotorbook/server/refusal';
-
-import { CLOSED_LOGBOOK, composeLogbook } from '@/sync/logbookView';
+import { CLOSED_LOGBOOK, composeLogbook } from '@rotorbook/sync';
 
 import {
   addAccount,

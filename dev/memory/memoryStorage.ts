@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/data/keyValueStorage';
+import type { KeyValueStorage } from '@rotorbook/sync';
 
 const MEGABYTE = 1024 * 1024;
 

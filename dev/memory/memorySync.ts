@@ -7,8 +7,7 @@ import {
   type SettledChange,
   type SyncedRecord,
 } from '@rotorbook/domain';
-
-import { recordKey } from '@/sync/recordLists';
+import { recordKey } from '@rotorbook/sync';
 
 /** One account's records in the order they were last written. A cursor is `epoch.revision`. */
 export type MemoryLogbook = {

@@ -1,11 +1,13 @@
 import { createApi, type TransportOptions } from '@rotorbook/client';
+import {
+  CLOSED_LOGBOOK,
+  startEngine,
+  type KeyValueStorage,
+  type OtherTabs,
+  type SyncState,
+} from '@rotorbook/sync';
 
-import type { KeyValueStorage } from '@/data/keyValueStorage';
 import { joinOtherTabs } from '@/services/otherTabs';
-import type { OtherTabs } from '@/services/otherTabs.types';
-import { startEngine } from '@/sync/engine';
-import { CLOSED_LOGBOOK } from '@/sync/logbookView';
-import type { SyncState } from '@/sync/sync.types';
 
 export type Fetch = NonNullable<TransportOptions['fetch']>;
 

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/data/keyValueStorage';
+import type { KeyValueStorage } from '@rotorbook/sync';
 
 import type { Random } from '../sample/random';
 import type { Fetch } from './device';

@@ -1,5 +1,4 @@
-import { emptyFolder } from '@/data/keyValueStorage';
-import { foldersOf } from '@/data/storedFormat';
+import { emptyFolder, foldersOf } from '@rotorbook/sync';
 
 import { createMemoryStorage } from '../memory/memoryStorage';
 import type { Random } from '../sample/random';

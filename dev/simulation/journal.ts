@@ -1,6 +1,5 @@
 import type { KindedRecord, SyncedRecord } from '@rotorbook/domain';
-
-import { lastByRecord, recordKey } from '@/sync/recordLists';
+import { lastByRecord, recordKey } from '@rotorbook/sync';
 
 import { markOf } from './randomEdits';
 

@@ -1,7 +1,5 @@
 import { RECORD_KINDS, shiftDays, type Day, type KindedRecord } from '@rotorbook/domain';
-
-import type { Edit } from '@/sync/edits';
-import { LIST_OF_KIND, type LogbookView } from '@/sync/logbookView';
+import { LIST_OF_KIND, type Edit, type LogbookView } from '@rotorbook/sync';
 
 import type { Random } from '../sample/random';
 

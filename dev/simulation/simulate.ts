@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { CallFailure } from '@rotorbook/client';
-
-import { StorageFailure } from '@/data/storedFormat';
+import { StorageFailure } from '@rotorbook/sync';
 
 import { note } from './faults';
 import type { FaultyDevice, Tab } from './faultyDevice';

@@ -1,7 +1,6 @@
 import { MAX_NOTES_LENGTH } from '@rotorbook/domain';
+import { foldersOf } from '@rotorbook/sync';
 import { describe, expect, it } from 'vitest';
-
-import { foldersOf } from '@/data/storedFormat';
 
 import withStorageLimit from '../../apps/mobile/plugins/withStorageLimit';
 import { aFlight, anAircraft } from '../sample/builders';

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { KindedRecord } from '@rotorbook/domain';
-
-import { StorageFailure } from '@/data/storedFormat';
-import { recordKey } from '@/sync/recordLists';
+import { recordKey, StorageFailure } from '@rotorbook/sync';
 
 import { recordsOfLogbook } from '../sample/logbookRecords';
 import { seededRandom } from '../sample/random';

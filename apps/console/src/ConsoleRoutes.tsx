@@ -1,23 +1,33 @@
 import { Route, Routes } from 'react-router';
 
-import { Shell } from './components/shell/Shell';
-import { UnitFrame } from './components/shell/UnitFrame';
-import { AccountView } from './views/AccountView';
-import { AllUnitsView } from './views/AllUnitsView';
-import { AviatorView } from './views/AviatorView';
-import { HomeView } from './views/HomeView';
-import { HoursView } from './views/HoursView';
-import { InvitationsView } from './views/InvitationsView';
-import { MembersView } from './views/MembersView';
-import { NotFoundView } from './views/NotFoundView';
-import { RosterView } from './views/RosterView';
-import { SettingsView } from './views/SettingsView';
-import { ShortfallsView } from './views/ShortfallsView';
+import { AccountView, PastDueNotice } from './features/access';
+import { AviatorView } from './features/aviator';
+import { HoursView } from './features/hours';
+import {
+  HomeView,
+  InvitationsView,
+  MembersView,
+  OwnInvitations,
+  SettingsView,
+  UnitNameDialog,
+} from './features/members';
+import { AllUnitsView } from './features/overview';
+import { RosterView, ShortfallsView } from './features/roster';
+import { NotFoundView } from './shell/NotFoundView';
+import { Shell } from './shell/Shell';
+import { UnitFrame } from './shell/UnitFrame';
+
+const notices = (
+  <>
+    <PastDueNotice />
+    <OwnInvitations />
+  </>
+);
 
 export function ConsoleRoutes() {
   return (
     <Routes>
-      <Route element={<Shell />}>
+      <Route element={<Shell notices={notices} NewUnitDialog={UnitNameDialog} />}>
         <Route index element={<HomeView />} />
         <Route path="account" element={<AccountView />} />
         <Route path="units" element={<AllUnitsView />} />

@@ -6,11 +6,11 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
 
-import { Gate } from './components/access/Gate';
-import { CrashBoundary } from './components/shell/CrashBoundary';
 import { ConsoleRoutes } from './ConsoleRoutes';
+import { Gate } from './features/access';
 import { queryClient } from './services/api';
 import { sessionToken, themeChoice } from './services/storedValue';
+import { CrashBoundary } from './shell/CrashBoundary';
 import { installThemeVariables } from './theme/variables';
 
 function applyThemeChoice() {

@@ -1,2 +1,2 @@
-export { Gate as default } from '@/components/root/Gate';
-export { CrashScreen as ErrorBoundary } from '@/components/sync/CrashScreen';
+export { Gate as default } from '@/shell/Gate';
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';

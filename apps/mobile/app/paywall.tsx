@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '@/components/billing/PaywallScreen';
+export { PaywallScreen as default } from '@/features/billing';

@@ -1,1 +1,1 @@
-export { ReconnectScreen as default } from '@/components/billing/ReconnectScreen';
+export { ReconnectScreen as default } from '@/features/billing';

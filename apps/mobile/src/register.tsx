@@ -3,10 +3,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { Routes } from './components/root/Routes';
-import { ServicesProvider } from './components/root/ServicesProvider';
 import { listenForBrowserBack } from './services/browserBack';
 import type { Services } from './services/services';
+import { Routes } from './shell/Routes';
+import { ServicesProvider } from './shell/ServicesProvider';
 
 /** Starts the app on the services that an entry point hands in. */
 export function registerRotorbook(services: Services): void {

@@ -3,9 +3,9 @@ import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import { DialogHost } from '@/components/shell/layers/DialogHost';
-import { DateField } from '@/components/ui/DateField';
-import { HoursStepper } from '@/components/ui/HoursStepper';
+import { DialogHost } from '@/shell/layers/DialogHost';
+import { DateField } from '@/ui/DateField';
+import { HoursStepper } from '@/ui/HoursStepper';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/store/useToday';
 
 import { changeAppState } from './support/appState';
 

@@ -1,6 +1,6 @@
-import { TABS_ROUTE } from '@/components/shell/paneRouter';
-import { PaneStack } from '@/components/shell/PaneStack';
-import { useReminders } from '@/hooks/useReminders';
+import { useReminders } from '@/features/readiness';
+import { TABS_ROUTE } from '@/shell/paneRouter';
+import { PaneStack } from '@/shell/PaneStack';
 
 // A task that is opened by a link or a reload still has the tabs beneath it.
 export const unstable_settings = { anchor: TABS_ROUTE };

@@ -1,5 +1,5 @@
-import { CatalogLists } from '@/components/catalog/CatalogLists';
-import { TaskScreen } from '@/components/shell/TaskScreen';
+import { CatalogLists } from '@/features/catalog';
+import { TaskScreen } from '@/shell/TaskScreen';
 
 export default function AircraftAndTagsRoute() {
   return (

@@ -1,5 +1,5 @@
-import { ProfileForm } from '@/components/profile/ProfileForm';
-import { OnceComplete } from '@/components/shell/OnceComplete';
+import { ProfileForm } from '@/features/profile';
+import { OnceComplete } from '@/shell/OnceComplete';
 
 export default function EditProfileRoute() {
   return (

@@ -1,5 +1,5 @@
-import { StarterRulesForm } from '@/components/onboarding/StarterRulesForm';
-import { OnceComplete } from '@/components/shell/OnceComplete';
+import { StarterRulesForm } from '@/features/onboarding';
+import { OnceComplete } from '@/shell/OnceComplete';
 
 export default function FirstRequirementsRoute() {
   return (

@@ -2,8 +2,8 @@ import { readFlightFilter } from '@rotorbook/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
-import { FilteredFlights } from '@/components/logbook/FilteredFlights';
-import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { FilteredFlights } from '@/features/logbook';
+import { NotFoundScreen } from '@/shell/NotFoundScreen';
 
 type Params = { title?: string; filter?: string };
 

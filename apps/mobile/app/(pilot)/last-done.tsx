@@ -1,5 +1,5 @@
-import { LastDoneList } from '@/components/catalog/LastDoneList';
-import { TaskScreen } from '@/components/shell/TaskScreen';
+import { LastDoneList } from '@/features/catalog';
+import { TaskScreen } from '@/shell/TaskScreen';
 
 export default function LastDoneRoute() {
   return (

@@ -1,4 +1,4 @@
-import type { OtherTabs } from './otherTabs.types';
+import type { OtherTabs } from '@rotorbook/sync';
 
 /** A phone runs one copy of the app. */
 export const joinOtherTabs: (name: string) => OtherTabs = () => ({

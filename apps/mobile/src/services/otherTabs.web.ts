@@ -1,4 +1,4 @@
-import type { OtherTabs } from './otherTabs.types';
+import type { OtherTabs } from '@rotorbook/sync';
 
 export function joinOtherTabs(name: string): OtherTabs {
   let channel: BroadcastChannel | null = null;

@@ -1,6 +1,6 @@
 import type { AccessReport, KnownAccess } from '@rotorbook/domain';
 
-import { updateSession } from '@/data/storedSession';
+import { updateSession } from '@/services/storedSession';
 
 import { currentToken, setSession, useSession } from './sessionStore';
 import { afterUnsavedForms } from './unsavedForms';

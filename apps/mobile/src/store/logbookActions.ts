@@ -1,9 +1,11 @@
 import type { KindedRecord, RecordKind, RecordOf } from '@rotorbook/domain';
-
-import type { Edit, FieldsOf } from '@/sync/edits';
-import { LIST_OF_KIND } from '@/sync/logbookView';
-import { lastByRecord } from '@/sync/recordLists';
-import type { RefusedChange } from '@/sync/sync.types';
+import {
+  lastByRecord,
+  LIST_OF_KIND,
+  type Edit,
+  type FieldsOf,
+  type RefusedChange,
+} from '@rotorbook/sync';
 
 import { currentLogbook } from './logbookSession';
 import { useLogbook } from './logbookStore';

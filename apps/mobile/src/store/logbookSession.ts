@@ -1,16 +1,12 @@
 import type { Api } from '@rotorbook/client';
+import { emptyFolder, foldersOf, keepSyncing, logbookIsClosed, startEngine } from '@rotorbook/sync';
 
-import { deviceStorage } from '@/data/deviceStorage';
-import { emptyFolder } from '@/data/keyValueStorage';
-import { foldersOf } from '@/data/storedFormat';
 import { reportFailure } from '@/services/crashReports';
+import { deviceStorage } from '@/services/deviceStorage';
 import { isInForeground, onForeground } from '@/services/foreground';
 import { newChangeId, newId } from '@/services/ids';
 import { onNetworkChange } from '@/services/network';
 import { joinOtherTabs } from '@/services/otherTabs';
-import { startEngine } from '@/sync/engine';
-import { keepSyncing } from '@/sync/schedule';
-import { logbookIsClosed } from '@/sync/untilClosed';
 
 import { useLogbook } from './logbookStore';
 import { useSyncState } from './syncStore';

@@ -1,6 +1,5 @@
+import { CLOSED_LOGBOOK, type LogbookView } from '@rotorbook/sync';
 import { create } from 'zustand';
-
-import { CLOSED_LOGBOOK, type LogbookView } from '@/sync/logbookView';
 
 export type { LogbookView };
 

@@ -1,8 +1,8 @@
 import type { HoursMode } from '@rotorbook/domain';
+import { readStored, toStoredText } from '@rotorbook/sync';
 import { create } from 'zustand';
 
-import { deviceStorage } from '@/data/deviceStorage';
-import { readStored, toStoredText } from '@/data/storedFormat';
+import { deviceStorage } from '@/services/deviceStorage';
 
 type Preferences = {
   /** The way of entering hours that was chosen last. */

@@ -1,8 +1,8 @@
 import type { Reminder } from '@rotorbook/domain';
 import { create } from 'zustand';
 
-import { deviceStorage } from '@/data/deviceStorage';
 import { reportFailure } from '@/services/crashReports';
+import { deviceStorage } from '@/services/deviceStorage';
 import { reminders } from '@/services/reminders';
 import type { ReminderPermission } from '@/services/reminders.types';
 

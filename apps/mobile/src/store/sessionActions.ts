@@ -1,7 +1,7 @@
 import type { Api } from '@rotorbook/client';
 
-import { forgetSession, keepSession } from '@/data/storedSession';
 import { clearDownloads } from '@/services/downloads';
+import { forgetSession, keepSession } from '@/services/storedSession';
 
 import { heardNow } from './accessActions';
 import { clearLogbookCache, eraseLogbook } from './logbookSession';

@@ -1,7 +1,7 @@
 import { accessStanding, type AccessStanding } from '@rotorbook/domain';
 import { create } from 'zustand';
 
-import type { Session } from '@/data/storedSession';
+import type { Session } from '@/services/storedSession';
 
 type SessionState = {
   /** Which part of the app is reachable. */

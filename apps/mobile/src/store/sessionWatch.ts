@@ -1,9 +1,9 @@
 import { accessStanding } from '@rotorbook/domain';
 
-import { loadSession } from '@/data/storedSession';
 import { onForeground } from '@/services/foreground';
 import { onNetworkChange } from '@/services/network';
 import type { Connection, Services } from '@/services/services';
+import { loadSession } from '@/services/storedSession';
 import { tokenVault } from '@/services/tokenVault';
 
 import { checkAccess, noteTimePassing } from './accessActions';

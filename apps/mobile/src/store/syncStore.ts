@@ -1,6 +1,5 @@
+import type { SyncState } from '@rotorbook/sync';
 import { create } from 'zustand';
-
-import type { SyncState } from '@/sync/sync.types';
 
 export const useSyncState = create<SyncState>(() => ({
   running: false,

@@ -17,3 +17,8 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 export function dismissToast(): void {
   useToast.setState({ toast: null });
 }
+
+/** For work whose screen may be gone by the time it fails, such as an Undo. */
+export function toastFailure(error: Error): void {
+  showToast(error.message, { failed: true });
+}

@@ -5,8 +5,8 @@ import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
-import { ServicesProvider } from '@/components/root/ServicesProvider';
-import { keepSession } from '@/data/storedSession';
+import { keepSession } from '@/services/storedSession';
+import { ServicesProvider } from '@/shell/ServicesProvider';
 import { heardNow } from '@/store/accessActions';
 import { useQuestion } from '@/store/confirmStore';
 import { serverQueries } from '@/store/serverQueries';

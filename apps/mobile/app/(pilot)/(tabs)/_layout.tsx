@@ -1,9 +1,18 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '@/components/shell/TabBar';
-import { TABS } from '@/components/shell/tabs';
-import { TabScene } from '@/components/shell/TabScene';
-import { useIsWide } from '@/hooks/usePane';
+import { PastDueNotice } from '@/features/billing';
+import { SyncBanner } from '@/features/sync';
+import { TabBar } from '@/shell/TabBar';
+import { TABS } from '@/shell/tabs';
+import { TabScene } from '@/shell/TabScene';
+import { useIsWide } from '@/ui/usePane';
+
+const banners = (
+  <>
+    <SyncBanner />
+    <PastDueNotice />
+  </>
+);
 
 export default function TabsLayout() {
   const wide = useIsWide();
@@ -11,7 +20,7 @@ export default function TabsLayout() {
     <Tabs
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <TabScene banners={banners}>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
       {TABS.map(({ name }) => (

@@ -1,1 +1,1 @@
-export { LogbookScreen as default } from '@/components/logbook/LogbookScreen';
+export { LogbookScreen as default } from '@/features/logbook';

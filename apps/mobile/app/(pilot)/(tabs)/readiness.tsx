@@ -1,1 +1,1 @@
-export { ReadinessScreen as default } from '@/components/readiness/ReadinessScreen';
+export { ReadinessScreen as default } from '@/features/readiness';

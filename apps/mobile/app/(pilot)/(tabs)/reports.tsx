@@ -1,4 +1,4 @@
-import { ReportsScreen } from '@/components/reports/ReportsScreen';
+import { ReportsScreen } from '@/features/reports';
 
 export default function ReportsRoute() {
   return <ReportsScreen />;

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { BroughtForwardScreen } from '@/components/broughtForward/BroughtForwardScreen';
-import { OnceComplete } from '@/components/shell/OnceComplete';
+import { BroughtForwardScreen } from '@/features/broughtForward';
+import { OnceComplete } from '@/shell/OnceComplete';
 
 export default function BroughtForwardRoute() {
   const { id } = useLocalSearchParams<{ id?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { FlightScreen } from '@/components/flight/FlightScreen';
+import { FlightScreen } from '@/features/flight';
 
 export default function NewFlightRoute() {
   const { repeat, aircraft, tag } = useLocalSearchParams<{

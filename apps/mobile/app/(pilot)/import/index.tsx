@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/components/imports/ImportScreen';
+export { ImportScreen as default } from '@/features/imports';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { UnitScreen } from '@/components/units/UnitScreen';
+import { UnitScreen } from '@/features/units';
 
 export default function UnitRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditRuleScreen } from '@/components/requirement/editor/EditRuleScreen';
+import { EditRuleScreen } from '@/features/requirement';
 
 export default function EditRequirementRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

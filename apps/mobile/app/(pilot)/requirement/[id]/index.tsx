@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { RuleDetailScreen } from '@/components/requirement/detail/RuleDetailScreen';
+import { RuleDetailScreen } from '@/features/requirement';
 
 export default function RequirementRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NewRuleScreen } from '@/components/requirement/editor/NewRuleScreen';
+import { NewRuleScreen } from '@/features/requirement';
 
 export default function NewRequirementRoute() {
   const { start, aircraft } = useLocalSearchParams<{ start: string; aircraft?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { TemplatePicker } from '@/components/requirement/editor/TemplatePicker';
+import { TemplatePicker } from '@/features/requirement';
 
 export default function TemplatesRoute() {
   const { only } = useLocalSearchParams<{ only?: string }>();

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { api, signOut } from '@/services/api';
+import { Button } from '@/ui/Button';
+import { Loaded } from '@/ui/Loaded';
+
+import { Doorway } from './Doorway';
+import styles from './Doorway.module.css';
+import { ManageSubscription } from './ManageSubscription';
+import { PlanForm } from './PlanForm';
+
+type Props = { email: string; lapsed: boolean };
+
+export function Subscribe({ email, lapsed }: Props) {
+  const plans = useQuery({
+    queryKey: ['plans'],
+    queryFn: () => api.billing.plans(navigator.language),
+  });
+  const legal = useQuery({ queryKey: ['legalLinks'], queryFn: api.billing.legalLinks }).data;
+  return (
+    <Doorway
+      title="Choose a plan"
+      line="One subscription covers your own logbook and every unit that you manage."
+    >
+      <Loaded query={plans}>{(offer) => <PlanForm plans={offer.plans} />}</Loaded>
+      <div className={styles.foot}>
+        <p className="caption">
+          Signed in as {email}. Without a plan, you can still leave a unit or delete your account in
+          the Rotorbook app.
+        </p>
+        {lapsed && <ManageSubscription />}
+        <Button variant="quiet" onClick={signOut}>
+          Sign out
+        </Button>
+        <p className="caption">
+          {legal?.termsUrl && <a href={legal.termsUrl}>Terms of use</a>}
+          {legal?.privacyUrl && <a href={legal.privacyUrl}>Privacy policy</a>}
+        </p>
+      </div>
+    </Doorway>
+  );
+}

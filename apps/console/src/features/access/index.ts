@@ -1,0 +1,3 @@
+export { AccountView } from './AccountView';
+export { Gate } from './Gate';
+export { PastDueNotice } from './ManageSubscription';

@@ -1,0 +1,1 @@
+export { AviatorView } from './AviatorView';

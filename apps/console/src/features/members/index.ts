@@ -1,0 +1,9 @@
+export { HomeView } from './HomeView';
+export { InvitationsView } from './InvitationsView';
+export { InviteButton } from './InviteButton';
+export { MembersView } from './MembersView';
+export { NoAviators } from './NoAviators';
+export { NoMatches } from './NoMatches';
+export { OwnInvitations } from './OwnInvitations';
+export { SettingsView } from './SettingsView';
+export { UnitNameDialog } from './UnitNameDialog';

@@ -1,0 +1,1 @@
+export { AllUnitsView } from './AllUnitsView';

@@ -1,0 +1,27 @@
+import { downloadOutline, printOutline } from 'ionicons/icons';
+
+import { downloadCsv } from '@/services/download';
+import { useJudgedDay } from '@/store/useJudgedDay';
+import { useUnit } from '@/store/useUnits';
+import { Button } from '@/ui/Button';
+
+type Props = { name: string; csv: () => string };
+
+export function ExportButtons({ name, csv }: Props) {
+  const { unitName } = useUnit();
+  const { day } = useJudgedDay();
+  return (
+    <div>
+      <Button
+        variant="quiet"
+        icon={downloadOutline}
+        onClick={() => downloadCsv(`${unitName} ${name} ${day}`, csv())}
+      >
+        Export CSV
+      </Button>
+      <Button variant="quiet" icon={printOutline} onClick={() => print()}>
+        Print
+      </Button>
+    </div>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  leadingItem,
+  type RosterAviator,
+  rosterStatus,
+  rosterStatusLabel,
+} from '@rotorbook/domain';
+import { Link } from 'react-router';
+
+import { useAviatorLink } from '@/store/useAviatorLink';
+import { Meter } from '@/ui/Meter';
+import { type Column, Table } from '@/ui/Table';
+
+import { LastSync } from './LastSync';
+import { StatusPill } from './StatusPill';
+import { useRosterOrder } from './useRosterOrder';
+
+type Props = {
+  aviators: readonly RosterAviator[];
+  /** The one requirement that the aviators have been judged on, if any. */
+  topic: string;
+};
+
+function statusOf(aviator: RosterAviator) {
+  const status = rosterStatus(aviator);
+  return <StatusPill status={status} label={rosterStatusLabel(status)} />;
+}
+
+function periodHoursOf(aviator: RosterAviator) {
+  const period = leadingItem(aviator)?.period;
+  return period ? <Meter {...period} /> : <span className="caption">–</span>;
+}
+
+export function RosterTable({ aviators, topic }: Props) {
+  const linkTo = useAviatorLink();
+  const { sortOn } = useRosterOrder();
+  const columns: Column<RosterAviator>[] = [
+    {
+      heading: 'Aviator',
+      sort: sortOn('name'),
+      cell: (aviator) => (
+        <>
+          <Link to={linkTo(aviator)}>{aviator.name}</Link>
+          <p className="caption">{aviator.aircraft.join(', ')}</p>
+        </>
+      ),
+    },
+    { heading: 'Status', sort: sortOn('status'), cell: statusOf },
+    {
+      heading: topic ? 'Requirement' : 'Most urgent',
+      cell: ({ items: [item] }) => (
+        <>
+          {item?.title ?? (topic ? 'Not tracked' : 'No requirements yet')}
+          <p className="caption">{item?.badge}</p>
+        </>
+      ),
+    },
+    ...(aviators.some(leadingItem)
+      ? [{ heading: 'Period hours', sort: sortOn('hours'), cell: periodHoursOf }]
+      : []),
+    {
+      heading: 'Last sync',
+      sort: sortOn('sync'),
+      cell: (aviator) => <LastSync aviator={aviator} />,
+    },
+  ];
+  return (
+    <Table label="Aviators" columns={columns} rows={aviators} keyOf={({ userId }) => userId} />
+  );
+}

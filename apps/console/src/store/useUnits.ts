@@ -1,0 +1,92 @@
+import {
+  managesUnit,
+  type Membership,
+  type UnitHoursQuery,
+  type UnitMember,
+} from '@rotorbook/domain';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useOutletContext } from 'react-router';
+
+import { api } from '@/services/api';
+import { lastUnitId } from '@/services/storedValue';
+
+import { useJudgedDay } from './useJudgedDay';
+import { useStored } from './useStored';
+
+/** A console that is left open follows new flights, departures and midnight. */
+const LIVE = { refetchInterval: 60_000 };
+
+export function useMemberships() {
+  return useQuery({
+    queryKey: ['units', 'memberships'],
+    queryFn: async () => (await api.units.list()).memberships,
+    refetchOnMount: false,
+    retryOnMount: false,
+    ...LIVE,
+  });
+}
+
+export function useManagedUnits(): Membership[] {
+  return useMemberships().data?.filter(managesUnit) ?? [];
+}
+
+/** The unit that this browser last opened, or else the first. */
+export function useHomeUnit(): Membership | undefined {
+  const units = useManagedUnits();
+  const lastId = useStored(lastUnitId);
+  return units.find(({ unitId }) => unitId === lastId) ?? units[0];
+}
+
+/** The unit in the address, for anything drawn inside `UnitFrame`. */
+export function useUnit(): Membership {
+  return useOutletContext();
+}
+
+export function useRoster() {
+  const { unitId } = useUnit();
+  const { on } = useJudgedDay();
+  return useQuery({
+    queryKey: ['units', unitId, 'roster', on],
+    queryFn: () => api.units.roster(unitId, on),
+    ...LIVE,
+  });
+}
+
+export function useAviator(userId: string) {
+  const { unitId } = useUnit();
+  const { on } = useJudgedDay();
+  return useQuery({
+    queryKey: ['units', unitId, 'aviator', userId, on],
+    queryFn: () => api.units.aviator(unitId, userId, on),
+    ...LIVE,
+  });
+}
+
+export function useHours(query: Partial<UnitHoursQuery>) {
+  const { unitId } = useUnit();
+  return useQuery({
+    queryKey: ['units', unitId, 'hours', query],
+    queryFn: () => api.units.hours(unitId, query),
+    placeholderData: keepPreviousData,
+    ...LIVE,
+  });
+}
+
+export function useMembers(status: UnitMember['status']) {
+  const { unitId } = useUnit();
+  return useQuery({
+    queryKey: ['units', unitId, 'members'],
+    queryFn: () => api.units.members(unitId),
+    select: ({ members }) => members.filter((member) => member.status === status),
+    ...LIVE,
+  });
+}
+
+export function useOverview() {
+  const { on } = useJudgedDay();
+  return useQuery({
+    queryKey: ['units', 'overview', on],
+    queryFn: () => api.units.overview(on),
+    ...LIVE,
+  });
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePageTitle } from '@/shell/usePageTitle';
+import { PAGE_INSET, space, themed } from '@/theme';
+import { FormScroll } from '@/ui/FormScroll';
+
+type GateScreenProps = { title: string; maxWidth?: number; children: ReactNode };
+
+/** The centred frame of the screens that stand before the tabs. */
+export function GateScreen({ title, maxWidth = 420, children }: GateScreenProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  usePageTitle(title);
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top }]}
+    >
+      <FormScroll contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}>
+        <View style={[styles.column, { maxWidth }]}>{children}</View>
+      </FormScroll>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: PAGE_INSET },
+  column: { width: '100%', gap: space.md },
+}));

@@ -1,0 +1,4 @@
+export { PastDueNotice } from './PastDueNotice';
+export { PaywallScreen } from './PaywallScreen';
+export { ReconnectScreen } from './ReconnectScreen';
+export { SubscriptionGroup } from './SubscriptionGroup';

@@ -1,0 +1,26 @@
+import { summarizeCareer } from '@rotorbook/domain';
+import { useState } from 'react';
+
+import { TaskScreen } from '@/shell/TaskScreen';
+import { useLogbook } from '@/store/logbookStore';
+import { Notice } from '@/ui/Notice';
+
+import { BroughtForwardForm } from './BroughtForwardForm';
+import { BroughtForwardGroup } from './BroughtForwardGroup';
+
+/** `id` is an entry's, or `new`. Without one the screen lists the entries. */
+type BroughtForwardScreenProps = { id?: string };
+
+export function BroughtForwardScreen({ id }: BroughtForwardScreenProps) {
+  const logbook = useLogbook();
+  // Read once, so that no sync disturbs the form.
+  const [editing] = useState(logbook.broughtForward.find((entry) => entry.id === id));
+
+  if (id === 'new' || editing) return <BroughtForwardForm editing={editing} />;
+  return (
+    <TaskScreen title="Hours brought forward" leave="back">
+      {id ? <Notice message="Those totals have been removed." /> : null}
+      <BroughtForwardGroup carried={summarizeCareer(logbook).carried} />
+    </TaskScreen>
+  );
+}

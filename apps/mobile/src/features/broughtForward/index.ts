@@ -1,0 +1,3 @@
+export { BroughtForwardGroup } from './BroughtForwardGroup';
+export { BroughtForwardScreen } from './BroughtForwardScreen';
+export { ShortEntryNotice } from './ShortEntryNotice';

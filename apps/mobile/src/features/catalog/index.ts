@@ -1,0 +1,4 @@
+export { CatalogLists } from './CatalogLists';
+export { LastDoneList } from './LastDoneList';
+export { NewAircraftSheet } from './NewAircraftSheet';
+export { NewTagSheet } from './NewTagSheet';

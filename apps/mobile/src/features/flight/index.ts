@@ -1,0 +1,3 @@
+export { deleteFlight } from './deleteFlight';
+export { FlightScreen } from './FlightScreen';
+export { timePills, useFlightPills } from './useFlightPills';

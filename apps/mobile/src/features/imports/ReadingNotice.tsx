@@ -1,0 +1,32 @@
+import { CALL_DEADLINE_MS } from '@rotorbook/client';
+
+import { Notice } from '@/ui/Notice';
+import { useHasLasted } from '@/ui/useHasLasted';
+
+import type { Reading } from './useImportPreview';
+
+type ReadingNoticeProps = { reading: Reading };
+
+/** Says that reading the files has failed, or is slow. */
+export function ReadingNotice({ reading }: ReadingNoticeProps) {
+  const slow = useHasLasted(reading.busy, CALL_DEADLINE_MS);
+  const retry = { label: 'Try again', onPress: reading.retry };
+  if (slow) {
+    return (
+      <Notice
+        icon="time-outline"
+        message="Still reading. A large file or a weak signal takes longer."
+        action={retry}
+      />
+    );
+  }
+  if (!reading.failure) return null;
+  return (
+    <Notice
+      tone="red"
+      title="Nothing was imported"
+      message={reading.failure}
+      action={reading.worthRetrying ? retry : undefined}
+    />
+  );
+}

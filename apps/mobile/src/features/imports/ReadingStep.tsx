@@ -1,0 +1,23 @@
+import { TaskScreen } from '@/shell/TaskScreen';
+import { Skeleton } from '@/ui/Skeleton';
+
+import { nameOfFiles } from './importWords';
+import { ReadingNotice } from './ReadingNotice';
+import type { Reading } from './useImportPreview';
+
+type ReadingStepProps = { reading: Reading };
+
+export function ReadingStep({ reading }: ReadingStepProps) {
+  return (
+    <TaskScreen
+      title="Reading…"
+      subtitle={nameOfFiles(reading.files)}
+      leave="back"
+      onLeave={reading.close}
+    >
+      <ReadingNotice reading={reading} />
+      <Skeleton label="Adding up the hours" count={1} height={168} />
+      <Skeleton label="Reading the flights" count={4} height={88} />
+    </TaskScreen>
+  );
+}

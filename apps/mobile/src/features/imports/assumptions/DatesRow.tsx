@@ -1,0 +1,45 @@
+import type { DateOrder, PreviewSource } from '@rotorbook/domain';
+
+import { Column } from '@/ui/Column';
+import { Segments } from '@/ui/Segments';
+import { Text } from '@/ui/Text';
+
+import type { Reading } from '../useImportPreview';
+import { RevisionRow } from './RevisionRow';
+
+type DatesRowProps = { sources: readonly PreviewSource[]; reading: Reading };
+
+const ORDERS: { value: DateOrder; label: string }[] = [
+  { value: 'month_first', label: 'Month first' },
+  { value: 'day_first', label: 'Day first' },
+];
+
+/** The order in which all-number dates were read. */
+export function DatesRow({ sources, reading }: DatesRowProps) {
+  const used = ORDERS.filter(({ value }) => sources.some((source) => source.dateOrder === value));
+  if (used.length === 0) return null;
+
+  return (
+    <RevisionRow
+      title="Dates"
+      value={used.length > 1 ? 'Both orders' : used[0]?.label}
+      question="Which comes first?"
+      hint="10/3 is 3 October with the month first, and 10 March with the day first."
+      reading={reading}
+    >
+      {sources.map(({ name, dateOrder }, index) =>
+        dateOrder ? (
+          <Column key={index} gap="xs">
+            <Text weight="semibold">{name}</Text>
+            <Segments
+              label={name}
+              options={ORDERS}
+              value={dateOrder}
+              onChange={(order) => reading.revise({ dateOrders: [{ source: name, order }] })}
+            />
+          </Column>
+        ) : null,
+      )}
+    </RevisionRow>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { TaskScreen } from '@/shell/TaskScreen';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+
+import { IMPORT_TITLE, nameOfFiles } from '../importWords';
+import { ReadingNotice } from '../ReadingNotice';
+import type { Reading } from '../useImportPreview';
+import { StepIntro } from './StepIntro';
+
+type CrewStepProps = {
+  names: readonly string[];
+  reading: Reading;
+  /** Given for a table, whose column of names may mean something else. */
+  onMatchColumns?: () => void;
+};
+
+export function CrewStep({ names, reading, onMatchColumns }: CrewStepProps) {
+  const [chosen, setChosen] = useState<string>();
+  const choose = (name: string) => {
+    setChosen(name);
+    reading.revise({ crewMembers: [name] });
+  };
+
+  return (
+    <TaskScreen
+      title={IMPORT_TITLE}
+      subtitle={nameOfFiles(reading.files)}
+      leave="back"
+      onLeave={reading.close}
+    >
+      <StepIntro
+        title="Which crew member are you?"
+        message="A form lists the whole crew. Only your own time goes into your logbook."
+      />
+      <ReadingNotice reading={reading} />
+      <RowGroup footnote="With your name in Profile, Rotorbook finds you by itself next time.">
+        {[...names].sort().map((name) => (
+          <ListRow
+            key={name}
+            icon="person-outline"
+            title={name}
+            busy={reading.busy && name === chosen}
+            onPress={() => choose(name)}
+          />
+        ))}
+        {onMatchColumns && (
+          <ListRow
+            icon="grid-outline"
+            accent="grey"
+            title="None of these"
+            subtitle="Change which column holds the names"
+            onPress={onMatchColumns}
+          />
+        )}
+      </RowGroup>
+    </TaskScreen>
+  );
+}

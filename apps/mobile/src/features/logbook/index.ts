@@ -1,0 +1,2 @@
+export { FilteredFlights } from './FilteredFlights';
+export { LogbookScreen } from './LogbookScreen';

@@ -1,0 +1,45 @@
+import {
+  chosenValues,
+  FACET_LABELS,
+  facetValueLabel,
+  toggleFacetValue,
+  type Facet,
+} from '@rotorbook/domain';
+import { useState } from 'react';
+
+import { useLogbook } from '@/store/logbookStore';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
+
+import type { FilterProps } from './filter.types';
+
+const SHOWN_AT_FIRST = 8;
+
+type FacetChipsProps = FilterProps & { facet: Facet; values: readonly string[] };
+
+export function FacetChips({ facet, values, filter, onChange }: FacetChipsProps) {
+  const aircraft = useLogbook((logbook) => logbook.aircraft);
+  const tags = useLogbook((logbook) => logbook.tags);
+  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  if (values.length === 0) return null;
+
+  const chosen = chosenValues(filter, facet);
+  const shown = values.filter((value, index) => index < limit || chosen.includes(value));
+  return (
+    <ChipGroup label={FACET_LABELS[facet]}>
+      {shown.map((value) => (
+        <Chip
+          key={value}
+          multiple
+          label={facetValueLabel(facet, value, { aircraft, tags })}
+          selected={chosen.includes(value)}
+          onPress={() => onChange(toggleFacetValue(filter, facet, value))}
+        />
+      ))}
+      {/* Free-text missions can run to hundreds, so they come in growing helpings. */}
+      {shown.length < values.length && (
+        <Chip label="More" icon="chevron-down" onPress={() => setLimit(limit * 4)} />
+      )}
+    </ChipGroup>
+  );
+}

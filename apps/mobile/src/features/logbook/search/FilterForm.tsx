@@ -1,0 +1,31 @@
+import { FACETS, facetValues } from '@rotorbook/domain';
+import { useMemo } from 'react';
+
+import { useLogbook } from '@/store/logbookStore';
+import { Column } from '@/ui/Column';
+
+import { DateFilter } from './DateFilter';
+import { FacetChips } from './FacetChips';
+import type { FilterProps } from './filter.types';
+
+/** All six filters. Each choice applies at once. */
+export function FilterForm({ filter, onChange }: FilterProps) {
+  const flights = useLogbook((logbook) => logbook.flights);
+  const aircraft = useLogbook((logbook) => logbook.aircraft);
+  const tags = useLogbook((logbook) => logbook.tags);
+  const values = useMemo(() => facetValues({ flights, aircraft, tags }), [flights, aircraft, tags]);
+  return (
+    <Column gap="md">
+      <DateFilter filter={filter} onChange={onChange} />
+      {FACETS.map((facet) => (
+        <FacetChips
+          key={facet}
+          facet={facet}
+          values={values[facet]}
+          filter={filter}
+          onChange={onChange}
+        />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,2 @@
+export { FirstRunCard } from './FirstRunCard';
+export { StarterRulesForm } from './StarterRulesForm';

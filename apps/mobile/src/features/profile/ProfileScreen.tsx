@@ -1,0 +1,35 @@
+import { AccountGroup } from '@/features/account';
+import { SubscriptionGroup } from '@/features/billing';
+import { ReminderRow } from '@/features/readiness';
+import { SyncGroup } from '@/features/sync';
+import { UnitsGroup } from '@/features/units';
+import { TabScreen } from '@/shell/TabScreen';
+import { RowGroup } from '@/ui/RowGroup';
+import { SideBySide } from '@/ui/SideBySide';
+
+import { IdentityCard } from './IdentityCard';
+import { LogbookGroup } from './LogbookGroup';
+import { ThemeRow } from './ThemeRow';
+
+export function ProfileScreen() {
+  return (
+    <TabScreen title="Profile" subtitle="Records, settings and account">
+      <SideBySide>
+        <>
+          <IdentityCard />
+          <LogbookGroup />
+          <RowGroup title="Settings">
+            <ReminderRow />
+            <ThemeRow />
+          </RowGroup>
+        </>
+        <>
+          <UnitsGroup />
+          <SyncGroup />
+          <SubscriptionGroup />
+          <AccountGroup />
+        </>
+      </SideBySide>
+    </TabScreen>
+  );
+}

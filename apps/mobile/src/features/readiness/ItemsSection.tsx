@@ -1,0 +1,28 @@
+import { RULE_KIND_LABELS, type Readiness } from '@rotorbook/domain';
+
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+
+import { chooseTemplate } from './newRule';
+import { RuleRow } from './RuleRow';
+
+type ItemsSectionProps = { readiness: Readiness };
+
+export function ItemsSection({ readiness }: ItemsSectionProps) {
+  const items = readiness.items.filter(({ rule }) => rule.kind === 'readiness_item');
+  return (
+    <RowGroup title={RULE_KIND_LABELS.readiness_item}>
+      {items.map((item) => (
+        <RuleRow key={item.rule.id} item={item} />
+      ))}
+      {items.length === 0 && (
+        <ListRow
+          icon="add"
+          title="Add an item"
+          subtitle="Flight physical, evaluations and exams"
+          onPress={() => chooseTemplate('readiness_item')}
+        />
+      )}
+    </RowGroup>
+  );
+}

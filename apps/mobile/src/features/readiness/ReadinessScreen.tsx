@@ -1,0 +1,56 @@
+import { formatStatusCounts } from '@rotorbook/domain';
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { FirstRunCard } from '@/features/onboarding';
+import { TabScreen } from '@/shell/TabScreen';
+import { usePullToRefresh } from '@/store/usePullToRefresh';
+import { useReadiness } from '@/store/useReadiness';
+import { EmptyView } from '@/ui/EmptyView';
+import { IconButton } from '@/ui/IconButton';
+import { Skeleton } from '@/ui/Skeleton';
+
+import { Dashboard } from './Dashboard';
+import { chooseTemplate } from './newRule';
+import { OtherDayBanner } from './OtherDayBanner';
+import { OtherDaySheet } from './OtherDaySheet';
+import { useOtherDay } from './useOtherDay';
+
+export function ReadinessScreen() {
+  const [otherDay, setOtherDay] = useOtherDay();
+  const [choosingDay, setChoosingDay] = useState(false);
+  const readiness = useReadiness(otherDay);
+  const refresh = usePullToRefresh();
+  const hasRules = readiness.items.length > 0;
+
+  return (
+    <>
+      {otherDay && <OtherDayBanner day={otherDay} onLeave={() => setOtherDay()} />}
+      <TabScreen
+        title="Readiness"
+        subtitle={formatStatusCounts(readiness)}
+        actions={<IconButton icon="add" label="Add requirement" onPress={() => chooseTemplate()} />}
+        refreshControl={<RefreshControl {...refresh} />}
+      >
+        <FirstRunCard />
+        {hasRules && <Dashboard readiness={readiness} onCheckDay={() => setChoosingDay(true)} />}
+        {!hasRules && readiness.loading && <Skeleton count={3} height={160} />}
+        {!hasRules && !readiness.loading && (
+          <EmptyView
+            icon="shield-checkmark-outline"
+            title="No requirements yet"
+            message="Add your currency, minimums and due dates to see at a glance whether you can fly."
+            actions={[{ label: 'Choose a template', onPress: () => chooseTemplate() }]}
+          />
+        )}
+      </TabScreen>
+      {choosingDay && (
+        <OtherDaySheet
+          day={otherDay}
+          onChoose={setOtherDay}
+          onClose={() => setChoosingDay(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+export { LogbookHero } from './LogbookHero';
+export { newRule } from './newRule';
+export { OtherDayBanner } from './OtherDayBanner';
+export { PeriodMeter } from './PeriodMeter';
+export { ReadinessScreen } from './ReadinessScreen';
+export { ReminderRow } from './ReminderRow';
+export { useOtherDay } from './useOtherDay';
+export { useReminders } from './useReminders';

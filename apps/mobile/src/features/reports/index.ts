@@ -1,0 +1,2 @@
+export { ExportFlightsRow } from './ExportFlightsRow';
+export { ReportsScreen } from './ReportsScreen';

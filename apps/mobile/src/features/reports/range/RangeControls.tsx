@@ -1,0 +1,81 @@
+import { monthRange, rangeTitle, stepRange } from '@rotorbook/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLogbook } from '@/store/logbookStore';
+import { useToday } from '@/store/useToday';
+import { corners, TOUCH_TARGET } from '@/theme';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Segments } from '@/ui/Segments';
+import { SideBySide } from '@/ui/SideBySide';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+
+import { CustomRangeSheet } from './CustomRangeSheet';
+import { RANGE_UNITS, type ReportView } from './useReportRange';
+
+export function RangeControls({ unit, range, show, zoomTo }: ReportView) {
+  const today = useToday();
+  const firstFlown = useLogbook((logbook) => logbook.flights.at(-1)?.date) ?? today;
+  const [choosing, setChoosing] = useState(false);
+  const noun = unit === 'custom' ? 'range' : unit;
+  return (
+    <>
+      <SideBySide>
+        <Segments
+          label="Sum up by"
+          options={RANGE_UNITS}
+          value={unit}
+          onChange={(next) => (next === 'custom' ? setChoosing(true) : zoomTo(next))}
+        />
+        {range && (
+          <Row gap="xxs">
+            <IconButton
+              icon="chevron-back"
+              label={`Previous ${noun}`}
+              disabled={range.start <= firstFlown}
+              onPress={() => show(unit, stepRange(range, -1))}
+            />
+            <Tappable
+              aria-label={`${rangeTitle(range)}, choose other dates`}
+              onPress={() => setChoosing(true)}
+              style={styles.title}
+            >
+              <Text
+                variant={unit === 'month' || unit === 'year' ? 'heading' : 'body'}
+                weight="bold"
+                align="center"
+                aria-live="polite"
+              >
+                {rangeTitle(range)}
+              </Text>
+            </Tappable>
+            <IconButton
+              icon="chevron-forward"
+              label={`Next ${noun}`}
+              disabled={range.end >= today}
+              onPress={() => show(unit, stepRange(range, 1))}
+            />
+          </Row>
+        )}
+      </SideBySide>
+      {choosing && (
+        <CustomRangeSheet
+          range={range ?? monthRange(today)}
+          onChoose={(chosen) => show('custom', chosen)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    borderRadius: corners.control,
+  },
+});

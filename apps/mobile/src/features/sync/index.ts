@@ -1,0 +1,2 @@
+export { SyncBanner } from './SyncBanner';
+export { SyncGroup } from './SyncGroup';

@@ -1,0 +1,42 @@
+import { type RosterAviator, rosterStatus, UNCONFIRMED_MEANING } from '@rotorbook/domain';
+
+import { EmptyView } from '@/ui/EmptyView';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { RowGroup } from '@/ui/RowGroup';
+import { Sheet } from '@/ui/Sheet';
+
+import { RosterBadge } from './RosterBadge';
+import { lastSyncLine } from './rosterLines';
+
+type AviatorSheetProps = { aviator: RosterAviator; onClose: () => void };
+
+export function AviatorSheet({ aviator, onClose }: AviatorSheetProps) {
+  const { name, aircraft, items } = aviator;
+  const subtitle = [...aircraft, lastSyncLine(aviator)].join(' · ');
+  return (
+    <Sheet title={name} subtitle={subtitle} onClose={onClose}>
+      {rosterStatus(aviator) === 'unconfirmed' && <Notice message={UNCONFIRMED_MEANING} />}
+      {items.length === 0 ? (
+        <EmptyView
+          icon="shield-outline"
+          title="No requirements yet"
+          message="They add their own under Readiness."
+        />
+      ) : (
+        <RowGroup>
+          {items.map((item) => (
+            <ListRow
+              key={item.id}
+              title={item.title}
+              subtitle={item.advice}
+              trailing={
+                <RosterBadge status={rosterStatus(aviator, item.status)} label={item.badge} />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { UnitScreen } from './UnitScreen';
+export { UnitsGroup } from './UnitsGroup';

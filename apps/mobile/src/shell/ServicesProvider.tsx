@@ -1,0 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import type { Services } from '@/services/services';
+import { serverQueries } from '@/store/serverQueries';
+import { connectSession, watchSession } from '@/store/sessionWatch';
+import { ConnectionContext } from '@/store/useServices';
+
+type ServicesProviderProps = { services: Services; children: ReactNode };
+
+export function ServicesProvider({ services, children }: ServicesProviderProps) {
+  const [connection] = useState(() => connectSession(services));
+  useEffect(() => watchSession(connection), [connection]);
+  return (
+    <ConnectionContext value={connection}>
+      <QueryClientProvider client={serverQueries}>{children}</QueryClientProvider>
+    </ConnectionContext>
+  );
+}

@@ -1,0 +1,15 @@
+import type { IconName } from '@/ui/Icon';
+
+export type Tab = { name: string; label: string; icon: IconName; selectedIcon: IconName };
+
+export const TABS: readonly Tab[] = [
+  { name: 'index', label: 'Logbook', icon: 'book-outline', selectedIcon: 'book' },
+  {
+    name: 'readiness',
+    label: 'Readiness',
+    icon: 'shield-checkmark-outline',
+    selectedIcon: 'shield-checkmark',
+  },
+  { name: 'reports', label: 'Reports', icon: 'bar-chart-outline', selectedIcon: 'bar-chart' },
+  { name: 'profile', label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
+];
