@@ -4,7 +4,7 @@ import { expectAccessible } from './support/accessibility';
 import { answer, button, daysFromToday, openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
 import { logFlight } from './support/flights';
-import { liveOn, ruleRow } from './support/readiness';
+import { liveOn, requirementRow } from './support/readiness';
 
 const GREEN = 'rgb(11, 122, 75)';
 const AMBER = 'rgb(138, 90, 0)';
@@ -26,7 +26,7 @@ test('check 7: a 60-day currency last flown 40 days ago is amber with 20 days le
   await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-40))]));
   await button(page, 'Status: 1 due soon').click();
 
-  await expect(ruleRow(page, 'UH-60M currency').getByText('20 days left')).toHaveCSS(
+  await expect(requirementRow(page, 'UH-60M currency').getByText('20 days left')).toHaveCSS(
     'color',
     AMBER,
   );
@@ -45,7 +45,7 @@ test('check 8: 9 of 12 hours shows 75%, and turns red once the period has ended'
     'readiness',
   );
 
-  const row = ruleRow(page, 'Total hours');
+  const row = requirementRow(page, 'Total hours');
   await expect(row.getByText('9.0 of 12.0 · 75%')).toBeVisible();
   await expect(row).toContainText('Due soon');
   await expect(row).toContainText('3.0 h to go · behind pace');
@@ -62,7 +62,7 @@ test('logging a flight turns an aircraft’s currency from red to green, and del
   stack,
 }) => {
   await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-66))]), 'readiness');
-  const row = ruleRow(page, 'UH-60M currency');
+  const row = requirementRow(page, 'UH-60M currency');
   await expect(row.getByText('6 days over')).toHaveCSS('color', RED);
 
   await openTab(page, 'Logbook');
@@ -83,7 +83,7 @@ test('logging a flight turns an aircraft’s currency from red to green, and del
   );
 });
 
-test('the detail gives the rule, the last time it was done and why a flight did not count', async ({
+test('the detail gives the requirement, the last time it was done and why a flight did not count', async ({
   page,
   stack,
 }) => {
@@ -110,7 +110,7 @@ test('another day is marked as not today, on the dashboard and in the detail', a
   stack,
 }) => {
   await openApp(page, await pilotWith(stack, [currency], [flown(daysFromToday(-1))]), 'readiness');
-  const row = ruleRow(page, 'UH-60M currency');
+  const row = requirementRow(page, 'UH-60M currency');
   const banner = page.getByRole('status').filter({ hasText: 'Not today' });
 
   await button(page, 'Check another day').click();
@@ -162,19 +162,22 @@ test.describe('in a wide, dark window', () => {
       const headings = page.getByRole('heading', { name: /^(Currency|Training and)/ });
       await expect(headings).toHaveText(sections);
 
-      await ruleRow(page, 'Flight physical').press('Enter');
+      await requirementRow(page, 'Flight physical').press('Enter');
       await expect(button(page, 'Mark done')).toBeVisible();
       await expect(headings).toHaveText(sections);
       await expectAccessible(page);
 
       await page.keyboard.press('Escape');
       await expect(button(page, 'Mark done')).toBeHidden();
-      await expect(ruleRow(page, 'Flight physical')).toBeFocused();
+      await expect(requirementRow(page, 'Flight physical')).toBeFocused();
     });
   }
 });
 
-test('the address of a rule that is gone leads back to Readiness', async ({ page, stack }) => {
+test('the address of a requirement that is gone leads back to Readiness', async ({
+  page,
+  stack,
+}) => {
   await openApp(page, await pilotWith(stack, [], []), `requirement/${currency.id}`);
   await expect(page.getByText('Requirement not found')).toBeVisible();
   await expectAccessible(page);
@@ -192,5 +195,5 @@ test('a window that crosses the change to summer time keeps its last day', async
   await liveOn(page, '2026-01-20');
   await openApp(page, await pilotWith(stack, [currency], [flown('2026-01-10')]), 'readiness');
 
-  await expect(ruleRow(page, 'UH-60M currency')).toContainText('Good through 11 Mar');
+  await expect(requirementRow(page, 'UH-60M currency')).toContainText('Good through 11 Mar');
 });

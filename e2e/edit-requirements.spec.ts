@@ -3,7 +3,7 @@ import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/samp
 import { expectAccessible } from './support/accessibility';
 import { answer, button, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { liveOn, ruleRow } from './support/readiness';
+import { liveOn, requirementRow } from './support/readiness';
 
 const hawk = anAircraft();
 const medevac = anAircraft({ designation: 'HH-60M' });
@@ -54,11 +54,11 @@ test('a template is edited with its status shown live, and reaches the server', 
   await expectAccessible(page);
 
   await button(page, 'Save currency').click();
-  await expect(ruleRow(page, 'UH-60M/HH-60M NVG currency')).toContainText('52 days left');
-  const storedRules = async () =>
+  await expect(requirementRow(page, 'UH-60M/HH-60M NVG currency')).toContainText('52 days left');
+  const storedRequirements = async () =>
     (await pilot.api.sync.pull({})).changes.filter(({ kind }) => kind === 'requirement');
   await expect
-    .poll(storedRules)
+    .poll(storedRequirements)
     .toMatchObject([{ record: { minTenths: 10, accumulate: true, createdOn: '2026-04-10' } }]);
 });
 
@@ -98,10 +98,13 @@ test('bad input gets a message at its field, and what was typed is kept', async 
   await expectAccessible(page);
   await page.getByLabel('Due date').fill('2026-04-10');
   await button(page, 'Save item').click();
-  await expect(ruleRow(page, 'Dunker')).toContainText('Last day');
+  await expect(requirementRow(page, 'Dunker')).toContainText('Last day');
 });
 
-test('a task rule makes its tag in place and takes the tag’s name', async ({ page, stack }) => {
+test('a task requirement makes its tag in place and takes the tag’s name', async ({
+  page,
+  stack,
+}) => {
   await openReadiness(page, stack);
   await startFrom(page, 'Hoist');
   await page.getByRole('button', { name: /^What counts/ }).click();
@@ -114,7 +117,7 @@ test('a task rule makes its tag in place and takes the tag’s name', async ({ p
   await page.keyboard.press('Enter');
   await expect(field(page, 'Name')).toHaveValue('Sling load');
   await button(page, 'Save currency').click();
-  await expect(ruleRow(page, 'Sling load')).toContainText('No qualifying flight');
+  await expect(requirementRow(page, 'Sling load')).toContainText('No qualifying flight');
 });
 
 test('a missed period outlasts an edit of the hours, and ends when it is settled', async ({
@@ -123,7 +126,7 @@ test('a missed period outlasts an edit of the hours, and ends when it is settled
 }) => {
   await openReadiness(page, stack, [minimum]);
   const missed = page.getByRole('group', { name: 'Missed period', exact: true });
-  await ruleRow(page, 'Total hours').click();
+  await requirementRow(page, 'Total hours').click();
   await button(page, 'Edit').click();
   await field(page, 'Hours required').fill('8');
   await button(page, 'Save minimum').click();
@@ -149,8 +152,8 @@ test('a missed period outlasts an edit of the hours, and ends when it is settled
 
 test('a repeating item is marked done, and then deleted', async ({ page, stack }) => {
   await openReadiness(page, stack, [aRequirement({ kind: 'readiness_item', repeatMonths: 12 })]);
-  await expect(ruleRow(page, 'Flight physical')).toContainText('10 days over');
-  await ruleRow(page, 'Flight physical').click();
+  await expect(requirementRow(page, 'Flight physical')).toContainText('10 days over');
+  await requirementRow(page, 'Flight physical').click();
   await button(page, 'Mark done').click();
   await expect(page.getByLabel('Next due')).toHaveValue('2027-03-31');
   await expectAccessible(page);

@@ -18,7 +18,7 @@ test.beforeEach(async ({ page, stack }) => {
   await openApp(page, await stack.createPilot({ logbook }));
 });
 
-test('a task hides the tabs from the keyboard, and Escape gives the focus back', async ({
+test('a screen hides the tabs from the keyboard, and Escape gives the focus back', async ({
   page,
 }) => {
   await flightRow(page, '20 Mar').press('Enter');

@@ -24,7 +24,10 @@ const logbook = aLogbook({
 const row = (page, group, name) =>
   page.getByRole('group', { name: group, exact: true }).getByRole('button', { name });
 
-test('an aircraft is renamed, archived with its rule, and restored', async ({ page, stack }) => {
+test('an aircraft is renamed, archived with its requirement, and restored', async ({
+  page,
+  stack,
+}) => {
   const pilot = await stack.createPilot({ logbook });
   await openApp(page, pilot, 'profile');
   await row(page, 'Records', 'Aircraft & Tags').click();

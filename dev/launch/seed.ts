@@ -1,7 +1,7 @@
 import { localDay } from '@rotorbook/domain';
 import {
   findHolder,
-  findHoldings,
+  findGrantAndSubscription,
   grantLifetime,
 } from '@rotorbook/server/modules/billing/entitlement.queries';
 
@@ -14,7 +14,7 @@ import { startStack, type Stack } from '../stack';
 export async function restockStore({ context: { db }, store }: StackWithDesk): Promise<void> {
   for (const { email, restorable } of TEST_LOGINS) if (restorable) store.record(email);
   for (const user of await db('users').select('id', 'email')) {
-    const { subscription } = await findHoldings(db, user);
+    const { subscription } = await findGrantAndSubscription(db, user);
     if (!subscription) continue;
     const { kind, currentPeriodEnd } = subscription;
     if (kind !== 'lifetime' && currentPeriodEnd)

@@ -138,7 +138,7 @@ describe.each(Object.keys(backends))('%s', (name) => {
     expect((await pullAll(api)).live('flight')).toMatchObject([{ notes: 'last' }]);
   });
 
-  it('merges namesakes, and points their flights and rules to the one that stays', async () => {
+  it('merges namesakes, and points their flights and requirements to the one that stays', async () => {
     const api = await newPilot();
     const [aircraft, tag] = [anAircraft({ designation: 'uh60m' }), aTag({ name: 'HOIST' })];
     await push(api, [

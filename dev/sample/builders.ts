@@ -44,20 +44,20 @@ export function aFlight(fields: FlightSketch = {}): Flight {
   });
 }
 
-const typicalRules = {
+const typicalRequirements = {
   currency: { name: 'Aircraft currency', category: 'total', windowDays: 60 },
   semiannual_min: { name: 'Total hours', category: 'total', minTenths: 120 },
   readiness_item: { name: 'Flight physical', dueDate: '2026-03-31' },
 };
 
-/** A typical rule of its kind; a 60-day currency when no kind is given. */
+/** A typical requirement of its kind; a 60-day currency when no kind is given. */
 export function aRequirement(fields: Partial<Requirement> = {}): Requirement {
   const { kind = 'currency' } = fields;
   return requirementSchema.parse({
     ...stamp(),
     kind,
     createdOn: '2020-01-01',
-    ...typicalRules[kind],
+    ...typicalRequirements[kind],
     ...fields,
   });
 }

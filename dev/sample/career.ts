@@ -10,7 +10,7 @@ import {
 import { TAG_COLORS } from '@rotorbook/theme';
 
 import { aLogbook, anAircraft, aRequirement, aTag } from './builders';
-import { careerRules } from './careerRules';
+import { careerRequirements } from './careerRequirements';
 import { seededRandom, type Random } from './random';
 import { aircraftSortie, SAMPLE_TAG_NAMES, simulatorPeriod } from './sorties';
 
@@ -102,8 +102,8 @@ export function generateCareer({ seed, flights: count, today }: CareerOptions): 
     aircraft: [primary, secondary, simulator, trainer],
     tags,
     flights,
-    requirements: careerRules({ today, primary, secondary, hoistTagId }).map((rule) =>
-      aRequirement({ id: random.uuid(), createdOn: shiftMonths(today, -24), ...rule }),
+    requirements: careerRequirements({ today, primary, secondary, hoistTagId }).map((requirement) =>
+      aRequirement({ id: random.uuid(), createdOn: shiftMonths(today, -24), ...requirement }),
     ),
   });
 }

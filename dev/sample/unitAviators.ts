@@ -43,7 +43,7 @@ function taskList(
     ({ kind: 'readiness_item', name, dueDate, repeatMonths: 12 }) as const;
   const monthsOff = (months: number) => monthEnd(shiftMonths(today, months));
 
-  const rules: Partial<Requirement>[] = [
+  const requirements: Partial<Requirement>[] = [
     { ...primary },
     { ...primary, name: 'NVG currency', category: 'nvg', minTenths: 10 },
     { kind: 'semiannual_min', name: 'Aircraft hours', category: 'aircraft', minTenths: 480 },
@@ -54,10 +54,10 @@ function taskList(
     ),
     yearly('Standardization evaluation', monthsOff(2 + (seed % 5))),
   ];
-  if (story === 'second_aircraft_lapsed') rules.push({ ...second });
+  if (story === 'second_aircraft_lapsed') requirements.push({ ...second });
   if (model === 'HH-60M')
-    rules.push({ name: 'Hoist', category: 'tag', tagId: tags[0]?.id, windowDays: 90 });
-  return rules.map(aRequirement);
+    requirements.push({ name: 'Hoist', category: 'tag', tagId: tags[0]?.id, windowDays: 90 });
+  return requirements.map(aRequirement);
 }
 
 /** A career that is bent to tell the sketch's story, whatever day it is. */

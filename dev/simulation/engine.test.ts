@@ -8,9 +8,9 @@ import { memoryDevice } from './memoryDevice';
 
 const hawk = anAircraft();
 const hoist = aTag();
-const rule = aRequirement({ category: 'tag', tagId: hoist.id });
+const requirement = aRequirement({ category: 'tag', tagId: hoist.id });
 const flight = aFlight({ aircraftId: hawk.id, tagIds: [hoist.id] });
-const logbook = { aircraft: [hawk], tags: [hoist], requirements: [rule], flights: [flight] };
+const logbook = { aircraft: [hawk], tags: [hoist], requirements: [requirement], flights: [flight] };
 
 const editFlight = (fields) => [{ kind: 'flight', fields: { ...flight, ...fields } }];
 const newFlights = (length) =>
@@ -132,10 +132,14 @@ it('keeps numbering its edits upward across a restart, while a refused one stays
   expect(await flightsOf(pilot)).toMatchObject([{ notes: 'three' }]);
 });
 
-it('takes a deleted tag off its flights at once, and leaves it on its rule', async () => {
+it('takes a deleted tag off its flights at once, and leaves it on its requirement', async () => {
   const { app } = await onWire();
   await app.save([{ kind: 'tag', fields: hoist, deleted: true }]);
-  expect(app.logbook).toMatchObject({ tags: [], flights: [{ tagIds: [] }], requirements: [rule] });
+  expect(app.logbook).toMatchObject({
+    tags: [],
+    flights: [{ tagIds: [] }],
+    requirements: [requirement],
+  });
   expect(app.state.pending).toBe(1);
 });
 

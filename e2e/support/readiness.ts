@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Day } from '@rotorbook/domain';
 
 /** A dashboard row, by its title. Its name goes on to give the status and what to do. */
-export const ruleRow = (page: Page, title: string) =>
+export const requirementRow = (page: Page, title: string) =>
   page.getByRole('button', { name: new RegExp(`^${title}: `) });
 
 /** Sets the device's clock to noon of `day`, from where it runs on. */

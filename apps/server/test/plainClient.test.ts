@@ -60,13 +60,13 @@ it('refuses a malformed change alone, in its place', async () => {
 });
 
 it('takes null for a field that has a default', async () => {
-  const rule = aRequirement();
+  const requirement = aRequirement();
   await send([
     edit('flight', flight, { tailNumber: null, notes: null, tagIds: null, deleted: null }),
-    edit('requirement', rule, { span: null, warnDays: null }),
+    edit('requirement', requirement, { span: null, warnDays: null }),
   ]);
   expect(await stored(flight)).toMatchObject({ tailNumber: '', notes: '', deleted: false });
-  expect(await stored(rule)).toMatchObject({ span: 'half_year', warnDays: 30 });
+  expect(await stored(requirement)).toMatchObject({ span: 'half_year', warnDays: 30 });
 });
 
 it('keeps a flight deleted when a bare delete comes before its earlier creation', async () => {
@@ -78,13 +78,13 @@ it('keeps a flight deleted when a bare delete comes before its earlier creation'
   expect((await pullAll(pilot.api)).live('flight')).toEqual([]);
 });
 
-it('dates a rule with no createdOn by the aviator’s day at its first write, for good', async () => {
-  const rule = { ...aRequirement(), createdOn: undefined };
+it('dates a requirement with no createdOn by the aviator’s day at its first write, for good', async () => {
+  const requirement = { ...aRequirement(), createdOn: undefined };
   await pilot.api.sync.pull({ timeZone: 'Asia/Seoul' });
-  await send([edit('requirement', rule)]);
+  await send([edit('requirement', requirement)]);
   time += 30 * DAY;
-  await send([edit('requirement', rule, { name: 'Renamed' })]);
-  expect(await stored(rule)).toMatchObject({ name: 'Renamed', createdOn: '2026-03-05' });
+  await send([edit('requirement', requirement, { name: 'Renamed' })]);
+  expect(await stored(requirement)).toMatchObject({ name: 'Renamed', createdOn: '2026-03-05' });
 });
 
 it('keeps a flight’s sortie, and knows a simulator, when they are left out', async () => {

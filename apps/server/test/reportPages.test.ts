@@ -150,7 +150,7 @@ describe('a readiness report', () => {
     ],
   };
 
-  it('gives each item its rule, status in words, last done and expiry', async () => {
+  it('gives each item its requirement, status in words, last done and expiry', async () => {
     const [page] = await print('readiness', logbook);
     expect(page).toEqual(
       expect.arrayContaining([

@@ -124,7 +124,7 @@ describe('push and pull', () => {
     expect((await device.pullPage(api)).changes).toEqual([]);
   });
 
-  it('moves stored flights and rules to the survivor when a rename makes a twin', async () => {
+  it('moves stored flights and requirements to the survivor when a rename makes a twin', async () => {
     const [typo, hoist, winch] = [
       anAircraft({ designation: 'UH-60' }),
       aTag(),

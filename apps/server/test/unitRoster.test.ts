@@ -5,7 +5,7 @@ import {
   assessLogbook,
   recentFlying,
   sumOfTenths,
-  RULE_CATEGORIES,
+  REQUIREMENT_CATEGORIES,
   shareReadiness,
   shiftDays,
 } from '@rotorbook/domain';
@@ -47,10 +47,10 @@ const anyFlight = fc.record({
     ),
 });
 
-const anyRule = fc.record({
+const anyRequirement = fc.record({
   kind: fc.constantFrom('currency', 'currency', 'semiannual_min'),
   aircraftIds: fc.subarray(ids(fleet)),
-  category: fc.constantFrom('tag', 'tag', 'total', ...RULE_CATEGORIES),
+  category: fc.constantFrom('tag', 'tag', 'total', ...REQUIREMENT_CATEGORIES),
   tagId: fc.constantFrom(...ids(tags)),
   minTenths: fc.constantFrom(1, 10, 39, 60, 200),
   windowDays: fc.constantFrom(10, 60, 365, 900),
@@ -70,15 +70,15 @@ const anyLogbook = fc
   .record({
     profile: fc.record({ birthMonth: fc.option(fc.integer({ min: 1, max: 12 })) }),
     flights: fc.oneof(fc.array(anyFlight), fc.array(anyFlight, { minLength: 40, maxLength: 120 })),
-    rules: fc.array(anyRule, { maxLength: 12 }),
+    requirements: fc.array(anyRequirement, { maxLength: 12 }),
   })
-  .map(({ profile, flights, rules }) =>
+  .map(({ profile, flights, requirements }) =>
     aLogbook({
       profile,
       aircraft: fleet,
       tags,
       flights: flights.map(aFlight),
-      requirements: [...rules, ...CAPPED_MINIMUMS].map(aRequirement),
+      requirements: [...requirements, ...CAPPED_MINIMUMS].map(aRequirement),
     }),
   );
 

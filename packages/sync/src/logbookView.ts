@@ -14,7 +14,7 @@ import {
 
 import { keepIfSame, lastByRecord, mergeRecords, recordKey } from './recordLists';
 
-/** The logbook that screens show. Aircraft, tags and rules are in order of name. */
+/** The logbook that screens show. Aircraft, tags and requirements are in order of name. */
 export type LogbookView = Logbook & {
   aircraftById: ReadonlyMap<string, Aircraft>;
   tagsById: ReadonlyMap<string, Tag>;

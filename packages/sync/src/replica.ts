@@ -4,7 +4,7 @@ import { baseOf, lostByServer } from './edits';
 import { lastByRecord, mergeRecords, recordKey } from './recordLists';
 import { cutToFit } from './storage/cachePages';
 import { createOutbox, type QueuedChange } from './storage/outbox';
-import { createRecordCache, type Bookmark } from './storage/recordCache';
+import { createRecordCache, type SyncPosition } from './storage/recordCache';
 import { foldersOf, StorageFailure } from './storage/storedFormat';
 import type { EngineOptions } from './sync.types';
 
@@ -66,11 +66,11 @@ export function createReplica(options: EngineOptions, onChange: () => void) {
 
     dropUnreadable: () => write(outbox.dropUnreadable),
 
-    advanceCopy: (news: readonly SyncedRecord[], bookmark: Bookmark) =>
+    advanceCopy: (news: readonly SyncedRecord[], bookmark: SyncPosition) =>
       write(() => cache.write({ ...bookmark, records: mergeRecords(cache.copy().records, news) })),
 
     /** Takes a whole new copy, after queueing whatever the old one held that it lacks. */
-    replaceCopy: (pulled: readonly SyncedRecord[], bookmark: Bookmark) =>
+    replaceCopy: (pulled: readonly SyncedRecord[], bookmark: SyncPosition) =>
       write(async () => {
         const queued = lastByRecord(outbox.changes());
         const offers = lostByServer(cache.copy().records, pulled)

@@ -2,7 +2,7 @@ import { constructOutline } from 'ionicons/icons';
 import { Component, type ReactNode } from 'react';
 
 import { Button } from '@/ui/Button';
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 type Props = { children: ReactNode };
 
@@ -17,7 +17,7 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
   override render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Placard
+      <EmptyView
         icon={constructOutline}
         title="This could not be shown"
         line="Check your connection and reload the page."

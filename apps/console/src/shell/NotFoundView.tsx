@@ -2,7 +2,7 @@ import { compassOutline } from 'ionicons/icons';
 import { useNavigate } from 'react-router';
 
 import { Button } from '@/ui/Button';
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 import { Page } from './Page';
 
@@ -10,7 +10,7 @@ export function NotFoundView() {
   const navigate = useNavigate();
   return (
     <Page title="Not found">
-      <Placard
+      <EmptyView
         icon={compassOutline}
         title="There is nothing here"
         line="The address may be mistyped, or belong to a unit that you do not manage."

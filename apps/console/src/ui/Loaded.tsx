@@ -4,8 +4,8 @@ import { cloudOfflineOutline, eyeOffOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 
 import { Button } from './Button';
+import { EmptyView } from './EmptyView';
 import { Notice } from './Notice';
-import { Placard } from './Placard';
 import { Skeleton } from './Skeleton';
 
 type Props<Data> = { query: UseQueryResult<Data>; children: (data: Data) => ReactNode };
@@ -15,7 +15,7 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
   const { data, error } = query;
   // What was loaded before a refusal must go: the aviator may have left, or the manager been removed.
   if (failedWith(error, 'refused')) {
-    return <Placard icon={eyeOffOutline} title="Not available" line={error.message} />;
+    return <EmptyView icon={eyeOffOutline} title="Not available" line={error.message} />;
   }
 
   const retry = (variant: 'primary' | 'quiet') => (
@@ -27,7 +27,7 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
     if (!error) return <Skeleton />;
     return (
       <div role="alert">
-        <Placard
+        <EmptyView
           icon={cloudOfflineOutline}
           title="This could not be loaded"
           line={error.message}

@@ -1,10 +1,10 @@
 import { CatalogLists } from '@/features/catalog';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 
 export default function AircraftAndTagsRoute() {
   return (
-    <TaskScreen title="Aircraft & Tags" leave="back">
+    <StackScreen title="Aircraft & Tags" leave="back">
       <CatalogLists />
-    </TaskScreen>
+    </StackScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { ProfileForm } from '@/features/profile';
-import { OnceComplete } from '@/shell/OnceComplete';
+import { WhenLogbookLoaded } from '@/shell/WhenLogbookLoaded';
 
 export default function EditProfileRoute() {
   return (
-    <OnceComplete title="Edit profile">
+    <WhenLogbookLoaded title="Edit profile">
       <ProfileForm />
-    </OnceComplete>
+    </WhenLogbookLoaded>
   );
 }

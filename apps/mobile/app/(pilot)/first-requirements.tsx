@@ -1,10 +1,10 @@
-import { StarterRulesForm } from '@/features/onboarding';
-import { OnceComplete } from '@/shell/OnceComplete';
+import { StarterRequirementsForm } from '@/features/onboarding';
+import { WhenLogbookLoaded } from '@/shell/WhenLogbookLoaded';
 
 export default function FirstRequirementsRoute() {
   return (
-    <OnceComplete title="Your requirements">
-      <StarterRulesForm />
-    </OnceComplete>
+    <WhenLogbookLoaded title="Your requirements">
+      <StarterRequirementsForm />
+    </WhenLogbookLoaded>
   );
 }

@@ -1,10 +1,10 @@
 import { LastDoneList } from '@/features/catalog';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 
 export default function LastDoneRoute() {
   return (
-    <TaskScreen title="Last done" leave="back">
+    <StackScreen title="Last done" leave="back">
       <LastDoneList />
-    </TaskScreen>
+    </StackScreen>
   );
 }

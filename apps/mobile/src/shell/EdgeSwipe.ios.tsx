@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { elevation, space } from '@/theme';
-import { glide } from '@/ui/motion';
+import { animateTo } from '@/ui/motion';
 
 import type { EdgeSwipeProps } from './EdgeSwipe';
 
@@ -24,7 +24,7 @@ export function EdgeSwipe({ enabled, onBack, children }: EdgeSwipeProps) {
     .onEnd(({ translationX, velocityX }, finished) => {
       if (finished && translationX + velocityX * COAST_SECONDS > BACK_FROM) onBack();
       // A screen with unsaved changes stays, to ask.
-      glide(translateX, 0).start();
+      animateTo(translateX, 0).start();
     });
   return (
     <GestureDetector gesture={swipe}>

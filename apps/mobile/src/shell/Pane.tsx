@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { outOfReach } from '@/ui/outOfReach';
+import { inertProps } from '@/ui/inertProps';
 
 import { useLayerFocus } from './layers/useLayerFocus';
 import { notePaneInUse, type PaneKind } from './paneRouter';
@@ -9,7 +9,7 @@ type PaneProps = ViewProps & { kind: PaneKind; onTop: boolean; covered: boolean 
 
 /** Holds one screen. A covered one stays laid out, so a long list keeps its place. */
 export function Pane({ kind, onTop, covered, style, ...rest }: PaneProps) {
-  const ref = useLayerFocus(onTop, kind === 'task' ? 'layer' : 'nowhere');
+  const ref = useLayerFocus(onTop, kind === 'stack' ? 'layer' : 'nowhere');
   const noteUse = () => {
     notePaneInUse(kind);
     return false;
@@ -17,7 +17,7 @@ export function Pane({ kind, onTop, covered, style, ...rest }: PaneProps) {
   return (
     <View
       ref={ref}
-      {...outOfReach(covered)}
+      {...inertProps(covered)}
       onFocus={noteUse}
       onStartShouldSetResponderCapture={noteUse}
       {...rest}

@@ -12,13 +12,13 @@ function PaneNavigator({ id, ...options }: PaneNavigatorProps) {
     id,
     ...options,
   });
-  const [tabs, ...tasks] = state.routes.map(({ key }) => ({
+  const [tabs, ...screens] = state.routes.map(({ key }) => ({
     key,
     screen: descriptors[key]?.render(),
   }));
   return (
     <NavigationContent>
-      <Panes tabs={tabs?.screen} tasks={tasks} />
+      <Panes tabs={tabs?.screen} screens={screens} />
     </NavigationContent>
   );
 }

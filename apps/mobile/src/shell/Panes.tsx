@@ -10,44 +10,44 @@ import { PaneWidthContext } from '@/ui/usePane';
 import { EdgeSwipe } from './EdgeSwipe';
 import { shieldLastTap } from './layers/lastTap';
 import { Pane } from './Pane';
-import { TaskOpenContext, usePaneLayout } from './usePaneLayout';
+import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
-type PanesProps = { tabs: ReactNode; tasks: { key: string; screen: ReactNode }[] };
+type PanesProps = { tabs: ReactNode; screens: { key: string; screen: ReactNode }[] };
 
 /**
  * Tasks cover the tabs on a phone and stand beside them in a wide window. The tree is the same
  * either way, so turning a tablet loses nothing that was typed.
  */
-export function Panes({ tabs, tasks }: PanesProps) {
+export function Panes({ tabs, screens }: PanesProps) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
-  const { wide, contentWidth, taskWidth } = usePaneLayout();
-  const topKey = tasks.at(-1)?.key;
-  const taskOpen = topKey !== undefined;
-  const yielded = wide && taskOpen ? taskWidth : 0;
+  const { wide, contentWidth, screenWidth } = usePaneLayout();
+  const topKey = screens.at(-1)?.key;
+  const screenOpen = topKey !== undefined;
+  const yielded = wide && screenOpen ? screenWidth : 0;
   useLayoutEffect(() => shieldLastTap(), [topKey]);
 
   return (
     <View style={[styles.panes, { marginLeft: left, marginRight: right }]}>
       <Pane
         kind="tabs"
-        onTop={!taskOpen}
-        covered={taskOpen && !wide}
+        onTop={!screenOpen}
+        covered={screenOpen && !wide}
         style={{ left: 0, right: yielded }}
       >
-        <TaskOpenContext value={taskOpen}>
+        <ScreenOpenContext value={screenOpen}>
           <PaneWidthContext value={contentWidth - yielded}>{tabs}</PaneWidthContext>
-        </TaskOpenContext>
+        </ScreenOpenContext>
       </Pane>
-      <PaneWidthContext value={taskWidth}>
-        {tasks.map(({ key, screen }) => (
+      <PaneWidthContext value={screenWidth}>
+        {screens.map(({ key, screen }) => (
           <Pane
             key={key}
-            kind="task"
+            kind="stack"
             role="main"
             onTop={key === topKey}
             covered={key !== topKey}
-            style={[styles.task, wide && styles.beside, { width: taskWidth }]}
+            style={[styles.stacked, wide && styles.beside, { width: screenWidth }]}
           >
             <EdgeSwipe enabled={!wide} onBack={router.back}>
               <View style={styles.page}>
@@ -63,7 +63,7 @@ export function Panes({ tabs, tasks }: PanesProps) {
 
 const useStyles = themed(({ colors }) => ({
   panes: { flex: 1, overflow: 'hidden' },
-  task: { right: 0 },
+  stacked: { right: 0 },
   beside: { borderLeftWidth: 1, borderColor: colors.hairline },
   page: { flex: 1, backgroundColor: colors.page },
   screen: { flex: 1 },

@@ -11,20 +11,20 @@ import { Text } from '@/ui/Text';
 import { TABS_ROUTE } from './paneRouter';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
-import { TaskOpenContext, usePaneLayout } from './usePaneLayout';
+import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
 /** A bar at the foot of a phone, a rail on a tablet and a sidebar on a desktop. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { wide, shape, railWidth } = usePaneLayout();
-  const taskOpen = useContext(TaskOpenContext);
+  const screenOpen = useContext(ScreenOpenContext);
   const { red, amber } = useReadiness().counts;
   const attention = { count: red + amber, status: red > 0 ? 'red' : 'amber' } as const;
 
   const open = (name: string) => {
     const route = state.routes.find((each) => each.name === name);
-    // By way of the stack, so that a task with unsaved changes can ask before it closes.
-    if (taskOpen) return navigation.navigate(TABS_ROUTE, { screen: name, params: route?.params });
+    // By way of the stack, so that a screen with unsaved changes can ask before it closes.
+    if (screenOpen) return navigation.navigate(TABS_ROUTE, { screen: name, params: route?.params });
     navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
     navigation.navigate(name, route?.params);
   };

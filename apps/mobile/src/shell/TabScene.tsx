@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { outOfReach } from '@/ui/outOfReach';
+import { inertProps } from '@/ui/inertProps';
 
 import { Banners } from './Banners';
 
@@ -18,7 +18,7 @@ export function TabScene({ banners, children }: TabSceneProps) {
   return (
     <View
       role="main"
-      {...outOfReach(!showing)}
+      {...inertProps(!showing)}
       style={[styles.scene, !showing && styles.behind, { paddingTop: top }]}
     >
       {showing && <Banners>{banners}</Banners>}

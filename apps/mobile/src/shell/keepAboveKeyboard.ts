@@ -1,4 +1,4 @@
-/** On a phone each task and sheet makes room for the keyboard by itself. */
+/** On a phone each screen and sheet makes room for the keyboard by itself. */
 export function keepAboveKeyboard(): () => void {
   return () => undefined;
 }

@@ -2,10 +2,10 @@ import { StackRouter } from 'expo-router';
 
 export const TABS_ROUTE = '(tabs)';
 
-export type PaneKind = 'tabs' | 'task';
+export type PaneKind = 'tabs' | 'stack';
 
 // An action does not say which screen sent it, so the panes report where the user is.
-let paneInUse: PaneKind = 'task';
+let paneInUse: PaneKind = 'stack';
 
 export function notePaneInUse(pane: PaneKind): void {
   paneInUse = pane;
@@ -18,8 +18,8 @@ function isSameScreen(a: Screen, b: Screen | undefined): boolean {
 }
 
 /**
- * A stack with one set of tabs at its foot. A task opened from the tabs takes the place of those
- * beside them, as a detail does beside its list. A task opened from a task goes on top of it.
+ * A stack with one set of tabs at its foot. A screen opened from the tabs takes the place of those
+ * beside them, as a detail does beside its list. A screen opened from a screen goes on top of it.
  */
 export const paneRouter: typeof StackRouter = (options) => {
   const stack = StackRouter(options);

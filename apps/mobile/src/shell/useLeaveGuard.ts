@@ -5,10 +5,10 @@ import { confirmDiscard, type Question } from '@/store/confirmStore';
 import { holdUnsavedForm } from '@/store/unsavedForms';
 
 import { useBrowserLeave } from './useBrowserLeave';
-import { useCloseTask } from './useCloseTask';
+import { useCloseScreen } from './useCloseScreen';
 
 /**
- * While `unsaved`, asks before this task screen is left by any way. Returns the way out that does
+ * While `unsaved`, asks before this screen is left by any way. Returns the way out that does
  * not ask, for after a save: it closes the screen, or runs `navigate` if given one.
  */
 export function useLeaveGuard(
@@ -16,7 +16,7 @@ export function useLeaveGuard(
   words?: Partial<Question>,
 ): (navigate?: () => void) => void {
   const navigation = useNavigation();
-  const close = useCloseTask();
+  const close = useCloseScreen();
   const released = useRef(false);
   const ask = useEffectEvent(() => confirmDiscard(words));
 

@@ -9,10 +9,10 @@ const TAB_BAR_WIDTHS = { bar: 0, rail: 84, sidebar: 220 };
 
 export type TabBarShape = keyof typeof TAB_BAR_WIDTHS;
 
-/** Whether a task screen covers the tabs or stands beside them. */
-export const TaskOpenContext = createContext(false);
+/** Whether a screen covers the tabs or stands beside them. */
+export const ScreenOpenContext = createContext(false);
 
-/** How the window is shared between the tab bar, the tab and an open task. */
+/** How the window is shared between the tab bar, the tab and an open screen. */
 export function usePaneLayout() {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
@@ -26,6 +26,6 @@ export function usePaneLayout() {
     shape,
     railWidth,
     contentWidth,
-    taskWidth: wide ? Math.ceil(contentWidth / 2) : contentWidth,
+    screenWidth: wide ? Math.ceil(contentWidth / 2) : contentWidth,
   };
 }

@@ -5,7 +5,7 @@ import { updateSession } from '@/services/storedSession';
 import { currentToken, setSession, useSession } from './sessionStore';
 import { afterUnsavedForms } from './unsavedForms';
 
-export function heardNow({ entitlement, serverTime }: AccessReport): KnownAccess {
+export function knownAccessOf({ entitlement, serverTime }: AccessReport): KnownAccess {
   const now = Date.now();
   return { entitlement, serverTime: Date.parse(serverTime), heardAt: now, latestSeen: now };
 }
@@ -39,7 +39,7 @@ export function checkAccess(ask: () => Promise<AccessReport>): Promise<boolean> 
   const check = lastCheck.then(async () => {
     const token = currentToken();
     if (!token) return false;
-    const heard = heardNow(await ask());
+    const heard = knownAccessOf(await ask());
     changeAccess(token, () => heard);
     return useSession.getState().gate === 'open';
   });

@@ -3,7 +3,7 @@ import type { Api } from '@rotorbook/client';
 import { clearDownloads } from '@/services/downloads';
 import { forgetSession, keepSession } from '@/services/storedSession';
 
-import { heardNow } from './accessActions';
+import { knownAccessOf } from './accessActions';
 import { clearLogbookCache, eraseLogbook } from './logbookSession';
 import { clearReminders } from './reminderStore';
 import { currentToken, setSession, useSession } from './sessionStore';
@@ -11,14 +11,14 @@ import { afterUnsavedForms } from './unsavedForms';
 
 export async function signIn(api: Api, email: string, code: string): Promise<void> {
   const { token, user, ...report } = await api.account.verifyCode(email, code);
-  const session = { token, user, access: heardNow(report) };
+  const session = { token, user, access: knownAccessOf(report) };
   // With storage full the pilot still gets in, and signs in again at the next start.
   await keepSession(session).catch(() => undefined);
   setSession(session);
 }
 
 /** The server no longer knows the session. The logbook stays stored, queue and all. */
-export function loseSession(): void {
+export function expireSession(): void {
   const { session } = useSession.getState();
   afterUnsavedForms(() => {
     if (!session || session.token !== currentToken()) return;

@@ -9,7 +9,7 @@ import { tokenVault } from '@/services/tokenVault';
 import { checkAccess, noteTimePassing } from './accessActions';
 import { closeLogbook, newestFlightsRead, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
-import { loseSession } from './sessionActions';
+import { expireSession } from './sessionActions';
 import { currentToken, setSession, useSession } from './sessionStore';
 
 const RECHECK_INTERVAL_MS = 5 * 60_000;
@@ -44,7 +44,7 @@ export function connectSession(services: Services): Connection {
   const connection: Connection = services.connect({
     getToken: currentToken,
     onFailure({ kind }) {
-      if (kind === 'signed_out') loseSession();
+      if (kind === 'signed_out') expireSession();
       if (kind === 'no_access') recheck(connection);
     },
   });

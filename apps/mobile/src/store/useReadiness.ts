@@ -13,7 +13,7 @@ function readinessOn(logbook: LogbookView, day: Day): Readiness {
   return readiness;
 }
 
-/** Every rule's status today, or on another day. All is grey until the logbook is complete. */
+/** Every requirement's status today, or on another day. All is grey until the logbook is complete. */
 export function useReadiness(otherDay?: Day): Readiness {
   const today = useToday();
   return useLogbook((logbook) => readinessOn(logbook, otherDay ?? today));

@@ -3,7 +3,7 @@ import { Animated, View } from 'react-native';
 
 import { corners, space, themed } from '@/theme';
 
-import { glide } from './motion';
+import { animateTo } from './motion';
 import { useReducedMotion } from './useReducedMotion';
 
 const PULSE_MS = 800;
@@ -24,7 +24,7 @@ export function Skeleton({ label = 'Loading', count = 1, height = 72 }: Skeleton
   useEffect(() => {
     if (still) return;
     const pulse = Animated.loop(
-      Animated.sequence([glide(opacity, 0.5, PULSE_MS), glide(opacity, 1, PULSE_MS)]),
+      Animated.sequence([animateTo(opacity, 0.5, PULSE_MS), animateTo(opacity, 1, PULSE_MS)]),
     );
     pulse.start();
     return () => pulse.stop();

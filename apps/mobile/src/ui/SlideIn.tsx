@@ -3,7 +3,7 @@ import { Animated, type ViewProps } from 'react-native';
 
 import { space } from '@/theme';
 
-import { glide } from './motion';
+import { animateTo } from './motion';
 import { useReducedMotion } from './useReducedMotion';
 
 /** Rises a little into place as it appears, unless the user has asked for less motion. */
@@ -13,7 +13,7 @@ export function SlideIn({ style, ...rest }: ViewProps) {
 
   useEffect(() => {
     if (!translateY) return;
-    glide(translateY, 0).start();
+    animateTo(translateY, 0).start();
     return () => translateY.stopAnimation();
   }, [translateY]);
 

@@ -3,8 +3,8 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { haptic } from '@/services/haptics';
 import { useTheme } from '@/theme';
 
+import { inertProps } from './inertProps';
 import { ListRow, type ListRowProps } from './ListRow';
-import { outOfReach } from './outOfReach';
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
   value: boolean;
@@ -28,7 +28,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       chevron={false}
       onPress={toggle}
       trailing={
-        <View {...outOfReach(true)} style={styles.picture}>
+        <View {...inertProps(true)} style={styles.picture}>
           <Switch
             {...thumb}
             value={value}

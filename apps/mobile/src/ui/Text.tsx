@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { fontFamily, themed, typeScale, type Tone } from '@/theme';
 
-import { unbroken } from './unbroken';
+import { noBreakHyphens } from './noBreakHyphens';
 
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof typeScale;
@@ -40,7 +40,7 @@ export function Text({
         style,
       ]}
     >
-      {unbroken(children)}
+      {noBreakHyphens(children)}
     </NativeText>
   );
 }

@@ -12,7 +12,7 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
 }
 
-/** The width that this screen has, which is less than the window's beside a rail or a task. */
+/** The width that this screen has, which is less than the window's beside a rail or a screen. */
 export function usePaneWidth(): number {
   const { width } = useWindowDimensions();
   return useContext(PaneWidthContext) ?? width;

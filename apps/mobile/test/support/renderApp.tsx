@@ -7,7 +7,7 @@ import { Dimensions } from 'react-native';
 
 import { keepSession } from '@/services/storedSession';
 import { ServicesProvider } from '@/shell/ServicesProvider';
-import { heardNow } from '@/store/accessActions';
+import { knownAccessOf } from '@/store/accessActions';
 import { useQuestion } from '@/store/confirmStore';
 import { serverQueries } from '@/store/serverQueries';
 import { dismissToast } from '@/store/toastStore';
@@ -54,7 +54,7 @@ export async function renderApp(options: AppOptions = {}) {
 
   if (signedIn) {
     const { user, ...report } = await pilot.api.account.read();
-    await keepSession({ token: pilot.token, user, access: heardNow(report) });
+    await keepSession({ token: pilot.token, user, access: knownAccessOf(report) });
   }
   Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
   const { getPathname } = await start(url);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-const must = (rule: string) => ({
-  error: ({ input }: { input?: unknown }) => (input === undefined ? 'is not set' : `must ${rule}`),
+const must = (requirement: string) => ({
+  error: ({ input }: { input?: unknown }) =>
+    input === undefined ? 'is not set' : `must ${requirement}`,
   abort: true,
 });
 

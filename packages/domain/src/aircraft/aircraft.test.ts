@@ -6,7 +6,7 @@ import {
   aircraftUsage,
   currencyTemplatesFor,
   isSimulatorModel,
-  rulesNeedingAircraft,
+  requirementsNeedingAircraft,
   standardModel,
   suggestModels,
 } from '.';
@@ -51,10 +51,10 @@ test('usage lists the last flown first', () => {
   ]);
 });
 
-test('a rule depends on an aircraft only when it has no other to fly', () => {
+test('a requirement depends on an aircraft only when it has no other to fly', () => {
   const scopes = [[hawk.id], [hawk.id, retired.id], [hawk.id, medevac.id], [retired.id], []];
   const requirements = scopes.map((aircraftIds) => aRequirement({ aircraftIds }));
-  expect(rulesNeedingAircraft({ aircraft, requirements }, hawk.id)).toEqual(
+  expect(requirementsNeedingAircraft({ aircraft, requirements }, hawk.id)).toEqual(
     requirements.slice(0, 2),
   );
 });

@@ -36,8 +36,8 @@ export function aircraftUsage(logbook: Pick<Logbook, 'aircraft' | 'flights'>): A
   );
 }
 
-/** The rules that would have no aircraft left to fly once this one is archived. */
-export function rulesNeedingAircraft(
+/** The requirements that would have no aircraft left to fly once this one is archived. */
+export function requirementsNeedingAircraft(
   { aircraft, requirements }: Pick<Logbook, 'aircraft' | 'requirements'>,
   aircraftId: string,
 ): Requirement[] {
@@ -58,7 +58,7 @@ export function currencyTemplatesFor(
   requirements: readonly Requirement[],
 ): TemplateId[] {
   const hasCurrency = requirements.some(
-    (rule) => rule.kind === 'currency' && rule.aircraftIds.includes(id),
+    (requirement) => requirement.kind === 'currency' && requirement.aircraftIds.includes(id),
   );
   if (simulator || hasCurrency) return [];
   const usual: TemplateId[] = ['aircraft_currency', 'nvg_currency'];

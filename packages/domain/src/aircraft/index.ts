@@ -8,7 +8,7 @@ export {
 export {
   aircraftUsage,
   currencyTemplatesFor,
-  rulesNeedingAircraft,
+  requirementsNeedingAircraft,
   type AircraftUsage,
 } from './aircraft.usage';
 export {

@@ -8,7 +8,7 @@ import type { BroughtForward, BroughtForwardFields } from './broughtForward.vali
  * One entry for each aircraft. Two offline devices can each make one, and adding them would double
  * a career, so the one saved last stands for both.
  */
-export function standingEntries(entries: readonly BroughtForward[]): BroughtForward[] {
+export function entriesInForce(entries: readonly BroughtForward[]): BroughtForward[] {
   const oldestFirst = [...entries].sort(
     (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt) || compareText(a.id, b.id),
   );

@@ -1,6 +1,6 @@
 import type { Day } from '../day/day.types';
 import { dateOrderOf } from './cells/date.reader';
-import { respelled } from './cells/spelling.service';
+import { normalizeEntries } from './cells/spelling.service';
 import { chooseCrew, crewNames, ownEntries } from './drafts/crew.service';
 import { draftsOf } from './drafts/drafts.service';
 import { modelFinder, type Model } from './drafts/fleet.service';
@@ -91,7 +91,12 @@ export function previewImport(
   const sources = opened.map(({ entries, workbook = false, ...source }, index) => {
     const shown = dateOrderOf(new Set(entries.map((entry) => entry.cells.date ?? '')));
     const order = orders.get(source.name) ?? shown ?? 'month_first';
-    const own = respelled(ownEntries(entries, chosenCrew), { order, today, loggedTails, workbook });
+    const own = normalizeEntries(ownEntries(entries, chosenCrew), {
+      order,
+      today,
+      loggedTails,
+      workbook,
+    });
 
     for (const row of rowsOf(draftsOf(own, { today: latestDay, modelOf, newId }), index, held)) {
       rows.push(row);

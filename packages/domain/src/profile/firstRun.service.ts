@@ -11,6 +11,6 @@ export function firstRunSteps({
   return {
     profile: profile.birthMonth !== null,
     aircraft: aircraft.length > 0,
-    requirements: requirements.some((rule) => rule.kind !== 'currency'),
+    requirements: requirements.some((requirement) => requirement.kind !== 'currency'),
   };
 }

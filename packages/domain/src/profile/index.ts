@@ -6,4 +6,4 @@ export {
   type ProfileFields,
   type ThemeChoice,
 } from './profile.validation';
-export { starterChoicesSchema, starterRules } from './starterRules.service';
+export { starterChoicesSchema, starterRequirements } from './starterRequirements.service';

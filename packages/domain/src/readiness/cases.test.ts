@@ -1,13 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { assessRequirement, blankRule, tenthsOf } from '..';
+import { assessRequirement, blankRequirement, tenthsOf } from '..';
 import { cases } from './cases/readiness.json';
 
 test.each(cases)('$name', ({ requirement, flights, today, birthMonth, expect: expected }) => {
-  const rule = { ...blankRule(requirement.kind), createdOn: '2025-10-01', ...requirement };
+  const requirement = {
+    ...blankRequirement(requirement.kind),
+    createdOn: '2025-10-01',
+    ...requirement,
+  };
   const logged = flights.map((each) => ({ tagIds: [], ...each, tenths: tenthsOf(each.tenths) }));
 
   for (const order of [logged, [...logged].reverse()]) {
-    expect(assessRequirement(rule, order, { today, birthMonth })).toMatchObject(expected);
+    expect(assessRequirement(requirement, order, { today, birthMonth })).toMatchObject(expected);
   }
 });

@@ -17,17 +17,17 @@ import { expiring, undated } from './status.service';
 type Qualification = { from: Day; doneOn: Day };
 
 type Search = (
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
   start: number,
 ) => Qualification | null;
 
-const inOneFlight: Search = (rule, flights, start) => {
-  const category = countedCategory(rule);
+const inOneFlight: Search = (requirement, flights, start) => {
+  const category = countedCategory(requirement);
   const sorties = new Map<string, { tenths: number; tagged: boolean }>();
   for (let at = start, flight = flights[at]; flight; flight = flights[++at]) {
-    let tagged = carriesTag(rule, flight);
-    if (!(tagged || flight.sortieId) || !coversAircraft(rule, flight)) continue;
+    let tagged = carriesTag(requirement, flight);
+    if (!(tagged || flight.sortieId) || !coversAircraft(requirement, flight)) continue;
     let tenths = categoryTenths(flight.tenths, category);
     if (!tenths) continue;
     if (flight.sortieId) {
@@ -36,22 +36,26 @@ const inOneFlight: Search = (rule, flights, start) => {
       tagged ||= rest?.tagged ?? false;
       sorties.set(flight.sortieId, { tenths, tagged });
     }
-    if (tagged && tenths >= (rule.minTenths ?? 0))
+    if (tagged && tenths >= (requirement.minTenths ?? 0))
       return { from: flight.date, doneOn: flight.date };
   }
   return null;
 };
 
-const acrossFlights: Search = (rule, flights, start) => {
+const acrossFlights: Search = (requirement, flights, start) => {
   const window: { date: Day; tenths: number }[] = [];
   let sum = 0;
   for (let at = start, flight = flights[at]; flight; flight = flights[++at]) {
-    const tenths = tenthsToward(rule, flight);
+    const tenths = tenthsToward(requirement, flight);
     if (!tenths) continue;
     window.push({ date: flight.date, tenths });
     sum += tenths;
-    for (let newest = window[0]; newest && sum >= (rule.minTenths ?? 0); newest = window[0]) {
-      if (daysBetween(flight.date, newest.date) <= (rule.windowDays ?? 0)) {
+    for (
+      let newest = window[0];
+      newest && sum >= (requirement.minTenths ?? 0);
+      newest = window[0]
+    ) {
+      if (daysBetween(flight.date, newest.date) <= (requirement.windowDays ?? 0)) {
         return { from: flight.date, doneOn: newest.date };
       }
       sum -= newest.tenths;
@@ -61,32 +65,39 @@ const acrossFlights: Search = (rule, flights, start) => {
   return null;
 };
 
-/** The latest time that the rule was satisfied, going back from the flight at `start`. */
-export const lastQualification: Search = (rule, flights, start) =>
-  (rule.accumulate ? acrossFlights : inOneFlight)(rule, flights, start);
+/** The latest time that the requirement was satisfied, going back from the flight at `start`. */
+export const lastQualification: Search = (requirement, flights, start) =>
+  (requirement.accumulate ? acrossFlights : inOneFlight)(requirement, flights, start);
 
 /** Accumulated hours that are inside the window and newer than `from` count toward the next. */
 function tenthsToRenew(
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
   today: Day,
   from: Day = '',
 ): number {
-  const minimum = rule.minTenths ?? 0;
-  if (!rule.accumulate) return minimum;
-  return flightsDuring(flights, { start: shiftDays(today, -(rule.windowDays ?? 0)), end: today })
+  const minimum = requirement.minTenths ?? 0;
+  if (!requirement.accumulate) return minimum;
+  return flightsDuring(flights, {
+    start: shiftDays(today, -(requirement.windowDays ?? 0)),
+    end: today,
+  })
     .filter((flight) => flight.date > from)
-    .reduce((needed, flight) => needed - tenthsToward(rule, flight), minimum);
+    .reduce((needed, flight) => needed - tenthsToward(requirement, flight), minimum);
 }
 
 export function assessCurrency(
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
   today: Day,
 ): Assessment {
-  const last = lastQualification(rule, flights, indexOnOrBefore(flights, today));
-  const neededTenths = tenthsToRenew(rule, flights, today, last?.from);
+  const last = lastQualification(requirement, flights, indexOnOrBefore(flights, today));
+  const neededTenths = tenthsToRenew(requirement, flights, today, last?.from);
   if (!last) return { ...undated('red', 'no_flight'), neededTenths };
-  const expiresOn = shiftDays(last.from, rule.windowDays ?? 0);
-  return { ...expiring(expiresOn, rule.warnDays, today), lastDoneOn: last.doneOn, neededTenths };
+  const expiresOn = shiftDays(last.from, requirement.windowDays ?? 0);
+  return {
+    ...expiring(expiresOn, requirement.warnDays, today),
+    lastDoneOn: last.doneOn,
+    neededTenths,
+  };
 }

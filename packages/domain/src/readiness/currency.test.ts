@@ -20,9 +20,10 @@ const flown = (days, fields) => aFlight({ date: ago(days), aircraftId: hawk.id, 
 const goggles = (days, nvg, fields) => flown(days, { tenths: { night: nvg, nvg }, ...fields });
 const logbookOf = (flights) =>
   aLogbook({ aircraft: [hawk, medevac, lima], tags: [hoist], flights });
-const assess = (rule, flights) => assessInLogbook(aRequirement(rule), logbookOf(flights), today);
+const assess = (requirement, flights) =>
+  assessInLogbook(aRequirement(requirement), logbookOf(flights), today);
 const nvgHour = { category: 'nvg', minTenths: 10 };
-const hoistRule = { category: 'tag', tagId: hoist.id };
+const hoistRequirement = { category: 'tag', tagId: hoist.id };
 
 test.each([
   [1, 'green', '59 days left', 'Good through 7 Mar'],
@@ -41,7 +42,7 @@ test.each([
 });
 
 test('with no qualifying flight it is red and says what to fly', () => {
-  expect(assess(hoistRule, [flown(1)])).toMatchObject({
+  expect(assess(hoistRequirement, [flown(1)])).toMatchObject({
     status: 'red',
     badge: 'No qualifying flight',
     advice: 'Fly Hoist to be current',
@@ -54,7 +55,7 @@ test('deleted flights and those after the day judged are ignored', () => {
   expect(assessment).toMatchObject({ status: 'red', daysLeft: -10 });
 });
 
-test('a rule covers any aircraft, one or several', () => {
+test('a requirement covers any aircraft, one or several', () => {
   const flights = [
     flown(9),
     flown(5, { aircraftId: medevac.id }),
@@ -78,11 +79,13 @@ test.each([
   [{ category: 'sim' }, 'green'],
   [{ category: 'total' }, 'red'],
   [{ category: 'total', countsSimulator: true }, 'green'],
-  [hoistRule, 'red'],
-  [{ ...hoistRule, countsSimulator: true }, 'green'],
+  [hoistRequirement, 'red'],
+  [{ ...hoistRequirement, countsSimulator: true }, 'green'],
   [{ category: 'aircraft', countsSimulator: true }, 'red'],
-])('a simulator flight leaves %j %s', (rule, status) => {
-  expect(assess(rule, [flown(1, { tenths: { sim: 20 }, tagIds: [hoist.id] })]).status).toBe(status);
+])('a simulator flight leaves %j %s', (requirement, status) => {
+  expect(assess(requirement, [flown(1, { tenths: { sim: 20 }, tagIds: [hoist.id] })]).status).toBe(
+    status,
+  );
 });
 
 describe('entries that share a sortie', () => {
@@ -97,7 +100,7 @@ describe('entries that share a sortie', () => {
 
   test('share a tag', () => {
     const flights = [flown(1, { sortieId, tagIds: [hoist.id] }), flown(1, { sortieId })];
-    expect(assess({ ...hoistRule, minTenths: 30 }, flights).status).toBe('green');
+    expect(assess({ ...hoistRequirement, minTenths: 30 }, flights).status).toBe('green');
   });
 
   test('do not carry old hours forward when one is moved to a later day', () => {
@@ -107,10 +110,10 @@ describe('entries that share a sortie', () => {
 });
 
 describe('accumulated hours', () => {
-  const rule = { ...nvgHour, accumulate: true };
+  const requirement = { ...nvgHour, accumulate: true };
 
   test('run from the flight that completes the minimum, and the newer ones count again', () => {
-    expect(assess(rule, [goggles(55, 20), goggles(40, 7), goggles(3, 3)])).toMatchObject({
+    expect(assess(requirement, [goggles(55, 20), goggles(40, 7), goggles(3, 3)])).toMatchObject({
       daysLeft: 20,
       lastDoneOn: ago(3),
       advice: 'Fly 0.7 h NVG by 27 Jan',
@@ -118,8 +121,8 @@ describe('accumulated hours', () => {
   });
 
   test('add up across the window and no further', () => {
-    expect(assess(rule, [goggles(60, 7), goggles(0, 3)]).badge).toBe('Last day');
-    expect(assess(rule, [goggles(61, 7), goggles(0, 3)])).toMatchObject({
+    expect(assess(requirement, [goggles(60, 7), goggles(0, 3)]).badge).toBe('Last day');
+    expect(assess(requirement, [goggles(61, 7), goggles(0, 3)])).toMatchObject({
       standing: 'no_flight',
       neededTenths: 7,
     });
@@ -127,8 +130,8 @@ describe('accumulated hours', () => {
 });
 
 describe('the most recent lapse', () => {
-  const lapseOf = (rule, flights) =>
-    lastLapse(aRequirement(rule), logbookOf(flights).flights, today);
+  const lapseOf = (requirement, flights) =>
+    lastLapse(aRequirement(requirement), logbookOf(flights).flights, today);
   const flownOn = (...days) => days.map((each) => flown(each));
 
   test('is named after a flight has restored the colour', () => {
@@ -156,7 +159,11 @@ describe('the most recent lapse', () => {
 describe('the evidence', () => {
   function reasons(fields, flights) {
     const item = assess({ aircraftIds: [hawk.id], ...fields }, flights);
-    const evidence = evidenceDuring(evidenceRange(item, today), item.rule, logbookOf(flights));
+    const evidence = evidenceDuring(
+      evidenceRange(item, today),
+      item.requirement,
+      logbookOf(flights),
+    );
     return evidence.map(({ missedBy }) => missedBy);
   }
 
@@ -172,7 +179,7 @@ describe('the evidence', () => {
     ]);
   });
 
-  test('names a simulator that the rule does not cover', () => {
+  test('names a simulator that the requirement does not cover', () => {
     const flights = [flown(2, { aircraftId: lima.id, tenths: { sim: 20 } })];
     expect(reasons({ countsSimulator: true }, flights)).toEqual(['In the UH-60L']);
   });

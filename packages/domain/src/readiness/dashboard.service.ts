@@ -3,10 +3,15 @@ import { daysBetween, shiftDays } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
 import type { Logbook } from '../record/record.types';
-import { ruleDesignations } from '../requirement/requirement.format';
+import { requirementDesignations } from '../requirement/requirement.format';
 import { countsAnyFlying } from '../requirement/requirement.service';
 import { compareText } from '../text/text.service';
-import type { AssessedRule, Readiness, StatusFlight, StatusLogbook } from './readiness.types';
+import type {
+  AssessedRequirement,
+  Readiness,
+  StatusFlight,
+  StatusLogbook,
+} from './readiness.types';
 import { coversAircraft, flightsDuring } from './scope.service';
 
 export type CurrencyGroup = {
@@ -14,7 +19,7 @@ export type CurrencyGroup = {
   title: string;
   aircraftIds: string[];
   lastFlownOn: Day | null;
-  items: AssessedRule[];
+  items: AssessedRequirement[];
 };
 
 const ANY_AIRCRAFT = '';
@@ -32,19 +37,20 @@ function lastFlown(flights: readonly StatusFlight[], aircraftIds: string[], day:
 }
 
 /**
- * Currency by aircraft, most urgent first. A rule shows under each aircraft that it covers, so
- * that none looks better than it is, and aircraft with just the same rules share a group.
+ * Currency by aircraft, most urgent first. A requirement shows under each aircraft that it covers, so
+ * that none looks better than it is, and aircraft with just the same requirements share a group.
  */
 export function currencyByAircraft(readiness: Readiness, logbook: StatusLogbook): CurrencyGroup[] {
-  const itemsOf = new Map<string, AssessedRule[]>();
-  for (const item of readiness.items.filter(({ rule }) => rule.kind === 'currency')) {
-    const ids = item.rule.aircraftIds.length > 0 ? item.rule.aircraftIds : [ANY_AIRCRAFT];
+  const itemsOf = new Map<string, AssessedRequirement[]>();
+  for (const item of readiness.items.filter(({ requirement }) => requirement.kind === 'currency')) {
+    const ids =
+      item.requirement.aircraftIds.length > 0 ? item.requirement.aircraftIds : [ANY_AIRCRAFT];
     for (const id of ids) itemsOf.set(id, [...(itemsOf.get(id) ?? []), item]);
   }
 
   const alike = new Map<string, Pick<CurrencyGroup, 'aircraftIds' | 'items'>>();
   for (const [id, items] of itemsOf) {
-    const key = items.map(({ rule }) => rule.id).join();
+    const key = items.map(({ requirement }) => requirement.id).join();
     const group = alike.get(key) ?? { aircraftIds: [], items };
     if (id !== ANY_AIRCRAFT) group.aircraftIds.push(id);
     alike.set(key, group);
@@ -52,16 +58,18 @@ export function currencyByAircraft(readiness: Readiness, logbook: StatusLogbook)
 
   return [...alike.values()].map((group) => ({
     ...group,
-    title: ruleDesignations(group, logbook).join(' / ') || 'Any aircraft',
+    title: requirementDesignations(group, logbook).join(' / ') || 'Any aircraft',
     lastFlownOn: lastFlown(logbook.flights, group.aircraftIds, readiness.day),
   }));
 }
 
-/** Aircraft in use that no currency rule watches, such as those that an import has made. */
+/** Aircraft in use that no currency requirement watches, such as those that an import has made. */
 export function untrackedAircraft(logbook: Pick<Logbook, 'aircraft' | 'requirements'>): Aircraft[] {
-  const rules = logbook.requirements.filter((rule) => rule.kind === 'currency');
+  const requirements = logbook.requirements.filter(
+    (requirement) => requirement.kind === 'currency',
+  );
   const isTracked = (id: string) =>
-    rules.some(({ aircraftIds, category }) =>
+    requirements.some(({ aircraftIds, category }) =>
       aircraftIds.length > 0 ? aircraftIds.includes(id) : countsAnyFlying(category),
     );
   return logbook.aircraft.filter(
@@ -70,21 +78,23 @@ export function untrackedAircraft(logbook: Pick<Logbook, 'aircraft' | 'requireme
 }
 
 /** Minimums in an order that flying does not change: semiannual first, then the most hours. */
-export function minimumsOf({ items }: Pick<Readiness, 'items'>): AssessedRule[] {
+export function minimumsOf({ items }: Pick<Readiness, 'items'>): AssessedRequirement[] {
   return items
-    .filter(({ rule }) => rule.kind === 'semiannual_min')
+    .filter(({ requirement }) => requirement.kind === 'semiannual_min')
     .sort(
       (a, b) =>
-        compareText(a.rule.span, b.rule.span) ||
-        (b.rule.minTenths ?? 0) - (a.rule.minTenths ?? 0) ||
+        compareText(a.requirement.span, b.requirement.span) ||
+        (b.requirement.minTenths ?? 0) - (a.requirement.minTenths ?? 0) ||
         compareText(a.title, b.title),
     );
 }
 
 /** The minimum that stands for an aviator's period hours: overall hours, if they track those. */
-export function leadingMinimum(readiness: Pick<Readiness, 'items'>): AssessedRule | undefined {
+export function leadingMinimum(
+  readiness: Pick<Readiness, 'items'>,
+): AssessedRequirement | undefined {
   const judged = minimumsOf(readiness).filter(({ period }) => period !== null);
-  const overall = judged.find(({ rule }) => countsAnyFlying(rule.category));
+  const overall = judged.find(({ requirement }) => countsAnyFlying(requirement.category));
   return overall ?? judged[0];
 }
 

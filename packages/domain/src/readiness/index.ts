@@ -22,7 +22,7 @@ export {
 export { assessInLogbook, assessLogbook, assessRequirement } from './readiness.service';
 export {
   STATUSES,
-  type AssessedRule,
+  type AssessedRequirement,
   type PeriodProgress,
   type Readiness,
   type Status,

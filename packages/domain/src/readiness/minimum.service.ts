@@ -16,15 +16,16 @@ import { expiring, undated } from './status.service';
 
 function progressIn(
   period: DayRange,
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
   today: Day,
 ): PeriodProgress {
-  const adjustment = adjustmentFor(rule, period);
-  const minTenths = adjustment?.minTenths ?? rule.minTenths ?? 0;
+  const adjustment = adjustmentFor(requirement, period);
+  const minTenths = adjustment?.minTenths ?? requirement.minTenths ?? 0;
   const flown = { start: period.start, end: today < period.end ? today : period.end };
   let loggedTenths = 0;
-  for (const flight of flightsDuring(flights, flown)) loggedTenths += tenthsToward(rule, flight);
+  for (const flight of flightsDuring(flights, flown))
+    loggedTenths += tenthsToward(requirement, flight);
 
   const days = daysBetween(period.start, period.end) + 1;
   const daysGone = Math.min(days, daysBetween(period.start, today));
@@ -41,27 +42,34 @@ function progressIn(
 }
 
 /** A logbook begun after a period says nothing about it, and must not turn its owner red. */
-function speaksFor(
+function canJudgePeriod(
   closed: PeriodProgress,
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
 ): boolean {
   return (
-    (rule.createdOn !== null && rule.createdOn <= closed.end) ||
+    (requirement.createdOn !== null && requirement.createdOn <= closed.end) ||
     closed.loggedTenths * 2 >= closed.minTenths ||
-    flights.slice(indexBefore(flights, closed.start)).some((each) => coversAircraft(rule, each))
+    flights
+      .slice(indexBefore(flights, closed.start))
+      .some((each) => coversAircraft(requirement, each))
   );
 }
 
 /** The latest period that has ended, which is the only one judged, if the logbook speaks for it. */
 export function lastClosedPeriod(
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
   today: Day,
   birthMonth: number,
 ): PeriodProgress | null {
-  const closed = progressIn(periodBefore(today, birthMonth, rule.span), rule, flights, today);
-  return speaksFor(closed, rule, flights) ? closed : null;
+  const closed = progressIn(
+    periodBefore(today, birthMonth, requirement.span),
+    requirement,
+    flights,
+    today,
+  );
+  return canJudgePeriod(closed, requirement, flights) ? closed : null;
 }
 
 export function isBehindPace(
@@ -71,25 +79,30 @@ export function isBehindPace(
 }
 
 export function assessMinimum(
-  rule: RequirementFields,
+  requirement: RequirementFields,
   flights: readonly StatusFlight[],
   { today, birthMonth }: Calendar,
 ): Assessment {
   if (!birthMonth) return undated('grey', 'no_birth_month');
 
-  const period = progressIn(periodOf(today, birthMonth, rule.span), rule, flights, today);
+  const period = progressIn(
+    periodOf(today, birthMonth, requirement.span),
+    requirement,
+    flights,
+    today,
+  );
   const last = flights
     .slice(indexOnOrBefore(flights, today))
-    .find((flight) => tenthsToward(rule, flight) > 0);
+    .find((flight) => tenthsToward(requirement, flight) > 0);
   const open = {
-    ...expiring(period.end, rule.warnDays, today),
+    ...expiring(period.end, requirement.warnDays, today),
     lastDoneOn: last?.date ?? null,
     neededTenths: period.remainingTenths,
     period,
   };
   if (period.remainingTenths === 0) return { ...open, status: 'green', standing: 'met' };
 
-  const closed = lastClosedPeriod(rule, flights, today, birthMonth);
+  const closed = lastClosedPeriod(requirement, flights, today, birthMonth);
   return closed && closed.remainingTenths > 0
     ? { ...open, status: 'red', standing: 'missed', missedPeriod: closed }
     : { ...open, standing: 'unmet' };

@@ -5,7 +5,7 @@ import {
   assessInLogbook,
   formatPace,
   formatProgress,
-  reviseRule,
+  reviseRequirement,
   withAdjustment,
   withoutAdjustment,
 } from '..';
@@ -17,8 +17,12 @@ const minimum = (fields) =>
   aRequirement({ kind: 'semiannual_min', createdOn: '2025-10-01', ...fields });
 const flown = (date, day, fields) =>
   aFlight({ date, aircraftId: hawk.id, tenths: { day }, ...fields });
-const assess = (rule, flights, today) =>
-  assessInLogbook(rule, aLogbook({ profile: { birthMonth }, aircraft: [hawk], flights }), today);
+const assess = (requirement, flights, today) =>
+  assessInLogbook(
+    requirement,
+    aLogbook({ profile: { birthMonth }, aircraft: [hawk], flights }),
+    today,
+  );
 const nineHours = [flown('2026-01-10', 90)];
 
 test.each([
@@ -55,12 +59,14 @@ test('with no birth month it is grey', () => {
 
 test('a yearly minimum covers both periods', () => {
   const flights = [flown('2025-04-01', 30), ...nineHours];
-  const rule = minimum({ span: 'year' });
-  expect(assess(rule, flights, '2026-03-31').period).toMatchObject({
+  const requirement = minimum({ span: 'year' });
+  expect(assess(requirement, flights, '2026-03-31').period).toMatchObject({
     start: '2025-04-01',
     percent: 100,
   });
-  expect(assess(rule, nineHours, '2026-10-01').missedPeriod).toMatchObject({ end: '2026-03-31' });
+  expect(assess(requirement, nineHours, '2026-10-01').missedPeriod).toMatchObject({
+    end: '2026-03-31',
+  });
 });
 
 describe('a period that ended unmet', () => {
@@ -82,7 +88,7 @@ describe('a period that ended unmet', () => {
   });
 
   test.each([
-    ['the rule existed on its last day', '2026-03-31', [], 'red'],
+    ['the requirement existed on its last day', '2026-03-31', [], 'red'],
     ['the aircraft was flown before it', '2026-04-01', [flown('2025-09-30', 1)], 'red'],
     ['it holds half the hours', '2026-04-01', [flown('2025-10-01', 60)], 'red'],
     ['it holds less than half', '2026-04-01', [flown('2025-10-01', 59)], 'green'],
@@ -93,8 +99,8 @@ describe('a period that ended unmet', () => {
       'green',
     ],
   ])('when %s', (_, createdOn, flights, status) => {
-    const rule = minimum({ createdOn, aircraftIds: [hawk.id] });
-    expect(assess(rule, flights, '2026-04-05').status).toBe(status);
+    const requirement = minimum({ createdOn, aircraftIds: [hawk.id] });
+    expect(assess(requirement, flights, '2026-04-05').status).toBe(status);
   });
 
   test('is cleared by an adjustment, which holds for that period alone', () => {
@@ -108,7 +114,7 @@ describe('a period that ended unmet', () => {
       minTenths: 0,
       reason: 'Waived',
     });
-    const judge = (rule) => assess(rule, nineHours, '2026-04-01');
+    const judge = (requirement) => assess(requirement, nineHours, '2026-04-01');
     expect(waived.adjustments).toHaveLength(1);
     expect(judge(waived)).toMatchObject({ status: 'green', period: { minTenths: 120 } });
     expect(judge(withoutAdjustment(waived, '2025-10-01')).missedPeriod.minTenths).toBe(120);
@@ -119,12 +125,12 @@ describe('editing the hours', () => {
   const calendar = { today: '2026-04-10', birthMonth };
 
   test('down does not clear a missed period', () => {
-    const rule = reviseRule(
-      reviseRule(minimum(), { minTenths: 100 }, calendar),
+    const requirement = reviseRequirement(
+      reviseRequirement(minimum(), { minTenths: 100 }, calendar),
       { minTenths: 80 },
       calendar,
     );
-    expect(assess(rule, nineHours, calendar.today)).toMatchObject({
+    expect(assess(requirement, nineHours, calendar.today)).toMatchObject({
       status: 'red',
       period: { minTenths: 80 },
       missedPeriod: { minTenths: 120, percent: 75 },
@@ -133,15 +139,19 @@ describe('editing the hours', () => {
 
   test('up does not fail any period that was met', () => {
     const flights = [flown('2026-01-10', 120), flown('2026-05-10', 120)];
-    const rule = reviseRule(minimum(), { minTenths: 480 }, { today: '2026-10-05', birthMonth });
+    const requirement = reviseRequirement(
+      minimum(),
+      { minTenths: 480 },
+      { today: '2026-10-05', birthMonth },
+    );
     const missed = ['2026-04-10', '2026-10-05'].map(
-      (day) => assess(rule, flights, day).missedPeriod,
+      (day) => assess(requirement, flights, day).missedPeriod,
     );
     expect(missed).toEqual([null, null]);
   });
 
   test('is the only edit that adds adjustments', () => {
-    expect(reviseRule(minimum(), { name: 'Hours' }, calendar).adjustments).toEqual([]);
+    expect(reviseRequirement(minimum(), { name: 'Hours' }, calendar).adjustments).toEqual([]);
   });
 });
 
@@ -152,6 +162,6 @@ test.each([
 ])('a waived half that is edited with %o asks for %i tenths', (edit, remaining) => {
   const adjustments = [{ periodStart: '2026-04-01', minTenths: 0, reason: 'Waived' }];
   const calendar = { today: '2026-04-10', birthMonth };
-  const rule = reviseRule(minimum({ adjustments }), edit, calendar);
-  expect(assess(rule, [], calendar.today).period.remainingTenths).toBe(remaining);
+  const requirement = reviseRequirement(minimum({ adjustments }), edit, calendar);
+  expect(assess(requirement, [], calendar.today).period.remainingTenths).toBe(remaining);
 });

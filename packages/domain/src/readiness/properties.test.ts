@@ -4,13 +4,13 @@ import { expect, test } from 'vitest';
 import {
   assessLogbook,
   assessRequirement,
-  blankRule,
+  blankRequirement,
   compareText,
   daysBetween,
   lastLapse,
   periodBefore,
   periodOf,
-  RULE_CATEGORIES,
+  REQUIREMENT_CATEGORIES,
   shiftDays,
   tenthsOf,
   tenthsToward,
@@ -38,12 +38,12 @@ const anyFlight = fc.record({
 });
 const anyFlights = fc.array(anyFlight, { maxLength: 40, size: 'max' });
 
-function anyRule(kind) {
-  const blank = { ...blankRule(kind), id: 'rule', tagId: 'hoist' };
+function anyRequirement(kind) {
+  const blank = { ...blankRequirement(kind), id: 'requirement', tagId: 'hoist' };
   return fc
     .record({
       aircraftIds: fc.subarray(['a', 'b']),
-      category: fc.constantFrom(...RULE_CATEGORIES),
+      category: fc.constantFrom(...REQUIREMENT_CATEGORIES),
       minTenths: kind === 'currency' ? fc.option(upTo(25)) : upTo(90, 1),
       windowDays: upTo(120, 1),
       warnDays: upTo(45),
@@ -55,100 +55,110 @@ function anyRule(kind) {
     .map((fields) => ({ ...blank, ...fields }));
 }
 
-const anyCurrency = anyRule('currency');
-const assess = (rule, flights, day = today, birthMonth = 6) =>
-  assessRequirement(rule, flights, { today: day, birthMonth });
+const anyCurrency = anyRequirement('currency');
+const assess = (requirement, flights, day = today, birthMonth = 6) =>
+  assessRequirement(requirement, flights, { today: day, birthMonth });
 const newestFirst = (flights) => [...flights].sort((a, b) => compareText(b.date, a.date));
 
-test('flight order never matters, and a logbook is judged as its rules are', () => {
+test('flight order never matters, and a logbook is judged as its requirements are', () => {
   const shuffled = anyFlights.chain((flights) =>
     fc.tuple(fc.constant(flights), fc.shuffledSubarray(flights, { minLength: flights.length })),
   );
-  const rules = fc.oneof(anyCurrency, anyRule('semiannual_min'));
-  const holds = (rule, [flights, reordered], birthMonth) => {
-    const expected = assess(rule, flights, today, birthMonth);
-    expect(assess(rule, reordered, today, birthMonth)).toEqual(expected);
+  const requirements = fc.oneof(anyCurrency, anyRequirement('semiannual_min'));
+  const holds = (requirement, [flights, reordered], birthMonth) => {
+    const expected = assess(requirement, flights, today, birthMonth);
+    expect(assess(requirement, reordered, today, birthMonth)).toEqual(expected);
 
     const names = { aircraft: [], tags: [{ id: 'hoist', name: 'Hoist' }] };
-    const logbook = { ...names, profile: { birthMonth }, requirements: [rule] };
+    const logbook = { ...names, profile: { birthMonth }, requirements: [requirement] };
     const { items } = assessLogbook({ ...logbook, flights: newestFirst(reordered) }, today);
     expect(items).toMatchObject([expected]);
   };
-  fc.assert(fc.property(rules, shuffled, upTo(12, 1), holds), seeded);
+  fc.assert(fc.property(requirements, shuffled, upTo(12, 1), holds), seeded);
 });
 
 test('adding a flight never shortens a currency', () => {
-  const holds = (rule, flights, added) => {
-    const before = assess(rule, flights).daysLeft ?? -Infinity;
-    expect(assess(rule, [...flights, added]).daysLeft ?? -Infinity).toBeGreaterThanOrEqual(before);
+  const holds = (requirement, flights, added) => {
+    const before = assess(requirement, flights).daysLeft ?? -Infinity;
+    expect(assess(requirement, [...flights, added]).daysLeft ?? -Infinity).toBeGreaterThanOrEqual(
+      before,
+    );
   };
   fc.assert(fc.property(anyCurrency, anyFlights, anyFlight, holds), seeded);
 });
 
 test('a currency is out of the red exactly when its window holds the flying that it asks for', () => {
-  const holds = (rule, entries) => {
+  const holds = (requirement, entries) => {
     const flights = entries.map((flight) => ({ ...flight, sortieId: null }));
     const counted = flights
-      .filter(({ date }) => date <= today && daysBetween(date, today) <= rule.windowDays)
-      .map((flight) => tenthsToward(rule, flight));
-    const held = rule.accumulate ? counted.reduce((a, b) => a + b, 0) : Math.max(0, ...counted);
-    expect(assess(rule, flights).status !== 'red').toBe(held >= (rule.minTenths || 1));
+      .filter(({ date }) => date <= today && daysBetween(date, today) <= requirement.windowDays)
+      .map((flight) => tenthsToward(requirement, flight));
+    const held = requirement.accumulate
+      ? counted.reduce((a, b) => a + b, 0)
+      : Math.max(0, ...counted);
+    expect(assess(requirement, flights).status !== 'red').toBe(
+      held >= (requirement.minTenths || 1),
+    );
   };
   fc.assert(fc.property(anyCurrency, anyFlights, holds), seeded);
 });
 
 test('a lapse starts after a good day, and there has been no red since it ended', () => {
-  const holds = (rule, flights) => {
-    const lapse = lastLapse(rule, newestFirst(flights), today);
+  const holds = (requirement, flights) => {
+    const lapse = lastLapse(requirement, newestFirst(flights), today);
     fc.pre(Boolean(lapse?.restoredOn));
-    expect(assess(rule, flights, lapse.expiredAfter).daysLeft).toBe(0);
+    expect(assess(requirement, flights, lapse.expiredAfter).daysLeft).toBe(0);
     for (let day = lapse.restoredOn; day <= today; day = shiftDays(day, 1)) {
-      expect(assess(rule, flights, day).status).not.toBe('red');
+      expect(assess(requirement, flights, day).status).not.toBe('red');
     }
   };
   fc.assert(fc.property(anyCurrency, anyFlights, holds), { ...seeded, numRuns: 40 });
 });
 
-test('a flight adds its category’s time, and a simulator’s only where the rule takes it', () => {
-  const holds = (rule, flight) => {
+test('a flight adds its category’s time, and a simulator’s only where the requirement takes it', () => {
+  const holds = (requirement, flight) => {
     const { day, night, sim, nvg, nvs, hood, weather } = flight.tenths;
-    const flown = day + night + (rule.countsSimulator ? sim : 0);
+    const flown = day + night + (requirement.countsSimulator ? sim : 0);
     const byCategory = {
       ...flight.tenths,
       aircraft: day + night,
       unaided_night: Math.max(0, night - nvg - nvs),
       night_vision: Math.min(night, nvg + nvs),
       instrument: Math.min(day + night, hood + weather),
-      total: rule.kind === 'currency' ? flown : day + night + sim,
-      tag: flight.tagIds.includes(rule.tagId) ? flown : 0,
+      total: requirement.kind === 'currency' ? flown : day + night + sim,
+      tag: flight.tagIds.includes(requirement.tagId) ? flown : 0,
     };
-    const covered = rule.aircraftIds.length === 0 || rule.aircraftIds.includes(flight.aircraftId);
-    expect(tenthsToward(rule, flight)).toBe(covered ? byCategory[rule.category] : 0);
+    const covered =
+      requirement.aircraftIds.length === 0 || requirement.aircraftIds.includes(flight.aircraftId);
+    expect(tenthsToward(requirement, flight)).toBe(covered ? byCategory[requirement.category] : 0);
   };
-  const rules = fc.oneof(anyCurrency, anyRule('semiannual_min'));
-  fc.assert(fc.property(rules, anyFlight, holds), seeded);
+  const requirements = fc.oneof(anyCurrency, anyRequirement('semiannual_min'));
+  fc.assert(fc.property(requirements, anyFlight, holds), seeded);
 });
 
 test('a minimum has the colour that its open and its closed period give it', () => {
-  const holds = (rule, flights, birthMonth, daysBack) => {
+  const holds = (requirement, flights, birthMonth, daysBack) => {
     const day = shiftDays(today, -daysBack);
-    const [open, closed] = [periodOf, periodBefore].map((of) => of(day, birthMonth, rule.span));
+    const [open, closed] = [periodOf, periodBefore].map((of) =>
+      of(day, birthMonth, requirement.span),
+    );
     const hoursIn = ({ start, end }) =>
       flights
         .filter(({ date }) => date >= start && date <= end && date <= day)
-        .reduce((sum, flight) => sum + tenthsToward(rule, flight), 0);
+        .reduce((sum, flight) => sum + tenthsToward(requirement, flight), 0);
     const flewBefore = ({ date, aircraftId }) =>
-      date < closed.start && (!rule.aircraftIds.length || rule.aircraftIds.includes(aircraftId));
+      date < closed.start &&
+      (!requirement.aircraftIds.length || requirement.aircraftIds.includes(aircraftId));
     const judged =
-      rule.createdOn <= closed.end ||
+      requirement.createdOn <= closed.end ||
       flights.some(flewBefore) ||
-      hoursIn(closed) >= rule.minTenths / 2;
+      hoursIn(closed) >= requirement.minTenths / 2;
 
-    let status = daysBetween(day, open.end) <= rule.warnDays ? 'amber' : 'green';
-    if (judged && hoursIn(closed) < rule.minTenths) status = 'red';
-    if (hoursIn(open) >= rule.minTenths) status = 'green';
-    expect(assess(rule, flights, day, birthMonth).status).toBe(status);
+    let status = daysBetween(day, open.end) <= requirement.warnDays ? 'amber' : 'green';
+    if (judged && hoursIn(closed) < requirement.minTenths) status = 'red';
+    if (hoursIn(open) >= requirement.minTenths) status = 'green';
+    expect(assess(requirement, flights, day, birthMonth).status).toBe(status);
   };
-  const minimums = anyRule('semiannual_min');
+  const minimums = anyRequirement('semiannual_min');
   fc.assert(fc.property(minimums, anyFlights, upTo(12, 1), upTo(300), holds), seeded);
 });

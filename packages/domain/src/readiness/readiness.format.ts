@@ -2,9 +2,13 @@ import { formatDay } from '../day/day.format';
 import { daysBetween } from '../day/day.service';
 import type { Day } from '../day/day.types';
 import { formatHours } from '../hours/hours.format';
-import { categoryWord, ruleHours, ruleTagName } from '../requirement/requirement.format';
+import {
+  categoryWord,
+  requirementHours,
+  requirementTagName,
+} from '../requirement/requirement.format';
 import { countsAnyFlying } from '../requirement/requirement.service';
-import type { RuleNames } from '../requirement/requirement.types';
+import type { RequirementNames } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { countOf } from '../text/text.format';
 import { isBehindPace } from './minimum.service';
@@ -48,19 +52,23 @@ export function badgeOf({ standing, daysLeft, status }: Assessment): string {
 }
 
 /** `Fly 1.0 h NVG`, `Fly Hoist`, `Fly once`. */
-export function whatToFly(rule: RequirementFields, neededTenths: number, names: RuleNames): string {
-  const { category } = rule;
-  if (neededTenths > 0) return `Fly ${ruleHours(rule, neededTenths, names)}`;
-  if (category === 'tag') return `Fly ${ruleTagName(rule, names)}`;
+export function whatToFly(
+  requirement: RequirementFields,
+  neededTenths: number,
+  names: RequirementNames,
+): string {
+  const { category } = requirement;
+  if (neededTenths > 0) return `Fly ${requirementHours(requirement, neededTenths, names)}`;
+  if (category === 'tag') return `Fly ${requirementTagName(requirement, names)}`;
   if (countsAnyFlying(category)) return 'Fly once';
   return `Fly ${categoryWord(category)} time`;
 }
 
 /** One line on what to do by when. Days of `today`'s year are written without it. */
 export function adviceOf(
-  rule: RequirementFields,
+  requirement: RequirementFields,
   { status, standing, expiresOn, neededTenths, missedPeriod }: Assessment,
-  names: RuleNames,
+  names: RequirementNames,
   today: Day,
 ): string {
   if (standing === 'loading') return 'Waiting for your flights';
@@ -68,14 +76,15 @@ export function adviceOf(
   if (standing === 'tag_gone') return 'Needs another tag';
 
   const day = expiresOn ? formatDay(expiresOn, today) : '';
-  if (rule.kind === 'readiness_item') return status === 'red' ? `Was due ${day}` : `Due ${day}`;
+  if (requirement.kind === 'readiness_item')
+    return status === 'red' ? `Was due ${day}` : `Due ${day}`;
   if (missedPeriod) {
-    const short = ruleHours(rule, missedPeriod.remainingTenths, names);
+    const short = requirementHours(requirement, missedPeriod.remainingTenths, names);
     return `Short by ${short} on ${formatDay(missedPeriod.end, today)}`;
   }
   if (standing === 'expired') return `Expired after ${day}`;
   if (status === 'green' && standing !== 'unmet') return `Good through ${day}`;
-  const task = whatToFly(rule, neededTenths, names);
+  const task = whatToFly(requirement, neededTenths, names);
   return standing === 'no_flight' ? `${task} to be current` : `${task} by ${day}`;
 }
 

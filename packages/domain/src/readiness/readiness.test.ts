@@ -23,7 +23,12 @@ const flown = (days, fields) =>
   aFlight({ date: shiftDays(today, -days), aircraftId: hawk.id, ...fields });
 const goggles = { tenths: { night: 15, nvg: 15 } };
 const nvgHour = { name: 'NVG currency', category: 'nvg', minTenths: 10 };
-const hoistRule = aRequirement({ name: 'Hoist', category: 'tag', tagId: hoist.id, windowDays: 90 });
+const hoistRequirement = aRequirement({
+  name: 'Hoist',
+  category: 'tag',
+  tagId: hoist.id,
+  windowDays: 90,
+});
 const minimum = (fields) => aRequirement({ kind: 'semiannual_min', createdOn: today, ...fields });
 
 const logbook = aLogbook({
@@ -36,7 +41,7 @@ const logbook = aLogbook({
     flown(66, { aircraftId: lima.id }),
   ],
   requirements: [
-    hoistRule,
+    hoistRequirement,
     aRequirement({ ...nvgHour, aircraftIds: [hawk.id] }),
     aRequirement({ aircraftIds: [hawk.id] }),
     aRequirement({ aircraftIds: [lima.id] }),
@@ -78,8 +83,11 @@ describe('nothing is green', () => {
     expect(describeRenewal(flown(0), { ...logbook, complete: false }, today)).toBeNull();
   });
 
-  test('for a rule whose tag is gone, though flights still carry it', () => {
-    const requirements = [hoistRule, minimum({ category: 'tag', tagId: hoist.id, minTenths: 1 })];
+  test('for a requirement whose tag is gone, though flights still carry it', () => {
+    const requirements = [
+      hoistRequirement,
+      minimum({ category: 'tag', tagId: hoist.id, minTenths: 1 }),
+    ];
     expect(assess({ tags: [], requirements }).items).toMatchObject(
       Array(2).fill({ status: 'red', badge: 'Tag deleted' }),
     );
@@ -101,7 +109,7 @@ describe('currency by aircraft', () => {
     ]);
   });
 
-  test('shows a shared rule under each aircraft, and alike aircraft together', () => {
+  test('shows a shared requirement under each aircraft, and alike aircraft together', () => {
     const shared = aRequirement({ ...nvgHour, aircraftIds: [hawk.id, medevac.id] });
     expect(groups({ requirements: [shared] })).toEqual([
       ['UH-60M / HH-60M', ['amber'], '2027-01-06'],
@@ -123,7 +131,7 @@ test('overall hours lead the minimums, and without a birth month none does', () 
     minimum({ category: 'sim', minTenths: 500 }),
     minimum({ category: 'aircraft' }),
   ];
-  expect(leadingMinimum(assess({ requirements })).rule).toBe(requirements[1]);
+  expect(leadingMinimum(assess({ requirements })).requirement).toBe(requirements[1]);
   expect(leadingMinimum(assess({ requirements, profile: { birthMonth: null } }))).toBeUndefined();
 });
 

@@ -1,6 +1,6 @@
 import type { Day, DayRange } from '../day/day.types';
 import type { Flight } from '../flight/flight.validation';
-import type { RuleNames } from '../requirement/requirement.types';
+import type { RequirementNames } from '../requirement/requirement.types';
 import type { Requirement, RequirementFields } from '../requirement/requirement.validation';
 
 /** Worst first. Grey means that there is nothing to judge by yet. */
@@ -12,7 +12,7 @@ export type StatusFlight = Pick<Flight, 'date' | 'aircraftId' | 'tenths'> &
   Partial<Pick<Flight, 'id' | 'sortieId' | 'deleted'>> & { tagIds: readonly string[] };
 
 /** All that status reads of a logbook. A `Logbook` is one. */
-export type StatusLogbook<Entry extends StatusFlight = StatusFlight> = RuleNames & {
+export type StatusLogbook<Entry extends StatusFlight = StatusFlight> = RequirementNames & {
   profile: { birthMonth: number | null };
   requirements: readonly Requirement[];
   /** Newest first, none deleted. */
@@ -23,7 +23,7 @@ export type StatusLogbook<Entry extends StatusFlight = StatusFlight> = RuleNames
 
 export type PeriodProgress = DayRange & {
   loggedTenths: number;
-  /** The rule's hours, or this period's adjusted ones. */
+  /** The requirement's hours, or this period's adjusted ones. */
   minTenths: number;
   remainingTenths: number;
   /** Rounded down. It passes 100. */
@@ -36,7 +36,7 @@ export type PeriodProgress = DayRange & {
   adjustedFor: string | null;
 };
 
-/** Why a rule has its status. */
+/** Why a requirement has its status. */
 export type Standing =
   | 'current'
   | 'expired'
@@ -63,9 +63,9 @@ export type Assessment = {
   missedPeriod: PeriodProgress | null;
 };
 
-/** An assessment beside its rule, in words. */
-export type AssessedRule<Rule extends RequirementFields = Requirement> = Assessment & {
-  rule: Rule;
+/** An assessment beside its requirement, in words. */
+export type AssessedRequirement<Fields extends RequirementFields = Requirement> = Assessment & {
+  requirement: Fields;
   /** `UH-60M NVG currency` */
   title: string;
   /** `20 days left` */
@@ -82,5 +82,5 @@ export type Readiness = {
   loading: boolean;
   counts: Record<Status, number>;
   /** Most urgent first. */
-  items: AssessedRule[];
+  items: AssessedRequirement[];
 };

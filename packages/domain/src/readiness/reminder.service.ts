@@ -1,31 +1,31 @@
 import { shiftDays } from '../day/day.service';
 import type { Day } from '../day/day.types';
-import type { RuleNames } from '../requirement/requirement.types';
+import type { RequirementNames } from '../requirement/requirement.types';
 import { compareText } from '../text/text.service';
 import { adviceOf, formatDaysLeft } from './readiness.format';
-import type { AssessedRule, Readiness } from './readiness.types';
+import type { AssessedRequirement, Readiness } from './readiness.types';
 
 /** iOS keeps 64 scheduled notifications for an app, and drops the rest. */
 const MAX_REMINDERS = 60;
 
 export type Reminder = { requirementId: string; day: Day; title: string; body: string };
 
-function remindersOf(item: AssessedRule, names: RuleNames): Reminder[] {
-  const { rule, expiresOn, standing } = item;
+function remindersOf(item: AssessedRequirement, names: RequirementNames): Reminder[] {
+  const { requirement, expiresOn, standing } = item;
   if (expiresOn === null || standing === 'met') return [];
-  return [...new Set([rule.warnDays, 0])].map((daysLeft) => {
+  return [...new Set([requirement.warnDays, 0])].map((daysLeft) => {
     const day = shiftDays(expiresOn, -daysLeft);
     return {
-      requirementId: rule.id,
+      requirementId: requirement.id,
       day,
       title: `${item.title}: ${formatDaysLeft(daysLeft).toLowerCase()}`,
-      body: adviceOf(rule, { ...item, status: 'amber', missedPeriod: null }, names, day),
+      body: adviceOf(requirement, { ...item, status: 'amber', missedPeriod: null }, names, day),
     };
   });
 }
 
 /** The nearest reminders from today on: one as each item turns amber, and one on its last day. */
-export function planReminders(readiness: Readiness, names: RuleNames): Reminder[] {
+export function planReminders(readiness: Readiness, names: RequirementNames): Reminder[] {
   return readiness.items
     .flatMap((item) => remindersOf(item, names))
     .filter((reminder) => reminder.day >= readiness.day)

@@ -1,36 +1,36 @@
 import { formatDay } from '../day/day.format';
 import { shiftDays } from '../day/day.service';
 import type { Day } from '../day/day.types';
-import { ruleDesignations, ruleShortName } from '../requirement/requirement.format';
+import { requirementDesignations, requirementShortName } from '../requirement/requirement.format';
 import type { Requirement } from '../requirement/requirement.validation';
 import { joinWords } from '../text/text.format';
 import { compareText } from '../text/text.service';
 import { assessCurrency } from './currency.service';
-import type { StatusFlight, StatusLogbook } from './readiness.types';
 import { assessInLogbook } from './readiness.service';
+import type { StatusFlight, StatusLogbook } from './readiness.types';
 import { flightsDuring, liveNewestFirst } from './scope.service';
 
-/** The rule's new last good day, if the draft moves it and it has not passed already. */
+/** The requirement's new last good day, if the draft moves it and it has not passed already. */
 function renewedTo(
-  rule: Requirement,
+  requirement: Requirement,
   draft: StatusFlight,
   logbook: StatusLogbook,
   today: Day,
 ): Day | null {
-  const window = { start: shiftDays(today, -(rule.windowDays ?? 0)), end: today };
+  const window = { start: shiftDays(today, -(requirement.windowDays ?? 0)), end: today };
   const others = flightsDuring(logbook.flights, window).filter(
     ({ id }) => id === undefined || id !== draft.id,
   );
   const flights = liveNewestFirst([draft, ...others]);
-  const { standing, expiresOn } = assessInLogbook(rule, { ...logbook, flights }, today);
-  const before = assessCurrency(rule, others, today).expiresOn;
+  const { standing, expiresOn } = assessInLogbook(requirement, { ...logbook, flights }, today);
+  const before = assessCurrency(requirement, others, today).expiresOn;
   return standing === 'current' && expiresOn !== before ? expiresOn : null;
 }
 
-function nameInSentence(rule: Requirement, logbook: StatusLogbook): string {
-  const name = ruleShortName(rule);
+function nameInSentence(requirement: Requirement, logbook: StatusLogbook): string {
+  const name = requirementShortName(requirement);
   if (name.toLowerCase() !== 'aircraft') return name;
-  return ruleDesignations(rule, logbook).join('/') || 'aircraft';
+  return requirementDesignations(requirement, logbook).join('/') || 'aircraft';
 }
 
 /**
@@ -42,17 +42,17 @@ export function describeRenewal(
   logbook: StatusLogbook,
   today: Day,
 ): string | null {
-  const rules = logbook.requirements
-    .filter((rule) => rule.kind === 'currency')
+  const requirements = logbook.requirements
+    .filter((requirement) => requirement.kind === 'currency')
     .sort((a, b) => Number(b.category === 'total') - Number(a.category === 'total'));
 
   const namesByDay = new Map<Day, Set<string>>();
-  for (const rule of rules) {
-    const day = renewedTo(rule, draft, logbook, today);
+  for (const requirement of requirements) {
+    const day = renewedTo(requirement, draft, logbook, today);
     if (!day) continue;
     namesByDay.set(
       day,
-      (namesByDay.get(day) ?? new Set<string>()).add(nameInSentence(rule, logbook)),
+      (namesByDay.get(day) ?? new Set<string>()).add(nameInSentence(requirement, logbook)),
     );
   }
 

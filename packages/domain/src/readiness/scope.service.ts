@@ -46,20 +46,20 @@ export function coversAircraft(
   return aircraftIds.length === 0 || aircraftIds.includes(flight.aircraftId);
 }
 
-/** A tag rule that has lost its tag matches nothing. Other rules ask for no tag. */
+/** A tag requirement that has lost its tag matches nothing. Other requirements ask for no tag. */
 export function carriesTag({ category, tagId }: RequirementFields, flight: StatusFlight): boolean {
   return category !== 'tag' || (tagId !== null && flight.tagIds.includes(tagId));
 }
 
-/** The time that a rule adds up. A simulator flight has none but `sim` and `total`. */
-export function countedCategory(rule: RequirementFields): TimeCategory {
-  const { category } = rule;
+/** The time that a requirement adds up. A simulator flight has none but `sim` and `total`. */
+export function countedCategory(requirement: RequirementFields): TimeCategory {
+  const { category } = requirement;
   if (category !== null && category !== 'total' && category !== 'tag') return category;
-  return takesSimulator(rule) ? 'total' : 'aircraft';
+  return takesSimulator(requirement) ? 'total' : 'aircraft';
 }
 
-/** What one entry adds toward a rule. */
-export function tenthsToward(rule: RequirementFields, flight: StatusFlight): number {
-  if (!carriesTag(rule, flight) || !coversAircraft(rule, flight)) return 0;
-  return categoryTenths(flight.tenths, countedCategory(rule));
+/** What one entry adds toward a requirement. */
+export function tenthsToward(requirement: RequirementFields, flight: StatusFlight): number {
+  if (!carriesTag(requirement, flight) || !coversAircraft(requirement, flight)) return 0;
+  return categoryTenths(flight.tenths, countedCategory(requirement));
 }

@@ -1,4 +1,4 @@
-import { coversFlight, standingEntries } from '../broughtForward/broughtForward.service';
+import { coversFlight, entriesInForce } from '../broughtForward/broughtForward.service';
 import { LATEST_DAY, type Day } from '../day/day.types';
 import type { Flight } from '../flight/flight.validation';
 import type { Logbook } from '../record/record.types';
@@ -16,7 +16,7 @@ type Career = Pick<Logbook, 'flights' | 'broughtForward' | 'aircraft'>;
 
 /** Parts the flights that hours brought forward already hold from those that add to them. */
 function divideCareer({ flights, broughtForward }: Career, through: Day) {
-  const carried = standingEntries(broughtForward)
+  const carried = entriesInForce(broughtForward)
     .filter((entry) => entry.asOf <= through)
     .map((entry) => ({ entry, flights: [] as Flight[] }));
   const byAircraft = new Map(carried.map((each) => [each.entry.aircraftId, each]));

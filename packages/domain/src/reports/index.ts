@@ -38,5 +38,5 @@ export {
   type Totals,
 } from './totals.types';
 export { layOutTrend } from './trend.layout';
-export { buildTrend, flightTrend, legendOf, trendReach } from './trend.service';
+export { buildTrend, flightTrend, legendOf, trendRange } from './trend.service';
 export type { FlightTrend, PlotSize, Trend, TrendBar, TrendLayout } from './trend.types';

@@ -83,13 +83,13 @@ export function buildTrend(
 }
 
 /** The days that a range's trend draws on: one month is seen against the eleven before it. */
-export function trendReach(range: DayRange): DayRange {
+export function trendRange(range: DayRange): DayRange {
   return isSameRange(range, monthRange(range.start)) ? monthsUpTo(range.end, 12) : range;
 }
 
 /** A span of years loses its empty ends. */
 function chartedRange(flights: Logbook['flights'], range: DayRange): DayRange {
-  if (range.start >= monthsUpTo(range.end, MAX_MONTH_BARS).start) return trendReach(range);
+  if (range.start >= monthsUpTo(range.end, MAX_MONTH_BARS).start) return trendRange(range);
   const flown = flightsDuring(flights, range);
   const [first, last] = [flown.at(-1)?.date ?? range.end, flown[0]?.date ?? range.end];
   return overlapOf(range, { start: monthStart(first), end: monthEnd(last) });

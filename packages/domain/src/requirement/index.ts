@@ -1,50 +1,50 @@
 export { periodBefore, periodOf } from './period.service';
 export {
-  describeRule,
-  RULE_KIND_LABELS,
-  ruleShortName,
-  ruleTitle,
-  ruleUnit,
+  describeRequirement,
+  REQUIREMENT_KIND_LABELS,
+  requirementShortName,
+  requirementTitle,
+  requirementUnit,
 } from './requirement.format';
 export {
   isDoneEarly,
   nextDueDate,
-  reviseRule,
+  reviseRequirement,
   survivingAdjustments,
   withAdjustment,
   withoutAdjustment,
 } from './requirement.service';
 export {
   isTemplateId,
-  RULE_TEMPLATES,
-  ruleFromTemplate,
+  REQUIREMENT_TEMPLATES,
+  requirementFromTemplate,
   TEMPLATE_CAUTION,
   templatesOf,
   type TemplateId,
 } from './requirement.templates';
 export type { Calendar } from './requirement.types';
 export {
-  blankRule,
+  blankRequirement,
   MAX_MINIMUM_TENTHS,
   REQUIREMENT_KINDS,
   requirementFieldsSchema,
   requirementSchema,
-  RULE_CATEGORIES,
+  REQUIREMENT_CATEGORIES,
   type Adjustment,
   type Requirement,
   type RequirementFields,
   type RequirementKind,
-  type RuleCategory,
+  type RequirementCategory,
 } from './requirement.validation';
 export {
-  customRule,
-  draftOfRule,
-  startingRule,
-  suggestedRuleName,
-  type RuleDraft,
-} from './ruleDraft.service';
+  customRequirement,
+  draftOfRequirement,
+  startingRequirement,
+  suggestedRequirementName,
+  type RequirementDraft,
+} from './requirementDraft.service';
 export {
   adjustmentFormSchema,
   completionFormSchema,
-  ruleDraftSchema,
-} from './ruleDraft.validation';
+  requirementDraftSchema,
+} from './requirementDraft.validation';

@@ -17,8 +17,8 @@ export function periodBefore(day: Day, birthMonth: number, span?: PeriodSpan): D
 }
 
 export function adjustmentFor(
-  rule: Pick<RequirementFields, 'adjustments'>,
+  requirement: Pick<RequirementFields, 'adjustments'>,
   period: DayRange,
 ): Adjustment | undefined {
-  return rule.adjustments.find((adjustment) => adjustment.periodStart === period.start);
+  return requirement.adjustments.find((adjustment) => adjustment.periodStart === period.start);
 }

@@ -4,10 +4,10 @@ import { CATEGORY_LABELS, type TimeCategory } from '../hours/hours.types';
 import { countOf, joinWords } from '../text/text.format';
 import { compactCode } from '../text/text.service';
 import { countsAnyFlying, takesSimulator } from './requirement.service';
-import type { RuleNames } from './requirement.types';
+import type { RequirementNames } from './requirement.types';
 import type { RequirementFields, RequirementKind } from './requirement.validation';
 
-export const RULE_KIND_LABELS: Record<RequirementKind, string> = {
+export const REQUIREMENT_KIND_LABELS: Record<RequirementKind, string> = {
   currency: 'Currency',
   semiannual_min: 'Minimums',
   readiness_item: 'Training and other items',
@@ -20,81 +20,97 @@ export function categoryWord(category: TimeCategory): string {
   return label === label.toUpperCase() ? label : label.toLowerCase();
 }
 
-export function ruleDesignations(
-  rule: Pick<RequirementFields, 'aircraftIds'>,
-  names: RuleNames,
+export function requirementDesignations(
+  requirement: Pick<RequirementFields, 'aircraftIds'>,
+  names: RequirementNames,
 ): string[] {
-  return rule.aircraftIds.map(
+  return requirement.aircraftIds.map(
     (id) => names.aircraft.find((each) => each.id === id)?.designation ?? 'removed aircraft',
   );
 }
 
-export function ruleTagName(rule: RequirementFields, names: RuleNames): string {
-  return names.tags.find((tag) => tag.id === rule.tagId)?.name ?? 'with a deleted tag';
+export function requirementTagName(
+  requirement: RequirementFields,
+  names: RequirementNames,
+): string {
+  return names.tags.find((tag) => tag.id === requirement.tagId)?.name ?? 'with a deleted tag';
 }
 
 /** The name where nothing around it tells the aircraft: `UH-60L currency`, `UH-60M NVG currency`. */
-export function ruleTitle(rule: RequirementFields, names: RuleNames): string {
-  const designations = ruleDesignations(rule, names);
-  const isNamed = designations.some((each) => compactCode(rule.name).includes(compactCode(each)));
-  if (isNamed || designations.length === 0) return rule.name;
-  return `${designations.join('/')} ${rule.name.replace(/^aircraft (?=currency$|hours$)/i, '')}`;
+export function requirementTitle(requirement: RequirementFields, names: RequirementNames): string {
+  const designations = requirementDesignations(requirement, names);
+  const isNamed = designations.some((each) =>
+    compactCode(requirement.name).includes(compactCode(each)),
+  );
+  if (isNamed || designations.length === 0) return requirement.name;
+  return `${designations.join('/')} ${requirement.name.replace(/^aircraft (?=currency$|hours$)/i, '')}`;
 }
 
 /** The name under a heading that already says "Currency" or hours: `NVG`, `Aircraft`. */
-export function ruleShortName({ kind, name }: RequirementFields): string {
+export function requirementShortName({ kind, name }: RequirementFields): string {
   return kind === 'readiness_item' ? name : name.replace(/\s+(currency|hours)$/i, '');
 }
 
-/** Some of what the rule counts: `1.0 h NVG`, `2.0 h tagged Hoist`, or plain `9.0 h`. */
-export function ruleHours(rule: RequirementFields, tenths: number, names: RuleNames): string {
+/** Some of what the requirement counts: `1.0 h NVG`, `2.0 h tagged Hoist`, or plain `9.0 h`. */
+export function requirementHours(
+  requirement: RequirementFields,
+  tenths: number,
+  names: RequirementNames,
+): string {
   const hours = `${formatHours(tenths)} h`;
-  const { category } = rule;
-  if (category === 'tag') return `${hours} tagged ${ruleTagName(rule, names)}`;
+  const { category } = requirement;
+  if (category === 'tag') return `${hours} tagged ${requirementTagName(requirement, names)}`;
   if (countsAnyFlying(category)) return hours;
   return `${hours} ${categoryWord(category)}`;
 }
 
-/** A rule's unit, to follow a number: `aircraft hours`, `hours tagged Hoist`. */
-export function ruleUnit(rule: RequirementFields, names: RuleNames): string {
-  return rule.category === 'tag'
-    ? `hours tagged ${ruleTagName(rule, names)}`
-    : `${categoryWord(rule.category ?? 'total')} hours`;
+/** A requirement's unit, to follow a number: `aircraft hours`, `hours tagged Hoist`. */
+export function requirementUnit(requirement: RequirementFields, names: RequirementNames): string {
+  return requirement.category === 'tag'
+    ? `hours tagged ${requirementTagName(requirement, names)}`
+    : `${categoryWord(requirement.category ?? 'total')} hours`;
 }
 
-function currencyTask(rule: RequirementFields, names: RuleNames): string {
-  const { category, minTenths } = rule;
+function currencyTask(requirement: RequirementFields, names: RequirementNames): string {
+  const { category, minTenths } = requirement;
   if (minTenths) {
-    const hours = ruleHours(rule, minTenths, names);
-    return rule.accumulate ? `a total of ${hours}` : `one flight of at least ${hours}`;
+    const hours = requirementHours(requirement, minTenths, names);
+    return requirement.accumulate ? `a total of ${hours}` : `one flight of at least ${hours}`;
   }
-  if (category === 'tag') return `one flight tagged ${ruleTagName(rule, names)}`;
+  if (category === 'tag') return `one flight tagged ${requirementTagName(requirement, names)}`;
   if (countsAnyFlying(category)) return 'one flight';
   return `one flight with ${categoryWord(category)} time`;
 }
 
-function simulatorNote(rule: RequirementFields): string {
-  if (!countsAnyFlying(rule.category) && rule.category !== 'tag') return '';
-  return takesSimulator(rule) ? ' Simulator time counts.' : ' Simulator time does not count.';
+function simulatorNote(requirement: RequirementFields): string {
+  if (!countsAnyFlying(requirement.category) && requirement.category !== 'tag') return '';
+  return takesSimulator(requirement)
+    ? ' Simulator time counts.'
+    : ' Simulator time does not count.';
 }
 
 function every(count: number, unit: string): string {
   return `every ${count === 1 ? unit : countOf(count, unit)}`;
 }
 
-/** The rule as a plain sentence. */
-export function describeRule(rule: RequirementFields, names: RuleNames): string {
-  if (rule.kind === 'readiness_item') {
-    const repeat = rule.repeatMonths ? `, then ${every(rule.repeatMonths, 'month')}` : '';
-    return `Complete by ${rule.dueDate ? formatDay(rule.dueDate) : 'its due date'}${repeat}.`;
+/** The requirement as a plain sentence. */
+export function describeRequirement(
+  requirement: RequirementFields,
+  names: RequirementNames,
+): string {
+  if (requirement.kind === 'readiness_item') {
+    const repeat = requirement.repeatMonths
+      ? `, then ${every(requirement.repeatMonths, 'month')}`
+      : '';
+    return `Complete by ${requirement.dueDate ? formatDay(requirement.dueDate) : 'its due date'}${repeat}.`;
   }
-  const aircraft = joinWords(ruleDesignations(rule, names), 'or');
-  if (rule.kind === 'currency') {
+  const aircraft = joinWords(requirementDesignations(requirement, names), 'or');
+  if (requirement.kind === 'currency') {
     const where = aircraft ? `the ${aircraft}` : 'any aircraft';
-    const often = every(rule.windowDays ?? 0, 'day');
-    return `Log ${currencyTask(rule, names)} in ${where} ${often}.${simulatorNote(rule)}`;
+    const often = every(requirement.windowDays ?? 0, 'day');
+    return `Log ${currencyTask(requirement, names)} in ${where} ${often}.${simulatorNote(requirement)}`;
   }
-  const hours = `${formatHours(rule.minTenths ?? 0)} ${ruleUnit(rule, names)}`;
-  const period = rule.span === 'year' ? 'training year' : 'semiannual period';
-  return `Log ${hours}${aircraft && ` in the ${aircraft}`} each ${period}.${simulatorNote(rule)}`;
+  const hours = `${formatHours(requirement.minTenths ?? 0)} ${requirementUnit(requirement, names)}`;
+  const period = requirement.span === 'year' ? 'training year' : 'semiannual period';
+  return `Log ${hours}${aircraft && ` in the ${aircraft}`} each ${period}.${simulatorNote(requirement)}`;
 }

@@ -1,49 +1,61 @@
 import { monthEnd, shiftMonths } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
 import { adjustmentFor, periodBefore } from './period.service';
-import type { Calendar, RuleNames } from './requirement.types';
-import type { Adjustment, RequirementFields, RuleCategory } from './requirement.validation';
+import type { Calendar, RequirementNames } from './requirement.types';
+import type { Adjustment, RequirementFields, RequirementCategory } from './requirement.validation';
 
-const KEPT_HOURS_REASON = 'Set before the rule changed';
+const KEPT_HOURS_REASON = 'Set before the requirement changed';
 
 /** Whether a category asks for no particular kind of time. */
 export function countsAnyFlying(
-  category: RuleCategory | null,
+  category: RequirementCategory | null,
 ): category is 'total' | 'aircraft' | null {
   return category === null || category === 'total' || category === 'aircraft';
 }
 
-/** Whether a simulator flight can count toward the rule. A minimum's total always holds them. */
+/** Whether a simulator flight can count toward the requirement. A minimum's total always holds them. */
 export function takesSimulator({ kind, category, countsSimulator }: RequirementFields): boolean {
   if (category === 'total') return countsSimulator || kind === 'semiannual_min';
   return category === 'sim' || (category === 'tag' && countsSimulator);
 }
 
-/** Null once the tag is deleted, although the rule and some flights may still hold its id. */
-export function liveTagId({ tagId }: RequirementFields, tags: RuleNames['tags']): string | null {
+/** Null once the tag is deleted, although the requirement and some flights may still hold its id. */
+export function liveTagId(
+  { tagId }: RequirementFields,
+  tags: RequirementNames['tags'],
+): string | null {
   return tags.some((tag) => tag.id === tagId) ? tagId : null;
 }
 
-export function withoutAdjustment<Rule extends RequirementFields>(rule: Rule, start: Day): Rule {
-  return { ...rule, adjustments: rule.adjustments.filter((each) => each.periodStart !== start) };
+export function withoutAdjustment<Fields extends RequirementFields>(
+  requirement: Fields,
+  start: Day,
+): Fields {
+  return {
+    ...requirement,
+    adjustments: requirement.adjustments.filter((each) => each.periodStart !== start),
+  };
 }
 
 /** A period has one adjustment, so this replaces any that it had. */
-export function withAdjustment<Rule extends RequirementFields>(
-  rule: Rule,
+export function withAdjustment<Fields extends RequirementFields>(
+  requirement: Fields,
   adjustment: Adjustment,
-): Rule {
-  const { adjustments } = withoutAdjustment(rule, adjustment.periodStart);
-  return { ...rule, adjustments: [...adjustments, adjustment] };
+): Fields {
+  const { adjustments } = withoutAdjustment(requirement, adjustment.periodStart);
+  return { ...requirement, adjustments: [...adjustments, adjustment] };
 }
 
-/** Every closed period that the rule has judged: back to the last one before it was made. */
-function closedPeriods(rule: RequirementFields, { today, birthMonth }: Calendar): DayRange[] {
+/** Every closed period that the requirement has judged: back to the last one before it was made. */
+function closedPeriods(
+  requirement: RequirementFields,
+  { today, birthMonth }: Calendar,
+): DayRange[] {
   if (birthMonth === null) return [];
-  let period = periodBefore(today, birthMonth, rule.span);
+  let period = periodBefore(today, birthMonth, requirement.span);
   const periods = [period];
-  while (period.end >= (rule.createdOn ?? today)) {
-    period = periodBefore(period.start, birthMonth, rule.span);
+  while (period.end >= (requirement.createdOn ?? today)) {
+    period = periodBefore(period.start, birthMonth, requirement.span);
     periods.push(period);
   }
   return periods;
@@ -51,30 +63,33 @@ function closedPeriods(rule: RequirementFields, { today, birthMonth }: Calendar)
 
 /** A waiver of one half's hood hours is no waiver of a year's, or of NVG hours. */
 export function survivingAdjustments(
-  rule: RequirementFields,
+  requirement: RequirementFields,
   edit: Pick<RequirementFields, 'span' | 'category' | 'tagId'>,
 ): Adjustment[] {
-  if (edit.span !== rule.span) return [];
+  if (edit.span !== requirement.span) return [];
   const countsTheSame =
-    edit.category === rule.category && (rule.category !== 'tag' || edit.tagId === rule.tagId);
-  return rule.adjustments.filter(({ reason }) => countsTheSame || reason === KEPT_HOURS_REASON);
+    edit.category === requirement.category &&
+    (requirement.category !== 'tag' || edit.tagId === requirement.tagId);
+  return requirement.adjustments.filter(
+    ({ reason }) => countsTheSame || reason === KEPT_HOURS_REASON,
+  );
 }
 
 /** Applies an edit. New hours hold from the open period on; closed ones keep what they had. */
-export function reviseRule<Rule extends RequirementFields>(
-  rule: Rule,
+export function reviseRequirement<Fields extends RequirementFields>(
+  requirement: Fields,
   edit: Partial<RequirementFields>,
   calendar: Calendar,
-): Rule {
-  const adjustments = survivingAdjustments(rule, { ...rule, ...edit });
+): Fields {
+  const adjustments = survivingAdjustments(requirement, { ...requirement, ...edit });
   // The form has no fields for these, and another device may have changed them while it was open.
-  const { lastDoneOn, createdOn } = rule;
-  const revised = { ...rule, ...edit, adjustments, lastDoneOn, createdOn };
-  if (revised.span !== rule.span) return revised;
+  const { lastDoneOn, createdOn } = requirement;
+  const revised = { ...requirement, ...edit, adjustments, lastDoneOn, createdOn };
+  if (revised.span !== requirement.span) return revised;
 
-  const { kind, minTenths } = rule;
+  const { kind, minTenths } = requirement;
   if (kind !== 'semiannual_min' || !minTenths || minTenths === revised.minTenths) return revised;
-  const kept = closedPeriods(rule, calendar)
+  const kept = closedPeriods(requirement, calendar)
     .filter((period) => !adjustmentFor(revised, period))
     .map((period) => ({ periodStart: period.start, minTenths, reason: KEPT_HOURS_REASON }));
   return { ...revised, adjustments: [...adjustments, ...kept] };

@@ -2,13 +2,13 @@ import { aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/
 import { describe, expect, test } from 'vitest';
 
 import {
-  describeRule,
+  describeRequirement,
   isDoneEarly,
   nextDueDate,
   requirementFieldsSchema,
-  ruleFromTemplate,
-  ruleShortName,
-  ruleTitle,
+  requirementFromTemplate,
+  requirementShortName,
+  requirementTitle,
   templatesOf,
 } from '..';
 
@@ -41,8 +41,8 @@ test.each([
     'Log 12.0 NVG hours in the UH-60M each training year.',
   ],
   [{ kind: 'readiness_item', repeatMonths: 12 }, 'Complete by 31 Mar 2026, then every 12 months.'],
-])('a rule reads as a sentence: %j', (fields, sentence) => {
-  expect(describeRule(aRequirement(fields), names)).toBe(sentence);
+])('a requirement reads as a sentence: %j', (fields, sentence) => {
+  expect(describeRequirement(aRequirement(fields), names)).toBe(sentence);
 });
 
 test.each([
@@ -51,8 +51,11 @@ test.each([
   ['Goggles, uh60m', [hawk.id], 'Goggles, uh60m', 'Goggles, uh60m'],
   ['Hoist', [], 'Hoist', 'Hoist'],
 ])('"%s" names its aircraft once', (name, aircraftIds, title, shortName) => {
-  const rule = aRequirement({ name, aircraftIds });
-  expect([ruleTitle(rule, names), ruleShortName(rule)]).toEqual([title, shortName]);
+  const requirement = aRequirement({ name, aircraftIds });
+  expect([requirementTitle(requirement, names), requirementShortName(requirement)]).toEqual([
+    title,
+    shortName,
+  ]);
 });
 
 test.each([
@@ -79,31 +82,43 @@ test('an item is done early when over half its cycle is still to run', () => {
 
 describe('templates', () => {
   const calendar = { today: '2027-04-02', birthMonth: 2 };
-  const rulesOf = (kind) => templatesOf(kind).map((id) => ruleFromTemplate(id, calendar));
-  const lacks = (rule) => requirementFieldsSchema.safeParse(rule).error?.issues[0].path[0];
+  const requirementsOf = (kind) =>
+    templatesOf(kind).map((id) => requirementFromTemplate(id, calendar));
+  const lacks = (requirement) =>
+    requirementFieldsSchema.safeParse(requirement).error?.issues[0].path[0];
 
   test('currency is a flight in 60 days, an hour of NVG or NVS, or a task in 90', () => {
-    expect(rulesOf('currency')).toMatchObject([
+    expect(requirementsOf('currency')).toMatchObject([
       { category: 'total', minTenths: null, windowDays: 60, createdOn: '2027-04-02' },
       { category: 'nvg', minTenths: 10, windowDays: 60, accumulate: false },
       { category: 'nvs', minTenths: 10, windowDays: 60, warnDays: 30 },
       { category: 'tag', windowDays: 90, countsSimulator: false },
     ]);
-    expect(rulesOf('currency').map(lacks)).toEqual([undefined, undefined, undefined, 'tagId']);
+    expect(requirementsOf('currency').map(lacks)).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      'tagId',
+    ]);
   });
 
   test('a minimum leaves its hours to the aviator', () => {
-    expect(rulesOf('semiannual_min').map((rule) => [rule.category, lacks(rule)])).toEqual(
+    expect(
+      requirementsOf('semiannual_min').map((requirement) => [
+        requirement.category,
+        lacks(requirement),
+      ]),
+    ).toEqual(
       ['aircraft', 'nvg', 'hood', 'unaided_night', 'sim'].map((each) => [each, 'minTenths']),
     );
   });
 
   test('a yearly item is proposed for the end of the birth month, once that is known', () => {
-    expect(rulesOf('readiness_item')).toMatchObject(
+    expect(requirementsOf('readiness_item')).toMatchObject(
       Array(5).fill({ dueDate: '2028-02-29', repeatMonths: 12 }),
     );
     expect(
-      ruleFromTemplate('flight_physical', { ...calendar, birthMonth: null }).dueDate,
+      requirementFromTemplate('flight_physical', { ...calendar, birthMonth: null }).dueDate,
     ).toBeNull();
   });
 });

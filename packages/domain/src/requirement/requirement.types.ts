@@ -5,8 +5,8 @@ import type { Tag } from '../tag/tag.validation';
 /** Where an aviator stands in their training year. */
 export type Calendar = { today: Day; birthMonth: number | null };
 
-/** The live aircraft and tags that rules point to. A `Logbook` is one. */
-export type RuleNames = {
+/** The live aircraft and tags that requirements point to. A `Logbook` is one. */
+export type RequirementNames = {
   aircraft: readonly Pick<Aircraft, 'id' | 'designation'>[];
   tags: readonly Pick<Tag, 'id' | 'name'>[];
 };

@@ -10,8 +10,8 @@ import { typedText } from '../text/text.validation';
 export const REQUIREMENT_KINDS = ['currency', 'semiannual_min', 'readiness_item'] as const;
 export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
 
-export const RULE_CATEGORIES = [...TIME_CATEGORIES, 'tag'] as const;
-export type RuleCategory = (typeof RULE_CATEGORIES)[number];
+export const REQUIREMENT_CATEGORIES = [...TIME_CATEGORIES, 'tag'] as const;
+export type RequirementCategory = (typeof REQUIREMENT_CATEGORIES)[number];
 
 const PERIOD_SPANS = ['half_year', 'year'] as const;
 export type PeriodSpan = (typeof PERIOD_SPANS)[number];
@@ -36,8 +36,8 @@ const requirementShape = z.object({
   kind: z.enum(REQUIREMENT_KINDS),
   name: typedText('Name', 80).min(1, 'Enter a name'),
   /** Empty means any aircraft. */
-  aircraftIds: idListSchema(50, 'A rule can cover up to 50 aircraft'),
-  category: z.enum(RULE_CATEGORIES).nullable().default(null),
+  aircraftIds: idListSchema(50, 'A requirement can cover up to 50 aircraft'),
+  category: z.enum(REQUIREMENT_CATEGORIES).nullable().default(null),
   tagId: idSchema().nullable().default(null),
   minTenths: minimumTenths.nullable().default(null),
   windowDays: wholeNumber('The window', 1, 3650, 'days').nullable().default(null),
@@ -49,24 +49,27 @@ const requirementShape = z.object({
   repeatMonths: wholeNumber('The repeat', 1, 120, 'months').nullable().default(null),
   lastDoneOn: daySchema.nullable().default(null),
   createdOn: daySchema.nullable().default(null),
-  adjustments: z.array(adjustmentSchema).max(200, 'A rule can hold 200 adjustments').default([]),
+  adjustments: z
+    .array(adjustmentSchema)
+    .max(200, 'A requirement can hold 200 adjustments')
+    .default([]),
 });
 
 export type RequirementFields = z.output<typeof requirementShape>;
 
-/** A rule with every default and no name. It is not valid until its kind's fields are filled. */
-export function blankRule(kind: RequirementKind): RequirementFields {
+/** A requirement with every default and no name. It is not valid until its kind's fields are filled. */
+export function blankRequirement(kind: RequirementKind): RequirementFields {
   return { ...requirementShape.omit({ name: true }).parse({ kind }), name: '' };
 }
 
-function checkFieldsOfKind(rule: RequirementFields, context: z.RefinementCtx): void {
+function checkFieldsOfKind(requirement: RequirementFields, context: z.RefinementCtx): void {
   const need = (field: keyof RequirementFields, message: string) => {
-    if (!rule[field]) context.addIssue({ code: 'custom', path: [field], message });
+    if (!requirement[field]) context.addIssue({ code: 'custom', path: [field], message });
   };
-  if (rule.kind === 'readiness_item') return need('dueDate', 'Choose a due date');
+  if (requirement.kind === 'readiness_item') return need('dueDate', 'Choose a due date');
   need('category', 'Choose what counts');
-  if (rule.category === 'tag') need('tagId', 'Choose a tag');
-  if (rule.kind === 'currency') need('windowDays', 'Enter the window in days');
+  if (requirement.category === 'tag') need('tagId', 'Choose a tag');
+  if (requirement.kind === 'currency') need('windowDays', 'Enter the window in days');
   else need('minTenths', 'Enter the hours required');
 }
 

@@ -5,7 +5,7 @@ import { logbookProblem, readRecord, readStamp, type Problem } from './change.va
 import { isLastWrite, isRetryOf, timingOf, type Sender } from './conflict.service';
 import type { Ledger } from './ledger.service';
 import { fillOmitted } from './omitted.service';
-import { survivorOf } from './references.service';
+import { idAfterMerges } from './references.service';
 import { LOGBOOK_FULL, type SettledChange, type SyncedRecord } from './sync.types';
 import type { SentChange } from './sync.validation';
 
@@ -33,7 +33,7 @@ function tombstoneFor(change: SentChange, id: string, ledger: Ledger): SyncedRec
     return last;
 
   // A merge that cannot be redone must not become a delete, which would strip the tag's flights.
-  const mergedInto = survivorOf(kind, change.mergedInto, ledger.find);
+  const mergedInto = idAfterMerges(kind, change.mergedInto, ledger.find);
   return mergedInto !== id && ledger.find(kind, mergedInto) ? { ...last, mergedInto } : undefined;
 }
 

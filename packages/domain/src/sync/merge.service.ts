@@ -1,7 +1,7 @@
 import { aircraftKey } from '../aircraft/aircraft.service';
 import { tagKey } from '../tag/tag.service';
 import type { Ledger } from './ledger.service';
-import { repointRecord, survivorOf, type NamedKind } from './references.service';
+import { repointRecord, idAfterMerges, type NamedKind } from './references.service';
 import type { SyncedRecord } from './sync.types';
 
 type Named = SyncedRecord<NamedKind>;
@@ -13,7 +13,7 @@ function nameKeyOf({ kind, record }: Named): string {
 const justAfter = (instant: string) => new Date(Date.parse(instant) + 1).toISOString();
 
 /** Of those with one name, the one that had it before the push stays; failing that, the first. */
-export function mergeNamesakes(ledger: Ledger, before: Ledger, kind: NamedKind): void {
+export function mergeSameNames(ledger: Ledger, before: Ledger, kind: NamedKind): void {
   const hadName = (named: Named) => {
     const earlier = before.find(kind, named.record.id);
     return earlier?.record.deleted === false && nameKeyOf(earlier) === nameKeyOf(named);
@@ -35,7 +35,7 @@ export function mergeNamesakes(ledger: Ledger, before: Ledger, kind: NamedKind):
 export function keepFlownAircraft(ledger: Ledger): void {
   const withHours = [...ledger.live('flight'), ...ledger.live('brought_forward')];
   for (const id of new Set(withHours.map(({ record }) => record.aircraftId))) {
-    const aircraft = ledger.find('aircraft', survivorOf('aircraft', id, ledger.find))?.record;
+    const aircraft = ledger.find('aircraft', idAfterMerges('aircraft', id, ledger.find))?.record;
     if (!aircraft?.deleted) continue;
     const updatedAt = justAfter(aircraft.updatedAt);
     ledger.put({

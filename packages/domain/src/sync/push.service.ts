@@ -3,7 +3,7 @@ import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import { settleChange, type Settling, type Verdict } from './change.service';
 import { readChange } from './change.validation';
 import { openLedger, type Ledger } from './ledger.service';
-import { keepFlownAircraft, mergeNamesakes, repointAll } from './merge.service';
+import { keepFlownAircraft, mergeSameNames, repointAll } from './merge.service';
 import {
   MAX_LOGBOOK_RECORDS,
   type ChangeResult,
@@ -98,8 +98,8 @@ export function settlePush(
     .map(({ change, place }) => ({ change, place, verdict: settleChange(change, settling) }));
 
   keepFlownAircraft(ledger);
-  mergeNamesakes(ledger, before, 'aircraft');
-  mergeNamesakes(ledger, before, 'tag');
+  mergeSameNames(ledger, before, 'aircraft');
+  mergeSameNames(ledger, before, 'tag');
   repointAll(ledger);
 
   for (const { change, place, verdict } of judged)

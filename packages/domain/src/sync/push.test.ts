@@ -124,26 +124,26 @@ describe('last write wins', () => {
 });
 
 describe('aircraft and tags', () => {
-  it('of one name become one, and flights and rules follow, then and later', () => {
+  it('of one name become one, and flights and requirements follow, then and later', () => {
     const server = aServer();
     const [twin, twinTag] = [anAircraft({ designation: 'uh 60m' }), aTag({ name: ' hoist' })];
     const [first, second] = [1, 2].map(() =>
       aFlight({ aircraftId: twin.id, tagIds: [twinTag.id] }),
     );
-    const rule = aRequirement({
+    const requirement = aRequirement({
       aircraftIds: [twin.id, hawk.id],
       category: 'tag',
       tagId: twinTag.id,
     });
 
     const [merged] = server.edit(['aircraft', twin], ['tag', twinTag], ['flight', first]);
-    server.edit(['flight', second], ['requirement', rule]);
+    server.edit(['flight', second], ['requirement', requirement]);
 
     expect(merged).toMatchObject({ mergedInto: hawk.id, record: { deleted: true } });
     for (const each of [first, second]) {
       expect(server.get(each)).toMatchObject({ aircraftId: hawk.id, tagIds: [hoist.id] });
     }
-    expect(server.get(rule)).toMatchObject({ aircraftIds: [hawk.id], tagId: hoist.id });
+    expect(server.get(requirement)).toMatchObject({ aircraftIds: [hawk.id], tagId: hoist.id });
   });
 
   it('take a rename made before their merge was heard of, whatever the clock', () => {
@@ -166,11 +166,11 @@ describe('aircraft and tags', () => {
     expect(server.get(flight).tagIds).toEqual([winch.id]);
   });
 
-  it('leave flights but not rules when a tag is deleted, and outrank no edit by it', () => {
+  it('leave flights but not requirements when a tag is deleted, and outrank no edit by it', () => {
     const server = aServer();
-    const rule = aRequirement({ category: 'tag', tagId: hoist.id });
-    server.edit(['requirement', rule], ['tag', { ...hoist, deleted: true }]);
-    expect([server.get(flight).tagIds, server.get(rule).tagId]).toEqual([[], hoist.id]);
+    const requirement = aRequirement({ category: 'tag', tagId: hoist.id });
+    server.edit(['requirement', requirement], ['tag', { ...hoist, deleted: true }]);
+    expect([server.get(flight).tagIds, server.get(requirement).tagId]).toEqual([[], hoist.id]);
     server.push([note('made offline', -60)], { now: 9, deviceId: 'tablet' });
     expect(server.get(flight)).toMatchObject({ notes: 'made offline', tagIds: [] });
   });

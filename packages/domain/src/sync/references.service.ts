@@ -6,7 +6,7 @@ export type NamedKind = 'aircraft' | 'tag';
 type FindNamed = (kind: NamedKind, id: string) => SyncedRecord | undefined;
 
 /** The id that stands for this one after every merge. */
-export function survivorOf(kind: NamedKind, id: string, find: FindNamed): string {
+export function idAfterMerges(kind: NamedKind, id: string, find: FindNamed): string {
   const passed = [id];
   let survivor = id;
   // A device halfway through a pull can hold merges that form a ring.
@@ -33,7 +33,7 @@ export function referencesOf(kinded: KindedRecord): Record<NamedKind, readonly s
 
 /**
  * Points a record at the aircraft and tags that took the place of merged ones, and takes deleted
- * tags off a flight. A rule keeps a deleted tag or aircraft, since without it the rule would widen.
+ * tags off a flight. A requirement keeps a deleted tag or aircraft, since without it the requirement would widen.
  * Gives the same object where there is nothing to do.
  */
 export function repointRecord(kinded: KindedRecord, find: FindNamed): KindedRecord {
@@ -44,7 +44,7 @@ export function repointRecord(kinded: KindedRecord, find: FindNamed): KindedReco
   if (!isMerged('aircraft') && !isMerged('tag') && !named.tag.some(isDropped)) return kinded;
 
   const survivors = (of: NamedKind) => [
-    ...new Set(named[of].map((id) => survivorOf(of, id, find))),
+    ...new Set(named[of].map((id) => idAfterMerges(of, id, find))),
   ];
   if (kind === 'requirement') {
     const [tagId = null] = survivors('tag');
@@ -52,7 +52,7 @@ export function repointRecord(kinded: KindedRecord, find: FindNamed): KindedReco
   }
   if (kind !== 'flight' && kind !== 'brought_forward') return kinded;
 
-  const aircraftId = survivorOf('aircraft', record.aircraftId, find);
+  const aircraftId = idAfterMerges('aircraft', record.aircraftId, find);
   if (kind === 'brought_forward') return { kind, record: { ...record, aircraftId } };
   const tagIds = survivors('tag').filter((id) => !isDropped(id));
   return { kind, record: { ...record, aircraftId, tagIds } };

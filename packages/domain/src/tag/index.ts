@@ -1,6 +1,6 @@
 export { formatDaysAgo } from './tag.format';
 export { findTagNamed, tagKey } from './tag.service';
-export { rulesNeedingTag, tagUsage, type TagUsage } from './tag.usage';
+export { requirementsNeedingTag, tagUsage, type TagUsage } from './tag.usage';
 export {
   tagFieldsSchema,
   tagFormSchema,

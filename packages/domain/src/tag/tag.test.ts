@@ -1,7 +1,7 @@
 import { aFlight, aLogbook, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { expect, test } from 'vitest';
 
-import { rulesNeedingTag, tagFormSchema, tagUsage } from '.';
+import { requirementsNeedingTag, tagFormSchema, tagUsage } from '.';
 
 const hoist = aTag();
 const dust = aTag({ name: 'Dust landing' });
@@ -26,7 +26,9 @@ test('last done is the latest flight that carries the tag', () => {
   ]);
 });
 
-test('a rule depends on the tag that it counts', () => {
-  const rules = [hoist, dust].map((tag) => aRequirement({ category: 'tag', tagId: tag.id }));
-  expect(rulesNeedingTag([...rules, aRequirement()], hoist.id)).toEqual([rules[0]]);
+test('a requirement depends on the tag that it counts', () => {
+  const requirements = [hoist, dust].map((tag) => aRequirement({ category: 'tag', tagId: tag.id }));
+  expect(requirementsNeedingTag([...requirements, aRequirement()], hoist.id)).toEqual([
+    requirements[0],
+  ]);
 });

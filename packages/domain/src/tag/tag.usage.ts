@@ -27,10 +27,12 @@ export function tagUsage({ tags, flights }: Pick<Logbook, 'tags' | 'flights'>): 
   );
 }
 
-/** The rules that no flight could meet without this tag. */
-export function rulesNeedingTag(
+/** The requirements that no flight could meet without this tag. */
+export function requirementsNeedingTag(
   requirements: readonly Requirement[],
   tagId: string,
 ): Requirement[] {
-  return requirements.filter((rule) => rule.category === 'tag' && rule.tagId === tagId);
+  return requirements.filter(
+    (requirement) => requirement.category === 'tag' && requirement.tagId === tagId,
+  );
 }

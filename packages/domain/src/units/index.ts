@@ -17,7 +17,7 @@ export { progressPoints, type ProgressPoint } from './progress.service';
 export { lacksQualifyingFlight, summingCuts, turnsOnEarlierFlying } from './reach.service';
 export { rosterAsCsv, shortfallsAsCsv } from './roster.csv';
 export {
-  describeBlindSpots,
+  describeUnjudgedAviators,
   describeLastSync,
   describeMostUrgent,
   describeNoShortfalls,

@@ -17,7 +17,7 @@ export function summingCuts(
   const cuts = [recentFlying([], today).range.start, shiftDays(today, 1)];
   if (!birthMonth) return cuts;
   const minimums = requirements.filter(({ kind }) => kind === 'semiannual_min');
-  for (const span of new Set(minimums.map((rule) => rule.span))) {
+  for (const span of new Set(minimums.map((requirement) => requirement.span))) {
     cuts.push(periodBefore(day, birthMonth, span).start, periodOf(day, birthMonth, span).start);
   }
   return cuts.sort();

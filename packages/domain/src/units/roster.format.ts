@@ -45,7 +45,7 @@ export function describeNoShortfalls(daysAhead: number): string {
 }
 
 /** An aviator who is missing from a list of shortfalls is not always in the clear. */
-export function describeBlindSpots(aviators: readonly RosterAviator[]): string | null {
+export function describeUnjudgedAviators(aviators: readonly RosterAviator[]): string | null {
   const unknown = aviators.filter((aviator) => aviator.status === 'grey' || isSyncStale(aviator));
   if (unknown.length === 0) return null;
   return `This may miss shortfalls of ${countOf(unknown.length, 'aviator')} not set up or not synced lately.`;

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   countRoster,
-  describeBlindSpots,
+  describeUnjudgedAviators,
   findByName,
   progressPoints,
   rosterAsCsv,
@@ -46,7 +46,7 @@ describe('the roster', () => {
 
   test('counts as good neither an empty logbook nor one that has long been silent', () => {
     expect(countRoster(unit)).toEqual({ green: 1, unconfirmed: 1, grey: 1, amber: 1, red: 1 });
-    expect(describeBlindSpots(unit)).toContain('3 aviators');
+    expect(describeUnjudgedAviators(unit)).toContain('3 aviators');
   });
 
   test('sorts whoever most needs a look first', () => {

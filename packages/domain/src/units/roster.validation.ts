@@ -34,7 +34,7 @@ const rosterItemSchema = z.object({
   id: z.string(),
   kind: z.enum(REQUIREMENT_KINDS),
   title: z.string(),
-  /** The same for like rules of different aviators, whatever each has named theirs. */
+  /** The same for like requirements of different aviators, whatever each has named theirs. */
   topic: z.string(),
   aircraft: z.array(z.string()),
   status: z.enum(STATUSES),

@@ -4,7 +4,7 @@ import { CATEGORY_LABELS } from '../hours/hours.types';
 import { leadingMinimum } from '../readiness/dashboard.service';
 import { assessInLogbook, assessLogbook } from '../readiness/readiness.service';
 import type {
-  AssessedRule,
+  AssessedRequirement,
   Readiness,
   StatusFlight,
   StatusLogbook,
@@ -14,7 +14,7 @@ import { mostUrgentFirst, worstStatus } from '../readiness/status.service';
 import type { Logbook } from '../record/record.types';
 import { summarizeCareer } from '../reports/career.service';
 import { monthsOf } from '../reports/span.service';
-import { describeRule, ruleDesignations } from '../requirement/requirement.format';
+import { describeRequirement, requirementDesignations } from '../requirement/requirement.format';
 import type { Requirement } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
 import { sumOfTenths } from './roster.service';
@@ -33,19 +33,19 @@ function topicOf({ kind, category, name, tagId }: Requirement, { tags }: RosterL
   return `${CATEGORY_LABELS[isAnyFlight ? 'aircraft' : category]} ${noun}`;
 }
 
-function shareItem(item: AssessedRule, logbook: RosterLogbook): RosterItem {
-  const { rule, title, status, badge, expiresOn, daysLeft, period } = item;
+function shareItem(item: AssessedRequirement, logbook: RosterLogbook): RosterItem {
+  const { requirement, title, status, badge, expiresOn, daysLeft, period } = item;
   return {
-    id: rule.id,
-    kind: rule.kind,
+    id: requirement.id,
+    kind: requirement.kind,
     title,
-    topic: topicOf(rule, logbook),
-    aircraft: ruleDesignations(rule, logbook),
+    topic: topicOf(requirement, logbook),
+    aircraft: requirementDesignations(requirement, logbook),
     status,
     badge,
     // Here the phone counts the hours left in a sliding window. Asked for day after day, that
     // figure would give away the date and length of each flight.
-    advice: item.standing === 'no_flight' ? describeRule(rule, logbook) : item.advice,
+    advice: item.standing === 'no_flight' ? describeRequirement(requirement, logbook) : item.advice,
     expiresOn,
     daysLeft,
     // The reason for an adjustment is the aviator's own text, and stays theirs.
@@ -64,7 +64,7 @@ function shareItem(item: AssessedRule, logbook: RosterLogbook): RosterItem {
 function share<Item>(
   logbook: RosterLogbook,
   readiness: Pick<Readiness, 'day' | 'status' | 'items'>,
-  itemOf: (item: AssessedRule) => Item,
+  itemOf: (item: AssessedRequirement) => Item,
 ) {
   const flown = logbook.aircraft.filter(({ archived, simulator }) => !archived && !simulator);
   return {
@@ -72,29 +72,33 @@ function share<Item>(
     status: readiness.status,
     aircraft: flown.map(({ designation }) => designation).sort(),
     items: readiness.items.map(itemOf),
-    leadingItemId: leadingMinimum(readiness)?.rule.id ?? null,
+    leadingItemId: leadingMinimum(readiness)?.requirement.id ?? null,
   };
 }
 
-/** The phone's own assessment, cut down to what a manager may see. A rule can bring its own flights. */
+/** The phone's own assessment, cut down to what a manager may see. A requirement can bring its own flights. */
 export function shareReadiness(
   logbook: RosterLogbook,
   day: Day,
-  flightsByRule?: ReadonlyMap<Requirement, readonly StatusFlight[]>,
+  flightsByRequirement?: ReadonlyMap<Requirement, readonly StatusFlight[]>,
 ) {
   const items = logbook.requirements
-    .map((rule) => {
-      const flights = flightsByRule?.get(rule) ?? logbook.flights;
-      return assessInLogbook(rule, { ...logbook, flights }, day);
+    .map((requirement) => {
+      const flights = flightsByRequirement?.get(requirement) ?? logbook.flights;
+      return assessInLogbook(requirement, { ...logbook, flights }, day);
     })
-    .sort((a, b) => mostUrgentFirst(a, b) || compareText(a.title + a.rule.id, b.title + b.rule.id));
+    .sort(
+      (a, b) =>
+        mostUrgentFirst(a, b) ||
+        compareText(a.title + a.requirement.id, b.title + b.requirement.id),
+    );
   return share(logbook, { day, status: worstStatus(items), items }, (item) =>
     shareItem(item, logbook),
   );
 }
 
 function monthlyProgress(
-  { rule, period }: AssessedRule,
+  { requirement, period }: AssessedRequirement,
   { flights }: Logbook,
   today: Day,
 ): number[] {
@@ -102,15 +106,15 @@ function monthlyProgress(
   return monthsOf({ start: period.start, end: today }).map((month) => {
     const end = monthEnd(month) < today ? monthEnd(month) : today;
     const flown = flightsDuring(flights, { start: monthStart(month), end });
-    return sumOfTenths(flown.map((flight) => tenthsToward(rule, flight)));
+    return sumOfTenths(flown.map((flight) => tenthsToward(requirement, flight)));
   });
 }
 
-/** As `shareReadiness`, with each rule in words, its progress by month, and career totals. */
+/** As `shareReadiness`, with each requirement in words, its progress by month, and career totals. */
 export function shareDetail(logbook: Logbook, day: Day) {
   const readiness = share(logbook, assessLogbook(logbook, day), (item) => ({
     ...shareItem(item, logbook),
-    rule: describeRule(item.rule, logbook),
+    rule: describeRequirement(item.requirement, logbook),
     monthlyTenths: monthlyProgress(item, logbook, day),
   }));
   const career = summarizeCareer(logbook).aircraft.map((row) => {

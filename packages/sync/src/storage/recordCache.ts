@@ -6,21 +6,21 @@ import { readStored, toStoredText } from './storedFormat';
 
 const INDEX_KEY = 'index';
 
-/** Enough for the aircraft, tags and rules, and several screens of the newest flights. */
+/** Enough for the aircraft, tags and requirements, and several screens of the newest flights. */
 const FIRST_PAGES = 2;
 
-export type Bookmark = {
+export type SyncPosition = {
   cursor: string | null;
   /** When a pull last reached its end. Null while the device holds only part of the logbook. */
   syncedAt: string | null;
 };
 
 /** The server's records, tombstones included, as of a cursor. */
-type ServerCopy = Bookmark & { records: readonly SyncedRecord[] };
+type ServerCopy = SyncPosition & { records: readonly SyncedRecord[] };
 
-type Index = Bookmark & { pageKeys: string[] };
+type Index = SyncPosition & { pageKeys: string[] };
 
-const NO_BOOKMARK: Bookmark = { cursor: null, syncedAt: null };
+const NO_BOOKMARK: SyncPosition = { cursor: null, syncedAt: null };
 
 /**
  * Keeps the server's copy in pages. The index, which names the pages and holds the cursor, is
@@ -41,7 +41,7 @@ export function createRecordCache(folder: KeyValueStorage, newKey: () => string)
     return (await Promise.all(pages)).flat();
   }
 
-  function adopt(pages: readonly Page[], { cursor, syncedAt }: Bookmark): void {
+  function adopt(pages: readonly Page[], { cursor, syncedAt }: SyncPosition): void {
     storedPages = pages;
     copy = { cursor, syncedAt, records: pages.flatMap((page) => page.records) };
   }

@@ -8,7 +8,7 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 
-import styles from './Doorway.module.css';
+import styles from './AccessPage.module.css';
 
 type Props = { email: string; onBack: () => void };
 

@@ -7,7 +7,7 @@ import { useStored } from '@/store/useStored';
 import { useMemberships } from '@/store/useUnits';
 import { Loaded } from '@/ui/Loaded';
 
-import { Doorway } from './Doorway';
+import { AccessPage } from './AccessPage';
 import { SignIn } from './SignIn';
 import { Subscribe } from './Subscribe';
 
@@ -18,9 +18,9 @@ function SignedIn({ children }: Props) {
   const memberships = useMemberships();
   if (!account.data || !memberships.data) {
     return (
-      <Doorway title="Rotorbook" patient={!account.error && !memberships.error}>
+      <AccessPage title="Rotorbook" patient={!account.error && !memberships.error}>
         <Loaded<unknown> query={account.data ? memberships : account}>{() => null}</Loaded>
-      </Doorway>
+      </AccessPage>
     );
   }
   const { user, entitlement, serverTime } = account.data;

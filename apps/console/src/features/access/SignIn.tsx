@@ -7,8 +7,8 @@ import { api } from '@/services/api';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 
+import { AccessPage } from './AccessPage';
 import { CodeForm } from './CodeForm';
-import { Doorway } from './Doorway';
 
 export function SignIn() {
   const { register, handleSubmit, formState } = useForm({
@@ -17,7 +17,7 @@ export function SignIn() {
   const request = useMutation({ mutationFn: (email: string) => api.account.requestCode(email) });
 
   return (
-    <Doorway
+    <AccessPage
       title="Rotorbook"
       line="See who can fly, who is about to lapse and who is behind on hours."
     >
@@ -45,6 +45,6 @@ export function SignIn() {
           </Button>
         </form>
       )}
-    </Doorway>
+    </AccessPage>
   );
 }

@@ -4,8 +4,8 @@ import { api, signOut } from '@/services/api';
 import { Button } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
 
-import { Doorway } from './Doorway';
-import styles from './Doorway.module.css';
+import { AccessPage } from './AccessPage';
+import styles from './AccessPage.module.css';
 import { ManageSubscription } from './ManageSubscription';
 import { PlanForm } from './PlanForm';
 
@@ -18,7 +18,7 @@ export function Subscribe({ email, lapsed }: Props) {
   });
   const legal = useQuery({ queryKey: ['legalLinks'], queryFn: api.billing.legalLinks }).data;
   return (
-    <Doorway
+    <AccessPage
       title="Choose a plan"
       line="One subscription covers your own logbook and every unit that you manage."
     >
@@ -37,6 +37,6 @@ export function Subscribe({ email, lapsed }: Props) {
           {legal?.privacyUrl && <a href={legal.privacyUrl}>Privacy policy</a>}
         </p>
       </div>
-    </Doorway>
+    </AccessPage>
   );
 }

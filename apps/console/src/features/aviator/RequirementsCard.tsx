@@ -2,14 +2,14 @@ import {
   type AviatorDetail,
   REQUIREMENT_KINDS,
   rosterStatus,
-  RULE_KIND_LABELS,
+  REQUIREMENT_KIND_LABELS,
 } from '@rotorbook/domain';
 import { shieldOutline } from 'ionicons/icons';
 
 import { StatusPill } from '@/features/roster';
 import { Card } from '@/ui/Card';
+import { EmptyView } from '@/ui/EmptyView';
 import { Meter } from '@/ui/Meter';
-import { Placard } from '@/ui/Placard';
 
 import styles from './RequirementsCard.module.css';
 
@@ -23,7 +23,7 @@ export function RequirementsCard({ aviator }: Props) {
   return (
     <Card title="Requirements">
       {groups.length === 0 && (
-        <Placard
+        <EmptyView
           icon={shieldOutline}
           title="Nothing tracked"
           line="Ask the aviator to add their requirements under Readiness in the app."
@@ -31,7 +31,7 @@ export function RequirementsCard({ aviator }: Props) {
       )}
       {groups.map(({ kind, items }) => (
         <div key={kind} className={styles.group}>
-          <h3>{RULE_KIND_LABELS[kind]}</h3>
+          <h3>{REQUIREMENT_KIND_LABELS[kind]}</h3>
           <ul>
             {items.map((item) => (
               <li key={item.id}>

@@ -2,7 +2,7 @@ import { buildTrend, formatHours, monthsOf, type UnitHours } from '@rotorbook/do
 import { barChartOutline } from 'ionicons/icons';
 import { lazy } from 'react';
 
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 import { Chart } from './Chart';
 
@@ -20,7 +20,7 @@ export function MonthlyChart({ range, aircraft }: Props) {
   );
   if (entries.length === 0) {
     return (
-      <Placard
+      <EmptyView
         icon={barChartOutline}
         title="No hours in these months"
         line="Hours appear here once they are logged and synced."

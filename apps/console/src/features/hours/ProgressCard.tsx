@@ -5,7 +5,7 @@ import { lazy } from 'react';
 import { useAddressText } from '@/store/useAddress';
 import { Card } from '@/ui/Card';
 import { ChipSelect } from '@/ui/ChipSelect';
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 import { Chart } from './Chart';
 import { PROGRESS_COLORS } from './chartStyle';
@@ -24,7 +24,7 @@ export function ProgressCard({ aviator: { items, leadingItemId, day } }: Props) 
   if (!item?.period) {
     return (
       <Card title={TITLE}>
-        <Placard
+        <EmptyView
           icon={trendingUpOutline}
           title="No minimum to measure"
           line="The aviator sets their birth month and minimums in the app."

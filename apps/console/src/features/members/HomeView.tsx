@@ -4,7 +4,7 @@ import { Navigate } from 'react-router';
 import { Page } from '@/shell/Page';
 import { useHomeUnit } from '@/store/useUnits';
 import { DialogButton } from '@/ui/DialogButton';
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 import { UnitNameDialog } from './UnitNameDialog';
 
@@ -13,7 +13,7 @@ export function HomeView() {
   if (unit) return <Navigate to={`/units/${unit.unitId}`} replace />;
   return (
     <Page title="Welcome" line="Readiness and hours for the aviators you lead">
-      <Placard
+      <EmptyView
         icon={flagOutline}
         title="No units yet"
         line="Create a unit and invite its aviators. Their status appears here as they accept."

@@ -31,7 +31,7 @@ export function InvitationTable({ invitations }: Props) {
     {
       heading: 'Sent',
       cell: (invitation) => (
-        <span aria-live="polite" className="unbroken">
+        <span aria-live="polite" className="noBreakHyphens">
           {isResent(invitation) && resend.isSuccess
             ? 'Sent again'
             : formatDay(localDay(new Date(invitation.invitedAt)))}

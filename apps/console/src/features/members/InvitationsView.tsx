@@ -3,8 +3,8 @@ import { mailOutline } from 'ionicons/icons';
 import { Page } from '@/shell/Page';
 import { useMembers, useUnit } from '@/store/useUnits';
 import { Card } from '@/ui/Card';
+import { EmptyView } from '@/ui/EmptyView';
 import { Loaded } from '@/ui/Loaded';
-import { Placard } from '@/ui/Placard';
 
 import { InvitationTable } from './InvitationTable';
 import { InviteButton } from './InviteButton';
@@ -24,7 +24,7 @@ export function InvitationsView() {
               <InvitationTable invitations={invitations} />
             </Card>
           ) : (
-            <Placard
+            <EmptyView
               icon={mailOutline}
               title="No open invitations"
               line="Choose Invite to add one person or a whole list. They wait here until they answer."

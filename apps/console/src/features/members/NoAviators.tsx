@@ -1,12 +1,12 @@
 import { peopleOutline } from 'ionicons/icons';
 
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 import { InviteButton } from './InviteButton';
 
 export function NoAviators() {
   return (
-    <Placard
+    <EmptyView
       icon={peopleOutline}
       title="No aviators yet"
       line="Invite your aviators by e-mail. Each appears here as soon as they accept."

@@ -2,12 +2,12 @@ import { searchOutline } from 'ionicons/icons';
 
 import { useRosterFilters } from '@/store/useRosterFilters';
 import { Button } from '@/ui/Button';
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 export function NoMatches() {
   const { clear } = useRosterFilters();
   return (
-    <Placard
+    <EmptyView
       icon={searchOutline}
       title="Nothing matches"
       line="Try another name, or fewer filters."

@@ -9,7 +9,7 @@ import { useEffect } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { haptic } from '@/services/haptics';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
 import { confirm } from '@/store/confirmStore';
 import { useLogbook } from '@/store/logbookStore';
@@ -61,7 +61,7 @@ export function BroughtForwardForm({ editing }: BroughtForwardFormProps) {
 
   return (
     <FormProvider {...form}>
-      <TaskScreen
+      <StackScreen
         title="Hours brought forward"
         dock={<BroughtForwardDock {...progress} onSave={submit} />}
       >
@@ -74,7 +74,7 @@ export function BroughtForwardForm({ editing }: BroughtForwardFormProps) {
         {editing && (
           <Button label="Remove totals" variant="dangerQuiet" onPress={() => remove(editing)} />
         )}
-      </TaskScreen>
+      </StackScreen>
     </FormProvider>
   );
 }

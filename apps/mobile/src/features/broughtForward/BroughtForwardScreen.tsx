@@ -1,7 +1,7 @@
 import { summarizeCareer } from '@rotorbook/domain';
 import { useState } from 'react';
 
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { useLogbook } from '@/store/logbookStore';
 import { Notice } from '@/ui/Notice';
 
@@ -18,9 +18,9 @@ export function BroughtForwardScreen({ id }: BroughtForwardScreenProps) {
 
   if (id === 'new' || editing) return <BroughtForwardForm editing={editing} />;
   return (
-    <TaskScreen title="Hours brought forward" leave="back">
+    <StackScreen title="Hours brought forward" leave="back">
       {id ? <Notice message="Those totals have been removed." /> : null}
       <BroughtForwardGroup carried={summarizeCareer(logbook).carried} />
-    </TaskScreen>
+    </StackScreen>
   );
 }

@@ -6,13 +6,17 @@ import { saveWithUndo } from '@/store/saveWithUndo';
 import { toastFailure } from '@/store/toastStore';
 import { ListRow } from '@/ui/ListRow';
 
+import { ArchiveOrDeleteSheet } from './ArchiveOrDeleteSheet';
 import { type CatalogItem, nameOfItem, withArchived } from './catalogEdits';
-import { RetireSheet } from './RetireSheet';
 
-type ArchiveRowProps = { item: CatalogItem; rules: readonly Requirement[]; onDone: () => void };
+type ArchiveRowProps = {
+  item: CatalogItem;
+  requirements: readonly Requirement[];
+  onDone: () => void;
+};
 
 /** Archives or restores in one tap, and asks first only where requirements are at stake. */
-export function ArchiveRow({ item, rules, onDone }: ArchiveRowProps) {
+export function ArchiveRow({ item, requirements, onDone }: ArchiveRowProps) {
   const [asking, setAsking] = useState(false);
   const { archived } = item.fields;
   const name = nameOfItem(item);
@@ -20,7 +24,7 @@ export function ArchiveRow({ item, rules, onDone }: ArchiveRowProps) {
   const toggle = async (going: Edit[] = []) => {
     const edits = [
       withArchived(item, !archived),
-      ...going.map((rule) => ({ ...rule, deleted: true })),
+      ...going.map((requirement) => ({ ...requirement, deleted: true })),
     ];
     await saveWithUndo(`${name} ${archived ? 'restored' : 'archived'}`, edits, [item, ...going]);
     onDone();
@@ -34,15 +38,15 @@ export function ArchiveRow({ item, rules, onDone }: ArchiveRowProps) {
         subtitle={archived ? 'Offer it for new flights again' : 'Hide it from new flights'}
         chevron={false}
         onPress={() =>
-          archived || rules.length === 0 ? toggle().catch(toastFailure) : setAsking(true)
+          archived || requirements.length === 0 ? toggle().catch(toastFailure) : setAsking(true)
         }
       />
       {asking && (
-        <RetireSheet
+        <ArchiveOrDeleteSheet
           title={`Archive ${name}?`}
           message="It will not be offered for new flights. Past flights and totals stay as they are."
           confirmLabel="Archive"
-          rules={rules}
+          requirements={requirements}
           onConfirm={toggle}
           onClose={() => setAsking(false)}
         />

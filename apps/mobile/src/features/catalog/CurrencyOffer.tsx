@@ -1,4 +1,4 @@
-import { RULE_TEMPLATES, type TemplateId } from '@rotorbook/domain';
+import { REQUIREMENT_TEMPLATES, type TemplateId } from '@rotorbook/domain';
 
 import { SwitchRow } from '@/ui/SwitchRow';
 
@@ -13,8 +13,8 @@ export function CurrencyOffer({ templates, declined, onChange }: CurrencyOfferPr
   return templates.map((id) => (
     <SwitchRow
       key={id}
-      title={RULE_TEMPLATES[id].name}
-      subtitle={RULE_TEMPLATES[id].summary}
+      title={REQUIREMENT_TEMPLATES[id].name}
+      subtitle={REQUIREMENT_TEMPLATES[id].summary}
       value={!declined.includes(id)}
       onChange={(wanted) =>
         onChange(wanted ? declined.filter((each) => each !== id) : [...declined, id])

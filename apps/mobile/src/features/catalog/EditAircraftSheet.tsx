@@ -3,7 +3,7 @@ import {
   type Aircraft,
   type AircraftFields,
   aircraftFormSchema,
-  rulesNeedingAircraft,
+  requirementsNeedingAircraft,
 } from '@rotorbook/domain';
 import { useForm, useFormState } from 'react-hook-form';
 
@@ -50,7 +50,7 @@ export function EditAircraftSheet({ aircraft, onClose }: EditAircraftSheetProps)
       <RowGroup>
         <ArchiveRow
           item={{ kind: 'aircraft', fields: aircraft }}
-          rules={rulesNeedingAircraft(logbook, id)}
+          requirements={requirementsNeedingAircraft(logbook, id)}
           onDone={onClose}
         />
       </RowGroup>

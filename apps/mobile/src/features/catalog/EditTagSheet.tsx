@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   countOf,
-  rulesNeedingTag,
+  requirementsNeedingTag,
   type TagFields,
   tagFormSchema,
   type TagUsage,
@@ -18,9 +18,9 @@ import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
 import { useAttempt } from '@/ui/useAttempt';
 
+import { ArchiveOrDeleteSheet } from './ArchiveOrDeleteSheet';
 import { ArchiveRow } from './ArchiveRow';
 import type { CatalogItem } from './catalogEdits';
-import { RetireSheet } from './RetireSheet';
 import { TagInputs } from './TagInputs';
 
 type EditTagSheetProps = { usage: TagUsage; onClose: () => void };
@@ -37,7 +37,7 @@ export function EditTagSheet({ usage: { tag, flightCount }, onClose }: EditTagSh
   });
   const { isDirty } = useFormState({ control });
   const item: CatalogItem = { kind: 'tag', fields: tag };
-  const rules = rulesNeedingTag(requirements, id);
+  const dependents = requirementsNeedingTag(requirements, id);
 
   const save = async (fields: TagFields) => {
     await saveRecord('tag', { ...fields, id });
@@ -60,7 +60,7 @@ export function EditTagSheet({ usage: { tag, flightCount }, onClose }: EditTagSh
     >
       <TagInputs control={control} onSubmit={submit} />
       <RowGroup>
-        <ArchiveRow item={item} rules={rules} onDone={onClose} />
+        <ArchiveRow item={item} requirements={dependents} onDone={onClose} />
         <ListRow
           icon="trash-outline"
           title="Delete"
@@ -69,7 +69,7 @@ export function EditTagSheet({ usage: { tag, flightCount }, onClose }: EditTagSh
         />
       </RowGroup>
       {deleting && (
-        <RetireSheet
+        <ArchiveOrDeleteSheet
           title={`Delete ${name}?`}
           message={
             flightCount === 0
@@ -78,7 +78,7 @@ export function EditTagSheet({ usage: { tag, flightCount }, onClose }: EditTagSh
           }
           confirmLabel="Delete tag"
           destructive
-          rules={rules}
+          requirements={dependents}
           onConfirm={remove}
           onClose={() => setDeleting(false)}
         />

@@ -41,7 +41,7 @@ export function NewAircraftSheet({
 }: NewAircraftSheetProps) {
   const today = useToday();
   const fleet = useLogbook((logbook) => logbook.aircraft);
-  const rules = useLogbook((logbook) => logbook.requirements);
+  const requirements = useLogbook((logbook) => logbook.requirements);
   const { attempt, ...progress } = useAttempt();
   const [declined, setDeclined] = useState<TemplateId[]>([]);
   const form = useForm({
@@ -59,7 +59,7 @@ export function NewAircraftSheet({
     designation,
   );
   const offered = offersCurrency
-    ? currencyTemplatesFor(archived ?? { designation, simulator }, rules)
+    ? currencyTemplatesFor(archived ?? { designation, simulator }, requirements)
     : [];
 
   const add = async (typed: AircraftFields) => {

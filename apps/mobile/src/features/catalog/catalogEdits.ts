@@ -1,7 +1,7 @@
 import {
   type Aircraft,
   type Day,
-  ruleFromTemplate,
+  requirementFromTemplate,
   type Tag,
   type TemplateId,
 } from '@rotorbook/domain';
@@ -25,6 +25,6 @@ export function currencyEdits(
 ): Edit[] {
   return templates.map((id) => ({
     kind: 'requirement',
-    fields: ruleFromTemplate(id, { today, birthMonth: null }, { aircraftIds: [aircraftId] }),
+    fields: requirementFromTemplate(id, { today, birthMonth: null }, { aircraftIds: [aircraftId] }),
   }));
 }

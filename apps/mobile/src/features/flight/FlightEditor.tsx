@@ -12,7 +12,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { haptic } from '@/services/haptics';
 import { newId } from '@/services/ids';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
 import { useLogbook } from '@/store/logbookStore';
 import { dismissToast, useToast } from '@/store/toastStore';
@@ -67,7 +67,7 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
   };
 
   return (
-    <TaskScreen
+    <StackScreen
       title={editing ? 'Edit flight' : 'New flight'}
       actions={editing && <SavedFlightActions id={id} changed={changed} leave={leave} />}
       scrollRef={scrollRef}
@@ -87,7 +87,7 @@ export function FlightEditor({ opening, editing }: FlightEditorProps) {
         <HoursCard form={form} simulator={simulator} wrongBoxRef={wrongBoxRef} onEnter={save} />
         <TagsAndNotesCard control={control} />
       </View>
-    </TaskScreen>
+    </StackScreen>
   );
 }
 

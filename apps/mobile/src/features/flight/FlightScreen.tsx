@@ -10,8 +10,8 @@ import {
 } from '@rotorbook/domain';
 import { useState } from 'react';
 
-import { TaskScreen } from '@/shell/TaskScreen';
-import { useCloseTask } from '@/shell/useCloseTask';
+import { StackScreen } from '@/shell/StackScreen';
+import { useCloseScreen } from '@/shell/useCloseScreen';
 import { type LogbookView, useLogbook } from '@/store/logbookStore';
 import { usePreferences } from '@/store/preferenceStore';
 import { useSyncState } from '@/store/syncStore';
@@ -49,7 +49,7 @@ export function FlightScreen(props: FlightScreenProps) {
   const today = useToday();
   const mode = usePreferences((preferences) => preferences.hoursMode);
   const stuck = useSyncState(({ problem }) => problem !== null);
-  const close = useCloseTask();
+  const close = useCloseScreen();
   const [started, setStarted] = useState<FlightEditorProps | null>(null);
 
   // Defaults come from the last flight, so it is waited for, unless the first sync is stuck.
@@ -59,7 +59,7 @@ export function FlightScreen(props: FlightScreenProps) {
   if (start) return <FlightEditor {...start} />;
 
   return (
-    <TaskScreen title={props.editId ? 'Edit flight' : 'New flight'}>
+    <StackScreen title={props.editId ? 'Edit flight' : 'New flight'}>
       {logbook.complete ? (
         <EmptyView
           icon="help-circle-outline"
@@ -70,6 +70,6 @@ export function FlightScreen(props: FlightScreenProps) {
       ) : (
         <Skeleton count={2} height={320} />
       )}
-    </TaskScreen>
+    </StackScreen>
   );
 }

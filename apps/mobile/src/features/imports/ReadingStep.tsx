@@ -1,4 +1,4 @@
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { nameOfFiles } from './importWords';
@@ -9,7 +9,7 @@ type ReadingStepProps = { reading: Reading };
 
 export function ReadingStep({ reading }: ReadingStepProps) {
   return (
-    <TaskScreen
+    <StackScreen
       title="Reading…"
       subtitle={nameOfFiles(reading.files)}
       leave="back"
@@ -18,6 +18,6 @@ export function ReadingStep({ reading }: ReadingStepProps) {
       <ReadingNotice reading={reading} />
       <Skeleton label="Adding up the hours" count={1} height={168} />
       <Skeleton label="Reading the flights" count={4} height={88} />
-    </TaskScreen>
+    </StackScreen>
   );
 }

@@ -9,8 +9,8 @@ import {
   type ImportResult,
 } from '@rotorbook/domain';
 
-import { TaskScreen } from '@/shell/TaskScreen';
-import { useCloseTask } from '@/shell/useCloseTask';
+import { StackScreen } from '@/shell/StackScreen';
+import { useCloseScreen } from '@/shell/useCloseScreen';
 import { Button } from '@/ui/Button';
 import { Hero } from '@/ui/Hero';
 import { Icon } from '@/ui/Icon';
@@ -49,14 +49,14 @@ function datesOf(rows: readonly ChosenRow[]): string {
 }
 
 export function SummaryStep({ outcome, onImportMore }: SummaryStepProps) {
-  const close = useCloseTask();
+  const close = useCloseScreen();
   const lines = linesOf(outcome);
   const headline = `${countOf(outcome.imported, 'flight')} imported`;
   const hasErrors = outcome.rows.some((row) => row.status === 'error');
   useAnnouncement(headline);
 
   return (
-    <TaskScreen
+    <StackScreen
       title="Import finished"
       dock={
         <Row wrap>
@@ -84,6 +84,6 @@ export function SummaryStep({ outcome, onImportMore }: SummaryStepProps) {
           : ''}
         You can undo this import under Past imports.
       </Text>
-    </TaskScreen>
+    </StackScreen>
   );
 }

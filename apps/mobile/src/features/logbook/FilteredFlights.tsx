@@ -1,12 +1,12 @@
 import type { FlightFilter } from '@rotorbook/domain';
 
-import { TaskScreen } from '@/shell/TaskScreen';
-import { useCloseTask } from '@/shell/useCloseTask';
+import { StackScreen } from '@/shell/StackScreen';
+import { useCloseScreen } from '@/shell/useCloseScreen';
 import { useLogbook } from '@/store/logbookStore';
 import { EmptyView } from '@/ui/EmptyView';
 
-import { AwaitedFlights } from './AwaitedFlights';
 import { FlightList } from './FlightList';
+import { FlightsLoading } from './FlightsLoading';
 import { useFoundFlights } from './useFoundFlights';
 
 type FilteredFlightsProps = { title: string; filter: FlightFilter };
@@ -15,7 +15,7 @@ type FilteredFlightsProps = { title: string; filter: FlightFilter };
 export function FilteredFlights({ title, filter }: FilteredFlightsProps) {
   const complete = useLogbook((logbook) => logbook.complete);
   const found = useFoundFlights(filter);
-  const close = useCloseTask();
+  const close = useCloseScreen();
   const empty = complete ? (
     <EmptyView
       icon="book-outline"
@@ -24,11 +24,11 @@ export function FilteredFlights({ title, filter }: FilteredFlightsProps) {
       actions={[{ label: 'Go back', onPress: close }]}
     />
   ) : (
-    <AwaitedFlights />
+    <FlightsLoading />
   );
   return (
-    <TaskScreen title={title} subtitle={found.summary} leave="back" scroll={false}>
+    <StackScreen title={title} subtitle={found.summary} leave="back" scroll={false}>
       <FlightList found={found} empty={empty} />
-    </TaskScreen>
+    </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useLogbook } from '@/store/logbookStore';
 import { EmptyView } from '@/ui/EmptyView';
 
-import { AwaitedFlights } from './AwaitedFlights';
+import { FlightsLoading } from './FlightsLoading';
 
 type LogbookEmptyProps = { onClear: () => void };
 
@@ -11,7 +11,7 @@ type LogbookEmptyProps = { onClear: () => void };
 export function LogbookEmpty({ onClear }: LogbookEmptyProps) {
   const complete = useLogbook((logbook) => logbook.complete);
   const hasFlights = useLogbook((logbook) => logbook.flights.length > 0);
-  if (!complete) return <AwaitedFlights />;
+  if (!complete) return <FlightsLoading />;
   return hasFlights ? (
     <EmptyView
       icon="search-outline"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FirstRunCard } from '@/features/onboarding';
 import { LogbookHero } from '@/features/readiness';
-import { TaskOpenContext, usePaneLayout } from '@/shell/usePaneLayout';
+import { ScreenOpenContext, usePaneLayout } from '@/shell/usePaneLayout';
 import { useLogbook } from '@/store/logbookStore';
 import { space } from '@/theme';
 import { Column } from '@/ui/Column';
@@ -16,8 +16,8 @@ import { SearchControls } from './search/SearchControls';
 import { useLogbookSearch } from './search/useLogbookSearch';
 
 export function LogbookScreen() {
-  const { wide, taskWidth } = usePaneLayout();
-  const taskOpen = useContext(TaskOpenContext);
+  const { wide, screenWidth } = usePaneLayout();
+  const screenOpen = useContext(ScreenOpenContext);
   const hasFlights = useLogbook((logbook) => logbook.flights.length > 0);
   const search = useLogbookSearch();
 
@@ -32,7 +32,7 @@ export function LogbookScreen() {
         </>
       )}
       {(hasFlights || search.narrowed) && (
-        <SearchControls search={search} hasFilterButton={!wide || taskOpen} />
+        <SearchControls search={search} hasFilterButton={!wide || screenOpen} />
       )}
     </Column>
   );
@@ -48,8 +48,8 @@ export function LogbookScreen() {
         <LogbookAside
           filter={search.filter}
           onChange={search.setFilter}
-          width={taskWidth}
-          hidden={taskOpen}
+          width={screenWidth}
+          hidden={screenOpen}
         />
       )}
     </View>

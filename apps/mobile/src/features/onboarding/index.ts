@@ -1,2 +1,2 @@
 export { FirstRunCard } from './FirstRunCard';
-export { StarterRulesForm } from './StarterRulesForm';
+export { StarterRequirementsForm } from './StarterRequirementsForm';

@@ -10,7 +10,7 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { haptic } from '@/services/haptics';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
 import { saveRecord } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
@@ -48,7 +48,7 @@ export function ProfileForm() {
   const submit = () => attempt(handleSubmit(save));
 
   return (
-    <TaskScreen
+    <StackScreen
       title="Edit profile"
       dock={<SubmitButton label="Save profile" onPress={submit} {...progress} />}
     >
@@ -96,6 +96,6 @@ export function ProfileForm() {
           }
         />
       </Card>
-    </TaskScreen>
+    </StackScreen>
   );
 }

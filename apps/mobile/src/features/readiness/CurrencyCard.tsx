@@ -5,10 +5,10 @@ import { useToday } from '@/store/useToday';
 import { space } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { RowGroup } from '@/ui/RowGroup';
-import { Spread } from '@/ui/Spread';
+import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Text } from '@/ui/Text';
 
-import { RuleRow } from './RuleRow';
+import { RequirementRow } from './RequirementRow';
 
 type CurrencyCardProps = { group: CurrencyGroup };
 
@@ -17,16 +17,16 @@ export function CurrencyCard({ group: { title, lastFlownOn, items } }: CurrencyC
   return (
     <View role="group" aria-label={title}>
       <RowGroup>
-        <Spread style={styles.heading}>
+        <SpaceBetween style={styles.heading}>
           <Text variant="heading" level={3}>
             {title}
           </Text>
           <Caption>
             {items[0]?.standing !== 'loading' && formatLastFlown(lastFlownOn, today)}
           </Caption>
-        </Spread>
+        </SpaceBetween>
         {items.map((item) => (
-          <RuleRow key={item.rule.id} item={item} />
+          <RequirementRow key={item.requirement.id} item={item} />
         ))}
       </RowGroup>
     </View>

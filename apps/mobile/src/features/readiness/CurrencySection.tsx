@@ -1,6 +1,6 @@
 import {
   currencyByAircraft,
-  RULE_KIND_LABELS,
+  REQUIREMENT_KIND_LABELS,
   STATUS_LABELS,
   untrackedAircraft,
   type Readiness,
@@ -13,7 +13,7 @@ import { SectionHeading } from '@/ui/SectionHeading';
 import { StatusBadge } from '@/ui/StatusBadge';
 
 import { CurrencyCard } from './CurrencyCard';
-import { chooseTemplate, newRule } from './newRule';
+import { chooseTemplate, newRequirement } from './newRequirement';
 
 type CurrencySectionProps = { readiness: Readiness; onCheckDay: () => void };
 
@@ -26,7 +26,7 @@ export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps)
   return (
     <>
       <SectionHeading
-        title={RULE_KIND_LABELS.currency}
+        title={REQUIREMENT_KIND_LABELS.currency}
         action={{ label: 'Check another day', onPress: onCheckDay }}
       />
       {groups.map((group) => (
@@ -40,7 +40,7 @@ export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps)
               title={designation}
               subtitle="Add its currency"
               trailing={<StatusBadge status="grey" label={STATUS_LABELS.grey} />}
-              onPress={() => newRule('aircraft_currency', id)}
+              onPress={() => newRequirement('aircraft_currency', id)}
             />
           ))}
         </RowGroup>

@@ -11,10 +11,13 @@ type DashboardProps = { readiness: Readiness; onCheckDay: () => void };
 
 export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
   const minimums = minimumsOf(readiness);
-  const mostUrgent = readiness.items.find(({ rule }) => rule.kind !== 'semiannual_min');
+  const mostUrgent = readiness.items.find(
+    ({ requirement }) => requirement.kind !== 'semiannual_min',
+  );
   // An overdue physical must not hide below a screenful of green.
   const itemsLead =
-    mostUrgent?.rule.kind === 'readiness_item' && ['red', 'amber'].includes(mostUrgent.status);
+    mostUrgent?.requirement.kind === 'readiness_item' &&
+    ['red', 'amber'].includes(mostUrgent.status);
   const currency = <CurrencySection key="currency" readiness={readiness} onCheckDay={onCheckDay} />;
   const items = <ItemsSection key="items" readiness={readiness} />;
 

@@ -1,19 +1,19 @@
-import { RULE_KIND_LABELS, type Readiness } from '@rotorbook/domain';
+import { REQUIREMENT_KIND_LABELS, type Readiness } from '@rotorbook/domain';
 
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
-import { chooseTemplate } from './newRule';
-import { RuleRow } from './RuleRow';
+import { chooseTemplate } from './newRequirement';
+import { RequirementRow } from './RequirementRow';
 
 type ItemsSectionProps = { readiness: Readiness };
 
 export function ItemsSection({ readiness }: ItemsSectionProps) {
-  const items = readiness.items.filter(({ rule }) => rule.kind === 'readiness_item');
+  const items = readiness.items.filter(({ requirement }) => requirement.kind === 'readiness_item');
   return (
-    <RowGroup title={RULE_KIND_LABELS.readiness_item}>
+    <RowGroup title={REQUIREMENT_KIND_LABELS.readiness_item}>
       {items.map((item) => (
-        <RuleRow key={item.rule.id} item={item} />
+        <RequirementRow key={item.requirement.id} item={item} />
       ))}
       {items.length === 0 && (
         <ListRow

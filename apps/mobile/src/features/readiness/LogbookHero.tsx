@@ -6,7 +6,7 @@ import {
   minimumsOf,
   RECENT_DAYS,
   recentFlying,
-  ruleUnit,
+  requirementUnit,
 } from '@rotorbook/domain';
 import { router } from 'expo-router';
 
@@ -55,12 +55,12 @@ export function LogbookHero() {
 
   const minimum = leadingMinimum(readiness);
   if (minimum?.period) {
-    const { rule, period, status, missedPeriod, title } = minimum;
-    const unit = ruleUnit(rule, logbook);
+    const { requirement, period, status, missedPeriod, title } = minimum;
+    const unit = requirementUnit(requirement, logbook);
     return (
       <Hero
         {...frame}
-        eyebrow={`This ${rule.span === 'year' ? 'year' : 'period'} · ends ${formatDay(period.end, period.end)}`}
+        eyebrow={`This ${requirement.span === 'year' ? 'year' : 'period'} · ends ${formatDay(period.end, period.end)}`}
         figure={formatHours(period.loggedTenths)}
         unit={period.minTenths > 0 ? `of ${formatHours(period.minTenths)} ${unit}` : unit}
       >

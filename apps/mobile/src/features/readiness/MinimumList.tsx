@@ -1,4 +1,4 @@
-import type { AssessedRule } from '@rotorbook/domain';
+import type { AssessedRequirement } from '@rotorbook/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
@@ -6,14 +6,14 @@ import { useHasColumns } from '@/ui/usePane';
 
 import { MinimumRow } from './MinimumRow';
 
-type MinimumListProps = { minimums: readonly AssessedRule[] };
+type MinimumListProps = { minimums: readonly AssessedRequirement[] };
 
 export function MinimumList({ minimums }: MinimumListProps) {
   const inPairs = useHasColumns() && minimums.length > 1;
   return (
     <View style={styles.list}>
       {minimums.map((item) => (
-        <View key={item.rule.id} style={inPairs ? styles.half : styles.whole}>
+        <View key={item.requirement.id} style={inPairs ? styles.half : styles.whole}>
           <MinimumRow item={item} />
         </View>
       ))}

@@ -2,9 +2,9 @@ import {
   formatDay,
   formatPace,
   formatProgress,
-  ruleShortName,
+  requirementShortName,
   STATUS_LABELS,
-  type AssessedRule,
+  type AssessedRequirement,
 } from '@rotorbook/domain';
 import { StyleSheet } from 'react-native';
 
@@ -12,20 +12,20 @@ import { corners, space, TOUCH_TARGET } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
-import { Spread } from '@/ui/Spread';
+import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
 import { PeriodBar } from './PeriodBar';
 import { PeriodMeter } from './PeriodMeter';
 import { StatusLine } from './StatusLine';
-import { useOpenRule } from './useOpenRule';
+import { useOpenRequirement } from './useOpenRequirement';
 
-type MinimumRowProps = { item: AssessedRule };
+type MinimumRowProps = { item: AssessedRequirement };
 
 export function MinimumRow({ item }: MinimumRowProps) {
-  const openRule = useOpenRule();
-  const { rule, title, status, standing, period, missedPeriod } = item;
+  const openRequirement = useOpenRequirement();
+  const { requirement, title, status, standing, period, missedPeriod } = item;
   const met = standing === 'met' ? period : null;
   const unmet = met ? null : period;
   const statusWord = standing === 'unmet' ? STATUS_LABELS[status] : item.badge;
@@ -40,18 +40,18 @@ export function MinimumRow({ item }: MinimumRowProps) {
   return (
     <Tappable
       aria-label={spoken.filter(Boolean).join('. ')}
-      onPress={() => openRule(rule.id)}
+      onPress={() => openRequirement(requirement.id)}
       style={styles.row}
     >
-      <Spread>
+      <SpaceBetween>
         <Text weight="bold" style={styles.name}>
-          {ruleShortName({ ...rule, name: title })}
+          {requirementShortName({ ...requirement, name: title })}
         </Text>
         <Row wrap>
           {met && <Caption tabular>{formatProgress(met)}</Caption>}
           <StatusLine status={status} label={statusWord} />
         </Row>
-      </Spread>
+      </SpaceBetween>
       <Column gap="xs">
         {met && <PeriodMeter label={title} progress={met} status={status} />}
         {missedPeriod && (

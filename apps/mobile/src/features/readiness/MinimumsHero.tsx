@@ -1,10 +1,10 @@
-import { formatDaysLeft, formatRange, type AssessedRule } from '@rotorbook/domain';
+import { formatDaysLeft, formatRange, type AssessedRequirement } from '@rotorbook/domain';
 import { router } from 'expo-router';
 
 import type { Action } from '@/ui/action';
 import { Divider } from '@/ui/Divider';
 import { Hero } from '@/ui/Hero';
-import { Spread } from '@/ui/Spread';
+import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Text } from '@/ui/Text';
 
 import { MinimumList } from './MinimumList';
@@ -15,14 +15,16 @@ const SET_BIRTH_MONTH: Action = {
   onPress: () => router.push('/edit-profile'),
 };
 
-type MinimumsHeroProps = { minimums: readonly AssessedRule[] };
+type MinimumsHeroProps = { minimums: readonly AssessedRequirement[] };
 
 /** The open period's minimums. Yearly ones follow the semiannual, under dates of their own. */
 export function MinimumsHero({ minimums }: MinimumsHeroProps) {
   const dated = minimums.filter(({ period }) => period !== null);
   const [first] = dated;
-  const firstYearly = dated.find(({ rule }) => rule.span !== first?.rule.span);
-  const yearly = minimums.filter(({ rule }) => rule.span === firstYearly?.rule.span);
+  const firstYearly = dated.find(({ requirement }) => requirement.span !== first?.requirement.span);
+  const yearly = minimums.filter(
+    ({ requirement }) => requirement.span === firstYearly?.requirement.span,
+  );
   const needsBirthMonth = minimums.some(({ standing }) => standing === 'no_birth_month');
 
   return (
@@ -38,10 +40,10 @@ export function MinimumsHero({ minimums }: MinimumsHeroProps) {
       {firstYearly?.period && (
         <>
           <Divider />
-          <Spread>
+          <SpaceBetween>
             <Text variant="badge">Year · {formatRange(firstYearly.period)}</Text>
             <Text variant="badge">{formatDaysLeft(firstYearly.daysLeft ?? 0)}</Text>
-          </Spread>
+          </SpaceBetween>
           <MinimumList minimums={yearly} />
         </>
       )}

@@ -1,13 +1,13 @@
-import { STATUS_LABELS, type AssessedRule } from '@rotorbook/domain';
+import { STATUS_LABELS, type AssessedRequirement } from '@rotorbook/domain';
 
 import { Column } from '@/ui/Column';
 import { Hero } from '@/ui/Hero';
 import { Text } from '@/ui/Text';
 
-import { chooseTemplate } from './newRule';
+import { chooseTemplate } from './newRequirement';
 import { StatusLine } from './StatusLine';
 
-type NextUpHeroProps = { item: AssessedRule };
+type NextUpHeroProps = { item: AssessedRequirement };
 
 /** Leads the dashboard of an aviator who tracks no minimum: what runs out first. */
 export function NextUpHero({ item: { status, title, advice } }: NextUpHeroProps) {

@@ -30,7 +30,7 @@ export function OtherDayBanner({ day, onLeave, variant = 'banner' }: OtherDayBan
             {title}
           </Text>
           <Text variant="caption" tone="onAction">
-            {isAhead ? 'With no more flying' : 'Today’s rules, without later flights'}
+            {isAhead ? 'With no more flying' : 'Today’s requirements, without later flights'}
           </Text>
         </Column>
       </Row>

@@ -1,7 +1,7 @@
 import { formatProgress, type PeriodProgress, type Status } from '@rotorbook/domain';
 
 import { Column } from '@/ui/Column';
-import { Spread } from '@/ui/Spread';
+import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Text } from '@/ui/Text';
 
 import { PeriodMeter } from './PeriodMeter';
@@ -14,14 +14,14 @@ export function PeriodBar({ note, ...meter }: PeriodBarProps) {
   return (
     <Column gap="xxs">
       <PeriodMeter {...meter} />
-      <Spread>
+      <SpaceBetween>
         <Text variant="caption" tone={tone}>
           {formatProgress(meter.progress)}
         </Text>
         <Text variant="caption" tone={tone}>
           {note}
         </Text>
-      </Spread>
+      </SpaceBetween>
     </Column>
   );
 }

@@ -11,7 +11,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { Dashboard } from './Dashboard';
-import { chooseTemplate } from './newRule';
+import { chooseTemplate } from './newRequirement';
 import { OtherDayBanner } from './OtherDayBanner';
 import { OtherDaySheet } from './OtherDaySheet';
 import { useOtherDay } from './useOtherDay';
@@ -21,7 +21,7 @@ export function ReadinessScreen() {
   const [choosingDay, setChoosingDay] = useState(false);
   const readiness = useReadiness(otherDay);
   const refresh = usePullToRefresh();
-  const hasRules = readiness.items.length > 0;
+  const hasRequirements = readiness.items.length > 0;
 
   return (
     <>
@@ -33,9 +33,11 @@ export function ReadinessScreen() {
         refreshControl={<RefreshControl {...refresh} />}
       >
         <FirstRunCard />
-        {hasRules && <Dashboard readiness={readiness} onCheckDay={() => setChoosingDay(true)} />}
-        {!hasRules && readiness.loading && <Skeleton count={3} height={160} />}
-        {!hasRules && !readiness.loading && (
+        {hasRequirements && (
+          <Dashboard readiness={readiness} onCheckDay={() => setChoosingDay(true)} />
+        )}
+        {!hasRequirements && readiness.loading && <Skeleton count={3} height={160} />}
+        {!hasRequirements && !readiness.loading && (
           <EmptyView
             icon="shield-checkmark-outline"
             title="No requirements yet"

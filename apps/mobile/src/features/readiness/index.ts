@@ -1,5 +1,5 @@
 export { LogbookHero } from './LogbookHero';
-export { newRule } from './newRule';
+export { newRequirement } from './newRequirement';
 export { OtherDayBanner } from './OtherDayBanner';
 export { PeriodMeter } from './PeriodMeter';
 export { ReadinessScreen } from './ReadinessScreen';

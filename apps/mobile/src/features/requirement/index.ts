@@ -1,4 +1,4 @@
-export { RuleDetailScreen } from './detail/RuleDetailScreen';
-export { EditRuleScreen } from './editor/EditRuleScreen';
-export { NewRuleScreen } from './editor/NewRuleScreen';
+export { RequirementDetailScreen } from './detail/RequirementDetailScreen';
+export { EditRequirementScreen } from './editor/EditRequirementScreen';
+export { NewRequirementScreen } from './editor/NewRequirementScreen';
 export { TemplatePicker } from './editor/TemplatePicker';

@@ -1,5 +1,5 @@
 import {
-  describeBlindSpots,
+  describeUnjudgedAviators,
   describeNoShortfalls,
   findByName,
   type Roster,
@@ -42,7 +42,7 @@ export function RosterList({ roster, notice, ...refresh }: RosterListProps) {
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState<string>();
   const found = findByName(roster.aviators, typed);
-  const blindSpots = list === 'shortfalls' && describeBlindSpots(found);
+  const blindSpots = list === 'shortfalls' && describeUnjudgedAviators(found);
   const opened = roster.aviators.find(({ userId }) => userId === openId);
 
   const header = (

@@ -1,8 +1,8 @@
 import { formatDay, managesUnit } from '@rotorbook/domain';
 import { useState } from 'react';
 
-import { TaskScreen } from '@/shell/TaskScreen';
-import { useCloseTask } from '@/shell/useCloseTask';
+import { StackScreen } from '@/shell/StackScreen';
+import { useCloseScreen } from '@/shell/useCloseScreen';
 import { useToday } from '@/store/useToday';
 import { IconButton } from '@/ui/IconButton';
 
@@ -14,17 +14,17 @@ type UnitScreenProps = { unitId: string };
 
 export function UnitScreen({ unitId }: UnitScreenProps) {
   const today = useToday();
-  const closeTask = useCloseTask();
+  const closeScreen = useCloseScreen();
   const [leaving, setLeaving] = useState(false);
   const membership = useMemberships().data?.memberships.find(
     (each) => each.unitId === unitId && managesUnit(each),
   );
   const onLeft = () => {
     setLeaving(false);
-    closeTask();
+    closeScreen();
   };
   return (
-    <TaskScreen
+    <StackScreen
       title={membership?.unitName ?? 'Unit'}
       subtitle={`As of ${formatDay(today)}`}
       leave="back"
@@ -39,6 +39,6 @@ export function UnitScreen({ unitId }: UnitScreenProps) {
       {membership && leaving && (
         <LeaveSheet membership={membership} onClose={() => setLeaving(false)} onLeft={onLeft} />
       )}
-    </TaskScreen>
+    </StackScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useDialogs } from '@/store/dialogStore';
-import { outOfReach } from '@/ui/outOfReach';
+import { inertProps } from '@/ui/inertProps';
 
 import { DialogPanel } from './DialogPanel';
 import { shieldLastTap } from './lastTap';
@@ -23,7 +23,7 @@ export function DialogHost({ children }: DialogHostProps) {
 
   return (
     <>
-      <View ref={app} {...outOfReach(covered)} style={styles.fill}>
+      <View ref={app} {...inertProps(covered)} style={styles.fill}>
         {children}
       </View>
       {/* Always mounted, since it learns of the keyboard only when that moves. */}

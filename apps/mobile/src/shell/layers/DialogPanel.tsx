@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DialogContent } from '@/store/dialogStore';
 import { elevation, space, themed } from '@/theme';
-import { outOfReach } from '@/ui/outOfReach';
+import { inertProps } from '@/ui/inertProps';
 import { SlideIn } from '@/ui/SlideIn';
 import { PaneWidthContext, useIsWide } from '@/ui/usePane';
 
@@ -32,7 +32,7 @@ export function DialogPanel({ label, onClose, onTop, children }: DialogPanelProp
       ref={layer}
       role="dialog"
       aria-label={label}
-      {...outOfReach(!onTop)}
+      {...inertProps(!onTop)}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.place, wide && styles.central, clearance]}
     >

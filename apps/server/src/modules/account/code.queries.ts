@@ -19,7 +19,7 @@ export async function saveCode(
 }
 
 /** Counts the try in the statement that reads the code, so that parallel guesses share the limit. */
-export async function spendTry(
+export async function countCodeAttempt(
   db: Knex,
   email: string,
   now: Date,

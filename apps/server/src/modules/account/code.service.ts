@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
 import { Refusal } from '../../refusal';
-import { claimCode, deleteExpiredCodes, saveCode, spendTry } from './code.queries';
+import { claimCode, deleteExpiredCodes, saveCode, countCodeAttempt } from './code.queries';
 
 const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
@@ -61,7 +61,7 @@ export async function redeemCode(
 ): Promise<void> {
   const { db, limiter, now } = context;
   await limiter.take(NETWORK_TRIES, network);
-  const held = await spendTry(db, email, now());
+  const held = await countCodeAttempt(db, email, now());
   if (!held)
     throw new Refusal(400, 'code_expired', 'That code no longer works. Ask for a new one.');
   if (!(await claimCode(db, email, await hashCode(code, held.salt)))) {

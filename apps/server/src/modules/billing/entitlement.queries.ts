@@ -11,10 +11,13 @@ type HoldingsRow = {
   will_renew: boolean;
 };
 
-type Holdings = { lifetime: boolean; subscription: Entitlement | null };
+type GrantAndSubscription = { lifetime: boolean; subscription: Entitlement | null };
 
 /** Runs on every request, so it reads the grant and the subscription in one statement. */
-export async function findHoldings(db: Knex, user: AccountHolder): Promise<Holdings> {
+export async function findGrantAndSubscription(
+  db: Knex,
+  user: AccountHolder,
+): Promise<GrantAndSubscription> {
   const { rows } = await db.raw<{ rows: [HoldingsRow] }>(
     `select exists (select from lifetime_grants where email = ?) as lifetime,
             kind, status, current_period_end, will_renew

@@ -5,7 +5,7 @@ import { Refusal } from '../../refusal';
 import {
   claimRecheck,
   expireEnded,
-  findHoldings,
+  findGrantAndSubscription,
   saveSubscription,
   type AccountHolder,
 } from './entitlement.queries';
@@ -39,7 +39,7 @@ export async function entitlementOf(
   context: BillingContext,
   user: AccountHolder,
 ): Promise<Entitlement | null> {
-  const { lifetime, subscription } = await findHoldings(context.db, user);
+  const { lifetime, subscription } = await findGrantAndSubscription(context.db, user);
   if (lifetime) return LIFETIME;
 
   const now = context.now();
@@ -54,5 +54,5 @@ export async function entitlementOf(
     if (error instanceof Refusal) return subscription;
     throw error;
   }
-  return (await findHoldings(context.db, user)).subscription;
+  return (await findGrantAndSubscription(context.db, user)).subscription;
 }

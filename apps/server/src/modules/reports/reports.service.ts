@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  trendReach,
+  trendRange,
   type FlightRecords,
   type ReportLink,
   type ReportRequest,
@@ -38,7 +38,7 @@ export async function createReport(
   await context.limiter.take(DOWNLOAD_LIMIT, user.id);
   const today = todayOf(context, user);
   const range = { start: from, end: to };
-  const flown = type === 'summary' ? trendReach(range) : undefined;
+  const flown = type === 'summary' ? trendRange(range) : undefined;
   const job = jobFor({
     type,
     range,

@@ -61,7 +61,7 @@ async function readHeld(trx: Knex, userId: string, targets: Target[]): Promise<S
   const ids = { flight: idsOf('flight'), aircraft: idsOf('aircraft'), tag: idsOf('tag') };
   const held = await findHeld(trx, userId, [...kinds], ids);
 
-  // New hours can bring a deleted aircraft back, into a merge that rules must then follow.
+  // New hours can bring a deleted aircraft back, into a merge that requirements must then follow.
   const mayRevive = held.some(({ kind, record }) => kind === 'aircraft' && record.deleted);
   if (!mayRevive || kinds.has('requirement')) return held;
   return held.concat(await findHeld(trx, userId, ['requirement'], ids));

@@ -14,7 +14,7 @@ export const quoted = (text: string) => `"${text.length > 40 ? `${text.slice(0, 
 export const isEmptyCell = (text: string) => /^([\u2010-\u2015-]*|N\/A|NULL)$/i.test(text);
 
 /** Empty, or a ditto mark, which must not become the name of an aircraft or a duty. */
-export const namesNothing = (text: string) => isEmptyCell(text) || /^["'“”〃]+$/.test(text);
+export const isBlankOrDitto = (text: string) => isEmptyCell(text) || /^["'“”〃]+$/.test(text);
 
 /** Tenths, with a line added to `warnings` if they were rounded. */
 export function readHoursCell(text: string, warnings: string[]): number | Unreadable {

@@ -13,7 +13,10 @@ type Spelling = {
 };
 
 /** Gives every date and tail its one spelling, so that the lines of one flight can be told. */
-export function respelled(entries: readonly ImportEntry[], spelling: Spelling): ImportEntry[] {
+export function normalizeEntries(
+  entries: readonly ImportEntry[],
+  spelling: Spelling,
+): ImportEntry[] {
   const { order, today, loggedTails, workbook } = spelling;
   const distinct = (role: 'date' | 'tail') => [
     ...new Set(entries.map(({ cells }) => cells[role] ?? '')),

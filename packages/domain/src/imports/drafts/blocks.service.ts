@@ -4,8 +4,8 @@ import { groupedBy } from '../grouping';
 import type { ImportEntry, WrittenSlice } from '../imports.types';
 
 /** The slices of one block that were flown in one duty and seat: one flight of the logbook. */
-export type Stint = { duty: string; seat: string; entry: ImportEntry; parts: StintPart[] };
-type StintPart = WrittenSlice & { entry: ImportEntry };
+export type SortiePart = { duty: string; seat: string; entry: ImportEntry; parts: PartSlice[] };
+type PartSlice = WrittenSlice & { entry: ImportEntry };
 
 /** `09:00`, `0900` and `900` are one time, as `01` and `1` are one flight. */
 const markOf = (text = '') =>
@@ -34,8 +34,8 @@ const isUnused = ({ condition, hours }: WrittenSlice) =>
   isEmptyCell(condition) && (isEmptyCell(hours) || /^[0.,:]+$/.test(hours));
 
 /** A slice with no duty goes on in the duty and seat of the one before it. */
-export function stintsOf(block: readonly ImportEntry[]): Stint[] {
-  const parts: StintPart[] = [];
+export function sortiePartsOf(block: readonly ImportEntry[]): SortiePart[] {
+  const parts: PartSlice[] = [];
   for (const entry of block) {
     const modelSeat = splitModel(entry.cells.aircraft ?? '').seat;
     for (const slice of entry.slices ?? []) {
@@ -46,8 +46,8 @@ export function stintsOf(block: readonly ImportEntry[]): Stint[] {
       parts.push({ ...slice, duty, seat: slice.seat || modelSeat || (before?.seat ?? ''), entry });
     }
   }
-  const stints = groupedBy(parts, ({ duty, seat }) => `${duty}|${readSeat(seat) ?? 'other'}`);
-  return [...stints.values()].map((own) => ({
+  const sortieParts = groupedBy(parts, ({ duty, seat }) => `${duty}|${readSeat(seat) ?? 'other'}`);
+  return [...sortieParts.values()].map((own) => ({
     duty: own[0].duty,
     seat: own[0].seat,
     entry: own[0].entry,

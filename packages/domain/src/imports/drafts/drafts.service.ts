@@ -4,11 +4,11 @@ import { readHoursCell } from '../cells/cells.reader';
 import { hoursOfSlices } from '../cells/slices.reader';
 import { tenthsFlown } from '../duplicates/duplicates.service';
 import type { Draft, ImportEntry } from '../imports.types';
-import { blocksOf, flightKey, stintsOf, type Stint } from './blocks.service';
+import { blocksOf, flightKey, sortiePartsOf, type SortiePart } from './blocks.service';
 import { draftOf, type DraftContext } from './flight.reader';
 
 function stintDraft(
-  { duty, seat, entry, parts }: Stint,
+  { duty, seat, entry, parts }: SortiePart,
   sortieId: string | null,
   context: DraftContext,
 ): Draft {
@@ -39,10 +39,10 @@ function warnAll(drafts: readonly Draft[], warning: string): void {
 }
 
 function blockDrafts(block: [ImportEntry, ...ImportEntry[]], context: DraftContext): Draft[] {
-  const stints = stintsOf(block);
-  if (stints.length === 0) return [{ entry: block[0], problem: 'This line has no hours.' }];
-  const sortieId = stints.length > 1 ? context.newId() : null;
-  const drafts = stints.map((stint) => stintDraft(stint, sortieId, context));
+  const sortieParts = sortiePartsOf(block);
+  if (sortieParts.length === 0) return [{ entry: block[0], problem: 'This line has no hours.' }];
+  const sortieId = sortieParts.length > 1 ? context.newId() : null;
+  const drafts = sortieParts.map((sortiePart) => stintDraft(sortiePart, sortieId, context));
 
   const whole = readHoursCell(block[0].cells.blockHours ?? '', []);
   const own = tenthsFlown(drafts.flatMap((draft) => ('flight' in draft ? draft.flight : [])));

@@ -1,6 +1,6 @@
 import type { Day } from '../../day/day.types';
 import { flightContextProblems } from '../../flight/flight.validation';
-import { namesNothing, quoted, readDuty, readSeat, splitModel } from '../cells/cells.reader';
+import { isBlankOrDitto, quoted, readDuty, readSeat, splitModel } from '../cells/cells.reader';
 import { isOwnExport, splitTags } from '../export.format';
 import type { Draft, HoursRead, ImportEntry, Unreadable } from '../imports.types';
 import { importFlightSchema } from '../imports.validation';
@@ -26,7 +26,7 @@ export function draftOf(
     notes,
   } = entry.cells;
   const exported = isOwnExport(entry);
-  const isMissing = (text: string) => (exported ? text === '' : namesNothing(text));
+  const isMissing = (text: string) => (exported ? text === '' : isBlankOrDitto(text));
   const written = exported ? { model: aircraft, seat: '' } : splitModel(aircraft);
   if (isMissing(written.model)) return { entry, problem: 'The aircraft model is missing.' };
   if (isMissing(duty)) return { entry, problem: 'The duty position is missing.' };

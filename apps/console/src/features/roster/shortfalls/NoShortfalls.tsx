@@ -1,13 +1,13 @@
 import { describeNoShortfalls } from '@rotorbook/domain';
 import { shieldCheckmarkOutline } from 'ionicons/icons';
 
-import { Placard } from '@/ui/Placard';
+import { EmptyView } from '@/ui/EmptyView';
 
 type Props = { daysAhead: number };
 
 export function NoShortfalls({ daysAhead }: Props) {
   return (
-    <Placard
+    <EmptyView
       icon={shieldCheckmarkOutline}
       title="No shortfalls"
       line={describeNoShortfalls(daysAhead)}

@@ -1,5 +1,5 @@
 import {
-  describeBlindSpots,
+  describeUnjudgedAviators,
   findByName,
   formatCount,
   type RosterAviator,
@@ -46,7 +46,7 @@ export function ShortfallBoard({ aviators }: Props) {
       unit: `of ${formatCount(scoped.length)}`,
     },
   ];
-  const blindSpots = describeBlindSpots(scoped);
+  const blindSpots = describeUnjudgedAviators(scoped);
   const nothing = scoped.length === 0 ? <NoMatches /> : <NoShortfalls daysAhead={daysAhead} />;
 
   return (

@@ -34,7 +34,7 @@ const DETAILS: Column<Shortfall>[] = [
       period ? (
         <>
           <strong>{formatHours(period.remainingTenths)} h</strong>
-          <p className="caption unbroken">
+          <p className="caption noBreakHyphens">
             {formatHours(period.loggedTenths)} of {formatHours(period.minTenths)} flown
           </p>
         </>

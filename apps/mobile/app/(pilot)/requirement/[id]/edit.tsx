@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditRuleScreen } from '@/features/requirement';
+import { EditRequirementScreen } from '@/features/requirement';
 
 export default function EditRequirementRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EditRuleScreen key={id} id={id} />;
+  return <EditRequirementScreen key={id} id={id} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { RuleDetailScreen } from '@/features/requirement';
+import { RequirementDetailScreen } from '@/features/requirement';
 
 export default function RequirementRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RuleDetailScreen key={id} id={id} />;
+  return <RequirementDetailScreen key={id} id={id} />;
 }

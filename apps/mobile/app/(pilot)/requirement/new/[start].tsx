@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NewRuleScreen } from '@/features/requirement';
+import { NewRequirementScreen } from '@/features/requirement';
 
 export default function NewRequirementRoute() {
   const { start, aircraft } = useLocalSearchParams<{ start: string; aircraft?: string }>();
-  return <NewRuleScreen key={start} start={start} aircraftId={aircraft} />;
+  return <NewRequirementScreen key={start} start={start} aircraftId={aircraft} />;
 }

@@ -1,5 +1,5 @@
 import { pickImportFiles } from '@/services/importFiles';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { useSyncState } from '@/store/syncStore';
 import { usePullToRefresh } from '@/store/usePullToRefresh';
 import { Column } from '@/ui/Column';
@@ -26,7 +26,7 @@ export function PickStep({ reading }: PickStepProps) {
   const retry = { label: 'Try again', onPress: reading.worthRetrying ? reading.retry : onRefresh };
 
   return (
-    <TaskScreen title={IMPORT_TITLE}>
+    <StackScreen title={IMPORT_TITLE}>
       <Hero
         eyebrow="DA Form 2408-12"
         actions={[{ label: 'Choose files', icon: 'folder-open-outline', onPress: pick }]}
@@ -71,6 +71,6 @@ export function PickStep({ reading }: PickStepProps) {
         />
       </RowGroup>
       {offline ? null : <PastImports />}
-    </TaskScreen>
+    </StackScreen>
   );
 }

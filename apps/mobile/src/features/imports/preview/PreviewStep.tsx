@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { haptic } from '@/services/haptics';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { PAGE_INSET, space } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Column';
@@ -86,7 +86,7 @@ export function PreviewStep({
   );
 
   return (
-    <TaskScreen
+    <StackScreen
       title="Check and import"
       subtitle={filename}
       leave="back"
@@ -111,7 +111,7 @@ export function PreviewStep({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
-    </TaskScreen>
+    </StackScreen>
   );
 }
 

@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { useTheme } from '@/theme';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
@@ -47,7 +47,11 @@ export function ColumnsStep({
     defaultValues: match,
   });
   const { field: roles, fieldState } = useController({ control, name: 'roles' });
-  const { field: duty } = useController({ control, name: 'duty', rules: { deps: ['roles'] } });
+  const { field: duty } = useController({
+    control,
+    name: 'duty',
+    rules: { deps: ['roles'] },
+  });
 
   const headingOf = (column: number) => match.headings[column] || `Column ${column + 1}`;
   const options: PickerOption<Choice>[] = [
@@ -63,7 +67,7 @@ export function ColumnsStep({
   const submit = handleSubmit((chosen) => reading.revise({ columns: [chosen] }));
 
   return (
-    <TaskScreen
+    <StackScreen
       title={IMPORT_TITLE}
       subtitle={name}
       leave="back"
@@ -117,6 +121,6 @@ export function ColumnsStep({
           onClose={() => setOpen(undefined)}
         />
       )}
-    </TaskScreen>
+    </StackScreen>
   );
 }

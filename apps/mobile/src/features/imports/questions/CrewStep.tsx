@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { TaskScreen } from '@/shell/TaskScreen';
+import { StackScreen } from '@/shell/StackScreen';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
@@ -24,7 +24,7 @@ export function CrewStep({ names, reading, onMatchColumns }: CrewStepProps) {
   };
 
   return (
-    <TaskScreen
+    <StackScreen
       title={IMPORT_TITLE}
       subtitle={nameOfFiles(reading.files)}
       leave="back"
@@ -55,6 +55,6 @@ export function CrewStep({ names, reading, onMatchColumns }: CrewStepProps) {
           />
         )}
       </RowGroup>
-    </TaskScreen>
+    </StackScreen>
   );
 }

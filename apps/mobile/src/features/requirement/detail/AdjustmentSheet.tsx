@@ -12,7 +12,7 @@ import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
 import { useAttempt } from '@/ui/useAttempt';
 
-import { RuleHoursField } from '../RuleHoursField';
+import { RequirementHoursField } from '../RequirementHoursField';
 
 type AdjustmentSheetProps = {
   period: DayRange;
@@ -40,7 +40,7 @@ export function AdjustmentSheet({ period, onSave, onClose }: AdjustmentSheetProp
       onClose={onClose}
       footer={<SubmitButton label="Save adjustment" {...saving} onPress={save} />}
     >
-      <RuleHoursField
+      <RequirementHoursField
         control={control}
         name="minTenths"
         label="Hours required"

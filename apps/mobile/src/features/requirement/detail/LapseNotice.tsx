@@ -12,11 +12,11 @@ import { Notice } from '@/ui/Notice';
 
 const CAUTION = 'A lapse may call for an evaluation.';
 
-type LapseNoticeProps = { rule: Requirement; day: Day };
+type LapseNoticeProps = { requirement: Requirement; day: Day };
 
-export function LapseNotice({ rule, day }: LapseNoticeProps) {
+export function LapseNotice({ requirement, day }: LapseNoticeProps) {
   const flights = useLogbook((logbook) => logbook.flights);
-  const lapse = lastLapse(rule, flights, day);
+  const lapse = lastLapse(requirement, flights, day);
   if (!lapse) return null;
 
   const { expiredAfter, restoredOn } = lapse;

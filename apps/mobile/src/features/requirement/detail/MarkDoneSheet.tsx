@@ -8,7 +8,7 @@ import {
 } from '@rotorbook/domain';
 import { useForm } from 'react-hook-form';
 
-import { useCloseTask } from '@/shell/useCloseTask';
+import { useCloseScreen } from '@/shell/useCloseScreen';
 import { toastFailure } from '@/store/toastStore';
 import { useToday } from '@/store/useToday';
 import { Button } from '@/ui/Button';
@@ -18,40 +18,44 @@ import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
 import { useAttempt } from '@/ui/useAttempt';
 
-import { changeRule, deleteRule } from '../ruleActions';
+import { changeRequirement, deleteRequirement } from '../requirementActions';
 
-type MarkDoneSheetProps = { rule: Requirement; onClose: () => void };
+type MarkDoneSheetProps = { requirement: Requirement; onClose: () => void };
 
-export function MarkDoneSheet({ rule, onClose }: MarkDoneSheetProps) {
+export function MarkDoneSheet({ requirement, onClose }: MarkDoneSheetProps) {
   const today = useToday();
-  const closeDetail = useCloseTask();
+  const closeDetail = useCloseScreen();
   const {
     control,
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    defaultValues: { lastDoneOn: today, dueDate: nextDueDate(rule) },
+    defaultValues: { lastDoneOn: today, dueDate: nextDueDate(requirement) },
     resolver: zodResolver(completionFormSchema(today)),
   });
   const { attempt, ...saving } = useAttempt();
   const store = handleSubmit(async (dates) => {
-    await changeRule(rule, { ...rule, ...dates }, `Next due ${formatDay(dates.dueDate)}`);
+    await changeRequirement(
+      requirement,
+      { ...requirement, ...dates },
+      `Next due ${formatDay(dates.dueDate)}`,
+    );
     onClose();
   });
   const retire = async () => {
-    if (await deleteRule(rule).catch(toastFailure)) closeDetail();
+    if (await deleteRequirement(requirement).catch(toastFailure)) closeDetail();
   };
 
   return (
     <Sheet
       title="Mark done"
-      subtitle={rule.name}
+      subtitle={requirement.name}
       unsaved={isDirty}
       onClose={onClose}
       footer={
         <>
           <SubmitButton label="Save" {...saving} onPress={() => attempt(store)} />
-          {rule.repeatMonths === null && (
+          {requirement.repeatMonths === null && (
             <Button label="It is not due again" variant="quiet" onPress={retire} />
           )}
         </>
@@ -59,9 +63,9 @@ export function MarkDoneSheet({ rule, onClose }: MarkDoneSheetProps) {
     >
       <FormDateField control={control} name="lastDoneOn" label="Done on" max={today} />
       <FormDateField control={control} name="dueDate" label="Next due" />
-      {rule.dueDate && isDoneEarly(rule, today) && (
+      {requirement.dueDate && isDoneEarly(requirement, today) && (
         <Notice
-          message={`It is not due until ${formatDay(rule.dueDate)}, so check that the next date is right.`}
+          message={`It is not due until ${formatDay(requirement.dueDate)}, so check that the next date is right.`}
         />
       )}
     </Sheet>

@@ -22,7 +22,7 @@ import { Column } from '@/ui/Column';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
-import { changeRule } from '../ruleActions';
+import { changeRequirement } from '../requirementActions';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 /** Each of these asks nothing more of the period. */
@@ -32,27 +32,37 @@ const TITLES = { open: 'This period', missed: 'Missed period', closed: 'Last per
 
 type PeriodCardProps = {
   variant: keyof typeof TITLES;
-  rule: Requirement;
+  requirement: Requirement;
   progress: PeriodProgress;
   status?: Status;
   /** Off while another day is shown, when a period may only seem to have been missed. */
   adjustable: boolean;
 };
 
-export function PeriodCard({ variant, rule, progress, status, adjustable }: PeriodCardProps) {
+export function PeriodCard({
+  variant,
+  requirement,
+  progress,
+  status,
+  adjustable,
+}: PeriodCardProps) {
   const [prorating, setProrating] = useState(false);
   const title = TITLES[variant];
   const { start, remainingTenths, adjustedFor } = progress;
   const fellShort = variant !== 'open' && remainingTenths > 0;
 
   const adjust = (adjustment: Omit<Adjustment, 'periodStart'>) =>
-    changeRule(
-      rule,
-      withAdjustment(rule, { ...adjustment, periodStart: start }),
+    changeRequirement(
+      requirement,
+      withAdjustment(requirement, { ...adjustment, periodStart: start }),
       'Period adjusted',
     );
   const restore = () =>
-    void changeRule(rule, withoutAdjustment(rule, start), 'Adjustment removed').catch(toastFailure);
+    void changeRequirement(
+      requirement,
+      withoutAdjustment(requirement, start),
+      'Adjustment removed',
+    ).catch(toastFailure);
   const prorate = () => setProrating(true);
 
   return (

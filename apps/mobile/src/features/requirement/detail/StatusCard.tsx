@@ -1,9 +1,9 @@
 import {
-  describeRule,
+  describeRequirement,
   formatDay,
   shiftDays,
   whatToFly,
-  type AssessedRule,
+  type AssessedRequirement,
 } from '@rotorbook/domain';
 
 import { useLogbook } from '@/store/logbookStore';
@@ -23,12 +23,13 @@ const EXPIRY_LABELS = {
   readiness_item: 'Due',
 };
 
-type StatusCardProps = { item: AssessedRule };
+type StatusCardProps = { item: AssessedRequirement };
 
 export function StatusCard({ item }: StatusCardProps) {
   const logbook = useLogbook();
-  const { rule, status, standing, badge, advice, lastDoneOn, expiresOn, neededTenths } = item;
-  const hasLapsed = standing === 'expired' && rule.kind === 'currency';
+  const { requirement, status, standing, badge, advice, lastDoneOn, expiresOn, neededTenths } =
+    item;
+  const hasLapsed = standing === 'expired' && requirement.kind === 'currency';
   const isJudged = status !== 'grey' && standing !== 'tag_gone';
 
   return (
@@ -40,11 +41,11 @@ export function StatusCard({ item }: StatusCardProps) {
             {badge}
           </Text>
           <Text tone="secondary">
-            {hasLapsed ? `${whatToFly(rule, neededTenths, logbook)} to renew it` : advice}
+            {hasLapsed ? `${whatToFly(requirement, neededTenths, logbook)} to renew it` : advice}
           </Text>
         </Column>
       </Row>
-      <Text>{describeRule(rule, logbook)}</Text>
+      <Text>{describeRequirement(requirement, logbook)}</Text>
       {isJudged && (
         <>
           <Divider />
@@ -58,11 +59,15 @@ export function StatusCard({ item }: StatusCardProps) {
               <Stat
                 size="small"
                 label="Turns amber"
-                value={formatDay(shiftDays(expiresOn, -rule.warnDays))}
+                value={formatDay(shiftDays(expiresOn, -requirement.warnDays))}
               />
             )}
             {expiresOn && (
-              <Stat size="small" label={EXPIRY_LABELS[rule.kind]} value={formatDay(expiresOn)} />
+              <Stat
+                size="small"
+                label={EXPIRY_LABELS[requirement.kind]}
+                value={formatDay(expiresOn)}
+              />
             )}
           </Grid>
         </>

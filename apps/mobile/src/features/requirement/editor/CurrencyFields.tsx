@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/ui/FormTextField';
 import { Grid } from '@/ui/Grid';
 
-import { RuleHoursField } from '../RuleHoursField';
-import type { RuleFieldsProps } from './ruleForm.types';
+import { RequirementHoursField } from '../RequirementHoursField';
+import type { RequirementFieldsProps } from './requirementForm.types';
 
-export function CurrencyFields({ control, onSubmit }: RuleFieldsProps) {
+export function CurrencyFields({ control, onSubmit }: RequirementFieldsProps) {
   const accumulate = useWatch({ control, name: 'accumulate' });
   return (
     <Grid minCellWidth={160}>
@@ -19,7 +19,7 @@ export function CurrencyFields({ control, onSubmit }: RuleFieldsProps) {
         selectTextOnFocus
         onSubmitEditing={onSubmit}
       />
-      <RuleHoursField
+      <RequirementHoursField
         control={control}
         name="minTenths"
         label={accumulate ? 'Hours in total' : 'Hours in one flight'}

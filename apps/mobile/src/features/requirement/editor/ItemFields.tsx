@@ -1,9 +1,9 @@
 import { FormDateField } from '@/ui/FormDateField';
 import { FormTextField } from '@/ui/FormTextField';
 
-import type { RuleFieldsProps } from './ruleForm.types';
+import type { RequirementFieldsProps } from './requirementForm.types';
 
-export function ItemFields({ control, onSubmit }: RuleFieldsProps) {
+export function ItemFields({ control, onSubmit }: RequirementFieldsProps) {
   return (
     <>
       <FormDateField control={control} name="dueDate" label="Due date" />

@@ -4,16 +4,16 @@ import { useController } from 'react-hook-form';
 import { Field } from '@/ui/Field';
 import { Segments } from '@/ui/Segments';
 
-import { RuleHoursField } from '../RuleHoursField';
+import { RequirementHoursField } from '../RequirementHoursField';
 import { useCalendar } from '../useCalendar';
-import type { RuleFieldsProps } from './ruleForm.types';
+import type { RequirementFieldsProps } from './requirementForm.types';
 
 const SPANS = [
   { value: 'half_year', label: 'Semiannual' },
   { value: 'year', label: 'Yearly' },
 ] as const;
 
-export function MinimumFields({ control, onSubmit }: RuleFieldsProps) {
+export function MinimumFields({ control, onSubmit }: RequirementFieldsProps) {
   const { today, birthMonth } = useCalendar();
   const {
     field: { value, onChange },
@@ -23,7 +23,7 @@ export function MinimumFields({ control, onSubmit }: RuleFieldsProps) {
     : 'Your birth month, in Profile, sets the dates';
   return (
     <>
-      <RuleHoursField
+      <RequirementHoursField
         control={control}
         name="minTenths"
         label="Hours required"

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/ui/Notice';
 
-import type { RuleControl } from './ruleForm.types';
+import type { RequirementControl } from './requirementForm.types';
 
-type RevisionNoticeProps = { control: RuleControl; saved: Requirement };
+type RevisionNoticeProps = { control: RequirementControl; saved: Requirement };
 
 /** Says what an edit to a minimum does to its earlier periods. */
 export function RevisionNotice({ control, saved }: RevisionNoticeProps) {
@@ -15,7 +15,9 @@ export function RevisionNotice({ control, saved }: RevisionNoticeProps) {
   });
   if (saved.kind !== 'semiannual_min') return null;
   if (survivingAdjustments(saved, { span, category, tagId }).length < saved.adjustments.length) {
-    return <Notice message="A new period or category starts without this rule’s adjustments." />;
+    return (
+      <Notice message="A new period or category starts without this requirement’s adjustments." />
+    );
   }
   if (span !== saved.span || readHours(hours)?.tenths === saved.minTenths) return null;
   return <Notice message="The new hours hold from this period on. Closed periods keep theirs." />;

@@ -1,15 +1,15 @@
 import {
   REQUIREMENT_KINDS,
-  RULE_KIND_LABELS,
-  RULE_TEMPLATES,
+  REQUIREMENT_KIND_LABELS,
+  REQUIREMENT_TEMPLATES,
   TEMPLATE_CAUTION,
   templatesOf,
   type RequirementKind,
   type TemplateId,
 } from '@rotorbook/domain';
 
-import { newRule } from '@/features/readiness';
-import { TaskScreen } from '@/shell/TaskScreen';
+import { newRequirement } from '@/features/readiness';
+import { StackScreen } from '@/shell/StackScreen';
 import { useLogbook } from '@/store/logbookStore';
 import type { IconName } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
@@ -43,34 +43,35 @@ type TemplatePickerProps = { only?: string };
 
 export function TemplatePicker({ only }: TemplatePickerProps) {
   const asked = REQUIREMENT_KINDS.find((kind) => kind === only);
-  const rules = useLogbook((logbook) => logbook.requirements);
+  const requirements = useLogbook((logbook) => logbook.requirements);
   // Currency is added once for each aircraft, so having one says little.
   const isAdded = ({ kind, name }: { kind: RequirementKind; name: string }) =>
-    kind !== 'currency' && rules.some((rule) => rule.kind === kind && rule.name === name);
+    kind !== 'currency' &&
+    requirements.some((requirement) => requirement.kind === kind && requirement.name === name);
 
   return (
-    <TaskScreen title="Add requirement">
+    <StackScreen title="Add requirement">
       <Notice message={TEMPLATE_CAUTION} />
       {(asked ? [asked] : REQUIREMENT_KINDS).map((kind) => (
-        <RowGroup key={kind} title={RULE_KIND_LABELS[kind]}>
+        <RowGroup key={kind} title={REQUIREMENT_KIND_LABELS[kind]}>
           {templatesOf(kind).map((template) => (
             <ListRow
               key={template}
               icon={ICONS[template]}
-              title={RULE_TEMPLATES[template].name}
-              subtitle={RULE_TEMPLATES[template].summary}
-              value={isAdded(RULE_TEMPLATES[template]) ? 'Added' : undefined}
-              onPress={() => newRule(template)}
+              title={REQUIREMENT_TEMPLATES[template].name}
+              subtitle={REQUIREMENT_TEMPLATES[template].summary}
+              value={isAdded(REQUIREMENT_TEMPLATES[template]) ? 'Added' : undefined}
+              onPress={() => newRequirement(template)}
             />
           ))}
           <ListRow
             icon="create-outline"
             accent="grey"
             {...CUSTOM[kind]}
-            onPress={() => newRule(kind)}
+            onPress={() => newRequirement(kind)}
           />
         </RowGroup>
       ))}
-    </TaskScreen>
+    </StackScreen>
   );
 }

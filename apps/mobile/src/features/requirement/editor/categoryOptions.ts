@@ -1,17 +1,17 @@
 import {
   CATEGORY_LABELS,
   type RequirementKind,
-  type RuleCategory,
+  type RequirementCategory,
   type TimeCategory,
 } from '@rotorbook/domain';
 
 import type { PickerOption } from '@/ui/PickerSheet';
 
-function time(value: TimeCategory, detail?: string): PickerOption<RuleCategory> {
+function time(value: TimeCategory, detail?: string): PickerOption<RequirementCategory> {
   return { value, label: `${CATEGORY_LABELS[value]} time`, detail };
 }
 
-export function categoryOptions(kind: RequirementKind): PickerOption<RuleCategory>[] {
+export function categoryOptions(kind: RequirementKind): PickerOption<RequirementCategory>[] {
   return [
     kind === 'currency'
       ? { value: 'total', label: 'Any flight' }

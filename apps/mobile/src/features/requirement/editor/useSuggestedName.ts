@@ -1,22 +1,26 @@
-import { suggestedRuleName, type RequirementFields, type RuleDraft } from '@rotorbook/domain';
+import {
+  suggestedRequirementName,
+  type RequirementFields,
+  type RequirementDraft,
+} from '@rotorbook/domain';
 import { useEffect, useRef } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useLogbook } from '@/store/logbookStore';
 
-/** Until the aviator types a name, it follows what counts, so "NVG" never labels a day rule. */
+/** Until the aviator types a name, it follows what counts, so "NVG" never labels a day requirement. */
 export function useSuggestedName(
   {
     control,
     getValues,
     setValue,
     formState: { isSubmitted },
-  }: UseFormReturn<RuleDraft, unknown, RequirementFields>,
+  }: UseFormReturn<RequirementDraft, unknown, RequirementFields>,
   startingName: string,
 ): void {
   const tags = useLogbook((logbook) => logbook.tags);
   const [kind, category, tagId] = useWatch({ control, name: ['kind', 'category', 'tagId'] });
-  const suggestion = suggestedRuleName({ kind, category, tagId }, { tags });
+  const suggestion = suggestedRequirementName({ kind, category, tagId }, { tags });
   const previous = useRef(suggestion || startingName);
 
   useEffect(() => {

@@ -43,7 +43,7 @@ export function drawParagraph(paper: Paper, text: string): void {
 }
 
 /** Stands in for a section that has nothing to show. */
-export function drawNothing(paper: Paper, message: string): void {
+export function drawEmptySection(paper: Paper, message: string): void {
   const height = 56;
   paper.y += 14;
   paper.reserve(height);

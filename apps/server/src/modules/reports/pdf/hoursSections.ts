@@ -10,7 +10,7 @@ import {
 } from '@rotorbook/domain';
 
 import type { ReportJob } from '../reports.types';
-import { drawFigures, drawNothing, drawParagraph } from './blocks';
+import { drawFigures, drawEmptySection, drawParagraph } from './blocks';
 import { categoryTable, roleTables } from './hoursTables';
 import { INK, PAGE, type Paper } from './paper';
 import { drawTable, drawTablePair } from './table';
@@ -58,7 +58,7 @@ export function drawBreakdowns(paper: Paper, summary: HoursSummary): void {
 export function drawRangeHours(paper: Paper, { logbook, range }: ReportJob): void {
   const summary = summarizeFlights(flightsDuring(logbook.flights, range), logbook.aircraft);
   if (summary.totals.flights === 0) {
-    return drawNothing(paper, `No flights in this date range, ${formatRange(range)}.`);
+    return drawEmptySection(paper, `No flights in this date range, ${formatRange(range)}.`);
   }
   drawHeadline(paper, summary);
   if (logbook.broughtForward.some((entry) => entry.asOf >= range.start)) {
@@ -74,7 +74,7 @@ export function drawRangeAnnex(paper: Paper, job: ReportJob): void {
     paper.turnPage();
     paper.write(`Flown ${formatRange(job.range)}`, PAGE.left, paper.y, { size: 16, face: 'bold' });
     paper.y += 28;
-    paper.rule(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
+    paper.horizontalLine(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
   }
   drawRangeHours(paper, job);
 }

@@ -43,7 +43,7 @@ export function drawMasthead(paper: Paper, { title, aviator, dates, madeOn }: Le
   const made = `Prepared ${formatDay(madeOn)}`;
   paper.write(made, PAGE.right, paper.y + 2, { ...SMALL, size: 9, align: 'right' });
   paper.y += 24;
-  paper.rule(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
+  paper.horizontalLine(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
 }
 
 /** The foot of every page, and the head of all but the first. */
@@ -55,7 +55,7 @@ export function stampPage(paper: Paper, letterhead: Letterhead, page: number, co
     nameLines.forEach((line, above) => paper.write(line, PAGE.left, 38 - above * 10, bold));
     paper.write(`${title} · ${dates}`, PAGE.right, 38, { ...SMALL, size: 8, align: 'right' });
   }
-  paper.rule(PAGE.left, 750, PAGE.width);
+  paper.horizontalLine(PAGE.left, 750, PAGE.width);
   paper.write(`${DISCLAIMER} Prepared ${formatDay(madeOn)}.`, PAGE.left, 756, SMALL);
   paper.write(`Page ${page} of ${count}`, PAGE.right, 756, { ...SMALL, align: 'right' });
 }

@@ -83,7 +83,7 @@ export class Paper {
     return [...lines, line];
   }
 
-  rule(x: number, y: number, width: number, color = INK.hairline, weight = 0.5): void {
+  horizontalLine(x: number, y: number, width: number, color = INK.hairline, weight = 0.5): void {
     this.draw((doc) => doc.rect(x, y - weight / 2, width, weight).fill(color));
   }
 

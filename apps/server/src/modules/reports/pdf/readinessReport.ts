@@ -1,21 +1,21 @@
 import {
-  describeRule,
+  describeRequirement,
   formatDay,
   formatPace,
   formatProgress,
   formatRange,
   REQUIREMENT_KINDS,
-  RULE_KIND_LABELS,
+  REQUIREMENT_KIND_LABELS,
   STATUS_LABELS,
   STATUSES,
-  type AssessedRule,
+  type AssessedRequirement,
   type Day,
   type Logbook,
   type Readiness,
   type RequirementKind,
 } from '@rotorbook/domain';
 
-import { drawFigures, drawNothing } from './blocks';
+import { drawFigures, drawEmptySection } from './blocks';
 import { PAGE, type Paper } from './paper';
 import { drawStatusMark } from './statusMark';
 import { drawTable, type Table } from './table';
@@ -23,7 +23,7 @@ import type { Row } from './tableRows';
 
 const dayCell = (day: Day | null) => (day ? formatDay(day) : '–');
 
-function itemRow(paper: Paper, item: AssessedRule, logbook: Logbook): Row {
+function itemRow(paper: Paper, item: AssessedRequirement, logbook: Logbook): Row {
   const { period, missedPeriod } = item;
   const words = new Set([STATUS_LABELS[item.status], item.badge]);
   return {
@@ -35,7 +35,7 @@ function itemRow(paper: Paper, item: AssessedRule, logbook: Logbook): Row {
       dayCell(item.expiresOn),
     ],
     notes: [
-      describeRule(item.rule, logbook),
+      describeRequirement(item.requirement, logbook),
       missedPeriod && `${formatRange(missedPeriod)}: ${formatProgress(missedPeriod)} · Missed`,
       period && `${formatRange(period)}: ${formatProgress(period)} · ${formatPace(period)}`,
     ],
@@ -45,10 +45,10 @@ function itemRow(paper: Paper, item: AssessedRule, logbook: Logbook): Row {
 
 function itemTable(kind: RequirementKind, rows: Row[]): Table {
   return {
-    title: RULE_KIND_LABELS[kind],
+    title: REQUIREMENT_KIND_LABELS[kind],
     columns: [
       { heading: '', width: 16 },
-      { heading: 'Item and rule', bold: true },
+      { heading: 'Requirement', bold: true },
       { heading: 'Status', width: 124 },
       { heading: 'Last done', width: 64 },
       { heading: kind === 'semiannual_min' ? 'Period ends' : 'Expires', width: 60 },
@@ -66,10 +66,10 @@ export function drawReadiness(paper: Paper, readiness: Readiness, logbook: Logbo
       value: String(counts[each]),
     })),
   ]);
-  if (items.length === 0) drawNothing(paper, 'No requirements have been set up.');
+  if (items.length === 0) drawEmptySection(paper, 'No requirements have been set up.');
   for (const kind of REQUIREMENT_KINDS) {
     const rows = items
-      .filter((item) => item.rule.kind === kind)
+      .filter((item) => item.requirement.kind === kind)
       .map((item) => itemRow(paper, item, logbook));
     if (rows.length > 0) drawTable(paper, itemTable(kind, rows));
   }

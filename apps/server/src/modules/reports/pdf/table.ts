@@ -44,7 +44,7 @@ export function drawTable(paper: Paper, table: Table, place: Place = PAGE): void
     if (!pageFoot) return;
     const top = paper.y;
     drawBands(paper, measure(pageFoot(pageStart, end)));
-    paper.rule(place.left, top, place.width, INK.text);
+    paper.horizontalLine(place.left, top, place.width, INK.text);
     pageStart = end;
   };
 

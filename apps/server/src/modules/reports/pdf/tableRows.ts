@@ -69,12 +69,12 @@ export function bandsOf(paper: Paper, grid: Grid, row: Row): Band[] {
     const height = noteTop + lines.length * lineHeight + (last ? padding : 0);
     const draw = (top: number) => {
       if (row.kind === 'total')
-        paper.rule(grid.left, top + height / 2, grid.width, INK.well, height);
+        paper.horizontalLine(grid.left, top + height / 2, grid.width, INK.well, height);
       if (first) cells.forEach((cell) => writeLines(cell.lines, cell.x, top + padding, cell.style));
       if (first) row.mark?.(top + padding + lineHeight / 2);
       writeLines(lines, grid.left + indent, top + noteTop, noteStyle);
-      const ruleColor = row.kind === 'heading' ? INK.text : INK.hairline;
-      if (last) paper.rule(grid.left, top + height, grid.width, ruleColor);
+      const lineColor = row.kind === 'heading' ? INK.text : INK.hairline;
+      if (last) paper.horizontalLine(grid.left, top + height, grid.width, lineColor);
     };
     bands.push({ height, draw });
   } while (note.length > 0);

@@ -53,7 +53,7 @@ export function drawTrendChart(paper: Paper, trend: FlightTrend): void {
   const [left, top] = [PAGE.left + AXIS_WIDTH, paper.y + 10];
 
   for (const { y, label } of layout.gridlines) {
-    paper.rule(left, top + y, PLOT.width);
+    paper.horizontalLine(left, top + y, PLOT.width);
     paper.write(label, left - 6, top + y - 4, { ...SMALL, align: 'right' });
   }
   for (const { bar, centre, label, year, blocks } of layout.columns) {
@@ -61,7 +61,7 @@ export function drawTrendChart(paper: Paper, trend: FlightTrend): void {
     const opacity = trend.focus && bar !== trend.focus ? 0.4 : 1;
     for (const { series, y, height } of blocks) {
       fillSeries(paper, series, { x: middle - width / 2, y: top + y, width, height }, opacity);
-      paper.rule(middle - width / 2, top + y, width, INK.card);
+      paper.horizontalLine(middle - width / 2, top + y, width, INK.card);
     }
     const peak = blocks.at(-1);
     if (peak && layout.slotWidth >= LABEL_WIDTH) {
@@ -70,7 +70,7 @@ export function drawTrendChart(paper: Paper, trend: FlightTrend): void {
     if (label) paper.write(label, middle, top + PLOT.height + 4, { ...SMALL, align: 'centre' });
     if (year) paper.write(year, middle, top + PLOT.height + 13, { ...SMALL, align: 'centre' });
   }
-  paper.rule(left, top + PLOT.height, PLOT.width, INK.outline);
+  paper.horizontalLine(left, top + PLOT.height, PLOT.width, INK.outline);
   paper.y = top + PLOT.height + 28;
   drawLegend(paper, trend);
 }

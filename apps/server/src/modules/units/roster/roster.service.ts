@@ -55,9 +55,12 @@ export async function assessAviators(
   const assessed = [];
   for (const batch of batchesOf(sharing, AVIATORS_AT_ONCE)) {
     const judged = batch.map((aviator) => withDays(context, aviator, on));
-    for (const { aviator, logbook, flightsByRule } of await readStatusLogbooks(db, judged)) {
+    for (const { aviator, logbook, flightsByRequirement } of await readStatusLogbooks(db, judged)) {
       assessed.push({
-        shared: { ...identityOf(aviator), ...shareReadiness(logbook, aviator.day, flightsByRule) },
+        shared: {
+          ...identityOf(aviator),
+          ...shareReadiness(logbook, aviator.day, flightsByRequirement),
+        },
         unitIds: aviator.unitIds,
         recentTenths: recentFlying(logbook.flights, aviator.today).tenths,
       });

@@ -20,16 +20,16 @@ type Reading = {
   cuts: Day[];
   /** Its flights are sums, which is all that most minimums need. */
   logbook: RosterLogbook;
-  /** The flights for each rule that needs others. */
-  flightsByRule: Map<Requirement, readonly StatusFlight[]>;
+  /** The flights for each requirement that needs others. */
+  flightsByRequirement: Map<Requirement, readonly StatusFlight[]>;
 };
 
-type RuleReading = Reading & { rule: Requirement };
+type RequirementReading = Reading & { requirement: Requirement };
 
 /** How many flights each look back takes. The first nearly always holds a qualifying one. */
 const LOOKS = [2, 30, null];
 
-async function readRules(db: Knex, aviators: readonly JudgedAviator[]): Promise<Reading[]> {
+async function readRequirements(db: Knex, aviators: readonly JudgedAviator[]): Promise<Reading[]> {
   const userIds = aviators.map(({ userId }) => userId);
   const aircraft = await selectLiveByUser(db, 'aircraft', userIds);
   const tags = await selectLiveByUser(db, 'tag', userIds);
@@ -43,7 +43,12 @@ async function readRules(db: Knex, aviators: readonly JudgedAviator[]): Promise<
       requirements: requirements.get(userId) ?? [],
       flights: [],
     };
-    return { aviator, logbook, cuts: summingCuts(logbook, today, day), flightsByRule: new Map() };
+    return {
+      aviator,
+      logbook,
+      cuts: summingCuts(logbook, today, day),
+      flightsByRequirement: new Map(),
+    };
   });
 }
 
@@ -59,35 +64,41 @@ async function addSums(db: Knex, readings: readonly Reading[]): Promise<void> {
 }
 
 /** Any one earlier flight in its aircraft tells a young minimum all that it asks. */
-async function addEarlierFlights(db: Knex, rules: readonly RuleReading[]): Promise<void> {
-  if (rules.length === 0) return;
-  const asked = rules.map(({ aviator, rule, cuts }) => ({
+async function addEarlierFlights(
+  db: Knex,
+  requirements: readonly RequirementReading[],
+): Promise<void> {
+  if (requirements.length === 0) return;
+  const asked = requirements.map(({ aviator, requirement, cuts }) => ({
     userId: aviator.userId,
     through: shiftDays(cuts[0] ?? aviator.day, -1),
-    aircraftIds: rule.aircraftIds,
+    aircraftIds: requirement.aircraftIds,
     category: null,
     tagId: null,
     count: 1,
   }));
   const earlier = await selectNewestFlights(db, asked);
-  rules.forEach(({ flightsByRule, rule, logbook }, index) =>
-    flightsByRule.set(rule, logbook.flights.concat(earlier[index] ?? [])),
+  requirements.forEach(({ flightsByRequirement, requirement, logbook }, index) =>
+    flightsByRequirement.set(requirement, logbook.flights.concat(earlier[index] ?? [])),
   );
 }
 
-async function addQualifyingFlights(db: Knex, currencies: readonly RuleReading[]): Promise<void> {
+async function addQualifyingFlights(
+  db: Knex,
+  currencies: readonly RequirementReading[],
+): Promise<void> {
   let open = currencies;
   for (const count of LOOKS) {
     if (open.length === 0) return;
-    const asked = open.map(({ aviator, rule }) => {
-      const { aircraftIds, category, tagId } = rule;
+    const asked = open.map(({ aviator, requirement }) => {
+      const { aircraftIds, category, tagId } = requirement;
       return { userId: aviator.userId, through: aviator.day, aircraftIds, category, tagId, count };
     });
     const found = await selectNewestFlights(db, asked);
-    open = open.filter(({ flightsByRule, rule }, index) => {
+    open = open.filter(({ flightsByRequirement, requirement }, index) => {
       const flights = found[index] ?? [];
-      flightsByRule.set(rule, flights);
-      return flights.length === count && lacksQualifyingFlight(rule, flights);
+      flightsByRequirement.set(requirement, flights);
+      return flights.length === count && lacksQualifyingFlight(requirement, flights);
     });
   }
 }
@@ -97,18 +108,18 @@ export async function readStatusLogbooks(
   db: Knex,
   aviators: readonly JudgedAviator[],
 ): Promise<Reading[]> {
-  const readings = await readRules(db, aviators);
-  const rules = readings.flatMap((reading) =>
-    reading.logbook.requirements.map((rule) => ({ ...reading, rule })),
+  const readings = await readRequirements(db, aviators);
+  const requirements = readings.flatMap((reading) =>
+    reading.logbook.requirements.map((requirement) => ({ ...reading, requirement })),
   );
   await addSums(db, readings);
   await addEarlierFlights(
     db,
-    rules.filter(({ rule, cuts }) => turnsOnEarlierFlying(rule, cuts)),
+    requirements.filter(({ requirement, cuts }) => turnsOnEarlierFlying(requirement, cuts)),
   );
   await addQualifyingFlights(
     db,
-    rules.filter(({ rule }) => rule.kind === 'currency'),
+    requirements.filter(({ requirement }) => requirement.kind === 'currency'),
   );
   return readings;
 }

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+import { StackScreen } from '@/shell/StackScreen';
+import { useLogbook } from '@/store/logbookStore';
+import { EmptyView } from '@/ui/EmptyView';
+import { Skeleton } from '@/ui/Skeleton';
+
+/** Stands in for a requirement that has yet to load, or that is gone. */
+export function MissingRequirement() {
+  const complete = useLogbook((logbook) => logbook.complete);
+  return (
+    <StackScreen title="Requirement" leave="back">
+      {complete ? (
+        <EmptyView
+          icon="shield-outline"
+          title="Requirement not found"
+          message="It may have been deleted on another device."
+          actions={[{ label: 'Open Readiness', onPress: () => router.navigate('/readiness') }]}
+        />
+      ) : (
+        <Skeleton count={2} height={160} />
+      )}
+    </StackScreen>
+  );
+}

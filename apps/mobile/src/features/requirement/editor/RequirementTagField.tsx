@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { NewTagSheet } from '@/features/catalog';
+import { useLogbook } from '@/store/logbookStore';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
+
+import type { RequirementControl } from './requirementForm.types';
+
+type RequirementTagFieldProps = { control: RequirementControl };
+
+export function RequirementTagField({ control }: RequirementTagFieldProps) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'tagId' });
+  const tags = useLogbook((logbook) => logbook.tags);
+  const [creating, setCreating] = useState(false);
+  return (
+    <>
+      <ChipGroup label="Tag" error={fieldState.error?.message}>
+        {tags
+          .filter(({ id, archived }) => !archived || id === value)
+          .map(({ id, name }) => (
+            <Chip key={id} label={name} selected={id === value} onPress={() => onChange(id)} />
+          ))}
+        <Chip label="New tag" icon="add" onPress={() => setCreating(true)} />
+      </ChipGroup>
+      {creating && (
+        <NewTagSheet onClose={() => setCreating(false)} onCreated={({ id }) => onChange(id)} />
+      )}
+    </>
+  );
+}

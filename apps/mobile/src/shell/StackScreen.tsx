@@ -1,0 +1,69 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_INSET, space, themed } from '@/theme';
+import { FormScroll } from '@/ui/FormScroll';
+
+import { StackHeader, type StackHeaderProps } from './StackHeader';
+
+type StackScreenProps = StackHeaderProps & {
+  children: ReactNode;
+  /** Fixed at the foot and kept above the keyboard: the place for the main action. */
+  dock?: ReactNode;
+  /** Turn it off for a child that scrolls by itself, which then gets the whole body, unpadded. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView | null>;
+};
+
+/** The frame of every screen that is not a tab. */
+export function StackScreen({
+  children,
+  dock,
+  scroll = true,
+  scrollRef,
+  ...header
+}: StackScreenProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.screen, { paddingTop: top }]}
+    >
+      <StackHeader {...header} />
+      {scroll ? (
+        <FormScroll
+          ref={scrollRef}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: space.lg + (dock ? 0 : bottom) },
+          ]}
+        >
+          {children}
+        </FormScroll>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {dock ? (
+        <View style={[styles.dock, { paddingBottom: space.sm + bottom }]}>{dock}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  content: { gap: space.sm, paddingHorizontal: PAGE_INSET, paddingTop: space.xxs },
+  dock: {
+    gap: space.xs,
+    paddingHorizontal: PAGE_INSET,
+    paddingTop: space.sm,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,4 +1,0 @@
-import type { ReactNode } from 'react';
-
-/** Keeps `UH-60M` on one line. Phones do that already: Unicode allows no break before a digit. */
-export const unbroken = (text: ReactNode): ReactNode => text;

@@ -1,0 +1,123 @@
+import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
+import { expect, test } from 'vitest';
+
+import {
+  adjustmentFormSchema,
+  completionFormSchema,
+  draftOfRequirement,
+  requirementFieldsSchema,
+  requirementDraftSchema,
+  startingRequirement,
+  suggestedRequirementName,
+} from '..';
+
+const draft = (kind, typed) => ({
+  ...draftOfRequirement(aRequirement({ kind }), { tags: [] }),
+  ...typed,
+});
+
+/** The message that each field shows: its first. */
+function messagesOf(schema, input) {
+  const issues = schema.safeParse(input).error?.issues ?? [];
+  return Object.fromEntries(issues.reverse().map(({ path, message }) => [path[0], message]));
+}
+
+const BAD_WINDOW = 'The window must be from 1 to 3,650 days';
+
+test.each([
+  ['currency', { windowDays: '0' }, { windowDays: BAD_WINDOW }],
+  ['currency', { windowDays: '6.5' }, { windowDays: BAD_WINDOW }],
+  ['currency', { windowDays: ' ' }, { windowDays: 'Enter the window in days' }],
+  ['currency', { warnDays: '' }, { warnDays: 'The warning must be from 0 to 365 days' }],
+  ['currency', { minTenths: '1.25' }, { minTenths: 'Hours go in tenths: try 1.3' }],
+  ['semiannual_min', { minTenths: '' }, { minTenths: 'Enter the hours required' }],
+  ['semiannual_min', { minTenths: '0' }, { minTenths: 'Enter the hours required' }],
+  ['semiannual_min', { minTenths: 'lots' }, { minTenths: 'Type hours as 1.5 or 1:30' }],
+  ['readiness_item', { dueDate: null }, { dueDate: 'Choose a due date' }],
+  [
+    'currency',
+    { name: ' ', category: 'tag', windowDays: 'sixty' },
+    { name: 'Enter a name', tagId: 'Choose a tag', windowDays: BAD_WINDOW },
+  ],
+])('a %s with %j gets a message at each field', (kind, typed, messages) => {
+  expect(messagesOf(requirementDraftSchema([]), draft(kind, typed))).toEqual(messages);
+});
+
+test.each(['currency', 'semiannual_min', 'readiness_item'])(
+  'an untouched %s is unchanged',
+  (kind) => {
+    const requirement = requirementFieldsSchema.parse(aRequirement({ kind }));
+    expect(requirementDraftSchema([]).parse(draftOfRequirement(requirement, { tags: [] }))).toEqual(
+      requirement,
+    );
+  },
+);
+
+test('hours are read as typed, and what the form no longer shows is dropped', () => {
+  const parse = (typed) => requirementDraftSchema([]).parse(draft('currency', typed));
+  expect(parse({ minTenths: '1:30', accumulate: true })).toMatchObject({
+    minTenths: 15,
+    accumulate: true,
+  });
+  expect(parse({ tagId: aTag().id, accumulate: true })).toMatchObject({
+    tagId: null,
+    accumulate: false,
+  });
+});
+
+test('a name is taken only for the same aircraft', () => {
+  const aircraftIds = [crypto.randomUUID()];
+  const schema = requirementDraftSchema([aRequirement({ name: 'NVG', aircraftIds })]);
+  expect(messagesOf(schema, draft('currency', { name: ' nvg', aircraftIds }))).toEqual({
+    name: 'You already have nvg for this aircraft',
+  });
+  expect(messagesOf(schema, draft('currency', { name: 'NVG' }))).toEqual({});
+});
+
+test('the suggested name says what counts', () => {
+  const tags = [aTag()];
+  const suggest = (kind, category) =>
+    suggestedRequirementName({ kind, category, tagId: tags[0].id }, { tags });
+  expect(suggest('currency', 'total')).toBe('Aircraft currency');
+  expect(suggest('currency', 'tag')).toBe('Hoist');
+  expect(suggest('semiannual_min', 'sim')).toBe('Simulator hours');
+});
+
+test('a requirement whose tag is gone asks for another', () => {
+  const orphan = draftOfRequirement(aRequirement({ category: 'tag', tagId: aTag().id }), {
+    tags: [],
+  });
+  expect(messagesOf(requirementDraftSchema([]), orphan)).toEqual({ tagId: 'Choose a tag' });
+});
+
+test('a template starts on the aircraft last flown, and a task on the tag of its name', () => {
+  const [lima, hawk] = ['UH-60L', 'UH-60M'].map((designation) => anAircraft({ designation }));
+  const tags = [aTag({ name: 'hoist' })];
+  const logbook = aLogbook({
+    aircraft: [lima, hawk],
+    tags,
+    flights: [aFlight({ aircraftId: hawk.id })],
+  });
+  const start = (template, aircraftId) =>
+    startingRequirement(template, logbook, '2026-03-01', aircraftId);
+  expect(start('nvg_currency').aircraftIds).toEqual([hawk.id]);
+  expect(start('nvg_currency', lima.id).aircraftIds).toEqual([lima.id]);
+  expect(start('task_currency')).toMatchObject({ tagId: tags[0].id, aircraftIds: [] });
+});
+
+test('prorating asks for the hours, so that a blank is no waiver', () => {
+  expect(messagesOf(adjustmentFormSchema(), { minTenths: '', reason: '' })).toEqual({
+    minTenths: 'Enter the hours required',
+    reason: 'Give a reason',
+  });
+  expect(adjustmentFormSchema().parse({ minTenths: '8', reason: 'Leave' }).minTenths).toBe(80);
+});
+
+test.each([
+  ['2026-03-02', '2027-03-31', { lastDoneOn: 'The date cannot be in the future' }],
+  ['2026-03-01', null, { dueDate: 'Choose a due date' }],
+  ['2026-03-01', '2026-03-01', { dueDate: 'It must next be due after the day it was done' }],
+  ['2026-03-01', '2027-03-31', {}],
+])('marking done on %s, next due %s', (lastDoneOn, dueDate, messages) => {
+  expect(messagesOf(completionFormSchema('2026-03-01'), { lastDoneOn, dueDate })).toEqual(messages);
+});
