@@ -4,7 +4,6 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import type { ServerContext } from './context';
 import { guardRoutes } from './http/access';
-import { allowEmptyBodies } from './http/emptyBodies';
 import { sendError, sendNotFound } from './http/errors';
 import { protectResponses } from './http/headers';
 import { loggingOptions } from './http/logging';
@@ -57,4 +56,12 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.register(unitsRoutes, { context });
   app.register(webRoutes, { context });
   return app;
+}
+
+/** Many clients name a content type on every call. With no body to go with it, Fastify would refuse. */
+function allowEmptyBodies(app: FastifyInstance): void {
+  app.addHook('onRequest', async ({ headers }) => {
+    const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+  });
 }

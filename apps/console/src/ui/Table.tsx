@@ -1,11 +1,11 @@
 import { formatCount } from '@rotorbook/domain';
 import { arrowDownOutline, arrowUpOutline } from 'ionicons/icons';
-import { type ReactNode, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { flushSync } from 'react-dom';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
 import styles from './Table.module.css';
-import { usePrinting } from './usePrinting';
 
 export type Column<Row> = {
   heading: string;
@@ -81,4 +81,18 @@ export function Table<Row>({ label, columns, rows, keyOf }: Props<Row>) {
       )}
     </div>
   );
+}
+
+/** True while the browser lays the page out for paper. */
+function usePrinting(): boolean {
+  const [printing, setPrinting] = useState(false);
+  useEffect(() => {
+    const listeners = new AbortController();
+    const { signal } = listeners;
+    // The browser takes its copy of the page as soon as this handler returns.
+    addEventListener('beforeprint', () => flushSync(() => setPrinting(true)), { signal });
+    addEventListener('afterprint', () => setPrinting(false), { signal });
+    return () => listeners.abort();
+  }, []);
+  return printing;
 }

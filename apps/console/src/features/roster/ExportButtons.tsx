@@ -1,6 +1,5 @@
 import { downloadOutline, printOutline } from 'ionicons/icons';
 
-import { downloadCsv } from '@/services/download';
 import { useJudgedDay } from '@/store/useJudgedDay';
 import { useUnit } from '@/store/useUnits';
 import { Button } from '@/ui/Button';
@@ -24,4 +23,12 @@ export function ExportButtons({ name, csv }: Props) {
       </Button>
     </div>
   );
+}
+
+function downloadCsv(name: string, csv: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
+  link.download = `${name}.csv`;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }

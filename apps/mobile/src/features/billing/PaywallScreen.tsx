@@ -2,13 +2,18 @@ import { AccountGroup, GateScreen } from '@/features/account';
 import { ExportFlightsRow } from '@/features/reports';
 import { UnitsGroup } from '@/features/units';
 import { useEntitlement } from '@/store/sessionStore';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
+import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { SideBySide } from '@/ui/SideBySide';
 
+import { LegalLinkRow } from './LegalLinkRow';
 import { PaywallHero } from './PaywallHero';
-import { PurchaseCard } from './PurchaseCard';
+import { PlanChoice } from './PlanChoice';
 import { SubscriptionGroup } from './SubscriptionGroup';
+import { usePurchase } from './usePurchase';
 
 export function PaywallScreen() {
   const lapsed = useEntitlement() !== null;
@@ -29,5 +34,17 @@ export function PaywallScreen() {
         </Column>
       </SideBySide>
     </GateScreen>
+  );
+}
+
+function PurchaseCard() {
+  const { message, buying, restoring, buy, restore } = usePurchase();
+  return (
+    <Card title="Choose a plan">
+      <PlanChoice buying={buying} onBuy={buy} />
+      {message ? <Notice tone="amber" message={message} /> : null}
+      <Button label="Restore" variant="tinted" busy={restoring} onPress={restore} />
+      <LegalLinkRow />
+    </Card>
   );
 }

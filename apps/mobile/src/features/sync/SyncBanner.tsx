@@ -1,7 +1,11 @@
+import { countOf } from '@rotorbook/domain';
+import { useState } from 'react';
+
 import { useSyncState } from '@/store/syncStore';
+import { Notice } from '@/ui/Notice';
 
 import { ConnectionNotice } from './ConnectionNotice';
-import { StuckChangesNotice } from './StuckChangesNotice';
+import { StuckChangesSheet } from './StuckChangesSheet';
 
 /** Nothing while all is well. */
 export function SyncBanner() {
@@ -10,6 +14,22 @@ export function SyncBanner() {
     <>
       <ConnectionNotice />
       {stuck > 0 && <StuckChangesNotice count={stuck} />}
+    </>
+  );
+}
+
+type StuckChangesNoticeProps = { count: number };
+
+function StuckChangesNotice({ count }: StuckChangesNoticeProps) {
+  const [reviewing, setReviewing] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="red"
+        message={`${countOf(count, 'change')} could not sync`}
+        action={{ label: 'Review', onPress: () => setReviewing(true) }}
+      />
+      {reviewing && <StuckChangesSheet onClose={() => setReviewing(false)} />}
     </>
   );
 }

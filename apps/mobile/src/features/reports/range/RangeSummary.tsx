@@ -1,22 +1,30 @@
 import {
+  BREAKDOWNS,
   flightsDuring,
   formatDay,
   formatMonth,
   monthRange,
   summarizeFlights,
+  type Breakdown,
   type Day,
+  type DayRange,
+  type HoursSummary,
   type Logbook,
 } from '@rotorbook/domain';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 
+import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { EmptyView } from '@/ui/EmptyView';
+import { Segments } from '@/ui/Segments';
 import { SideBySide } from '@/ui/SideBySide';
 
 import { AfterFirstPaint } from '../AfterFirstPaint';
+import { BreakdownList } from '../BreakdownList';
+import { BREAKDOWN_WORDS } from '../breakdowns';
 import { CalendarCard } from '../calendar/CalendarCard';
 import { TrendCard } from '../trend/TrendCard';
-import { RangeBreakdown } from './RangeBreakdown';
 import { RangeControls } from './RangeControls';
 import { RangeFigures } from './RangeFigures';
 import { useReportRange } from './useReportRange';
@@ -67,5 +75,18 @@ export function RangeSummary({ logbook, lastFlown }: RangeSummaryProps) {
         />
       )}
     </>
+  );
+}
+
+type RangeBreakdownProps = { summary: HoursSummary; range: DayRange };
+
+function RangeBreakdown({ summary, range }: RangeBreakdownProps) {
+  const [by, setBy] = useState<Breakdown>('aircraft');
+  const options = BREAKDOWNS.map((value) => ({ value, label: BREAKDOWN_WORDS[value].label }));
+  return (
+    <Card role="group" aria-label="Breakdown for these dates">
+      <Segments label="Break down by" options={options} value={by} onChange={setBy} />
+      <BreakdownList key={by} summary={summary} by={by} range={range} />
+    </Card>
   );
 }

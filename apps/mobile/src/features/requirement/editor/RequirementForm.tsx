@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   draftOfRequirement,
-  reviseRequirement,
+  readHours,
   requirementDraftSchema,
   requirementTitle,
+  reviseRequirement,
+  survivingAdjustments,
+  type Requirement,
   type RequirementFields,
 } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { haptic } from '@/services/haptics';
 import { newId } from '@/services/ids';
@@ -20,19 +23,20 @@ import { offerReminders } from '@/store/reminderStore';
 import { showToast, toastFailure } from '@/store/toastStore';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { FormDateField } from '@/ui/FormDateField';
 import { FormTextField } from '@/ui/FormTextField';
+import { Notice } from '@/ui/Notice';
 import { SubmitButton } from '@/ui/SubmitButton';
 import { useAttempt } from '@/ui/useAttempt';
 
 import { deleteRequirement } from '../requirementActions';
 import { useCalendar } from '../useCalendar';
 import { CurrencyFields } from './CurrencyFields';
-import { ItemFields } from './ItemFields';
 import { MinimumFields } from './MinimumFields';
+import type { RequirementControl, RequirementFieldsProps } from './requirementForm.types';
 import { RequirementOptions } from './RequirementOptions';
 import { RequirementPreview } from './RequirementPreview';
 import { RequirementScopeCard } from './RequirementScopeCard';
-import { RevisionNotice } from './RevisionNotice';
 import { useSuggestedName } from './useSuggestedName';
 
 const KINDS = {
@@ -115,4 +119,40 @@ export function RequirementForm({ requirement, notice }: RequirementFormProps) {
       )}
     </StackScreen>
   );
+}
+
+function ItemFields({ control, onSubmit }: RequirementFieldsProps) {
+  return (
+    <>
+      <FormDateField control={control} name="dueDate" label="Due date" />
+      <FormTextField
+        control={control}
+        name="repeatMonths"
+        label="Repeats every"
+        suffix="months"
+        hint="Leave it blank for something done once"
+        inputMode="numeric"
+        selectTextOnFocus
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}
+
+type RevisionNoticeProps = { control: RequirementControl; saved: Requirement };
+
+/** Says what an edit to a minimum does to its earlier periods. */
+function RevisionNotice({ control, saved }: RevisionNoticeProps) {
+  const [span, category, tagId, hours] = useWatch({
+    control,
+    name: ['span', 'category', 'tagId', 'minTenths'],
+  });
+  if (saved.kind !== 'semiannual_min') return null;
+  if (survivingAdjustments(saved, { span, category, tagId }).length < saved.adjustments.length) {
+    return (
+      <Notice message="A new period or category starts without this requirement’s adjustments." />
+    );
+  }
+  if (span !== saved.span || readHours(hours)?.tenths === saved.minTenths) return null;
+  return <Notice message="The new hours hold from this period on. Closed periods keep theirs." />;
 }
