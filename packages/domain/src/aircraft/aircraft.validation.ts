@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordShape } from '../record/record.validation';
+import { recordShape, type FieldMerges } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { aircraftKey, findAircraftNamed } from './aircraft.service';
 
@@ -34,3 +34,9 @@ export function aircraftFormSchema(others: readonly Aircraft[], hasFlownHours = 
     }
   });
 }
+
+export const AIRCRAFT_MERGES: FieldMerges<AircraftFields> = {
+  designation: 'alone',
+  archived: 'alone',
+  simulator: 'alone',
+};

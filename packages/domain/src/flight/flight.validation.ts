@@ -4,7 +4,7 @@ import type { Aircraft } from '../aircraft/aircraft.validation';
 import type { Day } from '../day/day.types';
 import { daySchema } from '../day/day.validation';
 import { flightHoursProblems, MAX_FLIGHT_TENTHS, tenthsSchema } from '../hours/hours.validation';
-import { idListSchema, idSchema, recordShape } from '../record/record.validation';
+import { idListSchema, idSchema, recordShape, type FieldMerges } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { CREW_SEATS, normalizeDuty, normalizeMission, normalizeTail } from './flight.choices';
 
@@ -62,3 +62,17 @@ export function flightContextProblems(
   }
   return problems;
 }
+
+export const FLIGHT_MERGES: FieldMerges<FlightFields> = {
+  date: 'alone',
+  aircraftId: 'group:hours',
+  tailNumber: 'alone',
+  mission: 'alone',
+  dutyPosition: 'alone',
+  crewSeat: 'alone',
+  tenths: 'group:hours',
+  tagIds: 'set',
+  notes: 'alone',
+  source: 'alone',
+  sortieId: 'alone',
+};

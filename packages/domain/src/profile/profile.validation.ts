@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordShape } from '../record/record.validation';
+import { recordShape, type FieldMerges } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 
 /** An account has one profile, so every device gives it this id. */
@@ -22,3 +22,10 @@ export const profileSchema = profileFieldsSchema.extend({
 });
 
 export type ProfileFields = z.output<typeof profileFieldsSchema>;
+
+export const PROFILE_MERGES: FieldMerges<ProfileFields> = {
+  displayName: 'alone',
+  rank: 'alone',
+  birthMonth: 'alone',
+  theme: 'alone',
+};

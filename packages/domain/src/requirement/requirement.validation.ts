@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { daySchema } from '../day/day.validation';
 import { TIME_CATEGORIES } from '../hours/hours.types';
 import { tenthsAmount } from '../hours/hours.validation';
-import { idListSchema, idSchema, recordShape } from '../record/record.validation';
+import { idListSchema, idSchema, recordShape, type FieldMerges } from '../record/record.validation';
 import { formatCount } from '../text/text.format';
 import { typedText } from '../text/text.validation';
 
@@ -80,3 +80,22 @@ export const requirementSchema = requirementShape
 
 export type Adjustment = z.output<typeof adjustmentSchema>;
 export type Requirement = z.output<typeof requirementSchema>;
+
+export const REQUIREMENT_MERGES: FieldMerges<RequirementFields> = {
+  kind: 'group:counted',
+  name: 'alone',
+  aircraftIds: 'alone',
+  category: 'group:counted',
+  tagId: 'group:counted',
+  minTenths: 'group:counted',
+  windowDays: 'alone',
+  dueDate: 'group:due',
+  warnDays: 'alone',
+  countsSimulator: 'alone',
+  accumulate: 'alone',
+  span: 'group:counted',
+  repeatMonths: 'alone',
+  lastDoneOn: 'group:due',
+  createdOn: 'alone',
+  adjustments: 'alone',
+};

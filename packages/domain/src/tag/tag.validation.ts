@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordShape } from '../record/record.validation';
+import { recordShape, type FieldMerges } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { findTagNamed } from './tag.service';
 
@@ -25,3 +25,9 @@ export function tagFormSchema(others: readonly Tag[]) {
     context.addIssue({ code: 'custom', path: ['name'], message });
   });
 }
+
+export const TAG_MERGES: FieldMerges<TagFields> = {
+  name: 'alone',
+  color: 'alone',
+  archived: 'alone',
+};

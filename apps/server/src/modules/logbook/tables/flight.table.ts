@@ -1,0 +1,24 @@
+import { importHash } from '@rotorbook/domain';
+
+import { column, computed, TIME_COLUMNS, type RecordTable } from './columns';
+
+export const flightTable: RecordTable<'flight'> = {
+  name: 'flights',
+  fields: {
+    aircraftId: column('aircraft_id', 'uuid'),
+    ...TIME_COLUMNS,
+    date: column('date', 'date'),
+    tailNumber: column('tail_number'),
+    mission: column('mission'),
+    dutyPosition: column('duty_position'),
+    crewSeat: column('crew_seat'),
+    notes: column('notes'),
+    source: column('source'),
+    sortieId: column('sortie_id', 'uuid'),
+    tagIds: computed(`to_json(array(
+        select tag_id from flight_tags
+         where flight_tags.user_id = flights.user_id and flight_id = flights.id
+         order by position))`),
+  },
+  derived: { column: 'import_hash', of: importHash },
+};

@@ -1,0 +1,11 @@
+import { column, type RecordTable } from './columns';
+
+export const profileTable: RecordTable<'profile'> = {
+  name: 'users',
+  fields: {
+    displayName: column('display_name'),
+    rank: column('rank'),
+    birthMonth: column('birth_month', 'int'),
+    theme: column('theme'),
+  },
+};
