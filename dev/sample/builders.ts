@@ -1,10 +1,12 @@
 import {
   aircraftSchema,
   flightSchema,
-  isSimulatorModel,
+  loggedAfter,
+  newAircraftFields,
   newestFirst,
   profileFieldsSchema,
   requirementSchema,
+  slicesToTenths,
   tagSchema,
   type Aircraft,
   type Flight,
@@ -12,24 +14,25 @@ import {
   type ProfileFields,
   type Requirement,
   type Tag,
-  type Tenths,
 } from '@rotorbook/domain';
 
 const stamp = () => ({ id: crypto.randomUUID(), updatedAt: '2020-01-01T00:00:00.000Z' });
 
 export function anAircraft(fields: Partial<Aircraft> = {}): Aircraft {
   const { designation = 'UH-60M' } = fields;
-  const simulator = isSimulatorModel(designation);
-  return aircraftSchema.parse({ ...stamp(), designation, simulator, ...fields });
+  return aircraftSchema.parse({ ...stamp(), ...newAircraftFields(designation), ...fields });
 }
 
 export function aTag(fields: Partial<Tag> = {}): Tag {
   return tagSchema.parse({ ...stamp(), name: 'Hoist', ...fields });
 }
 
-type FlightSketch = Partial<Omit<Flight, 'tenths'>> & { tenths?: Partial<Tenths> };
+type Figures = 'tenths' | 'counts' | 'faaTenths';
+type FlightSketch = Partial<Omit<Flight, Figures>> & {
+  [Field in Figures]?: Partial<Flight[Field]>;
+};
 
-/** A 1.5-hour day flight, unless told otherwise. */
+/** A 1.5-hour day flight, unless told otherwise. Slices give it their hours. */
 export function aFlight(fields: FlightSketch = {}): Flight {
   return flightSchema.parse({
     ...stamp(),
@@ -39,9 +42,24 @@ export function aFlight(fields: FlightSketch = {}): Flight {
     mission: 'Training',
     dutyPosition: 'PC',
     crewSeat: 'right',
-    tenths: { day: 15 },
+    tenths: fields.slices?.length ? slicesToTenths(fields.slices) : { day: 15 },
     ...fields,
   });
+}
+
+/** The parts of one sortie, in the order given, each with what they share. */
+export function aSortie(shared: FlightSketch, parts: FlightSketch[]): Flight[] {
+  const { aircraftId, updatedAt, loggedAt } = aFlight(shared);
+  const sortieId = crypto.randomUUID();
+  return parts.map((part, place) =>
+    aFlight({
+      aircraftId,
+      sortieId,
+      ...shared,
+      loggedAt: loggedAfter(loggedAt ?? updatedAt, place),
+      ...part,
+    }),
+  );
 }
 
 const typicalRequirements = {

@@ -1,4 +1,6 @@
 import {
+  NO_COUNTS,
+  NO_FAA_TENTHS,
   partsOf,
   shiftDays,
   shiftMonths,
@@ -88,6 +90,12 @@ export function generateCareer({ seed, flights: count, today }: CareerOptions): 
       notes: sortie.notes,
       source: 'manual',
       sortieId: null,
+      loggedAt: `${date}T00:00:00.000Z`,
+      slices: [],
+      route: '',
+      counts: NO_COUNTS,
+      faaTenths: NO_FAA_TENTHS,
+      tagCounts: [],
     };
   });
 

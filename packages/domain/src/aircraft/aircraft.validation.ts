@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
-import { recordShape, type FieldMerges } from '../record/record.validation';
+import { idSchema, recordShape, type FieldMerges } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
+import { AIRCRAFT_CLASSES, ENGINE_KINDS } from './aircraft.choices';
 import { aircraftKey, findAircraftNamed } from './aircraft.service';
+import { withModelFacts } from './knownModels.service';
+
+const ENGINES_RANGE = 'An aircraft has from 0 to 8 engines';
 
 export const aircraftFieldsSchema = z.object({
   designation: typedText('Model', 40).refine(
@@ -11,9 +15,24 @@ export const aircraftFieldsSchema = z.object({
   ),
   archived: z.boolean().default(false),
   simulator: z.boolean().default(false),
+  /** Null until the pilot says, for a model that is not known. Only `false` is military. */
+  civil: z.boolean().nullable().default(null),
+  class: z
+    .enum(AIRCRAFT_CLASSES, 'A class is helicopter, airplane_single, airplane_multi or other')
+    .nullable()
+    .default(null),
+  engine: z.enum(ENGINE_KINDS, 'An engine is piston, turbine or jet').nullable().default(null),
+  engines: z
+    .int(ENGINES_RANGE)
+    .min(0, ENGINES_RANGE)
+    .max(8, ENGINES_RANGE)
+    .nullable()
+    .default(null),
+  /** For a simulator, the aircraft that it stands for. Read it through `simulatedAircraft`. */
+  simulatesId: idSchema().nullable().default(null),
 });
 
-export const aircraftSchema = aircraftFieldsSchema.extend(recordShape);
+export const aircraftSchema = aircraftFieldsSchema.extend(recordShape).overwrite(withModelFacts);
 
 export type AircraftFields = z.output<typeof aircraftFieldsSchema>;
 export type Aircraft = z.output<typeof aircraftSchema>;
@@ -39,4 +58,9 @@ export const AIRCRAFT_MERGES: FieldMerges<AircraftFields> = {
   designation: 'alone',
   archived: 'alone',
   simulator: 'alone',
+  civil: 'alone',
+  class: 'alone',
+  engine: 'alone',
+  engines: 'alone',
+  simulatesId: 'alone',
 };

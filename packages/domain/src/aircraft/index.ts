@@ -1,4 +1,12 @@
 export {
+  AIRCRAFT_CLASS_LABELS,
+  AIRCRAFT_CLASSES,
+  ENGINE_KINDS,
+  ENGINE_LABELS,
+  type AircraftClass,
+  type EngineKind,
+} from './aircraft.choices';
+export {
   aircraftKey,
   findAircraftNamed,
   isSimulatorModel,
@@ -18,3 +26,9 @@ export {
   type Aircraft,
   type AircraftFields,
 } from './aircraft.validation';
+export {
+  modelFacts,
+  newAircraftFields,
+  simulatedAircraft,
+  type ModelFacts,
+} from './knownModels.service';

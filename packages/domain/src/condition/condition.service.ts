@@ -1,11 +1,16 @@
-import { tenthsOf } from '../hours/hours.service';
+import { categoryTenths, tenthsOf } from '../hours/hours.service';
 import { type Tenths, TIME_FIELDS, type TimeField } from '../hours/hours.types';
 
 /** The flight-condition symbols of DA Form 2408-12. Each slice of time has exactly one. */
 export const CONDITION_SYMBOLS = ['D', 'DS', 'N', 'NG', 'NS', 'H', 'W'] as const;
 export type ConditionSymbol = (typeof CONDITION_SYMBOLS)[number];
 
-export type ConditionSlice = { symbol: ConditionSymbol; tenths: number };
+/** `atNight` is for H and W, of which the symbol does not say when they were flown. */
+export type ConditionSlice = { symbol: ConditionSymbol; tenths: number; atNight?: boolean };
+
+/** What a tag can be done in: a condition in the aircraft, or the simulator. */
+export const TAG_MODES = [...CONDITION_SYMBOLS, 'SIM'] as const;
+export type TagMode = (typeof TAG_MODES)[number];
 
 type Condition = { meaning: string; light?: 'day' | 'night'; part?: TimeField };
 
@@ -35,7 +40,10 @@ export function assumesInstrumentAtNight(slices: readonly ConditionSlice[]): boo
 
 type ConversionOptions = { simulator?: boolean; instrumentAtNight?: boolean };
 
-/** Turns the form's slices, which add up, into the logbook's categories, which nest. */
+/**
+ * Turns the form's slices, which add up, into the logbook's categories, which nest.
+ * `instrumentAtNight` is for the H and W slices that have no `atNight` of their own.
+ */
 export function slicesToTenths(
   slices: readonly ConditionSlice[],
   { simulator, instrumentAtNight = assumesInstrumentAtNight(slices) }: ConversionOptions = {},
@@ -46,11 +54,49 @@ export function slicesToTenths(
       tenths.sim += slice.tenths;
       continue;
     }
-    const { light = instrumentAtNight ? 'night' : 'day', part } = CONDITIONS[slice.symbol];
+    const atNight = slice.atNight ?? instrumentAtNight;
+    const { light = atNight ? 'night' : 'day', part } = CONDITIONS[slice.symbol];
     tenths[light] += slice.tenths;
     if (part) tenths[part] += slice.tenths;
   }
   return tenths;
+}
+
+/** The slices as they are stored: each H and W says when it was flown. */
+export function withInstrumentLight(
+  slices: readonly ConditionSlice[],
+  atNight: boolean,
+): ConditionSlice[] {
+  return slices.map((slice) => (CONDITIONS[slice.symbol].light ? slice : { ...slice, atNight }));
+}
+
+const sameTenths = (a: Tenths, b: Tenths) => TIME_FIELDS.every((field) => a[field] === b[field]);
+
+type Flown = { tenths: Tenths; slices?: readonly ConditionSlice[] };
+
+/** Whether the slices, if there are any, come to the hours. An H or W that does not say may be either. */
+export function slicesAgree({ tenths, slices = [] }: Flown): boolean {
+  const simulator = tenths.sim > 0;
+  const agreeWith = (instrumentAtNight: boolean) =>
+    sameTenths(slicesToTenths(slices, { simulator, instrumentAtNight }), tenths);
+  return slices.length === 0 || agreeWith(false) || agreeWith(true);
+}
+
+/** The modes that a flight has time in. Without slices, those that its categories show. */
+export function modesFlown({ tenths, slices = [] }: Flown): TagMode[] {
+  if (tenths.sim > 0) return ['SIM'];
+  const exact = slices.length > 0 ? slices : tenthsToSlices(tenths)?.slices;
+  const flown = exact ?? [
+    { symbol: 'D', tenths: tenths.day },
+    { symbol: 'N', tenths: categoryTenths(tenths, 'unaided_night') },
+    { symbol: 'NG', tenths: tenths.nvg },
+    { symbol: 'NS', tenths: tenths.nvs },
+    { symbol: 'H', tenths: tenths.hood },
+    { symbol: 'W', tenths: tenths.weather },
+  ];
+  return CONDITION_SYMBOLS.filter((symbol) =>
+    flown.some((slice) => slice.symbol === symbol && slice.tenths > 0),
+  );
 }
 
 type SlicedFlight = { slices: ConditionSlice[]; instrumentAtNight: boolean };
@@ -73,6 +119,5 @@ export function tenthsToSlices(tenths: Tenths, simulator = false): SlicedFlight 
   ];
   const slices = candidates.filter((slice) => slice.tenths > 0);
   const back = slicesToTenths(slices, { simulator, instrumentAtNight });
-  const exact = TIME_FIELDS.every((field) => back[field] === tenths[field]);
-  return exact ? { slices, instrumentAtNight } : null;
+  return sameTenths(back, tenths) ? { slices, instrumentAtNight } : null;
 }

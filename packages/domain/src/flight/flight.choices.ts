@@ -42,6 +42,11 @@ export function normalizeDuty(duty: string): string {
   return DUTY_POSITIONS.find((known) => known === upper) ?? duty;
 }
 
+/** Missions or duties with one key are one: `Medevac` is `MEDEVAC`. */
+export function wordKey(missionOrDuty: string): string {
+  return missionOrDuty.toLowerCase();
+}
+
 /** `08-20123` is `0820123`. */
 export function normalizeTail(tail: string): string {
   return compactCode(tail);

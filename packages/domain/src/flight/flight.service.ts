@@ -2,12 +2,16 @@ import { totalTenths } from '../hours/hours.service';
 import { compareText } from '../text/text.service';
 import type { Flight } from './flight.validation';
 
-type Ordered = Pick<Flight, 'date' | 'updatedAt' | 'id'>;
+type Ordered = Pick<Flight, 'date' | 'loggedAt' | 'updatedAt' | 'id'>;
 
-/** The logbook's order. Within a day the flight entered last comes first. */
+export const loggedAtOf = (flight: Ordered) => flight.loggedAt ?? flight.updatedAt;
+
+/** The logbook's order. Within a day the flight logged last comes first, and an edit moves none. */
 export function newestFirst(a: Ordered, b: Ordered): number {
   return (
-    compareText(b.date, a.date) || compareText(b.updatedAt, a.updatedAt) || compareText(a.id, b.id)
+    compareText(b.date, a.date) ||
+    compareText(loggedAtOf(b), loggedAtOf(a)) ||
+    compareText(a.id, b.id)
   );
 }
 

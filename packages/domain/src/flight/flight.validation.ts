@@ -2,14 +2,22 @@ import { z } from 'zod';
 
 import type { Aircraft } from '../aircraft/aircraft.validation';
 import type { Day } from '../day/day.types';
-import { daySchema } from '../day/day.validation';
+import { daySchema, instantSchema } from '../day/day.validation';
 import { flightHoursProblems, MAX_FLIGHT_TENTHS, tenthsSchema } from '../hours/hours.validation';
 import { idListSchema, idSchema, recordShape, type FieldMerges } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { CREW_SEATS, normalizeDuty, normalizeMission, normalizeTail } from './flight.choices';
+import {
+  checkAgainstHours,
+  countsSchema,
+  faaTenthsSchema,
+  slicesSchema,
+  tagCountsSchema,
+} from './flightDetail.validation';
 
 export const MAX_NOTES_LENGTH = 4000;
-export const MAX_FLIGHT_TAGS = 50;
+export const MAX_ROUTE_LENGTH = 500;
+export const MAX_FLIGHT_TAGS = 150;
 
 export const flightFieldsSchema = z.object({
   date: daySchema,
@@ -25,14 +33,29 @@ export const flightFieldsSchema = z.object({
     .overwrite(normalizeDuty),
   crewSeat: z.enum(CREW_SEATS, 'A seat is left, right, front, back or other').default('other'),
   tenths: tenthsSchema(MAX_FLIGHT_TENTHS, flightHoursProblems),
+  /** The hours as a 2408-12 has them. Hours that were typed by category have none. */
+  slices: slicesSchema,
+  route: typedText('Route', MAX_ROUTE_LENGTH).default(''),
+  counts: countsSchema,
+  faaTenths: faaTenthsSchema,
   tagIds: idListSchema(MAX_FLIGHT_TAGS, `A flight can carry up to ${MAX_FLIGHT_TAGS} tags`),
+  /** How often a tag was done, by mode. An entry counts only while its tag is in `tagIds`. */
+  tagCounts: tagCountsSchema,
   notes: typedText('Notes', MAX_NOTES_LENGTH).default(''),
   source: z.enum(['manual', 'import']).default('manual'),
   /** Shared by the entries that one flight was split into, for a change of duty or seat. */
   sortieId: idSchema().nullable().default(null),
+  /** Orders a day's flights and a sortie's parts. It begins as the first `updatedAt`. */
+  loggedAt: instantSchema.nullable().default(null),
 });
 
-export const flightSchema = flightFieldsSchema.extend(recordShape);
+export const flightSchema = flightFieldsSchema
+  .extend(recordShape)
+  .superRefine(checkAgainstHours)
+  .overwrite((flight) => ({
+    ...flight,
+    loggedAt: new Date(flight.loggedAt ?? flight.updatedAt).toJSON(),
+  }));
 
 export type FlightFields = z.output<typeof flightFieldsSchema>;
 export type Flight = z.output<typeof flightSchema>;
@@ -71,8 +94,14 @@ export const FLIGHT_MERGES: FieldMerges<FlightFields> = {
   dutyPosition: 'alone',
   crewSeat: 'alone',
   tenths: 'group:hours',
+  slices: 'group:hours',
+  route: 'alone',
+  counts: 'alone',
+  faaTenths: 'group:hours',
   tagIds: 'set',
+  tagCounts: 'alone',
   notes: 'alone',
   source: 'alone',
   sortieId: 'alone',
+  loggedAt: 'alone',
 };

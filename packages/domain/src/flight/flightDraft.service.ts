@@ -4,6 +4,7 @@ import type { Logbook } from '../record/record.types';
 import type { CrewSeat } from './flight.choices';
 import { tailChoices } from './flight.recent';
 import type { Flight, FlightFields } from './flight.validation';
+import { NO_COUNTS, NO_FAA_TENTHS } from './flightDetail.choices';
 import { HOURS_BOXES, type HoursEntry, hoursEntryOf, inHoursMode } from './hoursEntry.service';
 
 /** A flight as the editor holds it. A seat that was never chosen is saved as `other`. */
@@ -38,6 +39,12 @@ export function draftOfNewFlight(
     notes: '',
     source: 'manual',
     sortieId: null,
+    loggedAt: null,
+    slices: [],
+    route: '',
+    counts: NO_COUNTS,
+    faaTenths: NO_FAA_TENTHS,
+    tagCounts: [],
   };
 }
 
@@ -57,6 +64,7 @@ export function draftOfRepeat(flight: Flight, tags: Logbook['tags'], today: Day)
     notes: '',
     source: 'manual',
     sortieId: null,
+    loggedAt: null,
   };
 }
 

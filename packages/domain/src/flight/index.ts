@@ -1,13 +1,35 @@
-export { DUTY_POSITIONS, MISSIONS, normalizeTail, SEAT_LABELS } from './flight.choices';
+export {
+  CREW_SEATS,
+  DUTY_POSITIONS,
+  MISSIONS,
+  normalizeTail,
+  SEAT_LABELS,
+  wordKey,
+  type CrewSeat,
+} from './flight.choices';
 export { dutyChoices, missionChoices, seatChoices, tailChoices } from './flight.recent';
 export { findAlreadyLogged, looksTooLong, newestFirst } from './flight.service';
 export {
   flightFieldsSchema,
   flightSchema,
   MAX_NOTES_LENGTH,
+  MAX_ROUTE_LENGTH,
   type Flight,
   type FlightFields,
 } from './flight.validation';
+export {
+  COUNT_FIELDS,
+  COUNT_LABELS,
+  FAA_FIELDS,
+  FAA_LABELS,
+  NO_COUNTS,
+  NO_FAA_TENTHS,
+  type CountField,
+  type FaaField,
+  type FaaTenths,
+  type FlightCounts,
+} from './flightDetail.choices';
+export { fitToHours, MAX_FLIGHT_COUNT, type TagCount } from './flightDetail.validation';
 export {
   detailsForAircraft,
   draftDiffers,
@@ -29,3 +51,13 @@ export {
   type HoursMode,
 } from './hoursEntry.service';
 export { hoursRepair } from './hoursRepair.service';
+export {
+  countSorties,
+  findSortie,
+  groupSorties,
+  loggedAfter,
+  oncePerSortie,
+  sortieKey,
+  sortieTenths,
+  type Sortie,
+} from './sortie.service';

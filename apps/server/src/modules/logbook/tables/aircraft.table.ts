@@ -8,6 +8,11 @@ export const aircraftTable: RecordTable<'aircraft'> = {
     archived: column('archived', 'boolean'),
     designation: column('designation'),
     simulator: column('simulator', 'boolean'),
+    civil: column('civil', 'boolean'),
+    class: column('class'),
+    engine: column('engine'),
+    engines: column('engines', 'int'),
+    simulatesId: column('simulates_id', 'uuid'),
   },
   derived: {
     column: 'name_key',

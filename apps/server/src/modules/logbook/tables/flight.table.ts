@@ -1,6 +1,6 @@
 import { importHash } from '@rotorbook/domain';
 
-import { column, computed, TIME_COLUMNS, type RecordTable } from './columns';
+import { column, computed, instant, json, TIME_COLUMNS, type RecordTable } from './columns';
 
 export const flightTable: RecordTable<'flight'> = {
   name: 'flights',
@@ -15,6 +15,12 @@ export const flightTable: RecordTable<'flight'> = {
     notes: column('notes'),
     source: column('source'),
     sortieId: column('sortie_id', 'uuid'),
+    loggedAt: instant('logged_at'),
+    slices: json('slices'),
+    route: column('route'),
+    counts: json('counts'),
+    faaTenths: json('faa_tenths'),
+    tagCounts: json('tag_counts'),
     tagIds: computed(`to_json(array(
         select tag_id from flight_tags
          where flight_tags.user_id = flights.user_id and flight_id = flights.id
