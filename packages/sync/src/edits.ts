@@ -11,14 +11,19 @@ import type { z } from 'zod';
 
 import { lastByRecord, recordKey } from './recordLists';
 
-/** A record's own fields. With an id it replaces that record; without, it is a new one. */
-export type FieldsOf<Kind extends RecordKind> = Omit<
-  z.input<(typeof recordSchemas)[Kind]>,
-  keyof RecordStamp
+/** All the fields of a new record, or the id of a stored one and those that change. */
+export type FieldsOf<Kind extends RecordKind> = Partial<
+  Omit<z.input<(typeof recordSchemas)[Kind]>, keyof RecordStamp>
 > & { id?: string };
 
 export type Edit = {
-  [Kind in RecordKind]: { kind: Kind; fields: FieldsOf<Kind>; deleted?: boolean };
+  [Kind in RecordKind]: {
+    kind: Kind;
+    fields: FieldsOf<Kind>;
+    seen?: FieldsOf<Kind>;
+    deleted?: boolean;
+    mergedInto?: string;
+  };
 }[RecordKind];
 
 /** The whole record that `edit` makes. Throws the first rule that it breaks. */

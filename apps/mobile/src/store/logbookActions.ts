@@ -23,8 +23,9 @@ export async function saveRecords(edits: readonly Edit[]): Promise<KindedRecord[
 export async function saveRecord<Kind extends RecordKind>(
   kind: Kind,
   fields: FieldsOf<Kind>,
+  seen?: FieldsOf<Kind>,
 ): Promise<RecordOf<Kind>> {
-  const [saved] = await saveRecords([{ kind, fields } as Edit]);
+  const [saved] = await saveRecords([{ kind, fields, seen } as Edit]);
   return saved?.record as RecordOf<Kind>;
 }
 

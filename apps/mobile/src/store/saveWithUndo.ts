@@ -5,7 +5,7 @@ import { showToast, toastFailure } from './toastStore';
 export async function saveWithUndo(
   message: string,
   edits: readonly Edit[],
-  undo: readonly Edit[],
+  undo: readonly Edit[] = [],
 ): Promise<void> {
   await saveRecords(edits);
   const onPress = () => void saveRecords(undo).catch(toastFailure);

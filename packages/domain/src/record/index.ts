@@ -7,3 +7,4 @@ export {
 } from './record.kinds';
 export type { Logbook } from './record.types';
 export { idSchema, type RecordStamp } from './record.validation';
+export { needsNewerApp } from './newer.service';

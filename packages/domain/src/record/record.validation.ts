@@ -27,8 +27,8 @@ export type RecordStamp = z.output<z.ZodObject<typeof recordShape>>;
 
 /**
  * How sync combines edits that were made apart. A field `alone` takes its latest write. A `set`
- * takes the latest write of each member. The fields of one group are valid only together, so they
- * are sent and kept as one.
+ * takes the latest write of each member; a set of objects names the keys that tell them apart, as
+ * in `set:tagId,mode`. The fields of one group are valid only together, so they are sent as one.
  */
-export type FieldMerge = 'alone' | 'set' | `group:${string}`;
+export type FieldMerge = 'alone' | 'set' | `set:${string}` | `group:${string}`;
 export type FieldMerges<Fields> = Record<keyof Fields, FieldMerge>;
