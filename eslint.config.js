@@ -54,6 +54,7 @@ function layoutOf(app, features) {
 const APP_FEATURES = [
   'account',
   'sync',
+  'tasks',
   'catalog',
   'flight',
   'units',
