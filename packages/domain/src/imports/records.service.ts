@@ -1,5 +1,6 @@
 import { aircraftKey, isSimulatorModel } from '../aircraft/aircraft.service';
 import type { Aircraft } from '../aircraft/aircraft.validation';
+import { newAircraftFields } from '../aircraft/knownModels.service';
 import { formatDay } from '../day/day.format';
 import type { Day } from '../day/day.types';
 import { flightContextProblems, type Flight } from '../flight/flight.validation';
@@ -31,7 +32,7 @@ export function importedRecords(
     designation: string,
     simulator = isSimulatorModel(designation),
   ): Aircraft {
-    const record = { designation, simulator, archived: false, ...newStamp() };
+    const record = { ...newAircraftFields(designation), simulator, ...newStamp() };
     fleet.set(aircraftKey(designation), record);
     records.push({ kind: 'aircraft', record });
     return record;
