@@ -3,6 +3,8 @@ export {
   PROFILE_ID,
   profileFieldsSchema,
   THEME_CHOICES,
+  TRAINING_STAGES,
+  type TrainingStage,
   type ProfileFields,
   type ThemeChoice,
 } from './profile.validation';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordShape, type FieldMerges } from '../record/record.validation';
+import { recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 
 /** An account has one profile, so every device gives it this id. */
@@ -9,10 +9,15 @@ export const PROFILE_ID = '00000000-0000-4000-8000-000000000000';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
+export const TRAINING_STAGES = ['student', 'progression', 'trained'] as const;
+export type TrainingStage = (typeof TRAINING_STAGES)[number];
+
 export const profileFieldsSchema = z.object({
   displayName: typedText('Name', 100).default(''),
   rank: typedText('Rank', 30).default(''),
   birthMonth: z.int('A birth month is from 1 to 12').min(1).max(12).nullable().default(null),
+  /** Decides which requirements are offered, and nothing about their status. */
+  trainingStage: z.enum(TRAINING_STAGES).nullable().default(null),
   theme: z.enum(THEME_CHOICES).default('system'),
 });
 
@@ -23,9 +28,4 @@ export const profileSchema = profileFieldsSchema.extend({
 
 export type ProfileFields = z.output<typeof profileFieldsSchema>;
 
-export const PROFILE_MERGES: FieldMerges<ProfileFields> = {
-  displayName: 'alone',
-  rank: 'alone',
-  birthMonth: 'alone',
-  theme: 'alone',
-};
+export { PROFILE_MERGES } from './profile.merges';

@@ -4,7 +4,7 @@ import { assessRequirement, blankRequirement, tenthsOf } from '..';
 import { cases } from './cases/readiness.json';
 
 test.each(cases)('$name', ({ requirement, flights, today, birthMonth, expect: expected }) => {
-  const requirement = {
+  const whole = {
     ...blankRequirement(requirement.kind),
     createdOn: '2025-10-01',
     ...requirement,
@@ -12,6 +12,6 @@ test.each(cases)('$name', ({ requirement, flights, today, birthMonth, expect: ex
   const logged = flights.map((each) => ({ tagIds: [], ...each, tenths: tenthsOf(each.tenths) }));
 
   for (const order of [logged, [...logged].reverse()]) {
-    expect(assessRequirement(requirement, order, { today, birthMonth })).toMatchObject(expected);
+    expect(assessRequirement(whole, order, { today, birthMonth })).toMatchObject(expected);
   }
 });

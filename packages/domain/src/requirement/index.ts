@@ -1,7 +1,6 @@
 export { periodBefore, periodOf } from './period.service';
 export {
   describeRequirement,
-  REQUIREMENT_KIND_LABELS,
   requirementShortName,
   requirementTitle,
   requirementUnit,
@@ -9,6 +8,7 @@ export {
 export {
   isDoneEarly,
   nextDueDate,
+  requirementKey,
   reviseRequirement,
   survivingAdjustments,
   withAdjustment,
@@ -24,17 +24,20 @@ export {
 } from './requirement.templates';
 export type { Calendar } from './requirement.types';
 export {
-  blankRequirement,
+  REQUIREMENT_KIND_LABELS,
   MAX_MINIMUM_TENTHS,
   REQUIREMENT_KINDS,
+  REQUIREMENT_CATEGORIES,
+  type RequirementKind,
+  type RequirementCategory,
+} from './requirement.choices';
+export {
+  blankRequirement,
   requirementFieldsSchema,
   requirementSchema,
-  REQUIREMENT_CATEGORIES,
   type Adjustment,
   type Requirement,
   type RequirementFields,
-  type RequirementKind,
-  type RequirementCategory,
 } from './requirement.validation';
 export {
   customRequirement,

@@ -1,6 +1,7 @@
 import { dayOf, partsOf, shiftDays } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
-import type { Adjustment, PeriodSpan, RequirementFields } from './requirement.validation';
+import type { PeriodSpan } from './requirement.choices';
+import type { Adjustment, RequirementFields } from './requirement.validation';
 
 const MONTHS_IN: Record<PeriodSpan, number> = { half_year: 6, year: 12 };
 

@@ -5,13 +5,7 @@ import { countOf, joinWords } from '../text/text.format';
 import { compactCode } from '../text/text.service';
 import { countsAnyFlying, takesSimulator } from './requirement.service';
 import type { RequirementNames } from './requirement.types';
-import type { RequirementFields, RequirementKind } from './requirement.validation';
-
-export const REQUIREMENT_KIND_LABELS: Record<RequirementKind, string> = {
-  currency: 'Currency',
-  semiannual_min: 'Minimums',
-  readiness_item: 'Training and other items',
-};
+import type { RequirementFields } from './requirement.validation';
 
 /** A category inside a sentence: `NVG`, `unaided night`, `simulator`. */
 export function categoryWord(category: TimeCategory): string {

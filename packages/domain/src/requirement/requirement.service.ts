@@ -2,7 +2,8 @@ import { monthEnd, shiftMonths } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
 import { adjustmentFor, periodBefore } from './period.service';
 import type { Calendar, RequirementNames } from './requirement.types';
-import type { Adjustment, RequirementFields, RequirementCategory } from './requirement.validation';
+import type { RequirementCategory } from './requirement.choices';
+import type { Adjustment, RequirementFields } from './requirement.validation';
 
 const KEPT_HOURS_REASON = 'Set before the requirement changed';
 
@@ -106,4 +107,21 @@ export function nextDueDate({ dueDate, repeatMonths }: RequirementFields): Day |
 export function isDoneEarly({ dueDate, repeatMonths }: RequirementFields, today: Day): boolean {
   if (dueDate === null || repeatMonths === null) return false;
   return dueDate > shiftMonths(today, Math.ceil(repeatMonths / 2));
+}
+
+const inOrder = (choices: readonly string[]) => [...choices].sort().join('+');
+
+/** The flying that a currency or minimum counts, whatever its name and figures. */
+export function countingKey(requirement: RequirementFields): string {
+  const { measure, category, tagId, aircraftClass, countsCivil } = requirement;
+  const lists = [requirement.aircraftIds, requirement.seats, requirement.duties, requirement.modes];
+  const counted = category === 'tag' ? tagId : countsAnyFlying(category) ? '' : category;
+  const simulator = takesSimulator(requirement);
+  return [measure, counted, simulator, countsCivil, aircraftClass, ...lists.map(inOrder)].join();
+}
+
+/** Two requirements with one key are one, as when each of two devices adds it. */
+export function requirementKey(requirement: RequirementFields): string {
+  const { kind, span, name, issuedBy } = requirement;
+  return [kind, span, countingKey(requirement), issuedBy?.setId, name.trim().toLowerCase()].join();
 }

@@ -1,11 +1,7 @@
 import { periodOf } from './period.service';
 import type { Calendar } from './requirement.types';
-import {
-  blankRequirement,
-  type RequirementFields,
-  type RequirementKind,
-  type RequirementCategory,
-} from './requirement.validation';
+import { type RequirementKind, type RequirementCategory } from './requirement.choices';
+import { blankRequirement, type RequirementFields } from './requirement.validation';
 
 /** Shown above templates wherever they are offered: their numbers are no authority. */
 export const TEMPLATE_CAUTION = 'Check these against your DA 7120 task list';

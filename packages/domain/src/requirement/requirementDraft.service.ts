@@ -6,11 +6,8 @@ import { findTagNamed } from '../tag/tag.service';
 import { liveTagId } from './requirement.service';
 import { requirementFromTemplate, type TemplateId } from './requirement.templates';
 import type { RequirementNames } from './requirement.types';
-import {
-  blankRequirement,
-  type RequirementFields,
-  type RequirementKind,
-} from './requirement.validation';
+import { type RequirementKind } from './requirement.choices';
+import { blankRequirement, type RequirementFields } from './requirement.validation';
 
 type TypedField = 'minTenths' | 'windowDays' | 'warnDays' | 'repeatMonths';
 

@@ -5,7 +5,7 @@ import { daySchema } from '../day/day.validation';
 import { TIME_FIELDS } from '../hours/hours.types';
 import { STATUSES } from '../readiness/readiness.types';
 import { idSchema } from '../record/record.validation';
-import { REQUIREMENT_KINDS } from '../requirement/requirement.validation';
+import { REQUIREMENT_KINDS } from '../requirement/requirement.choices';
 
 // The server sends a manager only the fields that are named here.
 

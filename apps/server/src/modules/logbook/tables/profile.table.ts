@@ -6,6 +6,7 @@ export const profileTable: RecordTable<'profile'> = {
     displayName: column('display_name'),
     rank: column('rank'),
     birthMonth: column('birth_month', 'int'),
+    trainingStage: column('training_stage'),
     theme: column('theme'),
   },
 };

@@ -1,0 +1,33 @@
+import type { FieldMerges } from '../record/record.validation';
+import type { RequirementFields } from './requirement.validation';
+
+export const REQUIREMENT_MERGES: FieldMerges<RequirementFields> = {
+  kind: 'group:counted',
+  name: 'alone',
+  aircraftIds: 'alone',
+  aircraftClass: 'alone',
+  seats: 'alone',
+  duties: 'alone',
+  category: 'group:counted',
+  tagId: 'group:counted',
+  measure: 'group:counted',
+  modes: 'alone',
+  minTenths: 'group:counted',
+  minCount: 'group:counted',
+  windowDays: 'group:window',
+  windowMonths: 'group:window',
+  dueDate: 'group:due',
+  warnDays: 'alone',
+  countsSimulator: 'alone',
+  countsCivil: 'alone',
+  simCreditTenths: 'alone',
+  accumulate: 'alone',
+  span: 'group:counted',
+  repeatMonths: 'alone',
+  lastDoneOn: 'group:due',
+  completed: 'group:due',
+  createdOn: 'alone',
+  adjustments: 'set:periodStart',
+  startingPoint: 'alone',
+  issuedBy: 'alone',
+};
