@@ -17,6 +17,8 @@ export type StackOptions = {
   /** The server's settings, by their names in the environment. */
   settings?: Settings;
   now?: () => Date;
+  /** Runs recurring jobs and retries by the clock. Without it they wait for `runJobs`. */
+  timers?: boolean;
 };
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
@@ -32,7 +34,8 @@ async function prepareDatabase(url: string | undefined) {
 }
 
 /** The real server on loopback, with PostgreSQL behind it and an inbox that catches its mail. */
-export async function startStack({ databaseUrl, port = 0, now, ...options }: StackOptions = {}) {
+export async function startStack(options: StackOptions = {}) {
+  const { databaseUrl, port = 0, now, timers = false } = options;
   const database = await prepareDatabase(databaseUrl);
   const inbox = await startInbox();
   const toStop = [inbox.stop, database.drop];
@@ -55,7 +58,7 @@ export async function startStack({ databaseUrl, port = 0, now, ...options }: Sta
       LOG_LEVEL: 'error',
       ...options.settings,
     };
-    const context = createContext(readConfig(settings), { workerFile: SOURCE_WORKER, now });
+    const context = createContext(readConfig(settings), { workerFile: SOURCE_WORKER, now, timers });
     toStop.unshift(() => closeContext(context));
     await migrate(context.db);
 
@@ -68,6 +71,7 @@ export async function startStack({ databaseUrl, port = 0, now, ...options }: Sta
     const url = await server.listen({ host: HOST, port });
     // The system chose the port, so the address is known only now.
     if (!options.settings?.PUBLIC_URL) context.config.publicUrl = url;
+    await context.jobs.start({ context, log: server.log });
 
     return {
       url,
@@ -75,6 +79,8 @@ export async function startStack({ databaseUrl, port = 0, now, ...options }: Sta
       context,
       inbox,
       createPilot: (pilot?: PilotOptions) => createPilot(context, url, pilot),
+      /** Runs the recurring jobs and every retry, by the stack's clock, and waits for their mail. */
+      runJobs: context.jobs.runAllNow,
       stop,
     };
   } catch (error) {

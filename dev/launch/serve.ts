@@ -15,6 +15,7 @@ await seedLogins(DEV_DATABASE_URL);
 const stack = await startStackWithDesk({
   databaseUrl: DEV_DATABASE_URL,
   port: DEV_PORTS.api,
+  timers: true,
   deskPort: DEV_PORTS.desk,
   settings: { PUBLIC_URL: DEV_ORIGINS.api, ALLOWED_ORIGINS: clientOrigins.join() },
 });

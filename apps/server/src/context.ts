@@ -5,6 +5,7 @@ import { openDatabase } from './db/database';
 import { createRateLimiter, type RateLimiter } from './db/rateLimiter';
 import { createMailer, type Mailer } from './gateways/mail.gateway';
 import { createStoreGateway, type StoreGateway } from './gateways/store.gateway';
+import { createJobQueue, type JobQueue } from './jobs/queue';
 import { createWorkerPool, type WorkerPool } from './workers/pool';
 
 /** Everything outside the process that a service may use. */
@@ -14,6 +15,9 @@ export type ServerContext = {
   mailer: Mailer;
   store: StoreGateway | null;
   limiter: RateLimiter;
+  /** Work that is stored, and done after the request. */
+  jobs: JobQueue;
+  /** Heavy work that a request waits for. */
   workers: WorkerPool;
   now: () => Date;
 };
@@ -22,22 +26,28 @@ type ContextOptions = {
   /** The module that worker threads load: `workers/worker`, in a form that Node can run. */
   workerFile: URL;
   now?: () => Date;
+  /** Whether the job queue keeps time by itself. */
+  timers?: boolean;
 };
 
 /** Connects to nothing until it is first used. */
 export function createContext(config: Config, options: ContextOptions): ServerContext {
-  const db = openDatabase(config.databaseUrl, config.databaseConnections);
+  const { workerFile, timers, now = () => new Date() } = options;
+  const { databaseUrl, databaseConnections: maxConnections, statementMs } = config;
+  const db = openDatabase(databaseUrl, { maxConnections, statementMs });
   return {
     config,
     db,
     mailer: createMailer(config.smtp),
     store: config.store && createStoreGateway(config.store),
     limiter: createRateLimiter(db),
-    workers: createWorkerPool(options.workerFile),
-    now: options.now ?? (() => new Date()),
+    jobs: createJobQueue(db, now, { timers }),
+    workers: createWorkerPool(workerFile),
+    now,
   };
 }
 
-export async function closeContext({ db, workers }: ServerContext): Promise<void> {
+export async function closeContext({ db, jobs, workers }: ServerContext): Promise<void> {
+  await jobs.stop();
   await Promise.all([workers.close(), db.destroy()]);
 }

@@ -1,12 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
-import { removeExpiredRows } from './cleanUp';
 import { readConfig, SettingsError } from './config/config';
 import { closeContext, createContext } from './context';
+import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { createServer } from './server';
 
-const CLEAN_UP_EVERY_MS = 15 * 60_000;
 const SHUTDOWN_DEADLINE_MS = 25_000;
 
 /** Requests under way finish. One that outlasts the deadline is cut off, and its writes roll back. */
@@ -17,29 +16,29 @@ async function drain(server: FastifyInstance): Promise<void> {
   await server.close();
 }
 
-async function serve(): Promise<void> {
-  const config = readConfig();
-  const context = createContext(config, { workerFile: new URL('worker.js', import.meta.url) });
-  await migrate(context.db).catch((error: NodeJS.ErrnoException) => {
+/** On a connection of its own, since a migration may take longer than a request's statement may. */
+async function upgradeDatabase(databaseUrl: string): Promise<void> {
+  const db = openDatabase(databaseUrl);
+  await migrate(db).catch((error: NodeJS.ErrnoException) => {
     throw new SettingsError(
       `The database at DATABASE_URL cannot be used: ${error.message || error.code}`,
     );
   });
+  await db.destroy();
+}
 
+async function serve(): Promise<void> {
+  const config = readConfig();
+  await upgradeDatabase(config.databaseUrl);
+
+  const context = createContext(config, { workerFile: new URL('worker.js', import.meta.url) });
   const server = createServer(context);
-  const cleanUp = () =>
-    removeExpiredRows(context).catch((err: unknown) =>
-      server.log.error({ err }, 'clean-up failed'),
-    );
-  await cleanUp();
-  const cleanUpTimer = setInterval(cleanUp, CLEAN_UP_EVERY_MS);
-
+  await context.jobs.start({ context, log: server.log });
   await server.listen({ host: config.host, port: config.port });
   const signal = await new Promise((resolve) =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );
   server.log.info({ signal }, 'stopping');
-  clearInterval(cleanUpTimer);
   await drain(server);
   await closeContext(context);
 }

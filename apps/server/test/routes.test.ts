@@ -15,6 +15,7 @@ const PUBLIC = [
   'GET /console',
   'GET /console/*',
   'GET /health',
+  'GET /health/live',
   'GET /health/ready',
   'OPTIONS *',
   'POST /auth/code',

@@ -1,9 +1,7 @@
 import { enlist, foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
 import { lastManagerWarning } from '@rotorbook/domain';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-
-import { Refusal } from '../src/refusal';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 let stack;
 beforeAll(async () => {
@@ -65,26 +63,26 @@ describe('invitations', () => {
   it('name each address that did not go, and send the rest', async () => {
     const unit = await foundUnit(stack);
     const member = await joiner(unit);
-    const { send } = stack.context.mailer;
-    const mailer = vi.spyOn(stack.context.mailer, 'send').mockImplementation(async (mail) => {
-      if (mail.to.startsWith('bounces')) throw new Refusal(502, 'mail_failed', 'Not sent.');
-      return send(mail);
-    });
+    stack.inbox.faults.unknownAddresses.add('bounces@rotorbook.test');
 
     const addresses = `one@rotorbook.test, two@rotorbook, ${member.email}; bounces@rotorbook.test\nThree <three@rotorbook.test>`;
     const report = await unit.manager.api.units.inviteList(unit.unitId, { addresses });
-    mailer.mockRestore();
 
     expect(report).toEqual({
       sent: ['one@rotorbook.test', 'three@rotorbook.test'],
+      waiting: [],
       notSent: [
         { address: 'two@rotorbook', reason: 'This is not an e-mail address.' },
         { address: member.email, reason: 'This person is already in the unit.' },
-        { address: 'bounces@rotorbook.test', reason: 'Not sent.' },
+        { address: 'bounces@rotorbook.test', reason: 'The mail server refused this address.' },
       ],
     });
     const open = (await membersOf(unit)).filter(({ status }) => status === 'invited');
-    expect(open.map(({ email }) => email)).toEqual(report.sent);
+    expect(Object.fromEntries(open.map((each) => [each.email, each.mailStatus]))).toEqual({
+      'one@rotorbook.test': 'sent',
+      'three@rotorbook.test': 'sent',
+      'bounces@rotorbook.test': 'failed',
+    });
   });
 
   it('reach one address five times a day, across all of a manager’s units', async () => {

@@ -46,6 +46,7 @@ export function readConfig(settings: Settings = process.env) {
     trustedProxies: set.TRUSTED_PROXIES,
     databaseUrl: withDefaultUser(set.DATABASE_URL, settings),
     databaseConnections: set.DATABASE_CONNECTIONS,
+    statementMs: set.DATABASE_TIMEOUT_SECONDS * 1000,
     smtp: {
       host: set.SMTP_HOST,
       port: set.SMTP_PORT ?? (set.SMTP_TLS === 'implicit' ? 465 : 587),

@@ -46,6 +46,7 @@ const GROUPS = [
 export const settingsSchema = databaseSettingsSchema
   .extend({
     DATABASE_CONNECTIONS: wholeNumber(2, 1000).default(10),
+    DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(20),
     HOST: text.default('127.0.0.1'),
     PORT: wholeNumber(0, 65535).default(4000),
     PUBLIC_URL: origin,

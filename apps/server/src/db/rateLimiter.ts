@@ -32,14 +32,27 @@ export function createRateLimiter(db: Knex) {
       duration: seconds,
     });
 
+  /** For what was counted and then did not happen. */
+  async function giveBack(limit: RateLimit, key: string, points = 1): Promise<void> {
+    // The library's own `reward` would start a count below zero once the old one has expired.
+    await db('rate_limits')
+      .where({ key: counterFor(limit).getKey(digestOf(key)) })
+      .update({ points: db.raw('greatest(points - ?, 0)', [points]) });
+  }
+
   return {
+    /** What is refused is not counted. */
     async take(limit: RateLimit, key: string, points = 1): Promise<void> {
       try {
         await counterFor(limit).consume(digestOf(key), points);
       } catch (error) {
-        throw error instanceof RateLimiterRes ? tooOften(limit, error.msBeforeNext) : error;
+        if (!(error instanceof RateLimiterRes)) throw error;
+        await giveBack(limit, key, points);
+        throw tooOften(limit, error.msBeforeNext);
       }
     },
+
+    giveBack,
 
     async forget(limit: RateLimit, key: string): Promise<void> {
       await counterFor(limit).delete(digestOf(key));

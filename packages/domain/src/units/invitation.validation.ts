@@ -24,6 +24,8 @@ export const invitationListSchema = z.object({
 
 export const invitationReportSchema = z.object({
   sent: z.array(z.string()),
+  /** Those of `sent` whose mail is still in the queue. It goes without further asking. */
+  waiting: z.array(z.string()),
   notSent: z.array(z.object({ address: z.string(), reason: z.string() })),
 });
 

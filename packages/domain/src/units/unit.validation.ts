@@ -43,6 +43,8 @@ export const unitMemberSchema = z.object({
   role: unitRoleSchema,
   status: memberStatusSchema,
   invitedAt: instantSchema,
+  /** Of the invitation’s mail. One that waits is tried for a day. */
+  mailStatus: z.enum(['waiting', 'sent', 'failed']),
 });
 
 export const successorSchema = unitMemberSchema.pick({ id: true, name: true });

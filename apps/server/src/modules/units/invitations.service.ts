@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import {
   emailSchema,
   formatCount,
@@ -10,32 +12,19 @@ import {
 } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
-import type { RateLimit } from '../../db/rateLimiter';
 import { Refusal } from '../../refusal';
 import { batchesOf } from './batches';
-import { type Invitation, invitationMail } from './invitation.mail';
-import { saveInvitations, selectMembers } from './members.queries';
+import { giveBackAllowance, takeAllowance } from './invitation.job';
+import type { Invitation } from './invitation.mail';
+import { markMailWaiting, saveInvitations, selectMembers } from './members.queries';
 import type { UnitCall } from './unitCall';
 import { changeAsManager, managedUnit } from './units.service';
 
-const DAY_SECONDS = 24 * 60 * 60;
-const MAILS_AT_ONCE = 10;
+const ADDRESSES_AT_ONCE = 4;
+/** Long enough for a working mail server to take a few mails, or to refuse their addresses. */
+const MAIL_WAIT_MS = 3000;
 
-const PER_MANAGER: RateLimit = {
-  name: 'invitations',
-  points: 500,
-  seconds: DAY_SECONDS,
-  message: 'You can send 500 invitations a day.',
-};
-
-const PER_ADDRESS: RateLimit = {
-  name: 'invitations_to',
-  points: 5,
-  seconds: DAY_SECONDS,
-  message: 'You can invite one address 5 times a day.',
-};
-
-type Outcome = { address: string; refusal?: Refusal };
+type Outcome = { address: string; refusal?: Refusal; mailWaits?: boolean };
 
 /** Takes each address that is still going through one more step, and keeps what refused it. */
 function advance(
@@ -81,6 +70,11 @@ function doorkeeper(members: readonly UnitMember[], role: UnitRole) {
   };
 }
 
+function mailStatuses(members: readonly UnitMember[], role: UnitRole) {
+  const inRole = members.filter((member) => member.role === role);
+  return new Map(inRole.map(({ email, mailStatus }) => [email, mailStatus]));
+}
+
 /** Never looks at accounts, so nothing in the answer tells whether an address has one. */
 async function invite(
   context: ServerContext,
@@ -88,36 +82,53 @@ async function invite(
   addresses: readonly string[],
   role: UnitRole,
 ): Promise<Outcome[]> {
-  const { db, limiter, mailer, config, now } = context;
+  const { db, jobs, now } = context;
   const { user, unitId } = call;
   const unit = await managedUnit(db, call);
   const members = await selectMembers(db, unitId);
   const inviter = members.find(({ email, status }) => email === user.email && status === 'active');
   const invitation: Invitation = {
     unitName: unit.name,
-    inviter: inviter ?? { ...user, name: user.email },
+    inviter: { name: inviter?.name ?? user.email, email: user.email },
     role,
   };
   const admit = doorkeeper(members, role);
+  const earlierMail = mailStatuses(members, role);
 
   const outcomes: Outcome[] = [];
-  const waiting = addresses.map((address) => ({ address }));
-  for (const batch of batchesOf(waiting, MAILS_AT_ONCE)) {
-    const admitted = await advance(batch, async (address) => {
-      admit(address);
-      await limiter.take(PER_MANAGER, user.id);
-      await limiter.take(PER_ADDRESS, `${user.id} ${address}`);
+  const unusedAllowances = new Set<string>();
+  try {
+    const entered = addresses.map((address) => ({ address }));
+    for (const batch of batchesOf(entered, ADDRESSES_AT_ONCE)) {
+      const admitted = await advance(batch, async (email) => {
+        admit(email);
+        if (earlierMail.get(email) === 'waiting') return;
+        await takeAllowance(context, { inviterId: user.id, email });
+        unusedAllowances.add(email);
+      });
+      outcomes.push(...admitted);
+    }
+    const queued = await changeAsManager(context, call, async (trx) => {
+      await saveInvitations(trx, { unitId, emails: going(outcomes), role, at: now() });
+      const toMail = await markMailWaiting(trx, { unitId, emails: [...unusedAllowances], role });
+      const mails = toMail.map((member) => ({ ...member, inviterId: user.id, invitation }));
+      await jobs.add(trx, 'invitation', mails);
+      return toMail;
     });
-    const mailed = await advance(admitted, (address) =>
-      mailer.send(invitationMail(address, invitation, config.publicUrl)),
-    );
-    // Saved after mailing, so that the list of invitations holds only those that really went out.
-    await changeAsManager(context, call, (trx) =>
-      saveInvitations(trx, { unitId, emails: going(mailed), role, at: now() }),
-    );
-    outcomes.push(...mailed);
+    for (const { email } of queued) unusedAllowances.delete(email);
+  } finally {
+    for (const email of unusedAllowances) {
+      await giveBackAllowance(context, { inviterId: user.id, email });
+    }
   }
-  return outcomes;
+
+  await Promise.race([jobs.runDue(), pause(MAIL_WAIT_MS, undefined, { ref: false })]);
+  const mail = mailStatuses(await selectMembers(db, unitId), role);
+  const mailed = await advance(outcomes, (address) => {
+    if (mail.get(address) !== 'failed') return;
+    throw new Refusal(502, 'mail_failed', 'The mail server refused this address.');
+  });
+  return mailed.map((each) => ({ ...each, mailWaits: mail.get(each.address) === 'waiting' }));
 }
 
 export async function inviteOne(
@@ -137,6 +148,7 @@ export async function inviteList(
   const outcomes = await invite(context, call, splitAddresses(addresses), role);
   return {
     sent: going(outcomes),
+    waiting: going(outcomes.filter(({ mailWaits }) => mailWaits)),
     notSent: outcomes.flatMap(({ address, refusal }) =>
       refusal ? [{ address, reason: refusal.message }] : [],
     ),

@@ -2,7 +2,8 @@ import { memberName, type Membership, type UnitMember, type UnitRole } from '@ro
 import type { Knex } from 'knex';
 
 type Person = Parameters<typeof memberName>[0];
-type MemberRow = Person & Pick<UnitMember, 'id' | 'role' | 'status'> & { invitedAt: Date };
+type MemberRow = Person &
+  Pick<UnitMember, 'id' | 'role' | 'status' | 'mailStatus'> & { invitedAt: Date };
 type MembershipRow = Omit<Membership, 'managers'> & { managers: Person[] };
 
 export async function selectMembers(db: Knex, unitId: string): Promise<UnitMember[]> {
@@ -12,14 +13,16 @@ export async function selectMembers(db: Knex, unitId: string): Promise<UnitMembe
     .whereNot('member.status', 'left')
     .orderBy('member.role')
     .select('member.id', 'member.email', 'member.role', 'member.status')
+    .select('member.mail_status as mailStatus')
     .select('member.invited_at as invitedAt', 'users.display_name as displayName', 'users.rank');
   return rows.map((row) => {
-    const { id, email, role, status } = row;
+    const { id, email, role, status, mailStatus } = row;
     return {
       id,
       email,
       role,
       status,
+      mailStatus,
       name: memberName(row),
       invitedAt: row.invitedAt.toISOString(),
     };
@@ -61,6 +64,26 @@ export async function saveInvitations(
     .onConflict(['unit_id', 'email', 'role'])
     .merge(['status', 'invited_at'])
     .whereNot('unit_members.status', 'active');
+}
+
+/** Gives the invitations that need a mail: those for which none is waiting already. */
+export function markMailWaiting(
+  db: Knex,
+  { unitId, emails, role }: Omit<Invitation, 'at'>,
+): Promise<{ memberId: string; email: string }[]> {
+  return db('unit_members')
+    .where({ unit_id: unitId, role, status: 'invited' })
+    .whereIn('email', emails)
+    .whereNot('mail_status', 'waiting')
+    .update({ mail_status: 'waiting' }, ['id as memberId', 'email']);
+}
+
+export async function setMailStatus(db: Knex, id: string, status: UnitMember['mailStatus']) {
+  await db('unit_members').where({ id }).update({ mail_status: status });
+}
+
+export async function isInvited(db: Knex, id: string): Promise<boolean> {
+  return Boolean(await db('unit_members').where({ id, status: 'invited' }).first('id'));
 }
 
 /** False when the user has no such invitation or membership. */

@@ -1,0 +1,15 @@
+import { removeExpiredRows } from '../cleanUp';
+import { invitationJob } from '../modules/units/invitation.job';
+import type { RecurringJob } from './jobs.types';
+import { mailJob } from './mail.job';
+
+/** What `context.jobs.add` can queue. A name is stored with its job, so it outlives a release. */
+export const JOBS = {
+  invitation: invitationJob,
+  mail: mailJob,
+};
+
+/** Each runs every five minutes in one process, and looks for whatever has come due. */
+export const RECURRING_JOBS: Record<string, RecurringJob> = {
+  cleanUp: removeExpiredRows,
+};
