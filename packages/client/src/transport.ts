@@ -10,13 +10,15 @@ export type TransportOptions = {
   fetch?: (url: string, init: RequestInit) => Promise<Response>;
 };
 
-type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
+export type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
-type CallOptions = {
+export type CallOptions = {
   query?: Record<string, string | number | null | undefined>;
   /** Sent as JSON, unless it is a FormData. */
   body?: unknown;
   deadlineMs?: number;
+  /** Asked when the deadline passes. While it says yes, the deadline starts again. */
+  isProgressing?: () => boolean;
 };
 
 export type Transport = ReturnType<typeof createTransport>;
@@ -43,13 +45,17 @@ export function createTransport(options: TransportOptions) {
   async function call<Result>(
     method: Method,
     path: string,
-    { query, body, deadlineMs = CALL_DEADLINE_MS }: CallOptions,
+    { query, body, deadlineMs = CALL_DEADLINE_MS, isProgressing }: CallOptions,
     read: (response: Response) => Promise<Result>,
   ): Promise<Result> {
     const token = getToken();
     const isJson = body !== undefined && !(body instanceof FormData);
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), deadlineMs);
+    const expire = () => {
+      if (isProgressing?.()) timer = setTimeout(expire, deadlineMs);
+      else deadline.abort();
+    };
+    let timer = setTimeout(expire, deadlineMs);
     let failure: CallFailure;
     try {
       const response = await send(baseUrl + path + queryString(query), {

@@ -4,6 +4,7 @@ import { clearDownloads } from '@/services/downloads';
 import { forgetSession, keepSession } from '@/services/storedSession';
 
 import { knownAccessOf } from './accessActions';
+import { loadDrafts } from './draftStore';
 import { clearLogbookCache, eraseLogbook } from './logbookSession';
 import { clearReminders } from './reminderStore';
 import { currentToken, setSession, useSession } from './sessionStore';
@@ -14,6 +15,7 @@ export async function signIn(api: Api, email: string, code: string): Promise<voi
   const session = { token, user, access: knownAccessOf(report) };
   // With storage full the pilot still gets in, and signs in again at the next start.
   await keepSession(session).catch(() => undefined);
+  await loadDrafts(user.id);
   setSession(session);
 }
 

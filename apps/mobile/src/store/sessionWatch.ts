@@ -7,6 +7,7 @@ import { loadSession } from '@/services/storedSession';
 import { tokenVault } from '@/services/tokenVault';
 
 import { checkAccess, noteTimePassing } from './accessActions';
+import { closeDrafts, loadDrafts } from './draftStore';
 import { closeLogbook, newestFlightsRead, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
 import { expireSession } from './sessionActions';
@@ -34,7 +35,7 @@ async function resume(connection: Connection): Promise<void> {
   const session = await loadSession().catch(() => null);
   if (!session) return setSession(null);
   useSession.setState({ session });
-  await newestFlightsRead();
+  await Promise.all([newestFlightsRead(), loadDrafts(session.user.id)]);
   if (accessStanding(session.access, Date.now()) !== 'unconfirmed') noteTimePassing();
   recheck(connection);
 }
@@ -68,6 +69,7 @@ export function watchSession(connection: Connection): () => void {
       if (session?.token === before.session?.token && !accessChanged) return;
       if (session) return openLogbook({ userId: session.user.id, api: connection.api });
       serverQueries.clear();
+      closeDrafts();
       void closeLogbook();
     }),
   ];

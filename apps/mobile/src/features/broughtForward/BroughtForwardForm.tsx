@@ -1,14 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   broughtForwardDraftOf,
   broughtForwardDraftSchema,
   type BroughtForward,
-  type BroughtForwardFields,
 } from '@rotorbook/domain';
-import { useEffect } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
-import { haptic } from '@/services/haptics';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
 import { confirm } from '@/store/confirmStore';
@@ -16,10 +13,9 @@ import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 import { Button } from '@/ui/Button';
 import { Caption } from '@/ui/Caption';
-import { useAttempt } from '@/ui/useAttempt';
 
 import { BroughtForwardDock } from './BroughtForwardDock';
-import { removeEntry, saveEntry } from './broughtForwardEdits';
+import { entryEdits, removeEntry } from './broughtForwardEdits';
 import { BroughtForwardHours } from './BroughtForwardHours';
 import { BroughtForwardSource } from './BroughtForwardSource';
 
@@ -35,26 +31,15 @@ type BroughtForwardFormProps = { editing?: BroughtForward };
 export function BroughtForwardForm({ editing }: BroughtForwardFormProps) {
   const today = useToday();
   const fleet = useLogbook((logbook) => logbook.aircraft);
-  const form = useForm({
-    resolver: zodResolver(broughtForwardDraftSchema(today, fleet)),
-    defaultValues: broughtForwardDraftOf(editing ?? {}),
+  const { form, changed, submit, attempt, busy, failure } = useRecordForm({
+    name: `brought-forward/${editing?.id ?? 'new'}`,
+    noun: 'brought-forward entry',
+    schema: broughtForwardDraftSchema(today, fleet),
+    saved: broughtForwardDraftOf(editing ?? {}),
+    edits: (fields, newId) => entryEdits({ ...fields, id: editing?.id ?? newId }, editing),
   });
-  const { isDirty, isSubmitted } = useFormState({ control: form.control });
-  const leave = useLeaveGuard(isDirty);
-  const { attempt, ...progress } = useAttempt();
-
-  // A message at one field is often answered by a change to another.
-  useEffect(() => {
-    if (!isSubmitted) return;
-    return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
-  }, [form, isSubmitted]);
-
-  const save = async (fields: BroughtForwardFields) => {
-    await saveEntry(fields, editing);
-    haptic('success');
-    leave();
-  };
-  const submit = () => attempt(form.handleSubmit(save));
+  const leave = useLeaveGuard(changed);
+  const saveAndLeave = () => submit((save) => save().then(() => leave()));
   const remove = async (entry: BroughtForward) => {
     if (await confirm(REMOVE)) attempt(() => removeEntry(entry).then(() => leave()));
   };
@@ -63,14 +48,14 @@ export function BroughtForwardForm({ editing }: BroughtForwardFormProps) {
     <FormProvider {...form}>
       <StackScreen
         title="Hours brought forward"
-        dock={<BroughtForwardDock {...progress} onSave={submit} />}
+        dock={<BroughtForwardDock busy={busy} failure={failure} onSave={saveAndLeave} />}
       >
         <Caption>
           Enter one aircraft’s totals from your DA 759. They count in career totals only, never
           toward currency or minimums.
         </Caption>
         <BroughtForwardSource ownAircraftId={editing?.aircraftId} />
-        <BroughtForwardHours onSubmit={submit} />
+        <BroughtForwardHours onSubmit={saveAndLeave} />
         {editing && (
           <Button label="Remove totals" variant="dangerQuiet" onPress={() => remove(editing)} />
         )}

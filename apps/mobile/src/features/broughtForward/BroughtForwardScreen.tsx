@@ -1,6 +1,6 @@
 import { summarizeCareer } from '@rotorbook/domain';
-import { useState } from 'react';
 
+import { useLastKnown } from '@/shell/forms/useLastKnown';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLogbook } from '@/store/logbookStore';
 import { Notice } from '@/ui/Notice';
@@ -13,8 +13,7 @@ type BroughtForwardScreenProps = { id?: string };
 
 export function BroughtForwardScreen({ id }: BroughtForwardScreenProps) {
   const logbook = useLogbook();
-  // Read once, so that no sync disturbs the form.
-  const [editing] = useState(logbook.broughtForward.find((entry) => entry.id === id));
+  const editing = useLastKnown(logbook.broughtForward.find((entry) => entry.id === id));
 
   if (id === 'new' || editing) return <BroughtForwardForm editing={editing} />;
   return (

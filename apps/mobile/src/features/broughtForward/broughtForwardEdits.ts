@@ -1,6 +1,6 @@
 import type { BroughtForward, BroughtForwardFields } from '@rotorbook/domain';
 
-import { saveRecords, type Edit } from '@/store/logbookActions';
+import type { Edit } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 import { saveWithUndo } from '@/store/saveWithUndo';
 
@@ -12,14 +12,14 @@ function removalsOf(aircraftIds: (string | undefined)[], keptId?: string): Edit[
     .map((fields) => ({ kind: 'brought_forward', fields, deleted: true }));
 }
 
-export async function saveEntry(
-  fields: BroughtForwardFields,
+export function entryEdits(
+  fields: BroughtForwardFields & { id: string },
   editing?: BroughtForward,
-): Promise<void> {
-  await saveRecords([
-    ...removalsOf([fields.aircraftId, editing?.aircraftId], editing?.id),
-    { kind: 'brought_forward', fields: { ...fields, id: editing?.id } },
-  ]);
+): Edit[] {
+  return [
+    ...removalsOf([fields.aircraftId, editing?.aircraftId], fields.id),
+    { kind: 'brought_forward', fields },
+  ];
 }
 
 export function removeEntry(entry: BroughtForward): Promise<void> {

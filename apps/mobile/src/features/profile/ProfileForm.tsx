@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   formatRange,
   MONTH_NAMES,
@@ -6,13 +5,11 @@ import {
   profileFieldsSchema,
   shortMonthName,
 } from '@rotorbook/domain';
-import { useController, useForm, useFormState } from 'react-hook-form';
-import type { z } from 'zod';
+import { useController } from 'react-hook-form';
 
-import { haptic } from '@/services/haptics';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
-import { saveRecord } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 import { Card } from '@/ui/Card';
@@ -21,36 +18,34 @@ import { FormTextField } from '@/ui/FormTextField';
 import { Grid } from '@/ui/Grid';
 import { Stat } from '@/ui/Stat';
 import { SubmitButton } from '@/ui/SubmitButton';
-import { useAttempt } from '@/ui/useAttempt';
 
-const identitySchema = profileFieldsSchema.omit({ theme: true });
+const identitySchema = profileFieldsSchema.pick({
+  displayName: true,
+  rank: true,
+  birthMonth: true,
+});
 
 export function ProfileForm() {
   const today = useToday();
-  const profile = useLogbook((logbook) => logbook.profile);
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(identitySchema),
-    defaultValues: {
-      displayName: profile.displayName,
-      rank: profile.rank,
-      birthMonth: profile.birthMonth,
-    },
+  const { displayName, rank, birthMonth: month } = useLogbook((logbook) => logbook.profile);
+  const { form, changed, submit, busy, failure } = useRecordForm({
+    name: 'profile',
+    noun: 'profile',
+    schema: identitySchema,
+    saved: { displayName, rank, birthMonth: month },
+    edits: (fields) => [{ kind: 'profile', fields }],
   });
+  const { control, setFocus } = form;
   const { field: birthMonth } = useController({ control, name: 'birthMonth' });
-  const leave = useLeaveGuard(useFormState({ control }).isDirty);
-  const { attempt, ...progress } = useAttempt();
-
-  const save = async (identity: z.output<typeof identitySchema>) => {
-    await saveRecord('profile', { ...profile, ...identity });
-    haptic('success');
-    leave();
-  };
-  const submit = () => attempt(handleSubmit(save));
+  const leave = useLeaveGuard(changed);
+  const saveAndLeave = () => submit((save) => save().then(() => leave()));
 
   return (
     <StackScreen
       title="Edit profile"
-      dock={<SubmitButton label="Save profile" onPress={submit} {...progress} />}
+      dock={
+        <SubmitButton label="Save profile" onPress={saveAndLeave} busy={busy} failure={failure} />
+      }
     >
       <Card>
         <FormTextField
