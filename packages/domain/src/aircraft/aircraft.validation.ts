@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, recordShape, type FieldMerges } from '../record/record.validation';
+import { idSchema, recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { AIRCRAFT_CLASSES, ENGINE_KINDS } from './aircraft.choices';
 import { aircraftKey, findAircraftNamed } from './aircraft.service';
@@ -32,7 +32,12 @@ export const aircraftFieldsSchema = z.object({
   simulatesId: idSchema().nullable().default(null),
 });
 
-export const aircraftSchema = aircraftFieldsSchema.extend(recordShape).overwrite(withModelFacts);
+// It is typed as always present because `withModelFacts` fills it in from the designation.
+const simulatorByName = z.boolean().optional() as z.ZodType as z.ZodDefault<z.ZodBoolean>;
+
+export const aircraftSchema = aircraftFieldsSchema
+  .extend({ simulator: simulatorByName, ...recordShape })
+  .overwrite(withModelFacts);
 
 export type AircraftFields = z.output<typeof aircraftFieldsSchema>;
 export type Aircraft = z.output<typeof aircraftSchema>;
@@ -54,13 +59,4 @@ export function aircraftFormSchema(others: readonly Aircraft[], hasFlownHours = 
   });
 }
 
-export const AIRCRAFT_MERGES: FieldMerges<AircraftFields> = {
-  designation: 'alone',
-  archived: 'alone',
-  simulator: 'alone',
-  civil: 'alone',
-  class: 'alone',
-  engine: 'alone',
-  engines: 'alone',
-  simulatesId: 'alone',
-};
+export { AIRCRAFT_MERGES } from './aircraft.merges';

@@ -69,12 +69,13 @@ export function modelFacts(designation: string): ModelFacts {
 }
 
 /** Fills in what the pilot has not said from what the designation says. */
-export function withModelFacts<Named extends ModelFacts & { designation: string }>(
-  aircraft: Named,
-): Named {
+export function withModelFacts<
+  Named extends ModelFacts & { designation: string; simulator?: boolean },
+>(aircraft: Named): Named {
   const known = modelFacts(aircraft.designation);
   return {
     ...aircraft,
+    simulator: aircraft.simulator ?? isSimulatorModel(aircraft.designation),
     civil: aircraft.civil ?? known.civil,
     class: aircraft.class ?? known.class,
     engine: aircraft.engine ?? known.engine,

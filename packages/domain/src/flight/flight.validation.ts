@@ -4,7 +4,7 @@ import type { Aircraft } from '../aircraft/aircraft.validation';
 import type { Day } from '../day/day.types';
 import { daySchema, instantSchema } from '../day/day.validation';
 import { flightHoursProblems, MAX_FLIGHT_TENTHS, tenthsSchema } from '../hours/hours.validation';
-import { idListSchema, idSchema, recordShape, type FieldMerges } from '../record/record.validation';
+import { idListSchema, idSchema, recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { CREW_SEATS, normalizeDuty, normalizeMission, normalizeTail } from './flight.choices';
 import {
@@ -86,22 +86,4 @@ export function flightContextProblems(
   return problems;
 }
 
-export const FLIGHT_MERGES: FieldMerges<FlightFields> = {
-  date: 'alone',
-  aircraftId: 'group:hours',
-  tailNumber: 'alone',
-  mission: 'alone',
-  dutyPosition: 'alone',
-  crewSeat: 'alone',
-  tenths: 'group:hours',
-  slices: 'group:hours',
-  route: 'alone',
-  counts: 'alone',
-  faaTenths: 'group:hours',
-  tagIds: 'set',
-  tagCounts: 'alone',
-  notes: 'alone',
-  source: 'alone',
-  sortieId: 'alone',
-  loggedAt: 'alone',
-};
+export { FLIGHT_MERGES } from './flight.merges';

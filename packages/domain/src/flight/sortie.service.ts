@@ -5,8 +5,7 @@ import type { Flight } from './flight.validation';
 /** One flight as it was flown: a part for each duty and seat, in their order. Most have one. */
 export type Sortie<Part = Flight> = readonly [Part, ...Part[]];
 
-type SortiePart = Pick<Flight, 'date' | 'aircraftId'> &
-  Partial<Pick<Flight, 'sortieId' | 'tailNumber'>>;
+export type SortiePart = Partial<Pick<Flight, 'sortieId' | 'date' | 'aircraftId' | 'tailNumber'>>;
 
 /**
  * What the parts of one sortie have in common, or null for a flight that stands alone. A part
@@ -44,11 +43,8 @@ export function findSortie(flights: readonly Flight[], flightId?: string): Sorti
 
 /** Gives a test that is true once for each sortie, for counting flights in a loop over parts. */
 export function oncePerSortie(): (part: SortiePart) => boolean {
-  const seen = new Set<string>();
-  return (part) => {
-    const key = sortieKey(part);
-    return key === null || seen.size < seen.add(key).size;
-  };
+  const seen = new Set<string | null>();
+  return (part) => !part.sortieId || seen.size < seen.add(sortieKey(part)).size;
 }
 
 export function countSorties(flights: readonly SortiePart[]): number {

@@ -1,6 +1,7 @@
 import { coversFlight, entriesInForce } from '../broughtForward/broughtForward.service';
 import { LATEST_DAY, type Day } from '../day/day.types';
 import type { Flight } from '../flight/flight.validation';
+import { countSorties } from '../flight/sortie.service';
 import type { Logbook } from '../record/record.types';
 import { itemize, joinRows } from './itemize.service';
 import {
@@ -30,7 +31,7 @@ function divideCareer({ flights, broughtForward }: Career, through: Day) {
     added,
     carried: carried.map((each) => ({
       ...each,
-      totals: { ...totalsOf([each.entry]), flights: each.flights.length },
+      totals: { ...totalsOf([each.entry]), flights: countSorties(each.flights) },
     })),
   };
 }

@@ -1,5 +1,7 @@
 import type { Aircraft } from '../aircraft/aircraft.validation';
+import { wordKey } from '../flight/flight.choices';
 import type { Flight } from '../flight/flight.validation';
+import { countSorties, type SortiePart } from '../flight/sortie.service';
 import { addTenths, categoryTenths, tenthsOf, totalTenths } from '../hours/hours.service';
 import type { Tenths } from '../hours/hours.types';
 import { compareText } from '../text/text.service';
@@ -17,7 +19,7 @@ const BREAKDOWN_FIELDS = {
   mission: 'mission',
 } as const satisfies Record<Breakdown, keyof Flight>;
 
-export function totalsOf(flights: readonly { tenths: Tenths }[]): Totals {
+export function totalsOf(flights: readonly (SortiePart & { tenths: Tenths })[]): Totals {
   const sum = tenthsOf();
   let unaided = 0;
   for (const { tenths } of flights) {
@@ -26,7 +28,7 @@ export function totalsOf(flights: readonly { tenths: Tenths }[]): Totals {
   }
   return {
     ...sum,
-    flights: flights.length,
+    flights: countSorties(flights),
     total: totalTenths(sum),
     aircraft: categoryTenths(sum, 'aircraft'),
     unaided_night: unaided,
@@ -48,8 +50,8 @@ export function groupFlights(flights: readonly Flight[], by: Breakdown): Map<str
   const groups = new Map<string, [string, Flight[]]>();
   const bySpelling = new Map<string, Flight[]>();
   const meet = (spelling: string) => {
-    const group = groups.get(spelling.toLowerCase()) ?? [spelling, []];
-    groups.set(spelling.toLowerCase(), group);
+    const group = groups.get(wordKey(spelling)) ?? [spelling, []];
+    groups.set(wordKey(spelling), group);
     bySpelling.set(spelling, group[1]);
     return group[1];
   };

@@ -16,7 +16,7 @@ export const TOTAL_CATEGORIES = [
 ] as const;
 export type TotalCategory = (typeof TOTAL_CATEGORIES)[number];
 
-/** Tenths by category, and the number of logged flights behind them. */
+/** Tenths by category, and the number of logged flights behind them, a sortie being one. */
 export type Totals = Tenths & Record<TotalCategory | 'flights', number>;
 
 /** All that hours brought forward can say of a duty or a mission. */
@@ -33,7 +33,7 @@ export type BreakdownRow<Figures extends BriefTotals = BriefTotals> = Figures & 
   broughtForward: number;
 };
 
-/** Each breakdown lists its largest row first, and adds up to `totals`. */
+/** Each breakdown lists its largest row first, and its hours add up to `totals`. */
 export type HoursSummary = {
   totals: Totals;
   aircraft: BreakdownRow<Totals>[];

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { recordShape, type FieldMerges } from '../record/record.validation';
+import { recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { findTagNamed } from './tag.service';
 
 export const tagFieldsSchema = z.object({
-  name: typedText('Tag name', 60).min(1, 'Enter a name for the tag'),
+  name: typedText('Tag name', 80).min(1, 'Enter a name for the tag'),
   /** A name from the theme's tag palette. Screens draw any other value in the first colour. */
   color: typedText('Color', 20).default('blue'),
   archived: z.boolean().default(false),
@@ -26,8 +26,4 @@ export function tagFormSchema(others: readonly Tag[]) {
   });
 }
 
-export const TAG_MERGES: FieldMerges<TagFields> = {
-  name: 'alone',
-  color: 'alone',
-  archived: 'alone',
-};
+export { TAG_MERGES } from './tag.merges';
