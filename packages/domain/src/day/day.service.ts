@@ -79,6 +79,23 @@ export function dayInZone(instant: Date, timeZone: string): Day {
   return dayOf(part('year'), part('month'), part('day'));
 }
 
+/** `14:05`: the time at `instant` in an IANA zone. */
+export function timeInZone(instant: Date, timeZone: string): string {
+  const clock = { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+  return new Intl.DateTimeFormat('en-GB', clock).format(instant);
+}
+
+/** The moment at which clocks in an IANA zone reach `hour` on `day`. */
+export function instantInZone(day: Day, hour: number, timeZone: string): Date {
+  const wanted = addHours(toUtc(day), hour);
+  const correct = (guess: Date) => {
+    const shown = Date.parse(`${dayInZone(guess, timeZone)}T${timeInZone(guess, timeZone)}:00Z`);
+    return new Date(guess.getTime() + wanted.getTime() - shown);
+  };
+  // Twice, as the clocks may change between the first guess and the answer.
+  return correct(correct(wanted));
+}
+
 /** The latest day that it is anywhere on Earth: the server's bound for "not in the future". */
 export function latestDayOnEarth(instant: Date): Day {
   return fromUtc(addHours(instant, FURTHEST_ZONE_AHEAD_HOURS));

@@ -10,12 +10,14 @@ import {
   formatMonth,
   formatRange,
   formatWeekday,
+  instantInZone,
   isWithin,
   latestDayOnEarth,
   localDay,
   monthEnd,
   shiftDays,
   shiftMonths,
+  timeInZone,
 } from '.';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -52,6 +54,15 @@ test('18:30 in Los Angeles is already tomorrow in Seoul', () => {
   expect(localDay(instant)).toBe('2026-03-04');
   expect(dayInZone(instant, 'Asia/Seoul')).toBe('2026-03-05');
   expect(() => dayInZone(instant, 'Mars/Olympus')).toThrow(RangeError);
+});
+
+test.each([
+  ['2027-01-10', 'Asia/Seoul', '2027-01-09T22:00:00.000Z'],
+  ['2026-03-08', 'America/Los_Angeles', '2026-03-08T14:00:00.000Z'],
+  ['2026-06-01', 'Asia/Kabul', '2026-06-01T02:30:00.000Z'],
+])('07:00 on %s in %s is %s', (day, zone, instant) => {
+  expect(instantInZone(day, 7, zone).toISOString()).toBe(instant);
+  expect(timeInZone(new Date(instant), zone)).toBe('07:00');
 });
 
 test('the latest day on Earth turns at 10:00 UTC', () => {

@@ -9,3 +9,4 @@ export type DayRange = { start: Day; end: Day };
 
 export const EARLIEST_DAY = '1940-01-01';
 export const LATEST_DAY = '2199-12-31';
+export const OUT_OF_RANGE_DAY = 'Enter a date from 1940 to 2199';

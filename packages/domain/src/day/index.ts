@@ -12,6 +12,7 @@ export {
   dayInZone,
   dayOf,
   daysBetween,
+  instantInZone,
   isWithin,
   latestDayOnEarth,
   localDay,
@@ -21,6 +22,8 @@ export {
   partsOf,
   shiftDays,
   shiftMonths,
+  timeInZone,
 } from './day.service';
 export { EARLIEST_DAY, LATEST_DAY, type Day, type DayRange, type Month } from './day.types';
 export { daySchema, instantSchema } from './day.validation';
+export { readTypedDay, type TypedDay } from './typedDay.service';
