@@ -7,7 +7,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { ThemeContext, themes, type Theme } from '@/theme';
 import { applyTheme } from '@/theme/applyTheme';
 import { QuestionDialog } from '@/ui/QuestionDialog';
-import { Toast } from '@/ui/Toast';
+import { ToastSlot } from '@/ui/ToastSlot';
 import { watchReducedMotion } from '@/ui/useReducedMotion';
 
 import { GestureRoot } from './GestureRoot';
@@ -34,7 +34,7 @@ export function AppFrame({ theme: choice, children }: AppFrameProps) {
           <TapShield>
             <DialogHost>{children}</DialogHost>
             <QuestionDialog />
-            <Toast />
+            <ToastSlot fallback />
           </TapShield>
         </GestureRoot>
       </ThemeProvider>

@@ -1,9 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_INSET, space, themed } from '@/theme';
+import { FormScope } from '@/ui/FormScope';
 import { FormScroll } from '@/ui/FormScroll';
+import { ToastSlot } from '@/ui/ToastSlot';
 
 import { StackHeader, type StackHeaderProps } from './StackHeader';
 
@@ -25,6 +28,7 @@ export function StackScreen({
   ...header
 }: StackScreenProps) {
   const styles = useStyles();
+  const focused = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
@@ -34,22 +38,25 @@ export function StackScreen({
       style={[styles.screen, { paddingTop: top }]}
     >
       <StackHeader {...header} />
-      {scroll ? (
-        <FormScroll
-          ref={scrollRef}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: space.lg + (dock ? 0 : bottom) },
-          ]}
-        >
-          {children}
-        </FormScroll>
-      ) : (
-        <View style={styles.body}>{children}</View>
-      )}
-      {dock ? (
-        <View style={[styles.dock, { paddingBottom: space.sm + bottom }]}>{dock}</View>
-      ) : null}
+      <FormScope>
+        {scroll ? (
+          <FormScroll
+            ref={scrollRef}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: space.lg + (dock ? 0 : bottom) },
+            ]}
+          >
+            {children}
+          </FormScroll>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {focused && <ToastSlot bottomInset={dock ? 0 : bottom} />}
+        {dock ? (
+          <View style={[styles.dock, { paddingBottom: space.sm + bottom }]}>{dock}</View>
+        ) : null}
+      </FormScope>
     </KeyboardAvoidingView>
   );
 }

@@ -1,10 +1,11 @@
-import { useRoute } from 'expo-router';
+import { useIsFocused, useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { inertProps } from '@/ui/inertProps';
+import { ToastSlot } from '@/ui/ToastSlot';
 
 import { Banners } from './Banners';
 
@@ -14,6 +15,7 @@ type TabSceneProps = { banners: ReactNode; children: ReactNode };
 export function TabScene({ banners, children }: TabSceneProps) {
   const { key } = useRoute();
   const showing = useNavigationState((tabs) => tabs.routes[tabs.index]?.key === key);
+  const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -23,6 +25,7 @@ export function TabScene({ banners, children }: TabSceneProps) {
     >
       {showing && <Banners>{banners}</Banners>}
       {children}
+      {focused && <ToastSlot />}
     </View>
   );
 }

@@ -1,20 +1,28 @@
 import { create } from 'zustand';
 
+const READ_MS = 4000;
+const DECIDE_MS = 10_000;
+
 type ToastOptions = {
   action?: { label: string; onPress: () => void };
   failed?: boolean;
 };
 
-type ToastContent = ToastOptions & { message: string };
+export type ToastContent = ToastOptions & { message: string };
 
 export const useToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
+let timer: ReturnType<typeof setTimeout> | undefined;
+
 /** Replaces the toast that is showing, if any. */
 export function showToast(message: string, options: ToastOptions = {}): void {
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, options.action || options.failed ? DECIDE_MS : READ_MS);
   useToast.setState({ toast: { message, ...options } });
 }
 
 export function dismissToast(): void {
+  clearTimeout(timer);
   useToast.setState({ toast: null });
 }
 

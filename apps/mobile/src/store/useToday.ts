@@ -1,11 +1,14 @@
-import { localDay, type Day } from '@rotorbook/domain';
+import type { Day } from '@rotorbook/domain';
 import { useSyncExternalStore } from 'react';
 
+import { deviceDay } from '@/services/clock';
 import { onForeground } from '@/services/foreground';
 
 const MINUTE_MS = 60_000;
 
 const listeners = new Set<() => void>();
+// Kept between looks at the clock, since asking the system for its zone is too slow for a render.
+let today: Day | undefined;
 let stopWatching: (() => void) | undefined;
 
 // Looking on every minute finds midnight, and also a new zone or a laptop that slept through it.
@@ -14,6 +17,7 @@ function watchClock(): () => void {
   const look = () => {
     clearTimeout(timer);
     timer = setTimeout(look, MINUTE_MS - (Date.now() % MINUTE_MS));
+    today = deviceDay(new Date());
     listeners.forEach((listener) => listener());
   };
   look();
@@ -21,6 +25,7 @@ function watchClock(): () => void {
   return () => {
     clearTimeout(timer);
     stopListening();
+    today = undefined;
   };
 }
 
@@ -33,7 +38,7 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-const readToday = () => localDay(new Date());
+const readToday = () => today ?? deviceDay(new Date());
 
 /** The device's own day. It turns at midnight and on return to the foreground. */
 export function useToday(): Day {

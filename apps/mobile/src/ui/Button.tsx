@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { corners, space, themed, TOUCH_TARGET, useTheme, type Tone } from '@/theme';
 
+import { FormScrollContext, useFormScope } from './FormScope';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -40,11 +42,16 @@ export function Button({
   const styles = useStyles();
   const { tones } = useTheme();
   const tone = TONES[variant];
+  const { submit } = useFormScope();
+  const docked = useContext(FormScrollContext) === null;
+  // A main button saves its form, as does any beside it in the dock that does not delete.
+  const saves = variant === 'primary' || (docked && !variant.startsWith('danger'));
+  const press = saves ? () => submit(onPress) : onPress;
   return (
     <Tappable
       aria-busy={busy}
       {...rest}
-      onPress={busy ? undefined : onPress}
+      onPress={busy ? undefined : press}
       style={[
         styles.button,
         styles[variant],

@@ -11,28 +11,23 @@ import { IconButton } from './IconButton';
 import { useInputStyles } from './inputStyles';
 import { Text } from './Text';
 
-type DateFieldProps = DateChoice &
-  FieldWords & {
-    placeholder?: string;
-    /** Makes the date optional, with a button that clears it. */
-    onClear?: () => void;
-  };
+export type DateFieldProps = DateChoice & FieldWords & { placeholder?: string };
 
 export function DateField({
   hint,
   error,
   placeholder = 'Choose a date',
-  onClear,
   ...choice
 }: DateFieldProps) {
   const shared = useInputStyles();
-  const { label, value } = choice;
+  const { label, value, onClear } = choice;
   const clearable = onClear !== undefined && Boolean(value);
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={styles.field}>
+      <View>
         <DateTrigger
           {...choice}
+          endsInIcon={!clearable}
           style={[shared.box, clearable && styles.clearable, error ? shared.invalid : null]}
         >
           <Text tone={value ? 'primary' : 'secondary'} style={styles.text}>
@@ -56,8 +51,7 @@ export function DateField({
 }
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center' },
   text: { flex: 1 },
   clearable: { paddingRight: space.xxl },
-  clear: { position: 'absolute', right: 0, outlineOffset: -6 },
+  clear: { position: 'absolute', top: 2, right: 0, outlineOffset: -6 },
 });

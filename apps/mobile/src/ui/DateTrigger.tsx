@@ -1,15 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import {
-  EARLIEST_DAY,
-  formatDay,
-  LATEST_DAY,
-  localDay,
-  partsOf,
-  type Day,
-} from '@rotorbook/domain';
+import { EARLIEST_DAY, formatDay, LATEST_DAY, type Day } from '@rotorbook/domain';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
+import { useToday } from '@/store/useToday';
 import { useTheme } from '@/theme';
 
 import { Button } from './Button';
@@ -28,24 +22,25 @@ export function DateTrigger({
   style,
 }: DateTriggerProps) {
   const { scheme, tones } = useTheme();
+  const today = useToday();
   // iOS reports each turn of its month and year wheels, so the day is taken only on Done.
   const [draft, setDraft] = useState<Date | null>(null);
-  const bounds = { minimumDate: noonOn(min), maximumDate: noonOn(max) };
+  const calendar = { timeZoneName: 'UTC', minimumDate: noonOn(min), maximumDate: noonOn(max) };
 
   const choose = (date: Date) => {
     setDraft(null);
-    onChange(localDay(date));
+    onChange(date.toISOString().slice(0, 10));
   };
 
   const open = () => {
-    const day = value || localDay(new Date());
+    const day = value || today;
     const start = noonOn(day < min ? min : day > max ? max : day);
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({
       mode: 'date',
       value: start,
-      ...bounds,
+      ...calendar,
       onValueChange: (_, date) => choose(date),
     });
   };
@@ -70,7 +65,7 @@ export function DateTrigger({
             mode="date"
             display="inline"
             value={draft}
-            {...bounds}
+            {...calendar}
             themeVariant={scheme}
             accentColor={tones.action}
             onValueChange={(_, date) => setDraft(date)}
@@ -82,11 +77,8 @@ export function DateTrigger({
   );
 }
 
-// The pickers work in local time, where a clock change can skip midnight but never noon.
-function noonOn(day: Day): Date {
-  const { year, month, dayOfMonth } = partsOf(day);
-  return new Date(year, month - 1, dayOfMonth, 12);
-}
+// The pickers are run in UTC. After a journey they would use the new zone, and Hermes the old.
+const noonOn = (day: Day) => new Date(`${day}T12:00:00Z`);
 
 const styles = StyleSheet.create({
   calendar: { alignSelf: 'center' },

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import { EmptyView } from './EmptyView';
-import { useAnnouncement } from './useAnnouncement';
+import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
 
 type FailedViewProps = { title: string; message: string; onRetry: () => void };
 
 export function FailedView({ title, message, onRetry }: FailedViewProps) {
   useAnnouncement(title);
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert" {...LIVE_REGION}>
       <EmptyView
         icon="cloud-offline-outline"
         accent="grey"

@@ -6,6 +6,7 @@ import { corners, space } from '@/theme';
 import { Caption } from './Caption';
 import { Card } from './Card';
 import { Column } from './Column';
+import { Folded } from './Folded';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -39,7 +40,9 @@ export function FoldAway({
         </Column>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
       </Tappable>
-      {open && <Column style={styles.body}>{children}</Column>}
+      <Folded open={open} onOpen={() => setOpen(true)} style={styles.body}>
+        {children}
+      </Folded>
     </Card>
   );
 }

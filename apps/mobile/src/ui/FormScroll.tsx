@@ -3,6 +3,8 @@ import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-nat
 
 import { space } from '@/theme';
 
+import { FormScrollContext } from './FormScope';
+
 // Leaves the field's error in view too.
 const ROOM_UNDER_FIELD = space.xxxl;
 
@@ -24,17 +26,20 @@ export function FormScroll({ ref, ...rest }: FormScrollProps) {
   }, []);
 
   return (
-    <ScrollView
-      ref={scroll}
-      keyboardShouldPersistTaps="handled"
-      // Android reports its keyboard before this view has shrunk, and a dock can grow later.
-      onLayout={() => Keyboard.isVisible() && revealFocusedField(scroll.current, offset.current)}
-      scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => {
-        offset.current = nativeEvent.contentOffset.y;
-      }}
-      {...rest}
-    />
+    <FormScrollContext value={scroll}>
+      {' '}
+      <ScrollView
+        ref={scroll}
+        keyboardShouldPersistTaps="handled"
+        // Android reports its keyboard before this view has shrunk, and a dock can grow later.
+        onLayout={() => Keyboard.isVisible() && revealFocusedField(scroll.current, offset.current)}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+        }}
+        {...rest}
+      />
+    </FormScrollContext>
   );
 }
 

@@ -36,7 +36,7 @@ export function HoursStepper({
 }: HoursStepperProps) {
   const shared = useInputStyles();
   const styles = useStyles();
-  const input = useInput(rest, error);
+  const input = useInput({ ...rest, style: styles.number }, error);
   const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(Infinity);
 

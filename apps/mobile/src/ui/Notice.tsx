@@ -7,7 +7,7 @@ import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
-import { useAnnouncement } from './useAnnouncement';
+import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<Accent, IconName> = {
   action: 'information-circle',
@@ -34,7 +34,7 @@ export function Notice({ message, title, tone = 'action', icon, action, children
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}
-      aria-live="polite"
+      {...LIVE_REGION}
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon name={icon ?? ICONS[tone]} size={18} tone={tone} />

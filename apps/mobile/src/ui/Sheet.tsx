@@ -6,10 +6,12 @@ import { space, themed } from '@/theme';
 import { Caption } from './Caption';
 import { Column } from './Column';
 import { Dialog } from './Dialog';
+import { FormScope } from './FormScope';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
 
 export type SheetProps = {
   title: string;
@@ -41,25 +43,28 @@ export function Sheet({
   };
   return (
     <Dialog label={title} onClose={close}>
-      <Row align="flex-start" style={styles.header}>
-        <Column gap="none" grow style={styles.words}>
-          <Text variant="heading" level={2} numberOfLines={3} maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
-          <Caption numberOfLines={4} maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </Caption>
-        </Column>
-        <IconButton icon="close" label="Close" variant="plain" tone="secondary" onPress={close} />
-      </Row>
-      <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {children}
-      </FormScroll>
-      {footer ? (
-        <Column gap="xs" style={styles.footer}>
-          {footer}
-        </Column>
-      ) : null}
+      <FormScope>
+        <Row align="flex-start" style={styles.header}>
+          <Column gap="none" grow style={styles.words}>
+            <Text variant="heading" level={2} numberOfLines={3} maxFontSizeMultiplier={1.5}>
+              {title}
+            </Text>
+            <Caption numberOfLines={4} maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Caption>
+          </Column>
+          <IconButton icon="close" label="Close" variant="plain" tone="secondary" onPress={close} />
+        </Row>
+        <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </FormScroll>
+        <ToastSlot />
+        {footer ? (
+          <Column gap="xs" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </FormScope>
     </Dialog>
   );
 }

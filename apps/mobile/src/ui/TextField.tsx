@@ -15,7 +15,7 @@ export type TextFieldProps = TextInputProps &
     ref?: Ref<TextInput>;
   };
 
-export function TextField({ label, hint, error, suffix, style, ref, ...rest }: TextFieldProps) {
+export function TextField({ label, hint, error, suffix, ref, ...rest }: TextFieldProps) {
   const shared = useInputStyles();
   const input = useInput(rest, error);
   return (
@@ -25,7 +25,7 @@ export function TextField({ label, hint, error, suffix, style, ref, ...rest }: T
           ref={ref}
           aria-label={label}
           {...input.props}
-          style={[shared.text, rest.multiline && styles.multiline, style]}
+          style={[shared.text, rest.multiline && styles.multiline, rest.style]}
         />
         {suffix ? <Text tone="secondary">{suffix}</Text> : null}
       </View>

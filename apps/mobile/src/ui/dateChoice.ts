@@ -7,9 +7,19 @@ export type DateChoice = {
   label: string;
   value: Day | null;
   onChange: (day: Day) => void;
-  /** Bounds for the calendar. A typed day can lie outside them, so validate it as well. */
+  /** Makes the date optional. */
+  onClear?: () => void;
+  /**
+   * Bounds for the calendar, and for the century of a two-digit year. A typed day can lie outside
+   * them, so validate it as well.
+   */
   min?: Day;
   max?: Day;
 };
 
-export type DateTriggerProps = DateChoice & { children: ReactNode; style?: StyleProp<ViewStyle> };
+export type DateTriggerProps = DateChoice & {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  /** Whether the children end in a calendar icon, which a mouse can click. */
+  endsInIcon?: boolean;
+};

@@ -18,6 +18,10 @@ jest.mock('expo-crypto', () => {
   return { randomUUID, getRandomValues };
 });
 
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }]),
+}));
+
 jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 
 jest.mock('expo-secure-store', () => ({
