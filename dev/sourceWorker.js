@@ -1,6 +1,6 @@
-// A worker thread inherits no TypeScript loader, so this one brings its own.
+// A job process inherits no TypeScript loader, so this one brings its own.
 import { register } from 'tsx/esm/api';
 
 register();
 
-export default import('@rotorbook/server/workers/worker').then((worker) => worker.default);
+await import('@rotorbook/server/workers/worker');

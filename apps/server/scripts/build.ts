@@ -2,9 +2,14 @@ import { build } from 'esbuild';
 
 import manifest from '../package.json' with { type: 'json' };
 
-// An earlier build's chunks stay: a server that is still running may yet load one in a worker.
+// An earlier build's chunks stay: a server that is still running may yet load one for a job.
 await build({
-  entryPoints: ['src/main.ts', 'src/workers/worker.ts', 'src/cli/grantLifetime.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/workers/worker.ts',
+    'src/workers/watchdog.js',
+    'src/cli/grantLifetime.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -23,7 +23,7 @@ export type ServerContext = {
 };
 
 type ContextOptions = {
-  /** The module that worker threads load: `workers/worker`, in a form that Node can run. */
+  /** The module that job processes run: `workers/worker`, in a form that Node can run. */
   workerFile: URL;
   now?: () => Date;
   /** Whether the job queue keeps time by itself. */
@@ -42,7 +42,7 @@ export function createContext(config: Config, options: ContextOptions): ServerCo
     store: config.store && createStoreGateway(config.store),
     limiter: createRateLimiter(db),
     jobs: createJobQueue(db, now, { timers }),
-    workers: createWorkerPool(workerFile),
+    workers: createWorkerPool(workerFile, config, now),
     now,
   };
 }

@@ -8,10 +8,13 @@ import { sendError, sendNotFound } from './http/errors';
 import { protectResponses } from './http/headers';
 import { loggingOptions } from './http/logging';
 import { describeRoutes } from './http/openApi';
+import { makeAccountsTakeTurns } from './http/turns';
 import { accountRoutes } from './modules/account/account.routes';
 import { billingRoutes } from './modules/billing/billing.routes';
+import { exportRoutes } from './modules/export/export.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { importsRoutes } from './modules/imports/imports.routes';
+import { queueRoutes } from './modules/queue/queue.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
 import { syncRoutes } from './modules/sync/sync.routes';
 import { unitsRoutes } from './modules/units/units.routes';
@@ -19,6 +22,8 @@ import { webRoutes } from './modules/web/web.routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const UPLOAD_DEADLINE_MS = 5 * 60_000;
+/** Longer than a request can wait and run. It ends a client that has stopped reading its answer. */
+const SILENT_CONNECTION_MS = 6 * 60_000;
 
 /** Routes load at `ready()` or `listen()`. */
 export function createServer(context: ServerContext): FastifyInstance {
@@ -28,6 +33,7 @@ export function createServer(context: ServerContext): FastifyInstance {
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: UPLOAD_DEADLINE_MS,
+    connectionTimeout: SILENT_CONNECTION_MS,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -44,6 +50,7 @@ export function createServer(context: ServerContext): FastifyInstance {
     syncThreshold: 1024 * 1024,
   });
   guardRoutes(app, context);
+  makeAccountsTakeTurns(app);
   allowEmptyBodies(app);
   describeRoutes(app);
 
@@ -53,6 +60,8 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.register(billingRoutes, { context });
   app.register(importsRoutes, { context });
   app.register(reportsRoutes, { context });
+  app.register(exportRoutes, { context });
+  app.register(queueRoutes, { context });
   app.register(unitsRoutes, { context });
   app.register(webRoutes, { context });
   return app;

@@ -2,8 +2,8 @@ import { pdfPages } from '@rotorbook/dev/pdfText';
 import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { generateCareer } from '@rotorbook/dev/sample/career';
 import { broughtForwardSchema, REPORT_TYPES, totalsOf } from '@rotorbook/domain';
+import { drawReport } from '@rotorbook/server/modules/reports/pdf/drawReport';
 import { jobFor } from '@rotorbook/server/modules/reports/reportJob';
-import drawReport from '@rotorbook/server/modules/reports/reports.worker';
 import { describe, expect, it } from 'vitest';
 
 const today = '2026-06-15';

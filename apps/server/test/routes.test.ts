@@ -30,6 +30,7 @@ const WITHOUT_SUBSCRIPTION = [
   'GET /billing/legal-links',
   'GET /billing/plans',
   'GET /export',
+  'GET /queue',
   'GET /units',
   'GET /units/:id/successors',
   'POST /auth/sign-out',

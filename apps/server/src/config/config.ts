@@ -1,4 +1,4 @@
-import { userInfo } from 'node:os';
+import { availableParallelism, userInfo } from 'node:os';
 import { resolve } from 'node:path';
 
 import type { z } from 'zod';
@@ -47,6 +47,9 @@ export function readConfig(settings: Settings = process.env) {
     databaseUrl: withDefaultUser(set.DATABASE_URL, settings),
     databaseConnections: set.DATABASE_CONNECTIONS,
     statementMs: set.DATABASE_TIMEOUT_SECONDS * 1000,
+    // One core is left for requests, but with a single process one account could hold up the rest.
+    jobProcesses: set.JOB_PROCESSES ?? Math.min(4, Math.max(2, availableParallelism() - 1)),
+    jobBytes: set.JOB_MEMORY_MB * 2 ** 20,
     smtp: {
       host: set.SMTP_HOST,
       port: set.SMTP_PORT ?? (set.SMTP_TLS === 'implicit' ? 465 : 587),

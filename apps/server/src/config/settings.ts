@@ -47,6 +47,8 @@ export const settingsSchema = databaseSettingsSchema
   .extend({
     DATABASE_CONNECTIONS: wholeNumber(2, 1000).default(10),
     DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(20),
+    JOB_PROCESSES: wholeNumber(1, 64).optional(),
+    JOB_MEMORY_MB: wholeNumber(256, 65_536).default(768),
     HOST: text.default('127.0.0.1'),
     PORT: wholeNumber(0, 65535).default(4000),
     PUBLIC_URL: origin,

@@ -10,6 +10,8 @@ export type RouteAccess = 'public' | 'session' | 'subscriber';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: RouteAccess;
+    /** Its body or its answer is large, or it waits for a heavy job. See `turns`. */
+    bulky?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */

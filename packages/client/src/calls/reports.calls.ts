@@ -1,12 +1,15 @@
-import type { FlightRecords, ReportLink, ReportRequest } from '@rotorbook/domain';
+import type { Logbook, ReportLink, ReportRequest } from '@rotorbook/domain';
 
 import type { Transport } from '../transport';
+import { heavyCall, type WaitListener } from './heavyCall';
 
-export function reportsCalls({ json, bytes }: Transport) {
+export function reportsCalls(transport: Transport) {
   return {
-    generate: (request: ReportRequest) => json<ReportLink>('POST', '/reports', { body: request }),
-    download: (url: string) => bytes(url),
-    /** Works without a subscription. */
-    flightRecords: () => json<FlightRecords>('GET', '/export'),
+    generate: (body: ReportRequest, onWait?: WaitListener) =>
+      heavyCall<ReportLink>(transport, 'POST', '/reports', { body, onWait }),
+    download: (url: string) => transport.bytes(url),
+    /** The whole logbook. Works without a subscription. */
+    flightRecords: (onWait?: WaitListener) =>
+      heavyCall<Logbook>(transport, 'GET', '/export', { onWait }),
   };
 }

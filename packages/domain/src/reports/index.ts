@@ -2,7 +2,8 @@ export { calendarRange, flyingDays, weeksOfMonth } from './calendar.service';
 export { summarizeCareer } from './career.service';
 export { flightsAsCsv, withQueuedRecords } from './export.service';
 export {
-  flightRecordsSchema,
+  exportedLogbookSchema,
+  queuePlaceSchema,
   REPORT_FAILED,
   REPORT_TITLES,
   REPORT_TYPES,
@@ -10,6 +11,7 @@ export {
   reportRangeSchema,
   reportRequestSchema,
   type FlightRecords,
+  type QueuePlace,
   type ReportLink,
   type ReportRange,
   type ReportRequest,

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { aircraftSchema } from '../aircraft/aircraft.validation';
+import { broughtForwardSchema } from '../broughtForward/broughtForward.validation';
 import { daySchema } from '../day/day.validation';
 import { flightSchema } from '../flight/flight.validation';
+import { profileFieldsSchema } from '../profile/profile.validation';
+import { requirementSchema } from '../requirement/requirement.validation';
 import { tagSchema } from '../tag/tag.validation';
 
 export const REPORT_TYPES = ['summary', 'career', 'readiness'] as const;
@@ -32,12 +35,26 @@ export const reportRequestSchema = reportRangeSchema.safeExtend({
 export const reportLinkSchema = z.object({ url: z.string(), filename: z.string() });
 
 /** What the CSV export is written from. */
-export const flightRecordsSchema = z.object({
+const flightRecordsSchema = z.object({
   aircraft: z.array(aircraftSchema).readonly(),
   tags: z.array(tagSchema).readonly(),
   flights: z.array(flightSchema).readonly(),
 });
 
+export const exportedLogbookSchema = flightRecordsSchema.extend({
+  profile: profileFieldsSchema,
+  requirements: z.array(requirementSchema).readonly(),
+  broughtForward: z.array(broughtForwardSchema).readonly(),
+});
+
+/** How far an account's import, report or export has come on the server. */
+export const queuePlaceSchema = z.object({
+  state: z.enum(['none', 'waiting', 'running']),
+  /** The accounts that are served first. */
+  ahead: z.int(),
+});
+
+export type QueuePlace = z.output<typeof queuePlaceSchema>;
 export type ReportRange = z.output<typeof reportRangeSchema>;
 export type ReportRequest = z.output<typeof reportRequestSchema>;
 export type ReportLink = z.output<typeof reportLinkSchema>;

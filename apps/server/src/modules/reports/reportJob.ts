@@ -2,7 +2,7 @@ import { assessLogbook, flightsDuring, summarizeCareer, trendRange } from '@roto
 
 import type { ReportJob, ReportOrder } from './reports.types';
 
-/** Works out the figures of a whole career here, which is quicker than copying it to a worker. */
+/** Works out the figures of the whole career, and keeps only the flights that the report shows. */
 export function jobFor(order: ReportOrder): ReportJob {
   const { type, logbook, range, today } = order;
   const flights = flightsDuring(logbook.flights, trendRange(range));

@@ -1,25 +1,22 @@
-import {
-  flightRecordsSchema,
-  idSchema,
-  reportLinkSchema,
-  reportRequestSchema,
-} from '@rotorbook/domain';
+import { idSchema, reportLinkSchema, reportRequestSchema } from '@rotorbook/domain';
 import { z } from 'zod';
 
-import { asStored, type Routes } from '../../http/routes';
-import { createReport, readFlightRecords, readReport } from './reports.service';
+import { callerOf } from '../../http/heavyRoutes';
+import type { Routes } from '../../http/routes';
+import { createReport, readReport } from './reports.service';
 
 export const reportsRoutes: Routes = async (app, { context }) => {
   app.post(
     '/reports',
     {
+      config: { bulky: true },
       schema: {
         summary: 'Build a summary, career or readiness PDF',
         body: reportRequestSchema,
         response: { 200: reportLinkSchema },
       },
     },
-    (request) => createReport(context, request.user, request.body),
+    (request, reply) => createReport(context, request.user, request.body, callerOf(request, reply)),
   );
 
   app.get(
@@ -38,18 +35,5 @@ export const reportsRoutes: Routes = async (app, { context }) => {
         .header('content-disposition', `attachment; filename="${filename}"`)
         .send(content);
     },
-  );
-
-  app.get(
-    '/export',
-    {
-      config: { access: 'session' },
-      schema: {
-        summary: 'Read every flight with its aircraft and tags, with or without a subscription',
-        response: { 200: flightRecordsSchema },
-      },
-      serializerCompiler: asStored,
-    },
-    (request) => readFlightRecords(context, request.user),
   );
 };

@@ -1,27 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  trendRange,
-  type FlightRecords,
-  type ReportLink,
-  type ReportRequest,
-} from '@rotorbook/domain';
+import type { ReportLink, ReportRequest } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
+import type { Caller } from '../../fairQueue';
 import { Refusal } from '../../refusal';
 import type { User } from '../account/account.types';
-import { readLogbook, todayOf } from '../logbook/logbook.service';
-import { jobFor } from './reportJob';
-import {
-  deleteReportsMadeBy,
-  findReportFile,
-  insertReport,
-  type ReportFile,
-} from './reports.queries';
+import { deleteReportsMadeBy, findReportFile, type ReportFile } from './reports.queries';
 
 const KEPT_MS = 60 * 60_000;
 
-const DOWNLOAD_LIMIT = {
+export const DOWNLOAD_LIMIT = {
   name: 'reports',
   points: 60,
   seconds: 600,
@@ -33,35 +20,11 @@ const expiryLine = (context: ServerContext) => new Date(context.now().getTime() 
 export async function createReport(
   context: ServerContext,
   user: User,
-  { type, from, to, withNotes }: ReportRequest,
+  request: ReportRequest,
+  caller: Caller,
 ): Promise<ReportLink> {
   await context.limiter.take(DOWNLOAD_LIMIT, user.id);
-  const today = todayOf(context, user);
-  const range = { start: from, end: to };
-  const flown = type === 'summary' ? trendRange(range) : undefined;
-  const job = jobFor({
-    type,
-    range,
-    withNotes,
-    logbook: await readLogbook(context.db, user.id, flown),
-    email: user.email,
-    today,
-  });
-  const pdf = await context.workers.run('reports', job);
-
-  const id = randomUUID();
-  const filename = `rotorbook-${type}-${type === 'summary' ? `${from}-to-${to}` : today}.pdf`;
-  await insertReport(context.db, {
-    id,
-    userId: user.id,
-    type,
-    from,
-    to,
-    filename,
-    content: Buffer.from(pdf),
-    createdAt: context.now(),
-  });
-  return { url: `/reports/${id}`, filename };
+  return context.workers.run('reports', { ...request, user }, caller);
 }
 
 /** Another user's report gets the same answer as one that never was. */
@@ -78,13 +41,4 @@ export async function readReport(
 
 export function removeExpiredReports(context: ServerContext): Promise<void> {
   return deleteReportsMadeBy(context.db, expiryLine(context));
-}
-
-export async function readFlightRecords(
-  context: ServerContext,
-  user: User,
-): Promise<FlightRecords> {
-  await context.limiter.take(DOWNLOAD_LIMIT, user.id);
-  const { aircraft, tags, flights } = await readLogbook(context.db, user.id);
-  return { aircraft, tags, flights };
 }

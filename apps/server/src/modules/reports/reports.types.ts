@@ -17,7 +17,7 @@ export type ReportOrder = {
   today: Day;
 };
 
-/** All that a worker needs to draw one report. Its logbook holds only the flights that it shows. */
+/** All that is needed to draw one report. Its logbook holds only the flights that it shows. */
 export type ReportJob = ReportOrder &
   (
     | { type: 'summary' }

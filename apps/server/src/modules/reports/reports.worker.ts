@@ -1,41 +1,38 @@
-import { formatDay, formatRange, REPORT_TITLES } from '@rotorbook/domain';
+import { randomUUID } from 'node:crypto';
 
-import { drawCareer } from './pdf/careerReport';
-import { drawRangeAnnex } from './pdf/hoursSections';
-import { drawMasthead, stampPage } from './pdf/letterhead';
-import { Paper } from './pdf/paper';
-import { drawReadiness } from './pdf/readinessReport';
-import { drawSummary } from './pdf/summaryReport';
-import type { ReportJob } from './reports.types';
+import { trendRange, type ReportLink, type ReportRequest } from '@rotorbook/domain';
 
-/** Status is always today's, whatever the range: a past day's green would mislead its reader. */
-function datesOf({ type, range, today }: ReportJob): string {
-  if (type === 'readiness') return `Status on ${formatDay(today)}`;
-  if (type === 'career') return `Through ${formatDay(range.end < today ? range.end : today)}`;
-  return formatRange(range);
-}
+import type { JobContext } from '../../workers/jobs';
+import type { User } from '../account/account.types';
+import { readLogbook, todayOf } from '../logbook/logbook.service';
+import { drawReport } from './pdf/drawReport';
+import { jobFor } from './reportJob';
+import { insertReport } from './reports.queries';
 
-function drawBody(paper: Paper, job: ReportJob): void {
-  if (job.type === 'summary') return drawSummary(paper, job);
-  if (job.type === 'career') drawCareer(paper, job.career);
-  else drawReadiness(paper, job.readiness, job.logbook);
-  drawRangeAnnex(paper, job);
-}
+/** Reads the logbook, draws the PDF and stores it, so that none of it passes through the server. */
+export default async function buildReport(
+  { user, type, from, to, withNotes }: ReportRequest & { user: User },
+  context: JobContext,
+): Promise<ReportLink> {
+  const today = todayOf(context, user);
+  const range = { start: from, end: to };
+  const flown = type === 'summary' ? trendRange(range) : undefined;
+  const logbook = await readLogbook(context.db, user.id, flown);
+  const pdf = await drawReport(
+    jobFor({ type, range, withNotes, logbook, email: user.email, today }),
+  );
 
-export default function drawReport(job: ReportJob): Promise<Uint8Array> {
-  const { rank, displayName } = job.logbook.profile;
-  const letterhead = {
-    title: REPORT_TITLES[job.type],
-    aviator: `${rank} ${displayName || job.email}`.trim(),
-    dates: datesOf(job),
-    madeOn: job.today,
-  };
-  const paper = new Paper({
-    Title: `${letterhead.title} · ${letterhead.dates}`,
-    Author: letterhead.aviator,
-    Creator: 'Rotorbook',
+  const id = randomUUID();
+  const filename = `rotorbook-${type}-${type === 'summary' ? `${from}-to-${to}` : today}.pdf`;
+  await insertReport(context.db, {
+    id,
+    userId: user.id,
+    type,
+    from,
+    to,
+    filename,
+    content: Buffer.from(pdf),
+    createdAt: context.now(),
   });
-  drawMasthead(paper, letterhead);
-  drawBody(paper, job);
-  return paper.finish((page, count) => stampPage(paper, letterhead, page, count));
+  return { url: `/reports/${id}`, filename };
 }

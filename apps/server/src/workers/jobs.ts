@@ -1,0 +1,14 @@
+import type { ServerContext } from '../context';
+
+/** What a heavy job may use. Its clock stands at the moment when it started. */
+export type JobContext = Pick<ServerContext, 'db' | 'now'>;
+
+/** Each module's default export is the job. A process loads only those that it is given. */
+export const HEAVY_JOBS = {
+  exportPage: () => import('../modules/export/export.worker'),
+  imports: () => import('../modules/imports/imports.worker'),
+  reports: () => import('../modules/reports/reports.worker'),
+};
+
+export type JobName = keyof typeof HEAVY_JOBS;
+export type Job<Name extends JobName> = Awaited<ReturnType<(typeof HEAVY_JOBS)[Name]>>['default'];

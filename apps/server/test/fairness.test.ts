@@ -1,0 +1,80 @@
+import { request } from 'node:http';
+
+import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { startStack } from '@rotorbook/dev/stack';
+import { openDatabase } from '@rotorbook/server/db/database';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+
+import { edit, outcomesOf, push } from './support/syncCalls';
+
+const REPORT = { type: 'summary', from: '2025-01-01', to: '2025-01-31' };
+const PATIENTLY = { timeout: 30_000 };
+
+let stack;
+beforeAll(async () => void (stack = await startStack({ settings: { JOB_PROCESSES: '1' } })));
+afterAll(() => stack.stop());
+
+const hawk = anAircraft();
+const newPilot = () => stack.createPilot({ logbook: { aircraft: [hawk] } });
+const logFlight = ({ api }) => push(api, [edit('flight', aFlight({ aircraftId: hawk.id }))]);
+
+/** Holds a lock from outside the server's own connections, and gives the way to release it. */
+async function holdLock(sql, values = []) {
+  const db = openDatabase(stack.context.config.databaseUrl);
+  onTestFinished(() => db.destroy());
+  const trx = await db.transaction();
+  await trx.raw(sql, values);
+  return () => trx.commit();
+}
+
+it('queues the reports of 40 pilots, and tells each their place', async () => {
+  const pilots = await Promise.all(Array.from({ length: 40 }, newPilot));
+  const release = await holdLock('lock table reports in exclusive mode');
+  const places = new Map();
+  const reports = pilots.map(({ api, id }) =>
+    api.reports.generate(REPORT, (ahead) => places.set(id, ahead)),
+  );
+
+  await expect.poll(() => new Set(places.values()).size, PATIENTLY).toBe(40);
+  expect(Math.max(...places.values())).toBe(39);
+  await release();
+  expect(new Set((await Promise.all(reports)).map(({ url }) => url)).size).toBe(40);
+});
+
+it('leaves connections for others while one account’s pushes all wait', async () => {
+  const [eager, other] = [await newPilot(), await newPilot()];
+  const release = await holdLock('select from users where id = ? for update', [eager.id]);
+  const pushes = Array.from({ length: 30 }, () => logFlight(eager));
+  const blocked = () =>
+    stack.context
+      .db('pg_stat_activity')
+      .whereRaw(`datname = current_database() and wait_event_type = 'Lock'`);
+  await expect.poll(blocked, PATIENTLY).toHaveLength(3);
+
+  expect(outcomesOf(await logFlight(other))).toEqual(['applied']);
+  await release();
+  expect((await Promise.all(pushes)).flatMap(outcomesOf)).toEqual(Array(30).fill('applied'));
+});
+
+it('reads two large bodies of one account at a time, and moves on when they are cut off', async () => {
+  const [uploader, other] = [await newPilot(), await newPilot()];
+  const counted = vi.spyOn(stack.context.limiter, 'take');
+  onTestFinished(() => counted.mockRestore());
+  const headers = {
+    authorization: `Bearer ${uploader.token}`,
+    'content-type': 'application/json',
+    'content-length': 10 * 2 ** 20,
+  };
+  const uploads = Array.from({ length: 30 }, () => {
+    const upload = request(`${stack.url}/imports/confirm`, { method: 'POST', headers });
+    upload.on('error', () => undefined).write('{');
+    return upload;
+  });
+  const admitted = () => counted.mock.calls.filter(([, key]) => key === uploader.id);
+  await expect.poll(admitted, PATIENTLY).toHaveLength(2);
+
+  expect((await other.api.reports.flightRecords()).aircraft).toHaveLength(1);
+  expect(admitted()).toHaveLength(2);
+  for (const upload of uploads) upload.destroy();
+  expect((await uploader.api.reports.flightRecords()).aircraft).toHaveLength(1);
+});
