@@ -14,7 +14,11 @@ export type MemoryAccount = {
 };
 
 /** All that the in-memory API knows, as plain JSON. */
-export type MemoryState = { accounts: MemoryAccount[]; codes: Record<string, string | undefined> };
+export type MemoryState = {
+  accounts: MemoryAccount[];
+  codes: Record<string, string | undefined>;
+  deletedIds?: string[];
+};
 
 export type AccountSketch = {
   email?: string;

@@ -1,9 +1,12 @@
+import { revocationKeyOf } from '@rotorbook/client';
 import {
+  accountIdsSchema,
   codeCheckSchema,
   codeRequestSchema,
   entitlementSchema,
   hasAccess,
   pushRequestSchema,
+  revocationSchema,
 } from '@rotorbook/domain';
 import { Refusal } from '@rotorbook/server/refusal';
 import { CLOSED_LOGBOOK, composeLogbook } from '@rotorbook/sync';
@@ -48,7 +51,11 @@ export const memoryRoutes: Record<string, (call: MemoryCall) => unknown> = {
     const { email, code } = codeCheckSchema.parse(body);
     const sent = state.codes[email];
     if (!sent)
-      throw new Refusal(400, 'code_expired', 'That code no longer works. Ask for a new one.');
+      throw new Refusal(
+        400,
+        'code_expired',
+        'That code no longer works. Use the link in the e-mail, or ask for a new code.',
+      );
     if (sent !== code)
       throw new Refusal(400, 'wrong_code', 'That code is not right. Check it and try again.');
     state.codes[email] = undefined;
@@ -67,11 +74,23 @@ export const memoryRoutes: Record<string, (call: MemoryCall) => unknown> = {
     accountOf(call).tokens = [];
   },
 
+  'POST /auth/revoke'({ state, body }) {
+    const { key } = revocationSchema.parse(body);
+    for (const account of state.accounts) {
+      account.tokens = account.tokens.filter((token) => revocationKeyOf(token) !== key);
+    }
+  },
+
+  'POST /auth/deleted': ({ state, body }) => ({
+    userIds: accountIdsSchema.parse(body).userIds.filter((id) => state.deletedIds?.includes(id)),
+  }),
+
   'GET /account': (call) => describeAccount(accountOf(call)),
 
   'DELETE /account'(call) {
     const account = accountOf(call);
     call.state.accounts = call.state.accounts.filter((each) => each !== account);
+    (call.state.deletedIds ??= []).push(account.id);
   },
 
   /** The real server has no such call: it stands for the store telling of a purchase. */

@@ -27,6 +27,7 @@ export function signedEvent(secret: string, subscription: Subscription, sentAt =
 /** The local store's subscriptions, in memory. `announce` hears of each change but `record`'s. */
 export function createLedger(announce: (subscription: Subscription) => Promise<unknown>) {
   const subscriptions = new Map<string, Subscription>();
+  const aboutToPay = new Set<string>();
   let latestChange = 0;
 
   /** Changes a subscription and sends no event. A new one starts as a paid-up annual plan. */
@@ -44,9 +45,20 @@ export function createLedger(announce: (subscription: Subscription) => Promise<u
     return subscription;
   }
 
+  const find = (email: string) => subscriptions.get(email) ?? null;
+
   return {
     record,
-    find: (email: string) => subscriptions.get(email) ?? null,
+    find,
+    /** As if they paid elsewhere just after signing in, with the event lost: a case for Restore. */
+    recordAfterLookUp: (email: string) => void aboutToPay.add(email),
+    lookUp(email: string) {
+      const held = find(email);
+      if (aboutToPay.delete(email) && !held) record(email);
+      return held;
+    },
+    /** For a test to set: a store without `/stop-renewal`, and a wait before each answer leaves. */
+    faults: { cannotStopRenewal: false, beforeAnswer: (): unknown => undefined },
     change: (email: string, change: Partial<Subscription>) => announce(record(email, change)),
   };
 }

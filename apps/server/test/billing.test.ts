@@ -3,6 +3,8 @@ import { startStack } from '@rotorbook/dev/stack';
 import { signedEvent } from '@rotorbook/dev/store/ledger';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
+import { apiAt } from './support/syncCalls';
+
 const DAY = 86_400_000;
 const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
 const checkout = {
@@ -22,6 +24,7 @@ afterAll(stack.stop);
 afterEach(() => {
   daysAhead = 0;
   store.down = false;
+  Object.assign(store.faults, { cannotStopRenewal: false, beforeAnswer: () => undefined });
 });
 
 const newcomer = () => stack.createPilot({ entitlement: null });
@@ -118,6 +121,17 @@ describe('store events', () => {
     expect(await accessOf(pilot)).toBe('no_access');
   });
 
+  test('a burst of repeats in any order leaves the latest', async () => {
+    const pilot = await newcomer();
+    const ends = [30, 60, 90].map(inDays);
+    const events = ends.map((currentPeriodEnd) =>
+      signedEvent(store.secret, store.record(pilot.email, { currentPeriodEnd })),
+    );
+    const statuses = await Promise.all([...events, ...events, ...events].reverse().map(post));
+    expect(new Set(statuses)).toEqual(new Set([204]));
+    expect((await pilot.api.account.read()).entitlement.currentPeriodEnd).toBe(ends[2]);
+  });
+
   test('none removes lifetime access', async () => {
     const pilot = await stack.createPilot({ entitlement: { kind: 'lifetime' } });
     await store.change(pilot.email, { status: 'canceled' });
@@ -149,6 +163,100 @@ describe('past the period’s end', () => {
     daysAhead = 2;
     await expect(pilot.api.billing.restore()).rejects.toMatchObject({ code: 'store_unavailable' });
     expect(await accessOf(pilot)).toBe('open');
+  });
+});
+
+async function signIn(email) {
+  const { account } = apiAt(stack, { token: null });
+  await account.requestCode(email);
+  return account.verifyCode(email, stack.inbox.codeFor(email));
+}
+
+describe('signing in', () => {
+  test('finds a purchase that was made before the account, or whose event was lost', async () => {
+    await store.change('paid-first@rotorbook.test', { kind: 'monthly' });
+    const lapsed = await subscriber({ status: 'canceled' });
+    store.record(lapsed.email, { status: 'active' });
+    for (const email of ['paid-first@rotorbook.test', lapsed.email]) {
+      expect((await signIn(email)).entitlement.status).toBe('active');
+    }
+  });
+
+  test('works while the store is down', async () => {
+    store.down = true;
+    expect(await signIn('outage@rotorbook.test')).toMatchObject({ entitlement: null });
+  });
+});
+
+describe('deleting an account', () => {
+  const exists = ({ id }) => stack.context.db('users').where({ id }).first().then(Boolean);
+
+  test.each([
+    ['that renews', () => subscriber()],
+    ['that is past due', () => subscriber({ status: 'past_due' })],
+    ['whose purchase the server never heard of', newcomer],
+    ['with lifetime access too', () => stack.createPilot({ entitlement: { kind: 'lifetime' } })],
+  ])('%s stops the renewal', async (_case, create) => {
+    const pilot = await create();
+    store.record(pilot.email);
+    await pilot.api.account.remove();
+    expect([store.find(pilot.email).willRenew, await exists(pilot)]).toEqual([false, false]);
+  });
+
+  test('waits for the pilot to cancel at a store that cannot stop a renewal', async () => {
+    const pilot = await subscriber();
+    store.faults.cannotStopRenewal = true;
+    await expect(pilot.api.account.remove()).rejects.toMatchObject({ code: 'still_renewing' });
+    expect(await accessOf(pilot)).toBe('open');
+
+    store.record(pilot.email, { willRenew: false });
+    await pilot.api.account.remove();
+    expect(await exists(pilot)).toBe(false);
+  });
+
+  test('waits for a store that is down only if there is a renewal to stop', async () => {
+    const [renewing, ending] = [await subscriber(), await subscriber({ willRenew: false })];
+    store.down = true;
+    await expect(renewing.api.account.remove()).rejects.toMatchObject({
+      code: 'store_unavailable',
+    });
+    await ending.api.account.remove();
+    expect([await exists(renewing), await exists(ending)]).toEqual([true, false]);
+  });
+});
+
+describe('a slow store', () => {
+  /** Holds the store's next answer back. Resolves, once it is held, to the way to let it go. */
+  const holdNextAnswer = () =>
+    new Promise((held) => {
+      store.faults.beforeAnswer = () => {
+        store.faults.beforeAnswer = () => undefined;
+        return new Promise((release) => held(release));
+      };
+    });
+
+  test.each([
+    ['canceled', 'active', 'open'],
+    ['active', 'canceled', 'no_access'],
+  ])('whose “%s” arrives after a later “%s” undoes nothing', async (before, after, access) => {
+    const pilot = await subscriber({ status: before });
+    const holding = holdNextAnswer();
+    const overtaken = pilot.api.billing.restore();
+    const release = await holding;
+    store.record(pilot.email, { status: after });
+    await pilot.api.billing.restore();
+    release();
+    expect((await overtaken).entitlement.status).toBe(after);
+    expect(await accessOf(pilot)).toBe(access);
+  });
+
+  test('that never answers delays one sign-in, and nobody else', async () => {
+    const other = await subscriber();
+    const holding = holdNextAnswer();
+    const signingIn = signIn('patient@rotorbook.test');
+    await holding;
+    expect(await accessOf(other)).toBe('open');
+    expect(await signingIn).toMatchObject({ entitlement: null, token: expect.any(String) });
   });
 });
 

@@ -5,6 +5,8 @@ export const CALL_DEADLINE_MS = 15_000;
 export type TransportOptions = {
   baseUrl: string;
   getToken: () => string | null;
+  /** Aborted when the token's session ends. Its calls then stop, and give no result. */
+  getSessionSignal?: () => AbortSignal;
   /** Hears of every failure before it is thrown, so that one place can answer a 401 or a 402. */
   onFailure?: (failure: CallFailure) => void;
   fetch?: (url: string, init: RequestInit) => Promise<Response>;
@@ -39,6 +41,14 @@ async function failureOf(response: Response): Promise<CallFailure> {
   return new CallFailure(kindOfStatus(response.status), body.message, body.code);
 }
 
+async function readBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const { headers } = response;
+  const length = headers.has('content-encoding') ? null : headers.get('content-length');
+  if (length !== null && Number(length) !== bytes.length) throw new Error('The file was cut short');
+  return bytes;
+}
+
 export function createTransport(options: TransportOptions) {
   const { baseUrl, getToken, onFailure, fetch: send = (url, init) => fetch(url, init) } = options;
 
@@ -56,8 +66,12 @@ export function createTransport(options: TransportOptions) {
       else deadline.abort();
     };
     let timer = setTimeout(expire, deadlineMs);
+    const session = options.getSessionSignal?.();
+    const abort = () => deadline.abort();
+    session?.addEventListener('abort', abort);
     let failure: CallFailure;
     try {
+      if (session?.aborted) throw new Error('The session has ended');
       const response = await send(baseUrl + path + queryString(query), {
         method,
         headers: {
@@ -67,7 +81,12 @@ export function createTransport(options: TransportOptions) {
         body: isJson ? JSON.stringify(body) : body,
         signal: deadline.signal,
       });
-      if (response.ok) return await read(response);
+      if (response.ok) {
+        const result = await read(response);
+        // Expo's fetch on Android resolves a body that was cut short as if it were whole.
+        if (deadline.signal.aborted) throw new Error('The answer was cut short');
+        return result;
+      }
       failure = await failureOf(response);
     } catch {
       failure = deadline.signal.aborted
@@ -75,9 +94,10 @@ export function createTransport(options: TransportOptions) {
         : new CallFailure('offline', 'No connection. Check your signal and try again.');
     } finally {
       clearTimeout(timer);
+      session?.removeEventListener('abort', abort);
     }
-    // An answer to an earlier session's call says nothing of the present one.
-    if (token === getToken()) onFailure?.(failure);
+    if (session?.aborted) throw new CallFailure('signed_out', 'You are signed out.');
+    onFailure?.(failure);
     throw failure;
   }
 
@@ -88,11 +108,6 @@ export function createTransport(options: TransportOptions) {
       }),
 
     bytes: (path: string, callOptions: CallOptions = {}) =>
-      call(
-        'GET',
-        path,
-        callOptions,
-        async (response) => new Uint8Array(await response.arrayBuffer()),
-      ),
+      call(callOptions.body === undefined ? 'GET' : 'POST', path, callOptions, readBytes),
   };
 }

@@ -17,6 +17,11 @@ export type StoreGateway = ReturnType<typeof createStoreGateway>;
 
 const STORE_DEADLINE_MS = 5000;
 
+/** How a server says that it has no such call. */
+const UNKNOWN_CALL_STATUSES = [404, 405, 501];
+
+class UnknownStoreCall extends Error {}
+
 /** Speaks the contract of docs/billing.md to the store that the settings name. */
 export function createStoreGateway({ url, apiKey, webhookSecret }: StoreSettings) {
   const signatures = new Webhook(webhookSecret);
@@ -30,6 +35,7 @@ export function createStoreGateway({ url, apiKey, webhookSecret }: StoreSettings
         redirect: 'error',
         signal: AbortSignal.timeout(STORE_DEADLINE_MS),
       });
+      if (UNKNOWN_CALL_STATUSES.includes(response.status)) throw new UnknownStoreCall(path);
       if (!response.ok) throw new Error(`The store answered ${path} with ${response.status}`);
       return schema.parse(await response.json());
     } catch (cause) {
@@ -49,6 +55,13 @@ export function createStoreGateway({ url, apiKey, webhookSecret }: StoreSettings
 
     lookUp: async (email: string) =>
       (await ask('/subscription', { email }, lookupReplySchema)).subscription,
+
+    /** The one call that a store may lack. */
+    stopRenewal: (email: string) =>
+      ask('/stop-renewal', { email }, lookupReplySchema).catch((refusal: Refusal) => {
+        if (refusal.cause instanceof UnknownStoreCall) return 'unsupported' as const;
+        throw refusal;
+      }),
 
     /** The subscription that a signed event tells of, or null for an event of another type. */
     readEvent(rawBody: Buffer, headers: Record<string, string>): Subscription | null {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { accessReportSchema } from '../access/access.validation';
+import { idSchema } from '../record/record.validation';
 
 export const emailSchema = z
   .string('Enter an e-mail address')
@@ -16,6 +17,15 @@ const signInCodeSchema = z
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeCheckSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+
+const keySchema = z.string().regex(/^[0-9a-f]{64}$/, 'A key is 64 hexadecimal digits');
+
+export const signInLinkSchema = z.object({ email: emailSchema, key: keySchema });
+export const revocationSchema = z.object({ key: keySchema });
+
+export const accountIdsSchema = z.object({
+  userIds: z.array(idSchema()).max(1000, 'Ask about at most 1,000 accounts'),
+});
 
 export const accountSchema = accessReportSchema.extend({
   user: z.object({ id: z.string(), email: z.string() }),

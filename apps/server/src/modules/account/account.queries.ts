@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Knex } from 'knex';
 
+import { digestOf } from '../../digest';
 import type { User } from './account.types';
 
 const SALTS = 4096;
@@ -34,5 +35,16 @@ export async function ensureUser(db: Knex, email: string, now: Date): Promise<Us
  */
 export async function deleteUser(db: Knex, { id, email }: User): Promise<void> {
   await db('users').where({ id }).delete();
+  await db('deleted_accounts')
+    .insert({ id_hash: digestOf(id) })
+    .onConflict()
+    .ignore();
   await db.raw('update id_salts set salts[?] = gen_random_uuid()', [saltNumberOf(email)]);
+}
+
+export async function findDeletedIds(db: Knex, ids: string[]): Promise<string[]> {
+  const hashes = await db('deleted_accounts')
+    .whereIn('id_hash', ids.map(digestOf))
+    .pluck('id_hash');
+  return ids.filter((id) => hashes.includes(digestOf(id)));
 }

@@ -38,6 +38,10 @@ export async function deleteSessions(db: Knex, userId: string, sessionId?: strin
     .delete();
 }
 
+export async function deleteSessionByHash(db: Knex, tokenHash: string): Promise<void> {
+  await db('sessions').where({ token_hash: tokenHash }).delete();
+}
+
 export async function deleteSessionsUnusedSince(db: Knex, cutOff: Date): Promise<void> {
   await db('sessions').where('last_used_at', '<', cutOff).delete();
 }

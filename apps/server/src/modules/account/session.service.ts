@@ -5,6 +5,7 @@ import { digestOf } from '../../digest';
 import { Refusal } from '../../refusal';
 import type { Session } from './account.types';
 import {
+  deleteSessionByHash,
   deleteSessions,
   deleteSessionsUnusedSince,
   findSession,
@@ -50,6 +51,11 @@ export function endSession(
   sessionId: string,
 ): Promise<void> {
   return deleteSessions(db, userId, sessionId);
+}
+
+/** `key` is the token's SHA-256 in hex, which is all that a device keeps after signing out. */
+export function revokeSession({ db }: ServerContext, key: string): Promise<void> {
+  return deleteSessionByHash(db, Buffer.from(key, 'hex').toString('base64url'));
 }
 
 export function endEverySession({ db }: ServerContext, userId: string): Promise<void> {

@@ -44,7 +44,7 @@ export const billingRoutes: Routes = async (app, { context }) => {
   app.get(
     '/billing/legal-links',
     {
-      config: { access: 'session' },
+      config: { access: 'public' },
       schema: {
         summary: 'Find the operator’s terms and privacy pages',
         response: { 200: legalLinksSchema },

@@ -3,12 +3,18 @@ import {
   PURCHASES_UNAVAILABLE,
   type AccessReport,
   type CheckoutRequest,
+  type Entitlement,
 } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
 import type { StoreGateway } from '../../gateways/store.gateway';
 import { Refusal } from '../../refusal';
-import { findHolder, saveSubscription, type AccountHolder } from './entitlement.queries';
+import {
+  findGrantAndSubscription,
+  findHolder,
+  saveSubscription,
+  type AccountHolder,
+} from './entitlement.queries';
 import { entitlementOf, rereadSubscription } from './entitlement.service';
 
 const PHONE_APP_PROTOCOL = 'rotorbook:';
@@ -62,7 +68,26 @@ export function startManaging(context: ServerContext, user: AccountHolder, retur
   return storeOf(context).manage(user.email, returnUrl);
 }
 
-/** An event for an address with no account is dropped: Restore finds the purchase later. */
+const isRenewing = (subscription: Entitlement | null) =>
+  subscription?.willRenew && ['active', 'past_due'].includes(subscription.status);
+
+/** Resolves only if the store will not charge this customer again. */
+export async function stopRenewal({ db, store }: ServerContext, user: AccountHolder) {
+  if (!store) return;
+  const subscription = await store.lookUp(user.email).catch(async (outage: unknown) => {
+    const held = (await findGrantAndSubscription(db, user)).subscription;
+    if (isRenewing(held)) throw outage;
+    return held;
+  });
+  if (!isRenewing(subscription)) return;
+  const answer = await store.stopRenewal(user.email);
+  if (answer === 'unsupported' || isRenewing(answer.subscription)) {
+    const message = 'Your subscription would keep renewing. Cancel it at the store first.';
+    throw new Refusal(409, 'still_renewing', message);
+  }
+}
+
+/** An event for an address with no account is dropped: sign-in finds the purchase later. */
 export async function takeStoreEvent(
   context: ServerContext,
   rawBody: Buffer,

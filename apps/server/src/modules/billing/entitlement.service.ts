@@ -1,4 +1,4 @@
-import type { Entitlement } from '@rotorbook/domain';
+import { type Entitlement, hasAccess } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
@@ -31,9 +31,24 @@ export async function rereadSubscription(
   else await expireEnded(context.db, user.id, context.now());
 }
 
+/** While the store is down, what is held stands. */
+async function rereadIfStoreIsUp(context: BillingContext, user: AccountHolder): Promise<void> {
+  try {
+    await rereadSubscription(context, user);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
+
+/** For sign-in: someone may have paid before they had an account, or their event was lost. */
+export async function findMissedPurchase(context: BillingContext, user: AccountHolder) {
+  const { lifetime, subscription } = await findGrantAndSubscription(context.db, user);
+  if (!lifetime && !hasAccess(subscription, context.now())) await rereadIfStoreIsUp(context, user);
+}
+
 /**
  * A subscription past its period end is read again from the store, in case the event that renewed
- * or ended it was lost. While the store is down, what is held stands.
+ * or ended it was lost.
  */
 export async function entitlementOf(
   context: BillingContext,
@@ -48,11 +63,6 @@ export async function entitlementOf(
 
   const next = new Date(now.getTime() + RECHECK_INTERVAL_MS);
   if (!(await claimRecheck(context.db, user.id, now, next))) return subscription;
-  try {
-    await rereadSubscription(context, user);
-  } catch (error) {
-    if (error instanceof Refusal) return subscription;
-    throw error;
-  }
+  await rereadIfStoreIsUp(context, user);
   return (await findGrantAndSubscription(context.db, user)).subscription;
 }
