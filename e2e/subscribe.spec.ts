@@ -35,7 +35,7 @@ test('check 1: a new account meets the Paywall with monthly and annual prices', 
 });
 
 test('check 2: Restore finds an annual plan and opens the Logbook', async ({ page, stack }) => {
-  stack.store.record('restore@rotorbook.test', { kind: 'annual' });
+  stack.store.recordAfterLookUp('restore@rotorbook.test');
   await page.goto(appPath());
   await signInByCode(page, stack, 'restore@rotorbook.test');
 

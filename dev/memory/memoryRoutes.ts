@@ -109,8 +109,9 @@ export const memoryRoutes: Record<string, (call: MemoryCall) => unknown> = {
 
   'GET /export'(call) {
     const records = accountOf(call).logbook.rows.map((row) => row.entry);
-    const { aircraft, tags, flights } = composeLogbook(CLOSED_LOGBOOK, [], records);
-    return { aircraft, tags, flights };
+    const logbook = composeLogbook(CLOSED_LOGBOOK, [], records);
+    const { profile, aircraft, tags, requirements, broughtForward, flights } = logbook;
+    return { profile, aircraft, tags, requirements, broughtForward, flights };
   },
 
   'GET /units': (call) => accountOf(call) && { memberships: [] },

@@ -3,3 +3,4 @@ export * from './failure';
 export { revocationKeyOf } from './revocationKey';
 export { CALL_DEADLINE_MS, type TransportOptions } from './transport';
 export type { ImportFile, ImportRequest } from './calls/imports.calls';
+export { describeWait, type WaitListener } from './calls/heavyCall';
