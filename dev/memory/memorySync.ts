@@ -5,18 +5,18 @@ import {
   type PushReply,
   type SentPush,
   type SettledChange,
-  type SyncedRecord,
+  type StoredRecord,
 } from '@rotorbook/domain';
 import { recordKey } from '@rotorbook/sync';
 
 /** One account's records in the order they were last written. A cursor is `epoch.revision`. */
 export type MemoryLogbook = {
   epoch: string;
-  rows: { revision: number; entry: SyncedRecord }[];
+  rows: { revision: number; entry: StoredRecord }[];
   history: SettledChange[];
 };
 
-export function writeRecords(logbook: MemoryLogbook, entries: readonly SyncedRecord[]): void {
+export function writeRecords(logbook: MemoryLogbook, entries: readonly StoredRecord[]): void {
   const next = (logbook.rows.at(-1)?.revision ?? 0) + 1;
   const written = new Set(entries.map(recordKey));
   logbook.rows = [
@@ -40,7 +40,7 @@ export function pullFrom(
   return {
     cursor: `${logbook.epoch}.${page.at(-1)?.revision ?? revision}`,
     hasMore: waiting.length > page.length,
-    changes: page.map((row) => row.entry),
+    changes: page.map(({ entry: { writes, ...synced } }) => synced),
     remaining: waiting.length - page.length,
     reset,
   };

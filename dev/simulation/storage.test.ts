@@ -60,8 +60,8 @@ describe('within Android’s limits', () => {
     const { app, open } = await synced({ aircraft: [hawk], flights });
     expect((await open()).logbook).toMatchObject({ complete: true, flights: { length: 600 } });
 
-    const everyFlight = flights.map((fields) => ({ kind: 'flight', fields }));
-    await expect(app.save(everyFlight)).rejects.toThrow('too much to save at once');
+    await app.save(flights.map(({ id }) => ({ kind: 'flight', fields: { id, route: 'RKSG' } })));
+    expect((await open()).state).toMatchObject({ pending: 600, unreadable: 0 });
   });
 
   it('does not gather a key for each sync', async () => {

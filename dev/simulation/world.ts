@@ -51,7 +51,7 @@ export async function createWorld({ stack, clock, tally }: Setting, seed: number
     const edits = second.kind !== first.kind && random.chance(0.2) ? [first, second] : [first];
     const shown = recordsOfLogbook(app.logbook, device.now());
     try {
-      for (const entry of await app.save(edits)) {
+      for (const entry of (await app.save(edits)).records) {
         const before = shown.find((each) => recordKey(each) === recordKey(entry));
         journal.push({
           entry,

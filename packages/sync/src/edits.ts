@@ -1,62 +1,175 @@
 import {
+  blankProfile,
+  changedParts,
+  copyParts,
+  fieldsOfParts,
+  idAfterMerges,
+  pickFields,
   PROFILE_ID,
-  recordSchemas,
-  type Change,
+  referencesOf,
+  repointRecord,
+  requirementKey,
+  sortieKey,
   type KindedRecord,
-  type SyncedRecord,
   type RecordKind,
+  type recordSchemas,
   type RecordStamp,
 } from '@rotorbook/domain';
 import type { z } from 'zod';
 
-import { lastByRecord, recordKey } from './recordLists';
+import { editFields, validated } from './editedFields';
+import { finderOf, recordKey } from './recordLists';
+import { asWritten, type ShownRecord } from './shownRecords';
+import type { NewChange } from './storage/outboxFormat';
 
 /** All the fields of a new record, or the id of a stored one and those that change. */
 export type FieldsOf<Kind extends RecordKind> = Partial<
   Omit<z.input<(typeof recordSchemas)[Kind]>, keyof RecordStamp>
 > & { id?: string };
 
+/** Any edit of a deleted record, but a delete, restores it. */
 export type Edit = {
   [Kind in RecordKind]: {
     kind: Kind;
     fields: FieldsOf<Kind>;
+    /** The values that the pilot started from, if not those that are shown now. */
     seen?: FieldsOf<Kind>;
     deleted?: boolean;
+    /** The aircraft or tag that takes this one's place. */
     mergedInto?: string;
   };
 }[RecordKind];
 
-/** The whole record that `edit` makes. Throws the first rule that it breaks. */
-export function stampEdit(edit: Edit, now: Date, newId: () => string): KindedRecord {
-  const { kind, fields, deleted = false } = edit;
-  const id = kind === 'profile' ? PROFILE_ID : (fields.id ?? newId());
-  const stamped = { ...fields, id, deleted, updatedAt: now.toISOString() };
-  const parsed = recordSchemas[kind].safeParse(stamped);
-  if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
-  return { kind, record: parsed.data } as KindedRecord;
+/** The whole records that a save made, and the edits that take back just what it changed. */
+export type Saved = { records: KindedRecord[]; undo: Edit[] };
+
+export type SavePlan = Saved & { changes: NewChange[] };
+
+export type SaveGround = {
+  current: readonly ShownRecord[];
+  /** What this tab showed, which lacks whatever another tab has saved or synced a moment ago. */
+  onScreen: readonly ShownRecord[];
+  madeAt: Date;
+  newId: () => string;
+};
+
+type Find = (kind: RecordKind, id: string) => ShownRecord | undefined;
+type Planned = { saved: ShownRecord; changes: NewChange[]; undo?: Edit };
+
+const baseOf = ({ basedOn, record }: ShownRecord) =>
+  basedOn === undefined ? record.updatedAt : basedOn;
+
+/** The live requirements that count the same under the same name. */
+export function requirementsLike(added: KindedRecord, entries: Iterable<KindedRecord>) {
+  if (added.kind !== 'requirement') return undefined;
+  const key = requirementKey(added.record);
+  const isLike = ({ kind, record }: KindedRecord) =>
+    kind === 'requirement' && !record.deleted && requirementKey(record) === key;
+  return [...entries].filter(isLike).map(({ record }) => record.id);
 }
 
-/**
- * The server's time on the version that an edit was made from. The server ranks the edit above
- * that version, whatever the device's clock said.
- */
-export function baseOf(
-  { kind, record }: KindedRecord,
-  held: readonly SyncedRecord[],
-  queued: readonly Change[],
-): string | null {
-  const isSame = (other: KindedRecord) => other.record.id === record.id && other.kind === kind;
-  const base = queued.find((change) => change.offeredBack && isSame(change)) ?? held.find(isSame);
-  return base?.record.updatedAt ?? null;
+function planCreation({ kind, fields }: Edit, stamp: RecordStamp): Planned {
+  const saved = { kind, record: validated(kind, fields, stamp), basedOn: null } as ShownRecord;
+  return { saved, changes: [saved], undo: { kind, fields: { id: stamp.id }, deleted: true } };
 }
 
-/** What the device had from the server and the server no longer has, as after a restore. */
-export function lostByServer(
-  held: readonly SyncedRecord[],
-  onServer: readonly SyncedRecord[],
-): SyncedRecord[] {
-  const theirs = lastByRecord(onServer);
-  return held.filter(
-    (mine) => mine.record.updatedAt > (theirs.get(recordKey(mine))?.record.updatedAt ?? ''),
-  );
+/** A flight may hold a tag under the id that it had before a merge, and that one must go too. */
+function partsUnderOldIds(entry: ShownRecord, parts: string[], find: Find): string[] {
+  const written = { ...entry, record: asWritten(entry) } as KindedRecord;
+  return referencesOf(written).tag.flatMap((oldId) => {
+    const id = idAfterMerges('tag', oldId, find);
+    const named = id === oldId ? [] : parts.filter((part) => part.includes(id));
+    return named.map((part) => part.replace(id, oldId));
+  });
+}
+
+function planChange(edit: Edit, stamp: RecordStamp, entry: ShownRecord, onScreen: ShownRecord, find: Find): Planned {
+  const { kind, mergedInto } = edit;
+  const shown = entry.record;
+  const fields = stamp.deleted ? {} : edit.fields;
+  const { edited, parts, unseen } = editFields(kind, shown, fields, edit.seen ?? onScreen.record);
+  const lifeChanges = shown.deleted !== stamp.deleted || (mergedInto && !entry.mergedInto);
+  if (parts.length === 0 && !lifeChanges) return { saved: entry, changes: [] };
+
+  const written = [...parts, ...partsUnderOldIds(entry, parts, find)];
+  const record = { ...copyParts(kind, written, { from: edited, onto: asWritten(entry) }), ...stamp };
+  const saved = { kind, record, mergedInto, basedOn: baseOf(entry) } as ShownRecord;
+
+  // What the pilot writes over without having seen it names no base, so the server tells of it.
+  const missedNews = stamp.deleted
+    ? changedParts(kind, onScreen.record, shown).length > 0
+    : shown.deleted && !onScreen.record.deleted;
+  const blind = unseen.length > 0 || missedNews ? [{ ...saved, parts: unseen, basedOn: null }] : [];
+  const rest = written.filter((part) => !unseen.includes(part));
+  const changes = rest.length === 0 && blind[0] ? blind : [...blind, { ...saved, parts: rest }];
+
+  const names = fieldsOfParts(parts);
+  const undo = {
+    kind,
+    // The server keeps no tombstone of a record that it never took, so Undo may need all of it.
+    fields: stamp.deleted ? shown : { ...pickFields(shown, names), id: shown.id },
+    seen: edited,
+    deleted: shown.deleted,
+    mergedInto: entry.mergedInto,
+  } as Edit;
+  return { saved, changes, undo };
+}
+
+/** A sortie is one flight, so an edit of one part keeps them all from an earlier delete elsewhere. */
+function restOfSorties(changes: NewChange[], { current, madeAt }: SaveGround): NewChange[] {
+  const keyOf = ({ kind, record }: KindedRecord) =>
+    kind === 'flight' && !record.deleted && sortieKey(record);
+  const sorties = new Set(changes.map(keyOf).filter(Boolean));
+  if (sorties.size === 0) return [];
+  const changed = new Set(changes.map(({ record }) => record.id));
+  return current
+    .filter((entry) => sorties.has(keyOf(entry)) && !changed.has(entry.record.id))
+    .map((entry) => {
+      const record = { ...asWritten(entry), updatedAt: madeAt.toISOString() };
+      return { kind: entry.kind, record, parts: [], basedOn: baseOf(entry) } as unknown as NewChange;
+    });
+}
+
+/** The changes that a save queues. Throws the first rule that any edit breaks. */
+export function planSave(edits: readonly Edit[], ground: SaveGround): SavePlan {
+  const ids = edits.map(({ fields }) => fields.id);
+  const findCurrent = finderOf(ground.current, ids);
+  const findOnScreen =
+    ground.onScreen === ground.current ? findCurrent : finderOf(ground.onScreen, ids);
+  const savedNow = new Map<string, ShownRecord>();
+  const find: Find = (kind, id) => savedNow.get(`${kind}/${id}`) ?? findCurrent(kind, id);
+  const requirements = ground.current.filter(({ kind }) => kind === 'requirement');
+  const updatedAt = ground.madeAt.toISOString();
+
+  function planEdit(edit: Edit): Planned | undefined {
+    const { kind } = edit;
+    const id = kind === 'profile' ? PROFILE_ID : (edit.fields.id ?? ground.newId());
+    const stamp = { id, updatedAt, deleted: Boolean(edit.deleted || edit.mergedInto) };
+    const blank = kind === 'profile' ? { ...blankProfile(), basedOn: null } : undefined;
+    const found = find(kind, id) ?? blank;
+    if (!found) return stamp.deleted ? undefined : planCreation(edit, stamp);
+
+    const entry = repointRecord(found, find);
+    const earlier = findOnScreen(kind, id) ?? blank ?? found;
+    const isStale = earlier !== found && !savedNow.has(recordKey(entry));
+    return planChange(edit, stamp, entry, isStale ? earlier : entry, find);
+  }
+
+  const plan: SavePlan = { changes: [], records: [], undo: [] };
+  for (const edit of edits) {
+    const planned = planEdit(edit);
+    if (!planned) continue;
+    const { saved, changes, undo } = planned;
+    for (const change of changes) {
+      const besides = change.parts ? undefined : requirementsLike(change, requirements);
+      plan.changes.push({ ...change, besides });
+    }
+    if (saved.kind === 'requirement') requirements.push(saved);
+    savedNow.set(recordKey(saved), saved);
+    const { kind, record } = repointRecord(saved, find);
+    plan.records.push({ kind, record } as KindedRecord);
+    if (undo) plan.undo.push(undo);
+  }
+  plan.undo.reverse();
+  return { ...plan, changes: plan.changes.concat(restOfSorties(plan.changes, ground)) };
 }

@@ -1,19 +1,22 @@
 import { CallFailure } from '@rotorbook/client';
-import type { KindedRecord } from '@rotorbook/domain';
+import { UPDATE_REQUIRED } from '@rotorbook/domain';
 
-import { stampEdit, type Edit } from './edits';
+import { planReview, type OpenConflict } from './conflicts';
+import { planSave, type Edit, type Saved } from './edits';
 import { createPublisher } from './publisher';
 import { createPuller } from './pull';
 import { createPusher } from './push';
 import { recordKey } from './recordLists';
 import { createReplica } from './replica';
-import type { QueuedChange } from './storage/outbox';
+import type { QueuedChange } from './storage/outboxFormat';
 import { StorageFailure } from './storage/storedFormat';
 import type { EngineOptions, RefusedChange, SyncProblem } from './sync.types';
 import { untilClosed } from './untilClosed';
 
 function problemOf(error: unknown): SyncProblem {
-  if (error instanceof CallFailure) return { kind: error.kind, message: error.message };
+  if (error instanceof CallFailure) {
+    return { kind: error.code === UPDATE_REQUIRED ? error.code : error.kind, message: error.message };
+  }
   if (error instanceof StorageFailure) return { kind: 'storage', message: error.message };
   return { kind: 'server', message: 'Sync stopped unexpectedly. Try again.' };
 }
@@ -35,6 +38,7 @@ export function startEngine(given: EngineOptions) {
 
   async function exchange(): Promise<void> {
     await replica.read();
+    await replica.storeAdaptedCopy();
     do {
       await pusher.push();
       // A restored server may have lost changes that it had accepted.
@@ -57,11 +61,20 @@ export function startEngine(given: EngineOptions) {
 
   return {
     /** Resolves once every edit is in storage, and only then shows them. */
-    async save(edits: readonly Edit[]): Promise<KindedRecord[]> {
+    async save(edits: readonly Edit[]): Promise<Saved> {
       assertOpen();
-      const records = edits.map((edit) => stampEdit(edit, now(), newId));
-      if (records.length > 0) await replica.enqueue(records);
-      return records;
+      const madeAt = now();
+      pusher.retryRefused();
+      return replica.enqueue((records) => planSave(edits, { ...records, madeAt, newId }));
+    },
+
+    /** Ends these conflicts, keeping what each record holds or taking the value that lost. */
+    async review(conflicts: readonly OpenConflict[], choice: 'kept' | 'other'): Promise<Saved> {
+      assertOpen();
+      const madeAt = now();
+      return replica.enqueue((records) =>
+        planReview(conflicts, choice, { ...records, madeAt, newId }),
+      );
     },
 
     /** One run at a time. Callers who arrive during a run share the one after it. */
@@ -72,7 +85,7 @@ export function startEngine(given: EngineOptions) {
     },
 
     /** Oldest first. */
-    async queuedChanges(): Promise<QueuedChange[]> {
+    async queuedChanges(): Promise<readonly QueuedChange[]> {
       await replica.idle();
       return replica.queued();
     },

@@ -1,10 +1,11 @@
-export type { Edit, FieldsOf } from './edits';
+export { isOverDeletion, type OpenConflict } from './conflicts';
+export type { Edit, FieldsOf, Saved } from './edits';
 export { startEngine } from './engine';
-export { LIST_OF_KIND, CLOSED_LOGBOOK, type LogbookView, composeLogbook } from './logbookView';
+export { LIST_OF_KIND, CLOSED_LOGBOOK, type LogbookView, logbookOf, composeRecords as composeLogbook } from './logbookView';
 export type { OtherTabs } from './otherTabs.types';
 export { lastByRecord, recordKey } from './recordLists';
 export { keepSyncing } from './schedule';
-export { type KeyValueStorage, emptyFolder } from './storage/keyValueStorage';
+export { type KeyValueStorage, emptyFolder, folderOf } from './storage/keyValueStorage';
 export { readStored, toStoredText, foldersOf, StorageFailure } from './storage/storedFormat';
 export type { SyncState, RefusedChange } from './sync.types';
 export { logbookIsClosed } from './untilClosed';

@@ -1,7 +1,7 @@
 import {
   aircraftKey,
   compareText,
-  repointRecord,
+  sameValue,
   tagKey,
   type Aircraft,
   type KindedRecord,
@@ -12,12 +12,16 @@ import {
   type Tag,
 } from '@rotorbook/domain';
 
-import { keepIfSame, lastByRecord, mergeRecords, recordKey } from './recordLists';
+import { openConflicts, type OpenConflict } from './conflicts';
+import { keepIfSame, mergeRecords } from './recordLists';
 
 /** The logbook that screens show. Aircraft, tags and requirements are in order of name. */
 export type LogbookView = Logbook & {
   aircraftById: ReadonlyMap<string, Aircraft>;
   tagsById: ReadonlyMap<string, Tag>;
+  /** What can be restored. A tombstone's `updatedAt` is when it was deleted. */
+  deleted: readonly KindedRecord[];
+  conflicts: readonly OpenConflict[];
   /** The newest flights on this device can be shown. Older ones may still be missing. */
   loaded: boolean;
   /** Everything is read and a first sync has ended: totals and statuses can be trusted. */
@@ -25,7 +29,7 @@ export type LogbookView = Logbook & {
 };
 
 export const CLOSED_LOGBOOK: LogbookView = {
-  profile: { displayName: '', rank: '', birthMonth: null, theme: 'system' },
+  profile: { displayName: '', rank: '', birthMonth: null, trainingStage: null, theme: 'system' },
   aircraft: [],
   tags: [],
   requirements: [],
@@ -33,6 +37,8 @@ export const CLOSED_LOGBOOK: LogbookView = {
   flights: [],
   aircraftById: new Map(),
   tagsById: new Map(),
+  deleted: [],
+  conflicts: [],
   loaded: false,
   complete: false,
 };
@@ -47,7 +53,8 @@ export const LIST_OF_KIND = {
 
 type RecordsByKind = { [Kind in RecordKind]: RecordOf<Kind>[] };
 
-function liveRecords(entries: readonly SyncedRecord[]): RecordsByKind {
+/** A kind that only a newer version knows stays in storage, and is not shown. */
+function sortOut(entries: readonly SyncedRecord[]) {
   const live: RecordsByKind = {
     profile: [],
     aircraft: [],
@@ -56,23 +63,17 @@ function liveRecords(entries: readonly SyncedRecord[]): RecordsByKind {
     brought_forward: [],
     flight: [],
   };
+  const deleted: SyncedRecord[] = [];
+  const contested: SyncedRecord[] = [];
   const add = <Kind extends RecordKind>({ kind, record }: KindedRecord<Kind>) =>
-    live[kind].push(record);
+    live[kind]?.push(record);
 
-  for (const entry of entries) if (!entry.record.deleted) add(entry);
-  return live;
-}
-
-/** As the server will hold them: pointing past merged namesakes, and without deleted tags. */
-function withEdits(held: readonly SyncedRecord[], queued: readonly SyncedRecord[]) {
-  const firstFlight = held.findIndex(({ kind }) => kind === 'flight');
-  const named = lastByRecord([...(firstFlight < 0 ? held : held.slice(0, firstFlight)), ...queued]);
-  const repoint = (entry: SyncedRecord) =>
-    repointRecord(entry, (kind, id) => named.get(recordKey({ kind, record: { id } })));
-  // The server has repointed its own records, so only a queued deletion calls for all of them.
-  return queued.some(({ kind, record }) => kind !== 'flight' && record.deleted)
-    ? mergeRecords(held, queued).map(repoint)
-    : mergeRecords(held, queued.map(repoint));
+  for (const entry of entries) {
+    if (!entry.record.deleted) add(entry);
+    else if (!entry.mergedInto && entry.kind in live) deleted.push(entry);
+    if (entry.conflicts && entry.kind in live) contested.push(entry);
+  }
+  return { live, deleted, contested };
 }
 
 function sortedBy<Item>(items: Item[], nameOf: (item: Item) => string): Item[] {
@@ -83,13 +84,13 @@ function byId<Item extends { id: string }>(items: readonly Item[]): Map<string, 
   return new Map(items.map((item) => [item.id, item]));
 }
 
-/** The server's records with the queued edits on top. Lists that did not change are `previous`'s. */
+/** Lists that did not change are `previous`'s. */
 export function composeLogbook(
   previous: LogbookView,
-  held: readonly SyncedRecord[],
-  queued: readonly KindedRecord[],
+  entries: readonly SyncedRecord[],
 ): LogbookView {
-  const live = liveRecords(withEdits(held, queued));
+  const { live, deleted, contested } = sortOut(entries);
+  const conflicts = openConflicts(contested, entries);
   const aircraft = keepIfSame(
     previous.aircraft,
     sortedBy(live.aircraft, ({ designation }) => aircraftKey(designation)),
@@ -109,5 +110,14 @@ export function composeLogbook(
     flights: keepIfSame(previous.flights, live.flight),
     aircraftById: aircraft === previous.aircraft ? previous.aircraftById : byId(aircraft),
     tagsById: tags === previous.tags ? previous.tagsById : byId(tags),
+    deleted: keepIfSame(previous.deleted, deleted),
+    conflicts: sameValue(previous.conflicts, conflicts) ? previous.conflicts : conflicts,
   };
 }
+
+/** The logbook that these records make, in whatever order they come. */
+export function logbookOf(entries: readonly SyncedRecord[]): LogbookView {
+  return composeLogbook(CLOSED_LOGBOOK, mergeRecords([], entries));
+}
+
+export const composeRecords = (...given: [LogbookView, unknown, readonly SyncedRecord[]]) => logbookOf(given[2]);

@@ -1,37 +1,49 @@
-import type { SyncedRecord } from '@rotorbook/domain';
+import { sortieKey, type KindedRecord } from '@rotorbook/domain';
 
 import { CLOSED_LOGBOOK, composeLogbook } from './logbookView';
-import { keepIfSame, lastByRecord } from './recordLists';
+import { groupByRecord, recordKey } from './recordLists';
 import type { Replica } from './replica';
-import type { QueuedChange } from './storage/outbox';
+import type { ShownRecord } from './shownRecords';
+import type { QueuedChange } from './storage/outboxFormat';
 import type { EngineOptions, RefusedChange } from './sync.types';
 
-const isRefused = (change: QueuedChange): change is RefusedChange => change.refusal !== undefined;
+/** To the pilot, the parts of a sortie are one thing. */
+const thingOf = (entry: KindedRecord) =>
+  (entry.kind === 'flight' && sortieKey(entry.record)) || recordKey(entry);
+
+function standingOf(queued: readonly QueuedChange[]) {
+  const waiting = new Set<string>();
+  const refused: RefusedChange[] = [];
+  for (const changes of groupByRecord(queued).values()) {
+    // The first refusal is the cause of those after it.
+    const [first] = changes;
+    const last = changes.at(-1) ?? first;
+    if (first.refusal && last.refusal) refused.push({ ...last, refusal: first.refusal });
+    else waiting.add(thingOf(last));
+  }
+  return { pending: waiting.size, refused };
+}
 
 /** Tells the screens what a replica holds, composing the logbook only when its records changed. */
 export function createPublisher({ onLogbook, onState }: EngineOptions) {
   let logbook = CLOSED_LOGBOOK;
-  let shownRecords: readonly SyncedRecord[] = [];
-  let shownEdits: readonly QueuedChange[] = [];
-  let refused: readonly RefusedChange[] = [];
+  let shownRecords: readonly ShownRecord[] = [];
+  let shownQueue: readonly QueuedChange[] = [];
+  let standing = standingOf(shownQueue);
 
   return (replica: Replica): void => {
-    const { records, syncedAt } = replica.copy();
-    const edits = keepIfSame(shownEdits, [...lastByRecord(replica.queued()).values()]);
+    const { syncedAt } = replica.copy();
     const complete = syncedAt !== null;
-    if (records !== shownRecords || edits !== shownEdits || complete !== logbook.complete) {
+    const [records, queued] = [replica.shown(), replica.queued()];
+    if (records !== shownRecords || complete !== logbook.complete) {
       shownRecords = records;
-      shownEdits = edits;
-      logbook = { ...composeLogbook(logbook, records, edits), loaded: true, complete };
+      logbook = { ...composeLogbook(logbook, records), loaded: true, complete };
       onLogbook(logbook);
     }
-
-    refused = keepIfSame(refused, edits.filter(isRefused));
-    onState({
-      pending: edits.length - refused.length,
-      refused,
-      unreadable: replica.unreadable(),
-      lastSyncedAt: syncedAt,
-    });
+    if (queued !== shownQueue) {
+      shownQueue = queued;
+      standing = standingOf(queued);
+    }
+    onState({ ...standing, unreadable: replica.unreadable(), lastSyncedAt: syncedAt });
   };
 }

@@ -1,4 +1,4 @@
-import { PULL_PAGE_SIZE, type SyncedRecord } from '@rotorbook/domain';
+import { adaptRecord, fieldNamesOf, PULL_PAGE_SIZE, type SyncedRecord } from '@rotorbook/domain';
 
 import { createCallSize } from './callSize';
 import type { Replica } from './replica';
@@ -12,6 +12,13 @@ type Pulling = {
   unstored: SyncedRecord[][];
   received: number;
 };
+
+/** An older server lacks some of our fields, and a newer one may send a requirement that we cannot judge. */
+function adaptPage(changes: SyncedRecord[]): SyncedRecord[] {
+  const flight = changes.find(({ kind }) => kind === 'flight')?.record ?? {};
+  const flightsFit = fieldNamesOf('flight').every((name) => name in flight);
+  return changes.map((each) => (each.kind === 'flight' && flightsFit ? each : adaptRecord(each)));
+}
 
 /** Gives the function that brings the device's copy up to date. After a failure it carries on. */
 export function createPuller(replica: Replica, { api, now, timeZone, onState }: EngineOptions) {
@@ -38,7 +45,7 @@ export function createPuller(replica: Replica, { api, now, timeZone, onState }: 
         Object.assign(pulling, { fromStart: hasCopy(), unstored: [], received: 0 });
       }
       pulling.received += changes.length;
-      pulling.unstored.push(changes);
+      pulling.unstored.push(adaptPage(changes));
       pulling.cursor = cursor;
       if (!hasMore) break;
       onState({ progress: { received: pulling.received, total: pulling.received + remaining } });

@@ -1,10 +1,22 @@
 import { CallFailure, type Api } from '@rotorbook/client';
-import { MAX_PUSH_CHANGES } from '@rotorbook/domain';
+import { MAX_PUSH_CHANGES, type Change } from '@rotorbook/domain';
 
 import { createCallSize } from './callSize';
-import { byKind, lastByRecord, recordKey } from './recordLists';
+import { outgoingChanges } from './outgoing';
+import { groupByRecord, recordKey } from './recordLists';
 import type { Replica } from './replica';
-import type { QueuedChange } from './storage/outbox';
+import { withChanges } from './shownRecords';
+import type { QueuedChange } from './storage/outboxFormat';
+
+/** A refused change without what later, accepted edits of its record have replaced. */
+function remainderOf(refused: QueuedChange, later: QueuedChange[]): QueuedChange | null {
+  const edits = later.filter((change) => !change.dismissed && !change.offeredBack);
+  if (edits.length === 0) return refused;
+  if (edits.at(-1)?.record.deleted) return null;
+  const rewritten = edits.flatMap((change) => change.parts ?? []);
+  const parts = refused.parts?.filter((part) => !rewritten.includes(part));
+  return { ...refused, parts, record: withChanges(refused.record, edits) } as QueuedChange;
+}
 
 /**
  * Sends the outbox. An accepted change stays queued until a pull has stored its outcome, so at
@@ -14,7 +26,7 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
   const accepted = new Set<string>();
   const refusals = new Map<string, string>();
   const batchSize = createCallSize(MAX_PUSH_CHANGES);
-  let justStarted = true;
+  let refusedAreDue = true;
   let vouched: { from: string | null; cursor: string } | null = null;
 
   /** The copy's cursor, or the server's word for the same place that also covers our pushes. */
@@ -23,26 +35,37 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
     return vouched?.from === stored ? vouched.cursor : stored;
   }
 
-  const unaccepted = () =>
-    [...lastByRecord(replica.queued()).values()].filter(({ changeId }) => !accepted.has(changeId));
+  const isAccepted = ({ changeId }: { changeId: string }) => accepted.has(changeId);
 
-  const hasNews = () => unaccepted().some((change) => !change.refusal);
+  const hasNews = () => replica.queued().some((change) => !change.refusal && !isAccepted(change));
 
-  async function send(batch: QueuedChange[]): Promise<'answered' | 'pull_first'> {
-    const reply = await api.push({
-      sentAt: now().toISOString(),
-      deviceId: batch[0]?.queueId,
-      since: cursor(),
-      changes: batch.map(({ queueId, refusal, ...change }) => change),
-    });
+  function withAnswer(change: QueuedChange): QueuedChange {
+    const refusal = refusals.get(change.changeId) ?? change.refusal;
+    return refusal === change.refusal ? change : { ...change, refusal };
+  }
+
+  async function send(changes: Change[], deviceId?: string): Promise<'answered' | 'pull_first'> {
+    const reply = await api.push({ sentAt: now().toISOString(), deviceId, since: cursor(), changes });
     if (reply.reset) return 'pull_first';
-    if (reply.results.length < batch.length) {
+    if (reply.results.length < changes.length) {
       throw new CallFailure('server', 'The server left some changes unanswered. Try again.');
     }
     vouched = { from: replica.copy().cursor, cursor: reply.cursor };
     for (const { changeId, outcome, message } of reply.results) {
       if (outcome === 'refused') refusals.set(changeId, message || 'The server gave no reason');
       else accepted.add(changeId);
+    }
+    return 'answered';
+  }
+
+  async function sendUnaccepted(): Promise<'answered' | 'pull_first'> {
+    const queued = replica.queued().map(withAnswer);
+    const waiting = outgoingChanges(queued, replica.copy()).filter((each) => !isAccepted(each));
+    while (waiting.length > 0) {
+      const outcome = await batchSize.attempt((size) =>
+        send(waiting.splice(0, size), queued[0]?.queueId),
+      );
+      if (outcome === 'pull_first') return outcome;
     }
     return 'answered';
   }
@@ -57,30 +80,26 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
     cursor,
     hasNews,
     forgetAnswers,
+    retryRefused: () => void (refusedAreDue = true),
 
-    /** Refused changes go again at each start and with any new one: their cause may have passed. */
+    /** Refused changes go again at each start and after any save: their cause may have passed. */
     async push(): Promise<void> {
-      const waiting = hasNews() || justStarted ? unaccepted().sort(byKind) : [];
-      while (waiting.length > 0) {
-        const outcome = await batchSize.attempt((size) => send(waiting.splice(0, size)));
-        if (outcome === 'pull_first') return;
-      }
-      justStarted = false;
+      const count = replica.queued().length;
+      if (count === 0 || !(hasNews() || refusedAreDue)) return;
+      if ((await sendUnaccepted()) === 'pull_first') return;
+      // The rest of the queue may have removed the cause of a refusal.
+      if (refusals.size > 0 && count > 1 && (await sendUnaccepted()) === 'pull_first') return;
+      refusedAreDue = false;
     },
 
-    /** Marks the refused, and drops the accepted with the earlier edits of their records. */
+    /** Drops the accepted changes, and marks the refused. */
     async settle(): Promise<void> {
       if (accepted.size + refusals.size === 0) return;
-      const settledRecords = new Set<string>();
-      const settled = new Set<string>();
-      for (const change of replica.queued().reverse()) {
-        if (accepted.has(change.changeId)) settledRecords.add(recordKey(change));
-        if (settledRecords.has(recordKey(change))) settled.add(change.changeId);
-      }
+      const settled = groupByRecord(replica.queued().filter(isAccepted));
       await replica.reviseQueue((change) => {
-        if (settled.has(change.changeId)) return null;
-        const refusal = refusals.get(change.changeId) ?? change.refusal;
-        return refusal === change.refusal ? change : { ...change, refusal };
+        if (isAccepted(change)) return null;
+        const later = settled.get(recordKey(change))?.filter((it) => it.sequence > change.sequence);
+        return refusals.has(change.changeId) ? remainderOf(withAnswer(change), later ?? []) : change;
       });
       forgetAnswers();
     },

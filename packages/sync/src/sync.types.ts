@@ -3,11 +3,12 @@ import type { Api, FailureKind } from '@rotorbook/client';
 import type { LogbookView } from './logbookView';
 import type { OtherTabs } from './otherTabs.types';
 import type { KeyValueStorage } from './storage/keyValueStorage';
-import type { QueuedChange } from './storage/outbox';
+import type { QueuedChange } from './storage/outboxFormat';
 
+/** A record as the device shows it, with its last queued change and why the server refused it. */
 export type RefusedChange = QueuedChange & { refusal: string };
 
-export type SyncProblem = { kind: FailureKind | 'storage'; message: string };
+export type SyncProblem = { kind: FailureKind | 'storage' | 'update_required'; message: string };
 
 export type SyncState = {
   running: boolean;
@@ -26,6 +27,7 @@ export type SyncState = {
 /** Everything that the engine knows of the platform, so that the same code runs in Node. */
 export type EngineOptions = {
   userId: string;
+  appVersion: string;
   api: Api['sync'];
   storage: KeyValueStorage;
   tabs: OtherTabs;

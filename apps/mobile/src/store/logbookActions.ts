@@ -1,23 +1,27 @@
 import type { KindedRecord, RecordKind, RecordOf } from '@rotorbook/domain';
 import {
   lastByRecord,
-  LIST_OF_KIND,
   type Edit,
   type FieldsOf,
+  type OpenConflict,
   type RefusedChange,
+  type Saved,
 } from '@rotorbook/sync';
 
 import { currentLogbook } from './logbookSession';
-import { useLogbook } from './logbookStore';
 
 export type { Edit };
 
 /** Stores every edit or none, and then shows them. Rejects with a message fit to show. */
-export async function saveRecords(edits: readonly Edit[]): Promise<KindedRecord[]> {
+export async function saveEdits(edits: readonly Edit[]): Promise<Saved> {
   const { engine, schedule } = currentLogbook();
   const saved = await engine.save(edits);
   schedule.prompt();
   return saved;
+}
+
+export async function saveRecords(edits: readonly Edit[]): Promise<KindedRecord[]> {
+  return (await saveEdits(edits)).records;
 }
 
 export async function saveRecord<Kind extends RecordKind>(
@@ -29,10 +33,19 @@ export async function saveRecord<Kind extends RecordKind>(
   return saved?.record as RecordOf<Kind>;
 }
 
-/** Saving the record again undoes it. A deleted tag leaves its flights by itself. */
-export async function deleteRecord(kind: keyof typeof LIST_OF_KIND, id: string): Promise<void> {
-  const fields = useLogbook.getState()[LIST_OF_KIND[kind]].find((record) => record.id === id);
-  if (fields) await saveRecords([{ kind, fields, deleted: true } as Edit]);
+/** Any later edit restores it. A deleted tag leaves its flights by itself. */
+export async function deleteRecord(kind: Exclude<RecordKind, 'profile'>, id: string): Promise<void> {
+  await saveEdits([{ kind, fields: { id }, deleted: true }]);
+}
+
+export async function reviewConflicts(
+  conflicts: readonly OpenConflict[],
+  choice: 'kept' | 'other',
+): Promise<Saved> {
+  const { engine, schedule } = currentLogbook();
+  const saved = await engine.review(conflicts, choice);
+  schedule.prompt();
+  return saved;
 }
 
 /** Resolves once the outbox is pushed and a pull has ended. */

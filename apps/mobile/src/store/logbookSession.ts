@@ -1,6 +1,7 @@
 import type { Api } from '@rotorbook/client';
 import { emptyFolder, foldersOf, keepSyncing, logbookIsClosed, startEngine } from '@rotorbook/sync';
 
+import { APP_VERSION } from '@/services/appVersion';
 import { reportFailure } from '@/services/crashReports';
 import { deviceStorage } from '@/services/deviceStorage';
 import { isInForeground, onForeground } from '@/services/foreground';
@@ -17,6 +18,7 @@ let lastClosing: Promise<void> = Promise.resolve();
 function startSession(userId: string, api: Api) {
   const engine = startEngine({
     userId,
+    appVersion: APP_VERSION,
     api: api.sync,
     storage: deviceStorage,
     tabs: joinOtherTabs(`logbook/${userId}`),

@@ -11,7 +11,7 @@ import {
   tenthsSchema,
   type HoursProblem,
 } from '../hours/hours.validation';
-import { idSchema, recordShape, type FieldMerges } from '../record/record.validation';
+import { idSchema, recordShape } from '../record/record.validation';
 import { dutyTimeKind } from './broughtForward.service';
 
 const MAX_CAREER_TENTHS = 500_000;
@@ -68,12 +68,3 @@ export const broughtForwardFieldsSchema = broughtForwardShape.superRefine(checkP
 export const broughtForwardSchema = broughtForwardShape.extend(recordShape).superRefine(checkParts);
 
 export type BroughtForward = z.output<typeof broughtForwardSchema>;
-
-export const BROUGHT_FORWARD_MERGES: FieldMerges<BroughtForwardFields> = {
-  aircraftId: 'group:hours',
-  asOf: 'group:hours',
-  tenths: 'group:hours',
-  duties: 'group:hours',
-  combatTenths: 'group:hours',
-  imminentDangerTenths: 'group:hours',
-};

@@ -1,90 +1,120 @@
 import { dayInZone } from '../day/day.service';
-import type { Day } from '../day/day.types';
 import type { RecordKind } from '../record/record.kinds';
-import { logbookProblem, readRecord, readStamp, type Problem } from './change.validation';
-import { isLastWrite, isRetryOf, timingOf, type Sender } from './conflict.service';
+import type { RecordStamp } from '../record/record.validation';
+import { blankProfile, readRecord, readStamp, type Problem } from './change.validation';
+import { withConflicts } from './conflict.service';
+import { mergeChange, type Life } from './fieldMerge.service';
 import type { Ledger } from './ledger.service';
-import { fillOmitted } from './omitted.service';
+import { logbookProblem, referenceProblem, type LogbookGround } from './logbook.validation';
 import { idAfterMerges } from './references.service';
-import { LOGBOOK_FULL, type SettledChange, type SyncedRecord } from './sync.types';
+import { LOGBOOK_FULL, type SettledChange, type StoredRecord } from './sync.types';
 import type { SentChange } from './sync.validation';
+import { isRetryOf, rankChange, timingOf, type Ranking, type Sender } from './timing.service';
 
 /** What the changes of one push share. */
-export type Settling = Sender & {
-  /** The latest day that it is anywhere. */
-  today: Day;
-  timeZone: string;
-  /** How many more records the logbook could take before the push. */
-  room: number;
-  ledger: Ledger;
-  historyOf: (kind: RecordKind, recordId: string) => readonly SettledChange[];
-  remember: (settled: SettledChange) => void;
-};
+export type Settling = Sender &
+  LogbookGround & {
+    timeZone: string;
+    /** How many more records the logbook could take before the push. */
+    room: number;
+    historyOf: (kind: RecordKind, recordId: string) => readonly SettledChange[];
+    remember: (settled: SettledChange) => void;
+  };
 
-export type Verdict =
-  Problem | { outcome: SettledChange['outcome']; id: string; stored?: SyncedRecord };
+/** `asSent` means that the stored record is just what the change would have made of it. */
+type Decision = { outcome: SettledChange['outcome']; stored?: StoredRecord; asSent?: boolean };
 
-/** A delete needs only its id and time. With nothing held and nothing valid there is no tombstone. */
-function tombstoneFor(change: SentChange, id: string, ledger: Ledger): SyncedRecord | undefined {
-  const { kind } = change;
-  const last = ledger.find(kind, id) ?? readRecord(change, ledger);
-  if ('problem' in last) return undefined;
-  if (!change.offeredBack || !change.mergedInto || (kind !== 'aircraft' && kind !== 'tag'))
-    return last;
+export type Verdict = Problem | (Decision & { id: string });
 
-  // A merge that cannot be redone must not become a delete, which would strip the tag's flights.
-  const mergedInto = idAfterMerges(kind, change.mergedInto, ledger.find);
-  return mergedInto !== id && ledger.find(kind, mergedInto) ? { ...last, mergedInto } : undefined;
+function lifeAfter(change: SentChange, stamp: RecordStamp, ledger: Ledger): Life | Problem {
+  const { kind, mergedInto, offeredBack } = change;
+  const { id, deleted } = stamp;
+  if (!deleted || !mergedInto || kind === 'flight') return { deleted };
+  if (ledger.find(kind, mergedInto) && idAfterMerges(kind, mergedInto, ledger.find, id) !== id) {
+    return { deleted, mergedInto };
+  }
+  // A merge that cannot be done must not become a delete, which would take a tag off its flights.
+  if (offeredBack || ledger.find(kind, mergedInto)) return { deleted: false };
+  return { problem: 'What it was merged into is not in your logbook' };
 }
 
-function liveVersion(change: SentChange, madeAt: number, { ledger, today, timeZone }: Settling) {
-  const read = readRecord(change, ledger);
+function create(change: SentChange, life: Life, ranking: Ranking, lastDeletedAt: number) {
+  if (lastDeletedAt > 0 && !ranking.against([lastDeletedAt, lastDeletedAt]).wins) {
+    return { outcome: 'superseded' } as const;
+  }
+  const read = readRecord(change.kind, change.record);
+  // A delete needs only its id and time. With nothing held and nothing valid there is no tombstone.
+  if ('problem' in read) return life.deleted ? ({ outcome: 'applied' } as const) : read;
+  const updatedAt = new Date(ranking.madeAt).toISOString();
+  const record = Object.assign(read.record, { deleted: life.deleted, updatedAt });
+  const stored = { kind: read.kind, record, mergedInto: life.mergedInto } as StoredRecord;
+  return { outcome: 'applied', stored, asSent: true } as const;
+}
+
+/** The one default that no schema can give, since it takes the aviator's zone. */
+function withCreationDay(next: StoredRecord, { ledger, timeZone }: Settling): StoredRecord {
+  if (next.kind !== 'requirement' || next.record.createdOn) return next;
+  const { id, updatedAt } = next.record;
+  const createdOn =
+    ledger.find(next.kind, id)?.record.createdOn ?? dayInZone(new Date(updatedAt), timeZone);
+  return { ...next, record: { ...next.record, createdOn } };
+}
+
+function decide(
+  change: SentChange,
+  stamp: RecordStamp,
+  ranking: Ranking,
+  settling: Settling,
+): Decision | Problem {
+  const { kind, dismissed } = change;
+  const { ledger } = settling;
+  const held = ledger.find(kind, stamp.id);
+  if (dismissed) {
+    const open = held?.conflicts?.filter(({ id }) => !dismissed.includes(id)) ?? [];
+    return { outcome: 'applied', stored: held && withConflicts(held, open), asSent: true };
+  }
+
+  const life = lifeAfter(change, stamp, ledger);
+  if ('problem' in life) return life;
+  // A delete that came before its record left no tombstone, and is known only from the history.
+  const lastDeletedAt = () =>
+    settling.historyOf(kind, stamp.id).reduce((last, { madeAt }) => Math.max(last, madeAt), 0);
+  const base = held ?? (kind === 'profile' ? blankProfile() : undefined);
+  const decision: Decision | Problem = base
+    ? mergeChange(base, change, life, ranking)
+    : create(change, life, ranking, lastDeletedAt());
+  if ('problem' in decision || !decision.stored || decision.stored === held) return decision;
+
+  const stored = withCreationDay(decision.stored, settling);
+  const dangling = referenceProblem(stored, ledger);
+  if (dangling && !held && life.deleted) return { outcome: 'applied' };
   // What is offered back was accepted once, and stays acceptable.
-  if ('problem' in read || change.offeredBack) return read;
-  const problem = logbookProblem(read, ledger, today);
+  const problem = dangling ?? (change.offeredBack ? '' : logbookProblem(stored, held, settling));
   if (problem) return { problem };
-  const madeOn = () => dayInZone(new Date(madeAt), timeZone);
-  return fillOmitted(read, change.record, { ledger, madeOn });
-}
-
-/** A delete that came before its record left no tombstone, and is known only from the history. */
-function lastWrittenAt(held: SyncedRecord | undefined, history: readonly SettledChange[]): number {
-  if (held) return Date.parse(held.record.updatedAt);
-  const applied = history.filter(({ outcome }) => outcome === 'applied');
-  return applied.reduce((latest, { madeAt }) => Math.max(latest, madeAt), -1);
+  if (!held && ledger.added() >= settling.room) return { problem: LOGBOOK_FULL };
+  return { ...decision, stored };
 }
 
 export function settleChange(change: SentChange, settling: Settling): Verdict {
+  const { changeId, kind } = change;
   const { ledger, now } = settling;
   const stamp = readStamp(change);
   if ('problem' in stamp) return stamp;
-  const { id, deleted } = stamp;
+  const { id } = stamp;
 
   const timing = timingOf(change, stamp.updatedAt, settling);
-  const history = settling.historyOf(change.kind, id);
+  const history = settling.historyOf(kind, id);
   const earlierTry = history.find((past) => isRetryOf(past, change, timing));
   if (earlierTry) return { outcome: earlierTry.outcome, id };
 
-  const conclude = (outcome: SettledChange['outcome'], stored?: SyncedRecord): Verdict => {
-    const { changeId, kind, offeredBack } = change;
-    if (!offeredBack) settling.remember({ changeId, kind, recordId: id, outcome, ...timing });
-    return { outcome, id, stored };
-  };
-  const held = ledger.find(change.kind, id);
-  const heldAt = lastWrittenAt(held, history);
-  if (!isLastWrite({ change, timing, heldAt, history, now })) return conclude('superseded');
-
-  // Each version is later than the last, so that the newer of two copies can always be told.
-  timing.madeAt = Math.max(timing.madeAt, heldAt + 1);
-  const next: SyncedRecord | Problem | undefined = deleted
-    ? tombstoneFor(change, id, ledger)
-    : liveVersion(change, timing.madeAt, settling);
-  if (!next) return conclude('applied');
-  if ('problem' in next) return next;
-  if (!held && ledger.added() >= settling.room) return { problem: LOGBOOK_FULL };
-
-  const updatedAt = new Date(timing.madeAt).toISOString();
-  const stored = { ...next, record: { ...next.record, deleted, updatedAt } } as SyncedRecord;
-  ledger.put(stored);
-  return conclude('applied', stored);
+  const decision = decide(change, stamp, rankChange(change, timing, { history, now }), settling);
+  if ('problem' in decision) return decision;
+  const { outcome, stored } = decision;
+  const isNewVersion = stored && stored.record !== ledger.find(kind, id)?.record;
+  const version = isNewVersion ? Date.parse(stored.record.updatedAt) : -1;
+  if (!change.offeredBack) {
+    settling.remember({ changeId, kind, recordId: id, outcome, version, ...timing });
+  }
+  if (stored) ledger.put(stored);
+  return { ...decision, id };
 }

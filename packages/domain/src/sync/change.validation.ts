@@ -1,23 +1,14 @@
 import { z } from 'zod';
 
-import type { Day } from '../day/day.types';
-import { flightContextProblems } from '../flight/flight.validation';
-import { recordSchemas, type KindedRecord, type RecordKind } from '../record/record.kinds';
+import { flightFieldsSchema, type Flight } from '../flight/flight.validation';
+import { fitToHours } from '../flight/flightDetail.validation';
+import { PROFILE_ID, profileSchema } from '../profile/profile.validation';
+import type { Fields, KindedRecord, RecordKind } from '../record/record.kinds';
+import { recordSchemas } from '../record/record.schemas';
 import { recordShape, type RecordStamp } from '../record/record.validation';
-import { formatCount } from '../text/text.format';
-import type { Ledger } from './ledger.service';
-import { referencesOf } from './references.service';
 import { sentChangeSchema, type SentChange } from './sync.validation';
 
 const stampSchema = z.object(recordShape, 'Each change needs a record');
-
-/** How many live records of a kind an account can have. */
-const CAPACITY: Partial<Record<RecordKind, [count: number, noun: string]>> = {
-  aircraft: [500, 'aircraft'],
-  tag: [2000, 'tags'],
-  requirement: [500, 'requirements'],
-  brought_forward: [500, 'brought-forward entries'],
-};
 
 export type Problem = { problem: string };
 
@@ -39,56 +30,45 @@ function problemIn({ issues }: z.ZodError): Problem {
   return { problem: [...new Set(issues.slice(0, 3).map(describeIssue))].join('. ') };
 }
 
-/** Null in a field that cannot be null means that the field was left out. */
+/** Null resets a field to its default. */
 function check<Schema extends z.ZodType>(schema: Schema, sent: unknown) {
-  const result = compiled(schema).safeParse(sent);
+  const result = schema.safeParse(sent);
   if (result.success || typeof sent !== 'object' || sent === null) return result;
   const given = Object.entries(sent).filter(([, value]) => value !== null);
   return schema.safeParse(Object.fromEntries(given));
 }
 
 export function readChange(sent: unknown): SentChange | (Problem & { changeId: string }) {
-  const { data, error } = check(sentChangeSchema, sent);
+  const { data, error } = check(compiled(sentChangeSchema), sent);
   if (!error) return data;
   const { changeId } = Object(sent) as { changeId?: unknown };
   return { changeId: typeof changeId === 'string' ? changeId : '', ...problemIn(error) };
 }
 
 export function readStamp({ kind, record }: SentChange): RecordStamp | Problem {
-  const { data, error } = check(stampSchema, record);
+  const { data, error } = check(compiled(stampSchema), record);
   if (error) return problemIn(error);
   return kind === 'profile' && data.deleted ? { problem: 'A profile cannot be deleted' } : data;
 }
 
-/** The record in its stored form, if its fields are valid and what it points to exists. */
-export function readRecord({ kind, record }: SentChange, ledger: Ledger): KindedRecord | Problem {
-  const { data, error } = check(recordSchemas[kind], record);
-  if (error) return problemIn(error);
-  const kinded = { kind, record: data } as KindedRecord;
-  const { aircraft, tag } = referencesOf(kinded);
-  if (!aircraft.every((id) => ledger.find('aircraft', id))) {
-    return { problem: 'Its aircraft is not in your logbook. Choose another' };
-  }
-  if (!tag.every((id) => ledger.find('tag', id))) {
-    return { problem: 'One of its tags is not in your logbook. Choose another' };
-  }
-  return kinded;
+/** The record in its stored form, if its fields are valid. */
+export function readRecord(kind: RecordKind, sent: unknown): KindedRecord | Problem {
+  const { data, error } = check(compiled(recordSchemas[kind]), sent);
+  return error ? problemIn(error) : ({ kind, record: data } as KindedRecord);
 }
 
-/** What stands in the way of a valid record, given the day and the rest of the logbook. */
-export function logbookProblem(
-  kinded: KindedRecord,
-  ledger: Ledger,
-  today: Day,
-): string | undefined {
-  const { kind, record } = kinded;
-  if (kind === 'flight') {
-    const aircraft = ledger.find('aircraft', record.aircraftId)?.record;
-    return flightContextProblems(record, { today, aircraft })[0]?.message;
-  }
-  const [capacity, noun] = CAPACITY[kind] ?? [Infinity];
-  const isNew = ledger.find(kind, record.id)?.record.deleted !== false;
-  return isNew && ledger.live(kind).length >= capacity
-    ? `A logbook can hold up to ${formatCount(capacity)} ${noun}`
-    : undefined;
+/** A stored record with some of its fields changed. Hours given alone outdate a flight's slices. */
+export function readEdited(kind: RecordKind, stored: Fields, given: Fields): KindedRecord | Problem {
+  const hasNewHours = kind === 'flight' && given.tenths && stored.tenths;
+  const tenths = hasNewHours && flightFieldsSchema.shape.tenths.safeParse(given.tenths).data;
+  const kept = tenths ? fitToHours({ slices: [], ...stored, tenths } as unknown as Flight) : stored;
+  // Devices call this too, and compiling a schema takes `eval`, which the web app's policy forbids.
+  const { data, error } = check(recordSchemas[kind], { ...kept, ...given });
+  return error ? problemIn(error) : ({ kind, record: data } as KindedRecord);
+}
+
+/** Every account starts with this profile, so that its first edit too writes only what it changes. */
+export function blankProfile(): KindedRecord {
+  const record = profileSchema.parse({ id: PROFILE_ID, updatedAt: new Date(0).toISOString() });
+  return { kind: 'profile', record };
 }

@@ -1,17 +1,24 @@
-export { describeIssue } from './change.validation';
+export { blankProfile, describeIssue, readEdited } from './change.validation';
+export { countProblem } from './logbook.validation';
+export { changedParts, copyParts, fieldOfPart, fieldsOfParts } from './parts.service';
 export { settlePush } from './push.service';
-export { repointRecord } from './references.service';
+export { idAfterMerges, referencesOf, repointRecord, type FindRecord } from './references.service';
 export {
+  APP_VERSION_HEADER,
   CHANGE_OUTCOMES,
   LOGBOOK_FULL,
   MAX_LOGBOOK_RECORDS,
   MAX_PUSH_CHANGES,
   PULL_PAGE_SIZE,
+  UPDATE_REQUIRED,
   type Change,
+  type Conflict,
   type PullReply,
   type PushReply,
   type PushRequest,
+  type RecordPatch,
   type SettledChange,
+  type StoredRecord,
   type SyncedRecord,
 } from './sync.types';
 export { pushRequestSchema, type SentPush } from './sync.validation';

@@ -1,24 +1,24 @@
 import type { RecordKind } from '../record/record.kinds';
-import type { SyncedRecord } from './sync.types';
+import type { StoredRecord } from './sync.types';
 
 export type Ledger = ReturnType<typeof openLedger>;
 
 /** The records that one push works on, and which of them it has changed. */
-export function openLedger(held: readonly SyncedRecord[]) {
-  const byKind = new Map<RecordKind, Map<string, SyncedRecord>>();
+export function openLedger(held: readonly StoredRecord[]) {
+  const byKind = new Map<RecordKind, Map<string, StoredRecord>>();
   const untouched = new Set<unknown>(held);
   let count = 0;
 
   function recordsOf<Kind extends RecordKind>(kind: Kind) {
     const records = byKind.get(kind) ?? new Map();
     byKind.set(kind, records);
-    return records as Map<string, SyncedRecord<Kind>>;
+    return records as Map<string, StoredRecord<Kind>>;
   }
 
-  function put(synced: SyncedRecord): void {
-    const records = recordsOf(synced.kind);
-    if (!records.has(synced.record.id)) count++;
-    records.set(synced.record.id, synced);
+  function put(stored: StoredRecord): void {
+    const records = recordsOf(stored.kind);
+    if (!records.has(stored.record.id)) count++;
+    records.set(stored.record.id, stored);
   }
 
   held.forEach(put);

@@ -3,21 +3,21 @@ import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import { settleChange, type Settling, type Verdict } from './change.service';
 import { readChange } from './change.validation';
 import { openLedger, type Ledger } from './ledger.service';
-import { keepFlownAircraft, mergeSameNames, repointAll } from './merge.service';
 import {
   MAX_LOGBOOK_RECORDS,
   type ChangeResult,
   type SettledChange,
-  type SyncedRecord,
+  type StoredRecord,
 } from './sync.types';
 import type { SentChange, SentPush } from './sync.validation';
+import { tidyLogbook } from './tidy.service';
 
 type PushGround = {
   /**
-   * At least the records that the push names, every aircraft and tag, and whatever points to an
-   * aircraft or tag that the push changes.
+   * At least the records that the push names, every aircraft and tag, and whatever points, or
+   * once pointed, to an aircraft or tag that the push changes.
    */
-  held: readonly SyncedRecord[];
+  held: readonly StoredRecord[];
   /** At least the earlier changes to the records that the push names. */
   history: readonly SettledChange[];
   /** How many records the whole logbook has, with tombstones. */
@@ -26,15 +26,16 @@ type PushGround = {
   timeZone: string;
   /** Stands for the device where the push names none. */
   sessionId: string;
+  byServer?: boolean;
 };
 
-type Settlement = { results: ChangeResult[]; writes: SyncedRecord[]; settled: SettledChange[] };
+type Settlement = { results: ChangeResult[]; writes: StoredRecord[]; settled: SettledChange[] };
 
 function resultOf({ changeId, kind }: SentChange, verdict: Verdict, ledger: Ledger): ChangeResult {
   if ('problem' in verdict) return refusal(changeId, verdict.problem);
-  const { outcome, id, stored } = verdict;
+  const { outcome, id, stored, asSent } = verdict;
   const present = ledger.find(kind, id);
-  if (!present || present === stored) return { changeId, outcome };
+  if (!present || (asSent && present === stored)) return { changeId, outcome };
   const { record, mergedInto } = present;
   return { changeId, outcome, record, ...(mergedInto && { mergedInto }) };
 }
@@ -71,9 +72,9 @@ function openHistory(past: readonly SettledChange[]) {
 /** Decides a push: each change's answer, the records to store and the changes to remember. */
 export function settlePush(
   push: SentPush,
-  { held, history, recordCount, now, timeZone, sessionId }: PushGround,
+  { held, history, recordCount, now, timeZone, sessionId, byServer = false }: PushGround,
 ): Settlement {
-  const before = openLedger(held.filter(({ kind }) => kind === 'aircraft' || kind === 'tag'));
+  const before = openLedger(held.filter(({ kind }) => kind !== 'flight'));
   const ledger = openLedger(held);
   const { settled, ...memory } = openHistory(history);
   const settling: Settling = {
@@ -84,6 +85,7 @@ export function settlePush(
     now: now.getTime(),
     today: latestDayOnEarth(now),
     timeZone,
+    byServer,
     room: MAX_LOGBOOK_RECORDS - recordCount,
   };
 
@@ -97,10 +99,17 @@ export function settlePush(
     .sort((a, b) => turnOf(a.change) - turnOf(b.change) || a.place - b.place)
     .map(({ change, place }) => ({ change, place, verdict: settleChange(change, settling) }));
 
-  keepFlownAircraft(ledger);
-  mergeSameNames(ledger, before, 'aircraft');
-  mergeSameNames(ledger, before, 'tag');
-  repointAll(ledger);
+  // An aircraft may have been refused over flights that this same push has since corrected.
+  for (const each of judged) {
+    if (each.change.kind !== 'aircraft' || !('problem' in each.verdict)) continue;
+    each.verdict = settleChange(each.change, settling);
+  }
+
+  const besides = new Map<string, readonly string[]>();
+  for (const { change, verdict } of judged) {
+    if (change.besides && 'id' in verdict) besides.set(verdict.id, change.besides);
+  }
+  tidyLogbook({ ledger, before, besides });
 
   for (const { change, place, verdict } of judged)
     results[place] = resultOf(change, verdict, ledger);

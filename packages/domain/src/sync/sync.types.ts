@@ -1,4 +1,4 @@
-import type { KindedRecord, RecordKind } from '../record/record.kinds';
+import type { Fields, KindedRecord, RecordKind, RecordOf } from '../record/record.kinds';
 
 export const MAX_PUSH_CHANGES = 500;
 export const PULL_PAGE_SIZE = 2000;
@@ -7,16 +7,49 @@ export const PULL_PAGE_SIZE = 2000;
 export const MAX_LOGBOOK_RECORDS = 200_000;
 export const LOGBOOK_FULL = 'A logbook can hold up to 200,000 records, deleted ones included';
 
+/** The app names its version in this header, and a server that no longer syncs with it gives this code. */
+export const APP_VERSION_HEADER = 'rotorbook-version';
+export const UPDATE_REQUIRED = 'update_required';
+
 export const CHANGE_OUTCOMES = ['applied', 'superseded', 'refused'] as const;
 export type ChangeOutcome = (typeof CHANGE_OUTCOMES)[number];
 
-/** A record as the server holds it, live or a tombstone. */
-export type SyncedRecord<Kind extends RecordKind = RecordKind> = KindedRecord<Kind> & {
-  /** On the tombstone of an aircraft or tag: the one of the same name that took its place. */
-  mergedInto?: string;
+/** An edit that lost to one made apart from it. It stays with its record until the pilot has chosen. */
+export type Conflict = {
+  id: string;
+  parts: string[];
+  /** The losing values of the fields that `parts` name. */
+  lost: Fields;
+  madeAt: string;
 };
 
-export type Change = SyncedRecord & {
+/** A record as the server gives it out, live or a tombstone. */
+export type SyncedRecord<Kind extends RecordKind = RecordKind> = KindedRecord<Kind> & {
+  /** On a tombstone: the record that took its place. */
+  mergedInto?: string;
+  /** Fields that named a merged or deleted aircraft or tag, as they were. Restoring it puts them back. */
+  asWritten?: Fields;
+  conflicts?: Conflict[];
+};
+
+/** When a part's value was typed, and the record's `updatedAt` once it was stored, in milliseconds. */
+export type FieldWrite = [madeAt: number, version: number];
+
+/** A record as the server holds it. One that was written only once needs no `writes`. */
+export type StoredRecord<Kind extends RecordKind = RecordKind> = SyncedRecord<Kind> & {
+  writes?: Record<string, FieldWrite>;
+};
+
+/** A record's id and the fields that change. */
+export type RecordPatch<Kind extends RecordKind = RecordKind> = {
+  [Each in Kind]: {
+    kind: Each;
+    record: Partial<RecordOf<Each>> & { id: string };
+    mergedInto?: string;
+  };
+}[Kind];
+
+export type Change = RecordPatch & {
   /** The same on each retry of an edit, as its record is. */
   changeId: string;
   /** Rises with each edit made under one `deviceId`, whatever that device's clock does. */
@@ -25,6 +58,12 @@ export type Change = SyncedRecord & {
   basedOn?: string | null;
   /** A record that the server once gave out and has lost. Its `updatedAt` is the server's own. */
   offeredBack?: boolean;
+  /** The members of its sets that the edit adds, alters or removes, as `tagIds/<id>`. */
+  members?: string[];
+  /** On a new requirement: those like it that the device showed. It is merged with any other. */
+  besides?: string[];
+  /** The ids of conflicts that the pilot has reviewed. Such a change does nothing else. */
+  dismissed?: string[];
 };
 
 export type PushRequest = {
@@ -77,4 +116,6 @@ export type SettledChange = {
   sequence: number;
   /** When the edit was made, in milliseconds by the server's clock. */
   madeAt: number;
+  /** The `updatedAt` that it gave the record, or -1. Receipts from 1.0.0 hold that in `madeAt`. */
+  version?: number;
 };

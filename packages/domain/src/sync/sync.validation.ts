@@ -7,6 +7,8 @@ import { MAX_PUSH_CHANGES } from './sync.types';
 
 const CHANGE_ID = 'changeId must be text of up to 1,000 characters';
 
+const namesSchema = z.array(z.string()).max(1200);
+
 export const sentChangeSchema = z.object(
   {
     changeId: z.string(CHANGE_ID).max(1000, CHANGE_ID),
@@ -16,6 +18,9 @@ export const sentChangeSchema = z.object(
     basedOn: instantSchema.nullish(),
     offeredBack: z.boolean().optional(),
     mergedInto: z.string().optional(),
+    members: namesSchema.optional(),
+    besides: namesSchema.optional(),
+    dismissed: namesSchema.optional(),
   },
   'A change has a changeId, a kind and a record',
 );
@@ -24,9 +29,9 @@ export const pushRequestSchema = z.object({
   sentAt: instantSchema,
   deviceId: typedText('deviceId', 100).optional(),
   since: z.string().nullish(),
-  // A malformed change is let through here and refused alone, so that it blocks no other.
+  // Each is read later and refused alone, so that a malformed one blocks no other.
   changes: z
-    .array(sentChangeSchema.or(z.unknown()), 'changes must be a list')
+    .array(z.unknown().or(sentChangeSchema), 'changes must be a list')
     .max(MAX_PUSH_CHANGES, `A push can hold up to ${MAX_PUSH_CHANGES} changes`),
 });
 

@@ -1,41 +1,60 @@
-import type { Change, SyncedRecord } from '@rotorbook/domain';
-
-import { MAX_VALUE_LENGTH, type KeyValueStorage } from './keyValueStorage';
-import { readStored, StorageFailure, toStoredText } from './storedFormat';
+import { keepIfSame } from '../recordLists';
+import { cutToFit } from './cachePages';
+import type { KeyValueStorage } from './keyValueStorage';
+import { readSave, saveText, type NewChange, type QueuedChange } from './outboxFormat';
 
 const SEQUENCE_DIGITS = 10;
+const PIECE_DIGITS = 4;
 
-type NewChange = SyncedRecord & Pick<Change, 'basedOn' | 'offeredBack'>;
+/** Stands beside the pieces of a large save until the last is written. It holds when they began. */
+const UNFINISHED = '.unfinished';
 
-export type QueuedChange = Change & {
-  /** Names the queue since it was last empty. Under one name, `sequence` only rises. */
-  queueId: string;
-  sequence: number;
-  /** The server's message, once it has refused the change. */
-  refusal?: string;
-};
+/** By then no other tab is still writing it. */
+const ABANDONED_MS = 10 * 60_000;
+
+type OutboxOptions = { newKey: () => string; now: () => Date; edition: string };
+
+const padded = (count: number, digits: number) => String(count).padStart(digits, '0');
+const markerOf = (key: string) => key.split('.')[0] + UNFINISHED;
 
 /**
- * Edits that the server's copy does not hold yet. Each save has a key of its own, so it costs
+ * Edits that the server's copy does not hold yet. Each save has keys of its own, so it costs
  * one small write however long the queue is, and no browser tab writes over another's.
  */
-export function createOutbox(folder: KeyValueStorage, newKey: () => string) {
+export function createOutbox(folder: KeyValueStorage, { newKey, now, edition }: OutboxOptions) {
   let saves = new Map<string, readonly QueuedChange[]>();
+  let queue: readonly QueuedChange[] = [];
   let unreadableKeys: string[] = [];
   let lastSequence = 0;
 
-  function readSave(key: string) {
+  async function reread(key: string) {
     const known = saves.get(key);
     // Another tab may have settled part of a save that holds several changes.
-    return known?.length === 1 ? known : readStored<QueuedChange[]>(folder, key);
+    if (known?.length === 1) return known;
+    const found = await readSave(folder, key, edition);
+    return Array.isArray(found) && found.length === known?.length ? known : found;
   }
 
-  /** Oldest first. */
-  const changes = (): QueuedChange[] => [...saves.values()].flat();
+  /** Oldest first, and the same list until something in it changes. */
+  const changes = () => (queue = keepIfSame(queue, [...saves.values()].flat()));
+
+  /** The marker goes last, so that no piece ever counts without the others. */
+  async function removeUnfinished(marker: string): Promise<void> {
+    const pieces = (await folder.keys()).filter((key) => key !== marker && markerOf(key) === marker);
+    for (const key of [...pieces, marker]) await folder.remove(key);
+  }
+
+  async function removeIfAbandoned(marker: string): Promise<void> {
+    const begun = await folder.get(marker);
+    if (begun === null || Math.abs(now().getTime() - Number(begun)) < ABANDONED_MS) return;
+    await removeUnfinished(marker);
+  }
 
   async function read(): Promise<void> {
-    const keys = [...(await folder.keys())].sort();
-    const found = await Promise.all(keys.map(readSave));
+    const stored = [...(await folder.keys())].sort();
+    const markers = stored.filter((key) => key.endsWith(UNFINISHED));
+    const keys = stored.filter((key) => !markers.includes(markerOf(key)));
+    const found = await Promise.all(keys.map(reread));
     saves = new Map();
     unreadableKeys = [];
     keys.forEach((key, index) => {
@@ -43,20 +62,37 @@ export function createOutbox(folder: KeyValueStorage, newKey: () => string) {
       if (save === 'unreadable') unreadableKeys.push(key);
       else if (save) saves.set(key, save);
     });
-    lastSequence = Math.max(lastSequence, parseInt(keys.at(-1) ?? '0', 10));
+    lastSequence = Math.max(lastSequence, parseInt(stored.at(-1) ?? '0', 10));
+    await Promise.allSettled(markers.map(removeIfAbandoned));
+  }
+
+  async function storeTogether(pieces: [key: string, save: QueuedChange[]][], marker: string) {
+    await folder.set(marker, String(now().getTime()));
+    try {
+      for (const [key, save] of pieces) await folder.set(key, saveText(save, edition));
+      await folder.remove(marker);
+    } catch (error) {
+      await removeUnfinished(marker);
+      throw error;
+    }
   }
 
   /** Stores all of `news` or none. */
   async function add(news: readonly NewChange[]): Promise<void> {
     const place = { queueId: changes()[0]?.queueId ?? newKey(), sequence: ++lastSequence };
     const save = news.map((change) => ({ ...change, ...place, changeId: newKey() }));
-    const text = toStoredText(save);
-    if (text.length > MAX_VALUE_LENGTH) {
-      throw new StorageFailure('That is too much to save at once. Nothing was changed.');
+    const name = `${padded(place.sequence, SEQUENCE_DIGITS)}-${newKey()}`;
+    const pieces = cutToFit(save).map(({ items }, at): [string, QueuedChange[]] => [
+      `${name}.${padded(at, PIECE_DIGITS)}`,
+      items,
+    ]);
+    if (pieces.length > 1) {
+      await storeTogether(pieces, markerOf(name));
+      for (const [key, piece] of pieces) saves.set(key, piece);
+    } else {
+      await folder.set(name, saveText(save, edition));
+      saves.set(name, save);
     }
-    const key = `${String(place.sequence).padStart(SEQUENCE_DIGITS, '0')}-${newKey()}`;
-    await folder.set(key, text);
-    saves.set(key, save);
   }
 
   /**
@@ -84,7 +120,7 @@ export function createOutbox(folder: KeyValueStorage, newKey: () => string) {
       if (after.length === 0) {
         await remove(key);
       } else if (before.some((change, index) => change !== after[index])) {
-        await folder.set(key, toStoredText(after));
+        await folder.set(key, saveText(after, edition));
         saves.set(key, after);
       }
     }

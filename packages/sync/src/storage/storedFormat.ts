@@ -1,7 +1,10 @@
 import { folderOf, type KeyValueStorage } from './keyValueStorage';
 
-/** Written into every stored value. docs/sync.md describes each version. */
-const FORMAT_VERSION = 1;
+/**
+ * The steps that bring a value from each earlier version to the next, the first from version 1.
+ * A value is stored with its version, which is one more than the number of its steps.
+ */
+export type Migrations = readonly ((value: never) => unknown)[];
 
 /** The device's storage would not do what was asked. The message is fit to show. */
 export class StorageFailure extends Error {
@@ -15,8 +18,8 @@ export function foldersOf(storage: KeyValueStorage, userId: string) {
   };
 }
 
-export function toStoredText(value: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, value });
+export function toStoredText(value: unknown, migrations: Migrations = []): string {
+  return JSON.stringify({ version: migrations.length + 1, value });
 }
 
 /**
@@ -26,12 +29,14 @@ export function toStoredText(value: unknown): string {
 export async function readStored<Value extends object>(
   folder: KeyValueStorage,
   key: string,
+  migrations: Migrations = [],
 ): Promise<Value | 'unreadable' | null> {
   try {
     const text = await folder.get(key);
     if (text === null) return null;
-    const stored = JSON.parse(text) as { version: number; value: Value };
-    return stored.version === FORMAT_VERSION ? stored.value : 'unreadable';
+    const { version, value } = JSON.parse(text) as { version: number; value: unknown };
+    if (!(version >= 1 && version <= migrations.length + 1)) return 'unreadable';
+    return migrations.slice(version - 1).reduce((old, step) => step(old as never), value) as Value;
   } catch {
     return 'unreadable';
   }

@@ -22,7 +22,6 @@ export function entryEdits(
   ];
 }
 
-export function removeEntry(entry: BroughtForward): Promise<void> {
-  const undo: Edit = { kind: 'brought_forward', fields: entry };
-  return saveWithUndo('Totals removed', removalsOf([entry.aircraftId]), [undo]);
+export async function removeEntry(entry: BroughtForward): Promise<void> {
+  await saveWithUndo('Totals removed', removalsOf([entry.aircraftId]));
 }

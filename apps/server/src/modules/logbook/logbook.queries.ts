@@ -3,24 +3,33 @@ import {
   type DayRange,
   type RecordKind,
   type RecordOf,
-  type SyncedRecord,
+  type StoredRecord,
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import { fieldsOf, RECORD_TABLES } from './logbook.tables';
+import { fieldsOf, RECORD_TABLES, SYNC_FIELDS, syncFieldsOf, type SyncField } from './logbook.tables';
 
 /** A record with its seven kinds of time laid flat, as `selectRecords` gives it. */
 export type RecordRow = Record<string, unknown>;
 
-const OUTSIDE_THE_RECORD = new Set([...TIME_FIELDS, 'mergedInto']);
+const SYNC_NAMES = Object.keys(SYNC_FIELDS);
+const OUTSIDE_THE_RECORD = new Set([...TIME_FIELDS, ...SYNC_NAMES]);
+
+const selection = (db: Knex, fields: { name: string; read: string }[]) =>
+  db.raw(fields.map(({ name, read }) => `${read} as "${name}"`).join(', '));
 
 /** Selects every field of a kind, for any user and with tombstones: the caller narrows it. */
 export function selectRecords(
   db: Knex,
   kind: RecordKind,
 ): Knex.QueryBuilder<RecordRow, RecordRow[]> {
-  const fields = fieldsOf(kind).map(({ name, read }) => `${read} as "${name}"`);
-  return db<RecordRow>(RECORD_TABLES[kind].name).select<RecordRow[]>(db.raw(fields.join(', ')));
+  return db<RecordRow>(RECORD_TABLES[kind].name).select<RecordRow[]>(selection(db, fieldsOf(kind)));
+}
+
+/** Adds to a selection of records what sync keeps beside them. */
+export function syncColumns(db: Knex, kind: RecordKind, except?: SyncField): Knex.Raw {
+  const wanted = syncFieldsOf(kind).filter(({ name }) => name !== except);
+  return selection(db, wanted);
 }
 
 /** One user's records of a kind, with tombstones. A profile exists once it has been saved. */
@@ -41,10 +50,10 @@ export function recordFromRow<Kind extends RecordKind>(kind: Kind, row: RecordRo
   return record as RecordOf<Kind>;
 }
 
-export function syncedFromRow(kind: RecordKind, row: RecordRow): SyncedRecord {
-  const synced = { kind, record: recordFromRow(kind, row) } as SyncedRecord;
-  if (typeof row.mergedInto === 'string') synced.mergedInto = row.mergedInto;
-  return synced;
+export function storedFromRow(kind: RecordKind, row: RecordRow): StoredRecord {
+  const stored: RecordRow = { kind, record: recordFromRow(kind, row) };
+  for (const name of SYNC_NAMES) if (row[name]) stored[name] = row[name];
+  return stored as StoredRecord;
 }
 
 export async function findLive<Kind extends RecordKind>(

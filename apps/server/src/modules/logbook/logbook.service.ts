@@ -5,11 +5,13 @@ import {
   newestFirst,
   profileFieldsSchema,
   RECORD_KINDS,
+  settlePush,
   type Day,
   type DayRange,
   type Logbook,
   type RecordKind,
-  type SyncedRecord,
+  type RecordPatch,
+  type StoredRecord,
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
@@ -17,6 +19,7 @@ import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
 import type { User } from '../account/account.types';
 import { signedOut } from '../account/session.service';
+import { readHeld } from './held.service';
 import { findLive, inSnapshot } from './logbook.queries';
 import {
   deleteFlightTags,
@@ -24,6 +27,7 @@ import {
   lockUser,
   raiseRevision,
   upsertRecords,
+  type LockedUser,
   type Revision,
   type Write,
 } from './write.queries';
@@ -34,8 +38,10 @@ type LogbookWriter = {
   trx: Knex.Transaction;
   /** How many records the logbook had when this writer's turn came, with tombstones. */
   recordCount: number;
-  /** Stores valid records, each at most once, as they are, under one new revision. */
-  save: (records: readonly SyncedRecord[], options?: SaveOptions) => Promise<Revision | null>;
+  /** Stores valid new records, or those that `settlePush` gives, as they are, under one revision. */
+  save: (records: readonly StoredRecord[], options?: SaveOptions) => Promise<Revision | null>;
+  /** Edits or deletes stored records by field, as a device would. One refusal stops them all. */
+  change: (patches: readonly RecordPatch[], now: Date) => Promise<void>;
 };
 
 /** The aviator's own day. */
@@ -63,7 +69,7 @@ async function saveKind(
   trx: Knex,
   write: Write,
   kind: RecordKind,
-  records: readonly SyncedRecord[],
+  records: readonly StoredRecord[],
 ): Promise<number> {
   const ofKind = records.filter((each) => each.kind === kind);
   const added = await upsertRecords(trx, write, kind, ofKind);
@@ -73,9 +79,10 @@ async function saveKind(
   return added;
 }
 
-function writerFor(trx: Knex.Transaction, userId: string, recordCount: number): LogbookWriter {
+function writerFor(trx: Knex.Transaction, userId: string, user: LockedUser): LogbookWriter {
+  const { recordCount, timeZone } = user;
   let room = MAX_LOGBOOK_RECORDS - recordCount;
-  return {
+  const writer: LogbookWriter = {
     trx,
     recordCount,
     async save(records, options) {
@@ -87,7 +94,31 @@ function writerFor(trx: Knex.Transaction, userId: string, recordCount: number): 
       if (room < 0) throw new Refusal(409, 'logbook_full', LOGBOOK_FULL);
       return raised;
     },
+    async change(patches, now) {
+      const updatedAt = now.toISOString();
+      const changes = patches.map((patch, place) => ({
+        ...patch,
+        changeId: String(place),
+        record: { ...patch.record, updatedAt },
+      }));
+      const { results, writes } = settlePush(
+        { sentAt: updatedAt, changes },
+        {
+          held: await readHeld(trx, userId, patches),
+          history: [],
+          recordCount: MAX_LOGBOOK_RECORDS - room,
+          now,
+          timeZone,
+          sessionId: 'server',
+          byServer: true,
+        },
+      );
+      const problem = results.find(({ message }) => message)?.message;
+      if (problem) throw new Refusal(400, 'invalid_request', problem);
+      await writer.save(writes);
+    },
   };
+  return writer;
 }
 
 /**
@@ -102,6 +133,6 @@ export function writeLogbook<Result>(
   return db.transaction(async (trx) => {
     const locked = await lockUser(trx, userId);
     if (!locked) throw signedOut();
-    return work(writerFor(trx, userId, locked.recordCount));
+    return work(writerFor(trx, userId, locked));
   });
 }

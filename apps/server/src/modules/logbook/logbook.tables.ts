@@ -1,8 +1,8 @@
-import { PROFILE_ID, type RecordKind, type RecordStamp } from '@rotorbook/domain';
+import { PROFILE_ID, type RecordKind, type RecordStamp, type StoredRecord } from '@rotorbook/domain';
 
 import { aircraftTable } from './tables/aircraft.table';
 import { broughtForwardTable } from './tables/broughtForward.table';
-import { column, computed, instant, type RecordTable, type Storage } from './tables/columns';
+import { column, computed, instant, json, type RecordTable, type Storage } from './tables/columns';
 import { flightTable } from './tables/flight.table';
 import { profileTable } from './tables/profile.table';
 import { requirementTable } from './tables/requirement.table';
@@ -30,11 +30,31 @@ const PROFILE_STAMP: typeof STAMP = {
   deleted: computed('false'),
 };
 
-export function fieldsOf(kind: RecordKind): (Storage & { name: string })[] {
-  const fields: Record<string, Storage> = {
-    ...(kind === 'profile' ? PROFILE_STAMP : STAMP),
-    ...((kind === 'aircraft' || kind === 'tag') && { mergedInto: column('merged_into', 'uuid') }),
-    ...RECORD_TABLES[kind].fields,
-  };
-  return Object.entries(fields).map(([name, storage]) => ({ name, ...storage }));
+type Field = Storage & { name: string };
+
+const listed = (fields: Record<string, Storage>): Field[] =>
+  Object.entries(fields).map(([name, storage]) => ({ name, ...storage }));
+
+export function fieldsOf(kind: RecordKind): Field[] {
+  return listed({ ...(kind === 'profile' ? PROFILE_STAMP : STAMP), ...RECORD_TABLES[kind].fields });
+}
+
+export type SyncField = Exclude<keyof StoredRecord, 'kind' | 'record'>;
+
+/** What sync keeps beside each record. */
+export const SYNC_FIELDS: Record<SyncField, Storage> = {
+  mergedInto: column('merged_into', 'uuid'),
+  asWritten: json('as_written'),
+  conflicts: json('conflicts'),
+  writes: json('field_writes'),
+};
+
+const UNUSED_SYNC_FIELDS: Partial<Record<RecordKind, string[]>> = {
+  profile: ['mergedInto', 'asWritten'],
+  tag: ['asWritten'],
+  flight: ['mergedInto'],
+};
+
+export function syncFieldsOf(kind: RecordKind): Field[] {
+  return listed(SYNC_FIELDS).filter(({ name }) => !UNUSED_SYNC_FIELDS[kind]?.includes(name));
 }

@@ -2,11 +2,12 @@ import type { Flight, RecordKind, RecordOf } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import type { RecordRow } from './logbook.queries';
-import { fieldsOf, RECORD_TABLES } from './logbook.tables';
+import { fieldsOf, RECORD_TABLES, SYNC_FIELDS, syncFieldsOf } from './logbook.tables';
 
+export type LockedUser = { recordCount: number; timeZone: string };
 export type Revision = { revision: number; epoch: string };
 
-type Written<Kind extends RecordKind> = { record: RecordOf<Kind>; mergedInto?: string };
+type Written<Kind extends RecordKind> = RecordRow & { record: RecordOf<Kind> };
 export type Write = { userId: string; revision: number; importBatchId?: string };
 type Column<Kind extends RecordKind> = {
   column: string;
@@ -22,8 +23,8 @@ const namesOf = (columns: { column: string }[]) => columns.map(({ column }) => c
 export async function lockUser(
   trx: Knex,
   userId: string,
-): Promise<{ recordCount: number } | undefined> {
-  return trx('users').where({ id: userId }).forNoKeyUpdate().first('record_count as recordCount');
+): Promise<LockedUser | undefined> {
+  return trx('users').where({ id: userId }).forNoKeyUpdate().first('record_count as recordCount', 'time_zone as timeZone');
 }
 
 export async function raiseRevision(
@@ -48,14 +49,13 @@ export async function raiseRevision(
 }
 
 function columnsOf<Kind extends RecordKind>(kind: Kind): Column<Kind>[] {
-  const columns = fieldsOf(kind).flatMap(({ name, write }) => {
+  const columns = [...fieldsOf(kind), ...syncFieldsOf(kind)].flatMap(({ name, write }) => {
     if (!write) return [];
     const { column, type, encode = (value) => value } = write;
+    const isBesideRecord = name in SYNC_FIELDS;
     const valueIn = (written: Written<Kind>) => {
       const record: RecordRow & { tenths?: RecordRow } = written.record;
-      return name === 'mergedInto'
-        ? written.mergedInto
-        : encode(record[name] ?? record.tenths?.[name]);
+      return encode(isBesideRecord ? written[name] : (record[name] ?? record.tenths?.[name]));
     };
     return { column, type, valueIn };
   });

@@ -1,7 +1,7 @@
 import { LATEST_DAY, type RecordKind, type SyncedRecord } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import { selectOwned, syncedFromRow } from '../logbook/logbook.queries';
+import { selectOwned, storedFromRow, syncColumns } from '../logbook/logbook.queries';
 import type { Cursor } from './cursor';
 
 /** The records last written after one revision and up to another, past those already sent. */
@@ -37,8 +37,8 @@ export async function findInWindow(
   limit: number,
 ): Promise<SyncedRecord[]> {
   const order = kind === 'flight' ? 'date desc, id desc' : 'id desc';
-  const rows = await selectWindow(db, kind, window).orderByRaw(order).limit(limit);
-  return rows.map((row) => syncedFromRow(kind, row));
+  const rows = await selectWindow(db, kind, window).select(syncColumns(db, kind, 'writes')).orderByRaw(order).limit(limit);
+  return rows.map((row) => storedFromRow(kind, row));
 }
 
 export async function countInWindow(

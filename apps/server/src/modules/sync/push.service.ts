@@ -1,25 +1,14 @@
-import {
-  idSchema,
-  RECORD_KINDS,
-  settlePush,
-  type PushReply,
-  type RecordKind,
-  type SentPush,
-  type SyncedRecord,
-} from '@rotorbook/domain';
-import type { Knex } from 'knex';
+import { idSchema, settlePush, type PushReply, type SentPush } from '@rotorbook/domain';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
 import type { Session } from '../account/account.types';
+import { readHeld } from '../logbook/held.service';
 import { writeLogbook } from '../logbook/logbook.service';
 import { writeCursor } from './cursor';
 import { standingOf } from './head.service';
-import { findHeld } from './push.queries';
 import { deleteReceiptsBefore, findHistory, insertReceipt } from './receipt.queries';
-
-type Target = { kind: string; id: string };
 
 /** A push up to this size is not counted, which spares it a write. */
 const EVERYDAY_PUSH = 20;
@@ -34,38 +23,6 @@ const BULK_CHANGES: RateLimit = {
 const RECEIPT_KEPT_MS = 400 * 24 * 60 * 60_000;
 
 const targeted = z.compile(z.object({ kind: z.string(), record: z.object({ id: idSchema() }) }));
-
-/** The kinds that are read to settle a change of each kind. */
-const NEEDED: Record<RecordKind, RecordKind[]> = {
-  profile: ['profile'],
-  aircraft: ['aircraft', 'requirement', 'brought_forward', 'flight'],
-  tag: ['tag', 'requirement', 'flight'],
-  requirement: ['aircraft', 'tag', 'requirement'],
-  brought_forward: ['aircraft', 'brought_forward'],
-  flight: ['aircraft', 'tag', 'flight'],
-};
-
-function targetsOf({ changes }: SentPush): Target[] {
-  return changes.flatMap((change) => {
-    const { data } = targeted.safeParse(change);
-    return data ? [{ kind: data.kind, id: data.record.id }] : [];
-  });
-}
-
-async function readHeld(trx: Knex, userId: string, targets: Target[]): Promise<SyncedRecord[]> {
-  const idsOf = (kind: RecordKind) =>
-    targets.filter((each) => each.kind === kind).map(({ id }) => id);
-  const kinds = new Set(
-    RECORD_KINDS.flatMap((kind) => (idsOf(kind).length > 0 ? NEEDED[kind] : [])),
-  );
-  const ids = { flight: idsOf('flight'), aircraft: idsOf('aircraft'), tag: idsOf('tag') };
-  const held = await findHeld(trx, userId, [...kinds], ids);
-
-  // New hours can bring a deleted aircraft back, into a merge that requirements must then follow.
-  const mayRevive = held.some(({ kind, record }) => kind === 'aircraft' && record.deleted);
-  if (!mayRevive || kinds.has('requirement')) return held;
-  return held.concat(await findHeld(trx, userId, ['requirement'], ids));
-}
 
 export async function push(
   context: ServerContext,
@@ -82,8 +39,8 @@ export async function push(
     const { head, cursor, reset } = await standingOf(trx, userId, sent.since);
     if (reset) return { results: [], cursor: sent.since ?? '', reset };
 
-    const targets = targetsOf(sent);
-    const recordIds = targets.map(({ id }) => id);
+    const targets = sent.changes.flatMap((change) => targeted.safeParse(change).data ?? []);
+    const recordIds = targets.map(({ record }) => record.id);
     const held = await readHeld(trx, userId, targets);
     const history = await findHistory(trx, userId, recordIds);
     const ground = { held, history, recordCount, now, timeZone, sessionId };

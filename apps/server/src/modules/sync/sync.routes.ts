@@ -30,7 +30,7 @@ export const syncRoutes: Routes = async (app, { context }) => {
       schema: {
         summary: 'Push queued edits and deletes',
         description:
-          'Each change gets its own answer, in order. Its record has the form that a pull gives.',
+          'Each change gets its own answer, in order. Its record holds `id`, `updatedAt` and the fields that change.',
         body: z.compile(pushRequestSchema),
         response: { 200: pushReplySchema },
       },

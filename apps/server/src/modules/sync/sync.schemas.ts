@@ -42,9 +42,21 @@ export type PullQuery = z.output<typeof pullQuerySchema>;
 
 const mergedInto = z.string().optional();
 
+const someFields = z.record(z.string(), z.unknown());
+
+const besideRecord = {
+  mergedInto,
+  asWritten: someFields.optional(),
+  conflicts: z
+    .array(
+      z.object({ id: z.string(), parts: z.array(z.string()), lost: someFields, madeAt: z.string() }),
+    )
+    .optional(),
+};
+
 const syncedRecordSchema = z.union(
   RECORD_KINDS.map((kind) =>
-    z.object({ kind: z.literal(kind), record: recordSchemas[kind], mergedInto }),
+    z.object({ kind: z.literal(kind), record: recordSchemas[kind], ...besideRecord }),
   ),
 ) as z.ZodType<SyncedRecord>;
 

@@ -1,0 +1,88 @@
+import type { Day } from '../day/day.types';
+import { flightContextProblems } from '../flight/flight.validation';
+import type { RecordKind } from '../record/record.kinds';
+import { formatCount } from '../text/text.format';
+import type { Ledger } from './ledger.service';
+import { changedParts } from './parts.service';
+import { idAfterMerges, referencesOf } from './references.service';
+import type { StoredRecord } from './sync.types';
+import { writtenFields } from './writes.service';
+
+/** How many live records of a kind an account can have. */
+const KIND_LIMITS: Partial<Record<RecordKind, [count: number, noun: string]>> = {
+  aircraft: [500, 'aircraft'],
+  tag: [2000, 'tags'],
+  requirement: [500, 'requirements'],
+  brought_forward: [500, 'brought-forward entries'],
+};
+
+export type LogbookGround = {
+  ledger: Ledger;
+  /** The latest day that it is anywhere. */
+  today: Day;
+  /** The change is the server's own, and not a device's. */
+  byServer: boolean;
+};
+
+/** Why a logbook cannot have this many live records of a kind. */
+export function countProblem(kind: RecordKind, liveCount: number): string | undefined {
+  const [most, noun] = KIND_LIMITS[kind] ?? [Infinity];
+  return liveCount > most ? `A logbook can hold up to ${formatCount(most)} ${noun}` : undefined;
+}
+
+export function referenceProblem(next: StoredRecord, ledger: Ledger): string | undefined {
+  const { aircraft, tag } = referencesOf(next);
+  if (!aircraft.every((id) => ledger.find('aircraft', id))) {
+    return 'Its aircraft is not in your logbook. Choose another';
+  }
+  if (!tag.every((id) => ledger.find('tag', id))) {
+    return 'One of its tags is not in your logbook. Choose another';
+  }
+  return undefined;
+}
+
+const aircraftAfterMerges = (id: string, ledger: Ledger) =>
+  ledger.find('aircraft', idAfterMerges('aircraft', id, ledger.find))?.record;
+
+/** A fault that a stored flight already has does not stop an edit of its other fields. */
+function flightProblem({ record }: StoredRecord<'flight'>, { ledger, today }: LogbookGround) {
+  const held = ledger.find('flight', record.id);
+  const isWritten = (field = '') =>
+    held?.record.deleted !== false ||
+    changedParts('flight', writtenFields(held), record).includes(field);
+  const aircraft = aircraftAfterMerges(record.aircraftId, ledger);
+  return flightContextProblems(record, { today, aircraft }).find(({ path }) => isWritten(path[0]))
+    ?.message;
+}
+
+/** Marking an aircraft as a simulator, or merging it into one, must not give it hours in the air. */
+function simulatorProblem({ record, mergedInto }: StoredRecord<'aircraft'>, ledger: Ledger) {
+  const held = ledger.find('aircraft', record.id);
+  const flownAs = mergedInto ? aircraftAfterMerges(mergedInto, ledger) : record;
+  const isSame = held?.record.simulator === record.simulator && held.mergedInto === mergedInto;
+  if (!flownAs?.simulator || isSame) return undefined;
+
+  const wasFlown = ledger.live('flight').some((flight) => {
+    const { day, night } = flight.record.tenths;
+    const written = String(writtenFields(flight).aircraftId);
+    return day + night > 0 && idAfterMerges('aircraft', written, ledger.find, record.id) === record.id;
+  });
+  return wasFlown
+    ? `${record.designation} has flights with day or night hours, so it cannot be a simulator`
+    : undefined;
+}
+
+/** What stands in the way of a valid record, given its stored version and the rest of the logbook. */
+export function logbookProblem(
+  next: StoredRecord,
+  held: StoredRecord | undefined,
+  ground: LogbookGround,
+): string | undefined {
+  const { ledger } = ground;
+  const problem = next.kind === 'aircraft' ? simulatorProblem(next, ledger) : undefined;
+  if (problem || next.record.deleted) return problem;
+  if (next.kind === 'flight') return flightProblem(next, ground);
+
+  const isAdded = held?.record.deleted !== false;
+  return isAdded ? countProblem(next.kind, ledger.live(next.kind).length + 1) : undefined;
+}

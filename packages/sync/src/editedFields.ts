@@ -1,0 +1,57 @@
+import {
+  changedParts,
+  copyParts,
+  fieldNamesOf,
+  isObject,
+  omitFields,
+  pickFields,
+  readEdited,
+  readKnown,
+  sameValue,
+  type Fields,
+  type RecordKind,
+} from '@rotorbook/domain';
+
+const NEEDS_UPDATE = 'Update the app to change this.';
+
+/** Throws the first rule that the fields break. */
+export function validated(kind: RecordKind, stored: Fields, given: Fields): Fields {
+  const read = readEdited(kind, stored, given);
+  if ('problem' in read) throw new Error(read.problem);
+  return read.record;
+}
+
+/** `shown` with the given fields in their stored spelling. What this version cannot read stays. */
+function withGiven(kind: RecordKind, shown: Fields, given: Fields): Fields {
+  const { known, unknown } = readKnown(kind, shown);
+  if (!known && !unknown.every((name) => name in given)) throw new Error(NEEDS_UPDATE);
+
+  const typed = validated(kind, omitFields(shown, unknown), given);
+  const edited = { ...shown };
+  for (const name of fieldNamesOf(kind)) {
+    const [value, old] = [typed[name], shown[name]];
+    if (!(name in given) && sameValue(value, known?.[name])) continue;
+    edited[name] = isObject(value) && isObject(old) ? { ...old, ...value } : value;
+  }
+  return edited;
+}
+
+/**
+ * What the pilot changed from `seen` to `fields`, laid on the record as it is shown now. Gives the
+ * new fields, the parts that differ, and those of them that had changed since the pilot saw them.
+ */
+export function editFields(kind: RecordKind, shown: Fields, fields: Fields, seen: Fields) {
+  const touched = fieldNamesOf(kind).filter(
+    (name) =>
+      fields[name] !== undefined &&
+      !sameValue(fields[name], seen[name] === undefined ? shown[name] : seen[name]),
+  );
+  if (touched.length === 0) return { edited: shown, parts: [], unseen: [] };
+
+  const typed = withGiven(kind, shown, pickFields(fields, touched));
+  const started = { ...shown, ...pickFields(seen, touched) };
+  const edited = copyParts(kind, changedParts(kind, started, typed), { from: typed, onto: shown });
+  const parts = changedParts(kind, shown, edited);
+  const syncedIn = changedParts(kind, started, shown);
+  return { edited, parts, unseen: parts.filter((part) => syncedIn.includes(part)) };
+}
