@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import formBody from '@fastify/formbody';
+import { sendPage } from '@rotorbook/server/http/page';
 import Fastify from 'fastify';
 
 import { startStack, type StackOptions } from '../stack';
@@ -8,7 +9,6 @@ import { createLedger, signedEvent } from '../store/ledger';
 import { storeApi } from '../store/storeApi';
 import { addStorePages } from '../store/storePages';
 import { addDeskPages } from './deskPages';
-import { sendPage } from './page';
 
 export type StackWithDesk = Awaited<ReturnType<typeof startStackWithDesk>>;
 

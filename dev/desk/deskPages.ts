@@ -1,9 +1,9 @@
+import { sendPage } from '@rotorbook/server/http/page';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 
 import { TEST_LOGINS } from '../sample/logins';
 import type { Inbox } from './inbox';
-import { sendPage } from './page';
 
 const MAILS_SHOWN = 20;
 

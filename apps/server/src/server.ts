@@ -15,6 +15,7 @@ import { exportRoutes } from './modules/export/export.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { importsRoutes } from './modules/imports/imports.routes';
 import { queueRoutes } from './modules/queue/queue.routes';
+import { remindersRoutes } from './modules/reminders/reminders.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
 import { syncRoutes } from './modules/sync/sync.routes';
 import { unitsRoutes } from './modules/units/units.routes';
@@ -62,6 +63,7 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.register(reportsRoutes, { context });
   app.register(exportRoutes, { context });
   app.register(queueRoutes, { context });
+  app.register(remindersRoutes, { context });
   app.register(unitsRoutes, { context });
   app.register(webRoutes, { context });
   return app;

@@ -17,10 +17,12 @@ const PUBLIC = [
   'GET /health',
   'GET /health/live',
   'GET /health/ready',
+  'GET /mail-reminders/unsubscribe/:token',
   'OPTIONS *',
   'POST /auth/code',
   'POST /auth/verify',
   'POST /billing/events',
+  'POST /mail-reminders/unsubscribe/:token',
 ];
 
 const WITHOUT_SUBSCRIPTION = [
@@ -30,9 +32,11 @@ const WITHOUT_SUBSCRIPTION = [
   'GET /billing/legal-links',
   'GET /billing/plans',
   'GET /export',
+  'GET /mail-reminders',
   'GET /queue',
   'GET /units',
   'GET /units/:id/successors',
+  'PATCH /mail-reminders',
   'POST /auth/sign-out',
   'POST /auth/sign-out-everywhere',
   'POST /billing/checkout',

@@ -1,4 +1,6 @@
 import { removeExpiredRows } from '../cleanUp';
+import { reminderJob } from '../modules/reminders/reminder.job';
+import { queueMorningReminders } from '../modules/reminders/reminders.service';
 import { invitationJob } from '../modules/units/invitation.job';
 import type { RecurringJob } from './jobs.types';
 import { mailJob } from './mail.job';
@@ -7,9 +9,11 @@ import { mailJob } from './mail.job';
 export const JOBS = {
   invitation: invitationJob,
   mail: mailJob,
+  reminder: reminderJob,
 };
 
 /** Each runs every five minutes in one process, and looks for whatever has come due. */
 export const RECURRING_JOBS: Record<string, RecurringJob> = {
   cleanUp: removeExpiredRows,
+  reminders: queueMorningReminders,
 };

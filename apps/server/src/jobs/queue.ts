@@ -14,7 +14,7 @@ const POLL_MS = 2000;
 const RETRY_SECONDS = 30;
 const GIVE_UP_SECONDS = 24 * 60 * 60;
 /** A job that has run for this long has lost its process, and is handed out again. */
-const ABANDONED_SECONDS = 3 * 60;
+const ABANDONED_SECONDS = 5 * 60;
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 /** Goes ahead of waiting mail, and is not retried, since the next round is minutes away. */

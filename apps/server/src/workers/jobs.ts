@@ -7,6 +7,7 @@ export type JobContext = Pick<ServerContext, 'db' | 'now'>;
 export const HEAVY_JOBS = {
   exportPage: () => import('../modules/export/export.worker'),
   imports: () => import('../modules/imports/imports.worker'),
+  reminders: () => import('../modules/reminders/reminders.worker'),
   reports: () => import('../modules/reports/reports.worker'),
 };
 

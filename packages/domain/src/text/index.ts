@@ -1,3 +1,3 @@
-export { countOf, formatCount, joinWords } from './text.format';
+export { countOf, formatCount, joinWords, onOneLine } from './text.format';
 export { compactCode, compareText } from './text.service';
 export { typedText } from './text.validation';

@@ -13,3 +13,8 @@ export function joinWords(words: readonly string[], conjunction: 'and' | 'or' = 
   if (words.length < 2) return words.join('');
   return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
 }
+
+/** For a name in a mail, where a line break could pass what follows off as the sender's words. */
+export function onOneLine(text: string): string {
+  return text.replace(/[\s\u0085]+/g, ' ').trim();
+}
