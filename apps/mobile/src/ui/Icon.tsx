@@ -6,7 +6,7 @@ import { useTheme, type Tone } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-type IconProps = { name: IconName; size?: number; tone?: Tone; color?: string };
+export type IconProps = { name: IconName; size?: number; tone?: Tone; color?: string };
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
 export function Icon({ name, size = 20, tone = 'primary', color }: IconProps) {
