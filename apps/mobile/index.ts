@@ -3,16 +3,16 @@ import { Platform } from 'react-native';
 
 import { registerRotorbook } from '@/register';
 import { startCrashReports } from '@/services/crashReports';
-import { prepareOfflineStart } from '@/services/offlineStart';
 import { serverAddress } from '@/services/serverAddress';
 import { createServerBilling } from '@/services/serverBilling';
+import { installOnceSignedIn } from '@/store/updateStore';
 
 function start(): void {
   const release = !__DEV__;
   const baseUrl = serverAddress(process.env.EXPO_PUBLIC_API_URL, release);
 
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
-  if (release) prepareOfflineStart();
+  if (release) installOnceSignedIn();
 
   registerRotorbook({
     connect(session) {

@@ -1,0 +1,1 @@
+export { NewVersionNotice } from './NewVersionNotice';
