@@ -58,6 +58,7 @@ const APP_FEATURES = [
   'catalog',
   'flight',
   'units',
+  'mailReminders',
   'onboarding',
   'readiness',
   'requirement',
