@@ -61,6 +61,7 @@ export function readConfig(settings: Settings = process.env) {
     store: url && apiKey && webhookSecret ? { url, apiKey, webhookSecret } : null,
     termsUrl: set.TERMS_URL ?? null,
     privacyUrl: set.PRIVACY_URL ?? null,
+    minAppVersion: set.MIN_APP_VERSION ?? null,
     appFolder: resolve(set.APP_FOLDER),
     consoleFolder: resolve(set.CONSOLE_FOLDER),
     crashReportOrigin: set.CRASH_REPORT_ORIGIN ?? null,

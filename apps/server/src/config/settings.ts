@@ -65,6 +65,7 @@ export const settingsSchema = databaseSettingsSchema
     STORE_WEBHOOK_SECRET: text.optional(),
     TERMS_URL: webAddress.optional(),
     PRIVACY_URL: webAddress.optional(),
+    MIN_APP_VERSION: text.regex(/^\d+\.\d+\.\d+$/, must('be a version such as 2.1.0')).optional(),
     APP_FOLDER: text.default('apps/mobile/dist'),
     CONSOLE_FOLDER: text.default('apps/console/dist'),
     CRASH_REPORT_ORIGIN: origin.optional(),
