@@ -8,6 +8,8 @@ import type { Settings } from '@rotorbook/server/config/config';
 
 import { inProject } from './project';
 
+const BUNDLE_FOLDER = inProject('apps/server/dist');
+
 async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
@@ -16,16 +18,21 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-export async function bundleServer(): Promise<void> {
+export async function bundleServer(folder = BUNDLE_FOLDER): Promise<void> {
   const cwd = inProject('apps/server');
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/build.ts'], { cwd });
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/build.ts', folder], {
+    cwd,
+  });
 }
 
 /** Runs what `npm start` runs: the production build, in its own process, on settings alone. */
-export async function startBuiltServer(settings: Settings, { quiet = false } = {}) {
+export async function startBuiltServer(
+  settings: Settings,
+  { quiet = false, folder = BUNDLE_FOLDER } = {},
+) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const server = spawn(process.execPath, ['apps/server/dist/main.js'], {
+  const server = spawn(process.execPath, [`${folder}/main.js`], {
     cwd: inProject(),
     env: {
       ...process.env,

@@ -11,7 +11,7 @@ await build({
     'src/cli/grantLifetime.ts',
   ],
   entryNames: '[name]',
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   splitting: true,
   sourcemap: true,
