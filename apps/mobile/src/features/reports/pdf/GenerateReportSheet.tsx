@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { describeWait } from '@rotorbook/client';
 import {
   countOf,
   REPORT_FAILED,
@@ -8,6 +9,7 @@ import {
   isSameRange,
   type ReportType,
 } from '@rotorbook/domain';
+import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { useSyncState } from '@/store/syncStore';
@@ -43,6 +45,7 @@ export function GenerateReportSheet({ onClose }: GenerateReportSheetProps) {
   const refused = useSyncState((sync) => sync.refused.length);
   const api = useApi();
   const { attempt, busy, failure } = useAttempt();
+  const [ahead, setAhead] = useState<number | null>(null);
   const form = useForm({
     resolver: zodResolver(reportRequestSchema),
     defaultValues: { type: 'summary', withNotes: false, ...datesOf(shown) },
@@ -57,7 +60,7 @@ export function GenerateReportSheet({ onClose }: GenerateReportSheetProps) {
     form.reset({ type: chosen, withNotes, ...datesOf(next) });
   };
   const submit = form.handleSubmit((request) =>
-    attempt(() => generateReport(api, request).then(onClose)),
+    attempt(() => generateReport(api, request, setAhead).then(onClose)),
   );
 
   const footer = (
@@ -69,6 +72,13 @@ export function GenerateReportSheet({ onClose }: GenerateReportSheetProps) {
           message={failure}
         />
       ) : null}
+      {ahead !== null && (
+        <Notice
+          icon="time-outline"
+          title={describeWait(ahead)}
+          message="The server is busy. Your PDF opens as soon as it is ready."
+        />
+      )}
       <Button label="Generate PDF" busy={busy} onPress={submit} />
     </>
   );
