@@ -11,7 +11,7 @@ export function note(tally: Tally, event: string): void {
 }
 
 /** One run of the app's view of `disk`. When `writesLeft` runs out the app has been killed. */
-export function mortalStorage(disk: KeyValueStorage) {
+export function killableStorage(disk: KeyValueStorage) {
   const life = { writesLeft: Infinity, killed: false };
   async function access<Result>(writes: number, work: () => Promise<Result>): Promise<Result> {
     life.writesLeft -= writes;

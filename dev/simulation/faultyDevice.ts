@@ -3,7 +3,7 @@ import { emptyFolder, foldersOf } from '@rotorbook/sync';
 import { createMemoryStorage } from '../memory/memoryStorage';
 import type { Random } from '../sample/random';
 import { startApp, type DeviceOptions } from './device';
-import { mortalStorage, type Network } from './faults';
+import { killableStorage, type Network } from './faults';
 
 type Surroundings = Pick<DeviceOptions, 'pilot' | 'baseUrl'> & {
   network: Network;
@@ -24,7 +24,7 @@ export async function createFaultyDevice(surroundings: Surroundings, tabCount: n
   const now = () => new Date(trueTime() + conditions.clockErrorMs);
 
   async function openTab() {
-    const { storage, life } = mortalStorage(disk);
+    const { storage, life } = killableStorage(disk);
     const app = await startApp({
       pilot,
       baseUrl,

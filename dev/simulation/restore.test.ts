@@ -7,7 +7,7 @@ import { createScratchDatabase } from '../scratchDatabase';
 import { startStack } from '../stack';
 import { comparable } from './comparable';
 import { startApp } from './device';
-import { mortalStorage } from './faults';
+import { killableStorage } from './faults';
 
 const hawk = anAircraft();
 const [edited, removed] = ['as backed up', 'removed'].map((notes) =>
@@ -116,7 +116,7 @@ it('loses nothing when the app is killed at each write of the recovery', async (
 
   let kills = 0;
   for (; ; kills++) {
-    const { storage, life } = mortalStorage(disk);
+    const { storage, life } = killableStorage(disk);
     life.writesLeft = kills;
     const app = await server.open(storage);
     expect(notesIn(app.logbook)).toContain('only on the phone');

@@ -6,7 +6,7 @@ import {
   type SyncedRecord,
 } from '@rotorbook/domain';
 
-import { planSave, type Edit, type SaveGround, type SavePlan } from './edits';
+import { planSave, type Edit, type SaveContext, type SavePlan } from './edits';
 import { finderOf } from './recordLists';
 import { asWritten } from './shownRecords';
 import type { NewChange } from './storage/outboxFormat';
@@ -60,9 +60,9 @@ function editTakingOther(conflict: OpenConflict): Edit {
 export function planReview(
   conflicts: readonly OpenConflict[],
   choice: 'kept' | 'other',
-  ground: SaveGround,
+  context: SaveContext,
 ): SavePlan {
-  const plan = planSave(choice === 'other' ? conflicts.map(editTakingOther) : [], ground);
+  const plan = planSave(choice === 'other' ? conflicts.map(editTakingOther) : [], context);
   const dismissals = conflicts.map(
     ({ id, kept: { kind, record } }) => ({ kind, record, dismissed: [id] }) as NewChange,
   );

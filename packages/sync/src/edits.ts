@@ -45,7 +45,7 @@ export type Saved = { records: KindedRecord[]; undo: Edit[] };
 
 export type SavePlan = Saved & { changes: NewChange[] };
 
-export type SaveGround = {
+export type SaveContext = {
   current: readonly ShownRecord[];
   /** What this tab showed, which lacks whatever another tab has saved or synced a moment ago. */
   onScreen: readonly ShownRecord[];
@@ -116,7 +116,7 @@ function planChange(edit: Edit, stamp: RecordStamp, entry: ShownRecord, onScreen
 }
 
 /** A sortie is one flight, so an edit of one part keeps them all from an earlier delete elsewhere. */
-function restOfSorties(changes: NewChange[], { current, madeAt }: SaveGround): NewChange[] {
+function restOfSorties(changes: NewChange[], { current, madeAt }: SaveContext): NewChange[] {
   const keyOf = ({ kind, record }: KindedRecord) =>
     kind === 'flight' && !record.deleted && sortieKey(record);
   const sorties = new Set(changes.map(keyOf).filter(Boolean));
@@ -131,19 +131,19 @@ function restOfSorties(changes: NewChange[], { current, madeAt }: SaveGround): N
 }
 
 /** The changes that a save queues. Throws the first rule that any edit breaks. */
-export function planSave(edits: readonly Edit[], ground: SaveGround): SavePlan {
+export function planSave(edits: readonly Edit[], context: SaveContext): SavePlan {
   const ids = edits.map(({ fields }) => fields.id);
-  const findCurrent = finderOf(ground.current, ids);
+  const findCurrent = finderOf(context.current, ids);
   const findOnScreen =
-    ground.onScreen === ground.current ? findCurrent : finderOf(ground.onScreen, ids);
+    context.onScreen === context.current ? findCurrent : finderOf(context.onScreen, ids);
   const savedNow = new Map<string, ShownRecord>();
   const find: Find = (kind, id) => savedNow.get(`${kind}/${id}`) ?? findCurrent(kind, id);
-  const requirements = ground.current.filter(({ kind }) => kind === 'requirement');
-  const updatedAt = ground.madeAt.toISOString();
+  const requirements = context.current.filter(({ kind }) => kind === 'requirement');
+  const updatedAt = context.madeAt.toISOString();
 
   function planEdit(edit: Edit): Planned | undefined {
     const { kind } = edit;
-    const id = kind === 'profile' ? PROFILE_ID : (edit.fields.id ?? ground.newId());
+    const id = kind === 'profile' ? PROFILE_ID : (edit.fields.id ?? context.newId());
     const stamp = { id, updatedAt, deleted: Boolean(edit.deleted || edit.mergedInto) };
     const blank = kind === 'profile' ? { ...blankProfile(), basedOn: null } : undefined;
     const found = find(kind, id) ?? blank;
@@ -171,5 +171,5 @@ export function planSave(edits: readonly Edit[], ground: SaveGround): SavePlan {
     if (undo) plan.undo.push(undo);
   }
   plan.undo.reverse();
-  return { ...plan, changes: plan.changes.concat(restOfSorties(plan.changes, ground)) };
+  return { ...plan, changes: plan.changes.concat(restOfSorties(plan.changes, context)) };
 }

@@ -11,7 +11,7 @@ import type { EngineOptions, RefusedChange } from './sync.types';
 const thingOf = (entry: KindedRecord) =>
   (entry.kind === 'flight' && sortieKey(entry.record)) || recordKey(entry);
 
-function standingOf(queued: readonly QueuedChange[]) {
+function queueState(queued: readonly QueuedChange[]) {
   const waiting = new Set<string>();
   const refused: RefusedChange[] = [];
   for (const changes of groupByRecord(queued).values()) {
@@ -29,7 +29,7 @@ export function createPublisher({ onLogbook, onState }: EngineOptions) {
   let logbook = CLOSED_LOGBOOK;
   let shownRecords: readonly ShownRecord[] = [];
   let shownQueue: readonly QueuedChange[] = [];
-  let standing = standingOf(shownQueue);
+  let state = queueState(shownQueue);
 
   return (replica: Replica): void => {
     const { syncedAt } = replica.copy();
@@ -42,8 +42,8 @@ export function createPublisher({ onLogbook, onState }: EngineOptions) {
     }
     if (queued !== shownQueue) {
       shownQueue = queued;
-      standing = standingOf(queued);
+      state = queueState(queued);
     }
-    onState({ ...standing, unreadable: replica.unreadable(), lastSyncedAt: syncedAt });
+    onState({ ...state, unreadable: replica.unreadable(), lastSyncedAt: syncedAt });
   };
 }

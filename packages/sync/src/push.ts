@@ -27,12 +27,12 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
   const refusals = new Map<string, string>();
   const batchSize = createCallSize(MAX_PUSH_CHANGES);
   let refusedAreDue = true;
-  let vouched: { from: string | null; cursor: string } | null = null;
+  let afterPush: { from: string | null; cursor: string } | null = null;
 
   /** The copy's cursor, or the server's word for the same place that also covers our pushes. */
   function cursor(): string | null {
     const stored = replica.copy().cursor;
-    return vouched?.from === stored ? vouched.cursor : stored;
+    return afterPush?.from === stored ? afterPush.cursor : stored;
   }
 
   const isAccepted = ({ changeId }: { changeId: string }) => accepted.has(changeId);
@@ -50,7 +50,7 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
     if (reply.results.length < changes.length) {
       throw new CallFailure('server', 'The server left some changes unanswered. Try again.');
     }
-    vouched = { from: replica.copy().cursor, cursor: reply.cursor };
+    afterPush = { from: replica.copy().cursor, cursor: reply.cursor };
     for (const { changeId, outcome, message } of reply.results) {
       if (outcome === 'refused') refusals.set(changeId, message || 'The server gave no reason');
       else accepted.add(changeId);
@@ -73,7 +73,7 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
   function forgetAnswers(): void {
     accepted.clear();
     refusals.clear();
-    vouched = null;
+    afterPush = null;
   }
 
   return {

@@ -1,6 +1,6 @@
 import { fieldNamesOf, RECORD_KINDS, type SyncedRecord } from '@rotorbook/domain';
 
-import type { SaveGround, Saved, SavePlan } from './edits';
+import type { SaveContext, Saved, SavePlan } from './edits';
 import { lastByRecord, mergeRecords, recordKey } from './recordLists';
 import { asWritten, shownRecords } from './shownRecords';
 import { createOutbox } from './storage/outbox';
@@ -84,7 +84,7 @@ export function createReplica(options: EngineOptions, onChange: () => void) {
       if (cache.isOutdated()) await write(() => cache.write(cache.copy())).catch(() => undefined);
     },
 
-    enqueue: (plan: (records: Pick<SaveGround, 'current' | 'onScreen'>) => SavePlan) =>
+    enqueue: (plan: (records: Pick<SaveContext, 'current' | 'onScreen'>) => SavePlan) =>
       inTurn(async (): Promise<Saved> => {
         const onScreen = shown();
         // This save must come after whatever another tab has just saved or synced.

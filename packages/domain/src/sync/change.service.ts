@@ -4,8 +4,8 @@ import type { RecordStamp } from '../record/record.validation';
 import { blankProfile, readRecord, readStamp, type Problem } from './change.validation';
 import { withConflicts } from './conflict.service';
 import { mergeChange, type Life } from './fieldMerge.service';
-import type { Ledger } from './ledger.service';
-import { logbookProblem, referenceProblem, type LogbookGround } from './logbook.validation';
+import type { WorkingSet } from './workingSet.service';
+import { logbookProblem, referenceProblem, type LogbookContext } from './logbook.validation';
 import { idAfterMerges } from './references.service';
 import { LOGBOOK_FULL, type SettledChange, type StoredRecord } from './sync.types';
 import type { SentChange } from './sync.validation';
@@ -13,7 +13,7 @@ import { isRetryOf, rankChange, timingOf, type Ranking, type Sender } from './ti
 
 /** What the changes of one push share. */
 export type Settling = Sender &
-  LogbookGround & {
+  LogbookContext & {
     timeZone: string;
     /** How many more records the logbook could take before the push. */
     room: number;
@@ -26,15 +26,15 @@ type Decision = { outcome: SettledChange['outcome']; stored?: StoredRecord; asSe
 
 export type Verdict = Problem | (Decision & { id: string });
 
-function lifeAfter(change: SentChange, stamp: RecordStamp, ledger: Ledger): Life | Problem {
+function lifeAfter(change: SentChange, stamp: RecordStamp, workingSet: WorkingSet): Life | Problem {
   const { kind, mergedInto, offeredBack } = change;
   const { id, deleted } = stamp;
   if (!deleted || !mergedInto || kind === 'flight') return { deleted };
-  if (ledger.find(kind, mergedInto) && idAfterMerges(kind, mergedInto, ledger.find, id) !== id) {
+  if (workingSet.find(kind, mergedInto) && idAfterMerges(kind, mergedInto, workingSet.find, id) !== id) {
     return { deleted, mergedInto };
   }
   // A merge that cannot be done must not become a delete, which would take a tag off its flights.
-  if (offeredBack || ledger.find(kind, mergedInto)) return { deleted: false };
+  if (offeredBack || workingSet.find(kind, mergedInto)) return { deleted: false };
   return { problem: 'What it was merged into is not in your logbook' };
 }
 
@@ -52,11 +52,11 @@ function create(change: SentChange, life: Life, ranking: Ranking, lastDeletedAt:
 }
 
 /** The one default that no schema can give, since it takes the aviator's zone. */
-function withCreationDay(next: StoredRecord, { ledger, timeZone }: Settling): StoredRecord {
+function withCreationDay(next: StoredRecord, { workingSet, timeZone }: Settling): StoredRecord {
   if (next.kind !== 'requirement' || next.record.createdOn) return next;
   const { id, updatedAt } = next.record;
   const createdOn =
-    ledger.find(next.kind, id)?.record.createdOn ?? dayInZone(new Date(updatedAt), timeZone);
+    workingSet.find(next.kind, id)?.record.createdOn ?? dayInZone(new Date(updatedAt), timeZone);
   return { ...next, record: { ...next.record, createdOn } };
 }
 
@@ -67,14 +67,14 @@ function decide(
   settling: Settling,
 ): Decision | Problem {
   const { kind, dismissed } = change;
-  const { ledger } = settling;
-  const held = ledger.find(kind, stamp.id);
+  const { workingSet } = settling;
+  const held = workingSet.find(kind, stamp.id);
   if (dismissed) {
     const open = held?.conflicts?.filter(({ id }) => !dismissed.includes(id)) ?? [];
     return { outcome: 'applied', stored: held && withConflicts(held, open), asSent: true };
   }
 
-  const life = lifeAfter(change, stamp, ledger);
+  const life = lifeAfter(change, stamp, workingSet);
   if ('problem' in life) return life;
   // A delete that came before its record left no tombstone, and is known only from the history.
   const lastDeletedAt = () =>
@@ -86,18 +86,18 @@ function decide(
   if ('problem' in decision || !decision.stored || decision.stored === held) return decision;
 
   const stored = withCreationDay(decision.stored, settling);
-  const dangling = referenceProblem(stored, ledger);
+  const dangling = referenceProblem(stored, workingSet);
   if (dangling && !held && life.deleted) return { outcome: 'applied' };
   // What is offered back was accepted once, and stays acceptable.
   const problem = dangling ?? (change.offeredBack ? '' : logbookProblem(stored, held, settling));
   if (problem) return { problem };
-  if (!held && ledger.added() >= settling.room) return { problem: LOGBOOK_FULL };
+  if (!held && workingSet.added() >= settling.room) return { problem: LOGBOOK_FULL };
   return { ...decision, stored };
 }
 
 export function settleChange(change: SentChange, settling: Settling): Verdict {
   const { changeId, kind } = change;
-  const { ledger, now } = settling;
+  const { workingSet, now } = settling;
   const stamp = readStamp(change);
   if ('problem' in stamp) return stamp;
   const { id } = stamp;
@@ -110,11 +110,11 @@ export function settleChange(change: SentChange, settling: Settling): Verdict {
   const decision = decide(change, stamp, rankChange(change, timing, { history, now }), settling);
   if ('problem' in decision) return decision;
   const { outcome, stored } = decision;
-  const isNewVersion = stored && stored.record !== ledger.find(kind, id)?.record;
+  const isNewVersion = stored && stored.record !== workingSet.find(kind, id)?.record;
   const version = isNewVersion ? Date.parse(stored.record.updatedAt) : -1;
   if (!change.offeredBack) {
     settling.remember({ changeId, kind, recordId: id, outcome, version, ...timing });
   }
-  if (stored) ledger.put(stored);
+  if (stored) workingSet.put(stored);
   return { ...decision, id };
 }

@@ -2,7 +2,7 @@ import type { Day } from '../day/day.types';
 import { flightContextProblems } from '../flight/flight.validation';
 import type { RecordKind } from '../record/record.kinds';
 import { formatCount } from '../text/text.format';
-import type { Ledger } from './ledger.service';
+import type { WorkingSet } from './workingSet.service';
 import { changedParts } from './parts.service';
 import { idAfterMerges, referencesOf } from './references.service';
 import type { StoredRecord } from './sync.types';
@@ -16,8 +16,8 @@ const KIND_LIMITS: Partial<Record<RecordKind, [count: number, noun: string]>> = 
   brought_forward: [500, 'brought-forward entries'],
 };
 
-export type LogbookGround = {
-  ledger: Ledger;
+export type LogbookContext = {
+  workingSet: WorkingSet;
   /** The latest day that it is anywhere. */
   today: Day;
   /** The change is the server's own, and not a device's. */
@@ -30,42 +30,42 @@ export function countProblem(kind: RecordKind, liveCount: number): string | unde
   return liveCount > most ? `A logbook can hold up to ${formatCount(most)} ${noun}` : undefined;
 }
 
-export function referenceProblem(next: StoredRecord, ledger: Ledger): string | undefined {
+export function referenceProblem(next: StoredRecord, workingSet: WorkingSet): string | undefined {
   const { aircraft, tag } = referencesOf(next);
-  if (!aircraft.every((id) => ledger.find('aircraft', id))) {
+  if (!aircraft.every((id) => workingSet.find('aircraft', id))) {
     return 'Its aircraft is not in your logbook. Choose another';
   }
-  if (!tag.every((id) => ledger.find('tag', id))) {
+  if (!tag.every((id) => workingSet.find('tag', id))) {
     return 'One of its tags is not in your logbook. Choose another';
   }
   return undefined;
 }
 
-const aircraftAfterMerges = (id: string, ledger: Ledger) =>
-  ledger.find('aircraft', idAfterMerges('aircraft', id, ledger.find))?.record;
+const aircraftAfterMerges = (id: string, workingSet: WorkingSet) =>
+  workingSet.find('aircraft', idAfterMerges('aircraft', id, workingSet.find))?.record;
 
 /** A fault that a stored flight already has does not stop an edit of its other fields. */
-function flightProblem({ record }: StoredRecord<'flight'>, { ledger, today }: LogbookGround) {
-  const held = ledger.find('flight', record.id);
+function flightProblem({ record }: StoredRecord<'flight'>, { workingSet, today }: LogbookContext) {
+  const held = workingSet.find('flight', record.id);
   const isWritten = (field = '') =>
     held?.record.deleted !== false ||
     changedParts('flight', writtenFields(held), record).includes(field);
-  const aircraft = aircraftAfterMerges(record.aircraftId, ledger);
+  const aircraft = aircraftAfterMerges(record.aircraftId, workingSet);
   return flightContextProblems(record, { today, aircraft }).find(({ path }) => isWritten(path[0]))
     ?.message;
 }
 
 /** Marking an aircraft as a simulator, or merging it into one, must not give it hours in the air. */
-function simulatorProblem({ record, mergedInto }: StoredRecord<'aircraft'>, ledger: Ledger) {
-  const held = ledger.find('aircraft', record.id);
-  const flownAs = mergedInto ? aircraftAfterMerges(mergedInto, ledger) : record;
+function simulatorProblem({ record, mergedInto }: StoredRecord<'aircraft'>, workingSet: WorkingSet) {
+  const held = workingSet.find('aircraft', record.id);
+  const flownAs = mergedInto ? aircraftAfterMerges(mergedInto, workingSet) : record;
   const isSame = held?.record.simulator === record.simulator && held.mergedInto === mergedInto;
   if (!flownAs?.simulator || isSame) return undefined;
 
-  const wasFlown = ledger.live('flight').some((flight) => {
+  const wasFlown = workingSet.live('flight').some((flight) => {
     const { day, night } = flight.record.tenths;
     const written = String(writtenFields(flight).aircraftId);
-    return day + night > 0 && idAfterMerges('aircraft', written, ledger.find, record.id) === record.id;
+    return day + night > 0 && idAfterMerges('aircraft', written, workingSet.find, record.id) === record.id;
   });
   return wasFlown
     ? `${record.designation} has flights with day or night hours, so it cannot be a simulator`
@@ -76,13 +76,13 @@ function simulatorProblem({ record, mergedInto }: StoredRecord<'aircraft'>, ledg
 export function logbookProblem(
   next: StoredRecord,
   held: StoredRecord | undefined,
-  ground: LogbookGround,
+  context: LogbookContext,
 ): string | undefined {
-  const { ledger } = ground;
-  const problem = next.kind === 'aircraft' ? simulatorProblem(next, ledger) : undefined;
+  const { workingSet } = context;
+  const problem = next.kind === 'aircraft' ? simulatorProblem(next, workingSet) : undefined;
   if (problem || next.record.deleted) return problem;
-  if (next.kind === 'flight') return flightProblem(next, ground);
+  if (next.kind === 'flight') return flightProblem(next, context);
 
   const isAdded = held?.record.deleted !== false;
-  return isAdded ? countProblem(next.kind, ledger.live(next.kind).length + 1) : undefined;
+  return isAdded ? countProblem(next.kind, workingSet.live(next.kind).length + 1) : undefined;
 }

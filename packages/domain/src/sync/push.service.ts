@@ -2,7 +2,7 @@ import { latestDayOnEarth } from '../day/day.service';
 import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import { settleChange, type Settling, type Verdict } from './change.service';
 import { readChange } from './change.validation';
-import { openLedger, type Ledger } from './ledger.service';
+import { openWorkingSet, type WorkingSet } from './workingSet.service';
 import {
   MAX_LOGBOOK_RECORDS,
   type ChangeResult,
@@ -12,7 +12,7 @@ import {
 import type { SentChange, SentPush } from './sync.validation';
 import { tidyLogbook } from './tidy.service';
 
-type PushGround = {
+type PushContext = {
   /**
    * At least the records that the push names, every aircraft and tag, and whatever points, or
    * once pointed, to an aircraft or tag that the push changes.
@@ -31,10 +31,10 @@ type PushGround = {
 
 type Settlement = { results: ChangeResult[]; writes: StoredRecord[]; settled: SettledChange[] };
 
-function resultOf({ changeId, kind }: SentChange, verdict: Verdict, ledger: Ledger): ChangeResult {
+function resultOf({ changeId, kind }: SentChange, verdict: Verdict, workingSet: WorkingSet): ChangeResult {
   if ('problem' in verdict) return refusal(changeId, verdict.problem);
   const { outcome, id, stored, asSent } = verdict;
-  const present = ledger.find(kind, id);
+  const present = workingSet.find(kind, id);
   if (!present || (asSent && present === stored)) return { changeId, outcome };
   const { record, mergedInto } = present;
   return { changeId, outcome, record, ...(mergedInto && { mergedInto }) };
@@ -72,14 +72,14 @@ function openHistory(past: readonly SettledChange[]) {
 /** Decides a push: each change's answer, the records to store and the changes to remember. */
 export function settlePush(
   push: SentPush,
-  { held, history, recordCount, now, timeZone, sessionId, byServer = false }: PushGround,
+  { held, history, recordCount, now, timeZone, sessionId, byServer = false }: PushContext,
 ): Settlement {
-  const before = openLedger(held.filter(({ kind }) => kind !== 'flight'));
-  const ledger = openLedger(held);
+  const before = openWorkingSet(held.filter(({ kind }) => kind !== 'flight'));
+  const workingSet = openWorkingSet(held);
   const { settled, ...memory } = openHistory(history);
   const settling: Settling = {
     ...memory,
-    ledger,
+    workingSet,
     deviceId: push.deviceId ?? sessionId,
     sentAt: Date.parse(push.sentAt),
     now: now.getTime(),
@@ -109,9 +109,9 @@ export function settlePush(
   for (const { change, verdict } of judged) {
     if (change.besides && 'id' in verdict) besides.set(verdict.id, change.besides);
   }
-  tidyLogbook({ ledger, before, besides });
+  tidyLogbook({ workingSet, before, besides });
 
   for (const { change, place, verdict } of judged)
-    results[place] = resultOf(change, verdict, ledger);
-  return { results, writes: ledger.changed(), settled };
+    results[place] = resultOf(change, verdict, workingSet);
+  return { results, writes: workingSet.changed(), settled };
 }

@@ -26,7 +26,7 @@ function aServer() {
   const held = new Map();
   const history = [];
   function push(changes, { now = 0, sent = now, deviceId = undefined } = {}) {
-    const ground = {
+    const context = {
       held: [...held.values()],
       history,
       recordCount: held.size,
@@ -36,7 +36,7 @@ function aServer() {
     };
     const { results, writes, settled } = settlePush(
       { sentAt: at(sent), deviceId, changes },
-      ground,
+      context,
     );
     for (const write of writes) held.set(write.record.id, write);
     history.push(...settled);

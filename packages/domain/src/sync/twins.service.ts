@@ -5,7 +5,7 @@ import { requirementKey } from '../requirement/requirement.service';
 import { tagKey } from '../tag/tag.service';
 import { readRecord } from './change.validation';
 import { conflictsOver, withConflicts } from './conflict.service';
-import type { Ledger } from './ledger.service';
+import type { WorkingSet } from './workingSet.service';
 import { changedParts, copyParts, groupOfField, valueOfPart } from './parts.service';
 import type { StoredRecord } from './sync.types';
 import { lastWriteOf, nextVersion, writtenFields } from './writes.service';
@@ -15,10 +15,10 @@ import { lastWriteOf, nextVersion, writtenFields } from './writes.service';
 type TwinKind = 'aircraft' | 'tag' | 'requirement' | 'brought_forward';
 type Twin = StoredRecord<TwinKind>;
 
-export type TwinGround = {
-  ledger: Ledger;
+export type TwinContext = {
+  workingSet: WorkingSet;
   /** The records as they were before the push. */
-  before: Ledger;
+  before: WorkingSet;
   /** What each new requirement's change gave as `besides`. */
   besides: ReadonlyMap<string, readonly string[]>;
 };
@@ -39,16 +39,16 @@ const disagreements = (a: Twin, b: Twin) =>
   changedParts(a.kind, a.record, b.record).filter((part) => !IMMATERIAL.includes(part));
 
 /** Hours brought forward for another model, which the pilot merged into this one. */
-function isOfOtherModel(entry: Twin, ledger: Ledger): boolean {
+function isOfOtherModel(entry: Twin, workingSet: WorkingSet): boolean {
   if (entry.kind !== 'brought_forward') return false;
   const [written, now] = [writtenFields(entry).aircraftId, entry.record.aircraftId].map((id) =>
-    aircraftKey(ledger.find('aircraft', String(id))?.record.designation ?? ''),
+    aircraftKey(workingSet.find('aircraft', String(id))?.record.designation ?? ''),
   );
   return written !== now;
 }
 
 /** The survivor takes what only its twin has set, and the later of what both have. */
-function absorb(survivor: Twin, twin: Twin, ledger: Ledger): StoredRecord {
+function absorb(survivor: Twin, twin: Twin, workingSet: WorkingSet): StoredRecord {
   const { kind } = survivor;
   const [mine, theirs]: [Fields, Fields] = [survivor.record, twin.record];
   const madeAtOf = (side: Twin) => (part: string) => lastWriteOf(side, part)[0];
@@ -57,7 +57,7 @@ function absorb(survivor: Twin, twin: Twin, ledger: Ledger): StoredRecord {
   const twinWins = (part: string) => {
     if (ON_ONLY_IF_BOTH.includes(part)) return !theirs[part];
     if (lacks(mine, part) || lacks(theirs, part)) return lacks(mine, part);
-    return !isOfOtherModel(twin, ledger) && madeAtOf(twin)(part) > madeAtOf(survivor)(part);
+    return !isOfOtherModel(twin, workingSet) && madeAtOf(twin)(part) > madeAtOf(survivor)(part);
   };
   const taking = (parts: string[]) =>
     copyParts(kind, parts, { from: theirs, onto: writtenFields(survivor) });
@@ -83,7 +83,7 @@ function absorb(survivor: Twin, twin: Twin, ledger: Ledger): StoredRecord {
 }
 
 /** A pilot may keep two like requirements on purpose, so only one that was added unawares is merged. */
-function survivorFor(twin: Twin, earlier: Twin[], { before, besides }: TwinGround) {
+function survivorFor(twin: Twin, earlier: Twin[], { before, besides }: TwinContext) {
   if (twin.kind !== 'requirement') return earlier[0];
   const held = before.find(twin.kind, twin.record.id);
   if (held) return earlier.find(({ record }) => record.id === held.mergedInto);
@@ -95,31 +95,31 @@ function survivorFor(twin: Twin, earlier: Twin[], { before, besides }: TwinGroun
 }
 
 /** Of those with one key, the one that had it before the push stays; failing that, the first. */
-export function mergeTwins(kind: TwinKind, ground: TwinGround): void {
-  const { ledger, before } = ground;
+export function mergeTwins(kind: TwinKind, context: TwinContext): void {
+  const { workingSet, before } = context;
   const rankOf = (each: Twin) => {
     const earlier = before.find(kind, each.record.id);
     const hadKey = earlier?.record.deleted === false && keyOf(earlier) === keyOf(each);
-    return (isOfOtherModel(each, ledger) ? 2 : 0) + (hadKey ? 0 : 1);
+    return (isOfOtherModel(each, workingSet) ? 2 : 0) + (hadKey ? 0 : 1);
   };
   const byKey = new Map<string, Twin[]>();
-  for (const each of ledger.live(kind)) {
+  for (const each of workingSet.live(kind)) {
     byKey.set(keyOf(each), [...(byKey.get(keyOf(each)) ?? []), each]);
   }
 
   for (const alike of byKey.values()) {
     const kept: Twin[] = [];
     for (const twin of alike.sort((a, b) => rankOf(a) - rankOf(b))) {
-      const survivor = survivorFor(twin, kept, ground);
+      const survivor = survivorFor(twin, kept, context);
       if (!survivor) {
         kept.push(twin);
         continue;
       }
-      const merged = absorb(survivor, twin, ledger) as Twin;
+      const merged = absorb(survivor, twin, workingSet) as Twin;
       kept[kept.indexOf(survivor)] = merged;
-      ledger.put(merged);
+      workingSet.put(merged);
       const life = { deleted: true, mergedInto: survivor.record.id };
-      ledger.put(nextVersion(twin, { ...writtenFields(twin), ...life }));
+      workingSet.put(nextVersion(twin, { ...writtenFields(twin), ...life }));
     }
   }
 }

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import type { User } from '../account/account.types';
 import { inSnapshot } from '../logbook/logbook.queries';
 import { writeCursor, type Cursor } from './cursor';
-import { standingOf } from './head.service';
+import { checkCursor } from './head.service';
 import { countInWindow, findInWindow, noteSync, readInIndexOrder } from './pull.queries';
 import type { PullQuery } from './sync.schemas';
 
@@ -21,7 +21,7 @@ function placeOf({ kind, record }: SyncedRecord) {
  * comes in the pages that follow theirs.
  */
 async function readPage(db: Knex, userId: string, { since, limit }: PullQuery): Promise<PullReply> {
-  const { head, cursor, reset } = await standingOf(db, userId, since);
+  const { head, cursor, reset } = await checkCursor(db, userId, since);
   const { after, paging: sent } = cursor;
   const { latest: seen } = head;
   const window = { userId, after, upTo: sent?.upTo ?? seen.revision, sent };
@@ -61,7 +61,7 @@ export async function pull(
 ): Promise<PullReply> {
   const { db } = context;
   const now = context.now();
-  const { head, cursor, reset } = await standingOf(db, user.id, query.since);
+  const { head, cursor, reset } = await checkCursor(db, user.id, query.since);
 
   const { timeZone = user.timeZone } = query;
   const sinceNoted = Math.abs(now.getTime() - (head.lastSyncedAt?.getTime() ?? 0));

@@ -7,7 +7,7 @@ import type { Session } from '../account/account.types';
 import { readHeld } from '../logbook/held.service';
 import { writeLogbook } from '../logbook/logbook.service';
 import { writeCursor } from './cursor';
-import { standingOf } from './head.service';
+import { checkCursor } from './head.service';
 import { deleteReceiptsBefore, findHistory, insertReceipt } from './receipt.queries';
 
 /** A push up to this size is not counted, which spares it a write. */
@@ -36,15 +36,15 @@ export async function push(
   if (length > EVERYDAY_PUSH) await context.limiter.take(BULK_CHANGES, userId, length);
 
   return writeLogbook(context.db, userId, async ({ trx, recordCount, save }) => {
-    const { head, cursor, reset } = await standingOf(trx, userId, sent.since);
+    const { head, cursor, reset } = await checkCursor(trx, userId, sent.since);
     if (reset) return { results: [], cursor: sent.since ?? '', reset };
 
     const targets = sent.changes.flatMap((change) => targeted.safeParse(change).data ?? []);
     const recordIds = targets.map(({ record }) => record.id);
     const held = await readHeld(trx, userId, targets);
     const history = await findHistory(trx, userId, recordIds);
-    const ground = { held, history, recordCount, now, timeZone, sessionId };
-    const { results, writes, settled } = settlePush(sent, ground);
+    const known = { held, history, recordCount, now, timeZone, sessionId };
+    const { results, writes, settled } = settlePush(sent, known);
     const seen = (await save(writes)) ?? head.latest;
     await insertReceipt(trx, userId, settled, now);
     return { results, cursor: writeCursor({ ...cursor, seen }), reset };

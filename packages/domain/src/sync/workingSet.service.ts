@@ -1,10 +1,10 @@
 import type { RecordKind } from '../record/record.kinds';
 import type { StoredRecord } from './sync.types';
 
-export type Ledger = ReturnType<typeof openLedger>;
+export type WorkingSet = ReturnType<typeof openWorkingSet>;
 
 /** The records that one push works on, and which of them it has changed. */
-export function openLedger(held: readonly StoredRecord[]) {
+export function openWorkingSet(held: readonly StoredRecord[]) {
   const byKind = new Map<RecordKind, Map<string, StoredRecord>>();
   const untouched = new Set<unknown>(held);
   let count = 0;
