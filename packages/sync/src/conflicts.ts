@@ -3,11 +3,11 @@ import {
   copyParts,
   repointRecord,
   type Conflict,
+  type FindRecord,
   type SyncedRecord,
 } from '@rotorbook/domain';
 
 import { planSave, type Edit, type SaveContext, type SavePlan } from './edits';
-import { finderOf } from './recordLists';
 import { asWritten } from './shownRecords';
 import type { NewChange } from './storage/outboxFormat';
 
@@ -30,10 +30,8 @@ function isWorthShowing(conflict: OpenConflict): boolean {
 
 export function openConflicts(
   contested: readonly SyncedRecord[],
-  entries: readonly SyncedRecord[],
+  find: FindRecord,
 ): OpenConflict[] {
-  if (contested.length === 0) return [];
-  const find = finderOf(entries);
   const versionOf = (entry: SyncedRecord, parts: string[], lost: Conflict['lost']) => {
     const onto = { ...asWritten(entry), mergedInto: entry.mergedInto };
     const { mergedInto, ...record } = copyParts(entry.kind, parts, { from: lost, onto });

@@ -4,6 +4,7 @@ export { startEngine } from './engine';
 export { LIST_OF_KIND, CLOSED_LOGBOOK, type LogbookView, logbookOf, composeRecords as composeLogbook } from './logbookView';
 export type { OtherTabs } from './otherTabs.types';
 export { lastByRecord, recordKey } from './recordLists';
+export { entriesReplacedBy, restoringEdits } from './restore';
 export { keepSyncing } from './schedule';
 export { type KeyValueStorage, emptyFolder, folderOf } from './storage/keyValueStorage';
 export { readStored, toStoredText, foldersOf, StorageFailure } from './storage/storedFormat';

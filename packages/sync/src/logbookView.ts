@@ -1,6 +1,7 @@
 import {
   aircraftKey,
   compareText,
+  repointRecord,
   sameValue,
   tagKey,
   type Aircraft,
@@ -13,7 +14,7 @@ import {
 } from '@rotorbook/domain';
 
 import { openConflicts, type OpenConflict } from './conflicts';
-import { keepIfSame, mergeRecords } from './recordLists';
+import { finderOf, keepIfSame, mergeRecords } from './recordLists';
 
 /** The logbook that screens show. Aircraft, tags and requirements are in order of name. */
 export type LogbookView = Logbook & {
@@ -90,7 +91,10 @@ export function composeLogbook(
   entries: readonly SyncedRecord[],
 ): LogbookView {
   const { live, deleted, contested } = sortOut(entries);
-  const conflicts = openConflicts(contested, entries);
+  const find = finderOf(deleted.length + contested.length > 0 ? entries : []);
+  const conflicts = openConflicts(contested, find);
+  // The server leaves a tombstone as it is until it is restored.
+  const restorable = deleted.map((entry) => repointRecord(entry, find));
   const aircraft = keepIfSame(
     previous.aircraft,
     sortedBy(live.aircraft, ({ designation }) => aircraftKey(designation)),
@@ -110,7 +114,7 @@ export function composeLogbook(
     flights: keepIfSame(previous.flights, live.flight),
     aircraftById: aircraft === previous.aircraft ? previous.aircraftById : byId(aircraft),
     tagsById: tags === previous.tags ? previous.tagsById : byId(tags),
-    deleted: keepIfSame(previous.deleted, deleted),
+    deleted: keepIfSame(previous.deleted, restorable),
     conflicts: sameValue(previous.conflicts, conflicts) ? previous.conflicts : conflicts,
   };
 }

@@ -2,6 +2,7 @@ import type { Api } from '@rotorbook/client';
 import { emptyFolder, foldersOf, keepSyncing, logbookIsClosed, startEngine } from '@rotorbook/sync';
 
 import { APP_VERSION } from '@/services/appVersion';
+import { deviceTimeZone } from '@/services/clock';
 import { reportFailure } from '@/services/crashReports';
 import { deviceStorage } from '@/services/deviceStorage';
 import { isInForeground, onForeground } from '@/services/foreground';
@@ -23,7 +24,7 @@ function startSession(userId: string, api: Api) {
     storage: deviceStorage,
     tabs: joinOtherTabs(`logbook/${userId}`),
     now: () => new Date(),
-    timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: deviceTimeZone,
     newId,
     newChangeId,
     onLogbook: useLogbook.setState,

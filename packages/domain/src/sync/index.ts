@@ -1,4 +1,6 @@
 export { blankProfile, describeIssue, readEdited } from './change.validation';
+export { deletedSince, RESTORABLE_DAYS, type DeletedItem } from './deleted.service';
+export { describeDifferences, type FieldDifference } from './difference.format';
 export { countProblem } from './logbook.validation';
 export { changedParts, copyParts, fieldOfPart, fieldsOfParts } from './parts.service';
 export { settlePush } from './push.service';

@@ -29,6 +29,10 @@ export function ConnectionNotice() {
     const message = `Offline – ${formatPending(pending)}`;
     return <Notice tone="grey" icon="cloud-offline-outline" message={message} action={retry} />;
   }
+  if (problem?.kind === 'update_required') {
+    const title = `Update the app${pending > 0 ? ` – ${formatPending(pending)}` : ''}`;
+    return <Notice icon="arrow-up-circle-outline" title={title} message={problem.message} />;
+  }
   if (slow) {
     const message = pending > 0 ? `Syncing ${countOf(pending, 'change')}…` : 'Syncing…';
     return <Notice icon="sync-outline" message={message} />;

@@ -1,6 +1,7 @@
 import { confirm } from '@/store/confirmStore';
 import { toastFailure } from '@/store/toastStore';
 import { Button } from '@/ui/Button';
+import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
@@ -8,12 +9,13 @@ import { Text } from '@/ui/Text';
 
 type StuckChangeProps = {
   title: string;
+  details?: string;
   reason: string;
   onFix?: () => void;
   onDiscard: () => Promise<void>;
 };
 
-export function StuckChange({ title, reason, onFix, onDiscard }: StuckChangeProps) {
+export function StuckChange({ title, details, reason, onFix, onDiscard }: StuckChangeProps) {
   async function discard() {
     const confirmed = await confirm({
       title: 'Discard this change?',
@@ -28,6 +30,7 @@ export function StuckChange({ title, reason, onFix, onDiscard }: StuckChangeProp
     <Card role="group" aria-label={title}>
       <Column gap="xxs">
         <Text weight="semibold">{title}</Text>
+        <Caption>{details}</Caption>
         <Text variant="caption" tone="red">
           {reason}
         </Text>

@@ -2,12 +2,13 @@ import { formatCount } from '@rotorbook/domain';
 import { router } from 'expo-router';
 
 import { discardRefused, discardUnreadable } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
 import { useSyncState } from '@/store/syncStore';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
 import { StuckChange } from './StuckChange';
-import { describeRecord } from './syncWords';
+import { describeDetails, describeRecord, namesIn } from './syncWords';
 
 const MOST_SHOWN = 25;
 
@@ -16,6 +17,7 @@ type StuckChangesSheetProps = { onClose: () => void };
 export function StuckChangesSheet({ onClose }: StuckChangesSheetProps) {
   const refused = useSyncState((state) => state.refused);
   const unreadable = useSyncState((state) => state.unreadable);
+  const nameOf = namesIn(useLogbook());
 
   return (
     <Sheet
@@ -29,6 +31,7 @@ export function StuckChangesSheet({ onClose }: StuckChangesSheetProps) {
           <StuckChange
             key={change.changeId}
             title={title}
+            details={describeDetails([change], nameOf)}
             reason={change.refusal}
             onFix={() => {
               onClose();

@@ -1,5 +1,6 @@
-import { countOf } from '@rotorbook/domain';
+import { countOf, formatCount } from '@rotorbook/domain';
 import type { SyncState } from '@rotorbook/sync';
+import { router } from 'expo-router';
 
 import { syncNow } from '@/store/logbookActions';
 import { useSyncState } from '@/store/syncStore';
@@ -10,9 +11,10 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { useAction } from '@/ui/useAction';
 
+import { useRecentlyDeleted } from './deleted/useRecentlyDeleted';
 import { formatPending, formatSyncTime } from './syncWords';
 
-function standingOf(state: SyncState): { title: string; icon: IconName } {
+function syncSummary(state: SyncState): { title: string; icon: IconName } {
   const stuck = state.refused.length + state.unreadable;
   if (state.pending > 0)
     return { title: formatPending(state.pending), icon: 'cloud-upload-outline' };
@@ -27,12 +29,13 @@ export function SyncGroup() {
   const state = useSyncState();
   const today = useToday();
   const sync = useAction(() => syncNow().then(() => showToast('Synced')));
+  const deletedCount = useRecentlyDeleted().length;
   const { lastSyncedAt } = state;
 
   return (
     <RowGroup title="Sync">
       <ListRow
-        {...standingOf(state)}
+        {...syncSummary(state)}
         subtitle={
           lastSyncedAt
             ? `Last synced ${formatSyncTime(lastSyncedAt, today)}`
@@ -40,6 +43,12 @@ export function SyncGroup() {
         }
       />
       <ListRow title="Sync now" icon="sync-outline" chevron={false} {...sync} />
+      <ListRow
+        title="Recently deleted"
+        icon="trash-outline"
+        value={deletedCount > 0 ? formatCount(deletedCount) : undefined}
+        onPress={() => router.push('/recently-deleted')}
+      />
     </RowGroup>
   );
 }

@@ -1,2 +1,3 @@
+export { RecentlyDeletedScreen } from './deleted/RecentlyDeletedScreen';
 export { SyncBanner } from './SyncBanner';
 export { SyncGroup } from './SyncGroup';

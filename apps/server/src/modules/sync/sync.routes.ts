@@ -2,6 +2,7 @@ import { pushRequestSchema } from '@rotorbook/domain';
 import { z } from 'zod';
 
 import { asStored, type Routes } from '../../http/routes';
+import { refuseOldApp } from './appVersion';
 import { pull } from './pull.service';
 import { push } from './push.service';
 import { pullQuerySchema, pullReplySchema, pushReplySchema } from './sync.schemas';
@@ -10,6 +11,8 @@ import { pullQuerySchema, pullReplySchema, pushReplySchema } from './sync.schema
 const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
 export const syncRoutes: Routes = async (app, { context }) => {
+  app.addHook('onRequest', async (request) => refuseOldApp(request, context.config.minAppVersion));
+
   app.get(
     '/sync',
     {

@@ -1,0 +1,48 @@
+import {
+  compareText,
+  describeDifferences,
+  sortieKey,
+  type FieldDifference,
+  type SyncedRecord,
+} from '@rotorbook/domain';
+import { isOverDeletion, recordKey, type OpenConflict } from '@rotorbook/sync';
+
+import type { NameOf } from '../syncWords';
+
+/** One choice for the pilot. The parts of a sortie that differ in the same way make one. */
+export type ConflictChoice = {
+  key: string;
+  conflicts: [OpenConflict, ...OpenConflict[]];
+  summary: string;
+  differences: FieldDifference[];
+};
+
+function describeConflict(conflict: OpenConflict, nameOf: NameOf) {
+  const { kept, other } = conflict;
+  if (!isOverDeletion(conflict)) {
+    const differences = describeDifferences(kept.kind, [kept.record, other.record], nameOf);
+    return { summary: 'Changed on two devices.', differences };
+  }
+  const fateOf = ({ record, mergedInto }: SyncedRecord) => {
+    if (mergedInto) return `Merged into ${nameOf(mergedInto)}`;
+    return record.deleted ? 'Deleted' : 'In your logbook, with the edit';
+  };
+  const removal = (kept.mergedInto ?? other.mergedInto) ? 'Merged' : 'Deleted';
+  const difference: FieldDifference = { label: '', values: [fateOf(kept), fateOf(other)] };
+  return { summary: `${removal} on one device and edited on another.`, differences: [difference] };
+}
+
+/** The latest first. */
+export function conflictChoices(all: readonly OpenConflict[], nameOf: NameOf): ConflictChoice[] {
+  const choices = new Map<string, ConflictChoice>();
+  for (const conflict of [...all].sort((a, b) => compareText(b.madeAt, a.madeAt))) {
+    const { kept } = conflict;
+    const words = describeConflict(conflict, nameOf);
+    const subject = (kept.kind === 'flight' && sortieKey(kept.record)) || recordKey(kept);
+    const key = JSON.stringify([subject, words.differences]);
+    const same = choices.get(key);
+    if (same) same.conflicts.push(conflict);
+    else choices.set(key, { key, conflicts: [conflict], ...words });
+  }
+  return [...choices.values()];
+}
