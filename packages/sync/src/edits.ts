@@ -83,7 +83,13 @@ function partsUnderOldIds(entry: ShownRecord, parts: string[], find: Find): stri
   });
 }
 
-function planChange(edit: Edit, stamp: RecordStamp, entry: ShownRecord, onScreen: ShownRecord, find: Find): Planned {
+function planChange(
+  edit: Edit,
+  stamp: RecordStamp,
+  entry: ShownRecord,
+  onScreen: ShownRecord,
+  find: Find,
+): Planned {
   const { kind, mergedInto } = edit;
   const shown = entry.record;
   const fields = stamp.deleted ? {} : edit.fields;
@@ -92,7 +98,10 @@ function planChange(edit: Edit, stamp: RecordStamp, entry: ShownRecord, onScreen
   if (parts.length === 0 && !lifeChanges) return { saved: entry, changes: [] };
 
   const written = [...parts, ...partsUnderOldIds(entry, parts, find)];
-  const record = { ...copyParts(kind, written, { from: edited, onto: asWritten(entry) }), ...stamp };
+  const record = {
+    ...copyParts(kind, written, { from: edited, onto: asWritten(entry) }),
+    ...stamp,
+  };
   const saved = { kind, record, mergedInto, basedOn: baseOf(entry) } as ShownRecord;
 
   // What the pilot writes over without having seen it names no base, so the server tells of it.
@@ -126,7 +135,12 @@ function restOfSorties(changes: NewChange[], { current, madeAt }: SaveContext): 
     .filter((entry) => sorties.has(keyOf(entry)) && !changed.has(entry.record.id))
     .map((entry) => {
       const record = { ...asWritten(entry), updatedAt: madeAt.toISOString() };
-      return { kind: entry.kind, record, parts: [], basedOn: baseOf(entry) } as unknown as NewChange;
+      return {
+        kind: entry.kind,
+        record,
+        parts: [],
+        basedOn: baseOf(entry),
+      } as unknown as NewChange;
     });
 }
 

@@ -124,4 +124,5 @@ export function logbookOf(entries: readonly SyncedRecord[]): LogbookView {
   return composeLogbook(CLOSED_LOGBOOK, mergeRecords([], entries));
 }
 
-export const composeRecords = (...given: [LogbookView, unknown, readonly SyncedRecord[]]) => logbookOf(given[2]);
+export const composeRecords = (...given: [LogbookView, unknown, readonly SyncedRecord[]]) =>
+  logbookOf(given[2]);

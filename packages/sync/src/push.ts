@@ -45,7 +45,12 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
   }
 
   async function send(changes: Change[], deviceId?: string): Promise<'answered' | 'pull_first'> {
-    const reply = await api.push({ sentAt: now().toISOString(), deviceId, since: cursor(), changes });
+    const reply = await api.push({
+      sentAt: now().toISOString(),
+      deviceId,
+      since: cursor(),
+      changes,
+    });
     if (reply.reset) return 'pull_first';
     if (reply.results.length < changes.length) {
       throw new CallFailure('server', 'The server left some changes unanswered. Try again.');
@@ -99,7 +104,9 @@ export function createPusher(replica: Replica, api: Api['sync'], now: () => Date
       await replica.reviseQueue((change) => {
         if (isAccepted(change)) return null;
         const later = settled.get(recordKey(change))?.filter((it) => it.sequence > change.sequence);
-        return refusals.has(change.changeId) ? remainderOf(withAnswer(change), later ?? []) : change;
+        return refusals.has(change.changeId)
+          ? remainderOf(withAnswer(change), later ?? [])
+          : change;
       });
       forgetAnswers();
     },

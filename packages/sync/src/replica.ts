@@ -22,7 +22,11 @@ export type Replica = ReturnType<typeof createReplica>;
  * What the device had from the server and the server may have lost. After a restore that includes
  * a record that has been edited there since, for its other fields.
  */
-function lostByServer(held: readonly SyncedRecord[], pulled: readonly SyncedRecord[], restored: boolean) {
+function lostByServer(
+  held: readonly SyncedRecord[],
+  pulled: readonly SyncedRecord[],
+  restored: boolean,
+) {
   const theirs = lastByRecord(pulled);
   return held.filter((mine) => {
     const { updatedAt = '' } = theirs.get(recordKey(mine))?.record ?? {};
@@ -60,7 +64,8 @@ export function createReplica(options: EngineOptions, onChange: () => void) {
     return done;
   }
 
-  const write = (step: () => Promise<void>) => inTurn(() => step().catch(failWith(CANNOT_WRITE))).finally(tabs.announce);
+  const write = (step: () => Promise<void>) =>
+    inTurn(() => step().catch(failWith(CANNOT_WRITE))).finally(tabs.announce);
 
   /** Reads what storage holds that memory does not: all at start-up, later another tab's writes. */
   async function catchUp(): Promise<void> {

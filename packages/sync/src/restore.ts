@@ -1,4 +1,9 @@
-import { findAircraftNamed, findTagNamed, referencesOf, type KindedRecord } from '@rotorbook/domain';
+import {
+  findAircraftNamed,
+  findTagNamed,
+  referencesOf,
+  type KindedRecord,
+} from '@rotorbook/domain';
 
 import type { Edit } from './edits';
 import type { LogbookView } from './logbookView';

@@ -30,7 +30,10 @@ function lifeAfter(change: SentChange, stamp: RecordStamp, workingSet: WorkingSe
   const { kind, mergedInto, offeredBack } = change;
   const { id, deleted } = stamp;
   if (!deleted || !mergedInto || kind === 'flight') return { deleted };
-  if (workingSet.find(kind, mergedInto) && idAfterMerges(kind, mergedInto, workingSet.find, id) !== id) {
+  if (
+    workingSet.find(kind, mergedInto) &&
+    idAfterMerges(kind, mergedInto, workingSet.find, id) !== id
+  ) {
     return { deleted, mergedInto };
   }
   // A merge that cannot be done must not become a delete, which would take a tag off its flights.

@@ -103,7 +103,9 @@ const WORDINGS: { [Name in FieldName]?: Wording<ValueOf<Name>> } = {
   createdOn: ['Added', day],
   adjustments: [
     'Adjustments',
-    listOf((each) => `${each.reason}: ${formatHours(each.minTenths)} from ${day(each.periodStart)}`),
+    listOf(
+      (each) => `${each.reason}: ${formatHours(each.minTenths)} from ${day(each.periodStart)}`,
+    ),
   ],
   startingPoint: [
     'Starting point',

@@ -56,7 +56,10 @@ function flightProblem({ record }: StoredRecord<'flight'>, { workingSet, today }
 }
 
 /** Marking an aircraft as a simulator, or merging it into one, must not give it hours in the air. */
-function simulatorProblem({ record, mergedInto }: StoredRecord<'aircraft'>, workingSet: WorkingSet) {
+function simulatorProblem(
+  { record, mergedInto }: StoredRecord<'aircraft'>,
+  workingSet: WorkingSet,
+) {
   const held = workingSet.find('aircraft', record.id);
   const flownAs = mergedInto ? aircraftAfterMerges(mergedInto, workingSet) : record;
   const isSame = held?.record.simulator === record.simulator && held.mergedInto === mergedInto;
@@ -65,7 +68,10 @@ function simulatorProblem({ record, mergedInto }: StoredRecord<'aircraft'>, work
   const wasFlown = workingSet.live('flight').some((flight) => {
     const { day, night } = flight.record.tenths;
     const written = String(writtenFields(flight).aircraftId);
-    return day + night > 0 && idAfterMerges('aircraft', written, workingSet.find, record.id) === record.id;
+    return (
+      day + night > 0 &&
+      idAfterMerges('aircraft', written, workingSet.find, record.id) === record.id
+    );
   });
   return wasFlown
     ? `${record.designation} has flights with day or night hours, so it cannot be a simulator`

@@ -31,7 +31,11 @@ type PushContext = {
 
 type Settlement = { results: ChangeResult[]; writes: StoredRecord[]; settled: SettledChange[] };
 
-function resultOf({ changeId, kind }: SentChange, verdict: Verdict, workingSet: WorkingSet): ChangeResult {
+function resultOf(
+  { changeId, kind }: SentChange,
+  verdict: Verdict,
+  workingSet: WorkingSet,
+): ChangeResult {
   if ('problem' in verdict) return refusal(changeId, verdict.problem);
   const { outcome, id, stored, asSent } = verdict;
   const present = workingSet.find(kind, id);

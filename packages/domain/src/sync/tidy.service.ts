@@ -7,18 +7,26 @@ import { nextVersion, writtenFields } from './writes.service';
 /** No hour may lose its aircraft: a deleted one that still has hours comes back, archived. */
 function keepFlownAircraft(workingSet: WorkingSet): void {
   const withHours = [...workingSet.live('flight'), ...workingSet.live('brought_forward')];
-  const flown = withHours.map(({ record, asWritten }) => asWritten?.aircraftId ?? record.aircraftId);
+  const flown = withHours.map(
+    ({ record, asWritten }) => asWritten?.aircraftId ?? record.aircraftId,
+  );
   for (const id of new Set(flown)) {
-    const aircraft = workingSet.find('aircraft', idAfterMerges('aircraft', String(id), workingSet.find));
+    const aircraft = workingSet.find(
+      'aircraft',
+      idAfterMerges('aircraft', String(id), workingSet.find),
+    );
     if (!aircraft?.record.deleted) continue;
-    workingSet.put(nextVersion(aircraft, { ...writtenFields(aircraft), deleted: false, archived: true }));
+    workingSet.put(
+      nextVersion(aircraft, { ...writtenFields(aircraft), deleted: false, archived: true }),
+    );
   }
 }
 
 /** Leaves `updatedAt` alone: following a merge is nobody's edit. */
 function repointAll(workingSet: WorkingSet, kinds: readonly RecordKind[]): void {
   for (const kind of kinds) {
-    for (const stored of workingSet.live(kind)) workingSet.put(repointRecord(stored, workingSet.find));
+    for (const stored of workingSet.live(kind))
+      workingSet.put(repointRecord(stored, workingSet.find));
   }
 }
 

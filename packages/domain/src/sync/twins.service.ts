@@ -66,7 +66,8 @@ function absorb(survivor: Twin, twin: Twin, workingSet: WorkingSet): StoredRecor
   const won = differing.filter(twinWins);
   const parts = 'problem' in readRecord(kind, taking(won)) ? [] : won;
   const madeAt = Math.max(0, ...parts.map(madeAtOf(twin)));
-  const next = parts.length > 0 ? nextVersion(survivor, taking(parts), { parts, madeAt }) : survivor;
+  const next =
+    parts.length > 0 ? nextVersion(survivor, taking(parts), { parts, madeAt }) : survivor;
 
   const told = differing.filter(
     (part) => part !== 'archived' && !lacks(mine, part) && !lacks(theirs, part),

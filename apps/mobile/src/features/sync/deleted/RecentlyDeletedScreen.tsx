@@ -44,7 +44,9 @@ export function RecentlyDeletedScreen() {
         <RowGroup
           key={age}
           title={formatDaysAgo(age)}
-          note={age < RESTORABLE_DAYS ? `${countOf(RESTORABLE_DAYS - age, 'day')} left` : 'Last day'}
+          note={
+            age < RESTORABLE_DAYS ? `${countOf(RESTORABLE_DAYS - age, 'day')} left` : 'Last day'
+          }
         >
           {shown
             .filter((each) => each.age === age)

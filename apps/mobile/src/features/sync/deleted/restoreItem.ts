@@ -10,7 +10,11 @@ import { describeRecord } from '../syncWords';
 /** What the pilot must know first, where restoring would double or replace hours. */
 function questionBefore({ records }: DeletedItem, logbook: LogbookView): Question | undefined {
   const parts = records.flatMap(({ kind, record }) => (kind === 'flight' ? record : []));
-  if (logbook.flights.some((flight) => parts.some((part) => part.date === flight.date && importHash(part) === importHash(flight)))) {
+  if (
+    logbook.flights.some((flight) =>
+      parts.some((part) => part.date === flight.date && importHash(part) === importHash(flight)),
+    )
+  ) {
     return {
       title: 'Already logged?',
       message: 'Your logbook has a flight like this on that day. Both would count in your totals.',
