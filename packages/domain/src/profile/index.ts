@@ -8,4 +8,11 @@ export {
   type ProfileFields,
   type ThemeChoice,
 } from './profile.validation';
-export { starterChoicesSchema, starterRequirements } from './starterRequirements.service';
+export {
+  chosenRequirements,
+  starterFormSchema,
+  starterOffers,
+  type StarterChoices,
+  type StarterDraft,
+  type StarterOffer,
+} from './starterRequirements.service';

@@ -27,5 +27,3 @@ export const profileSchema = profileFieldsSchema.extend({
 });
 
 export type ProfileFields = z.output<typeof profileFieldsSchema>;
-
-export { PROFILE_MERGES } from './profile.merges';

@@ -1,103 +1,103 @@
-import { daysBetween, shiftDays } from '../day/day.service';
+import { shiftDays } from '../day/day.service';
 import type { Day } from '../day/day.types';
-import { categoryTenths } from '../hours/hours.service';
+import { addsUp, requiredTenths, windowEnd, windowStart } from '../requirement/requirement.service';
 import type { RequirementFields } from '../requirement/requirement.validation';
-import type { Assessment, StatusFlight } from './readiness.types';
-import {
-  carriesTag,
-  countedCategory,
-  coversAircraft,
-  flightsDuring,
-  indexOnOrBefore,
-  tenthsToward,
-} from './scope.service';
+import { type Credits, flyingUpTo, type History } from './history.service';
+import type { Assessment, StatusLogbook } from './readiness.types';
 import { expiring, undated } from './status.service';
 
-/** The window runs from `from`. With accumulated hours, the last were flown later, on `doneOn`. */
+/** The window runs from `from`. Where flights add up, the last was flown later, on `doneOn`. */
 type Qualification = { from: Day; doneOn: Day };
 
-type Search = (
+function qualificationByFlying(
   requirement: RequirementFields,
-  flights: readonly StatusFlight[],
+  credits: Credits,
   start: number,
-) => Qualification | null;
-
-const inOneFlight: Search = (requirement, flights, start) => {
-  const category = countedCategory(requirement);
-  const sorties = new Map<string, { tenths: number; tagged: boolean }>();
-  for (let at = start, flight = flights[at]; flight; flight = flights[++at]) {
-    let tagged = carriesTag(requirement, flight);
-    if (!(tagged || flight.sortieId) || !coversAircraft(requirement, flight)) continue;
-    let tenths = categoryTenths(flight.tenths, category);
-    if (!tenths) continue;
-    if (flight.sortieId) {
-      const rest = sorties.get(flight.sortieId);
-      tenths += rest?.tenths ?? 0;
-      tagged ||= rest?.tagged ?? false;
-      sorties.set(flight.sortieId, { tenths, tagged });
-    }
-    if (tagged && tenths >= (requirement.minTenths ?? 0))
-      return { from: flight.date, doneOn: flight.date };
-  }
-  return null;
-};
-
-const acrossFlights: Search = (requirement, flights, start) => {
-  const window: { date: Day; tenths: number }[] = [];
+): Qualification | null {
+  const needed = requiredTenths(requirement) || 1;
+  const inOneFlight = !addsUp(requirement);
+  let newest = start;
   let sum = 0;
-  for (let at = start, flight = flights[at]; flight; flight = flights[++at]) {
-    const tenths = tenthsToward(requirement, flight);
-    if (!tenths) continue;
-    window.push({ date: flight.date, tenths });
-    sum += tenths;
-    for (
-      let newest = window[0];
-      newest && sum >= (requirement.minTenths ?? 0);
-      newest = window[0]
-    ) {
-      if (daysBetween(flight.date, newest.date) <= (requirement.windowDays ?? 0)) {
-        return { from: flight.date, doneOn: newest.date };
+  for (let at = start, credit = credits(at); credit; credit = credits(++at)) {
+    if (inOneFlight) {
+      if (credit.tenths >= needed) return { from: credit.date, doneOn: credit.date };
+      continue;
+    }
+    sum += credit.tenths;
+    // Flights that are further apart than the window do not add up.
+    for (let last = credits(newest); last && sum >= needed; last = credits(++newest)) {
+      if (last.date <= windowEnd(requirement, credit.date)) {
+        return { from: credit.date, doneOn: last.date };
       }
-      sum -= newest.tenths;
-      window.shift();
+      sum -= last.tenths;
     }
   }
   return null;
-};
-
-/** The latest time that the requirement was satisfied, going back from the flight at `start`. */
-export const lastQualification: Search = (requirement, flights, start) =>
-  (requirement.accumulate ? acrossFlights : inOneFlight)(requirement, flights, start);
-
-/** Accumulated hours that are inside the window and newer than `from` count toward the next. */
-function tenthsToRenew(
-  requirement: RequirementFields,
-  flights: readonly StatusFlight[],
-  today: Day,
-  from: Day = '',
-): number {
-  const minimum = requirement.minTenths ?? 0;
-  if (!requirement.accumulate) return minimum;
-  return flightsDuring(flights, {
-    start: shiftDays(today, -(requirement.windowDays ?? 0)),
-    end: today,
-  })
-    .filter((flight) => flight.date > from)
-    .reduce((needed, flight) => needed - tenthsToward(requirement, flight), minimum);
 }
 
-export function assessCurrency(
+/** The latest time by `day` that a currency was met. `start` is the first credit by that day. */
+function lastQualification(
   requirement: RequirementFields,
-  flights: readonly StatusFlight[],
-  today: Day,
-): Assessment {
-  const last = lastQualification(requirement, flights, indexOnOrBefore(flights, today));
-  const neededTenths = tenthsToRenew(requirement, flights, today, last?.from);
-  if (!last) return { ...undated('red', 'no_flight'), neededTenths };
-  const expiresOn = shiftDays(last.from, requirement.windowDays ?? 0);
+  credits: Credits,
+  day: Day,
+  start = 0,
+): Qualification | null {
+  const flown = qualificationByFlying(requirement, credits, start);
+  const given = requirement.startingPoint?.asOf;
+  const isLater = given !== undefined && given <= day && given > (flown?.from ?? '');
+  return isLater ? { from: given, doneOn: given } : flown;
+}
+
+/** What a flight now must hold for a currency to last through `day`, beside what still adds up. */
+export function tenthsToLastThrough(
+  requirement: RequirementFields,
+  history: History,
+  day: Day,
+): number {
+  let needed = requiredTenths(requirement);
+  if (!addsUp(requirement)) return needed;
+  const credits = history.creditsOf(requirement);
+  const since = windowStart(requirement, day);
+  for (let at = 0, credit = credits(at, since); credit; credit = credits(++at, since)) {
+    needed -= credit.tenths;
+  }
+  return Math.max(0, needed);
+}
+
+export function assessCurrency(requirement: RequirementFields, history: History): Assessment {
+  const { day } = history;
+  const last = lastQualification(requirement, history.creditsOf(requirement), day);
+  const expiresOn = last && windowEnd(requirement, last.from);
+  const firstRedDay = expiresOn && expiresOn >= day ? shiftDays(expiresOn, 1) : day;
+  const neededTenths = tenthsToLastThrough(requirement, history, firstRedDay);
+  if (!last || !expiresOn) return { ...undated('red', 'no_flight'), neededTenths };
   return {
-    ...expiring(expiresOn, requirement.warnDays, today),
+    ...expiring(expiresOn, requirement.warnDays, day),
     lastDoneOn: last.doneOn,
     neededTenths,
   };
+}
+
+/** `restoredOn` is null while the lapse lasts. */
+type Lapse = { expiredAfter: Day; restoredOn: Day | null };
+
+/** The latest time that a currency ran out. A flight on the day after expiry ends a lapse too. */
+export function lastLapse(
+  requirement: RequirementFields,
+  logbook: Pick<StatusLogbook, 'aircraft' | 'flights'>,
+  day: Day,
+): Lapse | null {
+  const credits = flyingUpTo(logbook, day).creditsOf(requirement);
+  let restoredOn: Day | null = null;
+  let start = 0;
+  for (let last = lastQualification(requirement, credits, day); last;) {
+    const expiredAfter = windowEnd(requirement, last.from);
+    if (expiredAfter < (restoredOn ?? day)) return { expiredAfter, restoredOn };
+    // The flying before a starting point is not all in the logbook, so a gap there is no lapse.
+    if (last.doneOn === requirement.startingPoint?.asOf) return null;
+    restoredOn = last.doneOn;
+    while (credits(start, restoredOn)) start += 1;
+    last = lastQualification(requirement, credits, restoredOn, start);
+  }
+  return null;
 }

@@ -1,34 +1,80 @@
+export { lastLapse } from './currency.service';
 export {
+  civilLines,
   currencyByAircraft,
+  datedItemsOf,
   leadingMinimum,
+  linesNeedingAttention,
   minimumsOf,
   RECENT_DAYS,
   recentFlying,
-  untrackedAircraft,
+  type BirthMonthItems,
   type CurrencyGroup,
 } from './dashboard.service';
-export { evidenceDuring, evidenceRange, lastLapse, type Evidence } from './evidence.service';
-export { lastClosedPeriod } from './minimum.service';
+export { evidenceDuring, evidenceRange, type Evidence } from './evidence.service';
+export { flightsDuring } from './flightRange.service';
+export { isBehindPace, lastClosedPeriod, loggedByEachDay } from './minimum.service';
+export { assessRequirement } from './oneRequirement.service';
 export {
-  formatDaysLeft,
-  formatLastFlown,
+  describeWayToFly,
+  formatPlannedTime,
+  nameRequirements,
+  PLANNED_MODE_LABELS,
+} from './plan/plan.format';
+export { whatToFlyNext, type FlyingPlan, type PlannedFlying } from './plan/plan.service';
+export { aircraftToFly, PLANNED_MODES, type PlannedMode } from './plan/waysToFly.service';
+export {
+  describePeriods,
+  formatLogged,
   formatPace,
   formatProgress,
+  formatShortage,
+  formatWeekly,
+} from './progress.format';
+export {
+  BEHIND_PACE,
+  formatDaysLeft,
+  formatLastFlown,
   formatStatusCounts,
   formatWorstCount,
   STATUS_LABELS,
   whatToFly,
 } from './readiness.format';
-export { assessInLogbook, assessLogbook, assessRequirement } from './readiness.service';
+export {
+  assessInLogbook,
+  assessLogbook,
+  isOnTaskList,
+  lineOfRequirement,
+} from './readiness.service';
 export {
   STATUSES,
+  type AircraftStatus,
   type AssessedRequirement,
   type PeriodProgress,
   type Readiness,
   type Status,
   type StatusFlight,
+  type StatusLogbook,
+  type SummaryLine,
+  type TaskListProgress,
+  type TaskProgress,
 } from './readiness.types';
 export { planReminders, type Reminder } from './reminder.service';
 export { describeRenewal } from './renewal.service';
-export { flightsDuring, tenthsToward } from './scope.service';
 export { countStatuses, worstStatus } from './status.service';
+export { TASK_LIST_ID, TASK_LIST_TITLE, taskTally } from './taskProgress.service';
+export { tickableTasks, withTaskCount, type TickableTask } from './tasks/owedTasks.service';
+export { MAX_LISTED_TASKS, readTaskList } from './tasks/taskList.reader';
+export {
+  describeListedTask,
+  taskListRecords,
+  taskRequirements,
+  type TaskListScope,
+} from './tasks/taskList.service';
+export type { ListedTask, TaskListReading } from './tasks/taskList.types';
+export {
+  oneTaskFormSchema,
+  pastedTasksFormSchema,
+  TASK_FORM_MODES,
+} from './tasks/taskList.validation';
+export { matchesTaskSearch, taskTagIds } from './tasks/taskTags.service';

@@ -1,10 +1,9 @@
 import { formatDay } from '../day/day.format';
 import { daysBetween } from '../day/day.service';
 import type { Day } from '../day/day.types';
-import { formatHours } from '../hours/hours.format';
 import {
   categoryWord,
-  requirementHours,
+  requirementAmount,
   requirementTagName,
 } from '../requirement/requirement.format';
 import { countsAnyFlying } from '../requirement/requirement.service';
@@ -12,14 +11,7 @@ import type { RequirementNames } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { countOf } from '../text/text.format';
 import { isBehindPace } from './minimum.service';
-import {
-  type Assessment,
-  type PeriodProgress,
-  type Readiness,
-  type Standing,
-  type Status,
-  STATUSES,
-} from './readiness.types';
+import { type Assessment, type Standing, type Status, STATUSES } from './readiness.types';
 
 export const STATUS_LABELS: Record<Status, string> = {
   red: 'Expired',
@@ -28,16 +20,32 @@ export const STATUS_LABELS: Record<Status, string> = {
   green: 'Good',
 };
 
+export const BEHIND_PACE = 'Behind pace';
 const LOADING = 'Loading';
+const UPDATE_THE_APP = 'Update the app';
 
-const FIXED_BADGES: Partial<Record<Standing, string>> = {
-  no_flight: 'No qualifying flight',
-  met: 'Met',
+const LABELS: Partial<Record<Standing, string>> = {
+  no_flight: 'Not current',
+  tag_gone: 'Not current',
   missed: 'Missed',
-  tag_gone: 'Tag deleted',
-  no_birth_month: STATUS_LABELS.grey,
+  before_last_done: 'Not known',
+  needs_update: UPDATE_THE_APP,
   loading: LOADING,
 };
+
+const BADGES: Partial<Record<Standing, string>> = {
+  no_flight: 'No qualifying flight',
+  tag_gone: 'Tag deleted',
+  missed: 'Missed',
+  met: 'Met',
+  complete: 'Complete',
+  no_due_date: 'Needs a date',
+};
+
+export function labelOf({ status, standing, period }: Assessment): string {
+  if (status === 'green' && period && isBehindPace(period)) return BEHIND_PACE;
+  return LABELS[standing] ?? STATUS_LABELS[status];
+}
 
 /** `20 days left`, `Last day`, `6 days over`. */
 export function formatDaysLeft(daysLeft: number): string {
@@ -45,42 +53,54 @@ export function formatDaysLeft(daysLeft: number): string {
   return `${countOf(Math.abs(daysLeft), 'day')} ${daysLeft > 0 ? 'left' : 'over'}`;
 }
 
-export function badgeOf({ standing, daysLeft, status }: Assessment): string {
-  return (
-    FIXED_BADGES[standing] ?? (daysLeft === null ? STATUS_LABELS[status] : formatDaysLeft(daysLeft))
-  );
+export function badgeOf(assessment: Assessment): string {
+  const { standing, daysLeft, period } = assessment;
+  if (period?.minTenths === 0) return 'Not required';
+  const label = labelOf(assessment);
+  const countsDays = daysLeft !== null && label !== BEHIND_PACE;
+  return BADGES[standing] ?? (countsDays ? formatDaysLeft(daysLeft) : label);
 }
 
-/** `Fly 1.0 h NVG`, `Fly Hoist`, `Fly once`. */
+/** `Fly 1.0 h NVG`, `Fly 2 landings`, `Fly Hoist`, `Fly once`. */
 export function whatToFly(
   requirement: RequirementFields,
   neededTenths: number,
   names: RequirementNames,
 ): string {
   const { category } = requirement;
-  if (neededTenths > 0) return `Fly ${requirementHours(requirement, neededTenths, names)}`;
+  if (neededTenths > 0) return `Fly ${requirementAmount(requirement, neededTenths, names)}`;
   if (category === 'tag') return `Fly ${requirementTagName(requirement, names)}`;
   if (countsAnyFlying(category)) return 'Fly once';
   return `Fly ${categoryWord(category)} time`;
 }
 
+const FIXED_ADVICE: Partial<Record<Standing, string>> = {
+  loading: 'Waiting for your flights',
+  no_birth_month: 'Needs a birth month',
+  no_due_date: 'Its due date is not set',
+  tag_gone: 'Needs another tag',
+  needs_update: 'This version cannot judge it',
+};
+
 /** One line on what to do by when. Days of `today`'s year are written without it. */
 export function adviceOf(
   requirement: RequirementFields,
-  { status, standing, expiresOn, neededTenths, missedPeriod }: Assessment,
+  { status, standing, expiresOn, lastDoneOn, neededTenths, missedPeriod }: Assessment,
   names: RequirementNames,
   today: Day,
 ): string {
-  if (standing === 'loading') return 'Waiting for your flights';
-  if (standing === 'no_birth_month') return 'Needs a birth month';
-  if (standing === 'tag_gone') return 'Needs another tag';
+  const fixed = FIXED_ADVICE[standing];
+  if (fixed) return fixed;
 
-  const day = expiresOn ? formatDay(expiresOn, today) : '';
-  if (requirement.kind === 'readiness_item')
+  const day = formatDay(expiresOn ?? lastDoneOn ?? today, today);
+  if (standing === 'complete') return lastDoneOn ? `Done ${day}` : 'Done';
+  if (standing === 'before_last_done') return `Not done until ${day}`;
+  if (requirement.kind === 'readiness_item') {
     return status === 'red' ? `Was due ${day}` : `Due ${day}`;
+  }
   if (missedPeriod) {
-    const short = requirementHours(requirement, missedPeriod.remainingTenths, names);
-    return `Short by ${short} on ${formatDay(missedPeriod.end, today)}`;
+    const short = requirementAmount(requirement, missedPeriod.remainingTenths, names);
+    return `${short} short on ${formatDay(missedPeriod.end, today)}`;
   }
   if (standing === 'expired') return `Expired after ${day}`;
   if (status === 'green' && standing !== 'unmet') return `Good through ${day}`;
@@ -88,36 +108,32 @@ export function adviceOf(
   return standing === 'no_flight' ? `${task} to be current` : `${task} by ${day}`;
 }
 
-/** `9.0 of 12.0 · 75%`. A period that asks for nothing gives its reason: `9.0 h · Waived`. */
-export function formatProgress(progress: PeriodProgress): string {
-  const logged = formatHours(progress.loggedTenths);
-  if (progress.minTenths === 0) return `${logged} h · ${progress.adjustedFor}`;
-  return `${logged} of ${formatHours(progress.minTenths)} · ${progress.percent}%`;
-}
-
-/** `3.0 h to go · on pace`, `3.0 h to go · behind pace`, `Met`. */
-export function formatPace(progress: PeriodProgress): string {
-  if (progress.remainingTenths === 0) return 'Met';
-  const pace = isBehindPace(progress) ? 'behind pace' : 'on pace';
-  return `${formatHours(progress.remainingTenths)} h to go · ${pace}`;
-}
-
-/** `Last flown yesterday`, `Last flown 2 Nov 2026`. */
-export function formatLastFlown(day: Day | null, today: Day): string {
+/** `Last flown yesterday`, `Last flown 2 Nov 2026`. Without `today` it is always a date. */
+export function formatLastFlown(day: Day | null, today?: Day): string {
   if (day === null) return 'Not flown yet';
-  return `Last flown ${['today', 'yesterday'][daysBetween(day, today)] ?? formatDay(day, today)}`;
+  const recently = today && ['today', 'yesterday'][daysBetween(day, today)];
+  return `Last flown ${recently ?? formatDay(day, today)}`;
 }
 
-type Tally = Pick<Readiness, 'counts'> & Partial<Pick<Readiness, 'loading'>>;
+type Tally = { lines: readonly { status: Status; label?: string }[]; loading?: boolean };
 
-function countPhrases({ counts, loading }: Tally): string[] {
+function countPhrases({ lines, loading }: Tally): string[] {
   if (loading) return [LOADING];
-  const present = STATUSES.filter((status) => counts[status] > 0);
-  if (present.length === 0) return [STATUS_LABELS.grey];
-  return present.map((status) => `${counts[status]} ${STATUS_LABELS[status].toLowerCase()}`);
+  const counts = new Map<string, number>();
+  const order = ({ status, label }: Tally['lines'][number]) =>
+    STATUSES.indexOf(status) * 2 - Number(label === BEHIND_PACE);
+  for (const line of [...lines].sort((a, b) => order(a) - order(b))) {
+    const label = line.label ?? STATUS_LABELS[line.status];
+    counts.set(label, (counts.get(label) ?? 0) + 1);
+  }
+  if ((counts.get(STATUS_LABELS.grey) ?? 0) === lines.length) return [STATUS_LABELS.grey];
+  return [...counts].map(
+    ([label, count]) =>
+      `${count} ${label === UPDATE_THE_APP ? 'awaiting an app update' : label.toLowerCase()}`,
+  );
 }
 
-/** `1 expired · 1 due soon · 6 good`. */
+/** `1 expired · 1 due soon · 1 behind pace · 6 good`. */
 export function formatStatusCounts(tally: Tally): string {
   return countPhrases(tally).join(' · ');
 }

@@ -1,47 +1,36 @@
 import type { Day } from '../day/day.types';
 import { requirementTitle } from '../requirement/requirement.format';
-import { liveTagId } from '../requirement/requirement.service';
-import type { Calendar } from '../requirement/requirement.types';
+import { isCivilRequirement, isTask } from '../requirement/requirement.service';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
-import { assessCurrency } from './currency.service';
-import { assessMinimum } from './minimum.service';
-import { adviceOf, badgeOf } from './readiness.format';
-import type {
-  AssessedRequirement,
-  Assessment,
-  Readiness,
-  StatusFlight,
-  StatusLogbook,
-} from './readiness.types';
-import { liveNewestFirst } from './scope.service';
-import { countStatuses, expiring, mostUrgentFirst, undated, worstStatus } from './status.service';
+import { aircraftStatuses, lineOfUntracked } from './aircraftStatus.service';
+import { assessInHistory } from './assessment.service';
+import { flyingUpTo } from './history.service';
+import { adviceOf, badgeOf, labelOf } from './readiness.format';
+import type { AssessedRequirement, Readiness, StatusLogbook, SummaryLine } from './readiness.types';
+import { countStatuses, mostUrgentFirst, undated, worstStatus } from './status.service';
+import { taskListProgress } from './taskProgress.service';
 
-function assessInOrder(
-  requirement: RequirementFields,
-  flights: readonly StatusFlight[],
-  calendar: Calendar,
-): Assessment {
-  if (requirement.kind === 'readiness_item') {
-    if (!requirement.dueDate) return undated('red', 'expired');
+function assessorOf(logbook: StatusLogbook, day: Day) {
+  const history = flyingUpTo(logbook, day);
+  const tagIds = new Set(logbook.tags.map(({ id }) => id));
+  return <Fields extends RequirementFields>(requirement: Fields): AssessedRequirement<Fields> => {
+    const hasLostTag = requirement.tagId !== null && !tagIds.has(requirement.tagId);
+    const judged = hasLostTag ? { ...requirement, tagId: null } : requirement;
+    const assessment =
+      logbook.complete === false
+        ? undated('grey', 'loading')
+        : assessInHistory(judged, history, logbook.profile.birthMonth);
     return {
-      ...expiring(requirement.dueDate, requirement.warnDays, calendar.today),
-      lastDoneOn: requirement.lastDoneOn,
+      ...assessment,
+      requirement,
+      civil: isCivilRequirement(requirement, logbook.aircraft),
+      title: requirementTitle(requirement, logbook),
+      label: labelOf(assessment),
+      badge: badgeOf(assessment),
+      advice: adviceOf(requirement, assessment, logbook, day),
     };
-  }
-  if (requirement.category === 'tag' && !requirement.tagId) return undated('red', 'tag_gone');
-  return requirement.kind === 'currency'
-    ? assessCurrency(requirement, flights, calendar.today)
-    : assessMinimum(requirement, flights, calendar);
-}
-
-/** Judges one requirement on `today`. Flights come in any order; deleted and later ones are ignored. */
-export function assessRequirement(
-  requirement: RequirementFields,
-  flights: readonly StatusFlight[],
-  calendar: Calendar,
-): Assessment {
-  return assessInOrder(requirement, liveNewestFirst(flights), calendar);
+  };
 }
 
 /** Judges a requirement, saved or not, against a logbook, and puts the result in words. */
@@ -50,36 +39,54 @@ export function assessInLogbook<Fields extends RequirementFields>(
   logbook: StatusLogbook,
   today: Day,
 ): AssessedRequirement<Fields> {
-  const tagId = liveTagId(requirement, logbook.tags);
-  const calendar = { today, birthMonth: logbook.profile.birthMonth };
-  const assessment =
-    logbook.complete === false
-      ? undated('grey', 'loading')
-      : assessInOrder({ ...requirement, tagId }, logbook.flights, calendar);
+  return assessorOf(logbook, today)(requirement);
+}
+
+/** Whether a requirement shows inside the task list, and not as a line of its own. */
+export function isOnTaskList({ requirement, civil }: AssessedRequirement): boolean {
+  return isTask(requirement) && !civil;
+}
+
+export function lineOfRequirement(item: AssessedRequirement): SummaryLine {
+  const { title, status, standing, label, badge, advice, expiresOn, daysLeft } = item;
+  const { id } = item.requirement;
   return {
-    ...assessment,
-    requirement,
-    title: requirementTitle(requirement, logbook),
-    badge: badgeOf(assessment),
-    advice: adviceOf(requirement, assessment, logbook, today),
+    kind: 'requirement',
+    id,
+    title,
+    status,
+    standing,
+    label,
+    badge,
+    advice,
+    expiresOn,
+    daysLeft,
   };
 }
 
 /** Every requirement of a logbook as it stands on `day`, with no more flying before then. */
 export function assessLogbook(logbook: StatusLogbook, day: Day): Readiness {
+  const loading = logbook.complete === false;
+  const assess = assessorOf(logbook, day);
   const items = logbook.requirements
-    .map((requirement) => assessInLogbook(requirement, logbook, day))
+    .map(assess)
     .sort(
       (a, b) =>
         mostUrgentFirst(a, b) ||
         compareText(a.title.toLowerCase(), b.title.toLowerCase()) ||
         compareText(a.requirement.id, b.requirement.id),
     );
-  return {
-    day,
-    status: worstStatus(items),
-    loading: logbook.complete === false,
-    counts: countStatuses(items),
-    items,
-  };
+
+  const single = items.filter((item) => !item.civil && !isOnTaskList(item));
+  const aircraft = aircraftStatuses(single, logbook, day, assess);
+  const untracked = loading ? [] : aircraft.filter((each) => each.items.length === 0);
+  const taskList = taskListProgress(items.filter(isOnTaskList), day);
+  const lines = [
+    ...single.map(lineOfRequirement),
+    ...(taskList ? [taskList.line] : []),
+    ...untracked.map(lineOfUntracked),
+  ].sort(mostUrgentFirst);
+
+  const summary = { lines, status: worstStatus(lines), counts: countStatuses(lines) };
+  return { day, loading, items, ...summary, aircraft, taskList };
 }

@@ -1,31 +1,16 @@
 import { formatDay } from '../day/day.format';
-import { shiftDays } from '../day/day.service';
 import type { Day } from '../day/day.types';
+import { needsNewerApp } from '../record/newer.service';
 import { requirementDesignations, requirementShortName } from '../requirement/requirement.format';
+import { liveTagId, windowStart } from '../requirement/requirement.service';
 import type { Requirement } from '../requirement/requirement.validation';
 import { joinWords } from '../text/text.format';
 import { compareText } from '../text/text.service';
+import { counterOf } from './counting.service';
 import { assessCurrency } from './currency.service';
-import { assessInLogbook } from './readiness.service';
+import { flightsDuring, liveNewestFirst } from './flightRange.service';
+import { flyingUpTo } from './history.service';
 import type { StatusFlight, StatusLogbook } from './readiness.types';
-import { flightsDuring, liveNewestFirst } from './scope.service';
-
-/** The requirement's new last good day, if the draft moves it and it has not passed already. */
-function renewedTo(
-  requirement: Requirement,
-  draft: StatusFlight,
-  logbook: StatusLogbook,
-  today: Day,
-): Day | null {
-  const window = { start: shiftDays(today, -(requirement.windowDays ?? 0)), end: today };
-  const others = flightsDuring(logbook.flights, window).filter(
-    ({ id }) => id === undefined || id !== draft.id,
-  );
-  const flights = liveNewestFirst([draft, ...others]);
-  const { standing, expiresOn } = assessInLogbook(requirement, { ...logbook, flights }, today);
-  const before = assessCurrency(requirement, others, today).expiresOn;
-  return standing === 'current' && expiresOn !== before ? expiresOn : null;
-}
 
 function nameInSentence(requirement: Requirement, logbook: StatusLogbook): string {
   const name = requirementShortName(requirement);
@@ -34,26 +19,37 @@ function nameInSentence(requirement: Requirement, logbook: StatusLogbook): strin
 }
 
 /**
- * `Renews UH-60M and NVG currency to 8 Mar`, or null when saving the draft would renew nothing.
- * A draft with an `id` takes the place of the saved flight that has it.
+ * `Renews UH-60M and NVG currency to 8 Mar`, or null when saving a sortie would renew nothing.
+ * `replacedIds` are the saved flights that its parts take the place of.
  */
 export function describeRenewal(
-  draft: StatusFlight,
+  parts: readonly StatusFlight[],
   logbook: StatusLogbook,
   today: Day,
+  replacedIds: readonly string[] = parts.flatMap(({ id }) => id ?? []),
 ): string | null {
-  const requirements = logbook.requirements
-    .filter((requirement) => requirement.kind === 'currency')
+  if (logbook.complete === false) return null;
+  const currencies = logbook.requirements
+    .filter((each) => each.kind === 'currency' && !needsNewerApp(each))
+    .map((each) => ({ ...each, tagId: liveTagId(each, logbook.tags) }))
+    .filter((each) => counterOf(each, logbook.aircraft).weigh(parts).tenths > 0)
     .sort((a, b) => Number(b.category === 'total') - Number(a.category === 'total'));
 
+  const [start = today] = currencies.map((each) => windowStart(each, today)).sort();
+  const others = flightsDuring(logbook.flights, { start, end: today }).filter(
+    ({ id = '' }) => !replacedIds.includes(id),
+  );
+  const sortie = parts.map((part) => ({ ...part, sortieId: 'unsaved' }));
+  const without = flyingUpTo({ ...logbook, flights: others }, today);
+  const saved = flyingUpTo({ ...logbook, flights: liveNewestFirst([...sortie, ...others]) }, today);
+
   const namesByDay = new Map<Day, Set<string>>();
-  for (const requirement of requirements) {
-    const day = renewedTo(requirement, draft, logbook, today);
-    if (!day) continue;
-    namesByDay.set(
-      day,
-      (namesByDay.get(day) ?? new Set<string>()).add(nameInSentence(requirement, logbook)),
-    );
+  for (const requirement of currencies) {
+    const { standing, expiresOn } = assessCurrency(requirement, saved);
+    if (standing !== 'current' || !expiresOn) continue;
+    if (expiresOn === assessCurrency(requirement, without).expiresOn) continue;
+    const names = namesByDay.get(expiresOn) ?? new Set<string>();
+    namesByDay.set(expiresOn, names.add(nameInSentence(requirement, logbook)));
   }
 
   const clauses = [...namesByDay]

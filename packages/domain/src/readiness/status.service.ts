@@ -40,11 +40,13 @@ export function countStatuses(items: readonly { status: Status }[]): Record<Stat
 
 type Urgent = Pick<Assessment, 'status' | 'expiresOn'> & Partial<Pick<Assessment, 'standing'>>;
 
-/** Worst status first, then the earliest expiry. A met minimum asks for nothing and comes last. */
+const asksNothing = ({ standing }: Urgent) => standing === 'met' || standing === 'complete';
+
+/** Worst status first, then the earliest expiry. What is met or complete comes last. */
 export function mostUrgentFirst(a: Urgent, b: Urgent): number {
   return (
     STATUSES.indexOf(a.status) - STATUSES.indexOf(b.status) ||
-    Number(a.standing === 'met') - Number(b.standing === 'met') ||
+    Number(asksNothing(a)) - Number(asksNothing(b)) ||
     compareText(a.expiresOn ?? '', b.expiresOn ?? '')
   );
 }

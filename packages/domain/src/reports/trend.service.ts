@@ -2,7 +2,7 @@ import { formatMonth, shortMonthName } from '../day/day.format';
 import { monthEnd, monthOf, monthStart, partsOf } from '../day/day.service';
 import type { DayRange } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
-import { flightsDuring } from '../readiness/scope.service';
+import { flightsDuring } from '../readiness/flightRange.service';
 import type { Logbook } from '../record/record.types';
 import { compareText } from '../text/text.service';
 import {

@@ -1,20 +1,52 @@
+export {
+  adjustmentFor,
+  EXCUSES,
+  proposeProration,
+  PRORATED,
+  reviseRequirement,
+  withAdjustment,
+  withoutAdjustment,
+} from './adjustment.service';
+export { nextDueDate } from './dueDate.service';
+export { currencyOffers, startingRequirement, type CurrencyOffer } from './offers.service';
 export { periodBefore, periodOf } from './period.service';
 export {
+  MAX_MINIMUM_COUNT,
+  MAX_MINIMUM_TENTHS,
+  MEASURE_NOUNS,
+  MEASURES,
+  REQUIREMENT_CATEGORIES,
+  REQUIREMENT_KIND_LABELS,
+  REQUIREMENT_KINDS,
+  type Measure,
+  type PeriodSpan,
+  type RequirementCategory,
+  type RequirementKind,
+} from './requirement.choices';
+export {
   describeRequirement,
+  describeStartingPoint,
+  formatAmount,
+  formatMeasured,
+  formatModes,
+  requirementDesignations,
   requirementShortName,
   requirementTitle,
   requirementUnit,
 } from './requirement.format';
 export {
-  isDoneEarly,
-  nextDueDate,
+  addsUp,
+  countsTheSame,
+  isCivilRequirement,
+  isTask,
+  requiredTenths,
   requirementKey,
-  reviseRequirement,
-  survivingAdjustments,
-  withAdjustment,
-  withoutAdjustment,
+  simCreditOf,
+  suggestedWarnDays,
 } from './requirement.service';
 export {
+  CIVIL_TEMPLATE_CAUTION,
+  CIVIL_TEMPLATES,
   isTemplateId,
   REQUIREMENT_TEMPLATES,
   requirementFromTemplate,
@@ -22,32 +54,26 @@ export {
   templatesOf,
   type TemplateId,
 } from './requirement.templates';
-export type { Calendar } from './requirement.types';
-export {
-  REQUIREMENT_KIND_LABELS,
-  MAX_MINIMUM_TENTHS,
-  REQUIREMENT_KINDS,
-  REQUIREMENT_CATEGORIES,
-  type RequirementKind,
-  type RequirementCategory,
-} from './requirement.choices';
+export type { Calendar, RequirementNames, StatusAircraft } from './requirement.types';
 export {
   blankRequirement,
   requirementFieldsSchema,
   requirementSchema,
   type Adjustment,
+  type ProratedDates,
   type Requirement,
   type RequirementFields,
 } from './requirement.validation';
 export {
   customRequirement,
   draftOfRequirement,
-  startingRequirement,
   suggestedRequirementName,
   type RequirementDraft,
 } from './requirementDraft.service';
+export { requirementDraftSchema, suggestedWarning } from './requirementDraft.validation';
 export {
   adjustmentFormSchema,
   completionFormSchema,
-  requirementDraftSchema,
-} from './requirementDraft.validation';
+  startingPointFormSchema,
+  typedAmountSchema,
+} from './requirementForms.validation';

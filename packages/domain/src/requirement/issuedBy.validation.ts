@@ -8,4 +8,7 @@ export const issuedBySchema = z.object({
   unitId: idSchema(),
   unitName: typedText('Unit name', 200),
   setId: idSchema(),
+  /** The models and the tag that it names, which the aviator's logbook may lack. */
+  aircraft: z.array(typedText('Model', 40)).max(50).default([]),
+  tag: typedText('Tag name', 80).nullable().default(null),
 });

@@ -1,9 +1,8 @@
 import { dayOf, partsOf, shiftDays } from '../day/day.service';
 import type { Day, DayRange } from '../day/day.types';
 import type { PeriodSpan } from './requirement.choices';
-import type { Adjustment, RequirementFields } from './requirement.validation';
 
-const MONTHS_IN: Record<PeriodSpan, number> = { half_year: 6, year: 12 };
+export const MONTHS_IN: Record<PeriodSpan, number> = { half_year: 6, year: 12 };
 
 /** The training period that holds `day`. The year starts in the month after the birth month. */
 export function periodOf(day: Day, birthMonth: number, span: PeriodSpan = 'half_year'): DayRange {
@@ -15,11 +14,4 @@ export function periodOf(day: Day, birthMonth: number, span: PeriodSpan = 'half_
 /** The latest period that had ended by `day`. */
 export function periodBefore(day: Day, birthMonth: number, span?: PeriodSpan): DayRange {
   return periodOf(shiftDays(periodOf(day, birthMonth, span).start, -1), birthMonth, span);
-}
-
-export function adjustmentFor(
-  requirement: Pick<RequirementFields, 'adjustments'>,
-  period: DayRange,
-): Adjustment | undefined {
-  return requirement.adjustments.find((adjustment) => adjustment.periodStart === period.start);
 }

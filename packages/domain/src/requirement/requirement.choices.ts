@@ -46,3 +46,6 @@ export const DEFAULT_WARN_DAYS = 30;
 export const MAX_MINIMUM_TENTHS = 9999;
 export const MAX_MINIMUM_COUNT = 999;
 export const MAX_REQUIREMENT_NAME = 80;
+
+/** An aircraft is in use for this long after a flight in it. */
+export const IN_USE_DAYS = 365;

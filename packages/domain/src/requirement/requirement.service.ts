@@ -1,11 +1,13 @@
-import { monthEnd, shiftMonths } from '../day/day.service';
-import type { Day, DayRange } from '../day/day.types';
-import { adjustmentFor, periodBefore } from './period.service';
-import type { Calendar, RequirementNames } from './requirement.types';
-import type { RequirementCategory } from './requirement.choices';
-import type { Adjustment, RequirementFields } from './requirement.validation';
-
-const KEPT_HOURS_REASON = 'Set before the requirement changed';
+import { monthEnd, monthStart, shiftDays, shiftMonths } from '../day/day.service';
+import type { Day } from '../day/day.types';
+import { wordKey } from '../flight/flight.choices';
+import {
+  DEFAULT_WARN_DAYS,
+  type RequirementCategory,
+  TENTHS_PER_COUNT,
+} from './requirement.choices';
+import type { RequirementNames, StatusAircraft } from './requirement.types';
+import type { RequirementFields } from './requirement.validation';
 
 /** Whether a category asks for no particular kind of time. */
 export function countsAnyFlying(
@@ -14,10 +16,78 @@ export function countsAnyFlying(
   return category === null || category === 'total' || category === 'aircraft';
 }
 
-/** Whether a simulator flight can count toward the requirement. A minimum's total always holds them. */
-export function takesSimulator({ kind, category, countsSimulator }: RequirementFields): boolean {
-  if (category === 'total') return countsSimulator || kind === 'semiannual_min';
-  return category === 'sim' || (category === 'tag' && countsSimulator);
+/** A task is a tag to be done some number of times each period. It has a requirement for each mode. */
+export function isTask({ kind, measure }: Pick<RequirementFields, 'kind' | 'measure'>): boolean {
+  return kind === 'semiannual_min' && measure === 'iterations';
+}
+
+function isHoursMinimum({ kind, measure }: RequirementFields): boolean {
+  return kind === 'semiannual_min' && measure === 'hours';
+}
+
+/** A requirement that civil flying can meet stands apart from Army status. */
+export function isCivilRequirement(
+  { countsCivil, aircraftIds }: Pick<RequirementFields, 'countsCivil' | 'aircraftIds'>,
+  fleet: readonly Pick<StatusAircraft, 'id' | 'civil'>[],
+): boolean {
+  return countsCivil || fleet.some(({ id, civil }) => civil && aircraftIds.includes(id));
+}
+
+/** The most simulator time that counts toward one period. */
+export function simCreditOf(requirement: RequirementFields): number {
+  const takesCredit = isHoursMinimum(requirement) && requirement.category !== 'sim';
+  return takesCredit ? (requirement.simCreditTenths ?? 0) : 0;
+}
+
+/** Whether simulator flights count in full. Total hours hold them, unless a credit caps them. */
+export function takesSimulator(requirement: RequirementFields): boolean {
+  const { category, countsSimulator, modes } = requirement;
+  if (simCreditOf(requirement) > 0) return false;
+  if (category === 'tag') return countsSimulator || modes.includes('SIM');
+  if (category === 'total' || category === null) {
+    return countsSimulator || isHoursMinimum(requirement);
+  }
+  return category === 'sim';
+}
+
+/** What a requirement asks for, in tenths of what it measures. Zero where any flight will do. */
+export function requiredTenths({ measure, minTenths, minCount }: RequirementFields): number {
+  return measure === 'hours' ? (minTenths ?? 0) : (minCount ?? 1) * TENTHS_PER_COUNT;
+}
+
+/** Whether several flights can make up what a currency asks for. */
+export function addsUp({
+  accumulate,
+  measure,
+}: Pick<RequirementFields, 'accumulate' | 'measure'>): boolean {
+  return accumulate || measure === 'flights';
+}
+
+type Window = Pick<RequirementFields, 'windowDays' | 'windowMonths'>;
+
+/** The last good day of a currency that was met on `day`. */
+export function windowEnd({ windowDays, windowMonths }: Window, day: Day): Day {
+  return windowMonths ? monthEnd(shiftMonths(day, windowMonths)) : shiftDays(day, windowDays ?? 0);
+}
+
+/** The first day whose flying still counts on `day`. */
+export function windowStart({ windowDays, windowMonths }: Window, day: Day): Day {
+  return windowMonths
+    ? monthStart(shiftMonths(day, -windowMonths))
+    : shiftDays(day, -(windowDays ?? 0));
+}
+
+const DAYS_IN_A_MONTH = 30;
+
+/** At most half the window or repeat, so that nothing is amber on the day that it is done. */
+export function suggestedWarnDays({
+  windowDays,
+  windowMonths,
+  repeatMonths,
+}: Window & Pick<RequirementFields, 'repeatMonths'>): number {
+  const months = windowMonths ?? repeatMonths;
+  const days = months ? months * DAYS_IN_A_MONTH : (windowDays ?? Infinity);
+  return Math.min(DEFAULT_WARN_DAYS, Math.floor(days / 2));
 }
 
 /** Null once the tag is deleted, although the requirement and some flights may still hold its id. */
@@ -28,100 +98,37 @@ export function liveTagId(
   return tags.some((tag) => tag.id === tagId) ? tagId : null;
 }
 
-export function withoutAdjustment<Fields extends RequirementFields>(
-  requirement: Fields,
-  start: Day,
-): Fields {
-  return {
-    ...requirement,
-    adjustments: requirement.adjustments.filter((each) => each.periodStart !== start),
-  };
+function inOrder(choices: readonly string[]): string {
+  return choices.length < 2 ? (choices[0] ?? '') : [...choices].sort().join('+');
 }
-
-/** A period has one adjustment, so this replaces any that it had. */
-export function withAdjustment<Fields extends RequirementFields>(
-  requirement: Fields,
-  adjustment: Adjustment,
-): Fields {
-  const { adjustments } = withoutAdjustment(requirement, adjustment.periodStart);
-  return { ...requirement, adjustments: [...adjustments, adjustment] };
-}
-
-/** Every closed period that the requirement has judged: back to the last one before it was made. */
-function closedPeriods(
-  requirement: RequirementFields,
-  { today, birthMonth }: Calendar,
-): DayRange[] {
-  if (birthMonth === null) return [];
-  let period = periodBefore(today, birthMonth, requirement.span);
-  const periods = [period];
-  while (period.end >= (requirement.createdOn ?? today)) {
-    period = periodBefore(period.start, birthMonth, requirement.span);
-    periods.push(period);
-  }
-  return periods;
-}
-
-/** A waiver of one half's hood hours is no waiver of a year's, or of NVG hours. */
-export function survivingAdjustments(
-  requirement: RequirementFields,
-  edit: Pick<RequirementFields, 'span' | 'category' | 'tagId'>,
-): Adjustment[] {
-  if (edit.span !== requirement.span) return [];
-  const countsTheSame =
-    edit.category === requirement.category &&
-    (requirement.category !== 'tag' || edit.tagId === requirement.tagId);
-  return requirement.adjustments.filter(
-    ({ reason }) => countsTheSame || reason === KEPT_HOURS_REASON,
-  );
-}
-
-/** Applies an edit. New hours hold from the open period on; closed ones keep what they had. */
-export function reviseRequirement<Fields extends RequirementFields>(
-  requirement: Fields,
-  edit: Partial<RequirementFields>,
-  calendar: Calendar,
-): Fields {
-  const adjustments = survivingAdjustments(requirement, { ...requirement, ...edit });
-  // The form has no fields for these, and another device may have changed them while it was open.
-  const { lastDoneOn, createdOn } = requirement;
-  const revised = { ...requirement, ...edit, adjustments, lastDoneOn, createdOn };
-  if (revised.span !== requirement.span) return revised;
-
-  const { kind, minTenths } = requirement;
-  if (kind !== 'semiannual_min' || !minTenths || minTenths === revised.minTenths) return revised;
-  const kept = closedPeriods(requirement, calendar)
-    .filter((period) => !adjustmentFor(revised, period))
-    .map((period) => ({ periodStart: period.start, minTenths, reason: KEPT_HOURS_REASON }));
-  return { ...revised, adjustments: [...adjustments, ...kept] };
-}
-
-/** What "Mark done" proposes: the old date plus the repeat, month end to month end. */
-export function nextDueDate({ dueDate, repeatMonths }: RequirementFields): Day | null {
-  if (dueDate === null || repeatMonths === null) return null;
-  const next = shiftMonths(dueDate, repeatMonths);
-  return dueDate === monthEnd(dueDate) ? monthEnd(next) : next;
-}
-
-/** With over half a cycle to run, a whole cycle more may be too long, as when marked done twice. */
-export function isDoneEarly({ dueDate, repeatMonths }: RequirementFields, today: Day): boolean {
-  if (dueDate === null || repeatMonths === null) return false;
-  return dueDate > shiftMonths(today, Math.ceil(repeatMonths / 2));
-}
-
-const inOrder = (choices: readonly string[]) => [...choices].sort().join('+');
 
 /** The flying that a currency or minimum counts, whatever its name and figures. */
 export function countingKey(requirement: RequirementFields): string {
-  const { measure, category, tagId, aircraftClass, countsCivil } = requirement;
-  const lists = [requirement.aircraftIds, requirement.seats, requirement.duties, requirement.modes];
-  const counted = category === 'tag' ? tagId : countsAnyFlying(category) ? '' : category;
-  const simulator = takesSimulator(requirement);
-  return [measure, counted, simulator, countsCivil, aircraftClass, ...lists.map(inOrder)].join();
+  const { category } = requirement;
+  return [
+    requirement.measure,
+    category === 'tag' ? requirement.tagId : countsAnyFlying(category) || category,
+    takesSimulator(requirement),
+    requirement.countsCivil,
+    requirement.aircraftClass,
+    inOrder(requirement.aircraftIds),
+    inOrder(requirement.seats),
+    inOrder(requirement.duties.map(wordKey)),
+    inOrder(requirement.modes),
+  ].join();
+}
+
+const nameKey = ({ name }: RequirementFields) => name.trim().toLowerCase();
+
+/** Whether two requirements differ only in name and figures. Items have only their name to go by. */
+export function countsTheSame(a: RequirementFields, b: RequirementFields): boolean {
+  if (a.kind !== b.kind) return false;
+  if (a.kind === 'readiness_item') return nameKey(a) === nameKey(b);
+  return countingKey(a) === countingKey(b) && (a.kind === 'currency' || a.span === b.span);
 }
 
 /** Two requirements with one key are one, as when each of two devices adds it. */
 export function requirementKey(requirement: RequirementFields): string {
-  const { kind, span, name, issuedBy } = requirement;
-  return [kind, span, countingKey(requirement), issuedBy?.setId, name.trim().toLowerCase()].join();
+  const { kind, span, issuedBy } = requirement;
+  return [kind, span, countingKey(requirement), issuedBy?.setId, nameKey(requirement)].join();
 }

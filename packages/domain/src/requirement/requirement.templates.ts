@@ -1,10 +1,12 @@
 import { periodOf } from './period.service';
+import type { RequirementCategory, RequirementKind } from './requirement.choices';
+import { suggestedWarnDays } from './requirement.service';
 import type { Calendar } from './requirement.types';
-import { type RequirementKind, type RequirementCategory } from './requirement.choices';
 import { blankRequirement, type RequirementFields } from './requirement.validation';
 
 /** Shown above templates wherever they are offered: their numbers are no authority. */
 export const TEMPLATE_CAUTION = 'Check these against your DA 7120 task list';
+export const CIVIL_TEMPLATE_CAUTION = 'Check these against 14 CFR 61 and your certificates';
 
 type RequirementTemplate = Partial<RequirementFields> & {
   kind: RequirementKind;
@@ -32,6 +34,19 @@ function yearly(name: string): RequirementTemplate {
   return { kind: 'readiness_item', name, summary: 'Every year', repeatMonths: 12 };
 }
 
+function civil(
+  name: string,
+  summary: string,
+  fields: Partial<RequirementFields>,
+): RequirementTemplate {
+  const counted = { category: 'total', countsCivil: true, accumulate: true } as const;
+  return { kind: 'currency', name, summary, ...counted, ...fields };
+}
+
+function civilItem(name: string, summary: string, repeatMonths: number): RequirementTemplate {
+  return { kind: 'readiness_item', name, summary, repeatMonths, countsCivil: true };
+}
+
 const ONE_HOUR = 'One flight of 1.0 h in 60 days';
 
 export const REQUIREMENT_TEMPLATES = {
@@ -52,6 +67,34 @@ export const REQUIREMENT_TEMPLATES = {
   instrument_evaluation: yearly('Instrument evaluation'),
   nvg_evaluation: yearly('NVG evaluation'),
   operators_manual_exam: yearly('Operator’s manual exam'),
+  civil_landings: civil('Landings', 'Three in 90 days, by class', {
+    measure: 'landings',
+    minCount: 3,
+    windowDays: 90,
+  }),
+  civil_night_landings: civil('Night landings', 'Three to a full stop in 90 days, by class', {
+    measure: 'night_landings',
+    minCount: 3,
+    windowDays: 90,
+  }),
+  civil_approaches: civil('Approaches', 'Six in six calendar months', {
+    measure: 'approaches',
+    minCount: 6,
+    windowMonths: 6,
+  }),
+  civil_holds: civil('Holds', 'One in six calendar months', {
+    measure: 'holds',
+    minCount: 1,
+    windowMonths: 6,
+  }),
+  civil_nvg_operations: civil('NVG operations', 'Six in two calendar months, in a helicopter', {
+    measure: 'nvg_operations',
+    minCount: 6,
+    windowMonths: 2,
+    aircraftClass: 'helicopter',
+  }),
+  flight_review: civilItem('Flight review', 'Every 24 calendar months', 24),
+  civil_medical: civilItem('FAA medical', 'Its class and your age set the months', 12),
 };
 
 export type TemplateId = keyof typeof REQUIREMENT_TEMPLATES;
@@ -60,23 +103,30 @@ export function isTemplateId(id: string): id is TemplateId {
   return Object.keys(REQUIREMENT_TEMPLATES).includes(id);
 }
 
+const TEMPLATE_IDS = Object.keys(REQUIREMENT_TEMPLATES).filter(isTemplateId);
+
+/** Offered only to a pilot who has a civil aircraft, or who asks. */
+export const CIVIL_TEMPLATES = TEMPLATE_IDS.filter((id) => REQUIREMENT_TEMPLATES[id].countsCivil);
+
+/** The Army templates of a kind. */
 export function templatesOf(kind: RequirementKind): TemplateId[] {
-  return Object.keys(REQUIREMENT_TEMPLATES)
-    .filter(isTemplateId)
-    .filter((id) => REQUIREMENT_TEMPLATES[id].kind === kind);
+  return TEMPLATE_IDS.filter(
+    (id) => REQUIREMENT_TEMPLATES[id].kind === kind && !CIVIL_TEMPLATES.includes(id),
+  );
 }
 
 /**
- * A template as a requirement made today. What only the aviator knows is left null: a minimum's hours,
- * a task's tag and, with no birth month, a due date.
+ * A template as a requirement made today. What only the aviator knows is left null: a minimum's
+ * hours, a task's tag, and a due date that no birth month sets.
  */
 export function requirementFromTemplate(
   id: TemplateId,
   { today, birthMonth }: Calendar,
   own: Partial<RequirementFields> = {},
 ): RequirementFields {
-  const { summary, ...fields } = REQUIREMENT_TEMPLATES[id];
-  const isDated = fields.kind === 'readiness_item' && birthMonth !== null;
+  const { summary, ...template } = REQUIREMENT_TEMPLATES[id];
+  const fields = { ...blankRequirement(template.kind), ...template };
+  const isDated = fields.kind === 'readiness_item' && !fields.countsCivil && birthMonth !== null;
   const dueDate = isDated ? periodOf(today, birthMonth, 'year').end : null;
-  return { ...blankRequirement(fields.kind), ...fields, dueDate, createdOn: today, ...own };
+  return { ...fields, warnDays: suggestedWarnDays(fields), dueDate, createdOn: today, ...own };
 }

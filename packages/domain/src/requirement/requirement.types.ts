@@ -10,3 +10,9 @@ export type RequirementNames = {
   aircraft: readonly Pick<Aircraft, 'id' | 'designation'>[];
   tags: readonly Pick<Tag, 'id' | 'name'>[];
 };
+
+/** All that status reads of an aircraft. */
+export type StatusAircraft = Pick<
+  Aircraft,
+  'id' | 'designation' | 'archived' | 'simulator' | 'civil' | 'class' | 'simulatesId'
+>;

@@ -39,11 +39,20 @@ function narrowedTo<Choice extends string>(choice: z.ZodType<Choice, Choice>, pl
 
 const minimumTenths = tenthsAmount('Minimum', MAX_MINIMUM_TENTHS);
 
+/** The days of a period that count or, with `away`, those that do not. */
+export const proratedDatesSchema = z.object({
+  start: daySchema,
+  end: daySchema,
+  away: z.boolean(),
+});
+
 export const adjustmentSchema = z.object({
   periodStart: daySchema,
   /** Tenths of what the requirement measures: 2 landings are 20. */
   minTenths: minimumTenths,
   reason: typedText('Reason', 80).min(1, 'Give a reason'),
+  /** What the figure was proposed from, so that its form reopens as it was left. */
+  dates: proratedDatesSchema.optional(),
 });
 
 const startingPointSchema = z.object({
@@ -107,7 +116,11 @@ function checkFieldsOfKind(requirement: RequirementFields, context: z.Refinement
     if (!requirement[field]) refuse(field, message);
   };
   const { kind, measure, category } = requirement;
-  if (kind === 'readiness_item') return need('dueDate', 'Choose a due date');
+  if (kind === 'readiness_item') {
+    // A unit cannot know each aviator's date.
+    if (!requirement.issuedBy) need('dueDate', 'Choose a due date');
+    return;
+  }
 
   if (measure === 'hours') need('category', 'Choose what counts');
   if (category === 'tag') need('tagId', 'Choose a tag');
@@ -124,8 +137,6 @@ export const requirementSchema = requirementShape
   .extend(recordShape)
   .superRefine(checkFieldsOfKind);
 
+export type ProratedDates = z.output<typeof proratedDatesSchema>;
 export type Adjustment = z.output<typeof adjustmentSchema>;
-export type StartingPoint = z.output<typeof startingPointSchema>;
 export type Requirement = z.output<typeof requirementSchema>;
-
-export { REQUIREMENT_MERGES } from './requirement.merges';

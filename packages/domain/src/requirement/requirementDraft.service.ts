@@ -1,66 +1,67 @@
+import { AIRCRAFT_CLASS_LABELS } from '../aircraft/aircraft.choices';
 import type { Day } from '../day/day.types';
 import { formatHours } from '../hours/hours.format';
-import { CATEGORY_LABELS } from '../hours/hours.types';
-import type { Logbook } from '../record/record.types';
-import { findTagNamed } from '../tag/tag.service';
-import { liveTagId } from './requirement.service';
-import { requirementFromTemplate, type TemplateId } from './requirement.templates';
+import { MEASURE_NOUNS, type RequirementKind } from './requirement.choices';
+import { categoryWord } from './requirement.format';
+import { countsAnyFlying, liveTagId } from './requirement.service';
 import type { RequirementNames } from './requirement.types';
-import { type RequirementKind } from './requirement.choices';
 import { blankRequirement, type RequirementFields } from './requirement.validation';
 
-type TypedField = 'minTenths' | 'windowDays' | 'warnDays' | 'repeatMonths';
+type TypedField = 'minTenths' | 'minCount' | 'simCreditTenths' | 'warnDays' | 'repeatMonths';
 
 /** A requirement as its form holds it: numbers are the text that was typed. */
-export type RequirementDraft = Omit<RequirementFields, TypedField> & Record<TypedField, string>;
+export type RequirementDraft = Omit<RequirementFields, TypedField | 'windowDays' | 'windowMonths'> &
+  Record<TypedField | 'window', string> & { windowUnit: 'days' | 'months' };
+
+const typedHours = (tenths: number | null) => (tenths ? formatHours(tenths) : '');
 
 export function draftOfRequirement(
   requirement: RequirementFields,
   { tags }: Pick<RequirementNames, 'tags'>,
 ): RequirementDraft {
+  const { windowDays, windowMonths, ...fields } = requirement;
   return {
-    ...requirement,
+    ...fields,
     tagId: liveTagId(requirement, tags),
-    minTenths: requirement.minTenths ? formatHours(requirement.minTenths) : '',
-    windowDays: String(requirement.windowDays ?? ''),
+    minTenths: typedHours(requirement.minTenths),
+    minCount: String(requirement.minCount ?? ''),
+    simCreditTenths: typedHours(requirement.simCreditTenths),
+    window: String(windowMonths ?? windowDays ?? ''),
+    windowUnit: windowMonths ? 'months' : 'days',
     warnDays: String(requirement.warnDays),
     repeatMonths: String(requirement.repeatMonths ?? ''),
   };
 }
 
-/** A name that says what the requirement counts, to follow the form until the aviator types their own. */
+type Counted = Pick<
+  RequirementFields,
+  'kind' | 'category' | 'tagId' | 'measure' | 'seats' | 'duties' | 'aircraftClass'
+>;
+
+/** A name that says what the requirement counts: `NVG currency`, `Front seat hours`, `Landings`. */
 export function suggestedRequirementName(
-  { kind, category, tagId }: Pick<RequirementDraft, 'kind' | 'category' | 'tagId'>,
+  { kind, category, tagId, measure, seats, duties, aircraftClass }: Counted,
   { tags }: Pick<RequirementNames, 'tags'>,
 ): string {
-  if (category === null) return '';
+  if (kind === 'readiness_item') return '';
   if (category === 'tag') return tags.find((tag) => tag.id === tagId)?.name ?? '';
-  const label = category === 'sim' ? 'Simulator' : CATEGORY_LABELS[category];
-  if (kind !== 'currency') return `${label} hours`;
-  return `${category === 'total' ? CATEGORY_LABELS.aircraft : label} currency`;
+
+  const words = [
+    aircraftClass && AIRCRAFT_CLASS_LABELS[aircraftClass],
+    duties.join('/'),
+    seats.length > 0 && `${seats.join('/')} seat`,
+    !countsAnyFlying(category) && categoryWord(category),
+  ].filter(Boolean);
+  const isCurrency = kind === 'currency' && measure === 'hours';
+  if (words.length === 0 && measure === 'hours') {
+    words.push(category === 'total' && !isCurrency ? 'total' : 'aircraft');
+  }
+  const name = [...words, isCurrency ? 'currency' : MEASURE_NOUNS[measure][1]].join(' ');
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 export function customRequirement(kind: RequirementKind, today: Day): RequirementFields {
   const category = kind === 'readiness_item' ? null : 'total';
   const requirement: RequirementFields = { ...blankRequirement(kind), category, createdOn: today };
   return { ...requirement, name: suggestedRequirementName(requirement, { tags: [] }) };
-}
-
-/**
- * A template with what the logbook can add: a task takes the tag of its name, and any other
- * currency the aircraft given or, failing that, the one last flown.
- */
-export function startingRequirement(
-  template: TemplateId,
-  { profile, aircraft, tags, flights }: Logbook,
-  today: Day,
-  aircraftId = flights.find((flight) => flight.tenths.sim === 0)?.aircraftId,
-): RequirementFields {
-  const requirement = requirementFromTemplate(template, { today, birthMonth: profile.birthMonth });
-  if (requirement.kind !== 'currency') return requirement;
-  if (requirement.category === 'tag')
-    return { ...requirement, tagId: findTagNamed(tags, requirement.name)?.id ?? null };
-  const inUse = aircraft.filter((each) => !each.archived && !each.simulator);
-  const chosen = inUse.find(({ id }) => id === aircraftId) ?? inUse[0];
-  return { ...requirement, aircraftIds: chosen ? [chosen.id] : [] };
 }

@@ -1,6 +1,6 @@
 import { shiftDays } from '../day/day.service';
 import type { Day } from '../day/day.types';
-import { lastQualification } from '../readiness/currency.service';
+import { assessRequirement } from '../readiness/oneRequirement.service';
 import { recentFlying } from '../readiness/dashboard.service';
 import type { StatusFlight, StatusLogbook } from '../readiness/readiness.types';
 import { periodBefore, periodOf } from '../requirement/period.service';
@@ -28,7 +28,8 @@ export function lacksQualifyingFlight(
   currency: Requirement,
   newest: readonly StatusFlight[],
 ): boolean {
-  return !lastQualification(currency, newest, 0);
+  const today = newest[0]?.date;
+  return !today || !assessRequirement(currency, newest, { today, birthMonth: null }).expiresOn;
 }
 
 /** A young minimum may judge a closed period because its aircraft had been flown before it. */

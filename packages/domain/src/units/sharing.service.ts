@@ -1,4 +1,4 @@
-import { monthEnd, monthStart } from '../day/day.service';
+import { monthEnd } from '../day/day.service';
 import type { Day } from '../day/day.types';
 import { CATEGORY_LABELS } from '../hours/hours.types';
 import { leadingMinimum } from '../readiness/dashboard.service';
@@ -9,7 +9,7 @@ import type {
   StatusFlight,
   StatusLogbook,
 } from '../readiness/readiness.types';
-import { flightsDuring, tenthsToward } from '../readiness/scope.service';
+import { loggedByEachDay } from '../readiness/minimum.service';
 import { mostUrgentFirst, worstStatus } from '../readiness/status.service';
 import type { Logbook } from '../record/record.types';
 import { summarizeCareer } from '../reports/career.service';
@@ -17,7 +17,6 @@ import { monthsOf } from '../reports/span.service';
 import { describeRequirement, requirementDesignations } from '../requirement/requirement.format';
 import type { Requirement } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
-import { sumOfTenths } from './roster.service';
 import type { RosterItem } from './roster.validation';
 
 export type RosterLogbook = Omit<StatusLogbook, 'aircraft'> & Pick<Logbook, 'aircraft'>;
@@ -99,15 +98,15 @@ export function shareReadiness(
 
 function monthlyProgress(
   { requirement, period }: AssessedRequirement,
-  { flights }: Logbook,
+  logbook: Logbook,
   today: Day,
 ): number[] {
   if (!period) return [];
-  return monthsOf({ start: period.start, end: today }).map((month) => {
-    const end = monthEnd(month) < today ? monthEnd(month) : today;
-    const flown = flightsDuring(flights, { start: monthStart(month), end });
-    return sumOfTenths(flown.map((flight) => tenthsToward(requirement, flight)));
-  });
+  const ends = monthsOf({ start: period.start, end: today }).map((month) =>
+    monthEnd(month) < today ? monthEnd(month) : today,
+  );
+  const logged = loggedByEachDay(ends, period, requirement, logbook);
+  return logged.map((tenths, index) => tenths - (logged[index - 1] ?? 0));
 }
 
 /** As `shareReadiness`, with each requirement in words, its progress by month, and career totals. */

@@ -7,7 +7,6 @@ import {
   rosterStatus,
   rosterStatusLabel,
   sumOfTenths,
-  countStatuses,
   formatStatusCounts,
 } from '@rotorbook/domain';
 
@@ -46,9 +45,7 @@ export function AviatorHero({ aviator }: Props) {
           <Icon icon={STATUS_ICONS[status]} />
           {rosterStatusLabel(status)}
         </strong>
-        {items.length > 0
-          ? formatStatusCounts({ counts: countStatuses(items) })
-          : 'No requirements yet'}
+        {items.length > 0 ? formatStatusCounts({ lines: items }) : 'No requirements yet'}
         {isSyncStale(aviator) && ' at last sync'}
       </p>
     </Hero>

@@ -1,8 +1,4 @@
 import type { Day, DayRange } from '../day/day.types';
-import { categoryTenths } from '../hours/hours.service';
-import type { TimeCategory } from '../hours/hours.types';
-import { takesSimulator } from '../requirement/requirement.service';
-import type { RequirementFields } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
 import type { StatusFlight } from './readiness.types';
 
@@ -37,29 +33,4 @@ export function flightsDuring<Entry extends StatusFlight>(
   range: DayRange,
 ): Entry[] {
   return flights.slice(indexOnOrBefore(flights, range.end), indexBefore(flights, range.start));
-}
-
-export function coversAircraft(
-  { aircraftIds }: Pick<RequirementFields, 'aircraftIds'>,
-  flight: StatusFlight,
-): boolean {
-  return aircraftIds.length === 0 || aircraftIds.includes(flight.aircraftId);
-}
-
-/** A tag requirement that has lost its tag matches nothing. Other requirements ask for no tag. */
-export function carriesTag({ category, tagId }: RequirementFields, flight: StatusFlight): boolean {
-  return category !== 'tag' || (tagId !== null && flight.tagIds.includes(tagId));
-}
-
-/** The time that a requirement adds up. A simulator flight has none but `sim` and `total`. */
-export function countedCategory(requirement: RequirementFields): TimeCategory {
-  const { category } = requirement;
-  if (category !== null && category !== 'total' && category !== 'tag') return category;
-  return takesSimulator(requirement) ? 'total' : 'aircraft';
-}
-
-/** What one entry adds toward a requirement. */
-export function tenthsToward(requirement: RequirementFields, flight: StatusFlight): number {
-  if (!carriesTag(requirement, flight) || !coversAircraft(requirement, flight)) return 0;
-  return categoryTenths(flight.tenths, countedCategory(requirement));
 }

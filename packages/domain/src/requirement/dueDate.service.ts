@@ -1,0 +1,35 @@
+import { monthEnd, monthStart, partsOf, shiftMonths } from '../day/day.service';
+import type { Day, DayRange } from '../day/day.types';
+import { periodOf } from './period.service';
+import type { RequirementFields } from './requirement.validation';
+
+/** A yearly item may be done in the month that it is due, or in the two before. */
+const EARLY_MONTHS = 2;
+
+function monthNumber(day: Day): number {
+  const { year, month } = partsOf(day);
+  return year * 12 + month;
+}
+
+/**
+ * What "Mark done" proposes: the latest date on the item's own cycle that the day done can earn.
+ * A civil item has no cycle, and runs for calendar months from the day done.
+ */
+export function nextDueDate(
+  { dueDate, repeatMonths, countsCivil }: RequirementFields,
+  doneOn: Day,
+): Day | null {
+  if (dueDate === null || repeatMonths === null) return null;
+  if (countsCivil) return monthEnd(shiftMonths(doneOn, repeatMonths));
+
+  const limit = monthNumber(doneOn) + repeatMonths + (repeatMonths >= 12 ? EARLY_MONTHS : 0);
+  const cycles = Math.floor((limit - monthNumber(dueDate)) / repeatMonths);
+  const next = shiftMonths(dueDate, cycles * repeatMonths);
+  return dueDate === monthEnd(dueDate) ? monthEnd(next) : next;
+}
+
+/** The three months that end with the birth month, in the training year that holds `day`. */
+export function birthMonthWindow(day: Day, birthMonth: number): DayRange {
+  const { end } = periodOf(day, birthMonth, 'year');
+  return { start: monthStart(shiftMonths(end, -EARLY_MONTHS)), end };
+}
