@@ -1,16 +1,12 @@
-import { partsOf, type Day, type Reminder } from '@rotorbook/domain';
+import type { Reminder } from '@rotorbook/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { deviceInstant } from './clock';
 import type { ReminderPermission, ReminderService } from './reminders.types';
 
 const CHANNEL_ID = 'reminders';
 const MORNING_HOUR = 8;
-
-function morningOf(day: Day): Date {
-  const { year, month, dayOfMonth } = partsOf(day);
-  return new Date(year, month - 1, dayOfMonth, MORNING_HOUR);
-}
 
 // Android 13 says "denied" before it has ever asked, so only `canAskAgain` tells a refusal.
 function permissionOf(answer: Notifications.NotificationPermissionsStatus): ReminderPermission {
@@ -41,7 +37,7 @@ function showWhileOpen(): void {
 
 async function scheduleOne(identifier: string, reminder: Reminder): Promise<void> {
   const { requirementId, day, title, body } = reminder;
-  const date = morningOf(day);
+  const date = deviceInstant(day, MORNING_HOUR);
   if (date.getTime() <= Date.now()) return;
   await Notifications.scheduleNotificationAsync({
     identifier,

@@ -18,6 +18,13 @@ const DONE: Partial<ListRowProps> = {
   onPress: undefined,
 };
 
+function stillToAdd({ minimums, items }: ReturnType<typeof firstRunSteps>): string {
+  if (minimums) return 'Your flight physical and evaluations are still to add';
+  return items
+    ? 'Your semiannual hours are still to add'
+    : 'Hours, flight physical and evaluations';
+}
+
 /** Leads a new aviator to a working dashboard, and is gone once they have one. */
 export function FirstRunCard() {
   const complete = useLogbook((logbook) => logbook.complete);
@@ -40,21 +47,21 @@ export function FirstRunCard() {
       <ListRow
         icon="navigate-outline"
         title="Your aircraft"
-        subtitle="With its 60-day and NVG currency"
+        subtitle="The one you fly, with its currency"
         onPress={() => setAddingAircraft(true)}
         {...(done.aircraft && DONE)}
       />
       <ListRow
         icon="shield-checkmark-outline"
         title="Minimums and yearly items"
-        subtitle="Hours, flight physical and evaluations"
+        subtitle={stillToAdd(done)}
         onPress={() => router.push('/first-requirements')}
         {...(!done.profile && {
           accent: 'grey',
           subtitle: 'Comes after your birth month',
           onPress: undefined,
         })}
-        {...(done.requirements && DONE)}
+        {...(done.minimums && done.items && DONE)}
       />
       {addingAircraft && <NewAircraftSheet onClose={() => setAddingAircraft(false)} />}
     </RowGroup>

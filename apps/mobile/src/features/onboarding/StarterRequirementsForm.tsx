@@ -1,109 +1,148 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  chosenRequirements,
   countOf,
-  type RequirementFields,
   type RequirementKind,
-  starterChoicesSchema,
-  starterRequirements,
+  type StarterChoices,
+  type StarterDraft,
+  starterFormSchema,
+  starterOffers,
   TEMPLATE_CAUTION,
+  TRAINING_STAGES,
+  type TrainingStage,
 } from '@rotorbook/domain';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { haptic } from '@/services/haptics';
-import { newId } from '@/services/ids';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
-import { saveRecords } from '@/store/logbookActions';
+import type { Edit } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 import { offerReminders } from '@/store/reminderStore';
 import { showToast } from '@/store/toastStore';
 import { useToday } from '@/store/useToday';
+import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { Column } from '@/ui/Column';
-import { Grid } from '@/ui/Grid';
+import { FoldAway } from '@/ui/FoldAway';
 import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { SubmitButton } from '@/ui/SubmitButton';
-import { useAttempt } from '@/ui/useAttempt';
 
-import { StarterRequirementInput } from './StarterRequirementInput';
+import { OfferHours, OfferLastFlown, OfferSwitches } from './StarterInputs';
 
-/** Every template on one screen, so that a new aviator adds them all with one save. */
+const STAGES: Record<TrainingStage, { label: string; hint: string }> = {
+  student: { label: 'Student', hint: 'In flight school: no goggle currency or minimums yet' },
+  progression: { label: 'In progression', hint: 'At a unit, before your minimums begin' },
+  trained: { label: 'Fully trained', hint: 'With minimums and yearly evaluations' },
+};
+
+/** Every template that fits the pilot on one screen, to add them all with one save. */
 export function StarterRequirementsForm() {
   const today = useToday();
-  const [requirements] = useState(() =>
-    starterRequirements(useLogbook.getState(), today).map(
-      (requirement): RequirementFields & { id: string } => ({
-        ...requirement,
-        id: newId(),
-      }),
-    ),
-  );
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(starterChoicesSchema),
-    defaultValues: {
-      choices: requirements.map((requirement) => ({
-        requirement,
-        ticked: requirement.kind === 'currency',
-        hours: '',
-      })),
+  const logbook = useLogbook();
+  // Offers follow the live logbook, so what another device adds meanwhile is not added twice.
+  const requirementsOf = (choices: StarterChoices) =>
+    chosenRequirements(choices, starterOffers(choices.stage, logbook, today), today);
+  const { form, changed, submit, busy, failure } = useRecordForm<StarterDraft, StarterChoices>({
+    name: 'first-requirements',
+    noun: 'set-up',
+    schema: starterFormSchema(today),
+    start: {
+      stage: logbook.profile.trainingStage,
+      ticked: {},
+      required: {},
+      soFar: {},
+      lastFlown: {},
     },
+    edits: (choices) => [
+      ...requirementsOf(choices).map((fields): Edit => ({ kind: 'requirement', fields })),
+      {
+        kind: 'profile',
+        fields: { trainingStage: choices.stage ?? logbook.profile.trainingStage },
+      },
+    ],
   });
-  const leave = useLeaveGuard(useFormState({ control }).isDirty);
-  const { attempt, ...progress } = useAttempt();
+  const { control } = form;
+  const leave = useLeaveGuard(changed);
+  const [stage, ticked, required] = useWatch({ control, name: ['stage', 'ticked', 'required'] });
 
-  const add = async (chosen: RequirementFields[]) => {
-    if (chosen.length === 0) throw new Error('Type the hours of a minimum, or turn an item on');
-    await saveRecords(chosen.map((fields) => ({ kind: 'requirement', fields })));
-    haptic('success');
-    showToast(`${countOf(chosen.length, 'requirement')} added`);
-    leave(() => router.navigate('/readiness'));
-    void offerReminders();
-  };
+  const add = () =>
+    submit(async (save, choices) => {
+      const count = requirementsOf(choices).length;
+      if (count === 0 && choices.stage === logbook.profile.trainingStage) {
+        throw new Error('Type the hours of a minimum, or turn an item on');
+      }
+      await save();
+      showToast(count > 0 ? `${countOf(count, 'requirement')} added` : 'Saved');
+      leave(() => router.navigate('/readiness'));
+      if (count > 0) void offerReminders();
+    });
 
-  const inputsOf = (kind: RequirementKind) =>
-    requirements.flatMap((requirement, index) =>
-      requirement.kind === kind ? (
-        <StarterRequirementInput
-          key={requirement.id}
-          control={control}
-          index={index}
-          requirement={requirement}
-        />
-      ) : (
-        []
-      ),
-    );
-  const currencies = inputsOf('currency');
+  const offers = starterOffers(stage, logbook, today);
+  const offersOf = (kind: RequirementKind) =>
+    offers.filter(({ requirement }) => requirement.kind === kind);
+  const currencies = offersOf('currency');
+  const minimums = offersOf('semiannual_min');
+  const yearly = offersOf('readiness_item');
+  const chosenCurrencies = currencies.filter(({ key, proposed }) => ticked[key] ?? proposed);
+  const chosenMinimums = minimums.filter(({ key }) => required[key]);
 
   return (
     <StackScreen
       title="Your requirements"
-      dock={
-        <SubmitButton
-          label="Add requirements"
-          onPress={() => attempt(handleSubmit(add))}
-          {...progress}
-        />
-      }
+      dock={<SubmitButton label="Add requirements" busy={busy} failure={failure} onPress={add} />}
     >
+      <Card>
+        <ChipGroup
+          label="Where are you in training?"
+          hint={(stage && STAGES[stage]?.hint) ?? 'This decides what is offered below'}
+        >
+          {TRAINING_STAGES.map((each) => (
+            <Chip
+              key={each}
+              label={STAGES[each].label}
+              selected={each === stage}
+              onPress={() => form.setValue('stage', each)}
+            />
+          ))}
+        </ChipGroup>
+      </Card>
       <Notice message={TEMPLATE_CAUTION} />
-      {currencies.length > 0 && <RowGroup title="Currency">{currencies}</RowGroup>}
-      <Column gap="xs">
-        <SectionHeading title="Semiannual hours" note="Fill in those that apply" />
-        <Card>
-          <Grid>{inputsOf('semiannual_min')}</Grid>
-        </Card>
-      </Column>
-      <RowGroup
-        title="Every year"
-        footnote="Each is proposed for the end of your birth month. Open it in Readiness to change the date."
-      >
-        {inputsOf('readiness_item')}
-      </RowGroup>
+      {currencies.length > 0 && (
+        <RowGroup title="Currency">
+          <OfferSwitches control={control} offers={currencies} />
+        </RowGroup>
+      )}
+      {minimums.length > 0 && (
+        <Column gap="xs">
+          <SectionHeading title="Semiannual hours" note="Fill in those that apply" />
+          <Card>
+            <OfferHours control={control} offers={minimums} name="required" />
+          </Card>
+        </Column>
+      )}
+      {chosenCurrencies.length + chosenMinimums.length > 0 && (
+        <FoldAway
+          title="Joining mid-period?"
+          summary="Start from where you stand, with no flights to retype"
+        >
+          <Caption>These stand in for flights up to today that are not in this logbook.</Caption>
+          <OfferLastFlown control={control} offers={chosenCurrencies} />
+          <OfferHours control={control} offers={chosenMinimums} name="soFar" />
+        </FoldAway>
+      )}
+      {yearly.length > 0 && (
+        <RowGroup
+          title="Every year"
+          footnote="Each is proposed for the end of your birth month. Open it in Readiness to change the date."
+        >
+          <OfferSwitches control={control} offers={yearly} />
+        </RowGroup>
+      )}
     </StackScreen>
   );
 }

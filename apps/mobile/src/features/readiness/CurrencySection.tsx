@@ -1,51 +1,61 @@
 import {
   currencyByAircraft,
+  formatLastFlown,
   REQUIREMENT_KIND_LABELS,
-  STATUS_LABELS,
-  untrackedAircraft,
   type Readiness,
 } from '@rotorbook/domain';
+import { StyleSheet, View } from 'react-native';
 
 import { useLogbook } from '@/store/logbookStore';
+import { useToday } from '@/store/useToday';
+import { space } from '@/theme';
+import { Caption } from '@/ui/Caption';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { SectionHeading } from '@/ui/SectionHeading';
-import { StatusBadge } from '@/ui/StatusBadge';
+import { SpaceBetween } from '@/ui/SpaceBetween';
+import { Text } from '@/ui/Text';
 
-import { CurrencyCard } from './CurrencyCard';
-import { chooseTemplate, newRequirement } from './newRequirement';
+import { chooseTemplate } from './readinessRoutes';
+import { RequirementRow, SummaryRow } from './RequirementRow';
 
-type CurrencySectionProps = { readiness: Readiness; onCheckDay: () => void };
+type CurrencySectionProps = { readiness: Readiness };
 
-export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps) {
+export function CurrencySection({ readiness }: CurrencySectionProps) {
   const logbook = useLogbook();
+  const today = useToday();
   const groups = currencyByAircraft(readiness, logbook);
-  const untracked = readiness.loading ? [] : untrackedAircraft(logbook);
-  const isEmpty = groups.length + untracked.length === 0;
+  const untracked = readiness.lines.filter(({ kind }) => kind === 'aircraft');
 
   return (
     <>
-      <SectionHeading
-        title={REQUIREMENT_KIND_LABELS.currency}
-        action={{ label: 'Check another day', onPress: onCheckDay }}
-      />
-      {groups.map((group) => (
-        <CurrencyCard key={group.aircraftIds.join()} group={group} />
+      <SectionHeading title={REQUIREMENT_KIND_LABELS.currency} style={styles.title} />
+      {groups.map(({ aircraftIds, title, lastFlownOn, items }) => (
+        <View key={aircraftIds.join()} role="group" aria-label={title}>
+          <RowGroup>
+            <SpaceBetween style={styles.aircraft}>
+              <Text variant="heading" level={3}>
+                {title}
+              </Text>
+              <Caption>
+                {!readiness.loading &&
+                  formatLastFlown(lastFlownOn, readiness.day === today ? today : undefined)}
+              </Caption>
+            </SpaceBetween>
+            {items.map((item) => (
+              <RequirementRow key={item.requirement.id} item={item} />
+            ))}
+          </RowGroup>
+        </View>
       ))}
       {untracked.length > 0 && (
         <RowGroup>
-          {untracked.map(({ id, designation }) => (
-            <ListRow
-              key={id}
-              title={designation}
-              subtitle="Add its currency"
-              trailing={<StatusBadge status="grey" label={STATUS_LABELS.grey} />}
-              onPress={() => newRequirement('aircraft_currency', id)}
-            />
+          {untracked.map((line) => (
+            <SummaryRow key={line.id} line={line} />
           ))}
         </RowGroup>
       )}
-      {isEmpty && (
+      {groups.length + untracked.length === 0 && (
         <RowGroup>
           <ListRow
             icon="add"
@@ -58,3 +68,8 @@ export function CurrencySection({ readiness, onCheckDay }: CurrencySectionProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginBottom: -space.xxs },
+  aircraft: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

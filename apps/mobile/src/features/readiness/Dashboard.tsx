@@ -1,34 +1,48 @@
 import { minimumsOf, type Readiness } from '@rotorbook/domain';
+import { startTransition, useEffect, useState } from 'react';
 
 import { SideBySide } from '@/ui/SideBySide';
 
+import { AircraftHero } from './AircraftHero';
+import { CivilSection } from './CivilSection';
 import { CurrencySection } from './CurrencySection';
 import { ItemsSection } from './ItemsSection';
-import { MinimumsHero } from './MinimumsHero';
-import { NextUpHero } from './NextUpHero';
+import { MinimumsCard } from './MinimumsCard';
+import { TaskListCard } from './TaskListCard';
+
+const MINIMUMS_ON_FIRST_SCREEN = 3;
+
+/** False until the first screenful has been drawn. */
+function useHasDrawn(): boolean {
+  const [hasDrawn, setHasDrawn] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setHasDrawn(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return hasDrawn;
+}
 
 type DashboardProps = { readiness: Readiness; onCheckDay: () => void };
 
 export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
+  const whole = useHasDrawn();
   const minimums = minimumsOf(readiness);
-  const mostUrgent = readiness.items.find(
-    ({ requirement }) => requirement.kind !== 'semiannual_min',
-  );
-  // An overdue physical must not hide below a screenful of green.
-  const itemsLead =
-    mostUrgent?.requirement.kind === 'readiness_item' &&
-    ['red', 'amber'].includes(mostUrgent.status);
-  const currency = <CurrencySection key="currency" readiness={readiness} onCheckDay={onCheckDay} />;
-  const items = <ItemsSection key="items" readiness={readiness} />;
-
   return (
-    <>
-      {minimums.length > 0 ? (
-        <MinimumsHero minimums={minimums} />
-      ) : (
-        mostUrgent && <NextUpHero item={mostUrgent} />
-      )}
-      <SideBySide>{itemsLead ? [items, currency] : [currency, items]}</SideBySide>
-    </>
+    <SideBySide>
+      <>
+        <AircraftHero readiness={readiness} onCheckDay={onCheckDay} />
+        <MinimumsCard minimums={whole ? minimums : minimums.slice(0, MINIMUMS_ON_FIRST_SCREEN)} />
+        {whole && <TaskListCard taskList={readiness.taskList} />}
+      </>
+      <>
+        {whole && (
+          <>
+            <CurrencySection readiness={readiness} />
+            <ItemsSection readiness={readiness} />
+            <CivilSection readiness={readiness} />
+          </>
+        )}
+      </>
+    </SideBySide>
   );
 }

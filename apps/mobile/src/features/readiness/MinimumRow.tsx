@@ -1,89 +1,101 @@
 import {
   formatDay,
+  formatMeasured,
   formatPace,
   formatProgress,
+  formatShortage,
+  formatWeekly,
   requirementShortName,
-  STATUS_LABELS,
   type AssessedRequirement,
+  type PeriodProgress,
+  type Status,
 } from '@rotorbook/domain';
-import { StyleSheet } from 'react-native';
 
-import { corners, space, TOUCH_TARGET } from '@/theme';
+import { space, themed } from '@/theme';
 import { Caption } from '@/ui/Caption';
-import { Column } from '@/ui/Column';
-import { Row } from '@/ui/Row';
 import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
-import { PeriodBar } from './PeriodBar';
 import { PeriodMeter } from './PeriodMeter';
+import { openRequirement } from './readinessRoutes';
 import { StatusLine } from './StatusLine';
-import { useOpenRequirement } from './useOpenRequirement';
+import { useOpenStyle } from './useOpenStyle';
 
 type MinimumRowProps = { item: AssessedRequirement };
 
 export function MinimumRow({ item }: MinimumRowProps) {
-  const openRequirement = useOpenRequirement();
+  const styles = useStyles();
   const { requirement, title, status, standing, period, missedPeriod } = item;
-  const met = standing === 'met' ? period : null;
-  const unmet = met ? null : period;
-  const statusWord = standing === 'unmet' ? STATUS_LABELS[status] : item.badge;
-  const ended = missedPeriod ? `Ended ${formatDay(missedPeriod.end, missedPeriod.end)}` : '';
-  const spoken = [
-    `${title}: ${statusWord}`,
-    missedPeriod && `${ended}: ${formatProgress(missedPeriod)}`,
-    period && formatProgress(period),
-    unmet && formatPace(unmet),
-  ];
+  const openStyle = useOpenStyle(requirement.id);
+  const statusWord = standing === 'unmet' ? item.label : item.badge;
+  const missed =
+    missedPeriod &&
+    `${formatShortage(missedPeriod)} on ${formatDay(missedPeriod.end, missedPeriod.end)}`;
+  const pace = period && standing !== 'met' ? formatPace(period) : '';
+  const footnote = [
+    period && formatWeekly(period) && `Needs ${formatWeekly(period)}`,
+    period?.creditedTenths && `${formatMeasured(period.creditedTenths)} sim credited`,
+    requirement.issuedBy?.unitName,
+  ].filter(Boolean);
+  const spoken = [`${title}: ${statusWord}`, missed, period && formatProgress(period), pace];
 
   return (
     <Tappable
-      aria-label={spoken.filter(Boolean).join('. ')}
+      aria-label={[...spoken.filter(Boolean), ...footnote].join('. ')}
       onPress={() => openRequirement(requirement.id)}
-      style={styles.row}
+      style={[styles.row, openStyle]}
     >
       <SpaceBetween>
-        <Text weight="bold" style={styles.name}>
-          {requirementShortName({ ...requirement, name: title })}
-        </Text>
-        <Row wrap>
-          {met && <Caption tabular>{formatProgress(met)}</Caption>}
-          <StatusLine status={status} label={statusWord} />
-        </Row>
+        <Text weight="semibold">{requirementShortName({ ...requirement, name: title })}</Text>
+        <StatusLine status={status} label={statusWord} />
       </SpaceBetween>
-      <Column gap="xs">
-        {met && <PeriodMeter label={title} progress={met} status={status} />}
-        {missedPeriod && (
-          <PeriodBar
-            label={`${title}, missed period`}
-            progress={missedPeriod}
-            status="red"
-            note={ended}
-          />
-        )}
-        {unmet && (
-          <PeriodBar
-            label={title}
-            progress={unmet}
-            status={missedPeriod ? undefined : status}
-            note={formatPace(unmet)}
-          />
-        )}
-      </Column>
+      {missedPeriod && missed && (
+        <Period
+          label={`${title}, missed period`}
+          progress={missedPeriod}
+          status="red"
+          note={missed}
+        />
+      )}
+      {period && (
+        <Period
+          label={title}
+          progress={period}
+          status={missedPeriod ? undefined : status}
+          note={pace}
+        />
+      )}
+      <Caption style={styles.footnote}>{footnote.join(' · ')}</Caption>
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+type PeriodProps = { label: string; progress: PeriodProgress; status?: Status; note: string };
+
+function Period({ note, ...meter }: PeriodProps) {
+  const tone = meter.status === 'red' ? 'red' : 'secondary';
+  return (
+    <>
+      <PeriodMeter {...meter} />
+      <SpaceBetween>
+        <Text variant="caption" weight="semibold" tone={tone === 'red' ? tone : 'primary'}>
+          {formatProgress(meter.progress)}
+        </Text>
+        <Caption tone={tone}>{note}</Caption>
+      </SpaceBetween>
+    </>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
   row: {
-    gap: space.xxs,
-    minHeight: TOUCH_TARGET,
-    marginHorizontal: -space.xs,
-    marginVertical: -space.xxs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.xxs,
-    borderRadius: corners.control,
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    outlineOffset: -3,
   },
-  name: { flexGrow: 1 },
-});
+  footnote: { marginTop: -6 },
+}));

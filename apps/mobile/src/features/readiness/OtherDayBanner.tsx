@@ -10,12 +10,14 @@ import { Text } from '@/ui/Text';
 import { TextLink } from '@/ui/TextLink';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
+import { showToday } from './useOtherDay';
+
 // With less room than this, the link drops under the words.
 const LEAST_WORDS_WIDTH = 180;
 
-type OtherDayBannerProps = { day: Day; onLeave: () => void; variant?: 'banner' | 'box' };
+type OtherDayBannerProps = { day: Day; variant?: 'banner' | 'box' };
 
-export function OtherDayBanner({ day, onLeave, variant = 'banner' }: OtherDayBannerProps) {
+export function OtherDayBanner({ day, variant = 'banner' }: OtherDayBannerProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isAhead = day > useToday();
@@ -34,7 +36,7 @@ export function OtherDayBanner({ day, onLeave, variant = 'banner' }: OtherDayBan
           </Text>
         </Column>
       </Row>
-      <TextLink label="Back to today" tone="onAction" onPress={onLeave} style={styles.link} />
+      <TextLink label="Back to today" tone="onAction" onPress={showToday} style={styles.link} />
     </Row>
   );
 }

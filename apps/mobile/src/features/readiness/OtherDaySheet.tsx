@@ -9,11 +9,13 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { DateField } from '@/ui/DateField';
 import { Sheet } from '@/ui/Sheet';
 
+import { showOtherDay, showToday } from './useOtherDay';
+
 const DAYS_AHEAD = [14, 30] as const;
 
-type OtherDaySheetProps = { day?: Day; onChoose: (day: Day) => void; onClose: () => void };
+type OtherDaySheetProps = { day?: Day; onClose: () => void };
 
-export function OtherDaySheet({ day: shown, onChoose, onClose }: OtherDaySheetProps) {
+export function OtherDaySheet({ day: shown, onClose }: OtherDaySheetProps) {
   const today = useToday();
   const birthMonth = useLogbook((logbook) => logbook.profile.birthMonth);
   const [day, setDay] = useState(shown ?? shiftDays(today, DAYS_AHEAD[0]));
@@ -25,7 +27,9 @@ export function OtherDaySheet({ day: shown, onChoose, onClose }: OtherDaySheetPr
   if (birthMonth) shortcuts.push({ label: 'End of period', to: periodOf(today, birthMonth).end });
   const show = () => {
     onClose();
-    onChoose(day);
+    // Today is never stored, or it would become "another day" at midnight.
+    if (day === today) showToday();
+    else showOtherDay(day);
   };
 
   return (

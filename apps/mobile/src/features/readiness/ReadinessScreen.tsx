@@ -11,13 +11,13 @@ import { IconButton } from '@/ui/IconButton';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { Dashboard } from './Dashboard';
-import { chooseTemplate } from './newRequirement';
 import { OtherDayBanner } from './OtherDayBanner';
 import { OtherDaySheet } from './OtherDaySheet';
+import { chooseTemplate } from './readinessRoutes';
 import { useOtherDay } from './useOtherDay';
 
 export function ReadinessScreen() {
-  const [otherDay, setOtherDay] = useOtherDay();
+  const otherDay = useOtherDay();
   const [choosingDay, setChoosingDay] = useState(false);
   const readiness = useReadiness(otherDay);
   const refresh = usePullToRefresh();
@@ -25,7 +25,7 @@ export function ReadinessScreen() {
 
   return (
     <>
-      {otherDay && <OtherDayBanner day={otherDay} onLeave={() => setOtherDay()} />}
+      {otherDay && <OtherDayBanner day={otherDay} />}
       <TabScreen
         title="Readiness"
         subtitle={formatStatusCounts(readiness)}
@@ -41,18 +41,12 @@ export function ReadinessScreen() {
           <EmptyView
             icon="shield-checkmark-outline"
             title="No requirements yet"
-            message="Add your currency, minimums and due dates to see at a glance whether you can fly."
+            message="Add your currency, minimums and due dates to see at a glance where you stand."
             actions={[{ label: 'Choose a template', onPress: () => chooseTemplate() }]}
           />
         )}
       </TabScreen>
-      {choosingDay && (
-        <OtherDaySheet
-          day={otherDay}
-          onChoose={setOtherDay}
-          onClose={() => setChoosingDay(false)}
-        />
-      )}
+      {choosingDay && <OtherDaySheet day={otherDay} onClose={() => setChoosingDay(false)} />}
     </>
   );
 }

@@ -1,34 +1,42 @@
-import { requirementShortName, type AssessedRequirement } from '@rotorbook/domain';
-import { usePathname } from 'expo-router';
+import {
+  lineOfRequirement,
+  requirementShortName,
+  type AssessedRequirement,
+  type SummaryLine,
+} from '@rotorbook/domain';
 import { View } from 'react-native';
 
-import { themed } from '@/theme';
 import { ListRow } from '@/ui/ListRow';
 import { StatusBadge } from '@/ui/StatusBadge';
 
-import { useOpenRequirement } from './useOpenRequirement';
+import { openLine } from './readinessRoutes';
+import { useOpenStyle } from './useOpenStyle';
 
-type RequirementRowProps = { item: AssessedRequirement };
+type SummaryRowProps = { line: SummaryLine; name?: string; unitName?: string };
 
-export function RequirementRow({
-  item: { requirement, title, status, badge, advice },
-}: RequirementRowProps) {
-  const styles = useStyles();
-  const openRequirement = useOpenRequirement();
-  const isOpen = usePathname().startsWith(`/requirement/${requirement.id}`);
+export function SummaryRow({ line, name = line.title, unitName }: SummaryRowProps) {
+  const { title, status, badge } = line;
+  const subtitle = unitName ? `${line.advice} · ${unitName}` : line.advice;
   return (
-    <View style={isOpen && styles.open}>
+    <View style={useOpenStyle(line.id)}>
       <ListRow
-        aria-label={`${title}: ${badge}. ${advice}`}
-        title={requirementShortName(requirement)}
-        subtitle={advice}
+        aria-label={`${title}: ${badge}. ${subtitle}`}
+        title={name}
+        subtitle={subtitle}
         trailing={<StatusBadge status={status} label={badge} />}
-        onPress={() => openRequirement(requirement.id)}
+        onPress={() => openLine(line)}
       />
     </View>
   );
 }
 
-const useStyles = themed(({ colors }) => ({
-  open: { backgroundColor: colors.actionTint },
-}));
+/** A requirement under a heading that already gives its aircraft or kind. */
+export function RequirementRow({ item }: { item: AssessedRequirement }) {
+  return (
+    <SummaryRow
+      line={lineOfRequirement(item)}
+      name={requirementShortName(item.requirement)}
+      unitName={item.requirement.issuedBy?.unitName}
+    />
+  );
+}

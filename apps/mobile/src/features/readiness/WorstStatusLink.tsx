@@ -1,4 +1,4 @@
-import { formatWorstCount, type Readiness } from '@rotorbook/domain';
+import { formatWorstCount, linesNeedingAttention, type Readiness } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -7,17 +7,27 @@ import { Pill } from '@/ui/Pill';
 import { STATUS_ICONS } from '@/ui/statusIcons';
 import { Tappable } from '@/ui/Tappable';
 
+import { showToday } from './useOtherDay';
+
+function openReadiness(): void {
+  showToday();
+  router.navigate('/readiness');
+}
+
 type WorstStatusLinkProps = { readiness: Readiness; swatch: Swatch };
 
+/** Names what most needs attention or, with all in order, counts what is good. */
 export function WorstStatusLink({ readiness, swatch }: WorstStatusLinkProps) {
-  const label = formatWorstCount(readiness);
+  const [worst] = readiness.loading ? [] : linesNeedingAttention(readiness);
+  const named = worst && `${worst.title} · ${worst.badge}`;
+  const count = formatWorstCount(readiness);
   return (
     <Tappable
-      aria-label={`Status: ${label}`}
-      onPress={() => router.navigate('/readiness')}
+      aria-label={named ? `Status: ${count}. ${named}` : `Status: ${count}`}
+      onPress={openReadiness}
       style={styles.link}
     >
-      <Pill label={label} icon={STATUS_ICONS[readiness.status]} swatch={swatch} />
+      <Pill label={named ?? count} icon={STATUS_ICONS[readiness.status]} swatch={swatch} />
     </Tappable>
   );
 }
@@ -25,6 +35,7 @@ export function WorstStatusLink({ readiness, swatch }: WorstStatusLinkProps) {
 const styles = StyleSheet.create({
   // A full touch target that takes up only the badge's room.
   link: {
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
     marginVertical: -10,

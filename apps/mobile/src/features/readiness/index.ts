@@ -1,8 +1,10 @@
 export { LogbookHero } from './LogbookHero';
-export { newRequirement } from './newRequirement';
 export { OtherDayBanner } from './OtherDayBanner';
 export { PeriodMeter } from './PeriodMeter';
+export { newRequirement, openRequirement } from './readinessRoutes';
 export { ReadinessScreen } from './ReadinessScreen';
 export { ReminderRow } from './ReminderRow';
+export { SummaryRow } from './RequirementRow';
+export { TaskListSummary } from './TaskListSummary';
 export { useOtherDay } from './useOtherDay';
 export { useReminders } from './useReminders';

@@ -1,5 +1,4 @@
 import { planReminders } from '@rotorbook/domain';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { onForeground } from '@/services/foreground';
@@ -7,6 +6,14 @@ import { reminders } from '@/services/reminders';
 import { useLogbook } from '@/store/logbookStore';
 import { scheduleReminders, useReminderPermission } from '@/store/reminderStore';
 import { useReadiness } from '@/store/useReadiness';
+
+import { openRequirement } from './readinessRoutes';
+import { showToday } from './useOtherDay';
+
+function openAsOfToday(id: string): void {
+  showToday();
+  openRequirement(id);
+}
 
 /** Keeps the phone's reminders in step with the logbook, and opens the item of one that is tapped. */
 export function useReminders(): void {
@@ -21,5 +28,5 @@ export function useReminders(): void {
     return onForeground(schedule);
   }, [readiness, permission]);
 
-  useEffect(() => reminders.onOpened((id) => router.push(`/requirement/${id}`)), []);
+  useEffect(() => reminders.onOpened(openAsOfToday), []);
 }

@@ -1,4 +1,11 @@
-import { formatCount, formatDay, formatHours, type Evidence, type Flight } from '@rotorbook/domain';
+import {
+  formatAmount,
+  formatCount,
+  formatDay,
+  type Evidence,
+  type Flight,
+  type Measure,
+} from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -13,9 +20,14 @@ import { Text } from '@/ui/Text';
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
-type EvidenceListProps = { title: string; note?: string; entries: readonly Evidence<Flight>[] };
+type EvidenceListProps = {
+  title: string;
+  note?: string;
+  measure: Measure;
+  entries: readonly Evidence<Flight>[];
+};
 
-export function EvidenceList({ title, note, entries }: EvidenceListProps) {
+export function EvidenceList({ title, note, measure, entries }: EvidenceListProps) {
   const aircraftById = useLogbook((logbook) => logbook.aircraftById);
   const [shown, setShown] = useState(FIRST_ROWS);
   const more = Math.min(MORE_ROWS, entries.length - shown);
@@ -23,14 +35,14 @@ export function EvidenceList({ title, note, entries }: EvidenceListProps) {
 
   return (
     <RowGroup title={title} note={note}>
-      {entries.slice(0, shown).map(({ flight, tenths, missedBy }) => (
+      {entries.slice(0, shown).map(({ sortie, sortie: [flight], tenths, missedBy }) => (
         <ListRow
           key={flight.id}
           title={formatDay(flight.date)}
           subtitle={[
             aircraftById.get(flight.aircraftId)?.designation,
             flight.mission,
-            flight.dutyPosition,
+            [...new Set(sortie.map((part) => part.dutyPosition))].join('/'),
           ]
             .filter(Boolean)
             .join(' · ')}
@@ -39,7 +51,7 @@ export function EvidenceList({ title, note, entries }: EvidenceListProps) {
               <Pill label={missedBy} />
             ) : (
               <Text variant="heading" tabular>
-                {formatHours(tenths)}
+                {formatAmount(tenths, measure)}
               </Text>
             )
           }

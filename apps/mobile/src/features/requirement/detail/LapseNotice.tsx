@@ -3,20 +3,19 @@ import {
   daysBetween,
   formatDay,
   lastLapse,
+  type AssessedRequirement,
   type Day,
-  type Requirement,
 } from '@rotorbook/domain';
 
 import { useLogbook } from '@/store/logbookStore';
 import { Notice } from '@/ui/Notice';
 
-const CAUTION = 'A lapse may call for an evaluation.';
+const CAUTION = ' A lapse may call for an evaluation.';
 
-type LapseNoticeProps = { requirement: Requirement; day: Day };
+type LapseNoticeProps = { item: AssessedRequirement; day: Day };
 
-export function LapseNotice({ requirement, day }: LapseNoticeProps) {
-  const flights = useLogbook((logbook) => logbook.flights);
-  const lapse = lastLapse(requirement, flights, day);
+export function LapseNotice({ item: { requirement, civil }, day }: LapseNoticeProps) {
+  const lapse = lastLapse(requirement, useLogbook(), day);
   if (!lapse) return null;
 
   const { expiredAfter, restoredOn } = lapse;
@@ -27,7 +26,7 @@ export function LapseNotice({ requirement, day }: LapseNoticeProps) {
     <Notice
       icon="time-outline"
       title="Most recent lapse"
-      message={`It expired after ${formatDay(expiredAfter)}${restored ?? ''}. ${CAUTION}`}
+      message={`It expired after ${formatDay(expiredAfter)}${restored ?? ''}.${civil ? '' : CAUTION}`}
     />
   );
 }

@@ -1,19 +1,20 @@
 import {
+  EXCUSES,
   formatHours,
   formatPace,
   formatProgress,
   formatRange,
+  formatShortage,
+  formatWeekly,
+  simCreditOf,
   withAdjustment,
   withoutAdjustment,
-  type Adjustment,
   type PeriodProgress,
   type Requirement,
   type Status,
 } from '@rotorbook/domain';
-import { useState } from 'react';
 
 import { PeriodMeter } from '@/features/readiness';
-import { toastFailure } from '@/store/toastStore';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
@@ -24,9 +25,7 @@ import { Text } from '@/ui/Text';
 
 import { changeRequirement } from '../requirementActions';
 import { AdjustmentSheet } from './AdjustmentSheet';
-
-/** Each of these asks nothing more of the period. */
-const EXCUSES = ['Waived', 'Made up', 'Not all logged here'];
+import { useFormSheet } from './useFormSheet';
 
 const TITLES = { open: 'This period', missed: 'Missed period', closed: 'Last period' };
 
@@ -46,24 +45,21 @@ export function PeriodCard({
   status,
   adjustable,
 }: PeriodCardProps) {
-  const [prorating, setProrating] = useState(false);
   const title = TITLES[variant];
-  const { start, remainingTenths, adjustedFor } = progress;
+  const { start, remainingTenths, creditedTenths, adjustedFor } = progress;
+  const prorating = useFormSheet(`adjustment/${requirement.id}/${start}`);
   const fellShort = variant !== 'open' && remainingTenths > 0;
+  const weekly = formatWeekly(progress);
+  const creditCap = simCreditOf(requirement);
 
-  const adjust = (adjustment: Omit<Adjustment, 'periodStart'>) =>
+  const { id, adjustments } = requirement;
+  const excuse = (reason: string) =>
     changeRequirement(
-      requirement,
-      withAdjustment(requirement, { ...adjustment, periodStart: start }),
+      withAdjustment({ id, adjustments }, { periodStart: start, minTenths: 0, reason }),
       'Period adjusted',
     );
   const restore = () =>
-    void changeRequirement(
-      requirement,
-      withoutAdjustment(requirement, start),
-      'Adjustment removed',
-    ).catch(toastFailure);
-  const prorate = () => setProrating(true);
+    changeRequirement(withoutAdjustment({ id, adjustments }, start), 'Adjustment removed');
 
   return (
     <Card
@@ -71,7 +67,9 @@ export function PeriodCard({
       aria-label={title}
       title={title}
       action={
-        adjustable && variant !== 'missed' ? { label: 'Adjust', onPress: prorate } : undefined
+        adjustable && variant !== 'missed'
+          ? { label: 'Adjust', onPress: prorating.open }
+          : undefined
       }
     >
       <Column gap="xs">
@@ -83,10 +81,15 @@ export function PeriodCard({
           <>
             <PeriodMeter label={title} progress={progress} status={status} />
             <Text variant="caption" weight="semibold">
-              {fellShort ? `${formatHours(remainingTenths)} h short` : formatPace(progress)}
+              {fellShort ? formatShortage(progress) : formatPace(progress)}
+              {weekly && ` · needs ${weekly}`}
             </Text>
           </>
         )}
+        <Caption>
+          {creditCap > 0 &&
+            `Simulator credit used: ${formatHours(creditedTenths)} of ${formatHours(creditCap)} h`}
+        </Caption>
       </Column>
       {adjustedFor !== null && (
         <Notice
@@ -100,18 +103,14 @@ export function PeriodCard({
           label="If it was settled, say how"
           hint="Otherwise it stays red until the new one is met"
         >
-          <Chip label="Prorated" onPress={prorate} />
+          <Chip label="Prorated" onPress={prorating.open} />
           {EXCUSES.map((reason) => (
-            <Chip
-              key={reason}
-              label={reason}
-              onPress={() => void adjust({ minTenths: 0, reason }).catch(toastFailure)}
-            />
+            <Chip key={reason} label={reason} onPress={() => excuse(reason)} />
           ))}
         </ChipGroup>
       )}
-      {prorating && (
-        <AdjustmentSheet period={progress} onSave={adjust} onClose={() => setProrating(false)} />
+      {prorating.props && (
+        <AdjustmentSheet requirement={requirement} period={progress} {...prorating.props} />
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
 import {
+  addsUp,
   countOf,
   evidenceDuring,
   evidenceRange,
@@ -30,12 +31,18 @@ export function RequirementFlights({ item, day }: RequirementFlightsProps) {
   const closed = item.missedPeriod
     ? evidenceDuring(item.missedPeriod, item.requirement, logbook).filter(counts)
     : [];
-  const title = item.requirement.accumulate ? 'Flights that add up' : 'Qualifying flights';
+  const title = addsUp(item.requirement) ? 'Flights that add up' : 'Qualifying flights';
+  const { measure } = item.requirement;
   const since = `since ${formatDay(range.start, day)}`;
 
   return (
     <>
-      <EvidenceList title={title} note={`${qualifying.length} ${since}`} entries={qualifying} />
+      <EvidenceList
+        measure={measure}
+        title={title}
+        note={`${qualifying.length} ${since}`}
+        entries={qualifying}
+      />
       {qualifying.length === 0 && (
         <RowGroup title={title}>
           <ListRow
@@ -46,8 +53,13 @@ export function RequirementFlights({ item, day }: RequirementFlightsProps) {
           />
         </RowGroup>
       )}
-      <EvidenceList title="Did not count" entries={evidence.filter((each) => !counts(each))} />
       <EvidenceList
+        measure={measure}
+        title="Did not count"
+        entries={evidence.filter((each) => !counts(each))}
+      />
+      <EvidenceList
+        measure={measure}
         title="In the missed period"
         note={countOf(closed.length, 'flight')}
         entries={closed}

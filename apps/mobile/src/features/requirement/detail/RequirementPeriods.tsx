@@ -1,8 +1,8 @@
 import { lastClosedPeriod, type AssessedRequirement, type Day } from '@rotorbook/domain';
 
 import { useLogbook } from '@/store/logbookStore';
+import { useToday } from '@/store/useToday';
 
-import { useCalendar } from '../useCalendar';
 import { PeriodCard } from './PeriodCard';
 
 type RequirementPeriodsProps = { item: AssessedRequirement; day: Day };
@@ -11,12 +11,12 @@ export function RequirementPeriods({
   item: { requirement, status, period, missedPeriod },
   day,
 }: RequirementPeriodsProps) {
-  const flights = useLogbook((logbook) => logbook.flights);
-  const { today, birthMonth } = useCalendar();
-  if (!period || !birthMonth) return null;
+  const logbook = useLogbook();
+  const today = useToday();
+  if (!period) return null;
 
-  const closed = missedPeriod ? null : lastClosedPeriod(requirement, flights, day, birthMonth);
-  const shared = { requirement, adjustable: day === today };
+  const closed = missedPeriod ? null : lastClosedPeriod(requirement, logbook, day);
+  const shared = { requirement, adjustable: day === today && !requirement.issuedBy };
   return (
     <>
       {missedPeriod && (

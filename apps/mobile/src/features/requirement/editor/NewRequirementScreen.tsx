@@ -1,4 +1,6 @@
 import {
+  CIVIL_TEMPLATE_CAUTION,
+  CIVIL_TEMPLATES,
   customRequirement,
   isTemplateId,
   REQUIREMENT_KINDS,
@@ -24,11 +26,12 @@ export function NewRequirementScreen({ start, aircraftId }: NewRequirementScreen
 
   if (kind) return <RequirementForm requirement={customRequirement(kind, today)} />;
   if (!isTemplateId(start)) return <TemplatePicker />;
+  const caution = CIVIL_TEMPLATES.includes(start) ? CIVIL_TEMPLATE_CAUTION : TEMPLATE_CAUTION;
   return (
     <WhenLogbookLoaded title="Add requirement">
       <RequirementForm
         requirement={startingRequirement(start, logbook, today, aircraftId)}
-        notice={<Notice message={TEMPLATE_CAUTION} />}
+        notice={<Notice message={caution} />}
       />
     </WhenLogbookLoaded>
   );

@@ -1,158 +1,125 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   draftOfRequirement,
-  readHours,
+  isTask,
   requirementDraftSchema,
   requirementTitle,
   reviseRequirement,
-  survivingAdjustments,
   type Requirement,
   type RequirementFields,
 } from '@rotorbook/domain';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 
-import { haptic } from '@/services/haptics';
-import { newId } from '@/services/ids';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
-import { saveRecord } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 import { offerReminders } from '@/store/reminderStore';
 import { showToast, toastFailure } from '@/store/toastStore';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { FormDateField } from '@/ui/FormDateField';
 import { FormTextField } from '@/ui/FormTextField';
-import { Notice } from '@/ui/Notice';
 import { SubmitButton } from '@/ui/SubmitButton';
-import { useAttempt } from '@/ui/useAttempt';
 
-import { deleteRequirement } from '../requirementActions';
+import { deleteRequirements } from '../requirementActions';
 import { useCalendar } from '../useCalendar';
-import { CurrencyFields } from './CurrencyFields';
-import { MinimumFields } from './MinimumFields';
-import type { RequirementControl, RequirementFieldsProps } from './requirementForm.types';
+import { CurrencyFields, DueDateField, ItemFields, MinimumFields } from './KindFields';
+import { RequirementCrewFold } from './RequirementCrewFold';
 import { RequirementOptions } from './RequirementOptions';
-import { RequirementPreview } from './RequirementPreview';
+import { RequirementPreview, RevisionNotice } from './RequirementPreview';
 import { RequirementScopeCard } from './RequirementScopeCard';
-import { useSuggestedName } from './useSuggestedName';
+import { useSuggestions } from './useSuggestions';
 
 const KINDS = {
   currency: { noun: 'currency', Fields: CurrencyFields },
   semiannual_min: { noun: 'minimum', Fields: MinimumFields },
+  task: { noun: 'task', Fields: MinimumFields },
   readiness_item: { noun: 'item', Fields: ItemFields },
 };
 
 const backToTabs = () => router.dismissAll();
 
 type RequirementFormProps = {
-  /** With an id it is a saved requirement to edit, and without one the start of a new requirement. */
-  requirement: RequirementFields & { id?: string };
+  requirement: RequirementFields;
+  /** The record that is being edited. Without it, `requirement` is the start of a new one. */
+  saved?: Requirement;
   notice?: ReactNode;
 };
 
-export function RequirementForm({ requirement, notice }: RequirementFormProps) {
+export function RequirementForm({ requirement, saved, notice }: RequirementFormProps) {
   const logbook = useLogbook();
   const calendar = useCalendar();
-  const [id] = useState(() => requirement.id ?? newId());
-  const saved = logbook.requirements.find((each) => each.id === requirement.id);
-  const form = useForm({
-    defaultValues: draftOfRequirement(requirement, logbook),
-    resolver: zodResolver(
-      requirementDraftSchema(logbook.requirements.filter((each) => each.id !== id)),
-    ),
-  });
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = form;
-  const leave = useLeaveGuard(isDirty);
-  const { attempt, ...saving } = useAttempt();
-  useSuggestedName(form, requirement.name);
-
+  const { noun, Fields } = KINDS[isTask(requirement) ? 'task' : requirement.kind];
+  const draft = draftOfRequirement(requirement, logbook);
   const toRequirement = (fields: RequirementFields) =>
-    requirement.id ? reviseRequirement(saved ?? requirement, fields, calendar) : fields;
-  const store = handleSubmit(
-    async (fields) => {
-      const stored = await saveRecord('requirement', { ...toRequirement(fields), id });
-      haptic('success');
-      showToast(`${requirementTitle(stored, logbook)} saved`);
-      leave(requirement.id ? undefined : backToTabs);
+    saved ? reviseRequirement(saved, fields, calendar) : fields;
+
+  const { form, changed, submit, busy, failure } = useRecordForm({
+    name: `requirement/${saved?.id ?? `new/${requirement.name}`}`,
+    noun,
+    schema: requirementDraftSchema(logbook.requirements.filter(({ id }) => id !== saved?.id)),
+    ...(saved ? { saved: draft } : { start: draft }),
+    edits: (fields, newId) => [
+      { kind: 'requirement', fields: { ...toRequirement(fields), id: saved?.id ?? newId } },
+    ],
+  });
+  const { control } = form;
+  const leave = useLeaveGuard(changed);
+  useSuggestions(form);
+
+  const save = () =>
+    submit(async (store, fields) => {
+      await store();
+      showToast(`${requirementTitle(fields, logbook)} saved`);
+      leave(saved ? undefined : backToTabs);
       void offerReminders();
-    },
-    () => haptic('error'),
-  );
-  const save = () => attempt(store);
-  const remove = async () => {
-    if (saved && (await deleteRequirement(saved).catch(toastFailure))) leave(backToTabs);
+    });
+  const remove = async (record: Requirement) => {
+    const title = requirementTitle(record, logbook);
+    if (await deleteRequirements(title, [record]).catch(toastFailure)) leave(backToTabs);
   };
 
-  const { noun, Fields } = KINDS[requirement.kind];
   return (
     <StackScreen
-      title={`${requirement.id ? 'Edit' : 'New'} ${noun}`}
+      title={`${saved ? 'Edit' : 'New'} ${noun}`}
       dock={
         <>
           <RequirementPreview control={control} toRequirement={toRequirement} />
-          <SubmitButton label={`Save ${noun}`} {...saving} onPress={save} />
+          <SubmitButton label={`Save ${noun}`} busy={busy} failure={failure} onPress={save} />
         </>
       }
     >
       {notice}
-      <Card>
-        <FormTextField control={control} name="name" label="Name" onSubmitEditing={save} />
-        <Fields control={control} onSubmit={save} />
-        {saved && <RevisionNotice control={control} saved={saved} />}
-      </Card>
-      {requirement.kind !== 'readiness_item' && <RequirementScopeCard control={control} />}
-      <RequirementOptions control={control} onSubmit={save} />
-      {saved && (
-        <Button
-          label={`Delete ${noun}`}
-          variant="dangerQuiet"
-          icon="trash-outline"
-          onPress={remove}
-        />
+      {requirement.issuedBy ? (
+        <Card title={requirement.name} note={requirement.issuedBy.unitName}>
+          <DueDateField control={control} onSubmit={save} />
+        </Card>
+      ) : (
+        <>
+          <Card>
+            <FormTextField control={control} name="name" label="Name" onSubmitEditing={save} />
+            <Fields control={control} onSubmit={save} />
+          </Card>
+          {saved && (
+            <RevisionNotice control={control} saved={saved} toRequirement={toRequirement} />
+          )}
+          {requirement.kind !== 'readiness_item' && (
+            <>
+              <RequirementScopeCard form={form} />
+              <RequirementCrewFold control={control} />
+            </>
+          )}
+          <RequirementOptions control={control} onSubmit={save} />
+          {saved && (
+            <Button
+              label={`Delete ${noun}`}
+              variant="dangerQuiet"
+              icon="trash-outline"
+              onPress={() => remove(saved)}
+            />
+          )}
+        </>
       )}
     </StackScreen>
   );
-}
-
-function ItemFields({ control, onSubmit }: RequirementFieldsProps) {
-  return (
-    <>
-      <FormDateField control={control} name="dueDate" label="Due date" />
-      <FormTextField
-        control={control}
-        name="repeatMonths"
-        label="Repeats every"
-        suffix="months"
-        hint="Leave it blank for something done once"
-        inputMode="numeric"
-        selectTextOnFocus
-        onSubmitEditing={onSubmit}
-      />
-    </>
-  );
-}
-
-type RevisionNoticeProps = { control: RequirementControl; saved: Requirement };
-
-/** Says what an edit to a minimum does to its earlier periods. */
-function RevisionNotice({ control, saved }: RevisionNoticeProps) {
-  const [span, category, tagId, hours] = useWatch({
-    control,
-    name: ['span', 'category', 'tagId', 'minTenths'],
-  });
-  if (saved.kind !== 'semiannual_min') return null;
-  if (survivingAdjustments(saved, { span, category, tagId }).length < saved.adjustments.length) {
-    return (
-      <Notice message="A new period or category starts without this requirement’s adjustments." />
-    );
-  }
-  if (span !== saved.span || readHours(hours)?.tenths === saved.minTenths) return null;
-  return <Notice message="The new hours hold from this period on. Closed periods keep theirs." />;
 }

@@ -1,72 +1,107 @@
 import { readHours } from '@rotorbook/domain';
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { FoldAway } from '@/ui/FoldAway';
 import { FormTextField } from '@/ui/FormTextField';
 import { RowGroup } from '@/ui/RowGroup';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import type { RequirementFieldsProps } from './requirementForm.types';
+import { AmountField } from '../AmountField';
+import type { RequirementControl, RequirementFieldsProps } from './requirementForm.types';
 
 export function RequirementOptions({ control, onSubmit }: RequirementFieldsProps) {
-  const [kind, category, hours, warnDays, aircraftIds] = useWatch({
+  const draft = useWatch({ control });
+  const { kind, category, measure, minTenths = '', simCreditTenths = '', warnDays = '' } = draft;
+  const { value: windowUnit, onChange: setWindowUnit } = useController({
     control,
-    name: ['kind', 'category', 'minTenths', 'warnDays', 'aircraftIds'],
-  });
-  const {
-    field: { value: countsSimulator, onChange: setCountsSimulator },
-  } = useController({ control, name: 'countsSimulator' });
-  const {
-    field: { value: accumulate, onChange: setAccumulate },
-  } = useController({ control, name: 'accumulate' });
-  const { errors } = useFormState({ control, name: 'warnDays' });
+    name: 'windowUnit',
+  }).field;
 
-  const offersSimulator = category === 'tag' || (category === 'total' && kind === 'currency');
-  const offersAccumulate = kind === 'currency' && Boolean(readHours(hours)?.tenths);
+  const inHours = measure === 'hours';
+  const isHoursMinimum = kind === 'semiannual_min' && inHours;
+  const offersCredit = isHoursMinimum && category !== 'sim';
+  const hasCredit = offersCredit && Boolean(readHours(simCreditTenths)?.tenths);
+  const offersSimulator =
+    !hasCredit && (category === 'tag' || (category === 'total' && !isHoursMinimum));
+  const offersAccumulate =
+    kind === 'currency' &&
+    (inHours ? Boolean(readHours(minTenths)?.tenths) : measure !== 'flights');
+  const accumulateTitle = inHours ? 'Hours add up' : 'Flights add up';
   const summary = [
     `${warnDays.trim() || 0}-day warning`,
-    offersSimulator && countsSimulator && 'simulator counts',
-    offersAccumulate && accumulate && 'hours add up',
+    hasCredit && `${simCreditTenths.trim()} h simulator credit`,
+    offersCredit && !hasCredit && category !== 'total' && 'no simulator credit',
+    offersSimulator && draft.countsSimulator && 'simulator counts',
+    offersAccumulate && draft.accumulate && accumulateTitle.toLowerCase(),
+    draft.countsCivil && 'civil',
   ];
 
   return (
-    <FoldAway
-      title="More options"
-      summary={summary.filter(Boolean).join(' · ')}
-      forceOpen={Boolean(errors.warnDays)}
-    >
+    <FoldAway title="More options" summary={summary.filter(Boolean).join(' · ')}>
       <FormTextField
         control={control}
         name="warnDays"
         label="Warning"
         suffix="days before"
-        hint="When it turns amber, and your phone reminds you"
+        hint="When it turns amber, and you are reminded"
         inputMode="numeric"
         selectTextOnFocus
         onSubmitEditing={onSubmit}
       />
-      {(offersSimulator || offersAccumulate) && (
-        <RowGroup>
-          {offersSimulator && (
-            <SwitchRow
-              title="Simulator flights count"
-              subtitle={
-                aircraftIds.length > 0 ? 'Choose the simulator under Aircraft too' : undefined
-              }
-              value={countsSimulator}
-              onChange={setCountsSimulator}
-            />
-          )}
-          {offersAccumulate && (
-            <SwitchRow
-              title="Hours add up"
-              subtitle="Across the flights in the window"
-              value={accumulate}
-              onChange={setAccumulate}
-            />
-          )}
-        </RowGroup>
+      {offersCredit && (
+        <AmountField
+          control={control}
+          name="simCreditTenths"
+          measure="hours"
+          label="Simulator credit"
+          placeholder={category === 'total' ? 'All' : 'None'}
+          hint={
+            category === 'total' || category === 'aircraft' || category === 'tag'
+              ? 'The most simulator time that counts in a period'
+              : 'The most that counts in a period, of simulator time logged in this condition'
+          }
+          onSubmitEditing={onSubmit}
+        />
       )}
+      <RowGroup>
+        {offersSimulator && (
+          <Switch control={control} name="countsSimulator" title="Simulator flights count" />
+        )}
+        {offersAccumulate && (
+          <Switch
+            control={control}
+            name="accumulate"
+            title={accumulateTitle}
+            subtitle="Across the flights in the window"
+          />
+        )}
+        {kind === 'currency' && (
+          <SwitchRow
+            title="Window in calendar months"
+            subtitle="It runs to the end of the last month"
+            value={windowUnit === 'months'}
+            onChange={(inMonths) => setWindowUnit(inMonths ? 'months' : 'days')}
+          />
+        )}
+        <Switch
+          control={control}
+          name="countsCivil"
+          title={kind === 'readiness_item' ? 'A civil item' : 'Civil flying counts'}
+          subtitle="It is then shown apart from your Army status"
+        />
+      </RowGroup>
     </FoldAway>
   );
+}
+
+type SwitchProps = {
+  control: RequirementControl;
+  name: 'countsSimulator' | 'accumulate' | 'countsCivil';
+  title: string;
+  subtitle?: string;
+};
+
+function Switch({ control, name, ...words }: SwitchProps) {
+  const { value, onChange } = useController({ control, name }).field;
+  return <SwitchRow {...words} value={value} onChange={onChange} />;
 }

@@ -2,6 +2,7 @@ import {
   assessInLogbook,
   countOf,
   formatProgress,
+  joinWords,
   requirementDraftSchema,
   type RequirementFields,
 } from '@rotorbook/domain';
@@ -11,9 +12,11 @@ import { StyleSheet } from 'react-native';
 import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 import { Caption } from '@/ui/Caption';
+import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { StatusBadge } from '@/ui/StatusBadge';
 import { Text } from '@/ui/Text';
+import { LIVE_REGION } from '@/ui/useAnnouncement';
 
 import type { RequirementControl } from './requirementForm.types';
 
@@ -23,19 +26,42 @@ type RequirementPreviewProps = {
   toRequirement: (fields: RequirementFields) => RequirementFields;
 };
 
+/** What Save would store, or undefined while a field is wrong. */
+function useAsSaved({ control, toRequirement }: RequirementPreviewProps) {
+  const draft = useWatch({ control });
+  // The name has no bearing on status, so a missing one does not hold the preview back.
+  const fields = requirementDraftSchema([]).safeParse({ ...draft, name: 'Preview' }).data;
+  return fields && toRequirement(fields);
+}
+
+/** Says what an edit does to adjustments, the starting point and earlier periods. */
+export function RevisionNotice({
+  saved,
+  ...form
+}: RequirementPreviewProps & { saved: RequirementFields }) {
+  const revised = useAsSaved(form) ?? saved;
+  const lost = [
+    ...(revised.adjustments.length < saved.adjustments.length ? ['adjustments'] : []),
+    ...(saved.startingPoint && !revised.startingPoint ? ['starting point'] : []),
+  ];
+  if (lost.length > 0) {
+    return <Notice message={`It will count other flying, so it loses its ${joinWords(lost)}.`} />;
+  }
+  if (revised.adjustments.length === saved.adjustments.length) return null;
+  return <Notice message="The new figure holds from this period on. Closed periods keep theirs." />;
+}
+
 /** The status that the requirement would have if it were saved as it stands. */
 export function RequirementPreview({ control, toRequirement }: RequirementPreviewProps) {
   const logbook = useLogbook();
   const today = useToday();
-  const draft = useWatch({ control });
   const mistakes = Object.keys(useFormState({ control }).errors).length;
-  // The name has no bearing on status, so a missing one does not hold the preview back.
-  const fields = requirementDraftSchema([]).safeParse({ ...draft, name: 'Preview' }).data;
-  const item = fields && assessInLogbook(toRequirement(fields), logbook, today);
+  const requirement = useAsSaved({ control, toRequirement });
+  const item = requirement && assessInLogbook(requirement, logbook, today);
   const detail = item?.period && !item.missedPeriod ? formatProgress(item.period) : item?.advice;
 
   return (
-    <Row role="status" aria-label="Status today" aria-live="polite" wrap style={styles.preview}>
+    <Row role="status" aria-label="Status today" {...LIVE_REGION} wrap style={styles.preview}>
       {mistakes > 0 ? (
         <Text variant="caption" weight="semibold" tone="red">
           {countOf(mistakes, 'field')} to correct

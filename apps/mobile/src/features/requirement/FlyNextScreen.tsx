@@ -1,0 +1,141 @@
+import {
+  countOf,
+  describeWayToFly,
+  formatDay,
+  formatHours,
+  formatPlannedTime,
+  isOnTaskList,
+  lineOfRequirement,
+  nameRequirements,
+  periodOf,
+  shiftDays,
+  TASK_LIST_ID,
+  whatToFlyNext,
+  type PlannedFlying,
+} from '@rotorbook/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openRequirement, SummaryRow, useOtherDay } from '@/features/readiness';
+import { StackScreen } from '@/shell/StackScreen';
+import { useLogbook } from '@/store/logbookStore';
+import { useReadiness } from '@/store/useReadiness';
+import { space } from '@/theme';
+import { Caption } from '@/ui/Caption';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { Column } from '@/ui/Column';
+import { DateChip } from '@/ui/DateChip';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+import { SpaceBetween } from '@/ui/SpaceBetween';
+import { Text } from '@/ui/Text';
+
+const DAYS_AHEAD = 30;
+
+export function FlyNextScreen() {
+  const logbook = useLogbook();
+  const readiness = useReadiness();
+  const { day: today } = readiness;
+  const [chosen, setChosen] = useState(useOtherDay());
+  const through = chosen && chosen > today ? chosen : today;
+  const { tenths, flying, unplanned } = whatToFlyNext(readiness, logbook, through);
+
+  const { birthMonth } = logbook.profile;
+  const shortcuts = [
+    { label: 'Today', to: today },
+    { label: `${DAYS_AHEAD} days`, to: shiftDays(today, DAYS_AHEAD) },
+    ...(birthMonth ? [{ label: 'End of period', to: periodOf(today, birthMonth).end }] : []),
+  ];
+  const shortcut = shortcuts.find(({ to }) => to === through);
+  const goal = `amber, red or behind pace${through > today ? `, or due by ${formatDay(through, today)}` : ''}`;
+  const untimed = flying.filter((line) => line.tenths === 0).length;
+  const total = [
+    tenths > 0 && `${formatHours(tenths)} h`,
+    untimed > 0 && countOf(untimed, 'flight'),
+  ];
+
+  const served = new Set(flying.flatMap(({ serves }) => serves.map((item) => item.requirement.id)));
+  const notByFlying = readiness.lines.filter(({ id, kind, status }) =>
+    kind === 'task_list'
+      ? unplanned.some(isOnTaskList) || status === 'grey'
+      : status !== 'green' && !served.has(id),
+  );
+
+  return (
+    <StackScreen title="What to fly next" leave="back">
+      <Card role="group" aria-label="Plan">
+        <Column gap="none">
+          <Text variant="title">{total.filter(Boolean).join(' + ') || 'Nothing to fly'}</Text>
+          <Caption>
+            {flying.length > 0
+              ? `The least flying that clears what is ${goal}`
+              : `No currency or minimum that flying would clear is ${goal}`}
+          </Caption>
+        </Column>
+        <ChipGroup label="Plan through">
+          {shortcuts.map((each) => (
+            <Chip
+              key={each.label}
+              label={each.label}
+              selected={each === shortcut}
+              onPress={() => setChosen(each.to)}
+            />
+          ))}
+          <DateChip
+            label="Another day"
+            text={shortcut ? undefined : formatDay(through, today)}
+            selected={!shortcut}
+            value={through}
+            min={today}
+            onChange={setChosen}
+          />
+        </ChipGroup>
+      </Card>
+      {flying.map((line) => (
+        <PlannedCard key={describeWayToFly(line)} line={line} />
+      ))}
+      {notByFlying.length > 0 && (
+        <RowGroup title="Not in this plan">
+          {notByFlying.map((line) => (
+            <SummaryRow key={line.id} line={line} />
+          ))}
+        </RowGroup>
+      )}
+    </StackScreen>
+  );
+}
+
+function PlannedCard({ line }: { line: PlannedFlying }) {
+  const title = describeWayToFly(line);
+  const tasks = line.serves.filter(isOnTaskList);
+  return (
+    <View role="group" aria-label={title}>
+      <RowGroup>
+        <SpaceBetween style={styles.heading}>
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          <Text variant="number">{formatPlannedTime(line)}</Text>
+        </SpaceBetween>
+        {line.serves
+          .filter((item) => !isOnTaskList(item))
+          .map((item) => (
+            <SummaryRow key={item.requirement.id} line={lineOfRequirement(item)} />
+          ))}
+        {tasks.length > 0 && (
+          <ListRow
+            title={nameRequirements(tasks)}
+            subtitle="To tick off on these flights"
+            onPress={() => openRequirement(TASK_LIST_ID)}
+          />
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -1,0 +1,1 @@
+export { TaskTicks } from './TaskTicks';
