@@ -12,7 +12,7 @@ import { startStack, type Stack } from '../stack';
 
 /** The local store lives in memory, so it starts from what the database remembers of it. */
 export async function restockStore({ context: { db }, store }: StackWithDesk): Promise<void> {
-  for (const { email, restorable } of TEST_LOGINS) if (restorable) store.record(email);
+  for (const { email, restorable } of TEST_LOGINS) if (restorable) store.recordAfterLookUp(email);
   for (const user of await db('users').select('id', 'email')) {
     const { subscription } = await findGrantAndSubscription(db, user);
     if (!subscription) continue;

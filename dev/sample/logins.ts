@@ -8,7 +8,7 @@ export type TestLogin = {
   /** What differs from a paid-up annual plan, or null where the server knows of none. */
   subscription: Partial<Entitlement> | null;
   lifetime?: boolean;
-  /** The store holds a paid-up annual plan that the server has not heard of. */
+  /** Just after sign-in the store gains an annual plan, of which the server hears nothing. */
   restorable?: boolean;
   managesUnits?: boolean;
   logbook?: (today: Day) => Logbook;
