@@ -1,4 +1,4 @@
-import { INK, PAGE, type Paper, type TextStyle } from './paper';
+import { INK, type Paper, type TextStyle } from './paper';
 
 type Figure = { label: string; value: string };
 
@@ -9,10 +9,10 @@ export function drawHeading(
   paper: Paper,
   title: string,
   keepWith: number,
-  left: number = PAGE.left,
+  left: number = paper.area.left,
 ): void {
   paper.reserve(HEADING_HEIGHT + keepWith);
-  if (paper.y > PAGE.top) paper.y += HEADING_HEIGHT / 2;
+  if (paper.y > paper.area.top) paper.y += HEADING_HEIGHT / 2;
   paper.write(title, left, paper.y, { size: 11, face: 'bold' });
   paper.y += HEADING_HEIGHT / 2;
 }
@@ -21,10 +21,12 @@ export function drawHeading(
 export function drawFigures(paper: Paper, figures: readonly Figure[]): void {
   const height = 52;
   const top = paper.y + 14;
-  const width = PAGE.width / figures.length;
-  paper.draw((doc) => doc.roundedRect(PAGE.left, top, PAGE.width, height, 6).fill(INK.well));
+  const width = paper.area.width / figures.length;
+  paper.draw((doc) =>
+    doc.roundedRect(paper.area.left, top, paper.area.width, height, 6).fill(INK.well),
+  );
   figures.forEach(({ label, value }, index) => {
-    const left = PAGE.left + index * width;
+    const left = paper.area.left + index * width;
     if (index > 0) paper.draw((doc) => doc.rect(left, top, 1, height).fill(INK.card));
     paper.write(label, left + 10, top + 9, { size: 8, color: INK.textSecondary });
     paper.write(value, left + 10, top + 22, { size: 16, face: 'bold' });
@@ -35,9 +37,9 @@ export function drawFigures(paper: Paper, figures: readonly Figure[]): void {
 export function drawParagraph(paper: Paper, text: string): void {
   const style: TextStyle = { size: 8, color: INK.textSecondary };
   paper.y += 6;
-  for (const line of paper.wrap(text, PAGE.width, style)) {
+  for (const line of paper.wrap(text, paper.area.width, style)) {
     paper.reserve(11);
-    paper.write(line, PAGE.left, paper.y, style);
+    paper.write(line, paper.area.left, paper.y, style);
     paper.y += 11;
   }
 }
@@ -49,8 +51,14 @@ export function drawEmptySection(paper: Paper, message: string): void {
   paper.reserve(height);
   const top = paper.y;
   paper.draw((doc) =>
-    doc.roundedRect(PAGE.left, top, PAGE.width, height, 6).lineWidth(0.5).stroke(INK.outline),
+    doc
+      .roundedRect(paper.area.left, top, paper.area.width, height, 6)
+      .lineWidth(0.5)
+      .stroke(INK.outline),
   );
-  paper.write(message, PAGE.left + PAGE.width / 2, top + 22, { size: 10, align: 'centre' });
+  paper.write(message, paper.area.left + paper.area.width / 2, top + 22, {
+    size: 10,
+    align: 'centre',
+  });
   paper.y += height;
 }

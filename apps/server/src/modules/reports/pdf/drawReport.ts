@@ -26,13 +26,13 @@ export function drawReport(job: ReportJob): Promise<Uint8Array> {
   const { rank, displayName } = job.logbook.profile;
   const letterhead = {
     title: REPORT_TITLES[job.type],
-    aviator: `${rank} ${displayName || job.email}`.trim(),
+    subject: `${rank} ${displayName || job.email}`.trim(),
     dates: datesOf(job),
     madeOn: job.today,
   };
   const paper = new Paper({
     Title: `${letterhead.title} · ${letterhead.dates}`,
-    Author: letterhead.aviator,
+    Author: letterhead.subject,
     Creator: 'Rotorbook',
   });
   drawMasthead(paper, letterhead);

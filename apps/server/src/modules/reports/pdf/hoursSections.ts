@@ -12,7 +12,7 @@ import {
 import type { ReportJob } from '../reports.types';
 import { drawFigures, drawEmptySection, drawParagraph } from './blocks';
 import { categoryTable, roleTables } from './hoursTables';
-import { INK, PAGE, type Paper } from './paper';
+import { INK, type Paper } from './paper';
 import { drawTable, drawTablePair } from './table';
 import { drawTrendChart } from './trendChart';
 
@@ -72,9 +72,12 @@ export function drawRangeHours(paper: Paper, { logbook, range }: ReportJob): voi
 export function drawRangeAnnex(paper: Paper, job: ReportJob): void {
   if (flightsDuring(job.logbook.flights, job.range).length > 0) {
     paper.turnPage();
-    paper.write(`Flown ${formatRange(job.range)}`, PAGE.left, paper.y, { size: 16, face: 'bold' });
+    paper.write(`Flown ${formatRange(job.range)}`, paper.area.left, paper.y, {
+      size: 16,
+      face: 'bold',
+    });
     paper.y += 28;
-    paper.horizontalLine(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
+    paper.horizontalLine(paper.area.left, paper.y, paper.area.width, INK.text, 1.5);
   }
   drawRangeHours(paper, job);
 }

@@ -1,14 +1,16 @@
 import { formatDay, type Day } from '@rotorbook/domain';
 
-import { INK, PAGE, type Paper, type TextStyle } from './paper';
+import { INK, type Paper, type TextStyle } from './paper';
 
 type Letterhead = {
   title: string;
-  /** Rank and name. */
-  aviator: string;
+  /** Whom it is about: an aviator's rank and name, or a unit. */
+  subject: string;
   /** The days that the report speaks of. */
   dates: string;
   madeOn: Day;
+  /** For the foot of each page, where it is not one aviator's record. */
+  disclaimer?: string;
 };
 
 const DISCLAIMER = 'A personal record kept by the aviator. It is not an official flight record.';
@@ -27,35 +29,36 @@ function drawMark(doc: PDFKit.PDFDocument, x: number, y: number): void {
 }
 
 /** The top of the first page. */
-export function drawMasthead(paper: Paper, { title, aviator, dates, madeOn }: Letterhead): void {
+export function drawMasthead(paper: Paper, { title, subject, dates, madeOn }: Letterhead): void {
   const brand: TextStyle = { size: 11, face: 'bold', align: 'right' };
-  const markLeft = PAGE.right - paper.widthOf('Rotorbook', brand) - MARK_SIZE - 6;
-  paper.write('Rotorbook', PAGE.right, 41, brand);
+  const markLeft = paper.area.right - paper.widthOf('Rotorbook', brand) - MARK_SIZE - 6;
+  paper.write('Rotorbook', paper.area.right, 41, brand);
   paper.draw((doc) => drawMark(doc, markLeft, 38));
 
-  paper.write(title, PAGE.left, 41, { size: 11, face: 'bold', color: INK.actionText });
+  paper.write(title, paper.area.left, 41, { size: 11, face: 'bold', color: INK.actionText });
   paper.y = 57;
-  for (const line of paper.wrap(aviator, PAGE.width - 100, NAME)) {
-    paper.write(line, PAGE.left, paper.y, NAME);
+  for (const line of paper.wrap(subject, paper.area.width - 100, NAME)) {
+    paper.write(line, paper.area.left, paper.y, NAME);
     paper.y += 28;
   }
-  paper.write(dates, PAGE.left, paper.y + 1, { size: 10 });
+  paper.write(dates, paper.area.left, paper.y + 1, { size: 10 });
   const made = `Prepared ${formatDay(madeOn)}`;
-  paper.write(made, PAGE.right, paper.y + 2, { ...SMALL, size: 9, align: 'right' });
+  paper.write(made, paper.area.right, paper.y + 2, { ...SMALL, size: 9, align: 'right' });
   paper.y += 24;
-  paper.horizontalLine(PAGE.left, paper.y, PAGE.width, INK.text, 1.5);
+  paper.horizontalLine(paper.area.left, paper.y, paper.area.width, INK.text, 1.5);
 }
 
 /** The foot of every page, and the head of all but the first. */
 export function stampPage(paper: Paper, letterhead: Letterhead, page: number, count: number): void {
-  const { title, aviator, dates, madeOn } = letterhead;
+  const { title, subject, dates, madeOn, disclaimer = DISCLAIMER } = letterhead;
   if (page > 1) {
     const bold: TextStyle = { size: 8, face: 'bold' };
-    const nameLines = paper.wrap(aviator, 340, bold).reverse();
-    nameLines.forEach((line, above) => paper.write(line, PAGE.left, 38 - above * 10, bold));
-    paper.write(`${title} · ${dates}`, PAGE.right, 38, { ...SMALL, size: 8, align: 'right' });
+    const nameLines = paper.wrap(subject, 340, bold).reverse();
+    nameLines.forEach((line, above) => paper.write(line, paper.area.left, 38 - above * 10, bold));
+    paper.write(`${title} · ${dates}`, paper.area.right, 38, { ...SMALL, size: 8, align: 'right' });
   }
-  paper.horizontalLine(PAGE.left, 750, PAGE.width);
-  paper.write(`${DISCLAIMER} Prepared ${formatDay(madeOn)}.`, PAGE.left, 756, SMALL);
-  paper.write(`Page ${page} of ${count}`, PAGE.right, 756, { ...SMALL, align: 'right' });
+  const { left, right, width, bottom } = paper.area;
+  paper.horizontalLine(left, bottom + 12, width);
+  paper.write(`${disclaimer} Prepared ${formatDay(madeOn)}.`, left, bottom + 18, SMALL);
+  paper.write(`Page ${page} of ${count}`, right, bottom + 18, { ...SMALL, align: 'right' });
 }

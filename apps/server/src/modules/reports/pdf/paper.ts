@@ -8,7 +8,14 @@ import { fontOf, printable, type Face } from './fonts';
 export const INK = palettes.light;
 
 /** The part of a US Letter page that content flows through, in points. */
-export const PAGE = { left: 36, width: 540, right: 576, top: 64, bottom: 738 } as const;
+const AREAS = {
+  portrait: { left: 36, width: 540, right: 576, top: 64, bottom: 738 },
+  landscape: { left: 36, width: 720, right: 756, top: 64, bottom: 558 },
+};
+
+export const PAGE = AREAS.portrait;
+
+type Layout = keyof typeof AREAS;
 
 export type TextStyle = {
   size: number;
@@ -27,15 +34,20 @@ type Drawing = (doc: PDFKit.PDFDocument) => void;
  * known: PDFKit's own page buffering takes hundreds of megabytes for a long career.
  */
 export class Paper {
+  readonly area: (typeof AREAS)[Layout];
   /** Where the next block starts on the current page. */
-  y: number = PAGE.top;
+  y: number;
+  private readonly layout: Layout;
   private page: Drawing[] = [];
   private readonly pages = [this.page];
   /** Saves setting the colour again for each cell of a row. */
   private textColor: string | null = null;
   private readonly doc: PDFKit.PDFDocument;
 
-  constructor(info: PDFKit.DocumentInfo) {
+  constructor(info: PDFKit.DocumentInfo, layout: Layout = 'portrait') {
+    this.layout = layout;
+    this.area = AREAS[layout];
+    this.y = this.area.top;
     this.doc = new PDFDocument({ autoFirstPage: false, displayTitle: true, lang: 'en-US', info });
     for (const face of ['regular', 'bold'] as const) {
       // PDFKit takes an opened font, though its typings list only paths and bytes.
@@ -88,7 +100,7 @@ export class Paper {
   }
 
   fits(height: number): boolean {
-    return this.y + height <= PAGE.bottom;
+    return this.y + height <= this.area.bottom;
   }
 
   private openPage(page: Drawing[]): void {
@@ -99,7 +111,7 @@ export class Paper {
   turnPage(): void {
     this.openPage([]);
     this.pages.push(this.page);
-    this.y = PAGE.top;
+    this.y = this.area.top;
   }
 
   /** Turns the page unless a block of this height fits on it. */
@@ -112,7 +124,7 @@ export class Paper {
     this.pages.forEach((page, index) => {
       this.openPage(page);
       stamp(index + 1, this.pages.length);
-      this.doc.addPage({ size: 'LETTER', margin: 0 });
+      this.doc.addPage({ size: 'LETTER', layout: this.layout, margin: 0 });
       for (const drawing of page.splice(0)) drawing(this.doc);
     });
     this.doc.end();

@@ -1,5 +1,5 @@
 import { drawHeading, HEADING_HEIGHT } from './blocks';
-import { INK, PAGE, type Paper } from './paper';
+import { INK, type Paper } from './paper';
 import { bandsOf, type Band, type Column, type Row } from './tableRows';
 
 export type Table = {
@@ -34,7 +34,7 @@ function drawBands(paper: Paper, bands: readonly Band[]): void {
 }
 
 /** Flows over as many pages as it needs, with its headings on each. */
-export function drawTable(paper: Paper, table: Table, place: Place = PAGE): void {
+export function drawTable(paper: Paper, table: Table, place: Place = paper.area): void {
   const { title, rows, pageFoot } = table;
   const measure = measurer(paper, table, place);
   const head = measure([headingRow(table)]);
@@ -67,18 +67,19 @@ export function drawTable(paper: Paper, table: Table, place: Place = PAGE): void
 
 /** Side by side, unless one of them needs more than a page. */
 export function drawTablePair(paper: Paper, tables: readonly [Table, Table]): void {
-  const width = (PAGE.width - GUTTER) / 2;
+  const width = (paper.area.width - GUTTER) / 2;
   const heights = tables.map((table) =>
     heightOf(measurer(paper, table, { left: 0, width })([headingRow(table), ...table.rows])),
   );
   const height = HEADING_HEIGHT + Math.max(...heights);
-  if (height > PAGE.bottom - PAGE.top) return tables.forEach((table) => drawTable(paper, table));
+  if (height > paper.area.bottom - paper.area.top)
+    return tables.forEach((table) => drawTable(paper, table));
 
   paper.reserve(height);
   const top = paper.y;
   const bottoms = tables.map((table, index) => {
     paper.y = top;
-    drawTable(paper, table, { left: PAGE.left + index * (width + GUTTER), width });
+    drawTable(paper, table, { left: paper.area.left + index * (width + GUTTER), width });
     return paper.y;
   });
   paper.y = Math.max(...bottoms);

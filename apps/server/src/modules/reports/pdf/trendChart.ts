@@ -2,12 +2,12 @@ import { formatHours, layOutTrend, legendOf, type FlightTrend } from '@rotorbook
 import { seriesColors } from '@rotorbook/theme';
 
 import { drawHeading } from './blocks';
-import { INK, PAGE, type Paper, type TextStyle } from './paper';
+import { INK, type Paper, type TextStyle } from './paper';
 
 type Box = { x: number; y: number; width: number; height: number };
 
 const AXIS_WIDTH = 24;
-const PLOT = { width: PAGE.width - AXIS_WIDTH, height: 112 };
+const PLOT_HEIGHT = 112;
 const LABEL_WIDTH = 24;
 const SMALL: TextStyle = { size: 7, color: INK.textSecondary };
 
@@ -31,12 +31,16 @@ function fillSeries(paper: Paper, series: number, { x, y, width, height }: Box, 
 
 function drawLegend(paper: Paper, trend: FlightTrend): void {
   const style: TextStyle = { size: 8 };
-  const left = PAGE.left + AXIS_WIDTH;
+  const left = paper.area.left + AXIS_WIDTH;
   let x = left;
   legendOf(trend, trend.focus).forEach(({ label, tenths }, index) => {
-    const lines = paper.wrap(`${label} · ${formatHours(tenths)}`, PLOT.width - 14, style);
+    const lines = paper.wrap(
+      `${label} · ${formatHours(tenths)}`,
+      paper.area.right - left - 14,
+      style,
+    );
     const width = 14 + Math.max(...lines.map((line) => paper.widthOf(line, style)));
-    if (x > left && x + width > PAGE.right) [x, paper.y] = [left, paper.y + 14];
+    if (x > left && x + width > paper.area.right) [x, paper.y] = [left, paper.y + 14];
     fillSeries(paper, index, { x, y: paper.y, width: 10, height: 10 });
     lines.forEach((line, below) => paper.write(line, x + 14, paper.y + below * 11, style));
     paper.y += (lines.length - 1) * 11;
@@ -48,12 +52,13 @@ function drawLegend(paper: Paper, trend: FlightTrend): void {
 export function drawTrendChart(paper: Paper, trend: FlightTrend): void {
   const title = `${trend.unit === 'month' ? 'Monthly' : 'Yearly'} hours by aircraft`;
   const setting = trend.focus ? `, ${trend.focus.title} against the months before` : '';
-  drawHeading(paper, title + setting, PLOT.height + 60);
-  const layout = layOutTrend(trend, PLOT, LABEL_WIDTH);
-  const [left, top] = [PAGE.left + AXIS_WIDTH, paper.y + 10];
+  const plot = { width: paper.area.width - AXIS_WIDTH, height: PLOT_HEIGHT };
+  drawHeading(paper, title + setting, plot.height + 60);
+  const layout = layOutTrend(trend, plot, LABEL_WIDTH);
+  const [left, top] = [paper.area.left + AXIS_WIDTH, paper.y + 10];
 
   for (const { y, label } of layout.gridlines) {
-    paper.horizontalLine(left, top + y, PLOT.width);
+    paper.horizontalLine(left, top + y, plot.width);
     paper.write(label, left - 6, top + y - 4, { ...SMALL, align: 'right' });
   }
   for (const { bar, centre, label, year, blocks } of layout.columns) {
@@ -67,10 +72,10 @@ export function drawTrendChart(paper: Paper, trend: FlightTrend): void {
     if (peak && layout.slotWidth >= LABEL_WIDTH) {
       paper.write(formatHours(bar.tenths), middle, top + peak.y - 10, { size: 7, align: 'centre' });
     }
-    if (label) paper.write(label, middle, top + PLOT.height + 4, { ...SMALL, align: 'centre' });
-    if (year) paper.write(year, middle, top + PLOT.height + 13, { ...SMALL, align: 'centre' });
+    if (label) paper.write(label, middle, top + plot.height + 4, { ...SMALL, align: 'centre' });
+    if (year) paper.write(year, middle, top + plot.height + 13, { ...SMALL, align: 'centre' });
   }
-  paper.horizontalLine(left, top + PLOT.height, PLOT.width, INK.outline);
-  paper.y = top + PLOT.height + 28;
+  paper.horizontalLine(left, top + plot.height, plot.width, INK.outline);
+  paper.y = top + plot.height + 28;
   drawLegend(paper, trend);
 }
