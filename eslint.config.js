@@ -100,7 +100,7 @@ export default defineConfig(
   boundary(['apps/**', 'packages/**']),
   boundary(
     ['packages/domain/**'],
-    forbid('^(?!\\.|zod|papaparse|date-fns/)', 'The domain is pure: no React, Node or network.'),
+    forbid('^(?!\\.|zod|papaparse|yalps|date-fns/)', 'The domain is pure: no React, Node or network.'),
   ),
   boundary(
     ['packages/sync/**'],
