@@ -85,3 +85,4 @@ export {
   type UnitMember,
   type UnitRole,
 } from './unit.validation';
+export { bindIssued, issuedProblem, lackedByLogbook } from './sets/issued.service';
