@@ -47,6 +47,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',
     'expo-web-browser',
     [
@@ -60,6 +62,8 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2456D6' }],
+    // Listed before the plugin whose style it changes, since the last one listed runs first.
+    './plugins/withDarkDatePicker',
     [
       '@react-native-community/datetimepicker',
       { android: { datePicker: { colorAccent: { light: '#2456D6', dark: '#8FB0FF' } } } },
