@@ -1,4 +1,4 @@
-import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
+import { aFlight, aLogbook, anAircraft, aTag } from '@rotorbook/dev/sample/builders';
 
 import { expectAccessible } from './support/accessibility';
 import { answer, appPath, button, openApp, openTab } from './support/app';
@@ -14,7 +14,7 @@ const dayHours = (page) => hoursField(page, 'Day');
 const selectedTab = (page) => page.getByRole('tab', { selected: true });
 
 test.beforeEach(async ({ page, stack }) => {
-  const logbook = aLogbook({ aircraft: [hawk], flights: [later, earlier] });
+  const logbook = aLogbook({ aircraft: [hawk], tags: [aTag()], flights: [later, earlier] });
   await openApp(page, await stack.createPilot({ logbook }));
 });
 
@@ -71,6 +71,38 @@ test('the browser’s Back asks before it drops what was typed', async ({ page }
   await answer(page, 'Discard');
   await expect(selectedTab(page)).toHaveAccessibleName('Logbook');
   await expect(page).not.toHaveURL(/flight/);
+});
+
+test('the browser’s Back closes a sheet first, even on the first page of a visit', async ({
+  page,
+}) => {
+  await button(page, 'Filters').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(flightRow(page, '20 Mar')).toBeVisible();
+
+  await page.evaluate(() => history.back());
+  await expect(page).toHaveURL(/blank$/);
+});
+
+test('Back and Forward ask before they drop what was typed in a sheet', async ({ page }) => {
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: /^Aircraft & Tags/ }).click();
+  await button(page, 'Last done').click();
+  await expect(page).toHaveURL(/last-done$/);
+  await page.goBack();
+  await button(page, 'New tag').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Dust');
+
+  await page.goForward();
+  await answer(page, 'Keep editing');
+  await page.goBack();
+  await answer(page, 'Discard');
+  await expect(button(page, 'New tag')).toBeVisible();
+  await expect(page).toHaveURL(/aircraft-and-tags$/);
+  await page.goBack();
+  await expect(selectedTab(page)).toHaveAccessibleName('Profile');
 });
 
 test('a phone browser’s keyboard hides neither the field nor Save', async ({ page }) => {

@@ -15,9 +15,9 @@ module.exports = {
   moduleNameMapper: {
     '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
-  // These two ship only ES modules.
+  // These ship only ES modules.
   transformIgnorePatterns: [
-    libraries.replace('(?!(', '(?!(nanoid|@shopify/flash-list|'),
+    libraries.replace('(?!(', '(?!(nanoid|@shopify/flash-list|@lodev09/react-native-true-sheet|'),
     ...otherPatterns,
   ],
   // The first test of a cold run compiles the whole app.

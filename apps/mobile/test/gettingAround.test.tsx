@@ -1,15 +1,16 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { aFlight, aLogbook, anAircraft, aTag } from '@rotorbook/dev/sample/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard, Modal } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
+import { confirm } from '@/store/confirmStore';
+import { closeOverlays } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 
 import { fitBackButton } from './support/backButton';
 import { renderApp, settle } from './support/renderApp';
+import { inSheet, openSheets } from './support/sheet';
 
 const hawk = anAircraft();
 const hoist = aTag();
@@ -19,10 +20,12 @@ const logbook = aLogbook({
   flights: [aFlight({ aircraftId: hawk.id, date: '2024-03-04', tagIds: [hoist.id] })],
 });
 
-const button = (name) => screen.getByRole('button', { name });
+const button = (name, place = screen) => place.getByRole('button', { name });
+const nativeScreens = () => screen.UNSAFE_getAllByType(ScreenStackItem);
+const tapAt = (timestamp) => ({ nativeEvent: { pageX: 100, pageY: 200, timestamp } });
 
-async function press(name) {
-  fireEvent.press(button(name));
+async function press(name, place = screen) {
+  fireEvent.press(button(name, place));
   await settle();
 }
 
@@ -31,28 +34,35 @@ async function type(label, text) {
   await settle();
 }
 
-async function swipeFromEdge(translationX, velocityX = 0) {
-  const swipe = [{ state: State.ACTIVE }, { state: State.END, translationX, velocityX }];
-  act(() => fireGestureHandler(getByGestureTestId('edge-swipe'), swipe));
-  await settle(500);
+/** Sends what iOS does at the end of a swipe back, which it cancels for a screen that asks to stay. */
+async function swipeBack() {
+  const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } =
+    nativeScreens().at(-1).props;
+  const tell = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+  act(() => tell({ nativeEvent: { dismissCount: 1 } }));
+  await settle();
 }
 
-test('Android’s Back leaves a sheet and then its screen, and asks before it drops typing', async () => {
+/** The same for a sheet that is dragged down, or closed by Android's Back. */
+async function dragSheetDown() {
+  const { dismissible, onDidDismiss, onDismissAttempt } = openSheets().at(-1).props;
+  act(() => void (dismissible ? onDidDismiss : onDismissAttempt)());
+  await settle();
+}
+
+async function resize(width, height) {
+  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+  await settle();
+}
+
+test('Android’s Back asks before it drops typing, and closes the question first', async () => {
   const pressBack = fitBackButton();
   const { pathname } = await renderApp({ logbook, url: '/flight/new' });
   await type('Day hours', '1,5');
-  await press('Other tail number');
-  await type('Tail number', '08-201');
 
   await pressBack();
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   await pressBack();
-  expect(screen.getByDisplayValue('08-201')).toBeOnTheScreen();
-  await pressBack();
-  await press('Discard');
-
-  await pressBack();
-  await press('Keep editing');
   expect(screen.getByLabelText('Day hours')).toHaveDisplayValue('1,5');
   await pressBack();
   await press('Discard');
@@ -60,44 +70,78 @@ test('Android’s Back leaves a sheet and then its screen, and asks before it dr
   expect(screen.getAllByRole('button', { name: /hours,/ })).toHaveLength(1);
 });
 
-test('on an iPhone a swipe from the edge goes back, and asks if there are changes', async () => {
+test('on an iPhone a swipe goes back, and asks if there are changes', async () => {
   const { pathname } = await renderApp({ logbook, url: '/flight/new' });
-  await swipeFromEdge(60);
-  expect(pathname()).toBe('/flight/new');
-  await swipeFromEdge(60, 900);
+  await swipeBack();
   expect(pathname()).toBe('/');
 
   await press('Log flight');
   await type('Day hours', '2');
-  await swipeFromEdge(250);
+  await swipeBack();
   await press('Keep editing');
   expect(screen.getByLabelText('Day hours')).toHaveDisplayValue('2');
 });
 
-test('two sheets close together, which native modals on iOS cannot', async () => {
+test('a sheet that is dragged down closes, and asks if there are changes', async () => {
+  await renderApp({ logbook, url: '/aircraft-and-tags' });
+  await press('New tag');
+  await dragSheetDown();
+  expect(openSheets()).toEqual([]);
+
+  await press('New tag');
+  await type(/name/i, 'Dust');
+  await dragSheetDown();
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Dust')).toBeOnTheScreen();
+  await dragSheetDown();
+  await press('Discard');
+  expect(openSheets()).toEqual([]);
+});
+
+test('sheets that are unmounted are also dismissed, which iOS does not do by itself', async () => {
   await renderApp({ logbook, url: '/aircraft-and-tags' });
   await press(/^Hoist/);
-  const dismiss = jest.spyOn(Keyboard, 'dismiss');
-  await press('Delete');
-  expect(dismiss).toHaveBeenCalled();
-  expect(screen.getAllByRole('button', { name: /^(Close|Back)$/ })).toHaveLength(1);
-  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  await press(/^Delete/, inSheet());
+  const sheets = openSheets().map((sheet) => sheet.instance);
 
-  await press('Delete tag');
-  expect(button('New tag')).toBeOnTheScreen();
+  await press('Delete tag', inSheet());
+  expect(sheets.map(({ dismiss }) => dismiss.mock.calls.length)).toEqual([1, 1]);
   expect(screen.getByText('Hoist deleted')).toBeOnTheScreen();
 });
 
-test('two taps that beat the next frame open one screen', async () => {
+test('a double tap opens one screen, even when both taps come before the next frame', async () => {
   const { pathname } = await renderApp({ logbook, url: '/last-done' });
   const row = button(/^Hoist/);
   await act(async () => {
-    fireEvent.press(row);
-    fireEvent.press(row);
+    fireEvent.press(row, tapAt(1000));
+    fireEvent.press(row, tapAt(1150));
   });
   expect(pathname()).toBe('/flights');
   await press('Back');
   expect(pathname()).toBe('/last-done');
+});
+
+test('going to a tab from a screen closes that screen', async () => {
+  const { pathname } = await renderApp({ logbook });
+  const before = nativeScreens().length;
+  await press('Log flight');
+  act(() => router.dismissTo('/readiness'));
+  await settle();
+  expect(pathname()).toBe('/readiness');
+  expect(nativeScreens()).toHaveLength(before);
+});
+
+test.each([
+  ['a phone', 390, 0],
+  ['a tablet', 744, 4],
+])('turning %s keeps what was typed', async (_, width, tabsInView) => {
+  await renderApp({ logbook, url: '/flight/new', width });
+  await type('Day hours', '1,5');
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+
+  await resize(1100, width);
+  expect(screen.queryAllByRole('tab')).toHaveLength(tabsInView);
+  expect(screen.getByLabelText('Day hours')).toHaveDisplayValue('1,5');
 });
 
 test('a toast gives way to a new sheet, and lasts four seconds whatever closes', async () => {
@@ -107,9 +151,16 @@ test('a toast gives way to a new sheet, and lasts four seconds whatever closes',
   expect(screen.queryByText('Older')).toBeNull();
 
   act(() => showToast('Newer'));
+  expect(inSheet().getByText('Newer')).toBeOnTheScreen();
   await settle(3000);
   await press('Close');
   expect(screen.getByText('Newer')).toBeOnTheScreen();
   await settle(1000);
   expect(screen.queryByText('Newer')).toBeNull();
+});
+
+test('closing the overlays answers no to an open question', async () => {
+  const answer = confirm({ title: 'Delete flight?', confirmLabel: 'Delete' });
+  closeOverlays();
+  await expect(answer).resolves.toBe(false);
 });

@@ -3,7 +3,6 @@ import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import { DialogHost } from '@/shell/layers/DialogHost';
 import { DateField } from '@/ui/DateField';
 import { HoursStepper } from '@/ui/HoursStepper';
 
@@ -17,21 +16,27 @@ jest.mock('expo-haptics', () => ({
 }));
 
 describe('the date field', () => {
-  const lateOnThe9th = new Date(2026, 2, 9, 23, 59);
+  const lateOnThe9th = new Date('2026-03-09T23:59:00Z');
+  const inUtc = {
+    timeZoneName: 'UTC',
+    value: new Date('2026-03-04T12:00:00Z'),
+    maximumDate: new Date('2026-03-31T12:00:00Z'),
+  };
 
   async function openCalendar() {
     const onChange = jest.fn();
     await renderAsync(
       <DateField label="Due" value="2026-03-04" max="2026-03-31" onChange={onChange} />,
-      { wrapper: DialogHost },
     );
     fireEvent.press(screen.getByRole('button', { name: 'Due' }));
     return onChange;
   }
 
-  test('on iOS takes the local day once Done is pressed', async () => {
+  test('on iOS runs in UTC, and takes the day once Done is pressed', async () => {
     const onChange = await openCalendar();
-    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, lateOnThe9th);
+    const picker = screen.UNSAFE_getByType(DateTimePicker);
+    expect(picker.props).toMatchObject(inUtc);
+    fireEvent(picker, 'valueChange', {}, lateOnThe9th);
     expect(onChange).not.toHaveBeenCalled();
 
     fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
@@ -43,8 +48,8 @@ describe('the date field', () => {
     const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
     const onChange = await openCalendar().finally(() => platform.restore());
 
-    const [{ value, maximumDate, onValueChange }] = open.mock.lastCall;
-    expect([value.getDate(), maximumDate.getDate()]).toEqual([4, 31]);
+    const [{ onValueChange, ...options }] = open.mock.lastCall;
+    expect(options).toMatchObject(inUtc);
     onValueChange({}, lateOnThe9th);
     expect(onChange).toHaveBeenCalledWith('2026-03-09');
   });
@@ -62,4 +67,14 @@ test.each([
   fireEvent(screen.getByRole('button', { name: `${way} Day` }), touch);
   expect(onChangeText).toHaveBeenCalledWith(expected);
   expect(selectionAsync).toHaveBeenCalled();
+});
+
+test.each([
+  ['android', true],
+  ['ios', undefined],
+])('on %s a centred box has multiline %s, which lets a drag scroll the page', async (os, wraps) => {
+  const platform = jest.replaceProperty(Platform, 'OS', os);
+  await renderAsync(<HoursStepper label="Day" value="" onChangeText={jest.fn()} />);
+  platform.restore();
+  expect(screen.getByLabelText('Day hours').props.multiline).toBe(wraps);
 });

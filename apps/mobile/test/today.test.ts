@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 
 import { useToday } from '@/store/useToday';
 
@@ -19,4 +20,15 @@ test('turns on return to the foreground, as no timer runs in the background', ()
   jest.setSystemTime(new Date(2026, 2, 9, 6));
   changeAppState('active');
   expect(result.current).toBe('2026-03-09');
+});
+
+test('follows the system’s zone after a flight from Chicago to Seoul, which Hermes does not', () => {
+  jest.setSystemTime(new Date('2027-01-09T20:00:00Z'));
+  getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
+  const { result } = renderHook(useToday);
+  expect(result.current).toBe('2027-01-09');
+
+  getCalendars.mockReturnValue([{ timeZone: 'Asia/Seoul' }]);
+  changeAppState('active');
+  expect(result.current).toBe('2027-01-10');
 });

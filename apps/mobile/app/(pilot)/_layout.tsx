@@ -1,11 +1,11 @@
 import { useReminders } from '@/features/readiness';
-import { TABS_ROUTE } from '@/shell/paneRouter';
-import { PaneStack } from '@/shell/PaneStack';
+import { PilotStack } from '@/shell/PilotStack';
+import { TABS_ROUTE } from '@/shell/tabs';
 
 // A screen that is opened by a link or a reload still has the tabs beneath it.
 export const unstable_settings = { anchor: TABS_ROUTE };
 
 export default function PilotLayout() {
   useReminders();
-  return <PaneStack />;
+  return <PilotStack />;
 }

@@ -2,18 +2,20 @@ import type { ThemeChoice } from '@rotorbook/domain';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ThemeContext, themes, type Theme } from '@/theme';
+import { useIsDialogOpen } from '@/store/dialogStore';
+import { AppThemeContext, ThemeContext, themes, type Theme } from '@/theme';
 import { applyTheme } from '@/theme/applyTheme';
-import { QuestionDialog } from '@/ui/QuestionDialog';
+import { QuestionDialog } from '@/ui/dialog/QuestionDialog';
+import { FormScope } from '@/ui/FormScope';
+import { inertProps } from '@/ui/inertProps';
 import { ToastSlot } from '@/ui/ToastSlot';
+import { useLayerFocus } from '@/ui/useLayerFocus';
 import { watchReducedMotion } from '@/ui/useReducedMotion';
 
-import { GestureRoot } from './GestureRoot';
-import { keepAboveKeyboard } from './keepAboveKeyboard';
-import { DialogHost } from './layers/DialogHost';
-import { TapShield } from './layers/TapShield';
+import { PlatformRoot } from './PlatformRoot';
 
 type AppFrameProps = { theme: ThemeChoice; children: ReactNode };
 
@@ -24,21 +26,32 @@ export function AppFrame({ theme: choice, children }: AppFrameProps) {
 
   useLayoutEffect(() => applyTheme(theme, choice), [theme, choice]);
   useEffect(() => watchReducedMotion(), []);
-  useEffect(() => keepAboveKeyboard(), []);
 
   return (
     <ThemeContext value={theme}>
       <ThemeProvider value={navigationTheme(theme)}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <GestureRoot style={[styles.frame, { backgroundColor: theme.colors.page }]}>
-          <TapShield>
-            <DialogHost>{children}</DialogHost>
+        <PlatformRoot style={[styles.frame, { backgroundColor: theme.colors.page }]}>
+          <AppThemeContext value={theme}>
+            <Screens>{children}</Screens>
             <QuestionDialog />
-            <ToastSlot fallback />
-          </TapShield>
-        </GestureRoot>
+          </AppThemeContext>
+        </PlatformRoot>
       </ThemeProvider>
     </ThemeContext>
+  );
+}
+
+/** Hidden from the keyboard and screen readers while a dialog is open. */
+function Screens({ children }: { children: ReactNode }) {
+  const covered = useIsDialogOpen();
+  const layer = useLayerFocus(!covered, 'nowhere');
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View ref={layer} {...inertProps(covered)} style={styles.frame}>
+      <FormScope>{children}</FormScope>
+      <ToastSlot fallback bottomInset={bottom} />
+    </View>
   );
 }
 

@@ -14,7 +14,7 @@ export function NotFoundScreen() {
         icon="compass-outline"
         title="Page not found"
         message="This link is incomplete or out of date."
-        actions={[{ label: 'Open the Logbook', onPress: () => router.replace('/') }]}
+        actions={[{ label: 'Open the Logbook', onPress: () => router.dismissTo('/') }]}
       />
     </View>
   );

@@ -1,16 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { useDialogs } from '@/store/dialogStore';
+import { useIsDialogOpen } from '@/store/dialogStore';
 import { PAGE_INSET, space, TOUCH_TARGET } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Column } from '@/ui/Column';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useBackKey } from '@/ui/useBackKey';
 
-import { useBackKey } from './useBackKey';
 import { useCloseScreen } from './useCloseScreen';
 import { usePageTitle } from './usePageTitle';
 
@@ -34,10 +34,12 @@ export function StackHeader({
 }: StackHeaderProps) {
   const close = useCloseScreen();
   const focused = useIsFocused();
-  const underDialog = useDialogs(({ dialogs }) => dialogs.size > 0);
+  const underDialog = useIsDialogOpen();
   const [actionsWidth, setActionsWidth] = useState<number>(TOUCH_TARGET);
   usePageTitle(title);
-  useBackKey(focused && !underDialog, onLeave ?? close);
+  // The navigator closes a screen on Android's Back, but knows nothing of Escape or of steps.
+  const takesKey = Platform.OS === 'web' ? !underDialog : onLeave !== undefined;
+  useBackKey(focused && takesKey, onLeave ?? close);
   return (
     <Row style={styles.header}>
       <Row style={[styles.side, styles.leave, { flexBasis: actionsWidth }]}>

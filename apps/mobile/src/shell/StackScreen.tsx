@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_INSET, space, themed } from '@/theme';
 import { FormScope } from '@/ui/FormScope';
 import { FormScroll } from '@/ui/FormScroll';
+import { KeyboardStickyView } from '@/ui/keyboard';
 import { ToastSlot } from '@/ui/ToastSlot';
 
 import { StackHeader, type StackHeaderProps } from './StackHeader';
@@ -30,18 +31,18 @@ export function StackScreen({
   const styles = useStyles();
   const focused = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
+  const [dockHeight, setDockHeight] = useState(0);
+  const measureDock = ({ nativeEvent }: LayoutChangeEvent) =>
+    setDockHeight(Math.max(0, nativeEvent.layout.height - bottom));
+
   return (
-    // The keyboard covers the home bar, so the room kept for that is given back.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.screen, { paddingTop: top }]}
-    >
+    <View style={[styles.screen, { paddingTop: top }]}>
       <StackHeader {...header} />
       <FormScope>
         {scroll ? (
           <FormScroll
             ref={scrollRef}
+            dockHeight={dockHeight}
             contentContainerStyle={[
               styles.content,
               { paddingBottom: space.lg + (dock ? 0 : bottom) },
@@ -52,12 +53,19 @@ export function StackScreen({
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {focused && <ToastSlot bottomInset={dock ? 0 : bottom} />}
-        {dock ? (
-          <View style={[styles.dock, { paddingBottom: space.sm + bottom }]}>{dock}</View>
-        ) : null}
+        <KeyboardStickyView
+          // The keyboard covers the home bar, so the room kept for that is given back.
+          offset={{ opened: bottom }}
+          // In a browser the dock never lies over the form.
+          onLayout={Platform.OS === 'web' ? undefined : measureDock}
+        >
+          {focused && <ToastSlot bottomInset={dock ? 0 : bottom} />}
+          {dock ? (
+            <View style={[styles.dock, { paddingBottom: space.sm + bottom }]}>{dock}</View>
+          ) : null}
+        </KeyboardStickyView>
       </FormScope>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -8,9 +8,8 @@ import { BrandMark } from '@/ui/BrandMark';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
-import { TABS_ROUTE } from './paneRouter';
 import { TabButton } from './TabButton';
-import { TABS } from './tabs';
+import { TABS, TABS_ROUTE } from './tabs';
 import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
 /** A bar at the foot of a phone, a rail on a tablet and a sidebar on a desktop. */

@@ -1,13 +1,15 @@
 import { useIsFocused, useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PAGE_INSET, space } from '@/theme';
 import { inertProps } from '@/ui/inertProps';
 import { ToastSlot } from '@/ui/ToastSlot';
+import { PaneWidthContext } from '@/ui/usePane';
 
-import { Banners } from './Banners';
+import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
 type TabSceneProps = { banners: ReactNode; children: ReactNode };
 
@@ -16,17 +18,39 @@ export function TabScene({ banners, children }: TabSceneProps) {
   const { key } = useRoute();
   const showing = useNavigationState((tabs) => tabs.routes[tabs.index]?.key === key);
   const focused = useIsFocused();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { wide, contentWidth, screenWidth } = usePaneLayout();
+  const besideScreen = useContext(ScreenOpenContext);
   return (
     <View
       role="main"
       {...inertProps(!showing)}
       style={[styles.scene, !showing && styles.behind, { paddingTop: top }]}
     >
-      {showing && <Banners>{banners}</Banners>}
-      {children}
-      {focused && <ToastSlot />}
+      <PaneWidthContext value={contentWidth - (besideScreen ? screenWidth : 0)}>
+        {showing && <Banners>{banners}</Banners>}
+        {children}
+      </PaneWidthContext>
+      {focused && <ToastSlot bottomInset={wide ? bottom : 0} />}
     </View>
+  );
+}
+
+/** With large text the banners scroll, and leave the tab most of the screen. */
+function Banners({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      scrollsToTop={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.banners}
+      contentContainerStyle={styles.bannerList}
+    >
+      {/* The gaps beside these two keep a banner clear of the edge and of the tab. */}
+      <View />
+      {children}
+      <View />
+    </ScrollView>
   );
 }
 
@@ -34,4 +58,6 @@ const styles = StyleSheet.create({
   scene: { flex: 1 },
   // Unlike `display`, this keeps the layout, without which a long list would draw every row.
   behind: { visibility: 'hidden' },
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
+  bannerList: { gap: space.xs, paddingHorizontal: PAGE_INSET },
 });

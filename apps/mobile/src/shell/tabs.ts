@@ -1,5 +1,8 @@
 import type { IconName } from '@/ui/Icon';
 
+/** The route at the foot of the stack. Every other route in `app/(pilot)` opens over or beside it. */
+export const TABS_ROUTE = '(tabs)';
+
 export type Tab = { name: string; label: string; icon: IconName; selectedIcon: IconName };
 
 export const TABS: readonly Tab[] = [

@@ -1,10 +1,11 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
 
 import { confirmDiscard, type Question } from '@/store/confirmStore';
-import { holdUnsavedForm } from '@/store/unsavedForms';
+import { useDialogs } from '@/store/dialogStore';
+import { useBrowserBack, useUnloadQuestion } from '@/ui/useBrowserLeave';
 
-import { useBrowserLeave } from './useBrowserLeave';
 import { useCloseScreen } from './useCloseScreen';
 
 /**
@@ -16,21 +17,17 @@ export function useLeaveGuard(
   words?: Partial<Question>,
 ): (navigate?: () => void) => void {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const close = useCloseScreen();
   const released = useRef(false);
-  const ask = useEffectEvent(() => confirmDiscard(words));
+  // An open dialog takes the browser's Back for itself.
+  const takesBack = useDialogs(({ ids }) => unsaved && focused && ids.length === 0);
 
-  useEffect(() => {
-    if (!unsaved) return;
-    return navigation.addListener('beforeRemove', async (event) => {
-      if (released.current) return;
-      event.preventDefault();
-      if (await ask()) navigation.dispatch(event.data.action);
-    });
-  }, [navigation, unsaved]);
-
-  useEffect(() => (unsaved ? holdUnsavedForm() : undefined), [unsaved]);
-  useBrowserLeave(unsaved, close);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (released.current || (await confirmDiscard(words))) navigation.dispatch(data.action);
+  });
+  useBrowserBack(takesBack, close);
+  useUnloadQuestion(unsaved);
 
   return (navigate = close) => {
     released.current = true;

@@ -9,7 +9,7 @@ const TAB_BAR_WIDTHS = { bar: 0, rail: 84, sidebar: 220 };
 
 export type TabBarShape = keyof typeof TAB_BAR_WIDTHS;
 
-/** Whether a screen covers the tabs or stands beside them. */
+/** Whether a screen is open beside the tabs. */
 export const ScreenOpenContext = createContext(false);
 
 /** How the window is shared between the tab bar, the tab and an open screen. */

@@ -1,25 +1,17 @@
-import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
 import { useQuestion } from './confirmStore';
 import { dismissToast } from './toastStore';
 
-export type DialogContent = { label: string; onClose: () => void; children: ReactNode };
+/** The ids of the open dialogs, the topmost last. A phone's sheets are the system's, and not here. */
+export const useDialogs = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
 
-/** The open sheets and questions by id, the topmost last. */
-export const useDialogs = create<{ dialogs: ReadonlyMap<string, DialogContent> }>(() => ({
-  dialogs: new Map(),
-}));
+export const useIsDialogOpen = () => useDialogs(({ ids }) => ids.length > 0);
 
-/** Opens a dialog on top of the others, or updates an open one in its place. */
-export function putDialog(id: string, content: DialogContent): void {
-  useDialogs.setState(({ dialogs }) => ({ dialogs: new Map(dialogs).set(id, content) }));
-}
-
-export function removeDialog(id: string): void {
-  const dialogs = new Map(useDialogs.getState().dialogs);
-  dialogs.delete(id);
-  useDialogs.setState({ dialogs });
+/** Returns the way to say that it has closed. */
+export function addDialog(id: string): () => void {
+  useDialogs.setState(({ ids }) => ({ ids: [...ids, id] }));
+  return () => useDialogs.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
 }
 
 /** For the end of a session: answers no to a question and removes a toast. Sheets go with their screens. */

@@ -21,3 +21,8 @@ input[type='search']::-webkit-search-cancel-button {
 body #root {
   height: calc(100% - var(--keyboard, 0px));
 }
+
+.overlay {
+  position: fixed;
+  inset: 0 0 var(--keyboard, 0px);
+}

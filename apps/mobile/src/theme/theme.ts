@@ -55,6 +55,9 @@ export const themes = {
 
 export const ThemeContext = createContext(themes.light);
 
+/** The light or dark theme itself, which no navy surface replaces. */
+export const AppThemeContext = createContext(themes.light);
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

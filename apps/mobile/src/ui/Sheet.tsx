@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
 
 import { confirmDiscard } from '@/store/confirmStore';
-import { space, themed } from '@/theme';
+import { dismissToast } from '@/store/toastStore';
+import { AppThemeContext, space, ThemeContext, themed } from '@/theme';
 
 import { Caption } from './Caption';
 import { Column } from './Column';
-import { Dialog } from './Dialog';
+import { SheetFrame } from './dialog/SheetFrame';
 import { FormScope } from './FormScope';
-import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -26,24 +26,34 @@ export type SheetProps = {
   footer?: ReactNode;
 };
 
-export function Sheet({
-  title,
-  subtitle,
-  visible = true,
-  unsaved,
-  onClose,
-  children,
-  footer,
-}: SheetProps) {
-  const styles = useStyles();
+export function Sheet({ visible = true, ...sheet }: SheetProps) {
+  // A sheet that is opened from a navy card does not take its colours.
+  const theme = useContext(AppThemeContext);
   if (!visible) return null;
+  return (
+    <ThemeContext value={theme}>
+      <FormScope>
+        <OpenSheet {...sheet} />
+      </FormScope>
+    </ThemeContext>
+  );
+}
+
+function OpenSheet({ title, subtitle, unsaved = false, onClose, children, footer }: SheetProps) {
+  const styles = useStyles();
+  // An earlier toast would read as part of this sheet.
+  useLayoutEffect(() => dismissToast(), []);
 
   const close = async () => {
     if (!unsaved || (await confirmDiscard())) onClose();
   };
   return (
-    <Dialog label={title} onClose={close}>
-      <FormScope>
+    <SheetFrame
+      label={title}
+      asksFirst={unsaved}
+      onClose={close}
+      contentStyle={styles.content}
+      header={
         <Row align="flex-start" style={styles.header}>
           <Column gap="none" grow style={styles.words}>
             <Text variant="heading" level={2} numberOfLines={3} maxFontSizeMultiplier={1.5}>
@@ -55,17 +65,20 @@ export function Sheet({
           </Column>
           <IconButton icon="close" label="Close" variant="plain" tone="secondary" onPress={close} />
         </Row>
-        <FormScroll alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {children}
-        </FormScroll>
-        <ToastSlot />
-        {footer ? (
-          <Column gap="xs" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
-      </FormScope>
-    </Dialog>
+      }
+      footer={
+        <>
+          <ToastSlot />
+          {footer ? (
+            <Column gap="xs" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </>
+      }
+    >
+      {children}
+    </SheetFrame>
   );
 }
 

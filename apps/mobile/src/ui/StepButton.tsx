@@ -16,6 +16,7 @@ export function StepButton({ icon, label, onStep }: StepButtonProps) {
     <Tappable
       aria-label={label}
       tabIndex={-1}
+      repeatable
       onPress={() => onStep(1)}
       onLongPress={() => onStep(STEPS_WHEN_HELD)}
       style={styles.target}

@@ -10,20 +10,24 @@ import {
 
 import { themed } from '@/theme';
 
+import { isSecondTap } from './doubleTap';
+
 export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress?: () => void;
+  /** Takes every tap of a quick run, as a stepper must. Otherwise a double tap acts once. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
 
 /** The base of every control: a button unless given a role, with pressed and hover states. */
-export function Tappable({ role = 'button', style, onPress, ...rest }: TappableProps) {
+export function Tappable({ role = 'button', style, onPress, repeatable, ...rest }: TappableProps) {
   const styles = useStyles();
   const press = () => onPress?.();
   return (
     <Pressable
       role={role}
-      onPress={press}
+      onPress={(event) => (isSecondTap(event, repeatable) ? undefined : press())}
       {...(Platform.OS === 'web' && role !== 'button' && !rest.disabled && pressOnSpace(press))}
       {...rest}
       style={({ pressed, hovered }) => [

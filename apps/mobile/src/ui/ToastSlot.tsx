@@ -10,7 +10,7 @@ import { Row } from './Row';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
-import { LIVE_REGION } from './useAnnouncement';
+import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
 
 const useSlots = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
 
@@ -45,6 +45,7 @@ export function ToastSlot({ fallback = false, bottomInset = 0 }: ToastSlotProps)
 
 function Toast({ message, action, failed, bottomInset }: ToastContent & { bottomInset: number }) {
   const styles = useStyles();
+  useAnnouncement(message);
   const act = () => {
     dismissToast();
     action?.onPress();

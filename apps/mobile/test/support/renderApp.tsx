@@ -8,9 +8,8 @@ import { Dimensions } from 'react-native';
 import { keepSession } from '@/services/storedSession';
 import { ServicesProvider } from '@/shell/ServicesProvider';
 import { knownAccessOf } from '@/store/accessActions';
-import { useQuestion } from '@/store/confirmStore';
+import { closeOverlays } from '@/store/dialogStore';
 import { serverQueries } from '@/store/serverQueries';
-import { dismissToast } from '@/store/toastStore';
 
 type AppOptions = AccountSketch & {
   url?: string;
@@ -39,8 +38,7 @@ export async function renderApp(options: AppOptions = {}) {
   });
 
   async function start(initialUrl: string) {
-    dismissToast();
-    useQuestion.setState({ question: null });
+    closeOverlays();
     serverQueries.clear();
     const view = renderRouter('./app', {
       initialUrl,

@@ -13,6 +13,14 @@ jest.mock('@react-native-community/netinfo', () =>
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@lodev09/react-native-true-sheet', () =>
+  jest.requireActual('@lodev09/react-native-true-sheet/mock'),
+);
+
 jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomValues };

@@ -2,6 +2,8 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { PastDueNotice } from '@/features/billing';
 import { SyncBanner } from '@/features/sync';
+import { NewVersionNotice } from '@/features/update';
+import { UnsavedFormNotice } from '@/shell/forms/UnsavedFormNotice';
 import { TabBar } from '@/shell/TabBar';
 import { TABS } from '@/shell/tabs';
 import { TabScene } from '@/shell/TabScene';
@@ -11,6 +13,8 @@ const banners = (
   <>
     <SyncBanner />
     <PastDueNotice />
+    <UnsavedFormNotice />
+    <NewVersionNotice />
   </>
 );
 

@@ -33,6 +33,7 @@ export function RangeControls({ unit, range, show, zoomTo }: ReportView) {
           <Row gap="xxs">
             <IconButton
               icon="chevron-back"
+              repeatable
               label={`Previous ${noun}`}
               disabled={range.start <= firstFlown}
               onPress={() => show(unit, stepRange(range, -1))}
@@ -53,6 +54,7 @@ export function RangeControls({ unit, range, show, zoomTo }: ReportView) {
             </Tappable>
             <IconButton
               icon="chevron-forward"
+              repeatable
               label={`Next ${noun}`}
               disabled={range.end >= today}
               onPress={() => show(unit, stepRange(range, 1))}

@@ -1,13 +1,19 @@
+import { useEffect } from 'react';
+import { View, type ViewProps } from 'react-native';
+
 /**
  * A phone's browser lays its keyboard over the page. This shortens the app to what is left, so
- * that the dock and the focused field stay in view. Returns the way to stop.
+ * that the dock and the focused field stay in view.
  */
-export function keepAboveKeyboard(): () => void {
-  window.visualViewport?.addEventListener('resize', fit);
-  return () => window.visualViewport?.removeEventListener('resize', fit);
+export function PlatformRoot(props: ViewProps) {
+  useEffect(() => {
+    window.visualViewport?.addEventListener('resize', fitAboveKeyboard);
+    return () => window.visualViewport?.removeEventListener('resize', fitAboveKeyboard);
+  }, []);
+  return <View {...props} />;
 }
 
-function fit(this: VisualViewport): void {
+function fitAboveKeyboard(this: VisualViewport): void {
   const page = document.documentElement;
   // Zooming in also shrinks what is visible, which the scale cancels out.
   const covered = Math.max(0, Math.floor(page.clientHeight - this.height * this.scale));

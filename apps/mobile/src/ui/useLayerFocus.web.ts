@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-import type { FirstFocus } from './layer.types';
+import type { FirstFocus } from './useLayerFocus';
 
 /** A layer that comes back on top gets the focus where it had it. */
 export function useLayerFocus(onTop: boolean, first: FirstFocus): RefObject<View | null> {
@@ -16,14 +16,15 @@ export function useLayerFocus(onTop: boolean, first: FirstFocus): RefObject<View
     };
     element.addEventListener('focusin', remember);
     if (element.contains(document.activeElement)) remember();
-    else if (onTop) entranceOf(element, lastFocused.current, first)?.focus({ preventScroll: true });
+    else if (onTop)
+      elementToFocus(element, lastFocused.current, first)?.focus({ preventScroll: true });
     return () => element.removeEventListener('focusin', remember);
   }, [onTop, first]);
 
   return layer;
 }
 
-function entranceOf(layer: HTMLElement, last: Element | null, first: FirstFocus) {
+function elementToFocus(layer: HTMLElement, last: Element | null, first: FirstFocus) {
   if (last instanceof HTMLElement && isInView(last)) return last;
   if (first === 'nowhere') return null;
   if (first === 'button') return layer.querySelector('button');

@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useQuestion } from '@/store/confirmStore';
 import { space } from '@/theme';
 
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { Row } from './Row';
-import { Text } from './Text';
+import { Button } from '../Button';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { DialogPanel } from './DialogPanel';
 
 /** Shows what `confirm` asks. */
 export function QuestionDialog() {
@@ -14,7 +14,7 @@ export function QuestionDialog() {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   return (
-    <Dialog label={title} onClose={() => answer(false)}>
+    <DialogPanel label={title} onClose={() => answer(false)}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -34,7 +34,7 @@ export function QuestionDialog() {
           />
         </Row>
       </ScrollView>
-    </Dialog>
+    </DialogPanel>
   );
 }
 
