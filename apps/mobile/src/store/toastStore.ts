@@ -1,3 +1,4 @@
+import { failedWith } from '@rotorbook/client';
 import { create } from 'zustand';
 
 const READ_MS = 4000;
@@ -28,5 +29,6 @@ export function dismissToast(): void {
 
 /** For work whose screen may be gone by the time it fails, such as an Undo. */
 export function toastFailure(error: Error): void {
-  showToast(error.message, { failed: true });
+  // The sign-in screen says why a session ended, and whoever signs in next is not told.
+  if (!failedWith(error, 'signed_out')) showToast(error.message, { failed: true });
 }
