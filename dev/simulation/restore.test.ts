@@ -54,6 +54,7 @@ it('gives a restored database back everything that the devices had synced since'
   const server = await backedUpServer();
   const [phone, tablet] = [await server.open(), await server.open()];
   const [chinook, twin] = ['CH-47F', 'ch47f'].map((designation) => anAircraft({ designation }));
+  await phone.sync();
   await phone.save([
     { kind: 'profile', fields: { displayName: 'Reyes' } },
     { kind: 'aircraft', fields: chinook },

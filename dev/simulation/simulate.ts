@@ -38,7 +38,7 @@ function assertNothingHidden({ journal, devices }: World, device: FaultyDevice):
   }
 }
 
-async function step(world: World, unruly: boolean): Promise<void> {
+async function step(world: World, losesTime: boolean): Promise<void> {
   const { random, tally } = world;
   const device = random.pick(world.devices);
   const tab = random.pick(device.tabs);
@@ -48,11 +48,12 @@ async function step(world: World, unruly: boolean): Promise<void> {
     [8, () => (tab.life.writesLeft = random.between(0, 6))],
     [5, () => (device.conditions.online = random.chance(0.6))],
     [5, () => device.setStorageFull(random.chance(0.35))],
+    [4, () => world.reviewConflict(device, tab)],
     [2, () => world.discardRefused(tab)],
     [1, () => device.signOutAndIn()],
     [1, () => device.damageCache()],
-    [unruly ? 3 : 0, () => world.setClock(device)],
-    [unruly ? 4 : 0, () => world.deliverLateRequests()],
+    [losesTime ? 3 : 0, () => world.setClock(device)],
+    [losesTime ? 4 : 0, () => world.deliverLateRequests()],
   ];
   world.passTime(LONGEST_PAUSE_MS);
   await random.pick(
@@ -66,7 +67,7 @@ async function step(world: World, unruly: boolean): Promise<void> {
 }
 
 /** With every fault gone, the pilot syncs each device and discards what is still refused. */
-async function calmDown(world: World): Promise<void> {
+async function finishWithoutFaults(world: World): Promise<void> {
   world.network.conditions.faulty = false;
   for (const device of world.devices) {
     device.conditions.online = true;
@@ -85,12 +86,12 @@ async function calmDown(world: World): Promise<void> {
 }
 
 /**
- * Plays one run. Clocks are wrong by days in every run. In an `unruly` one they are also reset
+ * Plays one run. Clocks are wrong by days in every run. With `losesTime` they are also reset
  * while edits wait, and pushes arrive hours after their sender gave up.
  */
-export async function simulate(world: World, { unruly }: { unruly: boolean }): Promise<void> {
-  world.network.conditions.holdsBack = unruly;
+export async function simulate(world: World, { losesTime }: { losesTime: boolean }): Promise<void> {
+  world.network.conditions.holdsBack = losesTime;
   for (const device of world.devices) await world.setClock(device);
-  for (let done = 0; done < STEPS; done++) await step(world, unruly);
-  await calmDown(world);
+  for (let done = 0; done < STEPS; done++) await step(world, losesTime);
+  await finishWithoutFaults(world);
 }

@@ -1,5 +1,6 @@
 import {
   aircraftKey,
+  bindIssued,
   compareText,
   repointRecord,
   sameValue,
@@ -81,6 +82,9 @@ function sortedBy<Item>(items: Item[], nameOf: (item: Item) => string): Item[] {
   return items.sort((a, b) => compareText(nameOf(a), nameOf(b)));
 }
 
+const keepIfEqual = <Value>(previous: Value, next: Value) =>
+  sameValue(previous, next) ? previous : next;
+
 function byId<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
@@ -103,19 +107,20 @@ export function composeLogbook(
     previous.tags,
     sortedBy(live.tag, ({ name }) => tagKey(name)),
   );
-  const requirements = sortedBy(live.requirement, ({ name }) => name.toLowerCase());
+  const byName = sortedBy(live.requirement, ({ name }) => name.toLowerCase());
+  const requirements = bindIssued({ aircraft, tags, requirements: byName });
   return {
     ...previous,
     profile: live.profile[0] ?? CLOSED_LOGBOOK.profile,
     aircraft,
     tags,
-    requirements: keepIfSame(previous.requirements, requirements),
+    requirements: keepIfEqual(previous.requirements, requirements),
     broughtForward: keepIfSame(previous.broughtForward, live.brought_forward),
     flights: keepIfSame(previous.flights, live.flight),
     aircraftById: aircraft === previous.aircraft ? previous.aircraftById : byId(aircraft),
     tagsById: tags === previous.tags ? previous.tagsById : byId(tags),
     deleted: keepIfSame(previous.deleted, restorable),
-    conflicts: sameValue(previous.conflicts, conflicts) ? previous.conflicts : conflicts,
+    conflicts: keepIfEqual(previous.conflicts, conflicts),
   };
 }
 

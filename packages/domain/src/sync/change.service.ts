@@ -5,7 +5,12 @@ import { blankProfile, readRecord, readStamp, type Problem } from './change.vali
 import { withConflicts } from './conflict.service';
 import { mergeChange, type Life } from './fieldMerge.service';
 import type { WorkingSet } from './workingSet.service';
-import { logbookProblem, referenceProblem, type LogbookContext } from './logbook.validation';
+import {
+  logbookProblem,
+  permissionProblem,
+  referenceProblem,
+  type LogbookContext,
+} from './logbook.validation';
 import { idAfterMerges } from './references.service';
 import { LOGBOOK_FULL, type SettledChange, type StoredRecord } from './sync.types';
 import type { SentChange } from './sync.validation';
@@ -91,8 +96,11 @@ function decide(
   const stored = withCreationDay(decision.stored, settling);
   const dangling = referenceProblem(stored, workingSet);
   if (dangling && !held && life.deleted) return { outcome: 'applied' };
-  // What is offered back was accepted once, and stays acceptable.
-  const problem = dangling ?? (change.offeredBack ? '' : logbookProblem(stored, held, settling));
+  const forbidden = permissionProblem(stored, held, settling);
+  // What is offered back was accepted once, and is nothing that the pilot could correct.
+  if (forbidden && change.offeredBack) return { outcome: 'superseded' };
+  const problem =
+    forbidden ?? dangling ?? (change.offeredBack ? '' : logbookProblem(stored, held, settling));
   if (problem) return { problem };
   if (!held && workingSet.added() >= settling.room) return { problem: LOGBOOK_FULL };
   return { ...decision, stored };

@@ -1,7 +1,9 @@
 import type { Day } from '../day/day.types';
 import { flightContextProblems } from '../flight/flight.validation';
 import type { RecordKind } from '../record/record.kinds';
+import type { Requirement } from '../requirement/requirement.validation';
 import { formatCount } from '../text/text.format';
+import { issuedProblem } from '../units/sets/issued.service';
 import type { WorkingSet } from './workingSet.service';
 import { changedParts } from './parts.service';
 import { idAfterMerges, referencesOf } from './references.service';
@@ -28,6 +30,17 @@ export type LogbookContext = {
 export function countProblem(kind: RecordKind, liveCount: number): string | undefined {
   const [most, noun] = KIND_LIMITS[kind] ?? [Infinity];
   return liveCount > most ? `A logbook can hold up to ${formatCount(most)} ${noun}` : undefined;
+}
+
+/** What a device may not change, however valid the result. */
+export function permissionProblem(
+  next: StoredRecord,
+  held: StoredRecord | undefined,
+  { byServer }: LogbookContext,
+): string | undefined {
+  if (byServer || next.kind !== 'requirement') return undefined;
+  const written = (stored: StoredRecord) => writtenFields(stored) as Requirement;
+  return issuedProblem(written(next), held && written(held));
 }
 
 export function referenceProblem(next: StoredRecord, workingSet: WorkingSet): string | undefined {

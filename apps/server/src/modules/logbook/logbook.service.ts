@@ -1,4 +1,5 @@
 import {
+  bindIssued,
   dayInZone,
   LOGBOOK_FULL,
   MAX_LOGBOOK_RECORDS,
@@ -53,7 +54,7 @@ export function todayOf(context: Pick<ServerContext, 'now'>, user: Pick<User, 't
 export function readLogbook(db: Knex, userId: string, flown?: DayRange): Promise<Logbook> {
   return inSnapshot(db, async (snapshot) => {
     const [profile] = await findLive(snapshot, userId, 'profile');
-    return {
+    const logbook = {
       profile: profileFieldsSchema.parse(profile ?? {}),
       aircraft: await findLive(snapshot, userId, 'aircraft'),
       tags: await findLive(snapshot, userId, 'tag'),
@@ -61,6 +62,7 @@ export function readLogbook(db: Knex, userId: string, flown?: DayRange): Promise
       broughtForward: await findLive(snapshot, userId, 'brought_forward'),
       flights: (await findLive(snapshot, userId, 'flight', flown)).sort(newestFirst),
     };
+    return { ...logbook, requirements: bindIssued(logbook) };
   });
 }
 
