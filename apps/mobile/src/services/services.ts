@@ -6,5 +6,7 @@ export type Connection = { api: Api; billing: BillingService };
 
 /** What an entry point hands to the app. */
 export type Services = {
-  connect(session: Pick<TransportOptions, 'getToken' | 'onFailure'>): Connection;
+  connect(
+    session: Pick<TransportOptions, 'getToken' | 'getSessionSignal' | 'onFailure'>,
+  ): Connection;
 };

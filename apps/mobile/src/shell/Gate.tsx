@@ -1,9 +1,10 @@
-import { Stack } from 'expo-router';
+import { type Href, router, Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useLogbook } from '@/store/logbookStore';
 import { useSession } from '@/store/sessionStore';
+import { setSignInProgress, useSignIn } from '@/store/signInStore';
 
 import { AppFrame } from './AppFrame';
 
@@ -16,6 +17,14 @@ export function Gate() {
   useEffect(() => {
     if (!starting) hideSplash();
   }, [starting]);
+
+  // A link that met the gate opens over the Logbook once the pilot is through.
+  const target = useSignIn((progress) => progress.target);
+  useEffect(() => {
+    if (gate !== 'open' || !target) return;
+    setSignInProgress({ target: undefined });
+    router.navigate(target.href as Href, { withAnchor: true });
+  }, [gate, target]);
 
   if (starting) return null;
   return (

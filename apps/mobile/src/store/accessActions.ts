@@ -1,9 +1,9 @@
 import type { AccessReport, KnownAccess } from '@rotorbook/domain';
 
+import type { BillingService } from '@/services/billing';
 import { updateSession } from '@/services/storedSession';
 
 import { currentToken, setSession, useSession } from './sessionStore';
-import { afterUnsavedForms } from './unsavedForms';
 
 export function knownAccessOf({ entitlement, serverTime }: AccessReport): KnownAccess {
   const now = Date.now();
@@ -11,14 +11,12 @@ export function knownAccessOf({ entitlement, serverTime }: AccessReport): KnownA
 }
 
 function changeAccess(token: string | null, change: (known: KnownAccess) => KnownAccess): void {
-  afterUnsavedForms(() => {
-    const { session } = useSession.getState();
-    if (session?.token !== token) return;
-    const changed = { ...session, access: change(session.access) };
-    setSession(changed);
-    // If this is not stored, the next start only asks the server sooner.
-    updateSession(changed).catch(() => undefined);
-  });
+  const { session } = useSession.getState();
+  if (session?.token !== token) return;
+  const changed = { ...session, access: change(session.access) };
+  setSession(changed);
+  // If this is not stored, the next start only asks the server sooner.
+  updateSession(changed).catch(() => undefined);
 }
 
 /** Judges the cached entitlement by the device's clock, and remembers how far that has run. */
@@ -45,4 +43,10 @@ export function checkAccess(ask: () => Promise<AccessReport>): Promise<boolean> 
   });
   lastCheck = check.catch(() => undefined);
   return check;
+}
+
+/** Opens the store's page, and then takes up whatever the pilot changed there. */
+export async function manageSubscription(billing: BillingService): Promise<void> {
+  await billing.manage();
+  await checkAccess(billing.restore);
 }

@@ -85,10 +85,6 @@ export function loadDrafts(userId: string): Promise<void> {
   });
 }
 
-export async function eraseDrafts(userId: string): Promise<void> {
-  await Promise.all((await keysOf(userId)).map(deviceStorage.remove));
-}
-
 export type HeldDraft = ReturnType<typeof holdDraft>;
 
 /** Takes a draft for one open form. Whatever it then writes goes to the account of this moment. */

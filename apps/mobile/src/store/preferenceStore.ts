@@ -1,4 +1,4 @@
-import type { HoursMode } from '@rotorbook/domain';
+import type { HoursMode, Plan } from '@rotorbook/domain';
 import { readStored, toStoredText } from '@rotorbook/sync';
 import { create } from 'zustand';
 
@@ -9,6 +9,8 @@ type Preferences = {
   hoursMode: HoursMode;
   /** The users who put the first-run card away. */
   setupHiddenBy: string[];
+  /** Kept here because checkout takes over a browser's tab, and may come back declined. */
+  planPeriod: Plan['period'];
 };
 
 const KEY = 'preferences';
@@ -18,7 +20,7 @@ export const usePreferences = create<Preferences>((set) => {
   void readStored<Preferences>(deviceStorage, KEY).then((stored) => {
     if (stored && stored !== 'unreadable') set(stored);
   });
-  return { hoursMode: 'categories', setupHiddenBy: [] };
+  return { hoursMode: 'categories', setupHiddenBy: [], planPeriod: 'annual' };
 });
 
 export function setPreferences(change: Partial<Preferences>): void {

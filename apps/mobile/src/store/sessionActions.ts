@@ -1,49 +1,51 @@
-import type { Api } from '@rotorbook/client';
+import { type Api, failedWith } from '@rotorbook/client';
+import type { SignIn } from '@rotorbook/domain';
 
 import { clearDownloads } from '@/services/downloads';
 import { forgetSession, keepSession } from '@/services/storedSession';
 
 import { knownAccessOf } from './accessActions';
 import { loadDrafts } from './draftStore';
-import { clearLogbookCache, eraseLogbook } from './logbookSession';
+import { clearLogbookCache } from './logbookSession';
 import { clearReminders } from './reminderStore';
-import { currentToken, setSession, useSession } from './sessionStore';
-import { afterUnsavedForms } from './unsavedForms';
+import { eraseAccount, noteDeleted, queueRevocation } from './sessionLeftovers';
+import { setSession, useSession } from './sessionStore';
+import { setSignInProgress } from './signInStore';
 
-export async function signIn(api: Api, email: string, code: string): Promise<void> {
-  const { token, user, ...report } = await api.account.verifyCode(email, code);
+/** Opens the session that a code or a link has given. */
+export async function signIn({ token, user, ...report }: SignIn): Promise<void> {
   const session = { token, user, access: knownAccessOf(report) };
   // With storage full the pilot still gets in, and signs in again at the next start.
-  await keepSession(session).catch(() => undefined);
-  await loadDrafts(user.id);
+  await Promise.allSettled([keepSession(session), loadDrafts(user.id)]);
   setSession(session);
 }
 
-/** The server no longer knows the session. The logbook stays stored, queue and all. */
-export function expireSession(): void {
-  const { session } = useSession.getState();
-  afterUnsavedForms(() => {
-    if (!session || session.token !== currentToken()) return;
-    setSession(null, session.user.email);
-    void Promise.allSettled([forgetSession(session), clearReminders(), clearDownloads()]);
-  });
-}
-
-async function leaveDevice(clearLogbook: (userId: string) => Promise<void>): Promise<void> {
+async function leaveDevice(clearStored?: (userId: string) => Promise<void>): Promise<void> {
   const { session } = useSession.getState();
   if (!session) return;
   setSession(null);
   await Promise.allSettled([
     forgetSession(session),
-    clearLogbook(session.user.id),
+    clearStored?.(session.user.id),
     clearReminders(),
     clearDownloads(),
   ]);
 }
 
-/** Works with no signal too: the token is then destroyed here, and expires on the server. */
+/** The server no longer knows the session. The logbook stays stored, queue and all. */
+export function expireSession(): void {
+  const { session } = useSession.getState();
+  if (session) setSignInProgress({ ended: session.user });
+  void leaveDevice();
+}
+
+/** Works with no signal too: the token goes now, and the server hears when it can. */
 export async function signOut(api: Api): Promise<void> {
-  await Promise.allSettled([api.account.signOut(), leaveDevice(clearLogbookCache)]);
+  const { session } = useSession.getState();
+  if (!session) return;
+  // With storage full, now is the only chance to tell the server.
+  await Promise.allSettled([queueRevocation(session.token).catch(api.account.signOut)]);
+  await leaveDevice(clearLogbookCache);
 }
 
 export async function signOutEverywhere(api: Api): Promise<void> {
@@ -52,6 +54,15 @@ export async function signOutEverywhere(api: Api): Promise<void> {
 }
 
 export async function deleteAccount(api: Api): Promise<void> {
-  await api.account.remove();
-  await leaveDevice(eraseLogbook);
+  const { session } = useSession.getState();
+  if (!session) return;
+  try {
+    await api.account.remove();
+  } catch (failure) {
+    // Only the reply may have been lost. If so, this call ends the session as any 401 does.
+    if (failedWith(failure, 'offline', 'timeout', 'server')) await api.account.read();
+    throw failure;
+  }
+  noteDeleted(session.user.id);
+  await leaveDevice(eraseAccount);
 }

@@ -1,39 +1,59 @@
-import type { Api } from '@rotorbook/client';
+import { type Api, failedWith } from '@rotorbook/client';
 import { lastManagerWarning } from '@rotorbook/domain';
 
+import { manageSubscription } from '@/store/accessActions';
 import { confirm, type Question } from '@/store/confirmStore';
+import { syncNow } from '@/store/logbookActions';
 import { deleteAccount, signOut, signOutEverywhere } from '@/store/sessionActions';
-import { useEntitlement } from '@/store/sessionStore';
+import { currentToken, useEntitlement } from '@/store/sessionStore';
 import { useSyncState } from '@/store/syncStore';
-import { useApi } from '@/store/useServices';
+import { useApi, useBilling } from '@/store/useServices';
 import { useAction } from '@/ui/useAction';
 
 import {
+  CANCEL_FIRST_QUESTION,
   deleteAccountQuestion,
+  type LastSync,
   signOutEverywhereQuestion,
   signOutQuestion,
 } from './accountQuestions';
 
-function useAfterAsking(
-  questionOf: (api: Api) => Question | Promise<Question>,
-  act: (api: Api) => Promise<void>,
-) {
+/** Syncs first, so that the question tells of what really stays behind. */
+function useSignOut(questionOf: (sync: LastSync) => Question, leave: (api: Api) => Promise<void>) {
   const api = useApi();
   return useAction(async () => {
-    if (await confirm(await questionOf(api))) await act(api);
+    const token = currentToken();
+    const offline = await syncNow().then(
+      () => false,
+      (failure) => failedWith(failure, 'offline', 'timeout', 'server'),
+    );
+    if (token !== currentToken()) return;
+    const { pending, refused } = useSyncState.getState();
+    if (await confirm(questionOf({ offline, unsent: pending + refused.length }))) await leave(api);
+  });
+}
+
+function useDeleteAccount() {
+  const api = useApi();
+  const billing = useBilling();
+  const entitlement = useEntitlement();
+
+  const leadToStore = async (failure: unknown) => {
+    if (!failedWith(failure, 'refused') || failure.code !== 'still_renewing') throw failure;
+    if (await confirm(CANCEL_FIRST_QUESTION)) await manageSubscription(billing);
+  };
+  return useAction(async () => {
+    const { memberships } = await api.units.list();
+    const question = deleteAccountQuestion(entitlement, lastManagerWarning(memberships));
+    if (await confirm(question)) await deleteAccount(api).catch(leadToStore);
   });
 }
 
 /** The ways to leave, each as the props of its row. */
 export function useAccountActions() {
-  const entitlement = useEntitlement();
-  const unsent = useSyncState(({ pending, refused }) => pending + refused.length);
   return {
-    signOut: useAfterAsking(() => signOutQuestion(unsent), signOut),
-    signOutEverywhere: useAfterAsking(() => signOutEverywhereQuestion(unsent), signOutEverywhere),
-    deleteAccount: useAfterAsking(async (api) => {
-      const { memberships } = await api.units.list();
-      return deleteAccountQuestion(entitlement, lastManagerWarning(memberships));
-    }, deleteAccount),
+    signOut: useSignOut(signOutQuestion, signOut),
+    signOutEverywhere: useSignOut(signOutEverywhereQuestion, signOutEverywhere),
+    deleteAccount: useDeleteAccount(),
   };
 }

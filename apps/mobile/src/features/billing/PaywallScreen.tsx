@@ -1,6 +1,8 @@
-import { AccountGroup, GateScreen } from '@/features/account';
+import { AccountGroup } from '@/features/account';
 import { ExportFlightsRow } from '@/features/reports';
 import { UnitsGroup } from '@/features/units';
+import { GateScreen } from '@/shell/GateScreen';
+import { LegalLinks } from '@/shell/LegalLinks';
 import { useEntitlement } from '@/store/sessionStore';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -9,7 +11,6 @@ import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { SideBySide } from '@/ui/SideBySide';
 
-import { LegalLinkRow } from './LegalLinkRow';
 import { PaywallHero } from './PaywallHero';
 import { PlanChoice } from './PlanChoice';
 import { SubscriptionGroup } from './SubscriptionGroup';
@@ -38,13 +39,13 @@ export function PaywallScreen() {
 }
 
 function PurchaseCard() {
-  const { message, buying, restoring, buy, restore } = usePurchase();
+  const { plans, message, buying, restoring, buy, restore } = usePurchase();
   return (
     <Card title="Choose a plan">
-      <PlanChoice buying={buying} onBuy={buy} />
+      <PlanChoice query={plans} buying={buying} onBuy={buy} />
       {message ? <Notice tone="amber" message={message} /> : null}
       <Button label="Restore" variant="tinted" busy={restoring} onPress={restore} />
-      <LegalLinkRow />
+      <LegalLinks />
     </Card>
   );
 }

@@ -1,9 +1,13 @@
 import { failedWith } from '@rotorbook/client';
-import { annualSavingPercent, PURCHASES_UNAVAILABLE, renewalTerms } from '@rotorbook/domain';
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import {
+  annualSavingPercent,
+  type Plan,
+  PURCHASES_UNAVAILABLE,
+  renewalTerms,
+} from '@rotorbook/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useBilling } from '@/store/useServices';
+import { setPreferences, usePreferences } from '@/store/preferenceStore';
 import { Button } from '@/ui/Button';
 import { Caption } from '@/ui/Caption';
 import { Column } from '@/ui/Column';
@@ -12,16 +16,15 @@ import { Skeleton } from '@/ui/Skeleton';
 
 import { PlanOption } from './PlanOption';
 
-type PlanChoiceProps = { buying: boolean; onBuy: (planId: string) => void };
+type PlanChoiceProps = {
+  query: UseQueryResult<Plan[]>;
+  buying: boolean;
+  onBuy: (planId: string) => void;
+};
 
-export function PlanChoice({ buying, onBuy }: PlanChoiceProps) {
-  const billing = useBilling();
-  const {
-    data: plans,
-    error,
-    refetch,
-  } = useQuery({ queryKey: ['plans'], queryFn: billing.getPlans, refetchOnReconnect: true });
-  const [chosenId, choose] = useState<string>();
+export function PlanChoice({ query, buying, onBuy }: PlanChoiceProps) {
+  const { data: plans, error, refetch } = query;
+  const chosenPeriod = usePreferences((preferences) => preferences.planPeriod);
 
   if (!plans && error) {
     const title = failedWith(error, 'offline') ? 'You are offline' : 'Plans could not be loaded';
@@ -37,8 +40,7 @@ export function PlanChoice({ buying, onBuy }: PlanChoiceProps) {
   }
   if (!plans) return <Skeleton label="Loading plans" count={2} />;
 
-  const chosen =
-    plans.find(({ id, period }) => (chosenId ? id === chosenId : period === 'annual')) ?? plans[0];
+  const chosen = plans.find(({ period }) => period === chosenPeriod) ?? plans[0];
   if (!chosen)
     return (
       <Notice tone="grey" title={PURCHASES_UNAVAILABLE} message="Ask whoever runs it for access." />
@@ -53,7 +55,7 @@ export function PlanChoice({ buying, onBuy }: PlanChoiceProps) {
             plan={plan}
             savingPercent={plan.period === 'annual' ? annualSavingPercent(plans) : null}
             chosen={plan === chosen}
-            onPress={() => choose(plan.id)}
+            onPress={() => setPreferences({ planPeriod: plan.period })}
           />
         ))}
       </Column>

@@ -1,6 +1,7 @@
 import { OFFLINE_GRACE_DAYS } from '@rotorbook/domain';
 
-import { GateScreen, useAccountActions } from '@/features/account';
+import { useAccountActions } from '@/features/account';
+import { GateScreen } from '@/shell/GateScreen';
 import { checkAccess } from '@/store/accessActions';
 import { useBilling } from '@/store/useServices';
 import { Button } from '@/ui/Button';

@@ -3,6 +3,7 @@ import { SubscriptionGroup } from '@/features/billing';
 import { ReminderRow } from '@/features/readiness';
 import { SyncGroup } from '@/features/sync';
 import { UnitsGroup } from '@/features/units';
+import { LegalLinks } from '@/shell/LegalLinks';
 import { TabScreen } from '@/shell/TabScreen';
 import { RowGroup } from '@/ui/RowGroup';
 import { SideBySide } from '@/ui/SideBySide';
@@ -28,6 +29,7 @@ export function ProfileScreen() {
           <SyncGroup />
           <SubscriptionGroup />
           <AccountGroup />
+          <LegalLinks />
         </>
       </SideBySide>
     </TabScreen>

@@ -116,7 +116,7 @@ export function useRecordForm<Draft extends FieldValues, Fields>(
     try {
       if (changed) await stored.keep(values, newIdsOf(changes));
       const records = await (undoMessage
-        ? saveWithUndo(undoMessage, changes).then(() => [])
+        ? saveWithUndo(undoMessage, changes)
         : saveRecords(changes));
       void stored.remove();
       haptic('success');

@@ -1,41 +1,60 @@
-import { readTypedCode } from '@rotorbook/domain';
-import { useState } from 'react';
+import type { CodeSent } from '@rotorbook/client';
+import { describeResend, linkKeyIn, readTypedCode } from '@rotorbook/domain';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { signIn } from '@/store/sessionActions';
+import { showToast } from '@/store/toastStore';
 import { useApi } from '@/store/useServices';
 import { space, typeScale } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { TextLink } from '@/ui/TextLink';
 import { useAttempt } from '@/ui/useAttempt';
 
-import { ResendLink } from './ResendLink';
+import { useSendCode } from './useSendCode';
 
-type CodeCardProps = { email: string; onBack: () => void };
+type CodeCardProps = { sent: CodeSent; onBack: () => void };
 
-export function CodeCard({ email, onBack }: CodeCardProps) {
-  const api = useApi();
+export function CodeCard({ sent, onBack }: CodeCardProps) {
+  const { email, caveat } = sent;
+  const { account } = useApi();
   const [code, setCode] = useState('');
   const { attempt, busy, failure } = useAttempt();
-  const check = (digits: string) => attempt(() => signIn(api, email, digits));
+  const check = (digits: string) => attempt(() => account.verifyCode(email, digits).then(signIn));
 
   function take(text: string) {
+    const key = linkKeyIn(text);
+    if (key) return attempt(() => account.verifyLink({ email, key }).then(signIn));
     const typed = readTypedCode(text);
     setCode(typed.code);
     if (typed.isWhole && typed.code !== code) check(typed.code);
   }
 
+  const resend = useSendCode(() => showToast('A new code is on its way'));
+  const [now, setNow] = useState(Date.now);
+  const { label, waiting } = describeResend(sent.at, now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
   return (
     <Card title="Check your e-mail">
-      <Text tone="secondary">
-        We sent a six-digit code to <Text weight="semibold">{email}</Text>.
-      </Text>
+      {caveat ? (
+        <Notice title={email} message={caveat} />
+      ) : (
+        <Text tone="secondary">
+          We sent a six-digit code to <Text weight="semibold">{email}</Text>.
+        </Text>
+      )}
       <TextField
         label="Code"
+        hint="Or open the link in the e-mail, or paste it here"
         value={code}
         error={failure}
         onChangeText={take}
@@ -49,8 +68,13 @@ export function CodeCard({ email, onBack }: CodeCardProps) {
       <Button label="Sign in" busy={busy} onPress={() => check(code)} />
       <Row justify="space-between" gap="lg" wrap style={styles.links}>
         <TextLink label="Use another address" onPress={onBack} />
-        <ResendLink email={email} />
+        <TextLink
+          label={label}
+          disabled={waiting || resend.busy}
+          onPress={() => resend.send(email)}
+        />
       </Row>
+      {resend.failure ? <Notice tone="red" message={resend.failure} /> : null}
     </Card>
   );
 }

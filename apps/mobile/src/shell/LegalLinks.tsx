@@ -5,7 +5,7 @@ import { useBilling } from '@/store/useServices';
 import { Row } from '@/ui/Row';
 import { TextLink } from '@/ui/TextLink';
 
-export function LegalLinkRow() {
+export function LegalLinks() {
   const billing = useBilling();
   const { data } = useQuery({
     queryKey: ['legal-links'],

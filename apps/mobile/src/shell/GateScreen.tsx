@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePageTitle } from '@/shell/usePageTitle';
 import { PAGE_INSET, space, themed } from '@/theme';
 import { FormScroll } from '@/ui/FormScroll';
+
+import { usePageTitle } from './usePageTitle';
 
 type GateScreenProps = { title: string; maxWidth?: number; children: ReactNode };
 

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSession } from '@/store/sessionStore';
+import { GateScreen } from '@/shell/GateScreen';
+import { LegalLinks } from '@/shell/LegalLinks';
+import { useSignInLink } from '@/store/sessionLinks';
+import { setSignInProgress, useSignIn } from '@/store/signInStore';
 import { space } from '@/theme';
 import { BrandMark } from '@/ui/BrandMark';
 import { Caption } from '@/ui/Caption';
@@ -10,11 +13,9 @@ import { Text } from '@/ui/Text';
 
 import { CodeCard } from './CodeCard';
 import { EmailCard } from './EmailCard';
-import { GateScreen } from './GateScreen';
+import { LinkCard } from './LinkCard';
 
 export function SignInScreen() {
-  const endedFor = useSession((state) => state.endedFor);
-  const [{ email, codeSent }, setStep] = useState({ email: endedFor ?? '', codeSent: false });
   return (
     <GateScreen title="Sign in">
       <Column align="center" style={styles.brand}>
@@ -28,18 +29,29 @@ export function SignInScreen() {
           </Text>
         </Column>
       </Column>
-      {codeSent ? (
-        <CodeCard email={email} onBack={() => setStep({ email, codeSent: false })} />
-      ) : (
-        <EmailCard
-          email={email}
-          sessionEnded={endedFor !== null}
-          onSent={(sentTo) => setStep({ email: sentTo, codeSent: true })}
-        />
-      )}
+      <Step />
       <Caption align="center">The personal logbook for Army aviators</Caption>
+      <LegalLinks />
     </GateScreen>
   );
+}
+
+function Step() {
+  const { link } = useSignInLink();
+  const { ended, codeSent } = useSignIn();
+  const [lastAddress, setLastAddress] = useState<string>();
+
+  if (link) return <LinkCard key={link.key} link={link} />;
+  if (codeSent) {
+    const back = () => {
+      setLastAddress(codeSent.email);
+      setSignInProgress({ codeSent: undefined });
+    };
+    // With the key, a new mail starts the step afresh: no old code, and no old error.
+    return <CodeCard key={codeSent.at} sent={codeSent} onBack={back} />;
+  }
+  const email = lastAddress ?? ended?.email ?? '';
+  return <EmailCard key={email} email={email} ending={ended?.reason} />;
 }
 
 const styles = StyleSheet.create({
