@@ -9,7 +9,7 @@ import {
   revocationSchema,
 } from '@rotorbook/domain';
 import { Refusal } from '@rotorbook/server/refusal';
-import { CLOSED_LOGBOOK, composeLogbook } from '@rotorbook/sync';
+import { logbookOf } from '@rotorbook/sync';
 
 import {
   addAccount,
@@ -109,10 +109,12 @@ export const memoryRoutes: Record<string, (call: MemoryCall) => unknown> = {
 
   'GET /export'(call) {
     const records = accountOf(call).logbook.rows.map((row) => row.entry);
-    const logbook = composeLogbook(CLOSED_LOGBOOK, [], records);
+    const logbook = logbookOf(records);
     const { profile, aircraft, tags, requirements, broughtForward, flights } = logbook;
     return { profile, aircraft, tags, requirements, broughtForward, flights };
   },
+
+  'GET /mail-reminders': (call) => accountOf(call) && { enabled: false },
 
   'GET /units': (call) => accountOf(call) && { memberships: [] },
 

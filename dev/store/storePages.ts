@@ -5,11 +5,11 @@ import {
   checkoutRequestSchema,
 } from '@rotorbook/domain';
 import type { Subscription } from '@rotorbook/server/gateways/store.contract';
+import { sendPage } from '@rotorbook/server/http/page';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 import { z } from 'zod';
 
-import { sendPage } from '../desk/page';
 import type { Ledger } from './ledger';
 import { localPlans, paidUp } from './plans';
 

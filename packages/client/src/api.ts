@@ -1,6 +1,7 @@
 import { accountCalls } from './calls/account.calls';
 import { billingCalls } from './calls/billing.calls';
 import { importsCalls } from './calls/imports.calls';
+import { mailRemindersCalls } from './calls/mailReminders.calls';
 import { reportsCalls } from './calls/reports.calls';
 import { syncCalls } from './calls/sync.calls';
 import { unitsCalls } from './calls/units.calls';
@@ -12,6 +13,7 @@ export function createApi(options: TransportOptions) {
     account: accountCalls(transport),
     billing: billingCalls(transport),
     imports: importsCalls(transport),
+    mailReminders: mailRemindersCalls(transport),
     reports: reportsCalls(transport),
     sync: syncCalls(transport),
     units: unitsCalls(transport),

@@ -1,9 +1,13 @@
+import { APP_VERSION_HEADER } from '@rotorbook/domain';
+
 import { CallFailure, kindOfStatus } from './failure';
 
 export const CALL_DEADLINE_MS = 15_000;
 
 export type TransportOptions = {
   baseUrl: string;
+  /** Lets the server ask an installed app for an update. */
+  appVersion?: string;
   getToken: () => string | null;
   /** Aborted when the token's session ends. Its calls then stop, and give no result. */
   getSessionSignal?: () => AbortSignal;
@@ -76,6 +80,7 @@ export function createTransport(options: TransportOptions) {
         method,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
+          ...(options.appVersion && { [APP_VERSION_HEADER]: options.appVersion }),
           ...(isJson && { 'content-type': 'application/json' }),
         },
         body: isJson ? JSON.stringify(body) : body,
