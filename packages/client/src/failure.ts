@@ -22,6 +22,10 @@ export function failedWith(error: unknown, ...kinds: FailureKind[]): error is Ca
   return error instanceof CallFailure && kinds.includes(error.kind);
 }
 
+export function refusedAs(error: unknown, code: string): error is CallFailure {
+  return error instanceof CallFailure && error.code === code;
+}
+
 export function kindOfStatus(status: number): FailureKind {
   if (status === 401) return 'signed_out';
   if (status === 402) return 'no_access';

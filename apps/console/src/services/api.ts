@@ -1,7 +1,11 @@
-import { createApi } from '@rotorbook/client';
+import { createApi, revocationKeyOf } from '@rotorbook/client';
+import type { SignIn } from '@rotorbook/domain';
 import { QueryClient } from '@tanstack/react-query';
 
-import { sessionToken } from './storedValue';
+import { lastUnitId, sessionToken } from './storedValue';
+
+const USER_KEY = 'rotorbook.console.v1.user';
+const TO_REVOKE = 'rotorbook.console.v1.to-revoke.';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -11,18 +15,48 @@ export const queryClient = new QueryClient({
   },
 });
 
+let sessionLife = new AbortController();
+sessionToken.subscribe(() => {
+  sessionLife.abort();
+  sessionLife = new AbortController();
+});
+
 export const api = createApi({
   baseUrl: import.meta.env.VITE_API_URL ?? '',
   getToken: sessionToken.get,
+  getSessionSignal: () => sessionLife.signal,
   onFailure(failure) {
     if (failure.kind === 'signed_out') sessionToken.set(null);
     if (failure.kind === 'no_access') void queryClient.invalidateQueries({ queryKey: ['account'] });
   },
 });
 
+export function signIn({ token, user }: SignIn): void {
+  localStorage.setItem(USER_KEY, user.id);
+  sessionToken.set(token);
+}
+
+/** Who signed in last, unless they signed out themselves. */
+export const lastUserId = () => localStorage.getItem(USER_KEY);
+
+/** Ends the sessions that were signed out here. One that fails waits for the next connection. */
+function revokeQueued(): void {
+  for (const key of Object.keys(localStorage).filter((each) => each.startsWith(TO_REVOKE))) {
+    api.account.revoke(key.slice(TO_REVOKE.length)).then(
+      () => localStorage.removeItem(key),
+      () => undefined,
+    );
+  }
+}
+revokeQueued();
+addEventListener('online', revokeQueued);
+sessionToken.subscribe(revokeQueued);
+
 export function signOut(): void {
-  // This browser forgets the session even when the server cannot be told.
-  api.account.signOut().catch(() => undefined);
+  const token = sessionToken.get();
+  if (token) localStorage.setItem(TO_REVOKE + revocationKeyOf(token), '');
+  localStorage.removeItem(USER_KEY);
+  lastUnitId.set(null);
   sessionToken.set(null);
 }
 

@@ -1,6 +1,6 @@
 import type { Account, SignIn, SignInLink } from '@rotorbook/domain';
 
-import { failedWith } from '../failure';
+import { refusedAs } from '../failure';
 import type { Transport } from '../transport';
 
 /** `caveat` is the server's word where it would not promise a fresh mail. */
@@ -17,7 +17,7 @@ export function accountCalls({ json }: Transport) {
         await requestCode(email);
         return { email, at: Date.now() };
       } catch (failure) {
-        if (!failedWith(failure, 'refused') || failure.code !== 'too_many_requests') throw failure;
+        if (!refusedAs(failure, 'too_many_requests')) throw failure;
         return { email, at: Date.now(), caveat: failure.message };
       }
     },

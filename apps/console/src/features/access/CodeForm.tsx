@@ -1,34 +1,38 @@
-import { describeResend, readTypedCode } from '@rotorbook/domain';
+import type { CodeSent } from '@rotorbook/client';
+import { describeResend, linkKeyIn, readTypedCode, type SignIn } from '@rotorbook/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { api } from '@/services/api';
-import { sessionToken } from '@/services/storedValue';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 
 import styles from './AccessPage.module.css';
 
-type Props = { email: string; onBack: () => void };
+type Props = {
+  sent: CodeSent;
+  onSent: (sent: CodeSent) => void;
+  onSignedIn: (session: SignIn) => void;
+  onBack: () => void;
+};
 
-export function CodeForm({ email, onBack }: Props) {
+export function CodeForm({ sent, onSent, onSignedIn, onBack }: Props) {
+  const { email, caveat } = sent;
   const [code, setCode] = useState('');
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
-  const { label, waiting } = describeResend(sentAt, now);
+  const [now, setNow] = useState(Date.now);
+  const { label, waiting } = describeResend(sent.at, now);
 
   const verify = useMutation({
-    mutationFn: (digits: string) => api.account.verifyCode(email, digits),
-    onSuccess: ({ token }) => sessionToken.set(token),
+    mutationFn(text: string) {
+      const key = linkKeyIn(text);
+      return key ? api.account.verifyLink({ email, key }) : api.account.verifyCode(email, text);
+    },
+    onSuccess: onSignedIn,
   });
   const resend = useMutation({
-    mutationFn: () => api.account.requestCode(email),
-    onSuccess() {
-      verify.reset();
-      setCode('');
-      setSentAt(Date.now());
-    },
+    mutationFn: () => api.account.startSignIn(email),
+    onSuccess: onSent,
   });
 
   useEffect(() => {
@@ -37,6 +41,7 @@ export function CodeForm({ email, onBack }: Props) {
   }, []);
 
   function take(text: string) {
+    if (linkKeyIn(text)) return verify.mutate(text);
     const typed = readTypedCode(text);
     setCode(typed.code);
     if (typed.isWhole && typed.code !== code) verify.mutate(typed.code);
@@ -49,7 +54,12 @@ export function CodeForm({ email, onBack }: Props) {
         verify.mutate(code);
       }}
     >
-      <Field label="Six-digit code" hint={`Sent to ${email}`} error={verify.error?.message}>
+      {caveat && <Notice>{caveat}</Notice>}
+      <Field
+        label="Six-digit code"
+        hint={`Sent to ${email}. You can also paste the e-mail’s link here.`}
+        error={verify.error?.message}
+      >
         {(control) => (
           <input
             inputMode="numeric"

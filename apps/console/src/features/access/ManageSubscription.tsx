@@ -1,16 +1,16 @@
 import { pastDueWarning } from '@rotorbook/domain';
-import { useMutation } from '@tanstack/react-query';
 
 import { api, consoleUrl } from '@/services/api';
 import { useAccount } from '@/store/useAccount';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
+import { useStoreCall } from './useStoreCall';
+
 export function ManageSubscription() {
-  const open = useMutation({
-    mutationFn: () => api.billing.manage(consoleUrl()),
-    onSuccess: ({ url }) => location.assign(url),
-  });
+  const open = useStoreCall(async () =>
+    location.assign((await api.billing.manage(consoleUrl())).url),
+  );
   return (
     <>
       <Button variant="quiet" busy={open.isPending} onClick={() => open.mutate()}>

@@ -1,3 +1,4 @@
+import { refusedAs } from '@rotorbook/client';
 import {
   annualSavingPercent,
   CHECKOUT_MESSAGES,
@@ -9,8 +10,7 @@ import {
   PURCHASES_UNAVAILABLE,
   renewalTerms,
 } from '@rotorbook/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { api, consoleUrl, queryClient } from '@/services/api';
 import { useAddressText } from '@/store/useAddress';
@@ -18,6 +18,8 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
 import styles from './PlanForm.module.css';
+import { useStoreCall } from './useStoreCall';
+import { useTabState } from './useTabState';
 
 type Props = { plans: readonly Plan[] };
 
@@ -28,18 +30,24 @@ async function askTheStore(otherwise: string): Promise<string> {
   return otherwise;
 }
 
+async function openCheckout(planId: string): Promise<void> {
+  try {
+    const request = { planId, locale: navigator.language, returnUrl: consoleUrl() };
+    location.assign((await api.billing.checkout(request)).url);
+  } catch (failure) {
+    if (!refusedAs(failure, 'already_subscribed')) throw failure;
+    await queryClient.invalidateQueries({ queryKey: ['account'] });
+  }
+}
+
 export function PlanForm({ plans }: Props) {
-  const [period, setPeriod] = useState<Plan['period']>('annual');
+  const [period, setPeriod] = useTabState<Plan['period']>('plan', 'annual');
   const chosen = plans.find((plan) => plan.period === period) ?? plans[0];
   const saving = annualSavingPercent(plans);
   const outcome = checkoutOutcomeOf(useAddressText('checkout')[0]);
 
-  const checkout = useMutation({
-    mutationFn: (planId: string) =>
-      api.billing.checkout({ planId, locale: navigator.language, returnUrl: consoleUrl() }),
-    onSuccess: ({ url }) => location.assign(url),
-  });
-  const { mutate: restore, ...restoring } = useMutation({ mutationFn: askTheStore });
+  const checkout = useStoreCall(openCheckout);
+  const { mutate: restore, ...restoring } = useStoreCall(askTheStore);
   useEffect(() => {
     if (outcome === 'paid') restore(CHECKOUT_MESSAGES.paid);
   }, [outcome, restore]);

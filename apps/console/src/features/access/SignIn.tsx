@@ -1,50 +1,50 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { codeRequestSchema } from '@rotorbook/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
+import type { CodeSent } from '@rotorbook/client';
+import { readSignInLink, type SignIn as Session } from '@rotorbook/domain';
+import { useLocation, useNavigate } from 'react-router';
 
-import { api } from '@/services/api';
-import { Button } from '@/ui/Button';
-import { Field } from '@/ui/Field';
+import { signIn } from '@/services/api';
 
 import { AccessPage } from './AccessPage';
+import styles from './AccessPage.module.css';
 import { CodeForm } from './CodeForm';
+import { EmailForm } from './EmailForm';
+import { LegalLinks } from './LegalLinks';
+import { LinkForm } from './LinkForm';
+import { useTabState } from './useTabState';
 
 export function SignIn() {
-  const { register, handleSubmit, formState } = useForm({
-    resolver: zodResolver(codeRequestSchema),
-  });
-  const request = useMutation({ mutationFn: (email: string) => api.account.requestCode(email) });
-
   return (
     <AccessPage
       title="Rotorbook"
       line="See who can fly, who is about to lapse and who is behind on hours."
     >
-      {request.isSuccess ? (
-        <CodeForm email={request.variables} onBack={request.reset} />
-      ) : (
-        <form noValidate onSubmit={handleSubmit(({ email }) => request.mutate(email))}>
-          <Field
-            label="E-mail"
-            hint="We send you a six-digit code. There is no password."
-            error={formState.errors.email?.message ?? request.error?.message}
-          >
-            {(control) => (
-              <input
-                type="email"
-                autoComplete="email"
-                autoFocus
-                {...control}
-                {...register('email')}
-              />
-            )}
-          </Field>
-          <Button type="submit" variant="primary" busy={request.isPending}>
-            Send code
-          </Button>
-        </form>
-      )}
+      <Step />
+      <div className={styles.foot}>
+        <LegalLinks />
+      </div>
     </AccessPage>
+  );
+}
+
+function Step() {
+  const { hash, search } = useLocation();
+  const navigate = useNavigate();
+  const link = readSignInLink(hash);
+  const [sent, setSent] = useTabState<CodeSent | null>('code-sent', null);
+
+  function startAgain() {
+    setSent(null);
+    if (link) void navigate({ search }, { replace: true });
+  }
+  function enter(session: Session) {
+    startAgain();
+    signIn(session);
+  }
+
+  if (link) return <LinkForm link={link} onSignedIn={enter} onBack={startAgain} />;
+  if (!sent) return <EmailForm onSent={setSent} />;
+  // With the key, a new mail starts the step afresh: no old code, and no old error.
+  return (
+    <CodeForm key={sent.at} sent={sent} onSent={setSent} onSignedIn={enter} onBack={startAgain} />
   );
 }

@@ -6,6 +6,7 @@ import { Loaded } from '@/ui/Loaded';
 
 import { AccessPage } from './AccessPage';
 import styles from './AccessPage.module.css';
+import { LegalLinks } from './LegalLinks';
 import { ManageSubscription } from './ManageSubscription';
 import { PlanForm } from './PlanForm';
 
@@ -16,7 +17,6 @@ export function Subscribe({ email, lapsed }: Props) {
     queryKey: ['plans'],
     queryFn: () => api.billing.plans(navigator.language),
   });
-  const legal = useQuery({ queryKey: ['legalLinks'], queryFn: api.billing.legalLinks }).data;
   return (
     <AccessPage
       title="Choose a plan"
@@ -32,10 +32,7 @@ export function Subscribe({ email, lapsed }: Props) {
         <Button variant="quiet" onClick={signOut}>
           Sign out
         </Button>
-        <p className="caption">
-          {legal?.termsUrl && <a href={legal.termsUrl}>Terms of use</a>}
-          {legal?.privacyUrl && <a href={legal.privacyUrl}>Privacy policy</a>}
-        </p>
+        <LegalLinks />
       </div>
     </AccessPage>
   );

@@ -1,4 +1,4 @@
-import { type Api, failedWith } from '@rotorbook/client';
+import { type Api, failedWith, refusedAs } from '@rotorbook/client';
 import { lastManagerWarning } from '@rotorbook/domain';
 
 import { manageSubscription } from '@/store/accessActions';
@@ -39,7 +39,7 @@ function useDeleteAccount() {
   const entitlement = useEntitlement();
 
   const leadToStore = async (failure: unknown) => {
-    if (!failedWith(failure, 'refused') || failure.code !== 'still_renewing') throw failure;
+    if (!refusedAs(failure, 'still_renewing')) throw failure;
     if (await confirm(CANCEL_FIRST_QUESTION)) await manageSubscription(billing);
   };
   return useAction(async () => {

@@ -1,4 +1,4 @@
-import { failedWith } from '@rotorbook/client';
+import { refusedAs } from '@rotorbook/client';
 import { CHECKOUT_MESSAGES, checkoutOutcomeOf, NO_SUBSCRIPTION_FOUND } from '@rotorbook/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -64,6 +64,6 @@ export function usePurchase() {
 }
 
 function paidIfSubscribed(failure: unknown): 'paid' {
-  if (failedWith(failure, 'refused') && failure.code === 'already_subscribed') return 'paid';
+  if (refusedAs(failure, 'already_subscribed')) return 'paid';
   throw failure;
 }

@@ -11,24 +11,18 @@ import { Segments } from '@/ui/Segments';
 const LABELS: Record<ThemeChoice, string> = { system: 'System', light: 'Light', dark: 'Dark' };
 
 export function ThemeRow() {
-  const profile = useLogbook((logbook) => logbook.profile);
-  // The profile is saved whole, so it must have arrived before any of it is changed.
-  const complete = useLogbook((logbook) => logbook.complete);
-  const choose = (theme: ThemeChoice) =>
-    saveRecord('profile', { ...profile, theme }).catch(toastFailure);
+  const chosen = useLogbook((logbook) => logbook.profile.theme);
   return (
     <>
-      <ListRow icon="moon-outline" title="Theme" value={complete ? undefined : 'Loading'} />
-      {complete && (
-        <View style={styles.choice}>
-          <Segments
-            label="Theme"
-            options={THEME_CHOICES.map((value) => ({ value, label: LABELS[value] }))}
-            value={profile.theme}
-            onChange={choose}
-          />
-        </View>
-      )}
+      <ListRow icon="moon-outline" title="Theme" />
+      <View style={styles.choice}>
+        <Segments
+          label="Theme"
+          options={THEME_CHOICES.map((value) => ({ value, label: LABELS[value] }))}
+          value={chosen}
+          onChange={(theme) => saveRecord('profile', { theme }).catch(toastFailure)}
+        />
+      </View>
     </>
   );
 }

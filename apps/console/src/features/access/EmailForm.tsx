@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { CodeSent } from '@rotorbook/client';
+import { codeRequestSchema } from '@rotorbook/domain';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { api, lastUserId } from '@/services/api';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { Notice } from '@/ui/Notice';
+
+type Props = { onSent: (sent: CodeSent) => void };
+
+export function EmailForm({ onSent }: Props) {
+  const { register, handleSubmit, formState } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+  });
+  const request = useMutation({ mutationFn: api.account.startSignIn, onSuccess: onSent });
+
+  return (
+    <form noValidate onSubmit={handleSubmit(({ email }) => request.mutate(email))}>
+      <EndedNotice />
+      <Field
+        label="E-mail"
+        hint="We send you a six-digit code. There is no password."
+        error={formState.errors.email?.message ?? request.error?.message}
+      >
+        {(control) => (
+          <input type="email" autoComplete="email" autoFocus {...control} {...register('email')} />
+        )}
+      </Field>
+      <Button type="submit" variant="primary" busy={request.isPending}>
+        Send code
+      </Button>
+    </form>
+  );
+}
+
+function EndedNotice() {
+  const id = lastUserId();
+  const { data: deleted, isPending } = useQuery({
+    queryKey: ['deleted', id],
+    queryFn: id ? () => api.account.deletedAmong([id]) : skipToken,
+  });
+  if (isPending) return null;
+  return (
+    <Notice>
+      {deleted?.length
+        ? 'This account was deleted.'
+        : 'Your session has ended. Sign in again to carry on.'}
+    </Notice>
+  );
+}

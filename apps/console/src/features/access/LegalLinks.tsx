@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { api } from '@/services/api';
+
+export function LegalLinks() {
+  const legal = useQuery({ queryKey: ['legalLinks'], queryFn: api.billing.legalLinks }).data;
+  return (
+    <p className="caption">
+      {legal?.termsUrl && <a href={legal.termsUrl}>Terms of use</a>}
+      {legal?.privacyUrl && <a href={legal.privacyUrl}>Privacy policy</a>}
+    </p>
+  );
+}
