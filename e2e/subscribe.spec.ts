@@ -12,10 +12,16 @@ import {
   reconnect,
   signInByCode,
 } from './support/app';
+import { openConsole } from './support/console';
 import { expect, test } from './support/fixtures';
 import { fillFlight, flightRows, saveFlight } from './support/flights';
 
 const logbookOf = (flights) => generateCareer({ seed: 1, flights, today: daysFromToday(0) });
+
+test.afterEach(({ stack }) => {
+  stack.store.down = false;
+  stack.store.faults.cannotStopRenewal = false;
+});
 
 test('check 1: a new account meets the Paywall with monthly and annual prices', async ({
   page,
@@ -44,6 +50,13 @@ test('check 2: Restore finds an annual plan and opens the Logbook', async ({ pag
   await expect(page.getByRole('heading', { name: 'Logbook', exact: true })).toBeVisible();
 });
 
+test('someone who has paid goes from sign-in straight to the Logbook', async ({ page, stack }) => {
+  stack.store.record('paid@rotorbook.test');
+  await page.goto(appPath());
+  await signInByCode(page, stack, 'paid@rotorbook.test');
+  await expect(page.getByText('No flights yet')).toBeVisible();
+});
+
 test('check 3: a lifetime user with a canceled subscription goes straight in', async ({
   page,
   stack,
@@ -67,11 +80,13 @@ test('a pilot closes checkout, is declined, pays, and later cancels', async ({ p
   await button(page, 'Close checkout').click();
   await expect(page.getByText('Checkout was closed before payment')).toBeVisible();
 
+  const monthly = page.getByRole('radio', { name: 'Monthly' });
+  await monthly.click();
   await button(page, 'Subscribe').click();
   await button(page, 'Decline the payment').click();
   await expect(page.getByText('Your payment was declined')).toBeVisible();
+  await expect(monthly).toBeChecked();
 
-  await page.getByRole('radio', { name: 'Monthly' }).click();
   await button(page, 'Subscribe').click();
   await button(page, 'Pay').click();
   await openTab(page, 'Profile');
@@ -105,6 +120,8 @@ test('the Paywall says when the store is down or the device is offline', async (
   stack.store.down = true;
   await openApp(page, await stack.createPilot({ entitlement: null }));
   await expect(page.getByText('Plans could not be loaded')).toBeVisible();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('The store cannot be reached')).toHaveCount(2);
   stack.store.down = false;
 
   await context.setOffline(true);
@@ -114,6 +131,46 @@ test('the Paywall says when the store is down or the device is offline', async (
 
   await context.setOffline(false);
   await expect(button(page, 'Subscribe')).toBeVisible();
+  await expect(page.getByText('The store cannot be reached')).toHaveCount(0);
+});
+
+test('the console keeps a declined Monthly chosen, and drops an old store error', async ({
+  page,
+  stack,
+}) => {
+  await openConsole(page, stack, await stack.createPilot({ entitlement: null }));
+  const monthly = page.getByRole('radio', { name: 'Monthly' });
+  await monthly.check();
+  await button(page, 'Subscribe').click();
+  await button(page, 'Decline the payment').click();
+  await expect(monthly).toBeChecked();
+
+  stack.store.down = true;
+  await button(page, 'Subscribe').click();
+  await expect(page.getByRole('alert')).toContainText('The store cannot be reached');
+  stack.store.down = false;
+  await button(page, 'Restore').click();
+  await expect(page.getByText('No active subscription found for this account')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('deleting an account leads first to a store that cannot stop the renewal', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot();
+  stack.store.record(pilot.email);
+  stack.store.faults.cannotStopRenewal = true;
+  await openApp(page, pilot, 'profile');
+  await button(page, 'Delete account').click();
+  await answer(page, 'Delete account');
+  await answer(page, 'Manage subscription');
+  await button(page, 'Cancel at period end').click();
+  await page.getByRole('link', { name: 'Back to Rotorbook' }).click();
+
+  await button(page, 'Delete account').click();
+  await answer(page, 'Delete account');
+  await expect(page.getByText('This account was deleted')).toBeVisible();
 });
 
 test('a past-due pilot is told the day that access ends', async ({ page, stack }) => {
@@ -147,7 +204,7 @@ test('after a week offline the app asks to connect, and opens once it can', asyn
   await expect(flightRows(page)).toHaveCount(2);
 });
 
-test('a flight being typed as the subscription lapses is saved, and syncs after paying', async ({
+test('a lapse locks a half-typed flight away at once, and it is back after paying', async ({
   page,
   stack,
 }) => {
@@ -159,12 +216,13 @@ test('a flight being typed as the subscription lapses is saved, and syncs after 
 
   await stack.store.change(pilot.email, { status: 'expired' });
   await reconnect(page);
-  await saveFlight(page);
   await expect(page.getByRole('heading', { name: 'Your logbook is safe' })).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Subscribe').click();
   await button(page, 'Pay').click();
+  await button(page, 'Continue').click();
+  await saveFlight(page);
   await expect(flightRows(page)).toHaveCount(3);
   await expect.poll(() => stack.context.db('flights').where({ user_id: pilot.id })).toHaveLength(3);
 });
