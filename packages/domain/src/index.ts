@@ -3,6 +3,7 @@ export * from './account';
 export * from './aircraft';
 export * from './billing';
 export * from './broughtForward';
+export * from './catalog';
 export * from './condition';
 export * from './day';
 export * from './flight';

@@ -1,10 +1,9 @@
 import type { Day } from '../day/day.types';
+import { oncePerSortie } from '../flight/sortie.service';
 import { totalTenths } from '../hours/hours.service';
 import type { Logbook } from '../record/record.types';
-import type { TemplateId } from '../requirement/requirement.templates';
 import type { Requirement } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
-import { isTandemModel } from './aircraft.service';
 import type { Aircraft } from './aircraft.validation';
 
 export type AircraftUsage = {
@@ -22,10 +21,11 @@ export function aircraftUsage(logbook: Pick<Logbook, 'aircraft' | 'flights'>): A
       { aircraft, flightCount: 0, tenths: 0, lastFlownOn: null },
     ]),
   );
+  const isNewFlight = oncePerSortie();
   for (const flight of logbook.flights) {
     const usage = byId.get(flight.aircraftId);
     if (!usage) continue;
-    usage.flightCount += 1;
+    if (isNewFlight(flight)) usage.flightCount += 1;
     usage.tenths += totalTenths(flight.tenths);
     usage.lastFlownOn ??= flight.date;
   }
@@ -48,20 +48,16 @@ export function requirementsNeedingAircraft(
   );
 }
 
-/** The currencies worth offering for an aircraft that has none of its own yet. */
-export function currencyTemplatesFor(
-  {
-    id = '',
-    designation,
-    simulator,
-  }: Pick<Aircraft, 'designation' | 'simulator'> & { id?: string },
-  requirements: readonly Requirement[],
-): TemplateId[] {
-  const hasCurrency = requirements.some(
-    (requirement) => requirement.kind === 'currency' && requirement.aircraftIds.includes(id),
-  );
-  if (simulator || hasCurrency) return [];
-  const usual: TemplateId[] = ['aircraft_currency', 'nvg_currency'];
-  // The attack helicopters are the ones flown by a night system.
-  return isTandemModel(designation) ? [...usual, 'nvs_currency'] : usual;
+type Hours = Pick<Logbook, 'flights' | 'broughtForward'>;
+
+const hoursIn = ({ flights, broughtForward }: Hours, id: string) =>
+  [...flights, ...broughtForward].filter(({ aircraftId }) => aircraftId === id);
+
+export function hasHours(logbook: Hours, aircraftId: string): boolean {
+  return hoursIn(logbook, aircraftId).length > 0;
+}
+
+/** Whether it has day or night hours, which no simulator can. */
+export function hasFlownHours(logbook: Hours, aircraftId: string): boolean {
+  return hoursIn(logbook, aircraftId).some(({ tenths }) => tenths.day + tenths.night > 0);
 }

@@ -42,21 +42,36 @@ export const aircraftSchema = aircraftFieldsSchema
 export type AircraftFields = z.output<typeof aircraftFieldsSchema>;
 export type Aircraft = z.output<typeof aircraftSchema>;
 
-/** An aircraft's fields, with a model that none of `others` has. */
-export function aircraftFormSchema(others: readonly Aircraft[], hasFlownHours = false) {
-  return aircraftFieldsSchema.superRefine(({ designation, simulator }, context) => {
+type FormRules = { others: readonly Aircraft[]; isNew?: boolean; hasFlownHours?: boolean };
+
+/**
+ * An aircraft's fields, with a model that none of `others` has. A new one may name an archived
+ * model, which restores it, and any other must say whether it is civil.
+ */
+export function aircraftFormSchema<Draft extends AircraftFields = AircraftFields>(
+  rules: FormRules,
+) {
+  return z.custom<Draft>().transform((draft, context): Draft => {
     const refuse = (field: keyof AircraftFields, message: string) =>
       context.addIssue({ code: 'custom', path: [field], message });
-    const taken = findAircraftNamed(others, designation);
-    if (taken)
+    // The other fields are chosen, not typed, and may hold a newer version's values.
+    const { data, error } = aircraftFieldsSchema.pick({ designation: true }).safeParse(draft);
+    for (const { message } of error?.issues ?? []) refuse('designation', message);
+
+    const taken = findAircraftNamed(rules.others, draft.designation);
+    if (taken && !(rules.isNew && taken.archived)) {
+      const wayOut = rules.isNew ? '' : '. To make them one, use Merge';
       refuse(
         'designation',
-        `You already have ${taken.designation}${taken.archived ? ', archived' : ''}`,
+        `You already have ${taken.designation}${taken.archived ? ', archived' : ''}${wayOut}`,
       );
-    if (simulator && hasFlownHours) {
-      refuse('simulator', 'Its flights have day or night hours, so it cannot be a simulator');
     }
+    if (rules.isNew && data && !taken && draft.civil === null) {
+      refuse('civil', 'Choose military or civil');
+    }
+    if (draft.simulator && rules.hasFlownHours) {
+      refuse('simulator', 'It has day or night hours, so it cannot be a simulator');
+    }
+    return { ...draft, ...data };
   });
 }
-
-export { AIRCRAFT_MERGES } from './aircraft.merges';

@@ -6,6 +6,7 @@ export {
   type AircraftClass,
   type EngineKind,
 } from './aircraft.choices';
+export { formatAircraftType } from './aircraft.format';
 export {
   aircraftKey,
   findAircraftNamed,
@@ -15,7 +16,8 @@ export {
 } from './aircraft.service';
 export {
   aircraftUsage,
-  currencyTemplatesFor,
+  hasFlownHours,
+  hasHours,
   requirementsNeedingAircraft,
   type AircraftUsage,
 } from './aircraft.usage';
@@ -30,5 +32,6 @@ export {
   modelFacts,
   newAircraftFields,
   simulatedAircraft,
+  withDesignation,
   type ModelFacts,
 } from './knownModels.service';

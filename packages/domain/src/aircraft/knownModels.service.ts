@@ -1,5 +1,6 @@
 import type { AircraftClass, EngineKind } from './aircraft.choices';
 import { aircraftKey, isSimulatorModel } from './aircraft.service';
+import type { AircraftFields } from './aircraft.validation';
 
 /** What a designation says about an aircraft. Null is not known, and is never guessed. */
 export type ModelFacts = {
@@ -87,6 +88,27 @@ export function withModelFacts<
 export function newAircraftFields(designation: string) {
   const simulator = isSimulatorModel(designation);
   return { designation, archived: false, simulator, simulatesId: null, ...modelFacts(designation) };
+}
+
+/**
+ * An aircraft as its model is typed. A name that says something else than the last one replaces
+ * the facts, except that a saved aircraft keeps its own under a name that says nothing.
+ */
+export function withDesignation(
+  aircraft: AircraftFields,
+  designation: string,
+  isNew: boolean,
+): AircraftFields {
+  const said = (name: string) => ({ ...modelFacts(name), simulator: isSimulatorModel(name) });
+  const [before, after] = [said(aircraft.designation), said(designation)];
+  const saysTheSame = JSON.stringify(before) === JSON.stringify(after);
+  if (saysTheSame || (!isNew && after.civil === null)) return { ...aircraft, designation };
+  return {
+    ...aircraft,
+    ...after,
+    designation,
+    simulator: isNew ? after.simulator : aircraft.simulator,
+  };
 }
 
 const SIMULATED_MODELS: [device: RegExp, models: RegExp][] = [

@@ -1,5 +1,5 @@
-import { categoryTenths, tenthsOf } from '../hours/hours.service';
-import { type Tenths, TIME_FIELDS, type TimeField } from '../hours/hours.types';
+import { categoryTenths, sameTenths, tenthsOf } from '../hours/hours.service';
+import type { Tenths, TimeField } from '../hours/hours.types';
 
 /** The flight-condition symbols of DA Form 2408-12. Each slice of time has exactly one. */
 export const CONDITION_SYMBOLS = ['D', 'DS', 'N', 'NG', 'NS', 'H', 'W'] as const;
@@ -23,6 +23,8 @@ export const CONDITIONS: Record<ConditionSymbol, Condition> = {
   H: { meaning: 'Hood', part: 'hood' },
   W: { meaning: 'Weather', part: 'weather' },
 };
+
+export const isConditionSymbol = (text: string): text is ConditionSymbol => text in CONDITIONS;
 
 function hasLight(slices: readonly ConditionSlice[], light: Condition['light']): boolean {
   return slices.some((slice) => slice.tenths > 0 && CONDITIONS[slice.symbol].light === light);
@@ -70,16 +72,21 @@ export function withInstrumentLight(
   return slices.map((slice) => (CONDITIONS[slice.symbol].light ? slice : { ...slice, atNight }));
 }
 
-const sameTenths = (a: Tenths, b: Tenths) => TIME_FIELDS.every((field) => a[field] === b[field]);
+/** Gives the H and W slices that do not say when they were flown the light that `tenths` shows. */
+export function withLightsOf(slices: readonly ConditionSlice[], tenths: Tenths): ConditionSlice[] {
+  const atNight = slicesToTenths(slices, { instrumentAtNight: false }).night < tenths.night;
+  return slices.flatMap((slice) =>
+    slice.atNight === undefined ? withInstrumentLight([slice], atNight) : slice,
+  );
+}
 
 type Flown = { tenths: Tenths; slices?: readonly ConditionSlice[] };
 
-/** Whether the slices, if there are any, come to the hours. An H or W that does not say may be either. */
+/** Whether the slices, if there are any, come to the hours. */
 export function slicesAgree({ tenths, slices = [] }: Flown): boolean {
+  if (slices.length === 0) return true;
   const simulator = tenths.sim > 0;
-  const agreeWith = (instrumentAtNight: boolean) =>
-    sameTenths(slicesToTenths(slices, { simulator, instrumentAtNight }), tenths);
-  return slices.length === 0 || agreeWith(false) || agreeWith(true);
+  return sameTenths(slicesToTenths(withLightsOf(slices, tenths), { simulator }), tenths);
 }
 
 /** The modes that a flight has time in. Without slices, those that its categories show. */
@@ -101,14 +108,9 @@ export function modesFlown({ tenths, slices = [] }: Flown): TagMode[] {
 
 type SlicedFlight = { slices: ConditionSlice[]; instrumentAtNight: boolean };
 
-/**
- * The reverse of `slicesToTenths`. Null when no slices give exactly these hours, as for hood
- * flown under goggles, which would need two symbols on one slice.
- */
-export function tenthsToSlices(tenths: Tenths, simulator = false): SlicedFlight | null {
+function sliceUp(tenths: Tenths, simulator: boolean, instrumentAtNight: boolean) {
   const { day, night, weather, hood, nvg, nvs, sim } = tenths;
   const instrument = hood + weather;
-  const instrumentAtNight = instrument > day;
   const candidates: ConditionSlice[] = [
     { symbol: 'D', tenths: sim + day - (instrumentAtNight ? 0 : instrument) },
     { symbol: 'N', tenths: night - nvg - nvs - (instrumentAtNight ? instrument : 0) },
@@ -120,4 +122,14 @@ export function tenthsToSlices(tenths: Tenths, simulator = false): SlicedFlight 
   const slices = candidates.filter((slice) => slice.tenths > 0);
   const back = slicesToTenths(slices, { simulator, instrumentAtNight });
   return sameTenths(back, tenths) ? { slices, instrumentAtNight } : null;
+}
+
+/**
+ * The fewest slices that give these hours. Null when none do, as for hood flown under goggles,
+ * which would need two symbols on one slice.
+ */
+export function tenthsToSlices(tenths: Tenths, simulator = false): SlicedFlight | null {
+  const byDay = sliceUp(tenths, simulator, false);
+  const atNight = tenths.hood + tenths.weather > 0 ? sliceUp(tenths, simulator, true) : null;
+  return atNight && atNight.slices.length < (byDay?.slices.length ?? Infinity) ? atNight : byDay;
 }

@@ -1,6 +1,7 @@
 export {
   CONDITION_SYMBOLS,
   CONDITIONS,
+  isConditionSymbol,
   modesFlown,
   slicesToTenths,
   TAG_MODES,

@@ -11,7 +11,7 @@ export const FLIGHT_MERGES: FieldMerges<FlightFields> = {
   tenths: 'group:hours',
   slices: 'group:hours',
   route: 'alone',
-  counts: 'alone',
+  counts: 'set',
   faaTenths: 'group:hours',
   tagIds: 'set',
   tagCounts: 'set:tagId,mode',

@@ -1,5 +1,8 @@
 import { isTandemModel } from '../aircraft/aircraft.service';
-import { CREW_SEATS, type CrewSeat, DUTY_POSITIONS, MISSIONS } from './flight.choices';
+import type { Aircraft } from '../aircraft/aircraft.validation';
+import type { Tag } from '../tag/tag.validation';
+import { compareText } from '../text/text.service';
+import { CREW_SEATS, type CrewSeat, DUTY_POSITIONS, MISSIONS, wordKey } from './flight.choices';
 import type { Flight } from './flight.validation';
 
 // Every function here takes flights newest first, and gives its choices likeliest first.
@@ -7,8 +10,10 @@ import type { Flight } from './flight.validation';
 /** About a year of flying. What is older belongs to another unit or job. */
 const RECENT_FLIGHTS = 150;
 
+/** Each value once, in the first spelling met. */
 function distinct<Value extends string>(values: readonly Value[]): Value[] {
-  return [...new Set(values)].filter((value) => value !== '');
+  const seen = new Set(['']);
+  return values.filter((value) => seen.size < seen.add(wordKey(value)).size);
 }
 
 function recentIn(flights: readonly Flight[], aircraftId: string): Flight[] {
@@ -38,4 +43,28 @@ export function dutyChoices(flights: readonly Flight[]): string[] {
 export function seatChoices(designation: string): CrewSeat[] {
   const pair: CrewSeat[] = isTandemModel(designation) ? ['front', 'back'] : ['left', 'right'];
   return distinct([...pair, 'other', ...CREW_SEATS]);
+}
+
+/** Those on a recent flight first, the latest leading, and the rest by name. */
+function likeliestFirst<Item extends { id: string }>(
+  items: readonly Item[],
+  recentIds: readonly string[],
+  nameOf: (item: Item) => string,
+): Item[] {
+  const places = new Map([...new Set(recentIds)].map((id, place) => [id, place]));
+  const placeOf = ({ id }: Item) => places.get(id) ?? places.size;
+  return [...items].sort((a, b) => placeOf(a) - placeOf(b) || compareText(nameOf(a), nameOf(b)));
+}
+
+export function aircraftChoices(
+  flights: readonly Flight[],
+  fleet: readonly Aircraft[],
+): Aircraft[] {
+  const flown = flights.slice(0, RECENT_FLIGHTS).map((flight) => flight.aircraftId);
+  return likeliestFirst(fleet, flown, (aircraft) => aircraft.designation);
+}
+
+export function tagChoices(flights: readonly Flight[], tags: readonly Tag[]): Tag[] {
+  const used = flights.slice(0, RECENT_FLIGHTS).flatMap((flight) => flight.tagIds);
+  return likeliestFirst(tags, used, (tag) => tag.name.toLowerCase());
 }

@@ -1,10 +1,13 @@
 import { totalTenths } from '../hours/hours.service';
-import { compareText } from '../text/text.service';
+import { compactCode, compareText } from '../text/text.service';
+import { wordKey } from './flight.choices';
 import type { Flight } from './flight.validation';
+import type { EnteredPart } from './flightDraft.types';
+import { groupSorties, type Sortie, sortieTenths } from './sortie.service';
 
 type Ordered = Pick<Flight, 'date' | 'loggedAt' | 'updatedAt' | 'id'>;
 
-export const loggedAtOf = (flight: Ordered) => flight.loggedAt ?? flight.updatedAt;
+const loggedAtOf = (flight: Ordered) => flight.loggedAt ?? flight.updatedAt;
 
 /** The logbook's order. Within a day the flight logged last comes first, and an edit moves none. */
 export function newestFirst(a: Ordered, b: Ordered): number {
@@ -15,31 +18,50 @@ export function newestFirst(a: Ordered, b: Ordered): number {
   );
 }
 
-type Likeness = Pick<Flight, 'id' | 'date' | 'aircraftId' | 'tailNumber' | 'tenths'>;
+type Parts = readonly EnteredPart[];
 
-function looksAlike(a: Likeness, b: Likeness): boolean {
+const totalOf = (parts: Parts) => totalTenths(sortieTenths(parts));
+
+/** What was left out agrees with anything. */
+const agree = (a: string, b: string, leftOut = '') => a === b || a === leftOut || b === leftOut;
+
+function flownAlike(a: EnteredPart, b: EnteredPart): boolean {
   return (
     a.date === b.date &&
     a.aircraftId === b.aircraftId &&
-    totalTenths(a.tenths) === totalTenths(b.tenths) &&
-    (a.tailNumber === b.tailNumber || a.tailNumber === '' || b.tailNumber === '')
+    wordKey(a.dutyPosition) === wordKey(b.dutyPosition) &&
+    agree(a.tailNumber, b.tailNumber) &&
+    agree(a.crewSeat, b.crewSeat, 'other') &&
+    agree(compactCode(a.route), compactCode(b.route))
+  );
+}
+
+/** Alike in a duty and seat, and in the hours of that part or of the whole flight. */
+function looksAlike(a: Parts, b: Parts): boolean {
+  const sameTotal = totalOf(a) === totalOf(b);
+  return a.some((one) =>
+    b.some((other) => flownAlike(one, other) && (sameTotal || totalOf([one]) === totalOf([other]))),
   );
 }
 
 /**
- * The saved flight that `entered` may be a second entry of. An edit that leaves a flight's day,
- * aircraft, tail and total as they were makes no new double, so it finds none.
+ * The saved flight that `entered` may be a second entry of. `known` is the flight being edited, or
+ * the leg before: a likeness to that is no news, so it finds none.
  */
 export function findAlreadyLogged(
-  entered: Likeness,
+  entered: Parts,
   flights: readonly Flight[],
-  editing?: Flight,
-): Flight | undefined {
-  if (editing && looksAlike(entered, editing)) return undefined;
-  return flights.find((flight) => looksAlike(entered, flight) && flight.id !== entered.id);
+  known: Parts = [],
+): Sortie | undefined {
+  if (looksAlike(entered, known)) return undefined;
+  const ownIds = [...entered, ...known].map((part) => part.id);
+  const sameDay = flights.filter(
+    ({ id, date }) => date === entered[0]?.date && !ownIds.includes(id),
+  );
+  return groupSorties(sameDay).find((sortie) => looksAlike(entered, sortie));
 }
 
 /** Few flights reach ten hours, and 15 typed for 1.5 always does. */
-export function looksTooLong({ tenths }: Pick<Flight, 'tenths'>): boolean {
-  return totalTenths(tenths) >= 100;
+export function looksTooLong(parts: Parts): boolean {
+  return totalOf(parts) >= 100;
 }

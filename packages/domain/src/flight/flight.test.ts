@@ -1,8 +1,18 @@
-import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { aFlight, anAircraft, aSortie } from '@rotorbook/dev/sample/builders';
 import { describe, expect, test } from 'vitest';
 
 import { tenthsOf } from '../hours';
-import { dutyChoices, findAlreadyLogged, missionChoices, seatChoices, tailChoices } from '.';
+import {
+  dutyChoices,
+  findAlreadyLogged,
+  fitToHours,
+  flightSchema,
+  groupSorties,
+  newestFirst,
+  missionChoices,
+  seatChoices,
+  tailChoices,
+} from '.';
 
 const { id: aircraftId } = anAircraft();
 
@@ -25,6 +35,11 @@ describe('choices', () => {
     expect(dutyChoices(flights).slice(0, 5)).toEqual(['PC', 'IP', 'AMC', 'PI', 'UT']);
   });
 
+  test('a mission is offered once, however it was spelled', () => {
+    const flights = ['Medevac', 'MEDEVAC'].map((mission) => aFlight({ mission }));
+    expect(missionChoices(flights).slice(0, 2)).toEqual(['Medevac', 'Training']);
+  });
+
   test('a tandem aircraft leads with front and back', () => {
     expect(seatChoices('ah-64e')).toEqual(['front', 'back', 'other', 'left', 'right']);
     expect(seatChoices('AH-6M').slice(0, 3)).toEqual(['left', 'right', 'other']);
@@ -38,22 +53,64 @@ describe('a flight that looks already logged', () => {
     [{}, true],
     [{ tailNumber: '' }, true],
     [{ tenths: tenthsOf({ day: 5, night: 10 }) }, true],
+    [{ crewSeat: 'other' }, true],
+    [{ crewSeat: 'left' }, false],
+    [{ dutyPosition: 'PI' }, false],
     [{ date: '2025-01-16' }, false],
     [{ tailNumber: '1220456' }, false],
     [{ aircraftId: saved.id }, false],
     [{ tenths: tenthsOf({ day: 16 }) }, false],
   ])('case %#', (change, found) => {
-    expect(findAlreadyLogged(aFlight({ aircraftId, ...change }), [saved])).toBe(
-      found ? saved : undefined,
+    expect(findAlreadyLogged([aFlight({ aircraftId, ...change })], [saved])).toEqual(
+      found ? [saved] : undefined,
     );
   });
 
   test('is raised by an edit only when the edit makes the double', () => {
     const twin = aFlight({ aircraftId });
-    expect(findAlreadyLogged(twin, [saved, twin], twin)).toBeUndefined();
+    expect(findAlreadyLogged([twin], [saved, twin], [twin])).toBeUndefined();
     const nextDay = aFlight({ aircraftId, date: '2025-01-16' });
-    expect(findAlreadyLogged({ ...nextDay, date: saved.date }, [nextDay, saved], nextDay)).toBe(
-      saved,
-    );
+    expect(
+      findAlreadyLogged([{ ...nextDay, date: saved.date }], [nextDay, saved], [nextDay]),
+    ).toEqual([saved]);
+  });
+
+  test.each([9, 17])('is a sortie, when %i tenths repeat a part of it or the whole', (day) => {
+    const parts = aSortie({ aircraftId }, [
+      { tenths: { day: 9 } },
+      { dutyPosition: 'IP', tenths: { day: 8 } },
+    ]);
+    expect(
+      findAlreadyLogged([aFlight({ aircraftId, tenths: { day } })], parts.toReversed()),
+    ).toEqual(parts);
+  });
+});
+
+test('an edit leaves a day’s flights in the order that they were logged', () => {
+  const [first, second] = ['08', '13'].map((hour) =>
+    aFlight({ updatedAt: `2025-01-15T${hour}:00:00Z` }),
+  );
+  const noted = flightSchema.parse({ ...first, notes: 'Gusty', updatedAt: '2025-02-01T00:00:00Z' });
+  expect([noted, second].sort(newestFirst)).toEqual([second, noted]);
+});
+
+test('a part that is moved to another date, aircraft or tail leaves its sortie', () => {
+  const moves = [{ date: '2025-01-16' }, { aircraftId }, { tailNumber: '1' }];
+  const parts = aSortie({}, [{}, {}, ...moves]);
+  const sorties = groupSorties(parts.toSorted(newestFirst));
+  expect(sorties).toHaveLength(4);
+  expect(sorties).toContainEqual(parts.slice(0, 2));
+});
+
+test('slices and civil times must fit the hours, and can be made to', () => {
+  const flight = aFlight({ slices: [{ symbol: 'NG', tenths: 18 }], faaTenths: { pic: 18 } });
+  const shortened = { ...flight, tenths: tenthsOf({ day: 10 }) };
+  expect(flightSchema.safeParse(shortened).error.issues.map(({ message }) => message)).toEqual([
+    'PIC cannot exceed the hours flown',
+    'The slices do not add up to the flight’s hours',
+  ]);
+  expect(flightSchema.parse(fitToHours(shortened))).toMatchObject({
+    slices: [],
+    faaTenths: { pic: 10 },
   });
 });

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { Aircraft } from '../aircraft/aircraft.validation';
 import type { Day } from '../day/day.types';
 import { daySchema, instantSchema } from '../day/day.validation';
-import { flightHoursProblems, MAX_FLIGHT_TENTHS, tenthsSchema } from '../hours/hours.validation';
+import { MAX_FLIGHT_TENTHS } from '../hours/hours.types';
+import { flightHoursProblems, tenthsSchema } from '../hours/hours.validation';
 import { idListSchema, idSchema, recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 import { CREW_SEATS, normalizeDuty, normalizeMission, normalizeTail } from './flight.choices';
@@ -85,5 +86,3 @@ export function flightContextProblems(
   }
   return problems;
 }
-
-export { FLIGHT_MERGES } from './flight.merges';

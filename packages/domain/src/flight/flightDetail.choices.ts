@@ -8,6 +8,8 @@ export const COUNT_FIELDS = [
 export type CountField = (typeof COUNT_FIELDS)[number];
 export type FlightCounts = Record<CountField, number>;
 
+export const MAX_FLIGHT_COUNT = 999;
+
 export const COUNT_LABELS: Record<CountField, string> = {
   dayLandings: 'Day landings',
   nightLandings: 'Night landings',

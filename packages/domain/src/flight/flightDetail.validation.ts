@@ -7,8 +7,8 @@ import {
   TAG_MODES,
 } from '../condition/condition.service';
 import { totalTenths } from '../hours/hours.service';
-import type { Tenths } from '../hours/hours.types';
-import { MAX_FLIGHT_TENTHS, tenthsAmount } from '../hours/hours.validation';
+import { MAX_FLIGHT_TENTHS, type Tenths } from '../hours/hours.types';
+import { tenthsAmount } from '../hours/hours.validation';
 import { idSchema } from '../record/record.validation';
 import {
   COUNT_LABELS,
@@ -17,11 +17,11 @@ import {
   FAA_LABELS,
   type FaaField,
   type FaaTenths,
+  MAX_FLIGHT_COUNT,
   NO_COUNTS,
   NO_FAA_TENTHS,
 } from './flightDetail.choices';
 
-export const MAX_FLIGHT_COUNT = 999;
 const MAX_SLICES = 50;
 const MAX_TAG_COUNTS = 400;
 
@@ -85,14 +85,20 @@ type FlightHours = { tenths: Tenths; slices: ConditionSlice[]; faaTenths: FaaTen
 const overTotal = ({ tenths, faaTenths }: FlightHours) =>
   FAA_FIELDS.filter((field) => (faaTenths[field] ?? 0) > totalTenths(tenths));
 
+export function faaTimeProblems(flight: FlightHours) {
+  return overTotal(flight).map((field) => ({
+    path: ['faaTenths', field],
+    message: `${FAA_LABELS[field]} cannot exceed the hours flown`,
+  }));
+}
+
 /** For `superRefine`: a flight's slices come to its hours, and no civil time exceeds them. */
 export function checkAgainstHours(flight: FlightHours, context: z.RefinementCtx): void {
-  const refuse = (path: string[], message: string) =>
-    context.addIssue({ code: 'custom', path, message });
-  if (!slicesAgree(flight)) refuse(['slices'], 'The slices do not add up to the flight’s hours');
-  for (const field of overTotal(flight)) {
-    refuse(['faaTenths', field], `${FAA_LABELS[field]} cannot exceed the hours flown`);
+  const problems = faaTimeProblems(flight);
+  if (!slicesAgree(flight)) {
+    problems.push({ path: ['slices'], message: 'The slices do not add up to the flight’s hours' });
   }
+  for (const problem of problems) context.addIssue({ code: 'custom', ...problem });
 }
 
 /** For hours that were changed alone: drops slices that they outdate, and caps the civil times. */

@@ -1,110 +1,188 @@
+import { TAG_MODES } from '../condition/condition.service';
 import type { Day } from '../day/day.types';
+import { formatHours, readHours } from '../hours/hours.format';
 import { tenthsOf } from '../hours/hours.service';
 import type { Logbook } from '../record/record.types';
-import type { CrewSeat } from './flight.choices';
-import { tailChoices } from './flight.recent';
-import type { Flight, FlightFields } from './flight.validation';
+import { taskTagIds } from '../readiness/tasks/taskTags.service';
+import { CREW_SEATS } from './flight.choices';
+import type { Flight } from './flight.validation';
 import { NO_COUNTS, NO_FAA_TENTHS } from './flightDetail.choices';
-import { HOURS_BOXES, type HoursEntry, hoursEntryOf, inHoursMode } from './hoursEntry.service';
-
-/** A flight as the editor holds it. A seat that was never chosen is saved as `other`. */
-export type FlightDraft = Omit<FlightFields, 'tenths' | 'crewSeat'> & {
-  crewSeat: CrewSeat | null;
-  hours: HoursEntry;
-};
+import type { EnteredPart, FlightDraft, PartDraft } from './flightDraft.types';
+import {
+  blankHours,
+  enteredHours,
+  hasKnownSlices,
+  hoursEntryOf,
+  type HoursMode,
+} from './hoursEntry.service';
+import { loggedAfter, type Sortie } from './sortie.service';
 
 /** The aircraft and tag that a new flight is meant for, as when it is to renew a currency. */
 export type FlightIntent = { aircraftId?: string; tagId?: string };
 
-/** Today, with the aircraft, tail, mission, duty and seat of the last flight, and no hours. */
-export function draftOfNewFlight(
-  { aircraft, tags, flights }: Logbook,
-  today: Day,
-  intent: FlightIntent = {},
-): FlightDraft {
-  const active = aircraft.filter((each) => !each.archived);
-  const intended = active.filter((each) => each.id === intent.aircraftId);
-  const likelyIds = (intended.length > 0 ? intended : active).map((each) => each.id);
-  const last = flights.find((flight) => likelyIds.includes(flight.aircraftId));
-  const onlyId = likelyIds.length === 1 ? likelyIds[0] : undefined;
-  return {
-    date: today,
-    aircraftId: last?.aircraftId ?? onlyId ?? '',
-    tailNumber: last?.tailNumber ?? '',
-    mission: last?.mission ?? '',
-    dutyPosition: last?.dutyPosition ?? '',
-    crewSeat: last?.crewSeat ?? null,
-    hours: hoursEntryOf(tenthsOf()),
-    tagIds: tags.filter((tag) => tag.id === intent.tagId).map((tag) => tag.id),
-    notes: '',
-    source: 'manual',
-    sortieId: null,
-    loggedAt: null,
-    slices: [],
-    route: '',
-    counts: NO_COUNTS,
-    faaTenths: NO_FAA_TENTHS,
-    tagCounts: [],
-  };
+/** What the device brings to a new flight. `now` becomes its `loggedAt`. */
+export type DraftContext = { today: Day; now: string; hoursMode: HoursMode; newId: () => string };
+
+function mapValues<Key extends string, From, To>(from: Record<Key, From>, to: (value: From) => To) {
+  const entries = Object.entries<From>(from).map(([key, value]) => [key, to(value)]);
+  return Object.fromEntries(entries) as Record<Key, To>;
 }
+
+type PartFields = Omit<EnteredPart, 'date' | 'aircraftId' | 'tailNumber'>;
 
 /** Keeps every tag, also one that a first sync has not brought yet. */
-export function draftOfSavedFlight(flight: Flight): FlightDraft {
-  const { id, updatedAt, deleted, tenths, ...fields } = flight;
-  return { ...fields, hours: hoursEntryOf(tenths) };
-}
-
-/** The same flying again today. Notes, origin and sortie belong to the first flight alone. */
-export function draftOfRepeat(flight: Flight, tags: Logbook['tags'], today: Day): FlightDraft {
-  const tagIds = flight.tagIds.filter((id) => tags.some((tag) => tag.id === id && !tag.archived));
+function partDraftOf(part: PartFields): PartDraft {
+  const { id, sortieId, loggedAt, source, mission, dutyPosition, crewSeat } = part;
+  const { route, notes, tagIds, tagCounts } = part;
   return {
-    ...draftOfSavedFlight(flight),
-    tagIds,
-    date: today,
-    notes: '',
-    source: 'manual',
-    sortieId: null,
-    loggedAt: null,
+    ...{ id, sortieId, loggedAt, source, mission, dutyPosition, crewSeat },
+    ...{ route, notes, tagIds, tagCounts },
+    hours: hoursEntryOf(part),
+    counts: mapValues(part.counts, (count) => (count === 0 ? '' : String(count))),
+    faaTenths: mapValues(part.faaTenths, (tenths) => (tenths === null ? '' : formatHours(tenths))),
   };
 }
 
-function substanceOf(draft: FlightDraft, simulator: boolean): string {
-  const hours = inHoursMode(draft.hours, 'categories', simulator);
-  return JSON.stringify([
-    [draft.date, draft.aircraftId, draft.tailNumber, draft.mission, draft.dutyPosition],
-    [draft.crewSeat, draft.notes.trim(), [...draft.tagIds].sort()],
-    HOURS_BOXES.categories.map((box) => hours?.typed[box].trim()),
-  ]);
+/** The records that a draft stands for so far, unchecked. */
+export function enteredParts({ parts, ...shared }: FlightDraft, simulator = false): EnteredPart[] {
+  const sortie = parts.map((part) => part.hours);
+  return parts.map(({ hours, ...part }) => ({
+    ...shared,
+    ...part,
+    ...enteredHours(hours, { simulator, sortie }),
+    crewSeat: part.crewSeat ?? 'other',
+    counts: mapValues(part.counts, (text) => (/^\s*\d*\s*$/.test(text) ? Number(text) : NaN)),
+    faaTenths: mapValues(part.faaTenths, (text) =>
+      text.trim() === '' ? null : (readHours(text)?.tenths ?? null),
+    ),
+  }));
 }
 
-/** Whether leaving would lose anything. Looking at the same hours in the other mode loses nothing. */
-export function draftDiffers(a: FlightDraft, b: FlightDraft, simulator = false): boolean {
-  return substanceOf(a, simulator) !== substanceOf(b, simulator);
+const BLANK_PART: Omit<PartFields, 'id'> = {
+  sortieId: null,
+  loggedAt: null,
+  source: 'manual',
+  mission: '',
+  dutyPosition: '',
+  crewSeat: 'other',
+  tenths: tenthsOf(),
+  slices: [],
+  route: '',
+  counts: NO_COUNTS,
+  faaTenths: NO_FAA_TENTHS,
+  tagIds: [],
+  tagCounts: [],
+  notes: '',
+};
+
+/** A seat from a newer version stays on its own flight, and is not copied to another. */
+export const knownSeatOf = (flight?: Pick<PartDraft, 'crewSeat'>) =>
+  CREW_SEATS.find((seat) => seat === flight?.crewSeat) ?? null;
+
+/** A new flight with the tail, mission, duty and seat of `last`, and no hours. */
+function draftAfter(
+  last: Flight | undefined,
+  aircraftId: string,
+  { aircraft }: Pick<Logbook, 'aircraft'>,
+  { today, now, hoursMode, newId }: DraftContext,
+  tagIds: string[] = [],
+): FlightDraft {
+  const civil = aircraft.some((each) => each.id === aircraftId && each.civil);
+  const part: PartDraft = {
+    ...partDraftOf({ ...BLANK_PART, id: newId(), loggedAt: now, tagIds }),
+    mission: civil ? '' : (last?.mission ?? ''),
+    dutyPosition: last?.dutyPosition ?? '',
+    crewSeat: knownSeatOf(last),
+    hours: blankHours(civil ? 'categories' : hoursMode),
+  };
+  return { date: today, aircraftId, tailNumber: last?.tailNumber ?? '', parts: [part] };
 }
 
-type AircraftDetails = Pick<FlightDraft, 'tailNumber' | 'dutyPosition' | 'crewSeat'>;
+/** The latest flight in an aircraft that is still flown. */
+export function lastRepeatable({ aircraft, flights }: Pick<Logbook, 'aircraft' | 'flights'>) {
+  const flownIds = aircraft.filter((each) => !each.archived).map((each) => each.id);
+  return flights.find((flight) => flownIds.includes(flight.aircraftId));
+}
+
+/** Today, with the choices of the last flight. */
+export function draftOfNewFlight(
+  logbook: Logbook,
+  context: DraftContext,
+  intent: FlightIntent = {},
+): FlightDraft {
+  const active = logbook.aircraft.filter((each) => !each.archived);
+  const intended = active.filter((each) => each.id === intent.aircraftId);
+  const likely = intended.length > 0 ? intended : active;
+  const last = lastRepeatable({ aircraft: likely, flights: logbook.flights });
+  const onlyId = likely.length === 1 ? likely[0]?.id : undefined;
+  const tagIds = logbook.tags.filter((tag) => tag.id === intent.tagId).map((tag) => tag.id);
+  return draftAfter(last, last?.aircraftId ?? onlyId ?? '', logbook, context, tagIds);
+}
+
+/** The same date, aircraft and tail, with the crew as the leg before ended. */
+export function draftOfNextLeg(leg: Sortie, logbook: Logbook, context: DraftContext): FlightDraft {
+  const [{ aircraftId, date }] = leg;
+  return { ...draftAfter(leg.at(-1), aircraftId, logbook, context), date };
+}
+
+export function draftOfSavedFlight(sortie: Sortie): FlightDraft {
+  const [{ date, aircraftId, tailNumber }] = sortie;
+  return { date, aircraftId, tailNumber, parts: sortie.map(partDraftOf) };
+}
 
 /**
- * The tail, duty and seat for a new flight that changes aircraft. What came with the old aircraft
- * gives way to the last flight in the new one; what the aviator entered for this flight stays.
+ * The same flying again today. Notes and tasks that were ticked off belong to the first flight
+ * alone, and an archived aircraft has to be replaced.
  */
-export function detailsForAircraft(
-  draft: FlightDraft,
-  aircraftId: string,
-  flights: readonly Flight[],
-): AircraftDetails {
-  const { tailNumber, dutyPosition, crewSeat } = draft;
-  if (aircraftId === draft.aircraftId) return { tailNumber, dutyPosition, crewSeat };
+export function draftOfRepeat(
+  sortie: Sortie,
+  logbook: Logbook,
+  context: DraftContext,
+): FlightDraft {
+  const tasks = taskTagIds(logbook.requirements);
+  const isCopied = (tagId: string) =>
+    !tasks.has(tagId) && logbook.tags.some((tag) => tag.id === tagId && !tag.archived);
+  const parts = sortie.map((part, place): PartDraft => ({
+    ...partDraftOf(hasKnownSlices(part) ? part : { ...part, slices: [] }),
+    id: context.newId(),
+    sortieId: null,
+    loggedAt: loggedAfter(context.now, place),
+    source: 'manual',
+    crewSeat: knownSeatOf(part),
+    tagIds: part.tagIds.filter(isCopied),
+    tagCounts: part.tagCounts.filter(
+      ({ tagId, mode }) => isCopied(tagId) && TAG_MODES.includes(mode),
+    ),
+    notes: '',
+  }));
+  const { aircraftId = '', tailNumber = '' } =
+    lastRepeatable({ ...logbook, flights: sortie }) ?? {};
+  return { date: context.today, aircraftId, tailNumber, parts };
+}
 
-  const before = flights.find((flight) => flight.aircraftId === draft.aircraftId);
-  const after = flights.find((flight) => flight.aircraftId === aircraftId);
-  const isOwnTail =
-    tailNumber !== '' && !tailChoices(flights, draft.aircraftId).includes(tailNumber);
-  const isOwnDuty = dutyPosition !== (before?.dutyPosition ?? '');
-  const isOwnSeat = crewSeat !== (before?.crewSeat ?? null);
+/** The part after a change of duty or seat. Its duty is left to be chosen, so none is assumed. */
+export function partAfter(last: PartDraft, id: string): PartDraft {
+  const { sortieId, mission, loggedAt } = last;
   return {
-    tailNumber: isOwnTail ? tailNumber : (after?.tailNumber ?? ''),
-    dutyPosition: isOwnDuty || !after ? dutyPosition : after.dutyPosition,
-    crewSeat: isOwnSeat ? crewSeat : (after?.crewSeat ?? null),
+    ...partDraftOf({ ...BLANK_PART, id, sortieId, mission }),
+    loggedAt: loggedAt && loggedAfter(loggedAt),
+    crewSeat: knownSeatOf(last),
+    hours: blankHours(last.hours.mode),
   };
+}
+
+/** The first part holds the flight's route and notes, so it hands them on when it goes. */
+export function withoutPart(parts: readonly PartDraft[], id: string): PartDraft[] {
+  const [first, second, ...rest] = parts;
+  if (first?.id !== id || !second) return parts.filter((part) => part.id !== id);
+  const joined = (field: 'route' | 'notes', between: string) =>
+    [...new Set([first[field], second[field]])].filter(Boolean).join(between);
+  return [{ ...second, route: joined('route', ' '), notes: joined('notes', '\n') }, ...rest];
+}
+
+/** Gives several parts one `sortieId`: the one that they have, or else `newSortieId`. */
+export function joinedAsSortie(parts: EnteredPart[], newSortieId: string): EnteredPart[] {
+  if (parts.length === 1) return parts;
+  const sortieId = parts.find((part) => part.sortieId)?.sortieId ?? newSortieId;
+  return parts.map((part) => ({ ...part, sortieId }));
 }

@@ -1,3 +1,4 @@
+export { withAircraft } from './aircraftChange.service';
 export {
   CREW_SEATS,
   DUTY_POSITIONS,
@@ -7,7 +8,15 @@ export {
   wordKey,
   type CrewSeat,
 } from './flight.choices';
-export { dutyChoices, missionChoices, seatChoices, tailChoices } from './flight.recent';
+export { formatDetails, formatSeat, formatTag, seatLabel } from './flight.format';
+export {
+  aircraftChoices,
+  dutyChoices,
+  missionChoices,
+  seatChoices,
+  tagChoices,
+  tailChoices,
+} from './flight.recent';
 export { findAlreadyLogged, looksTooLong, newestFirst } from './flight.service';
 export {
   flightFieldsSchema,
@@ -22,6 +31,7 @@ export {
   COUNT_LABELS,
   FAA_FIELDS,
   FAA_LABELS,
+  MAX_FLIGHT_COUNT,
   NO_COUNTS,
   NO_FAA_TENTHS,
   type CountField,
@@ -29,28 +39,36 @@ export {
   type FaaTenths,
   type FlightCounts,
 } from './flightDetail.choices';
-export { fitToHours, MAX_FLIGHT_COUNT, type TagCount } from './flightDetail.validation';
+export { fitToHours, type TagCount } from './flightDetail.validation';
 export {
-  detailsForAircraft,
-  draftDiffers,
   draftOfNewFlight,
+  draftOfNextLeg,
   draftOfRepeat,
   draftOfSavedFlight,
-  type FlightDraft,
+  enteredParts,
+  joinedAsSortie,
+  lastRepeatable,
+  partAfter,
+  withoutPart,
+  type DraftContext,
   type FlightIntent,
 } from './flightDraft.service';
+export type { EnteredPart, FlightDraft, PartDraft } from './flightDraft.types';
 export { flightDraftSchema } from './flightDraft.validation';
 export {
-  enteredTenths,
-  hoursEntryOf,
+  enteredHours,
   inHoursMode,
+  INSTRUMENT_SYMBOLS,
   instrumentLight,
+  isBlankHours,
+  isSameHours,
   shownHoursBoxes,
   type HoursBox,
+  type HoursContext,
   type HoursEntry,
   type HoursMode,
 } from './hoursEntry.service';
-export { hoursRepair } from './hoursRepair.service';
+export { hoursRepair, simQuestion } from './hoursRepair.service';
 export {
   countSorties,
   findSortie,
@@ -61,3 +79,10 @@ export {
   sortieTenths,
   type Sortie,
 } from './sortie.service';
+export {
+  tagCountIn,
+  tagCountsOf,
+  toggleTag,
+  withTagCount,
+  type FlightTags,
+} from './tagCount.service';

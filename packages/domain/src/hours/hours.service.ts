@@ -1,4 +1,4 @@
-import type { Tenths, TimeCategory } from './hours.types';
+import { type Tenths, TIME_FIELDS, type TimeCategory } from './hours.types';
 
 /** All seven fields, zero where `given` has none. */
 export function tenthsOf(given: Partial<Tenths> = {}): Tenths {
@@ -15,6 +15,10 @@ export function addTenths(sum: Tenths, more: Tenths): Tenths {
   sum.nvs += more.nvs;
   sum.sim += more.sim;
   return sum;
+}
+
+export function sameTenths(a: Tenths, b: Tenths): boolean {
+  return TIME_FIELDS.every((field) => a[field] === b[field]);
 }
 
 export function totalTenths(tenths: Tenths): number {

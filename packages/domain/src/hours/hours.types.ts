@@ -5,6 +5,8 @@ export type TimeField = (typeof TIME_FIELDS)[number];
 /** Hours as whole tenths, which add up exactly. NVG and NVS are part of night. */
 export type Tenths = Record<TimeField, number>;
 
+export const MAX_FLIGHT_TENTHS = 240;
+
 /** What can be summed: the recorded fields, and the figures derived from them. */
 export const TIME_CATEGORIES = [
   'total',

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { formatHours, readHours } from './hours.format';
-import { CATEGORY_LABELS, type Tenths, type TimeField } from './hours.types';
+import { CATEGORY_LABELS, MAX_FLIGHT_TENTHS, type Tenths, type TimeField } from './hours.types';
 
-export const MAX_FLIGHT_TENTHS = 240;
+export { MAX_FLIGHT_TENTHS };
 
 export type HoursProblem = { field: TimeField; message: string };
 

@@ -1,9 +1,11 @@
 import { shiftDays, shiftMonths } from '../day/day.service';
 import type { Day } from '../day/day.types';
+import { wordKey } from '../flight/flight.choices';
 import type { Flight } from '../flight/flight.validation';
 import { CATEGORY_LABELS, TIME_FIELDS } from '../hours/hours.types';
 import type { Logbook } from '../record/record.types';
 import { groupFlights } from '../reports/totals.service';
+import { taskTagIds } from '../readiness/tasks/taskTags.service';
 import type { FlightFilter } from './filter.validation';
 
 /** The parts of a filter that are lists of choices. */
@@ -20,18 +22,23 @@ export const FACET_LABELS: Record<Facet, string> = {
 
 type Catalog = Pick<Logbook, 'aircraft' | 'tags'>;
 
-/** What a logbook can be filtered by. Archived aircraft and tags keep their history, so they stay. */
+/**
+ * What a logbook can be filtered by. Archived aircraft and tags keep their history, so they stay.
+ * A task list's tags are too many for chips, and are found by search.
+ */
 export function facetValues({
   aircraft,
   tags,
   flights,
-}: Catalog & Pick<Logbook, 'flights'>): Record<Facet, readonly string[]> {
+  requirements,
+}: Catalog & Pick<Logbook, 'flights' | 'requirements'>): Record<Facet, readonly string[]> {
+  const tasks = taskTagIds(requirements);
   return {
     aircraftIds: aircraft.map(({ id }) => id),
     categories: TIME_FIELDS,
     duties: mostFlownFirst(groupFlights(flights, 'duty')),
     missions: mostFlownFirst(groupFlights(flights, 'mission')),
-    tagIds: tags.map(({ id }) => id),
+    tagIds: tags.map(({ id }) => id).filter((id) => !tasks.has(id)),
   };
 }
 
@@ -57,11 +64,15 @@ export function chosenValues(filter: FlightFilter, facet: Facet): readonly strin
   return filter[facet] ?? [];
 }
 
+export function isChosen(filter: FlightFilter, facet: Facet, value: string): boolean {
+  return chosenValues(filter, facet).some((each) => wordKey(each) === wordKey(value));
+}
+
 /** The filter with `value` added to a facet, or taken out if it was there. */
 export function toggleFacetValue(filter: FlightFilter, facet: Facet, value: string): FlightFilter {
   const chosen = chosenValues(filter, facet);
-  const next = chosen.includes(value)
-    ? chosen.filter((each) => each !== value)
+  const next = isChosen(filter, facet, value)
+    ? chosen.filter((each) => wordKey(each) !== wordKey(value))
     : [...chosen, value];
   return { ...filter, [facet]: next.length > 0 ? next : undefined };
 }

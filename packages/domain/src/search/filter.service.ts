@@ -1,24 +1,45 @@
+import { wordKey } from '../flight/flight.choices';
 import type { Flight } from '../flight/flight.validation';
 import { categoryTenths } from '../hours/hours.service';
 import type { FlightFilter } from './filter.validation';
+import { type ListedFlight, withCounted } from './listing.service';
 
-type Test = (flight: Flight) => boolean;
+type Flights = readonly ListedFlight[];
 
-/** Keeps the order. An empty filter gives back the same list. */
-export function filterFlights(flights: readonly Flight[], filter: FlightFilter): readonly Flight[] {
-  return testsOf(filter).reduce((passed, test) => passed.filter(test), flights);
+/**
+ * Keeps the order. Dates, aircraft and tags choose whole flights. Mission, duty and category choose
+ * parts, so that the hours found are those of the figure in Reports.
+ */
+export function filterFlights(flights: Flights, filter: FlightFilter): Flights {
+  const { from, to, aircraftIds, tagIds, missions, duties, categories } = filter;
+  let found = flights;
+  if (from) found = found.filter(({ date }) => date >= from);
+  if (to) found = found.filter(({ date }) => date <= to);
+  if (aircraftIds?.length) found = found.filter((each) => aircraftIds.includes(each.aircraftId));
+  if (tagIds?.length) found = found.filter((each) => each.tagIds.some((id) => tagIds.includes(id)));
+  if (missions?.length) found = keepParts(found, hasWordIn('mission', missions));
+  if (duties?.length) found = keepParts(found, hasWordIn('dutyPosition', duties));
+  if (categories?.length) {
+    found = keepParts(found, ({ tenths }) =>
+      categories.some((category) => categoryTenths(tenths, category) > 0),
+    );
+  }
+  return found;
 }
 
-function testsOf({ from, to, aircraftIds, missions, duties, categories, tagIds }: FlightFilter) {
-  const tests: Test[] = [];
-  if (from) tests.push((flight) => flight.date >= from);
-  if (to) tests.push((flight) => flight.date <= to);
-  if (aircraftIds?.length) tests.push((flight) => aircraftIds.includes(flight.aircraftId));
-  if (tagIds?.length) tests.push((flight) => flight.tagIds.some((id) => tagIds.includes(id)));
-  if (missions?.length) tests.push((flight) => missions.includes(flight.mission));
-  if (duties?.length) tests.push((flight) => duties.includes(flight.dutyPosition));
-  if (categories?.length) {
-    tests.push(({ tenths }) => categories.some((category) => categoryTenths(tenths, category) > 0));
-  }
-  return tests;
+function hasWordIn(field: 'mission' | 'dutyPosition', words: readonly string[]) {
+  const keys = words.map(wordKey);
+  return (part: Flight) => words.includes(part[field]) || keys.includes(wordKey(part[field]));
+}
+
+function keepParts(flights: Flights, passes: (part: Flight) => boolean): Flights {
+  const kept: ListedFlight[] = [];
+  flights.forEach((flight) => {
+    const { counted } = flight;
+    if (counted.every(passes)) kept.push(flight);
+    else if (counted.length > 1 && counted.some(passes)) {
+      kept.push(withCounted(flight, counted.filter(passes)));
+    }
+  });
+  return kept;
 }

@@ -1,4 +1,4 @@
-import { aFlight, aLogbook, anAircraft, aTag } from '@rotorbook/dev/sample/builders';
+import { aFlight, aLogbook, anAircraft, aSortie, aTag } from '@rotorbook/dev/sample/builders';
 import { generateCareer } from '@rotorbook/dev/sample/career';
 import { describe, expect, it } from 'vitest';
 
@@ -9,6 +9,7 @@ import {
   filterFlights,
   formatCategorySums,
   listByMonth,
+  listFlights,
   readFlightFilter,
   recentStarts,
   toggleFacetValue,
@@ -51,7 +52,35 @@ describe('filterFlights', () => {
     ['two filters together', { duties: ['PI'], categories: ['night'] }, [unaided]],
     ['empty lists', { tagIds: [], duties: [] }, flights],
   ])('takes %s', (_, filter, expected) => {
-    expect(filterFlights(flights, filter)).toEqual(expected);
+    expect(filterFlights(listFlights(flights), filter)).toEqual(listFlights(expected));
+  });
+
+  it('takes missions and duties in any letter case, as a report does', () => {
+    const spelled = ['Medevac', 'MEDEVAC', 'medevac'].map((word) =>
+      aFlight({ mission: word, dutyPosition: word }),
+    );
+    for (const facet of ['missions', 'duties']) {
+      expect(filterFlights(listFlights(spelled), { [facet]: ['MEDEVAC'] })).toHaveLength(3);
+      expect(toggleFacetValue({ [facet]: ['MEDEVAC'] }, facet, 'Medevac')).toEqual({});
+    }
+    expect(summarizeFlights(spelled, [])).toMatchObject({
+      mission: [{ flights: 3 }],
+      duty: [{ flights: 3 }],
+    });
+  });
+
+  it('counts a sortie once, with the hours of the parts that pass', () => {
+    const parts = aSortie({}, [
+      { dutyPosition: 'PI', tenths: { day: 9 }, tagIds: [hoist.id] },
+      { dutyPosition: 'PC', tenths: { night: 8 } },
+    ]);
+    const listed = listFlights(aLogbook({ flights: parts }).flights);
+    const tally = (filter) => listByMonth(filterFlights(listed, filter));
+    expect(tally({})).toMatchObject({ count: 1, tenths: 17 });
+    expect(tally({ tagIds: [hoist.id] })).toMatchObject({ count: 1, tenths: 17 });
+    expect(tally({ duties: ['PC'] })).toMatchObject({ tenths: 8, entries: [{}, { parts }] });
+    expect(tally({ duties: ['PC'], categories: ['day'] }).count).toBe(0);
+    expect(summarizeFlights(parts, []).totals.flights).toBe(1);
   });
 
   it('lists exactly the hours behind each row of a report', () => {
@@ -64,7 +93,7 @@ describe('filterFlights', () => {
     })) {
       for (const row of summary[by]) {
         const { count, tenths } = listByMonth(
-          filterFlights(career.flights, { [facet]: [row.key] }),
+          filterFlights(listFlights(career.flights), { [facet]: [row.key] }),
         );
         expect([count, tenths]).toEqual([row.flights, row.total]);
       }
@@ -73,21 +102,22 @@ describe('filterFlights', () => {
 });
 
 it('heads each month with its count and hours', () => {
-  expect(listByMonth(flights)).toEqual({
+  expect(listByMonth(listFlights(flights))).toEqual({
     count: 3,
     tenths: 53,
     entries: [
       { month: '2026-03', count: 1, tenths: 23 },
-      goggles,
+      ...listFlights([goggles]),
       { month: '2026-02', count: 2, tenths: 30 },
-      unaided,
-      period,
+      ...listFlights([unaided, period]),
     ],
   });
 });
 
 it('sums the categories that a filter names', () => {
-  expect(formatCategorySums(flights, { categories: ['total', 'night'] })).toEqual(['Night 2.8']);
+  expect(formatCategorySums(listFlights(flights), { categories: ['total', 'night'] })).toEqual([
+    'Night 2.8',
+  ]);
 });
 
 it('offers the duties and missions that were flown, the commonest first', () => {

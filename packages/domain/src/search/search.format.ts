@@ -1,11 +1,10 @@
 import { formatDay, formatRange } from '../day/day.format';
-import type { Flight } from '../flight/flight.validation';
 import { formatHours } from '../hours/hours.format';
 import { categoryTenths } from '../hours/hours.service';
 import { CATEGORY_LABELS } from '../hours/hours.types';
 import { countOf } from '../text/text.format';
 import type { FlightFilter } from './filter.validation';
-import type { FlightTally } from './listing.service';
+import type { FlightTally, ListedFlight } from './listing.service';
 
 /** `3 flights · 6.1 h`. */
 export function formatFlightTally({ count, tenths }: FlightTally): string {
@@ -14,13 +13,15 @@ export function formatFlightTally({ count, tenths }: FlightTally): string {
 
 /** `NVG 4.2` for each category that the filter names, since that is only part of those flights. */
 export function formatCategorySums(
-  flights: readonly Flight[],
+  flights: readonly ListedFlight[],
   { categories = [] }: FlightFilter,
 ): string[] {
   return categories
     .filter((category) => category !== 'total')
     .map((category) => {
-      const sum = flights.reduce((all, { tenths }) => all + categoryTenths(tenths, category), 0);
+      const sum = flights
+        .flatMap(({ counted }) => counted)
+        .reduce((all, { tenths }) => all + categoryTenths(tenths, category), 0);
       return `${CATEGORY_LABELS[category]} ${formatHours(sum)}`;
     });
 }

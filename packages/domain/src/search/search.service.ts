@@ -1,7 +1,10 @@
 import type { Flight } from '../flight/flight.validation';
+import type { Sortie } from '../flight/sortie.service';
 import type { Logbook } from '../record/record.types';
 import { compactCode } from '../text/text.service';
 import { foldText } from './fold.service';
+import type { ListedFlight } from './listing.service';
+import { type SearchTerm, searchTerms } from './terms.service';
 
 type Catalog = Pick<Logbook, 'aircraft' | 'tags'>;
 
@@ -9,61 +12,64 @@ const LEAD_IN_WORDS = 2;
 const EXCERPT_WORDS = 30;
 
 // Flights are never changed in place, so each is folded once, and an edit costs only its own.
-const foldedFlights = new WeakMap<Flight, string>();
+const foldedFlights = new WeakMap<Sortie, string>();
 
-function textOf(flight: Flight): string {
-  let text = foldedFlights.get(flight);
+// No field can hold a NUL, so no phrase runs from one into the next.
+const addText = (text: string, { mission, route, notes }: Flight) =>
+  `${text}${mission}\0${route}\0${notes && notes.replace(/\s{2,}|\n/g, ' ')}\0`;
+
+function textOf({ parts }: ListedFlight): string {
+  let text = foldedFlights.get(parts);
   if (text === undefined) {
-    text = foldText(`${flight.mission}\n${flight.notes}`);
-    foldedFlights.set(flight, text);
+    text = foldText(parts.reduce(addText, ''));
+    foldedFlights.set(parts, text);
   }
   return text;
 }
 
 /** Does ahead of time the work that the first keystroke would otherwise wait for. */
-export function prepareSearch(flights: readonly Flight[]): void {
+export function prepareSearch(flights: readonly ListedFlight[]): void {
   flights.forEach(textOf);
 }
 
 /**
- * The flights that hold every word of `query` in their tail, mission, notes, tags or model.
+ * The flights that hold every term of `query` in their tail, model, mission, route, notes or tags.
  * Keeps the order. A blank query gives back the same list.
  */
 export function searchFlights(
-  flights: readonly Flight[],
+  flights: readonly ListedFlight[],
   query: string,
   catalog: Catalog,
-): readonly Flight[] {
-  return wordsOf(query).reduce((found, word) => found.filter(holds(word, catalog)), flights);
+): readonly ListedFlight[] {
+  return searchTerms(query).reduce((found, term) => found.filter(holds(term, catalog)), flights);
 }
 
 /** The notes from just before the first word that `query` finds in them, or null with none. */
 export function noteExcerpt(notes: string, query: string): string | null {
-  const wanted = wordsOf(query);
-  if (wanted.length === 0) return null;
+  if (notes === '' || query === '') return null;
   const words = notes.split(/\s+/);
-  const at = words.findIndex((word) => wanted.some((part) => foldText(word).includes(part)));
-  if (at < 0) return null;
-  const start = Math.max(0, at - LEAD_IN_WORDS);
+  const folded = words.map(foldText);
+  const places = searchTerms(query).map(({ text, isIn }) => {
+    const length = text.split(' ').length;
+    return folded.findIndex((_, at) => isIn(folded.slice(at, at + length).join(' ')));
+  });
+  const found = places.filter((place) => place >= 0);
+  if (found.length === 0) return null;
+  const start = Math.max(0, Math.min(...found) - LEAD_IN_WORDS);
   return `${start > 0 ? '…' : ''}${words.slice(start, start + EXCERPT_WORDS).join(' ')}`;
 }
 
-function wordsOf(query: string): string[] {
-  return [...new Set(foldText(query).match(/\S+/g))];
-}
-
-function holds(word: string, { aircraft, tags }: Catalog): (flight: Flight) => boolean {
-  // Tails and models are found with or without their hyphens.
-  const code = compactCode(word) || word;
-  const aircraftIds = idsOf(aircraft, (each) =>
-    compactCode(foldText(each.designation)).includes(code),
-  );
-  const tagIds = idsOf(tags, (tag) => foldText(tag.name).includes(word));
+function holds({ text, isIn, code }: SearchTerm, { aircraft, tags }: Catalog) {
+  const aircraftIds = idsOf(aircraft, ({ designation }) => {
+    const model = foldText(designation);
+    return code ? compactCode(model).includes(code) : text.length > 1 && isIn(model);
+  });
+  const tagIds = idsOf(tags, (tag) => isIn(foldText(tag.name)));
   const isWantedTag = (id: string) => tagIds.has(id);
   const [anyAircraft, anyTag] = [aircraftIds.size > 0, tagIds.size > 0];
-  return (flight) =>
-    textOf(flight).includes(word) ||
-    flight.tailNumber.includes(code) ||
+  return (flight: ListedFlight) =>
+    isIn(textOf(flight)) ||
+    (code !== null && flight.tailNumber.includes(code)) ||
     (anyAircraft && aircraftIds.has(flight.aircraftId)) ||
     (anyTag && flight.tagIds.some(isWantedTag));
 }

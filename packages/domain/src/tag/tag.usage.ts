@@ -1,6 +1,7 @@
 import type { Day } from '../day/day.types';
 import type { Logbook } from '../record/record.types';
 import type { Requirement } from '../requirement/requirement.validation';
+import { listFlights } from '../search/listing.service';
 import { compareText } from '../text/text.service';
 import { tagKey } from './tag.service';
 import type { Tag } from './tag.validation';
@@ -12,7 +13,7 @@ export function tagUsage({ tags, flights }: Pick<Logbook, 'tags' | 'flights'>): 
   const byId = new Map<string, TagUsage>(
     tags.map((tag) => [tag.id, { tag, flightCount: 0, lastDoneOn: null }]),
   );
-  for (const { tagIds, date } of flights) {
+  for (const { tagIds, date } of listFlights(flights)) {
     for (const tagId of tagIds) {
       const usage = byId.get(tagId);
       if (!usage) continue;

@@ -25,5 +25,3 @@ export function tagFormSchema(others: readonly Tag[]) {
     context.addIssue({ code: 'custom', path: ['name'], message });
   });
 }
-
-export { TAG_MERGES } from './tag.merges';

@@ -1,0 +1,2 @@
+export { describeMerge } from './merge.format';
+export { mergeTargets, planMerge, type CatalogKind } from './merge.service';
