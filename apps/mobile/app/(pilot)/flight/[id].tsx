@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { FlightScreen } from '@/features/flight';
+import { EditFlightScreen } from '@/features/flight';
 
 export default function FlightRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FlightScreen key={id} editId={id} />;
+  return <EditFlightScreen key={id} id={id} />;
 }

@@ -1,12 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { FlightScreen } from '@/features/flight';
+import { NewFlightScreen } from '@/features/flight';
 
 export default function NewFlightRoute() {
-  const { repeat, aircraft, tag } = useLocalSearchParams<{
+  const { repeat, after, aircraft, tag } = useLocalSearchParams<{
     repeat?: string;
+    after?: string;
     aircraft?: string;
     tag?: string;
   }>();
-  return <FlightScreen key={repeat} repeatId={repeat} aircraftId={aircraft} tagId={tag} />;
+  return (
+    <NewFlightScreen
+      key={after ?? repeat}
+      afterId={after}
+      repeatId={repeat}
+      aircraftId={aircraft}
+      tagId={tag}
+    />
+  );
 }

@@ -24,7 +24,7 @@ type ArchiveOrDeleteSheetProps = {
   destructive?: boolean;
   /** The requirements that depend on what is going. */
   requirements: readonly Requirement[];
-  /** Is given the requirements that are to go with it, as they stand. */
+  /** Is given the deletions of the requirements that are to go with it. */
   onConfirm: (going: Edit[]) => Promise<void>;
   onClose: () => void;
 };
@@ -43,11 +43,14 @@ export function ArchiveOrDeleteSheet({
   const { attempt, ...progress } = useAttempt();
   const [removesRequirements, setRemovesRequirements] = useState(true);
 
+  // A unit's requirement is named too, but only the unit can remove it.
+  const own = requirements.filter(({ issuedBy }) => !issuedBy);
   const going = removesRequirements
-    ? requirements.map((fields): Edit => ({ kind: 'requirement', fields }))
+    ? own.map(({ id }): Edit => ({ kind: 'requirement', fields: { id }, deleted: true }))
     : [];
   const submit = () => attempt(() => onConfirm(going));
-  const isOne = requirements.length === 1;
+  const isOne = own.length === 1;
+  const removable = own.length < requirements.length ? 'your own' : isOne ? 'it' : 'them';
 
   return (
     <Sheet
@@ -68,12 +71,14 @@ export function ArchiveOrDeleteSheet({
           label={`${countOf(requirements.length, 'requirement depends', 'requirements depend')} on it`}
         >
           <RowGroup>
-            <SwitchRow
-              title={`Remove ${isOne ? 'it' : 'them'} too`}
-              subtitle={`If kept, ${isOne ? 'it' : 'they'} will turn red`}
-              value={removesRequirements}
-              onChange={setRemovesRequirements}
-            />
+            {own.length > 0 && (
+              <SwitchRow
+                title={`Remove ${removable} too`}
+                subtitle={`If kept, ${isOne ? 'it' : 'they'} will turn red`}
+                value={removesRequirements}
+                onChange={setRemovesRequirements}
+              />
+            )}
             {requirements.map((requirement) => (
               <ListRow
                 key={requirement.id}

@@ -1,59 +1,63 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Aircraft,
-  type AircraftFields,
   aircraftFormSchema,
+  currencyOffers,
+  hasFlownHours,
+  hasHours,
   requirementsNeedingAircraft,
 } from '@rotorbook/domain';
-import { useForm, useFormState } from 'react-hook-form';
 
-import { saveRecord } from '@/store/logbookActions';
+import { useDraft } from '@/shell/forms/useDraft';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { useLogbook } from '@/store/logbookStore';
-import { RowGroup } from '@/ui/RowGroup';
+import { useToday } from '@/store/useToday';
 import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
-import { useAttempt } from '@/ui/useAttempt';
 
 import { AircraftInputs } from './AircraftInputs';
-import { ArchiveRow } from './ArchiveRow';
+import { CatalogActions } from './CatalogActions';
 
 type EditAircraftSheetProps = { aircraft: Aircraft; onClose: () => void };
 
 export function EditAircraftSheet({ aircraft, onClose }: EditAircraftSheetProps) {
   const logbook = useLogbook();
-  const { attempt, ...progress } = useAttempt();
-  const { id, designation, simulator, archived } = aircraft;
-  const others = logbook.aircraft.filter((each) => each.id !== id);
-  const hasFlownHours =
-    !simulator &&
-    logbook.flights.some((flight) => flight.aircraftId === id && flight.tenths.sim === 0);
-  const form = useForm({
-    resolver: zodResolver(aircraftFormSchema(others, hasFlownHours)),
-    defaultValues: { designation, simulator, archived },
+  const today = useToday();
+  const { id, updatedAt, deleted, ...saved } = aircraft;
+  const { form, changed, submit, busy, failure } = useRecordForm({
+    name: `aircraft/${id}`,
+    noun: 'aircraft',
+    schema: aircraftFormSchema({
+      others: logbook.aircraft.filter((each) => each.id !== id),
+      hasFlownHours: !aircraft.simulator && hasFlownHours(logbook, id),
+    }),
+    saved,
+    edits: (fields) => [{ kind: 'aircraft', fields: { ...fields, id } }],
   });
-  const { isDirty } = useFormState({ control: form.control });
-
-  const save = async (fields: AircraftFields) => {
-    await saveRecord('aircraft', { ...fields, id });
-    onClose();
-  };
-  const submit = () => attempt(form.handleSubmit(save));
+  const { draft, errors, change } = useDraft(form);
+  const saveAndClose = () => submit((save) => save().then(onClose));
 
   return (
     <Sheet
       title="Edit aircraft"
-      unsaved={isDirty}
+      unsaved={changed}
       onClose={onClose}
-      footer={<SubmitButton label="Save" onPress={submit} {...progress} />}
+      footer={<SubmitButton label="Save" onPress={saveAndClose} busy={busy} failure={failure} />}
     >
-      <AircraftInputs form={form} onSubmit={submit} />
-      <RowGroup>
-        <ArchiveRow
-          item={{ kind: 'aircraft', fields: aircraft }}
-          requirements={requirementsNeedingAircraft(logbook, id)}
-          onDone={onClose}
-        />
-      </RowGroup>
+      <AircraftInputs
+        id={id}
+        aircraft={draft}
+        errors={errors}
+        onChange={change}
+        onSubmit={saveAndClose}
+      />
+      <CatalogActions
+        item={{ kind: 'aircraft', id, name: draft.designation.trim(), archived: aircraft.archived }}
+        requirements={requirementsNeedingAircraft(logbook, id)}
+        offers={aircraft.archived ? currencyOffers({ ...draft, id }, logbook, today) : []}
+        deletion={hasHours(logbook, id) ? undefined : 'No hours are logged in it.'}
+        submit={submit}
+        onDone={onClose}
+      />
     </Sheet>
   );
 }

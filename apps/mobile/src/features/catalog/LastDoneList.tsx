@@ -1,4 +1,11 @@
-import { countOf, daysBetween, formatDay, formatDaysAgo, tagUsage } from '@rotorbook/domain';
+import {
+  countOf,
+  daysBetween,
+  formatDay,
+  formatDaysAgo,
+  type TagUsage,
+  tagUsage,
+} from '@rotorbook/domain';
 import { useState } from 'react';
 
 import { useOpenFlights } from '@/shell/useOpenFlights';
@@ -12,6 +19,7 @@ import { Skeleton } from '@/ui/Skeleton';
 
 import { NewTagSheet } from './NewTagSheet';
 import { TagTile } from './TagTile';
+import { sortOutTags, TaskTagRows } from './TaskTagRows';
 
 export function LastDoneList() {
   const logbook = useLogbook();
@@ -21,31 +29,21 @@ export function LastDoneList() {
   if (!logbook.complete) return <Skeleton height={280} />;
 
   const usage = tagUsage(logbook);
-  const group = (archived: boolean) => {
-    const rows = usage.filter(({ tag }) => tag.archived === archived);
-    return (
-      rows.length > 0 && (
-        <RowGroup title={archived ? 'Archived' : undefined}>
-          {rows.map(({ tag, flightCount, lastDoneOn }) => (
-            <ListRow
-              key={tag.id}
-              leading={<TagTile color={tag.color} />}
-              title={tag.name}
-              subtitle={
-                lastDoneOn
-                  ? `${formatDay(lastDoneOn)} · ${countOf(flightCount, 'flight')}`
-                  : 'Not on any flight yet'
-              }
-              trailing={
-                lastDoneOn && <Pill label={formatDaysAgo(daysBetween(lastDoneOn, today))} />
-              }
-              onPress={lastDoneOn ? () => openFlights(tag.name, { tagIds: [tag.id] }) : undefined}
-            />
-          ))}
-        </RowGroup>
-      )
-    );
-  };
+  const { own, tasks, archived } = sortOutTags(usage, logbook.requirements);
+  const row = ({ tag, flightCount, lastDoneOn }: TagUsage) => (
+    <ListRow
+      key={tag.id}
+      leading={<TagTile color={tag.color} />}
+      title={tag.name}
+      subtitle={
+        lastDoneOn
+          ? `${formatDay(lastDoneOn)} · ${countOf(flightCount, 'flight')}`
+          : 'Not on any flight yet'
+      }
+      trailing={lastDoneOn && <Pill label={formatDaysAgo(daysBetween(lastDoneOn, today))} />}
+      onPress={lastDoneOn ? () => openFlights(tag.name, { tagIds: [tag.id] }) : undefined}
+    />
+  );
 
   return (
     <>
@@ -57,8 +55,9 @@ export function LastDoneList() {
           actions={[{ label: 'New tag', icon: 'add', onPress: () => setAdding(true) }]}
         />
       )}
-      {group(false)}
-      {group(true)}
+      {own.length > 0 && <RowGroup>{own.map(row)}</RowGroup>}
+      <TaskTagRows tasks={tasks} row={row} />
+      {archived.length > 0 && <RowGroup title="Archived">{archived.map(row)}</RowGroup>}
       {adding && <NewTagSheet onClose={() => setAdding(false)} />}
     </>
   );

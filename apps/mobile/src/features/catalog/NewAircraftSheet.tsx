@@ -1,30 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Aircraft,
   type AircraftFields,
   aircraftFormSchema,
-  currencyTemplatesFor,
+  currencyOffers,
   findAircraftNamed,
+  newAircraftFields,
   standardModel,
-  TEMPLATE_CAUTION,
-  type TemplateId,
 } from '@rotorbook/domain';
-import { useState } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { newId } from '@/services/ids';
-import { saveRecords } from '@/store/logbookActions';
+import { useDraft } from '@/shell/forms/useDraft';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { useLogbook } from '@/store/logbookStore';
 import { offerReminders } from '@/store/reminderStore';
 import { useToday } from '@/store/useToday';
-import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
-import { useAttempt } from '@/ui/useAttempt';
 
 import { AircraftInputs } from './AircraftInputs';
-import { currencyEdits } from './catalogEdits';
-import { CurrencyOffer } from './CurrencyOffer';
+import { type CurrencyChoices, currencyEdits, CurrencySwitches } from './CurrencySwitches';
+
+type NewAircraft = AircraftFields & { currencies: CurrencyChoices };
 
 type NewAircraftSheetProps = {
   /** Turn it off where the aircraft may not be one that is still flown. */
@@ -40,59 +35,53 @@ export function NewAircraftSheet({
   onCreated,
 }: NewAircraftSheetProps) {
   const today = useToday();
-  const fleet = useLogbook((logbook) => logbook.aircraft);
-  const requirements = useLogbook((logbook) => logbook.requirements);
-  const { attempt, ...progress } = useAttempt();
-  const [declined, setDeclined] = useState<TemplateId[]>([]);
-  const form = useForm({
-    resolver: zodResolver(aircraftFormSchema(fleet.filter((each) => !each.archived))),
-    defaultValues: { designation: '', simulator: false },
+  const logbook = useLogbook();
+  const archivedNamed = ({ designation }: AircraftFields) =>
+    findAircraftNamed(
+      logbook.aircraft.filter((each) => each.archived),
+      designation,
+    );
+  const offersFor = (typed: AircraftFields, id: string) =>
+    offersCurrency ? currencyOffers(archivedNamed(typed) ?? { ...typed, id }, logbook, today) : [];
+
+  const { form, changed, newId, submit, busy, failure } = useRecordForm({
+    name: 'aircraft/new',
+    noun: 'aircraft',
+    schema: aircraftFormSchema<NewAircraft>({ others: logbook.aircraft, isNew: true }),
+    start: { ...newAircraftFields(''), currencies: {} },
+    edits: ({ currencies, ...typed }, id) => {
+      const archived = archivedNamed(typed);
+      const fields = archived
+        ? { id: archived.id, archived: false }
+        : { ...typed, id, designation: standardModel(typed.designation) };
+      return [{ kind: 'aircraft', fields }, ...currencyEdits(offersFor(typed, id), currencies)];
+    },
   });
-  const { isDirty } = useFormState({ control: form.control });
-  const [designation, simulator = false] = useWatch({
-    control: form.control,
-    name: ['designation', 'simulator'],
-  });
+  const { draft, errors, change } = useDraft(form);
 
-  const archived = findAircraftNamed(
-    fleet.filter((each) => each.archived),
-    designation,
-  );
-  const offered = offersCurrency
-    ? currencyTemplatesFor(archived ?? { designation, simulator }, requirements)
-    : [];
+  const add = () =>
+    submit(async (save) => {
+      const [saved, ...currencies] = await save();
+      onClose();
+      if (saved?.kind === 'aircraft') onCreated?.(saved.record);
+      if (currencies.length > 0) void offerReminders();
+    });
 
-  const add = async (typed: AircraftFields) => {
-    const aircraft = archived ?? {
-      ...typed,
-      id: newId(),
-      designation: standardModel(typed.designation),
-    };
-    const wanted = offered.filter((id) => !declined.includes(id));
-    const [saved] = await saveRecords([
-      { kind: 'aircraft', fields: { ...aircraft, archived: false } },
-      ...currencyEdits(aircraft.id, wanted, today),
-    ]);
-    onClose();
-    if (saved?.kind === 'aircraft') onCreated?.(saved.record);
-    if (wanted.length > 0) void offerReminders();
-  };
-  const submit = () => attempt(form.handleSubmit(add));
-
+  const archived = archivedNamed(draft);
   const label = archived ? `Restore ${archived.designation}` : 'Add aircraft';
   return (
     <Sheet
       title="New aircraft"
-      unsaved={isDirty}
+      unsaved={changed}
       onClose={onClose}
-      footer={<SubmitButton label={label} onPress={submit} {...progress} />}
+      footer={<SubmitButton label={label} onPress={add} busy={busy} failure={failure} />}
     >
-      <AircraftInputs form={form} isNew onSubmit={submit} />
-      {offered.length > 0 && (
-        <RowGroup footnote={TEMPLATE_CAUTION}>
-          <CurrencyOffer templates={offered} declined={declined} onChange={setDeclined} />
-        </RowGroup>
-      )}
+      <AircraftInputs aircraft={draft} errors={errors} onChange={change} onSubmit={add} />
+      <CurrencySwitches
+        offers={offersFor(draft, newId)}
+        choices={draft.currencies}
+        onChange={(currencies) => change({ currencies })}
+      />
     </Sheet>
   );
 }

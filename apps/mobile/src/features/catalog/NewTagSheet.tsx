@@ -1,13 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { findTagNamed, type Tag, type TagFields, tagFormSchema } from '@rotorbook/domain';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { findTagNamed, type Tag, tagFormSchema } from '@rotorbook/domain';
+import { useWatch } from 'react-hook-form';
 
-import { saveRecord } from '@/store/logbookActions';
+import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { useLogbook } from '@/store/logbookStore';
 import { TAG_COLORS } from '@/theme';
 import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
-import { useAttempt } from '@/ui/useAttempt';
 
 import { TagInputs } from './TagInputs';
 
@@ -16,35 +14,41 @@ type NewTagSheetProps = { onClose: () => void; onCreated?: (tag: Tag) => void };
 /** Adds a tag. Naming an archived one restores it instead. */
 export function NewTagSheet({ onClose, onCreated }: NewTagSheetProps) {
   const tags = useLogbook((logbook) => logbook.tags);
-  const { attempt, ...progress } = useAttempt();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(tagFormSchema(tags.filter((tag) => !tag.archived))),
+  const archivedNamed = (name: string) =>
+    findTagNamed(
+      tags.filter((tag) => tag.archived),
+      name,
+    );
+  const { form, changed, submit, busy, failure } = useRecordForm({
+    name: 'tag/new',
+    noun: 'tag',
+    schema: tagFormSchema(tags.filter((tag) => !tag.archived)),
     // Each new tag starts on the next colour.
-    defaultValues: { name: '', color: TAG_COLORS[tags.length % TAG_COLORS.length] },
+    start: { name: '', color: TAG_COLORS[tags.length % TAG_COLORS.length] },
+    edits: (typed, id) => {
+      const archived = archivedNamed(typed.name);
+      const fields = archived ? { id: archived.id, archived: false } : { ...typed, id };
+      return [{ kind: 'tag', fields }];
+    },
   });
-  const { isDirty } = useFormState({ control });
-  const name = useWatch({ control, name: 'name' });
-  const archived = findTagNamed(
-    tags.filter((tag) => tag.archived),
-    name,
-  );
+  const archived = archivedNamed(useWatch({ control: form.control, name: 'name' }));
 
-  const add = async (typed: TagFields) => {
-    const tag = await saveRecord('tag', { ...(archived ?? typed), archived: false });
-    onClose();
-    onCreated?.(tag);
-  };
-  const submit = () => attempt(handleSubmit(add));
+  const add = () =>
+    submit(async (save) => {
+      const [saved] = await save();
+      onClose();
+      if (saved?.kind === 'tag') onCreated?.(saved.record);
+    });
 
   const label = archived ? `Restore ${archived.name}` : 'Add tag';
   return (
     <Sheet
       title="New tag"
-      unsaved={isDirty}
+      unsaved={changed}
       onClose={onClose}
-      footer={<SubmitButton label={label} onPress={submit} {...progress} />}
+      footer={<SubmitButton label={label} onPress={add} busy={busy} failure={failure} />}
     >
-      <TagInputs control={control} autoFocus onSubmit={submit} />
+      <TagInputs control={form.control} autoFocus onSubmit={add} />
     </Sheet>
   );
 }

@@ -1,96 +1,91 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  draftDiffers,
-  type Flight,
-  type FlightDraft,
-  flightDraftSchema,
-  type FlightFields,
-} from '@rotorbook/domain';
-import { useEffect, useState } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { enteredParts, findAlreadyLogged, type Sortie } from '@rotorbook/domain';
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { haptic } from '@/services/haptics';
-import { newId } from '@/services/ids';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
+import { confirm } from '@/store/confirmStore';
 import { useLogbook } from '@/store/logbookStore';
-import { dismissToast, useToast } from '@/store/toastStore';
-import { useToday } from '@/store/useToday';
-import { space } from '@/theme';
-import { useAttempt } from '@/ui/useAttempt';
+import { showToast } from '@/store/toastStore';
 
-import { DetailsCard } from './details/DetailsCard';
+import { ChoicesCard } from './choices/ChoicesCard';
+import { describeFlight } from './describeFlight';
 import { FlightDock } from './FlightDock';
-import { HoursCard } from './hours/HoursCard';
+import { PartCards } from './parts/PartCards';
 import { SavedFlightActions } from './SavedFlightActions';
-import { saveFlight } from './saveFlight';
-import { TagsAndNotesCard } from './TagsAndNotesCard';
-import { useRevealProblems } from './useRevealProblems';
+import { type FlightSource, useFlightForm } from './useFlightForm';
 
-export type FlightEditorProps = { opening: FlightDraft; editing?: Flight };
-
-export function FlightEditor({ opening, editing }: FlightEditorProps) {
-  const today = useToday();
-  const fleet = useLogbook((logbook) => logbook.aircraft);
-  // With one id for as long as the editor is open, no second save can make a second flight.
-  const [id] = useState(() => editing?.id ?? newId());
-  const form = useForm({
-    resolver: zodResolver(flightDraftSchema(today, fleet)),
-    defaultValues: opening,
-    shouldFocusError: false,
+function confirmSecond(logged: Sortie): Promise<boolean> {
+  haptic('warning');
+  return confirm({
+    title: 'Already logged?',
+    message: `Your logbook has ${describeFlight(logged)}.`,
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Keep editing',
   });
-  const { control, handleSubmit } = form;
-  const draft = useWatch({ control, compute: (values: FlightDraft) => values });
-  const { isSubmitted } = useFormState({ control });
-  const simulator = fleet.some(
-    (aircraft) => aircraft.id === draft.aircraftId && aircraft.simulator,
-  );
-  const changed = draftDiffers(opening, draft, simulator);
+}
 
+const openNextLeg = (after?: string) =>
+  router.setParams({ after, repeat: undefined, aircraft: undefined, tag: undefined });
+
+export type FlightEditorProps = FlightSource & { legBefore?: Sortie };
+
+export function FlightEditor(props: FlightEditorProps) {
+  const { editing, legBefore } = props;
+  const { schema, draft, errors, submitCount, change, changed, submit, busy, failure } =
+    useFlightForm(props);
+  const aircraft = useLogbook((logbook) => logbook.aircraftById.get(draft.aircraftId));
+  const entered = enteredParts(draft, aircraft?.simulator);
   const leave = useLeaveGuard(changed);
-  const { attempt, ...progress } = useAttempt();
-  const { scrollRef, contentRef, wrongBoxRef } = useRevealProblems(control);
 
-  useEffect(() => {
-    // The last save's toast would hide the dock's warning. One that offers Undo may stay.
-    if (!useToast.getState().toast?.action) dismissToast();
-  }, []);
-
-  const keep = async (fields: FlightFields) => {
-    if (await saveFlight({ ...fields, id }, editing)) leave();
-  };
-
-  const save = () => {
+  const saveAnd = (next: (savedId?: string) => void) => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    attempt(handleSubmit(keep, () => haptic('error')));
+    submit(async (save, parts) => {
+      const logged = findAlreadyLogged(parts, useLogbook.getState().flights, editing ?? legBefore);
+      if (logged && !(await confirmSecond(logged))) return;
+      await save();
+      showToast('Flight saved');
+      next(parts[0]?.id);
+    });
   };
+  const saveAndLeave = () => saveAnd(() => leave());
+  const newTitle = legBefore ? 'Next leg' : 'New flight';
 
   return (
     <StackScreen
-      title={editing ? 'Edit flight' : 'New flight'}
-      actions={editing && <SavedFlightActions id={id} changed={changed} leave={leave} />}
-      scrollRef={scrollRef}
+      title={editing ? 'Edit flight' : newTitle}
+      actions={editing && <SavedFlightActions sortie={editing} changed={changed} leave={leave} />}
       dock={
         <FlightDock
-          id={id}
+          schema={schema}
           draft={draft}
-          editing={editing}
-          submitted={isSubmitted}
-          onSave={save}
-          {...progress}
+          entered={entered}
+          known={editing ?? legBefore}
+          submitted={submitCount > 0}
+          busy={busy}
+          failure={failure}
+          onSave={saveAndLeave}
+          onNextLeg={editing ? undefined : () => saveAnd(openNextLeg)}
         />
       }
     >
-      <View ref={contentRef} collapsable={false} style={styles.cards}>
-        <DetailsCard form={form} isNew={!editing} />
-        <HoursCard form={form} simulator={simulator} wrongBoxRef={wrongBoxRef} onEnter={save} />
-        <TagsAndNotesCard control={control} />
-      </View>
+      <ChoicesCard
+        draft={draft}
+        aircraft={aircraft}
+        isNew={!editing}
+        errors={errors}
+        onChange={change}
+      />
+      <PartCards
+        parts={draft.parts}
+        entered={entered}
+        aircraft={aircraft}
+        errors={errors.parts}
+        submitCount={submitCount}
+        onChange={change}
+        onEnter={saveAndLeave}
+      />
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: space.sm },
-});

@@ -1,18 +1,18 @@
 import {
   type Day,
   draftOfNewFlight,
+  draftOfNextLeg,
   draftOfRepeat,
-  draftOfSavedFlight,
-  type FlightDraft,
+  findSortie,
   type FlightIntent,
-  type HoursMode,
-  inHoursMode,
+  type Sortie,
 } from '@rotorbook/domain';
 import { useState } from 'react';
 
+import { newId } from '@/services/ids';
 import { StackScreen } from '@/shell/StackScreen';
 import { useCloseScreen } from '@/shell/useCloseScreen';
-import { type LogbookView, useLogbook } from '@/store/logbookStore';
+import { useLogbook } from '@/store/logbookStore';
 import { usePreferences } from '@/store/preferenceStore';
 import { useSyncState } from '@/store/syncStore';
 import { useToday } from '@/store/useToday';
@@ -21,46 +21,62 @@ import { Skeleton } from '@/ui/Skeleton';
 
 import { FlightEditor, type FlightEditorProps } from './FlightEditor';
 
-type FlightScreenProps = FlightIntent & { editId?: string; repeatId?: string };
+/** Opens the whole sortie that `id` is a part of. A deletion on another device closes no form. */
+export function EditFlightScreen({ id }: { id: string }) {
+  const flights = useLogbook((logbook) => logbook.flights);
+  const [known, setKnown] = useState<Sortie>();
+  const ids = known?.map((part) => part.id) ?? [id];
+  const live = findSortie(flights, flights.find((flight) => ids.includes(flight.id))?.id);
+  const isKnown = live?.length === known?.length && live?.every((part) => known?.includes(part));
+  if (live && !isKnown) setKnown(live);
 
-function startOf(
-  { editId, repeatId, ...intent }: FlightScreenProps,
-  logbook: LogbookView,
-  today: Day,
-  mode: HoursMode,
-): FlightEditorProps | null {
-  const inUsualMode = (draft: FlightDraft) => {
-    const simulator = logbook.aircraftById.get(draft.aircraftId)?.simulator;
-    return { ...draft, hours: inHoursMode(draft.hours, mode, simulator) ?? draft.hours };
-  };
-  const sourceId = editId ?? repeatId;
-  if (!sourceId) return { opening: inUsualMode(draftOfNewFlight(logbook, today, intent)) };
-
-  const source = logbook.flights.find((flight) => flight.id === sourceId);
-  if (!source) return null;
-  return editId
-    ? { opening: inUsualMode(draftOfSavedFlight(source)), editing: source }
-    : { opening: inUsualMode(draftOfRepeat(source, logbook.tags, today)) };
+  if (!known) return <NoFlight title="Edit flight" />;
+  return <FlightEditor name={`flight/${id}`} editing={known} />;
 }
 
-/** Opens the editor once its flight has been read. From then on, no sync disturbs the form. */
-export function FlightScreen(props: FlightScreenProps) {
-  const logbook = useLogbook();
+type NewFlightScreenProps = FlightIntent & { repeatId?: string; afterId?: string };
+
+function startOf(
+  { repeatId, afterId, ...intent }: NewFlightScreenProps,
+  today: Day,
+): FlightEditorProps | undefined {
+  const logbook = useLogbook.getState();
+  const { hoursMode } = usePreferences.getState();
+  const context = { today, now: new Date().toISOString(), hoursMode, newId };
+  if (!repeatId && !afterId) {
+    return { name: 'flight/new', start: draftOfNewFlight(logbook, context, intent) };
+  }
+  const source = findSortie(logbook.flights, afterId ?? repeatId);
+  if (!source) return undefined;
+  if (!afterId) {
+    return { name: `flight/repeat/${repeatId}`, start: draftOfRepeat(source, logbook, context) };
+  }
+  const start = draftOfNextLeg(source, logbook, context);
+  return { name: `flight/after/${afterId}`, start, legBefore: source };
+}
+
+/** Opens the editor once the flight that it starts from has been read. */
+export function NewFlightScreen(props: NewFlightScreenProps) {
   const today = useToday();
-  const mode = usePreferences((preferences) => preferences.hoursMode);
   const stuck = useSyncState(({ problem }) => problem !== null);
+  const sourceId = props.afterId ?? props.repeatId;
+  const canStart = useLogbook(({ flights, complete, loaded }) =>
+    sourceId
+      ? flights.some(({ id }) => id === sourceId)
+      : complete || flights.length > 0 || (loaded && stuck),
+  );
+  const [started, setStarted] = useState<FlightEditorProps>();
+  if (canStart && !started) setStarted(startOf(props, today));
+
+  return started ? <FlightEditor {...started} /> : <NoFlight title="New flight" />;
+}
+
+function NoFlight({ title }: { title: string }) {
+  const complete = useLogbook((logbook) => logbook.complete);
   const close = useCloseScreen();
-  const [started, setStarted] = useState<FlightEditorProps | null>(null);
-
-  // Defaults come from the last flight, so it is waited for, unless the first sync is stuck.
-  const hasDefaults = logbook.complete || logbook.flights.length > 0 || (logbook.loaded && stuck);
-  const start = started ?? (hasDefaults ? startOf(props, logbook, today, mode) : null);
-  if (start !== started) setStarted(start);
-  if (start) return <FlightEditor {...start} />;
-
   return (
-    <StackScreen title={props.editId ? 'Edit flight' : 'New flight'}>
-      {logbook.complete ? (
+    <StackScreen title={title}>
+      {complete ? (
         <EmptyView
           icon="help-circle-outline"
           title="Flight not found"

@@ -1,3 +1,4 @@
+import type { Sortie } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -7,16 +8,18 @@ import { IconButton } from '@/ui/IconButton';
 import { deleteFlight } from './deleteFlight';
 
 type SavedFlightActionsProps = {
-  id: string;
+  sortie: Sortie;
   /** Whether the editor holds changes, which keep it open if the flight is deleted elsewhere. */
   changed: boolean;
   leave: () => void;
 };
 
 /** Repeat and Delete act on the flight as it is stored, which another device may have changed. */
-export function SavedFlightActions({ id, changed, leave }: SavedFlightActionsProps) {
-  const saved = useLogbook((logbook) => logbook.flights.find((flight) => flight.id === id));
-  const gone = useLogbook((logbook) => logbook.complete) && !saved;
+export function SavedFlightActions({ sortie, changed, leave }: SavedFlightActionsProps) {
+  const [{ id }] = sortie;
+  const gone = useLogbook(
+    ({ complete, flights }) => complete && !flights.some((flight) => flight.id === id),
+  );
 
   const followDeletion = useEffectEvent(() => {
     if (!changed) leave();
@@ -25,10 +28,10 @@ export function SavedFlightActions({ id, changed, leave }: SavedFlightActionsPro
     if (gone) followDeletion();
   }, [gone]);
 
-  if (!saved) return null;
+  if (gone) return null;
   const repeat = () => router.replace({ pathname: '/flight/new', params: { repeat: id } });
   const remove = async () => {
-    if (await deleteFlight(saved)) leave();
+    if (await deleteFlight(sortie)) leave();
   };
   return (
     <>

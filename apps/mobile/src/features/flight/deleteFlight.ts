@@ -1,4 +1,4 @@
-import type { Flight } from '@rotorbook/domain';
+import type { Sortie } from '@rotorbook/domain';
 
 import { haptic } from '@/services/haptics';
 import { confirm } from '@/store/confirmStore';
@@ -8,18 +8,18 @@ import { toastFailure } from '@/store/toastStore';
 
 import { describeFlight } from './describeFlight';
 
-/** Asks, deletes, then offers Undo. Resolves to whether the flight is gone. */
-export async function deleteFlight(flight: Flight): Promise<boolean> {
+/** Asks, deletes every part, then offers Undo. Resolves to whether the flight is gone. */
+export async function deleteFlight(sortie: Sortie): Promise<boolean> {
   haptic('warning');
   const confirmed = await confirm({
     title: 'Delete this flight?',
-    message: `${describeFlight(flight)} will leave your totals and currency.`,
+    message: `${describeFlight(sortie)} will leave your totals and currency.`,
     confirmLabel: 'Delete flight',
     destructive: true,
   });
   if (!confirmed) return false;
 
-  const kept: Edit = { kind: 'flight', fields: flight };
-  const deletion = saveWithUndo('Flight deleted', [{ ...kept, deleted: true }], [kept]);
+  const edits = sortie.map(({ id }): Edit => ({ kind: 'flight', fields: { id }, deleted: true }));
+  const deletion = saveWithUndo('Flight deleted', edits);
   return (await deletion.then(() => true, toastFailure)) ?? false;
 }

@@ -1,3 +1,3 @@
 export { deleteFlight } from './deleteFlight';
-export { FlightScreen } from './FlightScreen';
-export { timePills, useFlightPills } from './useFlightPills';
+export { EditFlightScreen, NewFlightScreen } from './FlightScreen';
+export { timePills } from './timePills';

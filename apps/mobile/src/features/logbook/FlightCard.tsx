@@ -1,23 +1,30 @@
 import {
+  type Flight,
   formatDay,
   formatHours,
+  formatSeat,
   formatWeekday,
+  type ListedFlight,
   noteExcerpt,
+  seatLabel,
+  sortieTenths,
   totalTenths,
-  type Flight,
 } from '@rotorbook/domain';
+import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
-import { useFlightPills } from '@/features/flight';
+import { timePills } from '@/features/flight';
 import { useLogbook } from '@/store/logbookStore';
 import { space, themed } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
-import { Pill } from '@/ui/Pill';
+import { Pill, type PillProps } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 
+import { useTagPills } from './useTagPills';
+
 type FlightCardProps = AccessibilityProps & {
-  flight: Flight;
+  flight: ListedFlight;
   onPress: () => void;
   /** Marks the flight that is open beside the list. */
   open?: boolean;
@@ -25,20 +32,48 @@ type FlightCardProps = AccessibilityProps & {
   query?: string;
 };
 
+/** Front and back are different jobs. Left and right matter only between a sortie's parts. */
+function crewOfFlight({ dutyPosition, crewSeat }: Flight): string[] {
+  return crewSeat === 'left' || crewSeat === 'right'
+    ? [dutyPosition]
+    : [dutyPosition, formatSeat(crewSeat)];
+}
+
+function crewOfPart({ dutyPosition, crewSeat }: Flight): string {
+  return crewSeat === 'other' ? dutyPosition : `${dutyPosition} · ${seatLabel(crewSeat)}`;
+}
+
 export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProps) {
+  const { parts, counted, date } = flight;
   const styles = useStyles();
   const model = useLogbook(
     (logbook) => logbook.aircraftById.get(flight.aircraftId)?.designation ?? 'Unknown aircraft',
   );
-  const pills = useFlightPills(flight);
-  const hours = formatHours(totalTenths(flight.tenths));
-  const details = [flight.tailNumber, flight.mission, flight.dutyPosition].filter(Boolean);
-  const excerpt = noteExcerpt(flight.notes, query);
+  const tagPills = useTagPills(flight);
+
+  const inParts = (field: 'mission' | 'route' | 'notes') =>
+    [...new Set(parts.map((part) => part[field]))].filter(Boolean);
+  const only = parts.length === 1 ? parts[0] : null;
+  const details = [
+    flight.tailNumber,
+    ...inParts('mission'),
+    ...(only ? crewOfFlight(only) : []),
+  ].filter(Boolean);
+  const lines = only
+    ? []
+    : parts.map((part) => ({ part, crew: crewOfPart(part), pills: timePills(part.tenths) }));
+  const pills = only ? [...timePills(only.tenths), ...tagPills] : tagPills;
+  const route = inParts('route').join(' · ');
+  const hours = formatHours(flight.tenths);
+  const whole =
+    counted.length < parts.length && `of ${formatHours(totalTenths(sortieTenths(parts)))}`;
   const spoken = [
-    formatDay(flight.date),
+    formatDay(date),
     model,
-    `${hours} hours`,
+    whole ? `${hours} ${whole} hours` : `${hours} hours`,
     ...details,
+    ...inParts('route'),
+    ...lines.flatMap((line) => [line.crew, ...line.pills.map((pill) => pill.label)]),
     ...pills.map((pill) => pill.label),
   ];
 
@@ -46,10 +81,10 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
     <Card aria-label={spoken.join(', ')} {...rest} style={[styles.card, open && styles.open]}>
       <View style={styles.date}>
         <Text variant="number" maxFontSizeMultiplier={1.4} style={styles.day}>
-          {flight.date.slice(-2)}
+          {date.slice(-2)}
         </Text>
         <Text variant="badge" weight="regular" tone="secondary" maxFontSizeMultiplier={1.4}>
-          {formatWeekday(flight.date)}
+          {formatWeekday(date)}
         </Text>
       </View>
       <View style={styles.body}>
@@ -57,18 +92,40 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
           <Text weight="bold">{model}</Text>
           <Caption>{details.join('\u00a0· ')}</Caption>
         </View>
-        <View style={styles.pills}>
-          {/* Keys by position let a reused row keep its pills. */}
-          {pills.map((pill, index) => (
-            <Pill key={index} {...pill} />
-          ))}
-        </View>
-        <Caption numberOfLines={1}>{excerpt}</Caption>
+        {route !== '' && <Caption numberOfLines={1}>{route}</Caption>}
+        {lines.map((line, place) => (
+          <PillLine key={place} pills={line.pills}>
+            <Caption
+              weight="semibold"
+              tone={counted.includes(line.part) ? 'primary' : 'secondary'}
+              style={styles.crew}
+            >
+              {line.crew}
+            </Caption>
+          </PillLine>
+        ))}
+        {pills.length > 0 && <PillLine pills={pills} />}
+        {query !== '' && (
+          <Caption numberOfLines={1}>{noteExcerpt(inParts('notes').join(' '), query)}</Caption>
+        )}
       </View>
-      <Text variant="number" maxFontSizeMultiplier={1.4}>
+      <Text variant="number" align="right" maxFontSizeMultiplier={1.4}>
         {hours}
+        {whole && <Caption weight="regular">{`\n${whole}`}</Caption>}
       </Text>
     </Card>
+  );
+}
+
+function PillLine({ pills, children }: { pills: PillProps[]; children?: ReactNode }) {
+  return (
+    <View style={useStyles().pills}>
+      {children}
+      {/* Keys by position let a reused row keep its pills. */}
+      {pills.map((pill, index) => (
+        <Pill key={index} {...pill} />
+      ))}
+    </View>
   );
 }
 
@@ -85,5 +142,6 @@ const useStyles = themed(({ colors }) => ({
   day: { lineHeight: 26 },
   body: { flex: 1, gap: space.xxs },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xxs },
+  crew: { minWidth: 68 },
 }));

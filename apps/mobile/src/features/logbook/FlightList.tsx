@@ -1,12 +1,18 @@
-import { formatFlightTally, formatMonth, type FlightListing } from '@rotorbook/domain';
+import {
+  type FlightListing,
+  formatFlightTally,
+  formatMonth,
+  monthOf,
+  type MonthTally,
+} from '@rotorbook/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { usePathname, useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '@/store/usePullToRefresh';
-import { PAGE_INSET, space } from '@/theme';
+import { PAGE_INSET, space, themed } from '@/theme';
 import { ListCell } from '@/ui/ListCell';
 import { SectionHeading } from '@/ui/SectionHeading';
 
@@ -15,8 +21,13 @@ import type { FoundFlights } from './useFoundFlights';
 
 type Entry = FlightListing['entries'][number];
 
-const keyOf = (entry: Entry) => ('month' in entry ? entry.month : entry.id);
-const kindOf = (entry: Entry) => ('month' in entry ? 'month' : 'flight');
+const isMonth = (entry: Entry) => 'month' in entry;
+const keyOf = (entry: Entry) => (isMonth(entry) ? entry.month : entry.id);
+const kindOf = (entry: Entry) => (isMonth(entry) ? 'month' : 'flight');
+const headingOf = (tally: MonthTally) => ({
+  title: formatMonth(tally.month),
+  note: formatFlightTally(tally),
+});
 
 // Holding the old first row in place would push a flight just logged out of sight above it.
 const LET_ROWS_MOVE = { disabled: true };
@@ -26,8 +37,10 @@ type FlightListProps = { found: FoundFlights; header?: ReactElement; empty: Reac
 /** Flights under month headings. */
 export function FlightList({ found, header, empty }: FlightListProps) {
   const { entries, query, filter } = found;
+  const styles = useStyles();
   const list = useRef<FlashListRef<Entry>>(null);
-  const pathname = usePathname();
+  // Only this much of the path, so that opening any other screen draws no row again.
+  const openId = /^\/flight\/(?!new$)(.+)/.exec(usePathname())?.[1];
   const { bottom } = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh();
   useScrollToTop(list);
@@ -35,15 +48,21 @@ export function FlightList({ found, header, empty }: FlightListProps) {
   const searching = query.trim() !== '';
   useEffect(() => list.current?.scrollToTop({ animated: false }), [filter, searching]);
 
+  // FlashList's own sticky headers need the native animation driver, which the web lacks.
+  const [topMonth, setTopMonth] = useState<string>();
+  const pinned = topMonth && entries.find((entry) => keyOf(entry) === topMonth);
+  const followScroll = () => {
+    const view = list.current;
+    const isPastHeader = view && view.getAbsoluteLastScrollOffset() > view.getFirstItemOffset();
+    const top = isPastHeader ? entries[view.getFirstVisibleIndex()] : undefined;
+    setTopMonth(top && (isMonth(top) ? top.month : monthOf(top.date)));
+  };
+
   const renderEntry = ({ item }: { item: Entry }) =>
-    'month' in item ? (
-      <SectionHeading
-        title={formatMonth(item.month)}
-        note={formatFlightTally(item)}
-        style={styles.month}
-      />
+    isMonth(item) ? (
+      <SectionHeading {...headingOf(item)} style={styles.month} />
     ) : (
-      <FlightRow flight={item} open={pathname === `/flight/${item.id}`} query={query} />
+      <FlightRow flight={item} open={item.parts.some(({ id }) => id === openId)} query={query} />
     );
 
   return (
@@ -58,17 +77,34 @@ export function FlightList({ found, header, empty }: FlightListProps) {
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={LET_ROWS_MOVE}
+        onScroll={followScroll}
         keyboardShouldPersistTaps="handled"
         // The web would take the focus from the search box on any scroll, not only on a drag.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={{ paddingHorizontal: PAGE_INSET, paddingBottom: space.lg + bottom }}
         {...pullToRefresh}
       />
+      {pinned && isMonth(pinned) ? (
+        <View aria-hidden style={styles.pinned}>
+          <SectionHeading {...headingOf(pinned)} />
+        </View>
+      ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
   list: { flex: 1 },
   month: { paddingTop: space.xxs, paddingBottom: space.sm },
-});
+  pinned: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: PAGE_INSET,
+    paddingBottom: space.xs,
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,4 +1,4 @@
-import type { Flight } from '@rotorbook/domain';
+import type { ListedFlight } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import type { SwipeAction } from '@/ui/swipe/swipeRow.types';
 
 import { FlightCard } from './FlightCard';
 
-type FlightRowProps = { flight: Flight; open: boolean; query: string };
+type FlightRowProps = { flight: ListedFlight; open: boolean; query: string };
 
 /** A flight in a list: press to edit, swipe to repeat or delete. */
 export function FlightRow({ flight, open, query }: FlightRowProps) {
@@ -24,7 +24,7 @@ export function FlightRow({ flight, open, query }: FlightRowProps) {
       label: 'Delete',
       icon: 'trash-outline',
       destructive: true,
-      onPress: () => deleteFlight(flight),
+      onPress: () => deleteFlight(flight.parts),
     },
   ];
   return (

@@ -1,6 +1,7 @@
 import { countFilterChoices } from '@rotorbook/domain';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { UnknownAircraftCard } from '@/features/catalog';
 import { FirstRunCard } from '@/features/onboarding';
 import { LogbookHero } from '@/features/readiness';
 import { useLogbook } from '@/store/logbookStore';
@@ -25,6 +26,7 @@ export function LogbookAside({ filter, onChange, width, hidden }: LogbookAsidePr
     >
       <PaneWidthContext value={width}>
         <LogbookHero />
+        <UnknownAircraftCard />
         <FirstRunCard />
         {canFilter && (
           <Card title="Filters" action={countFilterChoices(filter) > 0 ? reset : undefined}>

@@ -1,27 +1,48 @@
-import { formatFlightTally, totalsOf } from '@rotorbook/domain';
 import { router } from 'expo-router';
 
 import { TabHeader } from '@/shell/TabHeader';
 import { useLogbook } from '@/store/logbookStore';
+import { themed } from '@/theme';
 import { IconButton } from '@/ui/IconButton';
 
-export function LogbookHeader() {
-  const flights = useLogbook((logbook) => (logbook.complete ? logbook.flights : null));
+type LogbookHeaderProps = {
+  /** The count and hours of every flight, once they have all arrived. */
+  tally: string | null;
+  /** Set while the hero, which has the usual Log flight, is away. */
+  offersLog: boolean;
+};
+
+export function LogbookHeader({ tally, offersLog }: LogbookHeaderProps) {
+  const styles = useStyles();
   // With hours brought forward, the career in Reports is more than these flights.
   const suffix = useLogbook((logbook) => (logbook.broughtForward.length > 0 ? ' logged here' : ''));
-  const tally =
-    flights && formatFlightTally({ count: flights.length, tenths: totalsOf(flights).total });
   return (
     <TabHeader
       title="Logbook"
       subtitle={tally ? `${tally}${suffix}` : 'Loading…'}
       actions={
-        <IconButton
-          icon="download-outline"
-          label="Import flights"
-          onPress={() => router.push('/import')}
-        />
+        <>
+          <IconButton
+            icon="download-outline"
+            label="Import flights"
+            onPress={() => router.push('/import')}
+          />
+          {offersLog && (
+            <IconButton
+              icon="add"
+              label="Log flight"
+              variant="plain"
+              tone="onAction"
+              style={styles.log}
+              onPress={() => router.push('/flight/new')}
+            />
+          )}
+        </>
       }
     />
   );
 }
+
+const useStyles = themed(({ colors }) => ({
+  log: { backgroundColor: colors.actionFill },
+}));

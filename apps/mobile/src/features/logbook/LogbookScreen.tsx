@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnknownAircraftCard } from '@/features/catalog';
 import { FirstRunCard } from '@/features/onboarding';
 import { LogbookHero } from '@/features/readiness';
 import { ScreenOpenContext, usePaneLayout } from '@/shell/usePaneLayout';
@@ -19,18 +20,27 @@ export function LogbookScreen() {
   const { wide, screenWidth } = usePaneLayout();
   const screenOpen = useContext(ScreenOpenContext);
   const hasFlights = useLogbook((logbook) => logbook.flights.length > 0);
+  const isBlank = useLogbook(
+    ({ complete, flights, requirements }) => complete && flights.length + requirements.length === 0,
+  );
   const search = useLogbookSearch();
+
+  // On a phone the cards give way to a search, whose results would be under the keyboard, and
+  // follow an empty logbook's Add and Import, which would be under the tab bar.
+  const hasCards = !wide && !search.narrowed;
+  const hasHero = wide ? !screenOpen : hasCards && !isBlank;
+  const questions = hasCards && (
+    <>
+      <UnknownAircraftCard />
+      <FirstRunCard />
+    </>
+  );
 
   const header = (
     <Column style={styles.header}>
-      <LogbookHeader />
-      {/* On a phone these give way to a search, whose results would be under the keyboard. */}
-      {!wide && !search.narrowed && (
-        <>
-          <LogbookHero />
-          <FirstRunCard />
-        </>
-      )}
+      <LogbookHeader tally={search.found.wholeTally} offersLog={!hasHero} />
+      {!wide && hasHero && <LogbookHero />}
+      {hasFlights && questions}
       {(hasFlights || search.narrowed) && (
         <SearchControls search={search} hasFilterButton={!wide || screenOpen} />
       )}
@@ -42,7 +52,12 @@ export function LogbookScreen() {
       <FlightList
         found={search.found}
         header={header}
-        empty={<LogbookEmpty onClear={search.clear} />}
+        empty={
+          <Column>
+            <LogbookEmpty onClear={search.clear} />
+            {!hasFlights && questions}
+          </Column>
+        }
       />
       {wide && (
         <LogbookAside

@@ -3,6 +3,8 @@ import {
   formatCategorySums,
   formatFlightTally,
   listByMonth,
+  listFlights,
+  prepareSearch,
   searchFlights,
   type FlightFilter,
   type FlightListing,
@@ -16,6 +18,10 @@ export type FoundFlights = FlightListing & {
   query: string;
   /** Their count and hours. No figure is given while flights are still arriving. */
   summary: string;
+  /** The same of the whole logbook. */
+  wholeTally: string | null;
+  /** Readies them for a search that is about to be typed. */
+  prepare: () => void;
 };
 
 export function useFoundFlights(filter: FlightFilter, query = ''): FoundFlights {
@@ -25,11 +31,22 @@ export function useFoundFlights(filter: FlightFilter, query = ''): FoundFlights 
   const complete = useLogbook((logbook) => logbook.complete);
 
   // Kept apart, so that a keystroke does not filter again.
-  const filtered = useMemo(() => filterFlights(flights, filter), [flights, filter]);
+  const listed = useMemo(() => listFlights(flights), [flights]);
+  const whole = useMemo(() => listByMonth(listed), [listed]);
+  const filtered = useMemo(() => filterFlights(listed, filter), [listed, filter]);
   return useMemo(() => {
     const found = searchFlights(filtered, query, { aircraft, tags });
-    const listing = listByMonth(found);
+    const listing = found === listed ? whole : listByMonth(found);
     const figures = [formatFlightTally(listing), ...formatCategorySums(found, filter)];
-    return { ...listing, filter, query, summary: complete ? figures.join(' · ') : 'Loading…' };
-  }, [filtered, filter, query, aircraft, tags, complete]);
+    const summary = complete ? figures.join(' · ') : 'Loading…';
+    const wholeTally = complete ? formatFlightTally(whole) : null;
+    return {
+      ...listing,
+      filter,
+      query,
+      summary,
+      wholeTally,
+      prepare: () => prepareSearch(filtered),
+    };
+  }, [listed, whole, filtered, filter, query, aircraft, tags, complete]);
 }

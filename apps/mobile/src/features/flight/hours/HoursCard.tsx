@@ -1,78 +1,100 @@
-import { type HoursEntry, hoursRepair, inHoursMode, shownHoursBoxes } from '@rotorbook/domain';
-import { type Ref, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import {
+  type Aircraft,
+  type HoursEntry,
+  hoursRepair,
+  inHoursMode,
+  isBlankHours,
+  shownHoursBoxes,
+  simQuestion,
+} from '@rotorbook/domain';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { setPreferences } from '@/store/preferenceStore';
 import { space } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { FieldError } from '@/ui/FieldError';
 import { Grid } from '@/ui/Grid';
 import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
 
-import type { FlightForm } from '../flightForm';
+import type { PartProps } from '../flightForm';
 import { HoursInput } from './HoursInput';
 import { SliceOutcome } from './SliceOutcome';
 
 const SWITCHES = {
-  categories: { to: 'conditions', label: 'Enter as on the 2408-12' },
-  conditions: { to: 'categories', label: 'Enter by category' },
+  categories: {
+    to: 'conditions',
+    label: 'Enter as on the 2408-12',
+    refusal:
+      'These hours do not split into the 2408-12’s conditions, which never overlap. Change or clear them to switch.',
+  },
+  conditions: {
+    to: 'categories',
+    label: 'Enter by category',
+    refusal: 'Correct these hours first: each is up to 24, in tenths.',
+  },
 } as const;
 
-type HoursCardProps = {
-  form: FlightForm;
-  simulator: boolean;
-  /** Is given the first box that has a message. */
-  wrongBoxRef: Ref<View>;
+type HoursCardProps = PartProps & {
+  title: string;
+  aircraft?: Aircraft;
+  /** Every part's hours. */
+  sortie: HoursEntry[];
   onEnter: () => void;
+  children: ReactNode;
 };
 
-export function HoursCard({
-  form: { control, setValue, trigger },
-  simulator,
-  wrongBoxRef,
-  onEnter,
-}: HoursCardProps) {
-  const hours = useWatch({ control, name: 'hours' });
-  const { errors } = useFormState({ control, name: 'hours' });
+export function HoursCard(props: HoursCardProps) {
+  const { title, part, errors, aircraft, sortie, onChange, onEnter, children } = props;
+  const { hours } = part;
+  const simulator = aircraft?.simulator ?? false;
   const [unswitchable, setUnswitchable] = useState('');
-  const typedNow = JSON.stringify(hours);
-  const repair = errors.hours ? hoursRepair(hours, simulator) : null;
+  const typedNow = JSON.stringify(hours.typed);
+  const repair = errors?.hours?.typed ? hoursRepair(hours, simulator) : null;
+  const doubt = simQuestion(hours);
   const boxes = shownHoursBoxes(hours, simulator);
-  const wrongBox = boxes.find((box) => errors.hours?.typed?.[box]);
-  const blank = boxes.every((box) => hours.typed[box] === '');
-  const { to, label } = SWITCHES[hours.mode];
+  const { to, label, refusal } = SWITCHES[hours.mode];
 
-  const replace = (entry: HoursEntry) => {
-    setValue('hours', entry);
-    if (errors.hours) void trigger('hours');
-  };
+  const replace = (entry: HoursEntry) => onChange(() => ({ hours: entry }));
 
   const switchMode = () => {
-    const switched = inHoursMode(hours, to, simulator);
+    const switched = inHoursMode(hours, to, { simulator, sortie });
     if (!switched) return setUnswitchable(typedNow);
     replace(switched);
     setPreferences({ hoursMode: to });
   };
+  const offersSwitch = !aircraft?.civil || hours.mode === 'conditions';
 
   return (
-    <Card title="Hours" action={{ label, onPress: switchMode }}>
-      {unswitchable === typedNow && (
-        <Notice
-          message={
-            to === 'conditions'
-              ? 'These hours do not split into the 2408-12’s conditions, which never overlap. Change or clear them to switch.'
-              : 'Correct these hours first: each is up to 24, in tenths.'
-          }
-        />
+    <Card title={title} action={offersSwitch ? { label, onPress: switchMode } : undefined}>
+      {unswitchable === typedNow && <Notice message={refusal} />}
+      {doubt && (
+        <Notice tone="amber" message={doubt.question}>
+          <Row wrap style={styles.answers}>
+            {doubt.answers.map((answer) => (
+              <Button
+                key={answer.label}
+                label={answer.label}
+                variant="secondary"
+                size="small"
+                onPress={() => replace(answer.repaired)}
+              />
+            ))}
+          </Row>
+        </Notice>
       )}
+      <FieldError message={errors?.hours?.simInDoubt?.message} />
       <Grid>
         {boxes.map((box) => (
-          <View key={box} ref={box === wrongBox ? wrongBoxRef : null} style={styles.box}>
+          <View key={box} style={styles.box}>
             <HoursInput
-              control={control}
               box={box}
-              first={blank && box === boxes[0]}
+              text={hours.typed[box]}
+              error={errors?.hours?.typed?.[box]?.message}
+              first={box === boxes[0] && isBlankHours(hours)}
+              onChange={onChange}
               onEnter={onEnter}
             />
             {repair?.box === box && (
@@ -87,16 +109,14 @@ export function HoursCard({
         ))}
       </Grid>
       {hours.mode === 'conditions' && (
-        <SliceOutcome
-          hours={hours}
-          simulator={simulator}
-          onInstrumentAtNight={(instrumentAtNight) => replace({ ...hours, instrumentAtNight })}
-        />
+        <SliceOutcome hours={hours} context={{ simulator, sortie }} onChange={replace} />
       )}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   box: { gap: space.xs },
+  answers: { marginTop: space.xs },
 });

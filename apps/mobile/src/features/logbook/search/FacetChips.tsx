@@ -1,7 +1,7 @@
 import {
-  chosenValues,
   FACET_LABELS,
   facetValueLabel,
+  isChosen,
   toggleFacetValue,
   type Facet,
 } from '@rotorbook/domain';
@@ -23,8 +23,7 @@ export function FacetChips({ facet, values, filter, onChange }: FacetChipsProps)
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   if (values.length === 0) return null;
 
-  const chosen = chosenValues(filter, facet);
-  const shown = values.filter((value, index) => index < limit || chosen.includes(value));
+  const shown = values.filter((value, index) => index < limit || isChosen(filter, facet, value));
   return (
     <ChipGroup label={FACET_LABELS[facet]}>
       {shown.map((value) => (
@@ -32,7 +31,7 @@ export function FacetChips({ facet, values, filter, onChange }: FacetChipsProps)
           key={value}
           multiple
           label={facetValueLabel(facet, value, { aircraft, tags })}
-          selected={chosen.includes(value)}
+          selected={isChosen(filter, facet, value)}
           onPress={() => onChange(toggleFacetValue(filter, facet, value))}
         />
       ))}

@@ -13,7 +13,11 @@ export function FilterForm({ filter, onChange }: FilterProps) {
   const flights = useLogbook((logbook) => logbook.flights);
   const aircraft = useLogbook((logbook) => logbook.aircraft);
   const tags = useLogbook((logbook) => logbook.tags);
-  const values = useMemo(() => facetValues({ flights, aircraft, tags }), [flights, aircraft, tags]);
+  const requirements = useLogbook((logbook) => logbook.requirements);
+  const values = useMemo(
+    () => facetValues({ flights, aircraft, tags, requirements }),
+    [flights, aircraft, tags, requirements],
+  );
   return (
     <Column gap="md">
       <DateFilter filter={filter} onChange={onChange} />

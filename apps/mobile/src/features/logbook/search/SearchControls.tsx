@@ -1,6 +1,3 @@
-import { prepareSearch } from '@rotorbook/domain';
-
-import { useLogbook } from '@/store/logbookStore';
 import { Caption } from '@/ui/Caption';
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
@@ -17,18 +14,17 @@ type SearchControlsProps = { search: LogbookSearch; hasFilterButton: boolean };
 
 /** The search box, the filters in force, and what they add up to. */
 export function SearchControls({ search, hasFilterButton }: SearchControlsProps) {
-  const flights = useLogbook((logbook) => logbook.flights);
   return (
     <Column>
       <Row>
         <Column grow>
           <SearchField
             label="Search flights"
-            placeholder="Tail, mission, notes or tag"
+            placeholder="Tail, mission, route, notes, tag"
             maxLength={MAX_QUERY_LENGTH}
             value={search.query}
             onChangeText={search.setQuery}
-            onFocus={() => prepareSearch(flights)}
+            onFocus={search.found.prepare}
           />
         </Column>
         {hasFilterButton && <FilterButton search={search} />}

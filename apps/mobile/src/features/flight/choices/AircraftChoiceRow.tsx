@@ -1,7 +1,8 @@
-import { aircraftUsage } from '@rotorbook/domain';
+import { aircraftChoices } from '@rotorbook/domain';
 import { useState } from 'react';
 
 import { NewAircraftSheet } from '@/features/catalog';
+import { useReopenSheet } from '@/shell/forms/useReopenSheet';
 import { useLogbook } from '@/store/logbookStore';
 import { Button } from '@/ui/Button';
 import { PickerSheet } from '@/ui/PickerSheet';
@@ -25,9 +26,9 @@ export function AircraftChoiceRow({ value, onChange, error }: AircraftChoiceRowP
   const [ownId] = useState(value);
   const [picking, setPicking] = useState(false);
   const [adding, setAdding] = useState(false);
+  useReopenSheet('aircraft/new', () => setAdding(true));
 
-  const choices = aircraftUsage({ aircraft, flights })
-    .map((usage) => usage.aircraft)
+  const choices = aircraftChoices(flights, aircraft)
     .filter(({ id, archived }) => !archived || id === ownId)
     .map(({ id, designation }) => ({ value: id, label: designation }));
   const addLabel = ADD_LABELS.find((label) => fitsOnLine([...choices, { label, icon: 'add' }]));

@@ -1,23 +1,17 @@
 import { type Day, formatDay, shiftDays } from '@rotorbook/domain';
-import { useController } from 'react-hook-form';
 
 import { useToday } from '@/store/useToday';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateChip } from '@/ui/DateChip';
 
-import type { FlightControl } from '../flightForm';
 import { useFitsOnLine } from './useFitsOnLine';
 
-type DateRowProps = { control: FlightControl };
+type DateRowProps = { value: Day; error?: string; onChange: (day: Day) => void };
 
-export function DateRow({ control }: DateRowProps) {
+export function DateRow({ value, error, onChange }: DateRowProps) {
   const today = useToday();
   const fitsOnLine = useFitsOnLine();
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name: 'date' });
   const yesterday = shiftDays(today, -1);
   const otherDay = value === today || value === yesterday ? '' : formatDay(value);
   const todayInFull = `Today, ${formatDay(today, today)}`;
@@ -31,7 +25,7 @@ export function DateRow({ control }: DateRowProps) {
   );
 
   return (
-    <ChipGroup inline label="Date" error={fieldState.error?.message}>
+    <ChipGroup inline label="Date" error={error}>
       {chip(hasRoom ? todayInFull : 'Today', today)}
       {(hasRoom || !otherDay) && chip('Yesterday', yesterday)}
       <DateChip

@@ -1,26 +1,24 @@
+import { wordKey } from '@rotorbook/domain';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 
-import type { FlightControl } from '../flightForm';
 import { ChoiceRow } from './ChoiceRow';
 import { TYPED_CHOICES, type TypedChoiceName } from './typedChoices';
 import { TypedChoiceSheet } from './TypedChoiceSheet';
 
 type TypedChoiceRowProps = {
-  control: FlightControl;
   name: TypedChoiceName;
   likely: readonly string[];
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
 };
 
 /** A field whose likely values are chips, with a sheet for the rest and for typing a new one. */
-export function TypedChoiceRow({ control, name, likely }: TypedChoiceRowProps) {
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name });
+export function TypedChoiceRow({ name, likely, value, onChange, error }: TypedChoiceRowProps) {
   const [open, setOpen] = useState(false);
   const words = TYPED_CHOICES[name];
-  const choices = value === '' || likely.includes(value) ? likely : [value, ...likely];
+  const respelled = likely.map((choice) => (wordKey(choice) === wordKey(value) ? value : choice));
+  const choices = value === '' || respelled.includes(value) ? respelled : [value, ...likely];
   const onPress = () => setOpen(true);
 
   return (
@@ -30,7 +28,7 @@ export function TypedChoiceRow({ control, name, likely }: TypedChoiceRowProps) {
         choices={choices.map((choice) => ({ value: choice, label: choice }))}
         value={value}
         onChange={onChange}
-        error={fieldState.error?.message}
+        error={error}
         more={
           choices.length === 0
             ? { label: `Add ${words.title.toLowerCase()}`, icon: 'add', onPress }

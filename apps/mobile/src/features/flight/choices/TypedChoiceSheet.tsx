@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { flightFieldsSchema, normalizeTail } from '@rotorbook/domain';
+import { flightFieldsSchema, normalizeTail, wordKey } from '@rotorbook/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -39,7 +39,10 @@ export function TypedChoiceSheet({
     onClose();
     onChange(chosen);
   };
-  const submit = handleSubmit((form) => choose(form.typed || value));
+  const submit = handleSubmit((form) => {
+    const listed = choices.find((choice) => wordKey(choice) === wordKey(form.typed));
+    choose(listed ?? (form.typed || value));
+  });
 
   // A tail is usually typed, and its last digits are enough to find one flown before.
   const isTail = name === 'tailNumber';
