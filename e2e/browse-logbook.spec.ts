@@ -1,6 +1,6 @@
 import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
 import { generateCareer } from '@rotorbook/dev/sample/career';
-import { formatDay, formatHours, totalsOf } from '@rotorbook/domain';
+import { countOf, formatDay, formatHours, formatMonth, monthOf, totalsOf } from '@rotorbook/domain';
 
 import { expectAccessible } from './support/accessibility';
 import { answer, button, daysFromToday, openApp, openTab } from './support/app';
@@ -17,9 +17,14 @@ const logbook = aLogbook({
   ],
 });
 
-test('an empty logbook offers Add and Import', async ({ page, stack }) => {
+test('an empty logbook offers Add and Import on its first screen', async ({ page, stack }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, await stack.createPilot());
   await expect(page.getByRole('heading', { name: 'No flights yet' })).toBeVisible();
+  const [last, tab] = await Promise.all(
+    [button(page, 'Import'), page.getByRole('tab').first()].map((each) => each.boundingBox()),
+  );
+  expect(last.y + last.height).toBeLessThan(tab.y);
   await expectAccessible(page);
 
   await button(page, 'Add').click();
@@ -34,10 +39,12 @@ test('a 3,000-hour career scrolls to its first flight and keeps its place', asyn
   stack,
 }) => {
   const career = generateCareer({ seed: 4, flights: 1700, today: daysFromToday(0) });
-  const { total } = totalsOf(career.flights);
+  const { total, flights } = totalsOf(career.flights);
   expect(total).toBeGreaterThan(30_000);
   await openApp(page, await stack.createPilot({ logbook: career }));
-  await expect(page.getByText(`1,700 flights · ${formatHours(total)} h`)).toBeVisible();
+  await expect(
+    page.getByText(`${countOf(flights, 'flight')} · ${formatHours(total)} h`),
+  ).toBeVisible();
   await expectAccessible(page);
 
   const oldest = flightRow(page, formatDay(career.flights.at(-1).date)).first();
@@ -61,14 +68,27 @@ test('a 3,000-hour career scrolls to its first flight and keeps its place', asyn
   await expect(page.getByRole('searchbox')).toBeInViewport();
 });
 
-test('the search box stays in view when the hero gives way to results', async ({ page, stack }) => {
+test('a month’s heading stays in view over its flights', async ({ page, stack }) => {
+  const flights = Array.from({ length: 40 }, () => aFlight({ aircraftId: hawk.id }));
+  await openApp(page, await stack.createPilot({ logbook: { ...logbook, flights } }));
+  await flightRows(page).first().hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByRole('searchbox')).not.toBeInViewport();
+  await expect(page.getByText(formatMonth(monthOf(flights[0].date))).last()).toBeInViewport();
+});
+
+test('the search box and Log flight stay in view when the hero gives way to results', async ({
+  page,
+  stack,
+}) => {
   const career = generateCareer({ seed: 4, flights: 100, today: daysFromToday(0) });
   await openApp(page, await stack.createPilot({ logbook: career }));
   await flightRows(page).first().hover();
   await page.mouse.wheel(0, 220);
   await expect(page.getByRole('heading', { name: 'Logbook' })).not.toBeInViewport();
   await page.getByRole('searchbox').press('t');
-  await expect(button(page, 'Log flight')).toBeHidden();
+  await expect(button(page, 'Repeat last')).toBeHidden();
+  await expect(button(page, 'Log flight')).toBeInViewport();
   await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
 });
 

@@ -3,7 +3,14 @@ import { aFlight, aLogbook, anAircraft, aTag } from '@rotorbook/dev/sample/build
 import { expectAccessible } from './support/accessibility';
 import { answer, appPath, button, daysFromToday, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { choice, flightRows, hoursField, onServer, saveFlight } from './support/flights';
+import {
+  choice,
+  flightRows,
+  hoursField,
+  onServer,
+  saveFlight,
+  unfoldChoices,
+} from './support/flights';
 
 const hawk = anAircraft();
 const retired = anAircraft({ designation: 'UH-60L', archived: true });
@@ -53,6 +60,7 @@ test('an edit changes only what was changed, archived aircraft and tags included
 }) => {
   const pilot = await stack.createPilot({ logbook });
   await openApp(page, pilot, `flight/${imported.id}`);
+  await unfoldChoices(page);
   await expect(choice(page, 'Aircraft', 'UH-60L')).toBeChecked();
   await expect(page.getByRole('checkbox', { name: 'Water bucket' })).toBeChecked();
   await expectAccessible(page);
@@ -65,6 +73,7 @@ test('an edit changes only what was changed, archived aircraft and tags included
   });
 
   await button(page, 'Log flight').click();
+  await unfoldChoices(page);
   await expect(choice(page, 'Aircraft', /./)).toHaveText(['UH-60M']);
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 
@@ -81,6 +90,7 @@ test('leaving with changes asks first, by every way out', async ({ page, stack }
   await expect(button(page, 'Save flight')).toBeHidden();
 
   await flightRows(page, /UH-60M/).click();
+  await button(page, 'Enter as on the 2408-12').click();
   await hoursField(page, 'D').fill('3');
   const waysOut = [
     () => button(page, 'Close').click(),
@@ -105,6 +115,6 @@ test('leaving with changes asks first, by every way out', async ({ page, stack }
 
   await flightRows(page, /UH-60L/).click();
   await answer(page, 'Discard');
-  await expect(hoursField(page, 'D')).toHaveValue('1.5');
+  await expect(hoursField(page, 'Day')).toHaveValue('1.5');
   await expect(flightRows(page, /UH-60M/)).toHaveAccessibleName(/2\.3 hours/);
 });

@@ -45,9 +45,6 @@ test('an aircraft is renamed, archived with its requirement, and restored', asyn
   await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Model' }).fill('UH-60A/L');
   await page.getByRole('switch', { name: 'Simulator' }).click();
-  await answer(page, 'Save');
-
-  await row(page, 'Aircraft', 'UH-60A/L').click();
   await page.getByRole('button', { name: /^Archive/ }).click();
   await expect(page.getByRole('dialog', { name: 'Archive UH-60A/L?' })).toContainText(
     '1 requirement depends on it',
@@ -59,10 +56,51 @@ test('an aircraft is renamed, archived with its requirement, and restored', asyn
     flights: [{}, {}],
   });
 
-  await button(page, 'New aircraft').click();
-  await page.getByRole('textbox', { name: 'Model' }).fill('uh60a/l');
-  await answer(page, 'Restore UH-60A/L');
+  await row(page, 'Archived', 'UH-60A/L').click();
+  await page.getByRole('button', { name: /^Restore/ }).click();
+  await expect(page.getByRole('switch', { name: 'Aircraft currency' })).toBeChecked();
+  await answer(page, 'Restore');
   await expect(row(page, 'Aircraft', 'UH-60A/L')).toContainText('2 flights');
+  await onServer(stack, pilot).toMatchObject({ requirements: [{}, {}] });
+});
+
+test('two aircraft merge with their flights and requirement, and an unused one is deleted', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot({ logbook });
+  await openApp(page, pilot, 'aircraft-and-tags');
+  await row(page, 'Aircraft', 'UH-60L').click();
+  await expect(button(page, 'Delete')).toBeHidden();
+  await page.getByRole('button', { name: /^Merge/ }).click();
+  await page.getByRole('radio', { name: 'UH-60M' }).click();
+  await expect(page.getByText('takes its 2 flights and 1 requirement')).toBeVisible();
+  await expectAccessible(page);
+  await answer(page, 'Merge into UH-60M');
+  await expect(row(page, 'Aircraft', 'UH-60M')).toContainText('2 flights · 3.0 h');
+  await onServer(stack, pilot).toMatchObject({
+    aircraft: [{ id: hawk.id }],
+    flights: [{ aircraftId: hawk.id }, { aircraftId: hawk.id }],
+    requirements: expect.arrayContaining([expect.objectContaining({ aircraftIds: [hawk.id] })]),
+  });
+
+  await button(page, 'Undo').click();
+  await expect(row(page, 'Aircraft', 'UH-60L')).toContainText('2 flights');
+  await row(page, 'Aircraft', 'UH-60M').click();
+  await answer(page, 'Delete');
+  await answer(page, 'Delete aircraft');
+  await onServer(stack, pilot).toMatchObject({ aircraft: [{ id: lima.id }] });
+});
+
+test('an aircraft whose name says nothing is asked about once', async ({ page, stack }) => {
+  const pilot = await stack.createPilot({
+    logbook: aLogbook({ aircraft: [anAircraft({ designation: 'Mi-17' })] }),
+  });
+  await openApp(page, pilot);
+  await expect(page.getByText('Is Mi-17 military or civil?')).toBeVisible();
+  await button(page, 'Military').click();
+  await expect(button(page, 'Civil')).toBeHidden();
+  await onServer(stack, pilot).toMatchObject({ aircraft: [{ civil: false }] });
 });
 
 test('a tag shows when it was last done, and leaves its flights when deleted', async ({

@@ -14,11 +14,18 @@ import { TAG_COLORS } from '@rotorbook/theme';
 import { aLogbook, anAircraft, aRequirement, aTag } from './builders';
 import { careerRequirements } from './careerRequirements';
 import { seededRandom, type Random } from './random';
-import { aircraftSortie, SAMPLE_TAG_NAMES, simulatorPeriod } from './sorties';
+import {
+  aircraftSortie,
+  asOneSortie,
+  SAMPLE_TAG_NAMES,
+  simulatorPeriod,
+  withDetails,
+} from './sorties';
 
 type CareerOptions = { seed: number; flights: number; today: Day };
 
 const DAYS_PER_FLIGHT = 3.5;
+const SORTIE_EVERY = 11;
 const LONGEST_CAREER_DAYS = 30 * 365;
 /** The second aircraft goes unflown for this long, so that its 60-day currency has lapsed. */
 const SECOND_AIRCRAFT_IDLE_DAYS = 66;
@@ -45,7 +52,7 @@ function missionAt(stage: number, random: Random): string {
 /**
  * A believable career that ends yesterday: flight school, two models of one aircraft, a deployment
  * and simulator periods. It has green, amber and red items on `today`. 1,500 flights are about
- * 3,000 hours.
+ * 3,000 hours. `flights` counts records, and some pairs of them are one sortie.
  */
 export function generateCareer({ seed, flights: count, today }: CareerOptions): Logbook {
   const random = seededRandom(seed);
@@ -69,7 +76,7 @@ export function generateCareer({ seed, flights: count, today }: CareerOptions): 
   }
 
   const spacing = Math.min(DAYS_PER_FLIGHT, LONGEST_CAREER_DAYS / count);
-  const flights = Array.from({ length: count }, (_, index): Flight => {
+  const plain = Array.from({ length: count }, (_, index): Flight => {
     const stage = 1 - index / count;
     const daysAgo = 1 + Math.floor((index === 0 ? 0 : index + random.next()) * spacing);
     const date = shiftDays(today, -daysAgo);
@@ -91,13 +98,23 @@ export function generateCareer({ seed, flights: count, today }: CareerOptions): 
       source: 'manual',
       sortieId: null,
       loggedAt: `${date}T00:00:00.000Z`,
-      slices: [],
+      slices: sortie.slices,
       route: '',
       counts: NO_COUNTS,
       faaTenths: NO_FAA_TENTHS,
       tagCounts: [],
     };
   });
+
+  const flights = plain.map((flight) =>
+    random.chance(0.6) ? withDetails(flight, random) : { ...flight, slices: [] },
+  );
+  for (let at = 1; at < count; at += SORTIE_EVERY) {
+    const [later, earlier] = flights.slice(at, at + 2);
+    if (later && later.aircraftId === earlier?.aircraftId) {
+      flights.splice(at, 2, ...asOneSortie(later, earlier, random.uuid()));
+    }
+  }
 
   const [hoistTagId = null] = tagIdsOf('Hoist');
   return aLogbook({

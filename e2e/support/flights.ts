@@ -27,8 +27,16 @@ export const choice = (page: Page, row: string, name: string | RegExp) =>
 export const flightRows = (page: Page, name = /\d hours,/) =>
   page.getByRole('group', { name: 'Flights', exact: true }).getByRole('button', { name });
 
+/** Opens the line that the remembered aircraft, tail, mission, duty and seat are folded into. */
+export async function unfoldChoices(page: Page): Promise<void> {
+  await page.getByRole('group', { name: 'Date', exact: true }).waitFor();
+  const line = page.getByRole('button', { name: /^Change /, expanded: false });
+  if (await line.isVisible()) await line.click();
+}
+
 /** Picks a row's value, from behind its last chip if the row has no room for it. */
 export async function choose(page: Page, row: string, name: string): Promise<void> {
+  await unfoldChoices(page);
   const more = page.getByRole('group', { name: row, exact: true }).getByRole('button');
   await more.waitFor();
   if (await choice(page, row, name).isVisible()) return choice(page, row, name).click();
