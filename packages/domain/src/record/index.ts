@@ -1,3 +1,4 @@
+export { idAfter } from './id.service';
 export { needsNewerApp } from './newer.service';
 export {
   RECORD_KINDS,
