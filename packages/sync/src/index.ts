@@ -6,7 +6,6 @@ export {
   CLOSED_LOGBOOK,
   type LogbookView,
   logbookOf,
-  composeRecords as composeLogbook,
 } from './logbookView';
 export type { OtherTabs } from './otherTabs.types';
 export { lastByRecord, recordKey } from './recordLists';

@@ -128,6 +128,3 @@ export function composeLogbook(
 export function logbookOf(entries: readonly SyncedRecord[]): LogbookView {
   return composeLogbook(CLOSED_LOGBOOK, mergeRecords([], entries));
 }
-
-export const composeRecords = (...given: [LogbookView, unknown, readonly SyncedRecord[]]) =>
-  logbookOf(given[2]);
