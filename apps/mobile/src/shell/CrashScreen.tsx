@@ -1,10 +1,11 @@
 import { PAGE_INSET, space } from '@rotorbook/theme';
 import type { ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { reportFailure } from '@/services/crashReports';
 import { restartApp } from '@/services/restartApp';
+import { keepOpenDrafts } from '@/store/draftStore';
 import { useLogbook } from '@/store/logbookStore';
 import { EmptyView } from '@/ui/EmptyView';
 
@@ -14,6 +15,8 @@ import { AppFrame } from './AppFrame';
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const theme = useLogbook((logbook) => logbook.profile.theme);
   useEffect(() => reportFailure(error, 'screen'), [error]);
+  // A layout effect runs before the forms that the crash took away clean up.
+  useLayoutEffect(() => keepOpenDrafts(), []);
 
   return (
     <AppFrame theme={theme}>

@@ -27,6 +27,7 @@ export const useDrafts = create<{ waiting: StoredDraft[] }>(() => ({ waiting: []
 
 let account: { userId: string; announce: () => void; stop: () => void } | null = null;
 let latestReading = 0;
+let interruptions = 0;
 
 const keyOf = (userId: string, id = '') => `drafts/${userId}/${id}`;
 
@@ -85,17 +86,29 @@ export function loadDrafts(userId: string): Promise<void> {
   });
 }
 
+/** For when the screens are about to be taken away: the forms that close then keep their drafts. */
+export function keepOpenDrafts(): void {
+  interruptions += 1;
+}
+
 export type HeldDraft = ReturnType<typeof holdDraft>;
 
 /** Takes a draft for one open form. Whatever it then writes goes to the account of this moment. */
 export function holdDraft(id: string) {
   const owner = account;
+  const interruptionsBefore = interruptions;
   const letGo = openDrafts.hold(id);
   const { waiting } = useDrafts.getState();
   let stored = waiting.some((draft) => draft.id === id);
   if (stored) {
     useDrafts.setState({ waiting: waiting.filter((draft) => draft.id !== id) });
     void refresh().then(owner?.announce);
+  }
+
+  async function remove(): Promise<void> {
+    if (!owner || !stored) return;
+    stored = false;
+    await deviceStorage.remove(keyOf(owner.userId, id)).catch(ignore);
   }
 
   return {
@@ -106,20 +119,14 @@ export function holdDraft(id: string) {
       const text = toStoredText({ ...draft, id, typedAt: Date.now() });
       await deviceStorage.set(keyOf(owner.userId, id), text).catch(ignore);
     },
-    async remove(): Promise<void> {
-      if (!owner || !stored) return;
-      stored = false;
-      await deviceStorage.remove(keyOf(owner.userId, id)).catch(ignore);
-    },
-    async release(): Promise<void> {
+    remove,
+    /** The form is gone. So is its draft, if it was the pilot who closed it. */
+    async close(): Promise<void> {
+      if (interruptions === interruptionsBefore) await remove();
       await letGo();
       if (stored) await refresh();
     },
   };
 }
 
-export async function discardDraft(id: string): Promise<void> {
-  const draft = holdDraft(id);
-  await draft.remove();
-  await draft.release();
-}
+export const discardDraft = (id: string) => holdDraft(id).close();

@@ -8,7 +8,7 @@ import { tokenVault } from '@/services/tokenVault';
 
 import { checkAccess, noteTimePassing } from './accessActions';
 import { closeOverlays } from './dialogStore';
-import { closeDrafts, loadDrafts } from './draftStore';
+import { closeDrafts, keepOpenDrafts, loadDrafts } from './draftStore';
 import { closeLogbook, newestFlightsRead, openLogbook } from './logbookSession';
 import { serverQueries } from './serverQueries';
 import { expireSession } from './sessionActions';
@@ -68,6 +68,7 @@ function followSession({ gate, session }: SessionState, before: SessionState, { 
   const sessionChanged = session?.token !== before.session?.token;
   if (!sessionChanged && (gate === before.gate || before.gate === 'starting')) return;
   closeOverlays();
+  keepOpenDrafts();
   if (sessionChanged && before.session) {
     serverQueries.clear();
     closeDrafts();

@@ -2,8 +2,8 @@ import { countOf, type Entitlement } from '@rotorbook/domain';
 
 import type { Question } from '@/store/confirmStore';
 
-/** How the sync before a sign-out went. */
-export type LastSync = { offline: boolean; unsent: number };
+/** How things stand after the sync before a sign-out. */
+export type LeftBehind = { offline: boolean; unsent: number; drafts: number };
 
 const sentences = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' ');
@@ -12,21 +12,26 @@ const unsentWarning = (unsent: number) =>
   unsent > 0 &&
   `${countOf(unsent, 'change')} not yet synced will wait on this device until you sign in here again.`;
 
-export const signOutQuestion = ({ offline, unsent }: LastSync): Question => ({
+const draftWarning = (drafts: number) =>
+  drafts > 0 && `${countOf(drafts, 'unsaved form')} will be kept here for you alone.`;
+
+export const signOutQuestion = ({ offline, unsent, drafts }: LeftBehind): Question => ({
   title: offline ? 'Sign out with no signal?' : 'Sign out?',
   message: sentences(
     offline && 'Getting back in needs a signal, so until then you cannot see or log flights here.',
     unsentWarning(unsent) || 'Your logbook leaves this device and stays safe in your account.',
+    draftWarning(drafts),
   ),
   confirmLabel: 'Sign out',
   destructive: offline,
 });
 
-export const signOutEverywhereQuestion = ({ unsent }: LastSync): Question => ({
+export const signOutEverywhereQuestion = ({ unsent, drafts }: LeftBehind): Question => ({
   title: 'Sign out everywhere?',
   message: sentences(
     'Every phone, tablet and browser will need a new code, this one too.',
     unsentWarning(unsent),
+    draftWarning(drafts),
   ),
   confirmLabel: 'Sign out everywhere',
 });

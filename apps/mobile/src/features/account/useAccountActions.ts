@@ -3,6 +3,7 @@ import { lastManagerWarning } from '@rotorbook/domain';
 
 import { manageSubscription } from '@/store/accessActions';
 import { confirm, type Question } from '@/store/confirmStore';
+import { useDrafts } from '@/store/draftStore';
 import { syncNow } from '@/store/logbookActions';
 import { deleteAccount, signOut, signOutEverywhere } from '@/store/sessionActions';
 import { currentToken, useEntitlement } from '@/store/sessionStore';
@@ -13,13 +14,16 @@ import { useAction } from '@/ui/useAction';
 import {
   CANCEL_FIRST_QUESTION,
   deleteAccountQuestion,
-  type LastSync,
+  type LeftBehind,
   signOutEverywhereQuestion,
   signOutQuestion,
 } from './accountQuestions';
 
 /** Syncs first, so that the question tells of what really stays behind. */
-function useSignOut(questionOf: (sync: LastSync) => Question, leave: (api: Api) => Promise<void>) {
+function useSignOut(
+  questionOf: (left: LeftBehind) => Question,
+  leave: (api: Api) => Promise<void>,
+) {
   const api = useApi();
   return useAction(async () => {
     const token = currentToken();
@@ -29,7 +33,9 @@ function useSignOut(questionOf: (sync: LastSync) => Question, leave: (api: Api) 
     );
     if (token !== currentToken()) return;
     const { pending, refused } = useSyncState.getState();
-    if (await confirm(questionOf({ offline, unsent: pending + refused.length }))) await leave(api);
+    const unsent = pending + refused.length;
+    const drafts = useDrafts.getState().waiting.length;
+    if (await confirm(questionOf({ offline, unsent, drafts }))) await leave(api);
   });
 }
 

@@ -3,11 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 
 import { newId } from '@/services/ids';
 import { type HeldDraft, holdDraft, type StoredDraft, useDrafts } from '@/store/draftStore';
-import { useSession } from '@/store/sessionStore';
 
 /**
  * A form's place in device storage. The draft goes when the pilot closes the form, and stays when
- * the form is taken from them: by a lapse, an ended session, a reload or the app being killed.
+ * the form is taken from them: by a lapse, an ended session, a crash, a reload or a killed app.
  */
 export function useStoredDraft(name: string, noun: string) {
   const href = useCurrentRouteInfo()?.pathnameWithParams ?? '/';
@@ -20,15 +19,7 @@ export function useStoredDraft(name: string, noun: string) {
   useEffect(() => {
     const draft = holdDraft(id);
     held.current = draft;
-    let locked = false;
-    const stopWatching = useSession.subscribe(({ gate }) => {
-      if (gate !== 'open') locked = true;
-    });
-    return () => {
-      stopWatching();
-      if (locked) void draft.release();
-      else void draft.remove().then(draft.release);
-    };
+    return () => void draft.close();
   }, [id]);
 
   return {
