@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_INSET, space, themed } from '@/theme';
 import { FormScroll } from '@/ui/FormScroll';
 
 import { usePageTitle } from './usePageTitle';
+
+/** Keeps the button under a field above the keyboard too. */
+const ROOM_FOR_BUTTON = 64;
 
 type GateScreenProps = { title: string; maxWidth?: number; children: ReactNode };
 
@@ -15,15 +18,14 @@ export function GateScreen({ title, maxWidth = 420, children }: GateScreenProps)
   const { top, bottom } = useSafeAreaInsets();
   usePageTitle(title);
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      style={[styles.screen, { paddingTop: top }]}
-    >
-      <FormScroll contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}>
+    <View role="main" style={[styles.screen, { paddingTop: top }]}>
+      <FormScroll
+        dockHeight={ROOM_FOR_BUTTON}
+        contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
+      >
         <View style={[styles.column, { maxWidth }]}>{children}</View>
       </FormScroll>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
