@@ -104,6 +104,15 @@ describe('a stranger', () => {
     expect(mailsTo('made-up@rotorbook.test')).toEqual([]);
     expect(await visitor.verifyCode(email, stack.inbox.codeFor(email))).toHaveProperty('token');
   });
+
+  it('who uses a network’s tries up costs the pilot none of theirs, and leaves the link', async () => {
+    await ask();
+    await guessWrong();
+    await db('rate_limits').whereLike('key', 'network-tries%').update({ points: 1200 });
+    expect(await guessWrong()).toBe('too_many_requests');
+    expect(await db('rate_limits').whereLike('key', 'daily-tries%').pluck('points')).toEqual([1]);
+    expect(await outcomeOf(visitor.verifyLink(latestLink()))).toBe('ok');
+  });
 });
 
 describe('a sign-in link', () => {

@@ -32,7 +32,10 @@ export async function redeemCode(
     throw new Refusal(400, 'code_expired', message);
   }
   await limiter.take(ADDRESS_TRIES, email);
-  await limiter.take(NETWORK_TRIES, network);
+  await limiter.take(NETWORK_TRIES, network).catch(async (refusal: unknown) => {
+    await limiter.giveBack(ADDRESS_TRIES, email);
+    throw refusal;
+  });
   if (!(await claimCode(db, email, await hashCode(code, held.salt)))) {
     throw new Refusal(400, 'wrong_code', 'That code is not right. Check it and try again.');
   }
