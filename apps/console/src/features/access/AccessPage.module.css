@@ -47,7 +47,11 @@
   font-variant-numeric: tabular-nums;
 }
 
-.foot a {
+.legal {
+  text-align: center;
+}
+
+.legal a {
   display: inline-block;
   padding: var(--space-sm);
   text-decoration: underline;

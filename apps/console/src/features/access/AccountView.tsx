@@ -12,6 +12,7 @@ import { Loaded } from '@/ui/Loaded';
 import { Segments } from '@/ui/Segments';
 import { SettingLine } from '@/ui/SettingLine';
 
+import { LegalLinks } from './LegalLinks';
 import { ManageSubscription } from './ManageSubscription';
 
 const THEMES = [
@@ -52,6 +53,7 @@ export function AccountView() {
           </Card>
         )}
       </Loaded>
+      <LegalLinks />
     </Page>
   );
 }

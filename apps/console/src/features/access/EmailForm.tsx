@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { CodeSent } from '@rotorbook/client';
 import { codeRequestSchema } from '@rotorbook/domain';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { api, lastUserId } from '@/services/api';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
+
+import { draftOwners, eraseDrafts } from './drafts';
 
 type Props = { onSent: (sent: CodeSent) => void };
 
@@ -36,18 +38,19 @@ export function EmailForm({ onSent }: Props) {
   );
 }
 
-function EndedNotice() {
+/** Why the last session ended, if the server ended it. Deleted accounts lose their drafts. */
+async function explainEnding(): Promise<string | null> {
   const id = lastUserId();
-  const { data: deleted, isPending } = useQuery({
-    queryKey: ['deleted', id],
-    queryFn: id ? () => api.account.deletedAmong([id]) : skipToken,
-  });
-  if (isPending) return null;
-  return (
-    <Notice>
-      {deleted?.length
-        ? 'This account was deleted.'
-        : 'Your session has ended. Sign in again to carry on.'}
-    </Notice>
-  );
+  const ids = [...new Set(draftOwners().concat(id ?? []))];
+  const deleted = ids.length > 0 ? await api.account.deletedAmong(ids) : [];
+  eraseDrafts(deleted);
+  if (!id) return null;
+  return deleted.includes(id)
+    ? 'This account was deleted.'
+    : 'Your session has ended. Sign in again to carry on.';
+}
+
+function EndedNotice() {
+  const { data: ending } = useQuery({ queryKey: ['ending'], queryFn: explainEnding });
+  return ending && <Notice>{ending}</Notice>;
 }

@@ -21,7 +21,11 @@ import styles from './PlanForm.module.css';
 import { useStoreCall } from './useStoreCall';
 import { useTabState } from './useTabState';
 
-type Props = { plans: readonly Plan[] };
+type Props = {
+  plans: readonly Plan[];
+  /** Sign-in finds no purchase at a store that is down, so the store is asked now. */
+  storeWasDown: boolean;
+};
 
 /** If the store knows of a subscription the gate opens, and `otherwise` is never seen. */
 async function askTheStore(otherwise: string): Promise<string> {
@@ -40,7 +44,7 @@ async function openCheckout(planId: string): Promise<void> {
   }
 }
 
-export function PlanForm({ plans }: Props) {
+export function PlanForm({ plans, storeWasDown }: Props) {
   const [period, setPeriod] = useTabState<Plan['period']>('plan', 'annual');
   const chosen = plans.find((plan) => plan.period === period) ?? plans[0];
   const saving = annualSavingPercent(plans);
@@ -50,7 +54,8 @@ export function PlanForm({ plans }: Props) {
   const { mutate: restore, ...restoring } = useStoreCall(askTheStore);
   useEffect(() => {
     if (outcome === 'paid') restore(CHECKOUT_MESSAGES.paid);
-  }, [outcome, restore]);
+    else if (storeWasDown) restore('');
+  }, [outcome, storeWasDown, restore]);
 
   const failure = checkout.error ?? restoring.error;
   const news = restoring.data ?? (outcome && outcome !== 'paid' && CHECKOUT_MESSAGES[outcome]);

@@ -5,7 +5,6 @@ import { useLocation, useNavigate } from 'react-router';
 import { signIn } from '@/services/api';
 
 import { AccessPage } from './AccessPage';
-import styles from './AccessPage.module.css';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { LegalLinks } from './LegalLinks';
@@ -19,9 +18,7 @@ export function SignIn() {
       line="See who can fly, who is about to lapse and who is behind on hours."
     >
       <Step />
-      <div className={styles.foot}>
-        <LegalLinks />
-      </div>
+      <LegalLinks />
     </AccessPage>
   );
 }

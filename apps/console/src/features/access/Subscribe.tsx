@@ -22,7 +22,9 @@ export function Subscribe({ email, lapsed }: Props) {
       title="Choose a plan"
       line="One subscription covers your own logbook and every unit that you manage."
     >
-      <Loaded query={plans}>{(offer) => <PlanForm plans={offer.plans} />}</Loaded>
+      <Loaded query={plans}>
+        {(offer) => <PlanForm plans={offer.plans} storeWasDown={plans.errorUpdateCount > 0} />}
+      </Loaded>
       <div className={styles.foot}>
         <p className="caption">
           Signed in as {email}. Without a plan, you can still leave a unit or delete your account in

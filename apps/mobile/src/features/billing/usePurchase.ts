@@ -53,10 +53,16 @@ export function usePurchase() {
     );
 
   // In a browser, checkout takes over the tab and comes back with its outcome in the address.
-  const onReturn = useEffectEvent(askStore);
+  const askUnprompted = useEffectEvent(askStore);
   useEffect(() => {
-    if (returnedWith) onReturn(CHECKOUT_MESSAGES[returnedWith]);
+    if (returnedWith) askUnprompted(CHECKOUT_MESSAGES[returnedWith]);
   }, [returnedWith]);
+
+  // Sign-in finds no purchase at a store that is down.
+  const storeIsBack = plans.isSuccess && plans.errorUpdateCount > 0;
+  useEffect(() => {
+    if (storeIsBack) askUnprompted('');
+  }, [storeIsBack]);
 
   const restore = () => askStore(NO_SUBSCRIPTION_FOUND);
   const message = failure || news;
