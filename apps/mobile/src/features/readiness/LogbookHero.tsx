@@ -2,6 +2,7 @@ import {
   countOf,
   formatDay,
   formatHours,
+  lastRepeatable,
   leadingMinimum,
   minimumsOf,
   RECENT_DAYS,
@@ -40,7 +41,7 @@ export function LogbookHero() {
   const swatch = useTheme().accents[readiness.status];
   const frame = {
     corner: <WorstStatusLink readiness={readiness} swatch={swatch} />,
-    actions: bandActions(logbook.flights[0]?.id),
+    actions: bandActions(lastRepeatable(logbook)?.id),
   };
   const recentDays = `Last ${RECENT_DAYS} days`;
 
