@@ -28,14 +28,14 @@ function hoursNeedsOf(needs: readonly WeighedNeed[], ways: readonly WayToFly[]):
   const usefulness = (way: WayToFly) => timed.filter(({ serving }) => serving.includes(way)).length;
 
   return timed.map(({ item: { requirement, period }, tenths, serving, weigh }) => {
-    // Hours that one flight must hold cannot be shared between two aircraft.
+    // Hours that one flight must hold stay on one line of the plan, however the rest is flown.
     const inOneFlight = requirement.kind === 'currency' && !addsUp(requirement);
     const best = inOneFlight && serving.reduce((a, b) => (usefulness(b) > usefulness(a) ? b : a));
     const creditTenths = simCreditOf(requirement) - (period?.creditedTenths ?? 0);
     const earnsCredit = (way: WayToFly) => way.aircraft && weigh(way).simTenths > 0;
     return {
       tenths,
-      ways: new Set(best ? serving.filter(({ aircraft }) => aircraft === best.aircraft) : serving),
+      ways: new Set(best ? [best] : serving),
       creditTenths,
       creditWays: new Set(creditTenths > 0 ? ways.filter(earnsCredit) : []),
     };
