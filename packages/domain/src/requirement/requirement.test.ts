@@ -2,8 +2,8 @@ import { aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/
 import { describe, expect, test } from 'vitest';
 
 import {
+  CIVIL_TEMPLATES,
   describeRequirement,
-  isDoneEarly,
   nextDueDate,
   requirementFieldsSchema,
   requirementFromTemplate,
@@ -18,19 +18,19 @@ const hoist = aTag();
 const names = aLogbook({ aircraft: [hawk, medevac], tags: [hoist] });
 
 test.each([
-  [{}, 'Log one flight in any aircraft every 60 days. Simulator time does not count.'],
+  [{}, 'Log one flight in any military aircraft every 60 days. Simulator time does not count.'],
   [
     { aircraftIds: [hawk.id, medevac.id], category: 'nvg', minTenths: 10 },
     'Log one flight of at least 1.0 h NVG in the UH-60M or HH-60M every 60 days.',
   ],
   [
     { category: 'unaided_night', minTenths: 25, accumulate: true, windowDays: 180 },
-    'Log a total of 2.5 h unaided night in any aircraft every 180 days.',
+    'Log a total of 2.5 h unaided night in any military aircraft every 180 days.',
   ],
-  [{ category: 'hood' }, 'Log one flight with hood time in any aircraft every 60 days.'],
+  [{ category: 'hood' }, 'Log one flight with hood time in any military aircraft every 60 days.'],
   [
     { category: 'tag', tagId: hoist.id, countsSimulator: true },
-    'Log one flight tagged Hoist in any aircraft every 60 days. Simulator time counts.',
+    'Log one flight tagged Hoist in any military aircraft every 60 days. Simulator time counts.',
   ],
   [
     { kind: 'semiannual_min' },
@@ -39,6 +39,39 @@ test.each([
   [
     { kind: 'semiannual_min', category: 'nvg', span: 'year', aircraftIds: [hawk.id] },
     'Log 12.0 NVG hours in the UH-60M each training year.',
+  ],
+  [
+    {
+      kind: 'semiannual_min',
+      category: 'aircraft',
+      seats: ['front'],
+      duties: ['PC', 'IP'],
+      simCreditTenths: 30,
+    },
+    'Log 12.0 aircraft hours as PC or IP from the front seat each semiannual period. Up to 3.0 h of it can be in a simulator.',
+  ],
+  [
+    {
+      kind: 'semiannual_min',
+      category: 'tag',
+      tagId: hoist.id,
+      measure: 'iterations',
+      minCount: 2,
+      modes: ['NG'],
+      span: 'year',
+    },
+    'Log 2 iterations of Hoist in NG each training year. Simulator time does not count.',
+  ],
+  [
+    {
+      measure: 'nvg_operations',
+      minCount: 6,
+      accumulate: true,
+      windowMonths: 2,
+      countsCivil: true,
+      aircraftClass: 'helicopter',
+    },
+    'Log 6 NVG operations in any civil or military helicopter every 2 calendar months. Simulator time does not count.',
   ],
   [{ kind: 'readiness_item', repeatMonths: 12 }, 'Complete by 31 Mar 2026, then every 12 months.'],
 ])('a requirement reads as a sentence: %j', (fields, sentence) => {
@@ -59,25 +92,30 @@ test.each([
 });
 
 test.each([
-  ['2026-03-15', 12, '2027-03-15'],
-  ['2027-02-28', 12, '2028-02-29'],
-  ['2026-09-30', 6, '2027-03-31'],
-  ['2026-08-30', 6, '2027-02-28'],
-  ['2026-03-31', null, null],
-])('an item due %s that repeats in %s months is next due %s', (dueDate, repeatMonths, next) => {
-  expect(nextDueDate(aRequirement({ kind: 'readiness_item', dueDate, repeatMonths }))).toBe(next);
+  ['2027-03-31', 12, '2026-03-20', '2027-03-31'],
+  ['2027-03-31', 12, '2026-12-31', '2027-03-31'],
+  ['2027-03-31', 12, '2027-01-07', '2028-03-31'],
+  ['2027-03-31', 12, '2027-04-10', '2028-03-31'],
+  ['2028-03-31', 12, '2026-03-20', '2027-03-31'],
+  ['2026-06-30', 3, '2027-01-07', '2027-03-31'],
+  ['2026-03-15', 12, '2026-03-01', '2027-03-15'],
+  ['2027-02-28', 12, '2027-02-01', '2028-02-29'],
+  ['2026-08-30', 6, '2026-08-01', '2027-02-28'],
+  ['2026-03-31', null, '2026-03-01', null],
+])('due %s, every %s months and done %s is next due %s', (dueDate, repeatMonths, doneOn, next) => {
+  expect(nextDueDate(aRequirement({ kind: 'readiness_item', dueDate, repeatMonths }), doneOn)).toBe(
+    next,
+  );
 });
 
-test('an item is done early when over half its cycle is still to run', () => {
-  const physical = aRequirement({
+test('a flight review that is done early runs from the month it was done', () => {
+  const review = {
     kind: 'readiness_item',
     dueDate: '2027-03-31',
-    repeatMonths: 12,
-  });
-  expect(['2026-03-20', '2026-12-31'].map((day) => isDoneEarly(physical, day))).toEqual([
-    true,
-    false,
-  ]);
+    repeatMonths: 24,
+    countsCivil: true,
+  };
+  expect(nextDueDate(aRequirement(review), '2027-01-07')).toBe('2029-01-31');
 });
 
 describe('templates', () => {
@@ -111,6 +149,11 @@ describe('templates', () => {
     ).toEqual(
       ['aircraft', 'nvg', 'hood', 'unaided_night', 'sim'].map((each) => [each, 'minTenths']),
     );
+  });
+
+  test('civil recency is whole, but for the dates of a review and a medical', () => {
+    const civil = CIVIL_TEMPLATES.map((id) => requirementFromTemplate(id, calendar));
+    expect(civil.map(lacks)).toEqual([...Array(5).fill(undefined), 'dueDate', 'dueDate']);
   });
 
   test('a yearly item is proposed for the end of the birth month, once that is known', () => {

@@ -9,6 +9,7 @@ import {
   requirementDraftSchema,
   startingRequirement,
   suggestedRequirementName,
+  suggestedWarning,
 } from '..';
 
 const draft = (kind, typed) => ({
@@ -25,9 +26,9 @@ function messagesOf(schema, input) {
 const BAD_WINDOW = 'The window must be from 1 to 3,650 days';
 
 test.each([
-  ['currency', { windowDays: '0' }, { windowDays: BAD_WINDOW }],
-  ['currency', { windowDays: '6.5' }, { windowDays: BAD_WINDOW }],
-  ['currency', { windowDays: ' ' }, { windowDays: 'Enter the window in days' }],
+  ['currency', { window: '0' }, { window: BAD_WINDOW }],
+  ['currency', { window: '6.5' }, { window: BAD_WINDOW }],
+  ['currency', { window: ' ' }, { window: 'Enter the window in days' }],
   ['currency', { warnDays: '' }, { warnDays: 'The warning must be from 0 to 365 days' }],
   ['currency', { minTenths: '1.25' }, { minTenths: 'Hours go in tenths: try 1.3' }],
   ['semiannual_min', { minTenths: '' }, { minTenths: 'Enter the hours required' }],
@@ -36,8 +37,8 @@ test.each([
   ['readiness_item', { dueDate: null }, { dueDate: 'Choose a due date' }],
   [
     'currency',
-    { name: ' ', category: 'tag', windowDays: 'sixty' },
-    { name: 'Enter a name', tagId: 'Choose a tag', windowDays: BAD_WINDOW },
+    { name: ' ', category: 'tag', window: 'sixty' },
+    { name: 'Enter a name', tagId: 'Choose a tag', window: BAD_WINDOW },
   ],
 ])('a %s with %j gets a message at each field', (kind, typed, messages) => {
   expect(messagesOf(requirementDraftSchema([]), draft(kind, typed))).toEqual(messages);
@@ -76,11 +77,14 @@ test('a name is taken only for the same aircraft', () => {
 
 test('the suggested name says what counts', () => {
   const tags = [aTag()];
-  const suggest = (kind, category) =>
-    suggestedRequirementName({ kind, category, tagId: tags[0].id }, { tags });
+  const suggest = (kind, category, fields) =>
+    suggestedRequirementName(aRequirement({ kind, category, tagId: tags[0].id, ...fields }), {
+      tags,
+    });
   expect(suggest('currency', 'total')).toBe('Aircraft currency');
   expect(suggest('currency', 'tag')).toBe('Hoist');
   expect(suggest('semiannual_min', 'sim')).toBe('Simulator hours');
+  expect(suggest('semiannual_min', 'aircraft', { seats: ['front'] })).toBe('Front seat hours');
 });
 
 test('a requirement whose tag is gone asks for another', () => {
@@ -106,11 +110,14 @@ test('a template starts on the aircraft last flown, and a task on the tag of its
 });
 
 test('prorating asks for the hours, so that a blank is no waiver', () => {
-  expect(messagesOf(adjustmentFormSchema(), { minTenths: '', reason: '' })).toEqual({
+  const dates = { start: '2025-10-01', end: '2026-03-31', away: false };
+  expect(messagesOf(adjustmentFormSchema('hours'), { dates, minTenths: '', reason: '' })).toEqual({
     minTenths: 'Enter the hours required',
     reason: 'Give a reason',
   });
-  expect(adjustmentFormSchema().parse({ minTenths: '8', reason: 'Leave' }).minTenths).toBe(80);
+  expect(
+    adjustmentFormSchema('hours').parse({ dates, minTenths: '8', reason: 'Leave' }).minTenths,
+  ).toBe(80);
 });
 
 test.each([
@@ -119,5 +126,12 @@ test.each([
   ['2026-03-01', '2026-03-01', { dueDate: 'It must next be due after the day it was done' }],
   ['2026-03-01', '2027-03-31', {}],
 ])('marking done on %s, next due %s', (lastDoneOn, dueDate, messages) => {
-  expect(messagesOf(completionFormSchema('2026-03-01'), { lastDoneOn, dueDate })).toEqual(messages);
+  expect(messagesOf(completionFormSchema('2026-03-01', true), { lastDoneOn, dueDate })).toEqual(
+    messages,
+  );
+});
+
+test('the proposed warning fits the window', () => {
+  const warningFor = (window) => suggestedWarning(draft('currency', { window }));
+  expect(['30', '60', '365', 'x'].map(warningFor)).toEqual(['15', '30', '30', '']);
 });

@@ -5,10 +5,12 @@ import {
   assessInLogbook,
   formatPace,
   formatProgress,
+  formatWeekly,
+  proposeProration,
   reviseRequirement,
   withAdjustment,
   withoutAdjustment,
-} from '..';
+} from '../..';
 
 // Born in March: periods run from October to March and from April to September.
 const birthMonth = 3;
@@ -73,7 +75,7 @@ describe('a period that ended unmet', () => {
   test('stays in view, red, until the new one is met', () => {
     const flights = [...nineHours, flown('2026-04-02', 119), flown('2026-05-01', 1)];
     const item = assess(minimum(), flights, '2026-04-30');
-    expect(item).toMatchObject({ status: 'red', advice: 'Short by 3.0 h on 31 Mar' });
+    expect(item).toMatchObject({ status: 'red', advice: '3.0 h short on 31 Mar' });
     expect(formatProgress(item.missedPeriod)).toBe('9.0 of 12.0 · 75%');
     expect(assess(minimum(), flights, '2026-05-01')).toMatchObject({
       status: 'green',
@@ -150,6 +152,27 @@ describe('editing the hours', () => {
     expect(missed).toEqual([null, null]);
   });
 
+  test('keeps no typo for a period that closed before the minimum was added', () => {
+    const mistyped = minimum({ minTenths: 12, createdOn: calendar.today });
+    const corrected = reviseRequirement(mistyped, { minTenths: 120 }, calendar);
+    const keptByFirstRelease = [
+      { periodStart: '2025-10-01', minTenths: 12, reason: 'Set before the rule changed' },
+    ];
+    for (const requirement of [corrected, { ...corrected, adjustments: keptByFirstRelease }]) {
+      const { missedPeriod } = assess(requirement, nineHours, calendar.today);
+      expect(formatProgress(missedPeriod)).toBe('9.0 of 12.0 · 75%');
+    }
+  });
+
+  test('keeps no old figure or starting point when it counts something else', () => {
+    const total = minimum({ startingPoint: { asOf: '2026-04-05', tenths: 50 } });
+    const requirement = reviseRequirement(total, { category: 'nvg', minTenths: 30 }, calendar);
+    expect(assess(requirement, nineHours, calendar.today)).toMatchObject({
+      period: { loggedTenths: 0 },
+      missedPeriod: { minTenths: 30 },
+    });
+  });
+
   test('is the only edit that adds adjustments', () => {
     expect(reviseRequirement(minimum(), { name: 'Hours' }, calendar).adjustments).toEqual([]);
   });
@@ -158,10 +181,34 @@ describe('editing the hours', () => {
 test.each([
   [{ span: 'year' }, 120],
   [{ category: 'nvg' }, 120],
+  [{ aircraftIds: [hawk.id] }, 120],
+  [{ seats: ['left'] }, 120],
   [{ name: 'Hours', warnDays: 45 }, 0],
 ])('a waived half that is edited with %o asks for %i tenths', (edit, remaining) => {
   const adjustments = [{ periodStart: '2026-04-01', minTenths: 0, reason: 'Waived' }];
   const calendar = { today: '2026-04-10', birthMonth };
   const requirement = reviseRequirement(minimum({ adjustments }), edit, calendar);
   expect(assess(requirement, [], calendar.today).period.remainingTenths).toBe(remaining);
+});
+
+test.each([
+  ['2026-01-21', '0.3 h a week'],
+  ['2026-01-22', '0.4 h a week'],
+  ['2026-03-30', '3.0 h a week'],
+])('3.0 h to go on %s needs %s', (today, weekly) => {
+  expect(formatWeekly(assess(minimum(), nineHours, today).period)).toBe(weekly);
+});
+
+test.each([
+  [{ minTenths: 700 }, '2025-11-15', '2026-03-31', false, 4, 467],
+  [{ minTenths: 700 }, '2025-01-01', '2026-12-31', false, 6, 700],
+  [{ minTenths: 480 }, '2026-01-15', '2026-02-20', true, 5, 400],
+  [{ minTenths: 480 }, '2026-01-15', '2026-02-10', true, 6, 480],
+  [{ measure: 'landings', minCount: 4 }, '2025-12-01', '2026-03-31', false, 4, 30],
+])('%j is prorated from %s through %s, away: %s', (fields, start, end, away, months, minTenths) => {
+  const period = { start: '2025-10-01', end: '2026-03-31' };
+  expect(proposeProration(minimum(fields), period, { start, end, away })).toMatchObject({
+    months,
+    minTenths,
+  });
 });

@@ -12,7 +12,7 @@ import {
   recentFlying,
   shiftDays,
   worstStatus,
-} from '..';
+} from '../..';
 
 const today = '2027-01-07';
 const [hawk, medevac, lima] = ['UH-60M', 'HH-60M', 'UH-60L'].map((designation) =>
@@ -80,7 +80,7 @@ describe('nothing is green', () => {
     const readiness = assess({ complete: false });
     expect([readiness.status, formatStatusCounts(readiness)]).toEqual(['grey', 'Loading']);
     expect(readiness.items).toMatchObject(Array(5).fill({ status: 'grey', badge: 'Loading' }));
-    expect(describeRenewal(flown(0), { ...logbook, complete: false }, today)).toBeNull();
+    expect(describeRenewal([flown(0)], { ...logbook, complete: false }, today)).toBeNull();
   });
 
   test('for a requirement whose tag is gone, though flights still carry it', () => {
@@ -150,7 +150,7 @@ test.each([
   ['one that has lapsed already', flown(61, { aircraftId: lima.id }), null],
   ['one in the future', flown(-1), null],
 ])('the renewal for %s', (_, draft, sentence) => {
-  expect(describeRenewal(draft, logbook, today)).toBe(sentence);
+  expect(describeRenewal([draft], logbook, today)).toBe(sentence);
 });
 
 describe('reminders', () => {
