@@ -1,6 +1,7 @@
 import type { Day, Entitlement, Logbook } from '@rotorbook/domain';
 
 import { generateCareer } from './career';
+import { withTaskList } from './taskList';
 
 export type TestLogin = {
   email: string;
@@ -17,9 +18,9 @@ export type TestLogin = {
 export const TEST_LOGINS: TestLogin[] = [
   {
     email: 'aviator@rotorbook.test',
-    about: 'a 3,000-hour career with green, amber and red items',
+    about: 'a 3,000-hour career with a task list, and green, amber and red items',
     subscription: {},
-    logbook: (today) => generateCareer({ seed: 1, flights: 1550, today }),
+    logbook: (today) => withTaskList(generateCareer({ seed: 1, flights: 1550, today }), today),
   },
   { email: 'empty@rotorbook.test', about: 'subscribed, with no flights', subscription: {} },
   { email: 'new@rotorbook.test', about: 'no subscription', subscription: null },
