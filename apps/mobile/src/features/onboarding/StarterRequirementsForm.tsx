@@ -20,6 +20,7 @@ import type { Edit } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 import { offerReminders } from '@/store/reminderStore';
 import { showToast } from '@/store/toastStore';
+import { useReadiness } from '@/store/useReadiness';
 import { useToday } from '@/store/useToday';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
@@ -47,6 +48,17 @@ export function StarterRequirementsForm() {
   // Offers follow the live logbook, so what another device adds meanwhile is not added twice.
   const requirementsOf = (choices: StarterChoices) =>
     chosenRequirements(choices, starterOffers(choices.stage, logbook, today), today);
+  // Currency that came with an aircraft needs a starting point as much as what is added here.
+  const unflown = useReadiness()
+    .items.filter(({ standing }) => standing === 'no_flight')
+    .map(({ requirement }) => ({ key: requirement.id, requirement, proposed: true }));
+  const startingPointsOf = ({ lastFlown }: StarterChoices) =>
+    unflown.flatMap(({ key: id }): Edit[] => {
+      const asOf = lastFlown[id];
+      return asOf
+        ? [{ kind: 'requirement', fields: { id, startingPoint: { asOf, tenths: 0 } } }]
+        : [];
+    });
   const { form, changed, submit, busy, failure } = useRecordForm<StarterDraft, StarterChoices>({
     name: 'first-requirements',
     noun: 'set-up',
@@ -60,6 +72,7 @@ export function StarterRequirementsForm() {
     },
     edits: (choices) => [
       ...requirementsOf(choices).map((fields): Edit => ({ kind: 'requirement', fields })),
+      ...startingPointsOf(choices),
       {
         kind: 'profile',
         fields: { trainingStage: choices.stage ?? logbook.profile.trainingStage },
@@ -73,7 +86,8 @@ export function StarterRequirementsForm() {
   const add = () =>
     submit(async (save, choices) => {
       const count = requirementsOf(choices).length;
-      if (count === 0 && choices.stage === logbook.profile.trainingStage) {
+      const isEmpty = count + startingPointsOf(choices).length === 0;
+      if (isEmpty && choices.stage === logbook.profile.trainingStage) {
         throw new Error('Type the hours of a minimum, or turn an item on');
       }
       await save();
@@ -88,7 +102,9 @@ export function StarterRequirementsForm() {
   const currencies = offersOf('currency');
   const minimums = offersOf('semiannual_min');
   const yearly = offersOf('readiness_item');
-  const chosenCurrencies = currencies.filter(({ key, proposed }) => ticked[key] ?? proposed);
+  const chosenCurrencies = [...unflown, ...currencies].filter(
+    ({ key, proposed }) => ticked[key] ?? proposed,
+  );
   const chosenMinimums = minimums.filter(({ key }) => required[key]);
 
   return (

@@ -71,6 +71,16 @@ export function TemplatePicker({ only }: TemplatePickerProps) {
     <StackScreen title="Add requirement">
       <Notice message={TEMPLATE_CAUTION} />
       {!asked && (
+        <RowGroup>
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="Set up by stage of training"
+            subtitle="Student, in progression or fully trained"
+            onPress={() => router.replace('/first-requirements')}
+          />
+        </RowGroup>
+      )}
+      {!asked && (
         <RowGroup title={TASK_LIST_TITLE}>
           <ListRow
             icon="clipboard-outline"
