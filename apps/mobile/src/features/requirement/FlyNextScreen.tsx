@@ -12,11 +12,12 @@ import {
   TASK_LIST_ID,
   whatToFlyNext,
   type PlannedFlying,
+  type Readiness,
 } from '@rotorbook/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openRequirement, SummaryRow, useOtherDay } from '@/features/readiness';
+import { openRequirement, OtherDayBanner, SummaryRow, useOtherDay } from '@/features/readiness';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLogbook } from '@/store/logbookStore';
 import { useReadiness } from '@/store/useReadiness';
@@ -29,17 +30,30 @@ import { Column } from '@/ui/Column';
 import { DateChip } from '@/ui/DateChip';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
+import { Skeleton } from '@/ui/Skeleton';
 import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Text } from '@/ui/Text';
 
 const DAYS_AHEAD = 30;
 
 export function FlyNextScreen() {
+  const otherDay = useOtherDay();
+  const shown = useReadiness(otherDay);
+  return (
+    <StackScreen title="What to fly next" leave="back">
+      {otherDay && <OtherDayBanner variant="box" day={otherDay} />}
+      {shown.loading ? <Skeleton count={3} height={120} /> : <Plan key={shown.day} shown={shown} />}
+    </StackScreen>
+  );
+}
+
+/** Flying is always planned from today. Each row has its status on the day that Readiness shows. */
+function Plan({ shown }: { shown: Readiness }) {
   const logbook = useLogbook();
   const readiness = useReadiness();
   const { day: today } = readiness;
-  const [chosen, setChosen] = useState(useOtherDay());
-  const through = chosen && chosen > today ? chosen : today;
+  const [chosen, setChosen] = useState(shown.day);
+  const through = chosen > today ? chosen : today;
   const { tenths, flying, unplanned } = whatToFlyNext(readiness, logbook, through);
 
   const { birthMonth } = logbook.profile;
@@ -57,14 +71,14 @@ export function FlyNextScreen() {
   ];
 
   const served = new Set(flying.flatMap(({ serves }) => serves.map((item) => item.requirement.id)));
-  const notByFlying = readiness.lines.filter(({ id, kind, status }) =>
+  const notByFlying = shown.lines.filter(({ id, kind, status }) =>
     kind === 'task_list'
       ? unplanned.some(isOnTaskList) || status === 'grey'
       : status !== 'green' && !served.has(id),
   );
 
   return (
-    <StackScreen title="What to fly next" leave="back">
+    <>
       <Card role="group" aria-label="Plan">
         <Column gap="none">
           <Text variant="title">{total.filter(Boolean).join(' + ') || 'Nothing to fly'}</Text>
@@ -94,7 +108,7 @@ export function FlyNextScreen() {
         </ChipGroup>
       </Card>
       {flying.map((line) => (
-        <PlannedCard key={describeWayToFly(line)} line={line} />
+        <PlannedCard key={describeWayToFly(line)} line={line} shown={shown} />
       ))}
       {notByFlying.length > 0 && (
         <RowGroup title="Not in this plan">
@@ -103,12 +117,13 @@ export function FlyNextScreen() {
           ))}
         </RowGroup>
       )}
-    </StackScreen>
+    </>
   );
 }
 
-function PlannedCard({ line }: { line: PlannedFlying }) {
+function PlannedCard({ line, shown }: { line: PlannedFlying; shown: Readiness }) {
   const title = describeWayToFly(line);
+  const served = line.serves.map(({ requirement }) => requirement.id);
   const tasks = line.serves.filter(isOnTaskList);
   return (
     <View role="group" aria-label={title}>
@@ -119,8 +134,8 @@ function PlannedCard({ line }: { line: PlannedFlying }) {
           </Text>
           <Text variant="number">{formatPlannedTime(line)}</Text>
         </SpaceBetween>
-        {line.serves
-          .filter((item) => !isOnTaskList(item))
+        {shown.items
+          .filter((item) => !isOnTaskList(item) && served.includes(item.requirement.id))
           .map((item) => (
             <SummaryRow key={item.requirement.id} line={lineOfRequirement(item)} />
           ))}
