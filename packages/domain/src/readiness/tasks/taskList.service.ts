@@ -6,6 +6,7 @@ import { formatModes } from '../../requirement/requirement.format';
 import { countingKey, isTask } from '../../requirement/requirement.service';
 import { blankRequirement, type RequirementFields } from '../../requirement/requirement.validation';
 import { tagKey } from '../../tag/tag.service';
+import type { Tag } from '../../tag/tag.validation';
 import type { ListedTask } from './taskList.types';
 
 /** What holds for a whole list. A task's own span comes first. */
@@ -44,7 +45,7 @@ export function taskRequirements(
 }
 
 type TaskListRecords = {
-  tags: { id: string; name: string }[];
+  tags: Pick<Tag, 'id' | 'name' | 'archived'>[];
   requirements: (RequirementFields & { id: string })[];
 };
 
@@ -61,19 +62,19 @@ export function taskListRecords(
   { today, newId }: { today: Day; newId: () => string },
 ): TaskListRecords {
   const calendar = { today, birthMonth: logbook.profile.birthMonth };
-  const tagIds = new Map(logbook.tags.map(({ id, name }) => [tagKey(name), id]));
+  const tags = new Map(
+    logbook.tags.map(({ id, name, archived }) => [tagKey(name), { id, name, archived }]),
+  );
   const own = logbook.requirements.filter((each) => isTask(each) && !each.issuedBy);
   const held = new Map(own.map((each) => [taskKey(each), each]));
 
   const records: TaskListRecords = { tags: [], requirements: [] };
   for (const task of tasks) {
-    let tagId = tagIds.get(tagKey(task.name));
-    if (!tagId) {
-      tagId = newId();
-      tagIds.set(tagKey(task.name), tagId);
-      records.tags.push({ id: tagId, name: task.name });
-    }
-    for (const fields of taskRequirements(task, tagId, scope, today)) {
+    const known = tags.get(tagKey(task.name));
+    const tag = { id: known?.id ?? newId(), name: known?.name ?? task.name, archived: false };
+    if (!known || known.archived) records.tags.push(tag);
+    tags.set(tagKey(task.name), tag);
+    for (const fields of taskRequirements(task, tag.id, scope, today)) {
       const saved = held.get(taskKey(fields));
       const edit = {
         minCount: fields.minCount,

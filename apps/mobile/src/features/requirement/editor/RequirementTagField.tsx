@@ -1,3 +1,4 @@
+import { taskTagIds } from '@rotorbook/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -16,12 +17,16 @@ export function RequirementTagField({ control }: RequirementTagFieldProps) {
     fieldState,
   } = useController({ control, name: 'tagId' });
   const tags = useLogbook((logbook) => logbook.tags);
+  const tasks = taskTagIds(useLogbook((logbook) => logbook.requirements));
+  const [startedOn] = useState(value);
   const [creating, setCreating] = useState(false);
   return (
     <>
       <ChipGroup label="Tag" error={fieldState.error?.message}>
         {tags
-          .filter(({ id, archived }) => !archived || id === value)
+          .filter(
+            ({ id, archived }) => !(archived || tasks.has(id)) || id === value || id === startedOn,
+          )
           .map(({ id, name }) => (
             <Chip key={id} label={name} selected={id === value} onPress={() => onChange(id)} />
           ))}
