@@ -33,6 +33,7 @@ export {
 } from './progress.format';
 export {
   BEHIND_PACE,
+  formatCurrentThrough,
   formatDaysLeft,
   formatLastFlown,
   formatStatusCounts,
@@ -62,7 +63,7 @@ export {
 export { planReminders, type Reminder } from './reminder.service';
 export { describeRenewal } from './renewal.service';
 export { countStatuses, worstStatus } from './status.service';
-export { TASK_LIST_ID, TASK_LIST_TITLE, taskTally } from './taskProgress.service';
+export { describeTaskMode, TASK_LIST_ID, TASK_LIST_TITLE } from './taskProgress.service';
 export { tickableTasks, withTaskCount, type TickableTask } from './tasks/owedTasks.service';
 export { MAX_LISTED_TASKS, readTaskList } from './tasks/taskList.reader';
 export {

@@ -11,7 +11,13 @@ import type { RequirementNames } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { countOf } from '../text/text.format';
 import { isBehindPace } from './minimum.service';
-import { type Assessment, type Standing, type Status, STATUSES } from './readiness.types';
+import {
+  type AssessedRequirement,
+  type Assessment,
+  type Standing,
+  type Status,
+  STATUSES,
+} from './readiness.types';
 
 export const STATUS_LABELS: Record<Status, string> = {
   red: 'Expired',
@@ -59,6 +65,15 @@ export function badgeOf(assessment: Assessment): string {
   const label = labelOf(assessment);
   const countsDays = daysLeft !== null && label !== BEHIND_PACE;
   return BADGES[standing] ?? (countsDays ? formatDaysLeft(daysLeft) : label);
+}
+
+/** `Through 7 Mar`, `Ended 1 Jan`, or why there is no such day. Without `today` it has the year. */
+export function formatCurrentThrough(
+  { status, expiresOn, badge }: Pick<AssessedRequirement, 'status' | 'expiresOn' | 'badge'>,
+  today?: Day,
+): string {
+  if (!expiresOn) return badge;
+  return `${status === 'red' ? 'Ended' : 'Through'} ${formatDay(expiresOn, today)}`;
 }
 
 /** `Fly 1.0 h NVG`, `Fly 2 landings`, `Fly Hoist`, `Fly once`. */

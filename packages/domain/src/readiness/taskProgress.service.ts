@@ -22,9 +22,17 @@ export const TASK_LIST_TITLE = 'Task list';
 const asCount = (tenths: number) => Math.ceil(tenths / TENTHS_PER_COUNT);
 
 /** With no period to judge, a task owes all that it asks for. */
-export function taskTally({ period, requirement }: AssessedRequirement) {
+function taskTally({ period, requirement }: AssessedRequirement) {
   const required = asCount(period?.minTenths ?? requiredTenths(requirement));
   return { required, owed: period ? asCount(period.remainingTenths) : required };
+}
+
+/** `NG 1 of 2`, `D 0 of 2 · last period missed`. */
+export function describeTaskMode(item: AssessedRequirement): string {
+  const { required, owed } = taskTally(item);
+  const tally = item.period && required > 0 ? `${required - owed} of ${required}` : item.badge;
+  const missed = item.missedPeriod ? ' · last period missed' : '';
+  return `${formatModes(item.requirement.modes)} ${tally}${missed}`;
 }
 
 function taskKey({ requirement }: AssessedRequirement): string {

@@ -1,11 +1,10 @@
 import {
   countOf,
-  formatDay,
+  formatCurrentThrough,
   requirementShortName,
   STATUS_LABELS,
   type AircraftStatus,
   type AssessedRequirement,
-  type Day,
   type Readiness,
   type Status,
 } from '@rotorbook/domain';
@@ -20,11 +19,6 @@ import { newRequirement, openRequirement } from './readinessRoutes';
 import { StatusLine } from './StatusLine';
 
 const LEAST_TILE_WIDTH = 132;
-
-function answerOf({ status, expiresOn, badge }: AssessedRequirement, day: Day): string {
-  if (!expiresOn) return badge;
-  return `${status === 'red' ? 'Ended' : 'Through'} ${formatDay(expiresOn, day)}`;
-}
 
 type AircraftLineProps = {
   standing: AircraftStatus;
@@ -74,7 +68,7 @@ export function AircraftLine({ standing, expired, readiness }: AircraftLineProps
             aircraft={designation}
             status={item.status}
             heading={`${name} · ${item.status === 'green' ? 'Current' : item.label}`}
-            answer={answerOf(item, readiness.day)}
+            answer={formatCurrentThrough(item, readiness.day)}
             onPress={() => openRequirement(item.requirement.id)}
           />
         ))}

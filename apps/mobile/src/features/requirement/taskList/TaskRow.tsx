@@ -1,10 +1,4 @@
-import {
-  formatModes,
-  requirementDesignations,
-  taskTally,
-  type AssessedRequirement,
-  type TaskProgress,
-} from '@rotorbook/domain';
+import { describeTaskMode, requirementDesignations, type TaskProgress } from '@rotorbook/domain';
 
 import { openRequirement } from '@/features/readiness';
 import { useLogbook } from '@/store/logbookStore';
@@ -15,13 +9,6 @@ import { Row } from '@/ui/Row';
 import { STATUS_ICONS } from '@/ui/statusIcons';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-
-function describeMode(item: AssessedRequirement): string {
-  const { required, owed } = taskTally(item);
-  const tally = item.period && required > 0 ? `${required - owed} of ${required}` : item.badge;
-  const missed = item.missedPeriod ? ' · last period missed' : '';
-  return `${formatModes(item.requirement.modes)} ${tally}${missed}`;
-}
 
 type TaskRowProps = { task: TaskProgress };
 
@@ -40,7 +27,7 @@ export function TaskRow({ task: { title, items } }: TaskRowProps) {
   ];
   return (
     <Tappable
-      aria-label={`${title}: ${items.map(describeMode).join(', ')}`}
+      aria-label={`${title}: ${items.map(describeTaskMode).join(', ')}`}
       onPress={() => openRequirement(opened.id)}
       style={styles.row}
     >
@@ -51,7 +38,7 @@ export function TaskRow({ task: { title, items } }: TaskRowProps) {
           return (
             <Pill
               key={item.requirement.id}
-              label={describeMode(item)}
+              label={describeTaskMode(item)}
               {...(hasColour && { icon: STATUS_ICONS[item.status], swatch: accents[item.status] })}
             />
           );
