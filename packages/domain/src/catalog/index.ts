@@ -1,2 +1,2 @@
 export { describeMerge } from './merge.format';
-export { mergeTargets, planMerge, type CatalogKind } from './merge.service';
+export { mergeTargets, planMerge, type CatalogKind, type MergePlan } from './merge.service';

@@ -20,7 +20,7 @@ export type MergePlan = {
   flightCount: number;
   /** The requirements that move, and those that go because the one that stays has their like. */
   requirements: Requirement[];
-  twins: Requirement[];
+  twins: { id: string; keptId: string }[];
   /** The entries to save, deleted ones among them. */
   broughtForward: BroughtForward[];
 };
@@ -52,11 +52,21 @@ function aircraftProblem(logbook: Logbook, fromId: string, intoId: string): stri
   return undefined;
 }
 
-const FIGURES = ['minTenths', 'minCount', 'windowDays', 'windowMonths', 'accumulate'] as const;
+const FIGURES = [
+  'minTenths',
+  'minCount',
+  'windowDays',
+  'windowMonths',
+  'accumulate',
+  'simCreditTenths',
+  'dueDate',
+] as const;
 
-/** One that asks for more or less is kept, since it may be the stricter of the two. */
+/** One with other figures may be the stricter of the two, so it is kept, as is one with a history. */
 const isTwinOf = (moved: Requirement, held: Requirement) =>
   !moved.issuedBy &&
+  !moved.startingPoint &&
+  moved.adjustments.length === 0 &&
   countsTheSame(moved, held) &&
   FIGURES.every((figure) => moved[figure] === held[figure]);
 
@@ -76,7 +86,10 @@ export function planMerge(
     ({ aircraftIds, tagId }) => aircraftIds.includes(from.id) || tagId === from.id,
   );
   const staying = logbook.requirements.filter((each) => !naming.includes(each));
-  const twins = naming.filter((each) => staying.some((held) => isTwinOf(afterMerge(each), held)));
+  const twins = naming.flatMap((each) => {
+    const kept = staying.find((held) => isTwinOf(afterMerge(each), held));
+    return kept ? { id: each.id, keptId: kept.id } : [];
+  });
   const flights = logbook.flights.filter(
     ({ aircraftId, tagIds }) => aircraftId === from.id || tagIds.includes(from.id),
   );
@@ -86,7 +99,7 @@ export function planMerge(
     into,
     problem: aircraftProblem(logbook, from.id, into.id),
     flightCount: countSorties(flights),
-    requirements: naming.filter((each) => !twins.includes(each)),
+    requirements: naming.filter((each) => !twins.some(({ id }) => id === each.id)),
     twins,
     broughtForward: kind === 'aircraft' ? joinBroughtForward(logbook, from.id, into.id) : [],
   };

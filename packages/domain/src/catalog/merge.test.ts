@@ -24,10 +24,19 @@ test('a requirement that both have is kept once, and one that asks for something
     requirements: [same, stricter, held],
     flights: [aFlight({ aircraftId: plain.id })],
   });
-  expect(merge).toMatchObject({ twins: [same], requirements: [stricter] });
+  expect(merge).toMatchObject({
+    twins: [{ id: same.id, keptId: held.id }],
+    requirements: [stricter],
+  });
   expect(describeMerge(merge)).toBe(
     'UH-60 goes, and UH-60M takes its 1 flight and 1 requirement. 1 requirement that both have will be kept once.',
   );
+});
+
+test('a starting point is not lost to a like requirement', () => {
+  const started = aRequirement({ aircraftIds: [plain.id], startingPoint: { asOf: '2026-01-05' } });
+  const requirements = [started, aRequirement({ aircraftIds: [mike.id] })];
+  expect(plan({ requirements })).toMatchObject({ twins: [], requirements: [started] });
 });
 
 test('two tags’ like currencies become one', () => {
@@ -36,7 +45,7 @@ test('two tags’ like currencies become one', () => {
     aRequirement({ name, category: 'tag', tagId: id }),
   );
   expect(planMerge(aLogbook({ tags, requirements }), 'tag', ...tags).twins).toEqual([
-    requirements[0],
+    { id: requirements[0].id, keptId: requirements[1].id },
   ]);
 });
 

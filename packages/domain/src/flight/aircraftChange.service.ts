@@ -2,7 +2,13 @@ import type { Logbook } from '../record/record.types';
 import { tailChoices } from './flight.recent';
 import { knownSeatOf } from './flightDraft.service';
 import type { FlightDraft, PartDraft } from './flightDraft.types';
-import { blankHours, type HoursEntry, type HoursMode, isBlankHours } from './hoursEntry.service';
+import {
+  blankHours,
+  enteredHours,
+  type HoursEntry,
+  type HoursMode,
+  isBlankHours,
+} from './hoursEntry.service';
 
 type Change = {
   aircraftId: string;
@@ -27,7 +33,8 @@ export function withAircraft(
   const movedHours = (hours: HoursEntry): HoursEntry => {
     if (isBlankHours(hours)) return blankHours(to?.civil ? 'categories' : hoursMode);
     if (to?.simulator) return { ...hours, simInDoubt: false };
-    return from?.simulator ? { ...hours, asSim: true, simInDoubt: true } : hours;
+    const isSimTime = from?.simulator || enteredHours(hours).tenths.sim > 0;
+    return isSimTime ? { ...hours, asSim: true, simInDoubt: true } : hours;
   };
   const parts = draft.parts.map((part) => ({ ...part, hours: movedHours(part.hours) }));
   if (!isNew) return { ...draft, aircraftId, parts };

@@ -2,8 +2,9 @@ import { TAG_MODES } from '../condition/condition.service';
 import type { Day } from '../day/day.types';
 import { formatHours, readHours } from '../hours/hours.format';
 import { tenthsOf } from '../hours/hours.service';
-import type { Logbook } from '../record/record.types';
 import { taskTagIds } from '../readiness/tasks/taskTags.service';
+import { idAfter } from '../record/id.service';
+import type { Logbook } from '../record/record.types';
 import { CREW_SEATS } from './flight.choices';
 import type { Flight } from './flight.validation';
 import { NO_COUNTS, NO_FAA_TENTHS } from './flightDetail.choices';
@@ -160,9 +161,14 @@ export function draftOfRepeat(
   return { date: context.today, aircraftId, tailNumber, parts };
 }
 
-/** The part after a change of duty or seat. Its duty is left to be chosen, so none is assumed. */
-export function partAfter(last: PartDraft, id: string): PartDraft {
+/**
+ * The part after a change of duty or seat. Its duty is left to be chosen, so none is assumed. Its
+ * id follows the last one's, so that a flight split on two devices apart gains the part only once.
+ */
+export function partAfter(last: PartDraft, isTaken: (id: string) => boolean): PartDraft {
   const { sortieId, mission, loggedAt } = last;
+  let id = idAfter(last.id);
+  while (isTaken(id)) id = idAfter(id);
   return {
     ...partDraftOf({ ...BLANK_PART, id, sortieId, mission }),
     loggedAt: loggedAt && loggedAfter(loggedAt),
@@ -180,9 +186,10 @@ export function withoutPart(parts: readonly PartDraft[], id: string): PartDraft[
   return [{ ...second, route: joined('route', ' '), notes: joined('notes', '\n') }, ...rest];
 }
 
-/** Gives several parts one `sortieId`: the one that they have, or else `newSortieId`. */
-export function joinedAsSortie(parts: EnteredPart[], newSortieId: string): EnteredPart[] {
-  if (parts.length === 1) return parts;
-  const sortieId = parts.find((part) => part.sortieId)?.sortieId ?? newSortieId;
+/** Gives several parts one `sortieId`: the one that they have, or else the first one's id. */
+export function joinedAsSortie(parts: EnteredPart[]): EnteredPart[] {
+  const [first, second] = parts;
+  if (!first || !second) return parts;
+  const sortieId = parts.find((part) => part.sortieId)?.sortieId ?? first.id;
   return parts.map((part) => ({ ...part, sortieId }));
 }

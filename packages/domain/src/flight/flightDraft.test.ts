@@ -126,7 +126,7 @@ describe('opening', () => {
       { ...logbook, tags: [dust, old, task], requirements },
       context,
     );
-    const parts = joinedAsSortie(schema.parse(draft), 'new');
+    const parts = joinedAsSortie(schema.parse(draft));
     expect(parts).toMatchObject([
       {
         date: today,
@@ -134,9 +134,9 @@ describe('opening', () => {
         tagCounts: [tagCounts[0]],
         notes: '',
         source: 'manual',
-        sortieId: 'new',
+        sortieId: parts[0].id,
       },
-      { dutyPosition: 'IP', slices: sortie[1].slices, sortieId: 'new' },
+      { dutyPosition: 'IP', slices: sortie[1].slices, sortieId: parts[0].id },
     ]);
     expect(new Set([...parts, ...sortie].map(({ id }) => id)).size).toBe(4);
   });
@@ -171,26 +171,31 @@ describe('saving', () => {
       dutyPosition: 'PI',
       hours: hoursOf({ NG: '.9' }, 'conditions'),
     }).parts;
-    const second = partAfter(first, context.newId());
+    const second = partAfter(first, () => false);
     expect(messagesOf({ ...fresh, parts: [first, second] })).toEqual({
       dutyPosition: 'Choose a duty position',
       D: 'Enter the hours flown',
     });
 
     const flown = { ...second, dutyPosition: 'PC', hours: hoursOf({ NG: '.8' }, 'conditions') };
-    const parts = joinedAsSortie(
-      schema.parse({ ...fresh, parts: [first, flown] }),
-      context.newId(),
-    );
+    const parts = joinedAsSortie(schema.parse({ ...fresh, parts: [first, flown] }));
     const goggles = aRequirement({ category: 'nvg', minTenths: 10, aircraftIds: [hawk.id] });
     expect(assessRequirement(goggles, parts, { today, birthMonth: null }).status).toBe('green');
     expect(parts[0].loggedAt < parts[1].loggedAt).toBe(true);
   });
 
+  test('two devices that split one flight make the same part, and never reuse a deleted one', () => {
+    const split = (...takenIds) =>
+      partAfter(draftOfSavedFlight([last]).parts[0], (id) => takenIds.includes(id)).id;
+    expect(split()).toBe(split());
+    expect(new Set([last.id, split(), split(split())]).size).toBe(3);
+  });
+
   test('the flight’s route and notes outlast its first part', () => {
     const [first] = withPart({ route: 'KOZR', notes: 'Gusty' }).parts;
-    expect(withoutPart([first, partAfter(first, 'second')], first.id)).toMatchObject([
-      { id: 'second', route: 'KOZR', notes: 'Gusty' },
+    const second = partAfter(first, () => false);
+    expect(withoutPart([first, second], first.id)).toMatchObject([
+      { id: second.id, route: 'KOZR', notes: 'Gusty' },
     ]);
   });
 
@@ -273,6 +278,11 @@ describe('changing aircraft', () => {
 
   test('to a civil one drops the Army’s mission and conditions', () => {
     expect(movedTo(cessna).parts).toMatchObject([{ mission: '', hours: { mode: 'categories' } }]);
+  });
+
+  test('asks about sim hours that came with a repeat of an archived simulator', () => {
+    const moved = movedTo(hawk, { ...withHours({ sim: '2' }), aircraftId: '' });
+    expect(messagesOf(moved)).toEqual({ simInDoubt: 'Choose how to log these hours' });
   });
 
   test.each([

@@ -31,7 +31,7 @@ export function EditFlightScreen({ id }: { id: string }) {
   if (live && !isKnown) setKnown(live);
 
   if (!known) return <NoFlight title="Edit flight" />;
-  return <FlightEditor name={`flight/${id}`} editing={known} />;
+  return <FlightEditor name={`flight/${known[0].id}`} editing={known} />;
 }
 
 type NewFlightScreenProps = FlightIntent & { repeatId?: string; afterId?: string };

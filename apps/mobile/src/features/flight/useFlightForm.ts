@@ -27,10 +27,10 @@ export function useFlightForm({ name, editing, start }: FlightSource) {
   const tags = useLogbook((logbook) => logbook.tags);
   const schema = flightDraftSchema({ today, aircraft, tags, editing });
 
-  const edits = (parts: EnteredPart[], newSortieId: string): Edit[] => {
+  const edits = (parts: EnteredPart[]): Edit[] => {
     const removed = editing?.filter(({ id }) => !parts.some((part) => part.id === id)) ?? [];
     return [
-      ...joinedAsSortie(parts, newSortieId).map((fields): Edit => ({ kind: 'flight', fields })),
+      ...joinedAsSortie(parts).map((fields): Edit => ({ kind: 'flight', fields })),
       ...removed.map(({ id }): Edit => ({ kind: 'flight', fields: { id }, deleted: true })),
     ];
   };

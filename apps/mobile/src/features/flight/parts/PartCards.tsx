@@ -7,12 +7,12 @@ import {
   type PartDraft,
   withoutPart,
 } from '@rotorbook/domain';
-import { Fragment, useContext, useState } from 'react';
+import { Fragment, useContext, useDeferredValue, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import { TaskTicks } from '@/features/tasks';
-import { newId } from '@/services/ids';
 import { confirm } from '@/store/confirmStore';
+import { useLogbook } from '@/store/logbookStore';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FormScrollContext } from '@/ui/FormScope';
@@ -40,6 +40,8 @@ type PartCardsProps = {
 export function PartCards(props: PartCardsProps) {
   const { parts, entered, aircraft, errors, submitCount, onChange, onEnter } = props;
   const scroll = useContext(FormScrollContext);
+  // The hours fill a phone's first screen, which does not wait for the cards under them.
+  const hasPainted = useDeferredValue(true, false);
   const [shownId, setShownId] = useState<string>();
   const [answeredSubmits, setAnsweredSubmits] = useState(submitCount);
   if (answeredSubmits !== submitCount) {
@@ -55,9 +57,11 @@ export function PartCards(props: PartCardsProps) {
   if (!part || !flown) return null;
 
   const add = () => {
-    const id = newId();
-    onChange((draft) => ({ parts: [...draft.parts, partAfter(draft.parts.at(-1) ?? part, id)] }));
-    setShownId(id);
+    const { flights, deleted } = useLogbook.getState();
+    const taken = [...parts, ...flights, ...deleted.map(({ record }) => record)];
+    const added = partAfter(parts.at(-1) ?? part, (id) => taken.some((each) => each.id === id));
+    onChange((draft) => ({ parts: [...draft.parts, added] }));
+    setShownId(added.id);
     scroll?.current?.scrollTo({ y: 0, animated: false });
   };
 
@@ -109,21 +113,25 @@ export function PartCards(props: PartCardsProps) {
             />
           )}
         </HoursCard>
-        <TaskTicks
-          flight={flown}
-          replacedIds={[part.id]}
-          onChange={({ tagIds, tagCounts }) => shown.onChange(() => ({ tagIds, tagCounts }))}
-        />
-        <Card>
-          <TagFields {...shown} label={`Tags${ofPart}`} flown={flown} entered={entered} />
-          <FlightTextField field="notes" {...text} />
-        </Card>
-        <MoreDetails
-          {...shown}
-          title={`More details${ofPart}`}
-          flown={flown}
-          route={aircraft?.civil ? null : route}
-        />
+        {hasPainted && (
+          <>
+            <TaskTicks
+              flight={flown}
+              replacedIds={[part.id]}
+              onChange={({ tagIds, tagCounts }) => shown.onChange(() => ({ tagIds, tagCounts }))}
+            />
+            <Card>
+              <TagFields {...shown} label={`Tags${ofPart}`} flown={flown} entered={entered} />
+              <FlightTextField field="notes" {...text} />
+            </Card>
+            <MoreDetails
+              {...shown}
+              title={`More details${ofPart}`}
+              flown={flown}
+              route={aircraft?.civil ? null : route}
+            />
+          </>
+        )}
       </Fragment>
     </>
   );
