@@ -40,8 +40,7 @@ function withSeen(edits: Edit[], before: Edit[]): Edit[] {
     const seen = before.find(
       ({ kind, fields, deleted }) => kind === edit.kind && fields.id === edit.fields.id && !deleted,
     );
-    const exists = edit.kind === 'profile' || (edit.fields.id && isInLogbook(edit.fields.id));
-    return seen && exists && !edit.deleted ? ({ ...edit, seen: seen.fields } as Edit) : edit;
+    return seen && !edit.deleted ? ({ ...edit, seen: seen.fields } as Edit) : edit;
   });
 }
 
