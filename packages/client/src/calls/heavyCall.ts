@@ -45,17 +45,16 @@ function watchQueue(transport: Transport, onWait?: WaitListener) {
  * A call that may have to queue. It outlasts its deadline while the server says that it has the
  * work, and is sent again if the server was too busy to start it.
  */
-export async function heavyCall<Result>(
+export async function inQueue<Result>(
   transport: Transport,
-  method: Method,
-  path: string,
+  send: (options: CallOptions) => Promise<Result>,
   { onWait, ...options }: HeavyCallOptions = {},
 ): Promise<Result> {
   const { isProgressing, stop } = watchQueue(transport, onWait);
   try {
     for (let tries = 1; ; tries++) {
       try {
-        return await transport.json<Result>(method, path, { ...options, isProgressing });
+        return await send({ ...options, isProgressing });
       } catch (error) {
         const wasBusy = error instanceof CallFailure && error.code === 'busy';
         if (!wasBusy || tries === MAX_TRIES) throw error;
@@ -68,4 +67,13 @@ export async function heavyCall<Result>(
     stop();
     onWait?.(null);
   }
+}
+
+export function heavyCall<Result>(
+  transport: Transport,
+  method: Method,
+  path: string,
+  options?: HeavyCallOptions,
+): Promise<Result> {
+  return inQueue(transport, (given) => transport.json<Result>(method, path, given), options);
 }
