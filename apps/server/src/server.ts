@@ -6,6 +6,7 @@ import type { ServerContext } from './context';
 import { guardRoutes } from './http/access';
 import { sendError, sendNotFound } from './http/errors';
 import { protectResponses } from './http/headers';
+import { readJsonBodies } from './http/jsonBodies';
 import { loggingOptions } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { makeAccountsTakeTurns } from './http/turns';
@@ -52,7 +53,7 @@ export function createServer(context: ServerContext): FastifyInstance {
   });
   guardRoutes(app, context);
   makeAccountsTakeTurns(app);
-  allowEmptyBodies(app);
+  readJsonBodies(app, context);
   describeRoutes(app);
 
   app.register(healthRoutes, { context });
@@ -67,12 +68,4 @@ export function createServer(context: ServerContext): FastifyInstance {
   app.register(unitsRoutes, { context });
   app.register(webRoutes, { context });
   return app;
-}
-
-/** Many clients name a content type on every call. With no body to go with it, Fastify would refuse. */
-function allowEmptyBodies(app: FastifyInstance): void {
-  app.addHook('onRequest', async ({ headers }) => {
-    const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
-    if (!hasBody) delete headers['content-type'];
-  });
 }

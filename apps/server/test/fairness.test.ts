@@ -27,6 +27,18 @@ async function holdLock(sql, values = []) {
   return () => trx.commit();
 }
 
+/** Announces a large body, and sends only its first byte. */
+function startUpload({ token }, megabytes) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    'content-length': megabytes * 2 ** 20,
+  };
+  const upload = request(`${stack.url}/imports/confirm`, { method: 'POST', headers });
+  upload.on('error', () => undefined).write('{');
+  return upload;
+}
+
 it('queues the reports of 40 pilots, and tells each their place', async () => {
   const pilots = await Promise.all(Array.from({ length: 40 }, newPilot));
   const release = await holdLock('lock table reports in exclusive mode');
@@ -60,16 +72,7 @@ it('reads two large bodies of one account at a time, and moves on when they are 
   const [uploader, other] = [await newPilot(), await newPilot()];
   const counted = vi.spyOn(stack.context.limiter, 'take');
   onTestFinished(() => counted.mockRestore());
-  const headers = {
-    authorization: `Bearer ${uploader.token}`,
-    'content-type': 'application/json',
-    'content-length': 10 * 2 ** 20,
-  };
-  const uploads = Array.from({ length: 30 }, () => {
-    const upload = request(`${stack.url}/imports/confirm`, { method: 'POST', headers });
-    upload.on('error', () => undefined).write('{');
-    return upload;
-  });
+  const uploads = Array.from({ length: 30 }, () => startUpload(uploader, 10));
   const admitted = () => counted.mock.calls.filter(([, key]) => key === uploader.id);
   await expect.poll(admitted, PATIENTLY).toHaveLength(2);
 
@@ -77,4 +80,41 @@ it('reads two large bodies of one account at a time, and moves on when they are 
   expect(admitted()).toHaveLength(2);
   for (const upload of uploads) upload.destroy();
   expect((await uploader.api.reports.flightRecords()).aircraft).toHaveLength(1);
+});
+
+it('tells a pilot that they are in line while uploads take all the room', async () => {
+  const [pilot, ...uploaders] = await Promise.all(Array.from({ length: 5 }, newPilot));
+  const counted = vi.spyOn(stack.context.limiter, 'take');
+  onTestFinished(() => counted.mockRestore());
+  const uploads = uploaders.map((uploader) => startUpload(uploader, 50));
+  const isAdmitted = ({ id }) => counted.mock.calls.some(([, key]) => key === id);
+  await expect.poll(() => uploaders.every(isAdmitted), PATIENTLY).toBe(true);
+
+  const places = [];
+  const report = pilot.api.reports.generate(REPORT, (ahead) => places.push(ahead));
+  await expect.poll(() => places, PATIENTLY).toContain(4);
+  for (const upload of uploads) upload.destroy();
+  expect((await report).url).toMatch(/^\/reports\//);
+});
+
+it('counts the values of a push before it parses them, but not what its notes hold', async () => {
+  const { api } = await newPilot();
+  await expect(push(api, Array(2_000_000).fill({}))).rejects.toMatchObject({ code: 'too_large' });
+
+  const notes = '"{[,\\'.repeat(800);
+  const fullest = Array.from({ length: 500 }, () =>
+    edit('flight', aFlight({ aircraftId: hawk.id, notes })),
+  );
+  expect(outcomesOf(await push(api, fullest))).toEqual(Array(500).fill('applied'));
+});
+
+it('limits how much one account sends in an hour, but never its everyday pushes', async () => {
+  const pilot = await newPilot();
+  const large = () => push(pilot.api, [{ padding: 'x'.repeat(100_000) }]);
+  await large();
+  const counters = stack.context.db('rate_limits').whereLike('key', 'body-kilobytes%');
+  await counters.update({ points: 500 * 1024 });
+
+  await expect(large()).rejects.toMatchObject({ code: 'too_many_requests' });
+  expect(outcomesOf(await logFlight(pilot))).toEqual(['applied']);
 });

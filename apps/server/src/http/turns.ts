@@ -1,7 +1,14 @@
+import type { QueuePlace } from '@rotorbook/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { createFairQueue } from '../fairQueue';
 import { callerOf, whenOver } from './heavyRoutes';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    placeAmongUploads: (userId: string) => QueuePlace;
+  }
+}
 
 const MEGABYTE = 2 ** 20;
 const BULKY_BODY_BYTES = MEGABYTE;
@@ -18,6 +25,7 @@ const isBulky = (request: FastifyRequest) =>
 export function makeAccountsTakeTurns(app: FastifyInstance): void {
   const bulky = createFairQueue({ capacity: 200 * MEGABYTE, perAccount: 2 });
   const ordinary = createFairQueue({ perAccount: 3 });
+  app.decorate('placeAmongUploads', bulky.placeOf);
 
   // From before its body is read until its answer has left, since both take memory.
   app.addHook('onRequest', async (request, reply) => {

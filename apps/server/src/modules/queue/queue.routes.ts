@@ -14,6 +14,10 @@ export const queueRoutes: Routes = async (app, { context }) => {
         response: { 200: queuePlaceSchema },
       },
     },
-    async (request) => context.workers.placeOf(request.user.id),
+    async ({ user }) => {
+      // A request waits first for its body to be read, and then for a job process.
+      const [upload, job] = [app.placeAmongUploads(user.id), context.workers.placeOf(user.id)];
+      return job.state === 'none' && upload.state === 'waiting' ? upload : job;
+    },
   );
 };
