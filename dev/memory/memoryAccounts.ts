@@ -11,6 +11,7 @@ export type MemoryAccount = {
   entitlement: Entitlement | null;
   tokens: string[];
   logbook: MemoryLogbook;
+  mailReminders?: boolean;
 };
 
 /** All that the in-memory API knows, as plain JSON. */

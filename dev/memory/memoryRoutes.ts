@@ -114,7 +114,13 @@ export const memoryRoutes: Record<string, (call: MemoryCall) => unknown> = {
     return { profile, aircraft, tags, requirements, broughtForward, flights };
   },
 
-  'GET /mail-reminders': (call) => accountOf(call) && { enabled: false },
+  'GET /mail-reminders': (call) => ({ enabled: accountOf(call).mailReminders ?? null }),
+
+  'PATCH /mail-reminders'(call) {
+    const { enabled } = call.body as { enabled: boolean };
+    accountOf(call).mailReminders = enabled;
+    return { enabled };
+  },
 
   'GET /units': (call) => accountOf(call) && { memberships: [] },
 

@@ -13,6 +13,9 @@ export const useReminderPermission = create<{ permission: ReminderPermission | n
   permission: null,
 }));
 
+/** Whether a requirement has been saved since the app opened, which is the time to offer e-mail. */
+export const useMailOffer = create(() => ({ isDue: false }));
+
 let lastJob: Promise<void> | undefined;
 
 /** One at a time, so that an old plan never lands after a new one. A failure stops nothing else. */
@@ -34,6 +37,7 @@ export function turnOnReminders(): Promise<void> {
 
 /** Call after saving a requirement. Only the first call on a device asks for permission. */
 export function offerReminders(): Promise<void> {
+  useMailOffer.setState({ isDue: true });
   return inTurn(async () => {
     if (!(await deviceStorage.get(OFFERED_KEY))) await ask();
   });
@@ -49,5 +53,6 @@ export function scheduleReminders(plan: readonly Reminder[]): Promise<void> {
 
 /** For sign-out: whoever holds the phone next sees none of this account's items. */
 export function clearReminders(): Promise<void> {
+  useMailOffer.setState({ isDue: false });
   return inTurn(reminders.clear);
 }

@@ -11,8 +11,10 @@ const styles = `
   :root { ${variables(palettes.light)} color-scheme: light dark; }
   @media (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }
   body { margin: 0; background: var(--page); color: var(--text); font: 15px/22px system-ui, sans-serif; }
+  header { padding: 16px; text-align: center; font-size: 17px; font-weight: 700;
+    color: var(--onHero); background: var(--hero); }
   main { display: grid; gap: 12px; max-width: 560px; margin: auto; padding: 36px 16px; }
-  section, form { display: grid; gap: 8px; padding: 16px; background: var(--card);
+  section, form { display: grid; gap: 12px; padding: 16px; background: var(--card);
     border: 1px solid var(--hairline); border-radius: ${corners.card}px; }
   h1, h2, p, pre { margin: 0; overflow-wrap: anywhere; }
   h1 { font-size: 26px; line-height: 32px; }
@@ -34,6 +36,7 @@ export function sendPage(reply: FastifyReply, title: string, body: string) {
         <link rel="icon" href="data:," />
         <title>${title}</title>
         !${`<style>${styles}</style>`}
+        <header>Rotorbook</header>
         <main>
           <h1>${title}</h1>
           !${body}

@@ -1,5 +1,6 @@
 import { AccountGroup } from '@/features/account';
 import { SubscriptionGroup } from '@/features/billing';
+import { MailRemindersRow } from '@/features/mailReminders';
 import { ReminderRow } from '@/features/readiness';
 import { SyncGroup } from '@/features/sync';
 import { UnitsGroup } from '@/features/units';
@@ -21,6 +22,7 @@ export function ProfileScreen() {
           <LogbookGroup />
           <RowGroup title="Settings">
             <ReminderRow />
+            <MailRemindersRow />
             <ThemeRow />
           </RowGroup>
         </>

@@ -1,0 +1,2 @@
+export { MailRemindersOffer } from './MailRemindersOffer';
+export { MailRemindersRow } from './MailRemindersRow';
