@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { pdfPages } from '@rotorbook/dev/pdfText';
 import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
 import { startStack } from '@rotorbook/dev/stack';
-import { tenthsOf } from '@rotorbook/domain';
+import { comparisonSchema, summarizeCareer, tenthsOf } from '@rotorbook/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { readLogbook } from '../../src/modules/logbook/logbook.service';
@@ -207,6 +208,105 @@ test('an import is listed and can be undone, by its owner alone', async () => {
   expect((await logbookOf(stranger)).flights).toHaveLength(3);
   expect((await pilot.api.imports.list()).batches).toMatchObject([{ remaining: 0, undone: true }]);
   expect(flightsIn(await parse(pilot, 'cafrs-detailed.csv'))).toHaveLength(3);
+});
+
+test('Undo takes the aircraft, tags and hours brought forward that nothing else has come to use', async () => {
+  const pilot = await stack.createPilot();
+  const { rows } = await parse(pilot, 'logbooks/catch-up-rows.csv');
+  const [first, second] = [randomUUID(), randomUUID()];
+  const flight = { ...rows[2].flight, tags: ['Hoist'] };
+  const broughtForward = rows.flatMap((row) => row.broughtForward ?? []);
+  await pilot.api.imports.confirm({
+    batchId: first,
+    filename: '',
+    flights: [flight],
+    broughtForward,
+  });
+  expect(summarizeCareer(await logbookOf(pilot)).totals.total).toBe(14_015);
+  await confirm(pilot, [{ ...flight, date: '2026-04-01', tags: [], previewed: undefined }], second);
+
+  await pilot.api.imports.undo(first);
+  expect(await logbookOf(pilot)).toMatchObject({
+    aircraft: [{ designation: 'UH-60M' }],
+    tags: [],
+    broughtForward: [],
+  });
+  await pilot.api.imports.undo(second);
+  expect(await logbookOf(pilot)).toMatchObject({ aircraft: [], flights: [] });
+});
+
+test.each(['before', 'after'])(
+  'a batch that got no answer gives way to its replacement, arriving %s it',
+  async (when) => {
+    const pilot = await stack.createPilot();
+    const flights = flightsIn(await parse(pilot, 'cafrs-detailed.csv'));
+    const lost = randomUUID();
+    if (when === 'before') await confirm(pilot, flights, lost);
+    const again = {
+      batchId: randomUUID(),
+      filename: '',
+      flights: flights.slice(1),
+      replaces: [lost],
+    };
+    expect(await pilot.api.imports.confirm(again)).toEqual({ imported: 3, skipped: 0, tenths: 51 });
+    if (when === 'after') await confirm(pilot, flights, lost);
+    expect((await logbookOf(pilot)).flights).toHaveLength(3);
+  },
+);
+
+test.each([
+  ['500 aircraft', (nth) => ({ aircraft: `X-${nth}` })],
+  ['2,000 tags', (nth) => ({ tags: [...'abcd'].map((letter) => letter + nth) })],
+])('an import that would pass %s saves nothing', async (limit, fieldsOf) => {
+  const pilot = await stack.createPilot();
+  const [{ previewed, ...flight }] = flightsIn(await parse(pilot, 'cafrs-detailed.csv'));
+  const flights = Array.from({ length: 501 }, (_, nth) => ({ ...flight, ...fieldsOf(nth) }));
+  await expect(confirm(pilot, flights)).rejects.toThrow(limit);
+  expect(await logbookOf(pilot)).toMatchObject({ aircraft: [], tags: [], flights: [] });
+});
+
+test.each([
+  ['{},', 1_000_000, 413],
+  ['0,', 6_000_000, 413],
+  ['{},', 50_000, 413],
+  ['{},', 40_000, 400],
+])('a confirmation of %s %i times is refused', async (item, times, status) => {
+  const { token } = await stack.createPilot();
+  const response = await fetch(`${stack.url}/imports/confirm`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: `{"batchId":"${randomUUID()}","filename":"","flights":[${item.repeat(times)}{}]}`,
+  });
+  expect(response.status).toBe(status);
+});
+
+test('comparing saves nothing, and its differences make a PDF', async () => {
+  const missing = aFlight({ date: '2025-11-05', aircraftId: chinook.id, notes: 'Private' });
+  const logbook = { aircraft: [chinook], flights: [{ ...twin, dutyPosition: 'IP' }, missing] };
+  const pilot = await stack.createPilot({ logbook });
+  const before = await logbookOf(pilot);
+  const comparison = await pilot.api.imports.compare({
+    files: [fileOf('cafrs-detailed.csv')],
+    from: '2025-10-01',
+  });
+  expect(comparisonSchema.parse(comparison)).toMatchObject({
+    from: '2025-10-01',
+    to: '2025-11-20',
+  });
+  expect(comparison.differences.map(({ kind }) => kind)).toEqual([
+    'only_file',
+    'differs',
+    'only_file',
+    'only_logbook',
+    'only_file',
+  ]);
+  expect(await logbookOf(pilot)).toEqual(before);
+
+  const text = (
+    await pdfPages(await pilot.api.imports.differencesPdf({ ...comparison, filename: 'cafrs.csv' }))
+  ).join();
+  expect(text).toMatch(/5 Nov 2025[^]*Duty PC[^]*Duty IP/);
+  expect(text).not.toContain('Private');
 });
 
 test('matched columns are remembered for that pilot', async () => {

@@ -46,7 +46,8 @@ const flightsOfLine = (line) =>
         ...shared,
         dutyPosition: 'MP',
         crewSeat: 'right',
-        tenths: { day: 0, night: 9, nvs: 4, weather: 5 },
+        // The sortie's other part has day time, so its weather is guessed to be by day.
+        tenths: { day: 5, night: 4, nvs: 4, weather: 5 },
       },
     ];
   });
@@ -166,17 +167,30 @@ async function withOneByteChanged() {
   return bytes;
 }
 
-async function oversizedPage() {
+async function oversizedPage(layers = 1) {
   const pdf = await PDFDocument.create();
-  pdf.addPage().node.addContentStream(
-    pdf.context.register(
-      pdf.context.stream(deflateSync(Buffer.alloc(101 * 2 ** 20), { level: 1 }), {
-        Filter: 'FlateDecode',
-      }),
-    ),
+  const Filter = Array(layers).fill('FlateDecode');
+  const packed = Filter.reduce(
+    (bytes) => deflateSync(bytes, { level: 1 }),
+    Buffer.alloc(101 * 2 ** 20),
   );
+  pdf.addPage().node.addContentStream(pdf.context.register(pdf.context.stream(packed, { Filter })));
   return pdf.save();
 }
+
+test.each([0, 0x55])(
+  'a locked form with 4 KB of it overwritten by %i is never read short',
+  async (byte) => {
+    const whole = await flightsOf(sample('form-locked.pdf'), 'REYES M');
+    for (const share of [0.3, 0.5, 0.7]) {
+      const bytes = sample('form-locked.pdf');
+      const start = Math.floor(bytes.length * share);
+      expect([whole, expect.stringContaining('damaged')]).toContainEqual(
+        await flightsOf(bytes.fill(byte, start, start + 4096), 'REYES M'),
+      );
+    }
+  },
+);
 
 async function blankPages(count) {
   const pdf = await PDFDocument.create();
@@ -197,6 +211,7 @@ test.each([
   ['a cut-off file', () => sample('form-filled.pdf').subarray(0, 300_000), 'cut off'],
   ['a damaged page', withOneByteChanged, 'damaged'],
   ['a page that unpacks past the cap', oversizedPage, 'more than 100 MB'],
+  ['one that is packed twice over', () => oversizedPage(2), 'more than 100 MB'],
   ['1,001 pages', () => blankPages(1001), '1,000 pages'],
 ])('%s is refused with its cause', async (_, make, cause) => {
   expect(await flightsOf(await make())).toContain(cause);

@@ -1,27 +1,35 @@
 import { readFileSync } from 'node:fs';
 
+import { aLogbook } from '@rotorbook/dev/sample/builders';
+import { importChoicesSchema, previewImport } from '@rotorbook/domain';
 import { strToU8, zipSync } from 'fflate';
 
-import parseFiles from '../../src/modules/imports/imports.worker';
+import { jsonParts } from '../../src/modules/imports/json';
+import { openFiles } from '../../src/modules/imports/preview.service';
 
 export const sample = (name) => readFileSync(new URL(`cases/${name}`, import.meta.url));
 
-/** What the worker makes of one file for an empty logbook: the preview, or `{refusal}`. */
-export async function previewOf(content, crewMember) {
+const TODAY = '2027-01-07';
+
+/** What a job makes of one file for an empty logbook: the preview, or `{refusal}`. */
+export async function previewOf(content, crewMember, chosen = {}) {
+  const choices = importChoicesSchema.parse(chosen);
   try {
-    const preview = await parseFiles({
+    const opened = await openFiles({
       files: [{ name: 'file', bytes: Buffer.from(content) }],
-      crewMembers: crewMember ? [crewMember] : [],
-      choices: { dateOrders: [], aircraft: [] },
-      matches: new Map(),
-      profileName: '',
-      aircraft: [],
-      packedFlights: '[]',
-      revision: 0,
-      today: '2026-03-15',
-      latestDay: '2026-03-15',
+      choices,
     });
-    return JSON.parse(Buffer.concat(preview));
+    const preview = previewImport(opened, {
+      crewMembers: crewMember ? [crewMember] : [],
+      choices,
+      logbook: aLogbook(),
+      flights: [],
+      revision: 0,
+      today: TODAY,
+      latestDay: TODAY,
+      newId: () => crypto.randomUUID(),
+    });
+    return JSON.parse(Buffer.concat(jsonParts(preview)));
   } catch (error) {
     if (error.name !== 'Refusal') throw error;
     return { refusal: error.message };
@@ -42,18 +50,19 @@ export async function flightsOf(content, crewMember) {
   );
 }
 
-const STYLES = { date: 1, time: 2, duration: 3 };
+const STYLES = { date: 1, time: 2, duration: 3, hhmm: 4, ddmmmyy: 5 };
 
 function cellXml(cell, column, row) {
   const at = `${String.fromCharCode(65 + column)}${row + 1}`;
   if (cell === '') return '';
   if (typeof cell === 'string') return `<c r="${at}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${at}"><v>${cell}</v></c>`;
+  if (cell.formula) return `<c r="${at}" t="str"><f>${cell.formula}</f><v></v></c>`;
   const [[style, days]] = Object.entries(cell);
   return `<c r="${at}" s="${STYLES[style]}"><v>${days}</v></c>`;
 }
 
-/** An xlsx file. A cell is text, a number, or a count of days as `{date}`, `{time}` or `{duration}`. */
+/** An xlsx file. A cell is text, a number, or a `{formula}` that gives no text, or a count of days under one of `STYLES`. */
 export function workbookOf(sheets, { from1904 = false } = {}) {
   const each = (write) =>
     Object.keys(sheets)
@@ -61,9 +70,11 @@ export function workbookOf(sheets, { from1904 = false } = {}) {
       .join('');
   const office = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const parts = {
+    '[Content_Types].xml': '<Types/>',
+    '_rels/.rels': `<Relationships><Relationship Id="w" Type="${office}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
     'xl/workbook.xml': `<workbook xmlns:r="${office}"><workbookPr date1904="${Number(from1904)}"/><sheets>${each((id, name) => `<sheet name="${name}" sheetId="${id}" r:id="r${id}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((id) => `<Relationship Id="r${id}" Type="${office}/worksheet" Target="worksheets/sheet${id}.xml"/>`)}<Relationship Id="s" Type="${office}/styles" Target="styles.xml"/></Relationships>`,
-    'xl/styles.xml': `<styleSheet><cellXfs>${[0, 14, 20, 46].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs></styleSheet>`,
+    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="hhmm"/><numFmt numFmtId="165" formatCode="ddmmmyy"/></numFmts><cellXfs>${[0, 14, 20, 46, 164, 165].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs></styleSheet>`,
   };
   Object.values(sheets).forEach((rows, index) => {
     const xml = rows.map(

@@ -91,6 +91,16 @@ describe('a workbook', () => {
     expect(rows[1].warnings).toBeUndefined();
   });
 
+  test('has the Army’s ways of showing dates and times, and formulas that give nothing', async () => {
+    const Log = [
+      header,
+      [{ ddmmmyy: 45933 }, 'UH-72A', '', 'PI', { hhmm: 1.5 / 24 }, { formula: 'T(1)' }],
+    ];
+    expect(await flightsOf(workbookOf({ Log }))).toMatchObject([
+      { date: '2025-10-03', tenths: { day: 15 } },
+    ]);
+  });
+
   test('gives the flights of every sheet, and names a sheet that has none', async () => {
     const year = (date) => [header, [date, 'UH-72A', '', 'PI', 1, '']];
     const { rows, sources } = await previewOf(
@@ -149,6 +159,9 @@ test.each([
   ['blank lines', '\r\n,,,\r\n', 'empty'],
   ['only a header', 'Date,Aircraft,Duty,Day\n', 'no flights'],
   ['a letter', 'Dear Maria, hello\nSee you soon, Dan\n', 'No table of flights'],
+  ['some other JSON', '{"name": "x"}', 'not an export from Rotorbook'],
+  ['half an export', '{"rotorbook":1,"flights":[', 'cut off'],
+  ['1,001 columns', `${'Date,'.repeat(1000)}Day\n`, '1,000 columns'],
   ['a photo', Buffer.from('ffd8ffe000104a464946', 'hex'), 'scan'],
   ['an old or locked workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'password'],
   ['half a workbook', workbookOf({ Log: [['Date']] }).slice(0, 400), 'cut off'],

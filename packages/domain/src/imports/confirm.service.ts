@@ -1,10 +1,12 @@
-import { findDuplicates, type Flown } from './duplicates/duplicates.service';
-import { importHash } from './duplicates/hash.service';
 import { groupedBy } from './grouping';
 import type { ImportFlight } from './imports.validation';
+import type { Flown } from './matching/flown';
+import { importHash } from './matching/hash.service';
+import { matchFlights } from './matching/matching.service';
+import { DUPLICATE_PASSES } from './matching/passes.service';
 
 /** A saved flight, with the revision of the logbook that last changed it. */
-export type SavedFlown = Flown & { revision: number };
+export type SavedFlown = Flown & { id: string; revision: number };
 
 /** The revision of the oldest logbook that any of these flights was previewed against. */
 export function previewedRevision(flights: readonly ImportFlight[]): number {
@@ -35,6 +37,5 @@ export function stillUnsaved(
       .filter(({ revision }) => revision > since)
       .slice(0, Math.max(0, twins.length - (seen.get(hash) ?? 0))),
   );
-  const { matches } = findDuplicates(flights, arrivals);
-  return flights.filter((flight) => !matches.has(flight));
+  return matchFlights({ rows: flights, saved: arrivals }, DUPLICATE_PASSES).free.rows;
 }

@@ -4,7 +4,7 @@ export const IMPORT_LIMITS = {
   megabytes: 20,
   unpackedMegabytes: 100,
   rows: 50_000,
-  columns: 200,
+  columns: 1000,
   pages: 1000,
 } as const;
 

@@ -1,8 +1,22 @@
+export { logbookAsJson } from './backup/backup.format';
+export type { Stamper } from './backup/restore.service';
 export type { DateOrder } from './cells/date.reader';
+export { describeHours, flightParticulars, totalsTable } from './compare/compare.format';
+export { compareImport } from './compare/compare.service';
+export {
+  comparisonSchema,
+  DIFFERENCE_KINDS,
+  differencesReportSchema,
+  type BriefFlight,
+  type Comparison,
+  type Difference,
+  type DifferenceKind,
+  type DifferencesReport,
+} from './compare/compare.validation';
+export { recordsTakingTheirs } from './compare/takeTheirs.service';
 export { previewedRevision, previewIdOf, stillUnsaved, type SavedFlown } from './confirm.service';
-export { namesAgree } from './drafts/crew.service';
-export { tenthsFlown } from './duplicates/duplicates.service';
-export { importHash } from './duplicates/hash.service';
+export { mayBeOnePerson } from './drafts/crew.service';
+export { flightsAsCivilCsv, flightsAsCsv, withQueuedRecords } from './export/export.service';
 export {
   IMPORT_LIMITS,
   IMPORT_TOO_LARGE,
@@ -10,18 +24,28 @@ export {
   MAX_IMPORT_BYTES,
   MAX_UNPACKED_BYTES,
 } from './imports.limits';
-export type { ImportEntry, ImportSource, ImportTable, WrittenSlice } from './imports.types';
+export type { FormEntry, ImportSource, ImportTable, WrittenSlice } from './imports.types';
 export {
   columnMatchSchema,
   importChoicesSchema,
   importConfirmationSchema,
+  importFlightSchema,
   MAX_FILENAME_LENGTH,
   type ColumnMatch,
+  type ImportBroughtForward,
   type ImportChoices,
   type ImportConfirmation,
   type ImportFlight,
+  type RowCell,
 } from './imports.validation';
-export { previewImport, type PreviewContext } from './preview.service';
+export { COMPARED_LABELS } from './matching/differences.service';
+export { tenthsFlown } from './matching/flown';
+export { importHash } from './matching/hash.service';
+export { describeFields } from './matching/matching.format';
+export { daysCovered } from './matching/verdicts.service';
+export { PASS_REASONS } from './passedOver.choices';
+export { previewImport } from './preview.service';
+export type { PreviewContext } from './reading.service';
 export { importedRecords } from './records.service';
 export {
   importBatchSchema,
@@ -34,6 +58,11 @@ export {
   type PreviewSource,
 } from './replies.validation';
 export { openSource, type OpenedSource } from './sources.service';
-export { COLUMN_ROLE_NAMES, COLUMN_ROLES, type ColumnRole } from './tables/columns.choices';
-export { columnsProblem } from './tables/columns.service';
-export { findHeader } from './tables/header.reader';
+export {
+  COLUMN_ROLE_NAMES,
+  COLUMN_ROLES,
+  DURATION_ROLES,
+  type ColumnRole,
+} from './tables/columns.choices';
+export { columnsProblem, namesDuty } from './tables/columns.service';
+export { tableScore } from './tables/header.reader';

@@ -1,75 +1,95 @@
-import type { Day } from '../day/day.types';
-import { dateOrderOf } from './cells/date.reader';
-import { normalizeEntries } from './cells/spelling.service';
-import { chooseCrew, crewNames, ownEntries } from './drafts/crew.service';
-import { draftsOf } from './drafts/drafts.service';
-import { modelFinder, type Model } from './drafts/fleet.service';
-import { matchReason, sameDayReason, type Held } from './duplicates/duplicates.format';
-import { findDuplicates, type Flown } from './duplicates/duplicates.service';
-import { importHash } from './duplicates/hash.service';
+import { aircraftKey, findAircraftNamed } from '../aircraft/aircraft.service';
+import { shiftDays } from '../day/day.service';
+import { restoredRecords } from './backup/restore.service';
+import { correctableCells } from './cells/corrections.service';
 import { groupedBy } from './grouping';
 import type { Draft } from './imports.types';
-import type { ImportChoices } from './imports.validation';
+import type { Held } from './matching/flown';
+import { importHash } from './matching/hash.service';
+import { daysCovered, verdictsOn, type Verdict } from './matching/verdicts.service';
+import { readSources, unstatedIn, type PreviewContext } from './reading.service';
 import type { ImportPreview, ImportRow, PreviewSource } from './replies.validation';
 import type { OpenedSource } from './sources.service';
 
-export type PreviewContext = {
-  aircraft: readonly Model[];
-  flights: readonly Flown[];
-  profileName: string;
-  /** The logbook's revision, by which confirmation knows what has changed since. */
-  revision: number;
-  /** The aviator's own day, which settles two-digit years. */
-  today: Day;
-  /** The last day that is not in the future. */
-  latestDay: Day;
-  crewMembers: readonly string[];
-  choices: Omit<ImportChoices, 'columns'>;
-  newId: () => string;
-};
+/** Past this many, it is the file or its matching that needs correcting. */
+const MOST_CORRECTABLE = 500;
 
-function rowsOf(drafts: readonly Draft[], source: number, held: readonly Held[]): ImportRow[] {
-  const flights = drafts.flatMap((draft) =>
-    'flight' in draft && !draft.entry.repeats ? draft.flight : [],
-  );
-  const { matches, unmatched } = findDuplicates(flights, held);
-  const unmatchedByDay = groupedBy(unmatched, (flight) => flight.date);
+function rowOf(draft: Draft, source: number, verdict: Verdict = { status: 'new' }): ImportRow {
+  const { entry, joined, part } = draft;
+  const lines = [...new Set(joined.map(({ line }) => line))];
+  const row: ImportRow = {
+    status: 'error',
+    source,
+    entry: entry.key,
+    part,
+    line: entry.line,
+    place: entry.place,
+  };
+  if (lines.length > 1) row.joinedLines = lines;
+  if ('problem' in draft)
+    return Object.assign(row, { reason: draft.problem, broughtForward: draft.broughtForward });
 
-  return drafts.map((draft): ImportRow => {
-    const { line, place, repeats, warning, cells } = draft.entry;
-    if ('problem' in draft) return { status: 'error', reason: draft.problem, source, line, place };
-
-    const { flight, instrument } = draft;
-    const matched = matches.get(flight);
-    const sameDay = unmatchedByDay.get(flight.date);
-    const duplicate = repeats
-      ? `Repeats ${repeats.toLowerCase()}.`
-      : matched && matchReason(flight, matched);
-    const warnings = warning ? [warning, ...draft.warnings] : draft.warnings;
-    return {
-      status: duplicate ? 'duplicate' : 'new',
-      reason: duplicate ?? (sameDay && sameDayReason(sameDay)),
-      flight,
-      source,
-      line,
-      place,
-      warnings: warnings.length > 0 ? [...new Set(warnings)] : undefined,
-      instrument,
-      hoist: /[1-9]/.test(cells.hoist ?? '') || undefined,
-    };
+  const warnings = [
+    ...new Set([...joined.flatMap((each) => each.warnings ?? []), ...draft.warnings]),
+  ];
+  const repeat = entry.repeats && {
+    status: 'duplicate',
+    reason: `Repeats ${entry.repeats.toLowerCase()}.`,
+  };
+  return Object.assign(row, repeat || verdict, {
+    flight: draft.flight,
+    warnings: warnings.length > 0 ? warnings : undefined,
+    instrument: draft.instrument,
+    hoist: /[1-9]/.test(entry.cells.hoist ?? '') || undefined,
   });
 }
 
-function newAircraftOf(rows: readonly ImportRow[], owned: readonly Model[]): Model[] {
-  const kinds = new Map<string, boolean>();
-  for (const { flight } of rows) if (flight) kinds.set(flight.aircraft, flight.simulator ?? false);
-  for (const { designation } of owned) kinds.delete(designation);
-  return [...kinds].map(([designation, simulator]) => ({ designation, simulator }));
+/**
+ * Hours brought forward stand in for an aircraft's flights up to their day. A catch-up row comes on
+ * top of its file's flights, so it is dated before the first of them.
+ */
+function settleCatchUps(rows: readonly ImportRow[], { logbook, today }: PreviewContext): void {
+  const offers = rows.filter((row) => row.broughtForward);
+  if (offers.length === 0) return;
+  const flights = rows.flatMap((row) => row.flight ?? []);
+  const firstDays = new Map(
+    [...groupedBy(flights, ({ aircraft }) => aircraftKey(aircraft))].map(([key, own]) => [
+      key,
+      daysCovered(own).start,
+    ]),
+  );
+  const { start } = daysCovered(flights);
+
+  for (const row of offers) {
+    if (!row.broughtForward) continue;
+    const { aircraft, asOf } = row.broughtForward;
+    const first = firstDays.get(aircraftKey(aircraft)) ?? (asOf < today ? '' : start || today);
+    if (first && first <= asOf) row.broughtForward.asOf = shiftDays(first, -1);
+    const owned = findAircraftNamed(logbook.aircraft, aircraft);
+    if (logbook.broughtForward.some(({ aircraftId }) => aircraftId === owned?.id)) {
+      row.reason += ` You already have hours brought forward for ${aircraft}: change them in Reports.`;
+      row.broughtForward = undefined;
+    }
+  }
+}
+
+function restoreOf(
+  opened: readonly OpenedSource[],
+  { logbook, newId }: PreviewContext,
+): ImportPreview['restore'] {
+  const records = opened.find((source) => source.backup)?.backup?.restore;
+  if (!records) return undefined;
+  const stamp = () => ({ id: newId(), updatedAt: '', deleted: false });
+  const byKind = groupedBy(restoredRecords(records, logbook, stamp), ({ kind }) => kind);
+  return {
+    records,
+    adds: Object.fromEntries([...byKind].map(([kind, own]) => [kind, own.length])),
+  };
 }
 
 /** A client that reads only the rows must still learn why there are none. */
 function headerError({ problem }: PreviewSource, source: number): ImportRow {
-  return { status: 'error', reason: problem, source, line: 1, place: 'Header' };
+  return { status: 'error', reason: problem, source, entry: 0, part: 0, line: 1, place: 'Header' };
 }
 
 /** Converts, validates and finds duplicates. Each source is compared with those before it too. */
@@ -77,43 +97,57 @@ export function previewImport(
   opened: readonly OpenedSource[],
   context: PreviewContext,
 ): ImportPreview {
-  const { aircraft, flights, revision, today, latestDay, choices, newId } = context;
-  const crewMembers = crewNames(opened.flatMap((source) => source.entries));
-  const chosenCrew = chooseCrew(crewMembers, context.crewMembers, context.profileName);
-  const modelOf = modelFinder(aircraft, choices.aircraft);
-  const orders = new Map(choices.dateOrders.map(({ source, order }) => [source, order]));
-  const loggedTails = new Set(flights.map((flight) => flight.tailNumber));
+  const { flights, revision, newId } = context;
+  const { read, newAircraft, ...crew } = readSources(opened, context);
+  const passedOver = read.flatMap((each) => each.passedOver);
+  const passed = passedOver.reduce((sum, { tenths }) => sum + tenths, 0);
+  const balance = {
+    file: passed,
+    new: 0,
+    duplicate: 0,
+    unreadable: 0,
+    catchUp: 0,
+    passedOver: passed,
+  };
   const byHash = groupedBy(flights, importHash);
   const held: Held[] = [...flights];
   const rows: ImportRow[] = [];
   const id = newId();
+  let correctable = 0;
 
-  const sources = opened.map(({ entries, workbook = false, ...source }, index) => {
-    const shown = dateOrderOf(new Set(entries.map((entry) => entry.cells.date ?? '')));
-    const order = orders.get(source.name) ?? shown ?? 'month_first';
-    const own = normalizeEntries(ownEntries(entries, chosenCrew), {
-      order,
-      today,
-      loggedTails,
-      workbook,
-    });
-
-    for (const row of rowsOf(draftsOf(own, { today: latestDay, modelOf, newId }), index, held)) {
+  read.forEach(({ source, drafts }, index) => {
+    const listed = drafts.flatMap((draft) =>
+      'flight' in draft && !draft.entry.repeats ? draft.flight : [],
+    );
+    const verdicts = verdictsOn(listed, held, unstatedIn(source));
+    for (const draft of drafts) {
+      const row = rowOf(draft, index, 'flight' in draft ? verdicts.get(draft.flight) : undefined);
+      const { status, flight } = row;
       rows.push(row);
-      if (!row.flight) continue;
-      const twins = byHash.get(importHash(row.flight))?.length ?? 0;
-      row.flight.previewed = { id, row: rows.length - 1, revision, twins };
-      if (row.status === 'new' && index < opened.length - 1)
-        held.push({ file: source.name, ...row.flight });
+      balance.file += draft.tenths;
+      balance[status !== 'error' ? status : row.broughtForward ? 'catchUp' : 'unreadable'] +=
+        draft.tenths;
+      if ((!flight || draft.entry.corrected) && correctable++ < MOST_CORRECTABLE)
+        row.cells = correctableCells(draft.entry);
+      if (!flight) continue;
+
+      const twins = byHash.get(importHash(flight))?.length ?? 0;
+      flight.previewed = { id, row: rows.length - 1, revision, twins };
+      const isLast = index === read.length - 1;
+      if (status === 'new' && !isLast) held.push({ file: source.name, ...flight });
     }
-    return { ...source, dateOrder: shown ? order : undefined };
   });
 
+  settleCatchUps(rows, context);
+  const sources = read.map(({ source, drafts }) => ({ ...source, rows: drafts.length }));
+  const used = new Set(rows.map((row) => (row.flight ?? row.broughtForward)?.aircraft));
   return {
-    crewMembers,
-    chosenCrew,
+    ...crew,
     sources,
-    newAircraft: newAircraftOf(rows, aircraft),
+    newAircraft: newAircraft.filter(({ designation, joinTo }) => joinTo ?? used.has(designation)),
+    balance,
+    passedOver,
+    restore: restoreOf(opened, context),
     rows: sources.every((source) => source.problem) ? sources.map(headerError) : rows,
   };
 }

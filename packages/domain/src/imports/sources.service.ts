@@ -1,60 +1,116 @@
-import { looksLikeDate } from './cells/date.reader';
+import { readBackup, type Backup } from './backup/backup.validation';
+import { withCorrections, type Corrections } from './cells/corrections.service';
 import { crewLines } from './drafts/crew.service';
-import type { ImportEntry, ImportSource, ImportTable, TableRow } from './imports.types';
-import type { ColumnMatch } from './imports.validation';
+import { formatOf } from './formats/formats.choices';
+import { groupedBy } from './grouping';
+import type { ImportEntry, ImportSource, ImportTable } from './imports.types';
+import type { ColumnMatch, ImportChoices } from './imports.validation';
 import type { PreviewSource } from './replies.validation';
 import { columnsProblem } from './tables/columns.service';
-import { splitAtHeader } from './tables/header.reader';
-import { guessRoles } from './tables/headings.reader';
+import { doubtAbout } from './tables/doubts.service';
+import { mayBeFlight } from './tables/header.reader';
+import { columnsOf, guessRoles, type Column } from './tables/roles.service';
+import { sectionsOf, type Section } from './tables/sections.reader';
 import { tableEntries } from './tables/table.reader';
 
-export type OpenedSource = PreviewSource & { entries: ImportEntry[]; workbook?: boolean };
+export type OpenedSource = PreviewSource & {
+  entries: ImportEntry[];
+  workbook?: boolean;
+  backup?: Backup;
+};
 
-/** The pilot's own matching of these headings, made now or remembered. */
-type MatchFinder = (headings: string[]) => Omit<ColumnMatch, 'headings'> | undefined;
+type Answers = {
+  /** The pilot's own matching of these headings, made now or remembered. */
+  matchFor: (headings: string[]) => Omit<ColumnMatch, 'headings'> | undefined;
+  corrections: ImportChoices['corrections'];
+};
 
 const BLANK_FORM = 'This DA Form 2408-12 is blank: it lists no crew and no hours.';
 const NO_TABLE =
   'No table of flights was found. It needs a header row, such as Date, Aircraft, Duty, Day, with dated rows under it.';
 const NO_FLIGHTS = 'There are no flights under the header row.';
 const SAMPLES_PER_COLUMN = 3;
-const SAMPLED_ROWS = 200;
 const SHOWN_LENGTH = 80;
+const ABOUT_PEOPLE =
+  /person|phone|e-?mail|address|\bpid\b|\bssn\b|dod.?id|pax|selectedcrew|pilot\d|name|certificate/i;
 
-function samplesOf(rows: readonly TableRow[], column: number): string[] {
-  const values = rows.map((row) => row.cells[column]?.slice(0, SHOWN_LENGTH) ?? '');
-  return [...new Set(values)].filter(Boolean).slice(0, SAMPLES_PER_COLUMN);
+/** Other people's details are not read, and are not sent back as samples either. */
+function samplesOf({ heading, values, meaning }: Column): string[] {
+  if (!meaning && ABOUT_PEOPLE.test(heading)) return values.length > 0 ? ['…'] : [];
+  return values.slice(0, SAMPLES_PER_COLUMN).map((value) => value.slice(0, SHOWN_LENGTH));
 }
 
-function openTable(name: string, table: ImportTable, matchFor: MatchFinder): OpenedSource {
+function correctionsIn(name: string, { corrections }: Answers): Corrections {
+  const byEntry = groupedBy(
+    corrections.filter(({ source }) => source === name),
+    ({ entry }) => entry,
+  );
+  return new Map([...byEntry].map(([key, own]) => [key, own.flatMap(({ cells }) => cells)]));
+}
+
+const hasFlights = (entries: readonly ImportEntry[]) => entries.some((entry) => !entry.passed);
+
+function openSection(
+  name: string,
+  section: Section,
+  table: ImportTable,
+  answers: Answers,
+): OpenedSource {
   const unread = (problem: string) => ({ name, entries: [], problem });
-  const header = splitAtHeader(table.rows);
-  const headings = header.headings.map((heading) => heading.slice(0, SHOWN_LENGTH));
-  const sampled = header.body.slice(0, SAMPLED_ROWS);
-  if (headings.length === 0) return unread(NO_TABLE);
-  if (sampled.length === 0) return unread(NO_FLIGHTS);
+  const headings = section.headings.map((heading) => heading.slice(0, SHOWN_LENGTH));
+  const body = [...section.above.filter(mayBeFlight), ...section.body];
+  if (body.length === 0) return unread(NO_FLIGHTS);
 
-  const match = matchFor(headings);
-  const { roles, duty } = match ?? { roles: guessRoles(headings), duty: '' };
-  const samples = headings.map((_, column) => samplesOf(sampled, column));
-  const columns = { headings, roles, duty, samples };
-  const problem = columnsProblem(columns);
-  if (problem) {
-    const hasDates = sampled.some((row) => row.cells.some(looksLikeDate));
-    return hasDates ? { ...unread(problem), columns } : unread(NO_TABLE);
-  }
+  const format = formatOf(headings);
+  const found = columnsOf(headings, section.body, format);
+  const match = answers.matchFor(headings);
+  const guessed = match?.roles ?? guessRoles(found, body, format);
+  const doubt =
+    match || format.writtenBy !== 'person'
+      ? undefined
+      : doubtAbout({ columns: found, roles: guessed, body: section.body });
+  const columns = {
+    headings,
+    roles: doubt?.roles ?? guessed,
+    duty: match?.duty ?? '',
+    samples: found.map(samplesOf),
+    doubted: doubt?.doubted,
+  };
+  const missing = columnsProblem(columns);
+  const problem = headings.some(Boolean)
+    ? (missing ?? doubt?.question)
+    : (doubt?.question ?? missing);
+  if (problem)
+    return missing && !body.some(mayBeFlight) ? unread(NO_TABLE) : { ...unread(problem), columns };
 
-  const entries = crewLines(tableEntries(table, header.body, columns));
+  const corrections = correctionsIn(name, answers);
+  const entries = crewLines(tableEntries(section, { table, match: columns, format, corrections }));
   // The pilot's own matching is remembered, so a wrong one must stay open to change.
-  if (entries.length === 0) return { ...unread(NO_FLIGHTS), columns: match && columns };
-  return { name, entries, columns, workbook: table.workbook };
+  if (!hasFlights(entries)) return { ...unread(NO_FLIGHTS), columns: match && columns };
+  return { name, format: format.name, entries, columns, workbook: table.workbook };
 }
 
-/** Brings a form and a table to the one shape that the rest of the pipeline reads. */
-export function openSource(source: ImportSource, matchFor: MatchFinder): OpenedSource {
+/** Brings a form, a table and a whole export to the one shape that the rest of the pipeline reads. */
+export function openSource(source: ImportSource, answers: Answers): OpenedSource[] {
   const { name } = source;
-  if (source.kind === 'table') return openTable(name, source.table, matchFor);
-  if (source.kind === 'unreadable') return { name, entries: [], problem: source.problem };
-  const entries = crewLines(source.entries);
-  return { name, entries, problem: entries.length === 0 ? BLANK_FORM : undefined };
+  switch (source.kind) {
+    case 'unreadable':
+      return [{ name, entries: [], problem: source.problem }];
+    case 'backup':
+      return [
+        { name, format: 'Rotorbook, everything', entries: [], ...readBackup(source.content) },
+      ];
+    case 'table':
+      return sectionsOf(source.table.rows).map((section, nth) =>
+        openSection(nth > 0 ? `${name} (table ${nth + 1})` : name, section, source.table, answers),
+      );
+    case 'form': {
+      const corrections = correctionsIn(name, answers);
+      const entries = crewLines(
+        source.entries.map((entry, key) => withCorrections({ ...entry, key }, corrections)),
+      );
+      if (!hasFlights(entries)) return [{ name, entries: [], problem: BLANK_FORM }];
+      return [{ name, format: 'DA Form 2408-12', entries }];
+    }
+  }
 }

@@ -1,6 +1,5 @@
 export { calendarRange, flyingDays, weeksOfMonth } from './calendar.service';
 export { summarizeCareer } from './career.service';
-export { flightsAsCsv, withQueuedRecords } from './export.service';
 export {
   exportedLogbookSchema,
   queuePlaceSchema,
@@ -10,7 +9,6 @@ export {
   reportLinkSchema,
   reportRangeSchema,
   reportRequestSchema,
-  type FlightRecords,
   type QueuePlace,
   type ReportLink,
   type ReportRange,

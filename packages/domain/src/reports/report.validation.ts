@@ -1,12 +1,8 @@
 import { z } from 'zod';
 
-import { aircraftSchema } from '../aircraft/aircraft.validation';
-import { broughtForwardSchema } from '../broughtForward/broughtForward.validation';
 import { daySchema } from '../day/day.validation';
 import { flightSchema } from '../flight/flight.validation';
-import { profileFieldsSchema } from '../profile/profile.validation';
-import { requirementSchema } from '../requirement/requirement.validation';
-import { tagSchema } from '../tag/tag.validation';
+import { restoreSchema } from '../imports/backup/backup.validation';
 
 export const REPORT_TYPES = ['summary', 'career', 'readiness'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
@@ -34,18 +30,7 @@ export const reportRequestSchema = reportRangeSchema.safeExtend({
 
 export const reportLinkSchema = z.object({ url: z.string(), filename: z.string() });
 
-/** What the CSV export is written from. */
-const flightRecordsSchema = z.object({
-  aircraft: z.array(aircraftSchema).readonly(),
-  tags: z.array(tagSchema).readonly(),
-  flights: z.array(flightSchema).readonly(),
-});
-
-export const exportedLogbookSchema = flightRecordsSchema.extend({
-  profile: profileFieldsSchema,
-  requirements: z.array(requirementSchema).readonly(),
-  broughtForward: z.array(broughtForwardSchema).readonly(),
-});
+export const exportedLogbookSchema = restoreSchema.extend({ flights: z.array(flightSchema) });
 
 /** How far an account's import, report or export has come on the server. */
 export const queuePlaceSchema = z.object({
@@ -58,4 +43,3 @@ export type QueuePlace = z.output<typeof queuePlaceSchema>;
 export type ReportRange = z.output<typeof reportRangeSchema>;
 export type ReportRequest = z.output<typeof reportRequestSchema>;
 export type ReportLink = z.output<typeof reportLinkSchema>;
-export type FlightRecords = z.output<typeof flightRecordsSchema>;

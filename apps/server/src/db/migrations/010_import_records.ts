@@ -1,3 +1,12 @@
-export async function up(): Promise<void> {}
+import type { Knex } from 'knex';
 
-export async function down(): Promise<void> {}
+/** An import notes the records that it made beside its flights, so that Undo can take them too. */
+export async function up(db: Knex): Promise<void> {
+  await db.schema.alterTable('import_batches', (table) => {
+    table.specificType('created_ids', 'uuid[]').notNullable().defaultTo('{}');
+  });
+}
+
+export async function down(db: Knex): Promise<void> {
+  await db.schema.alterTable('import_batches', (table) => table.dropColumn('created_ids'));
+}

@@ -1,15 +1,31 @@
-import { TIME_FIELDS } from '@rotorbook/domain';
+import { TIME_FIELDS, type Logbook, type SavedFlown } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import { selectOwned } from '../logbook/logbook.queries';
-import { FLOWN_FIELDS } from './flown';
+import { readLogbook } from '../logbook/logbook.service';
+import { RECORD_TABLES } from '../logbook/logbook.tables';
 
-/** Every live flight, in one short text that crosses to a worker unparsed. `unpackFlown` reads it. */
-export async function findPackedFlown(
+const FLOWN_FIELDS = [
+  'id',
+  'date',
+  'aircraft',
+  'tailNumber',
+  'mission',
+  'dutyPosition',
+  'crewSeat',
+  'slices',
+  'notes',
+  'revision',
+] satisfies (keyof SavedFlown)[];
+
+const NO_DAYS = { start: '2000-01-02', end: '2000-01-01' };
+
+/** What an import compares of every live flight. */
+export function findFlown(
   db: Knex,
   userId: string,
   exceptBatches: string[] = [],
-): Promise<string> {
+): Promise<SavedFlown[]> {
   const live = selectOwned(db, userId, 'flight')
     .select('revision')
     .where({ deleted: false })
@@ -19,11 +35,26 @@ export async function findPackedFlown(
   const fleet = db('aircraft')
     .where({ user_id: userId })
     .select('id as aircraftId', 'designation as aircraft');
-  const fields = [...FLOWN_FIELDS, ...TIME_FIELDS].map((field) => `"${field}"`);
-  const { rows } = await db.raw<{ rows: [{ packed: string }] }>(
-    `select coalesce(json_agg(json_build_array(${fields.join()})), '[]')::text as packed
-       from ? as flight join ? as fleet using ("aircraftId")`,
-    [live, fleet],
+  const tenths = TIME_FIELDS.map((field) => `'${field}', "${field}"`);
+  return db
+    .select<SavedFlown[]>([
+      ...FLOWN_FIELDS,
+      db.raw(`json_build_object(${tenths.join()}) as tenths`),
+    ])
+    .from(live.as('flight'))
+    .join(fleet.as('fleet'), (join) => join.using('aircraftId'));
+}
+
+export function findAllButFlights(db: Knex, userId: string): Promise<Omit<Logbook, 'flights'>> {
+  return readLogbook(db, userId, NO_DAYS);
+}
+
+/** Every id that the account has given a record, deleted ones included. */
+export async function findUsedIds(db: Knex, userId: string): Promise<Set<string>> {
+  const { profile, ...tables } = RECORD_TABLES;
+  const ids = Object.values(tables).map(({ name }) =>
+    db(name).where({ user_id: userId }).select('id'),
   );
-  return rows[0].packed;
+  const rows: { id: string }[] = await db.unionAll(ids);
+  return new Set(rows.map(({ id }) => id));
 }

@@ -1,19 +1,20 @@
-import type { Flight, ImportBatch, ImportResult } from '@rotorbook/domain';
+import type { ImportBatch, ImportResult } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import { recordFromRow, selectOwned } from '../logbook/logbook.queries';
 import type { ColumnMatches } from './imports.types';
 
 const LISTED_BATCHES = 100;
 const REMEMBERED_MATCHES = 200;
 
-type BatchKey = { userId: string; id: string };
+export type BatchKey = { userId: string; id: string };
 
 type NewBatch = BatchKey &
   ImportResult & {
     filename: string;
     previewId: string | null;
     previewRows: number[];
+    /** The records that it made beside its flights. */
+    createdIds: string[];
     createdAt: Date;
   };
 
@@ -54,6 +55,7 @@ export async function insertBatch(db: Knex, batch: NewBatch): Promise<void> {
     total_hrs: batch.tenths / 10,
     preview_id: batch.previewId,
     preview_rows: batch.previewRows,
+    created_ids: batch.createdIds,
     created_at: batch.createdAt,
   });
 }
@@ -66,7 +68,7 @@ export async function findBatches(db: Knex, userId: string): Promise<ImportBatch
        from import_batches
        left join (select import_batch_id as id, count(*) from flights
                    where user_id = :userId and not deleted group by 1) as live using (id)
-      where user_id = :userId and rows_imported > 0
+      where user_id = :userId and (rows_imported > 0 or created_ids <> '{}')
       order by created_at desc
       limit :limit`,
     { userId, limit: LISTED_BATCHES },
@@ -74,17 +76,35 @@ export async function findBatches(db: Knex, userId: string): Promise<ImportBatch
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-export async function findBatchFlights(db: Knex, { userId, id }: BatchKey): Promise<Flight[]> {
-  const rows = await selectOwned(db, userId, 'flight').where({
-    import_batch_id: id,
-    deleted: false,
-  });
-  return rows.map((row) => recordFromRow('flight', row));
+export function findBatchFlightIds(db: Knex, { userId, id }: BatchKey): Promise<string[]> {
+  return db('flights').where({ user_id: userId, import_batch_id: id, deleted: false }).pluck('id');
 }
 
-/** False if the user has no such batch. */
-export async function markUndone(db: Knex, key: BatchKey, now: Date): Promise<boolean> {
-  return (await batchOf(db, key).update({ undone_at: now })) > 0;
+/** The aircraft and tags that live flights use. */
+export async function findFlownIds(db: Knex, userId: string): Promise<string[]> {
+  const { rows } = await db.raw<{ rows: { id: string }[] }>(
+    `with live as (select id, aircraft_id from flights where user_id = :userId and not deleted)
+     select aircraft_id as id from live
+      union
+     select tag_id from flight_tags where user_id = :userId and flight_id in (select id from live)`,
+    { userId },
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Gives the ids of what the batch made, or nothing if the user has no such batch. */
+export async function markUndone(
+  db: Knex,
+  key: BatchKey,
+  now: Date,
+): Promise<string[] | undefined> {
+  const [batch] = await batchOf(db, key).update({ undone_at: now }).returning('created_ids');
+  return batch?.created_ids;
+}
+
+export async function findUndoneCreations(db: Knex, userId: string): Promise<string[]> {
+  const undone = db('import_batches').where({ user_id: userId }).whereNotNull('undone_at');
+  return (await undone.pluck<string[][]>('created_ids')).flat();
 }
 
 export async function findColumnMatches(db: Knex, userId: string): Promise<ColumnMatches> {

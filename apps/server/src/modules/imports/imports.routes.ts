@@ -1,5 +1,9 @@
+import { Readable } from 'node:stream';
+
 import multipart from '@fastify/multipart';
 import {
+  comparisonSchema,
+  differencesReportSchema,
   idSchema,
   importBatchSchema,
   importConfirmationSchema,
@@ -10,10 +14,12 @@ import {
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { bytesOf, callerOf, leaveJsonUnparsed } from '../../http/heavyRoutes';
 import type { Routes } from '../../http/routes';
-import { confirmImport, listImports, undoImport } from './batches.service';
+import { findBatches } from './imports.queries';
+import type { ImportTask } from './imports.types';
+import { holdsTooManyValues, tooManyRows } from './json';
 import { readParseRequest } from './parseRequest';
-import { previewFiles } from './preview.service';
 
 const IMPORT_RATE = {
   name: 'imports',
@@ -22,45 +28,103 @@ const IMPORT_RATE = {
   message: 'That is a lot of imports.',
 };
 
-// As JSON, the longest import's field names weigh about as much as the largest file.
+// As JSON, the longest import's field names weigh more than the largest file.
 const MAX_CONFIRM_BYTES = MAX_IMPORT_BYTES * 2.5;
+const MAX_REPORT_BYTES = 2 * 2 ** 20;
+/** Little enough to count on the event loop, and enough to turn nonsense away before it is copied to a job. */
+const COUNTED_BYTES = 3 * 2 ** 20;
+
+const UPLOAD =
+  'Multipart fields: `file`, once for each file; optionally `crewMember`, once for each spelling of the aviator’s name; optionally `choices`, the JSON that docs/api.md describes.';
 
 export const importsRoutes: Routes = async (app, { context }) => {
   await app.register(multipart);
-  const onRequest = async (request: FastifyRequest) =>
-    context.limiter.take(IMPORT_RATE, request.user.id);
+  const heavy = {
+    config: { bulky: true },
+    onRequest: async (request: FastifyRequest) =>
+      context.limiter.take(IMPORT_RATE, request.user.id),
+  };
+
+  async function answer(request: FastifyRequest, reply: FastifyReply, task: ImportTask) {
+    const parts = await context.workers.run(
+      'imports',
+      { ...task, user: request.user },
+      callerOf(request, reply),
+    );
+    const type = task.task === 'report' ? 'application/pdf' : 'application/json';
+    await reply
+      .type(type)
+      .send(parts.length > 1 ? Readable.from(parts, { objectMode: false }) : Buffer.concat(parts));
+  }
 
   app.post(
     '/imports/parse',
     {
-      onRequest,
+      ...heavy,
+      bodyLimit: MAX_IMPORT_BYTES,
       schema: {
-        summary: 'Preview the flights in PDF, CSV, TSV or xlsx files, saving none',
-        description:
-          'Multipart fields: `file`, once for each file; optionally `crewMember`, once for each spelling of the aviator’s name; optionally `choices`, the JSON that docs/import.md describes.',
+        summary: 'Preview the flights in PDF, CSV, TSV, xlsx or Rotorbook JSON files, saving none',
+        description: UPLOAD,
         consumes: ['multipart/form-data'],
         response: { 200: importPreviewSchema },
       },
     },
-    async (request, reply: FastifyReply) => {
-      const preview = await previewFiles(context, request.user, await readParseRequest(request));
-      await reply.type('application/json').send(preview);
-    },
+    async (request, reply) =>
+      answer(request, reply, { task: 'parse', request: await readParseRequest(request) }),
   );
 
   app.post(
-    '/imports/confirm',
+    '/imports/compare',
     {
-      onRequest,
-      bodyLimit: MAX_CONFIRM_BYTES,
+      ...heavy,
+      bodyLimit: MAX_IMPORT_BYTES,
       schema: {
-        summary: 'Save previewed flights, all or none, and only once',
-        body: importConfirmationSchema,
-        response: { 200: importResultSchema },
+        summary: 'List where the logbook’s military flights and the files’ differ, saving nothing',
+        description: `${UPLOAD} The days \`from\` and \`to\` widen the comparison beyond the files’ own dates.`,
+        consumes: ['multipart/form-data'],
+        response: { 200: comparisonSchema },
       },
     },
-    (request) => confirmImport(context, request.user.id, request.body),
+    async (request, reply) =>
+      answer(request, reply, { task: 'compare', request: await readParseRequest(request) }),
   );
+
+  await app.register(async (unparsed) => {
+    leaveJsonUnparsed(unparsed);
+
+    unparsed.post(
+      '/imports/compare/report',
+      {
+        ...heavy,
+        bodyLimit: MAX_REPORT_BYTES,
+        schema: {
+          summary: 'Draw a comparison’s differences as a PDF for flight operations',
+          body: differencesReportSchema,
+          produces: ['application/pdf'],
+        },
+      },
+      (request, reply) => answer(request, reply, { task: 'report', body: bytesOf(request) }),
+    );
+
+    unparsed.post(
+      '/imports/confirm',
+      {
+        ...heavy,
+        bodyLimit: MAX_CONFIRM_BYTES,
+        schema: {
+          summary: 'Save previewed flights, all or none, and only once',
+          body: importConfirmationSchema,
+          response: { 200: importResultSchema },
+        },
+      },
+      (request, reply) => {
+        const body = bytesOf(request);
+        if (body.length > COUNTED_BYTES && holdsTooManyValues(body.subarray(0, COUNTED_BYTES)))
+          throw tooManyRows();
+        return answer(request, reply, { task: 'confirm', body });
+      },
+    );
+  });
 
   app.get(
     '/imports',
@@ -70,18 +134,19 @@ export const importsRoutes: Routes = async (app, { context }) => {
         response: { 200: z.object({ batches: z.array(importBatchSchema) }) },
       },
     },
-    (request) => listImports(context, request.user.id),
+    async (request) => ({ batches: await findBatches(context.db, request.user.id) }),
   );
 
   app.post(
     '/imports/:id/undo',
     {
+      config: { bulky: true },
       schema: {
-        summary: 'Delete the flights that one import brought',
+        summary: 'Delete the flights that one import brought, and what else it made that is unused',
         params: z.object({ id: idSchema() }),
         response: { 200: z.object({ removed: z.int() }) },
       },
     },
-    (request) => undoImport(context, request.user.id, request.params.id),
+    (request, reply) => answer(request, reply, { task: 'undo', batchId: request.params.id }),
   );
 };

@@ -1,14 +1,19 @@
-import type { ColumnMatch, ImportChoices, PreviewContext } from '@rotorbook/domain';
+import type { ColumnMatch, Day, ImportChoices } from '@rotorbook/domain';
 
 import type { Upload } from './readers/upload.reader';
 
-export type ParseRequest = { files: Upload[]; crewMembers: string[]; choices: ImportChoices };
+export type ParseRequest = {
+  files: Upload[];
+  crewMembers: string[];
+  choices: ImportChoices;
+  /** The days that a comparison covers beyond its files' own. */
+  range: { from?: Day; to?: Day };
+};
 
 /** Columns as the pilot matched them, by the digest of their headings. */
 export type ColumnMatches = Map<string, Omit<ColumnMatch, 'headings'>>;
 
-export type ParseJob = Omit<PreviewContext, 'newId' | 'flights'> & {
-  files: Upload[];
-  matches: ColumnMatches;
-  packedFlights: string;
-};
+export type ImportTask =
+  | { task: 'parse' | 'compare'; request: ParseRequest }
+  | { task: 'confirm' | 'report'; body: Uint8Array }
+  | { task: 'undo'; batchId: string };

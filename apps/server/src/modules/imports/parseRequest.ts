@@ -2,6 +2,7 @@ import { unescape } from 'node:querystring';
 
 import type { Multipart } from '@fastify/multipart';
 import {
+  daySchema,
   IMPORT_LIMITS,
   IMPORT_TOO_LARGE,
   importChoicesSchema,
@@ -9,9 +10,11 @@ import {
   MAX_IMPORT_BYTES,
 } from '@rotorbook/domain';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import { Refusal } from '../../refusal';
 import type { ParseRequest } from './imports.types';
+import { checked } from './json';
 
 const LIMITS = {
   fileSize: MAX_IMPORT_BYTES,
@@ -20,12 +23,15 @@ const LIMITS = {
   fieldSize: 256 * 1024,
 };
 
+const rangeSchema = z.object({ from: daySchema.optional(), to: daySchema.optional() });
+
 const tooLarge = () => new Refusal(413, 'too_large', IMPORT_TOO_LARGE);
 const invalid = (message: string) => new Refusal(400, 'invalid_request', message);
 
 async function readParts(parts: AsyncIterable<Multipart>) {
   const files: ParseRequest['files'] = [];
   const crewMembers: string[] = [];
+  const range: Record<string, unknown> = {};
   let choices: unknown = {};
   let size = 0;
   for await (const part of parts) {
@@ -37,11 +43,13 @@ async function readParts(parts: AsyncIterable<Multipart>) {
       files.push({ name: unescape(part.filename || 'file').slice(0, MAX_FILENAME_LENGTH), bytes });
     } else if (part.fieldname === 'crewMember' && part.value) {
       crewMembers.push(String(part.value));
+    } else if (part.fieldname === 'from' || part.fieldname === 'to') {
+      range[part.fieldname] = part.value;
     } else if (part.fieldname === 'choices') {
       choices = typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
     }
   }
-  return { files, crewMembers, choices };
+  return { files, crewMembers, choices, range };
 }
 
 /** Reads the upload into memory: it never touches a disk. */
@@ -59,7 +67,9 @@ export async function readParseRequest(request: FastifyRequest): Promise<ParseRe
   );
   if (parts.files.length === 0) throw invalid('Choose a file to import.');
 
-  const choices = importChoicesSchema.safeParse(parts.choices);
-  if (!choices.success) throw invalid(choices.error.issues[0]?.message ?? choices.error.message);
-  return { ...parts, choices: choices.data };
+  return {
+    ...parts,
+    choices: checked(importChoicesSchema, parts.choices),
+    range: checked(rangeSchema, parts.range),
+  };
 }

@@ -1,41 +1,102 @@
-import { Readable } from 'node:stream';
+import { randomUUID } from 'node:crypto';
 
-import { latestDayOnEarth } from '@rotorbook/domain';
+import {
+  compareImport,
+  IMPORT_LIMITS,
+  latestDayOnEarth,
+  openSource,
+  previewImport,
+  type Comparison,
+  type ImportPreview,
+  type OpenedSource,
+} from '@rotorbook/domain';
 
-import type { ServerContext } from '../../context';
+import { digestOf } from '../../digest';
+import { Refusal } from '../../refusal';
+import type { JobContext } from '../../workers/jobs';
 import type { User } from '../account/account.types';
-import { findLive, inSnapshot } from '../logbook/logbook.queries';
+import { inSnapshot } from '../logbook/logbook.queries';
 import { todayOf } from '../logbook/logbook.service';
-import { findPackedFlown } from './flown.queries';
-import { headingsDigest } from './headings';
+import { findAllButFlights, findFlown } from './flown.queries';
 import { findColumnMatches, findRevision, saveColumnMatches } from './imports.queries';
-import type { ParseRequest } from './imports.types';
+import type { ColumnMatches, ParseRequest } from './imports.types';
+import { tooManyRows } from './json';
+import { readUpload } from './readers/upload.reader';
 
-/** The preview as JSON. Nothing of the files is kept but how the pilot matched their columns. */
-export async function previewFiles(
-  context: ServerContext,
+/** Recognises a header when it comes again, without keeping any text of the file. */
+const headingsDigest = (headings: readonly string[]) =>
+  digestOf(JSON.stringify(headings).toLowerCase());
+
+const byDigest = (columns: ParseRequest['choices']['columns']): ColumnMatches =>
+  new Map(columns.map((match) => [headingsDigest(match.headings), match]));
+
+const rowsIn = ({ entries, backup }: OpenedSource) =>
+  backup?.flights.length ?? entries.filter((entry) => !entry.passed).length;
+
+/** Refuses files that are too long, or of which nothing can be read or asked. */
+export async function openFiles(
+  { files, choices }: Pick<ParseRequest, 'files' | 'choices'>,
+  remembered: ColumnMatches = new Map(),
+): Promise<OpenedSource[]> {
+  const matches = new Map([...remembered, ...byDigest(choices.columns)]);
+  const answers = {
+    ...choices,
+    matchFor: (headings: string[]) => matches.get(headingsDigest(headings)),
+  };
+  const opened: OpenedSource[] = [];
+  let rows = 0;
+  for (const [index, { name, bytes }] of files.entries()) {
+    // The pilot's choices find a file by its name, so no two may share one.
+    const earlier = files.slice(0, index).filter((file) => file.name === name).length;
+    const sources = await readUpload({ name: earlier ? `${name} (${earlier + 1})` : name, bytes });
+    for (const source of sources.flatMap((each) => openSource(each, answers))) {
+      opened.push(source);
+      rows += rowsIn(source);
+    }
+    if (rows > IMPORT_LIMITS.rows) throw tooManyRows();
+  }
+
+  const [first] = opened;
+  if (first?.problem && opened.every((source) => source.problem && !source.columns)) {
+    throw new Refusal(
+      422,
+      'unreadable_file',
+      files.length > 1 ? `${first.name}: ${first.problem}` : first.problem,
+    );
+  }
+  return opened;
+}
+
+/** Nothing of the files is kept but how the pilot matched their columns. */
+export async function readFiles(
+  context: JobContext,
   user: User,
+  task: 'parse' | 'compare',
   request: ParseRequest,
-): Promise<Readable> {
-  const { db, workers, now } = context;
-  const { remembered, ...saved } = await inSnapshot(db, async (snapshot) => ({
+): Promise<ImportPreview | Comparison> {
+  const { db, now } = context;
+  const opened = await openFiles(request, await findColumnMatches(db, user.id));
+  const saved = await inSnapshot(db, async (snapshot) => ({
     revision: await findRevision(snapshot, user.id),
-    profileName: (await findLive(snapshot, user.id, 'profile'))[0]?.displayName ?? '',
-    aircraft: await findLive(snapshot, user.id, 'aircraft'),
-    packedFlights: await findPackedFlown(snapshot, user.id),
-    remembered: await findColumnMatches(snapshot, user.id),
+    logbook: await findAllButFlights(snapshot, user.id),
+    flights: await findFlown(snapshot, user.id),
   }));
-  const chosen = new Map(
-    request.choices.columns.map((match) => [headingsDigest(match.headings), match]),
-  );
-
-  const preview = await workers.run('imports', {
+  const today = todayOf(context, user);
+  const reading = {
     ...request,
     ...saved,
-    today: todayOf(context, user),
+    today,
     latestDay: latestDayOnEarth(now()),
-    matches: new Map([...remembered, ...chosen]),
-  });
-  await saveColumnMatches(db, user.id, chosen, now());
-  return Readable.from(preview, { objectMode: false });
+    newId: randomUUID,
+  };
+  const answer =
+    task === 'parse'
+      ? previewImport(opened, reading)
+      : compareImport(opened, reading, request.range);
+  if (answer.rows.length > IMPORT_LIMITS.rows) throw tooManyRows();
+
+  // Two tables with no header have nothing in common but their width.
+  const headed = request.choices.columns.filter(({ headings }) => headings.some(Boolean));
+  await saveColumnMatches(db, user.id, byDigest(headed), now());
+  return answer;
 }

@@ -1,9 +1,10 @@
+import type { ConditionSlice } from '../../condition/condition.service';
 import { formatHours } from '../../hours/hours.format';
-import { tenthsOf, totalTenths } from '../../hours/hours.service';
+import { categoryTenths, tenthsOf, totalTenths } from '../../hours/hours.service';
 import { TIME_FIELDS, type Tenths } from '../../hours/hours.types';
 import { MAX_FLIGHT_TENTHS } from '../../hours/hours.validation';
 import type { EntryCells, HoursRead, ImportEntry, Unreadable } from '../imports.types';
-import { readHoursCell } from './cells.reader';
+import { legibleTenths, readHoursCell } from './cells.reader';
 import { convertSlices } from './slices.reader';
 
 /** The ways that sheets count time, by the columns that come on top of day and night. */
@@ -14,27 +15,33 @@ const ON_TOP = {
 } as const;
 
 type Counting = keyof typeof ON_TOP;
-type Countings = [usual: Counting, ...others: Counting[]];
+export type Countings = [usual: Counting, ...others: Counting[]];
 
 const COUNTINGS = Object.keys(ON_TOP) as Counting[];
+const AMOUNT_ROLES = [...TIME_FIELDS, 'daySystem'] as const;
 const SAMPLED_ROWS = 500;
 
 const sumOf = (tenths: Tenths, counting: Counting) =>
   ON_TOP[counting].reduce((sum, field) => sum + tenths[field], totalTenths(tenths));
 
-function readAmounts(cells: EntryCells, warnings: string[]) {
+const exceedsNight = ({ night, nvg, nvs }: Tenths) => Math.max(nvg, nvs) > night;
+
+function readAmounts(cells: EntryCells, read: (text: string) => number | Unreadable) {
   const tenths = tenthsOf();
-  for (const role of [...TIME_FIELDS, 'daySystem'] as const) {
-    const text = role === 'night' ? (cells.night ?? cells.unaided) : cells[role];
-    const amount = readHoursCell(text ?? '', warnings);
+  for (const role of AMOUNT_ROLES) {
+    const amount = read((role === 'night' ? (cells.night ?? cells.unaided) : cells[role]) ?? '');
     if (typeof amount !== 'number') return amount;
     tenths[role === 'daySystem' ? 'day' : role] += amount;
   }
   // Beside day hours the total is only a check, so one that cannot be read does no harm.
-  const isCheck = cells.day !== undefined;
-  const total = readHoursCell(cells.total ?? '', isCheck ? [] : warnings);
-  if (typeof total === 'number') return { tenths, total };
-  return isCheck ? { tenths, total: 0 } : total;
+  const isCheck = cells.day !== undefined && totalTenths(tenths) > 0;
+  const total = (isCheck ? legibleTenths : read)(cells.total ?? '');
+  return typeof total === 'number' ? { tenths, total } : total;
+}
+
+function legibleAmounts(cells: EntryCells) {
+  const amounts = readAmounts(cells, legibleTenths);
+  return 'problem' in amounts ? { tenths: tenthsOf(), total: 0 } : amounts;
 }
 
 /**
@@ -42,16 +49,21 @@ function readAmounts(cells: EntryCells, warnings: string[]) {
  * no way, as running totals do. Then only its headings speak.
  */
 export function countingsOf(entries: readonly ImportEntry[]): Countings {
-  const rows = entries.slice(0, SAMPLED_ROWS).map((entry) => entry.cells);
-  const checked = rows.flatMap((cells) => {
-    const amounts = readAmounts(cells, []);
-    return cells.day === undefined || 'problem' in amounts || amounts.total === 0 ? [] : amounts;
-  });
+  const [{ cells: first = {} } = {}] = entries;
+  const byHeadings = first.unaided !== undefined && first.night === undefined ? 'army' : 'nested';
+  const step = Math.ceil(entries.length / SAMPLED_ROWS);
+  const checked = entries
+    .flatMap((entry, index) => (index % step === 0 ? legibleAmounts(entry.cells) : []))
+    .filter(({ total }) => total > 0);
+
+  if (first.day === undefined) {
+    // Day is the rest of the total, so every way fits. Only NVG time above night time tells.
+    const aided = checked.filter(({ tenths }) => tenths.nvg + tenths.nvs > 0);
+    const isOnTop = aided.filter(({ tenths }) => exceedsNight(tenths)).length > aided.length / 2;
+    return [isOnTop && byHeadings === 'nested' ? 'aided' : byHeadings];
+  }
   const fitsOf = (counting: Counting) =>
     checked.filter(({ tenths, total }) => sumOf(tenths, counting) === total).length;
-
-  const onlyUnaided = rows[0]?.unaided !== undefined && rows[0].night === undefined;
-  const byHeadings = onlyUnaided ? 'army' : 'nested';
   const byTotals = COUNTINGS.reduce(
     (best, counting) => (fitsOf(counting) > fitsOf(best) ? counting : best),
     byHeadings,
@@ -59,25 +71,42 @@ export function countingsOf(entries: readonly ImportEntry[]): Countings {
   return fitsOf(byTotals) > checked.length / 2 ? [byTotals, ...COUNTINGS] : [byHeadings];
 }
 
-function counted(tenths: Tenths, counting: Counting): Omit<HoursRead, 'warnings'> {
-  const { day, night, nvg, nvs, hood, weather, sim } = tenths;
-  if (counting === 'nested' || sim > 0) return { tenths };
-  if (counting === 'aided') return { tenths: { ...tenths, night: night + nvg + nvs } };
-  return convertSlices([
-    { symbol: 'D', tenths: day },
+/** Columns that all add up are the form's slices. */
+function slicesOf({ day, night, nvg, nvs, hood, weather }: Tenths, daySystem = 0) {
+  const slices: ConditionSlice[] = [
+    { symbol: 'D', tenths: day - daySystem },
+    { symbol: 'DS', tenths: daySystem },
     { symbol: 'N', tenths: night },
     { symbol: 'NG', tenths: nvg },
     { symbol: 'NS', tenths: nvs },
     { symbol: 'H', tenths: hood },
     { symbol: 'W', tenths: weather },
-  ]);
+  ];
+  return slices.filter((slice) => slice.tenths > 0);
 }
 
-/** Where sim hours are the whole period, the other columns only say what was simulated. */
-function simulated(tenths: Tenths, counting: Counting, total: number) {
-  const { sim } = tenths;
-  if (sim === 0) return { tenths: tenthsOf({ sim: sumOf(tenths, counting) }) };
-  return { tenths: sim === total || sim === totalTenths(tenths) ? tenthsOf({ sim }) : tenths };
+function flown(tenths: Tenths, counting: Counting, daySystem: number): Omit<HoursRead, 'warnings'> {
+  const { night, nvg, nvs, sim } = tenths;
+  if (counting === 'nested' || sim > 0) return { tenths };
+  if (counting === 'aided') return { tenths: { ...tenths, night: night + nvg + nvs } };
+  return convertSlices(slicesOf(tenths, daySystem));
+}
+
+/** The other columns say what was simulated, and become slices where the period has room for them. */
+function simulated(tenths: Tenths, counting: Counting): Omit<HoursRead, 'warnings'> {
+  const sim = tenths.sim || sumOf(tenths, counting) || sumOf(tenths, 'army');
+  const night = counting === 'nested' ? categoryTenths(tenths, 'unaided_night') : tenths.night;
+  const conditions = sumOf({ ...tenths, day: 0, night, sim: 0 }, 'army');
+  const fits = conditions > 0 && conditions <= sim;
+  return {
+    tenths: tenthsOf({ sim }),
+    slices: fits ? slicesOf({ ...tenths, day: sim - conditions, night }) : [],
+  };
+}
+
+/** Whether the sim hours are the whole row. Day hours beside them could be a flight of that day. */
+function isAllSimulator({ day, night, sim }: Tenths, total: number): boolean {
+  return sim > 0 && (total === sim || (total === 0 && day === 0 && night <= sim));
 }
 
 /** The hours of a row with a column per category. It is counted in the way that gives its total. */
@@ -87,20 +116,38 @@ export function hoursOfCategories(
   simulator: boolean,
 ): HoursRead | Unreadable {
   const warnings: string[] = [];
-  const amounts = readAmounts(cells, warnings);
+  const amounts = readAmounts(cells, (text) => readHoursCell(text, warnings));
   if ('problem' in amounts) return amounts;
   const { tenths, total } = amounts;
-  const [usual] = countings;
-  if (cells.day === undefined) tenths.day += Math.max(0, total - sumOf(tenths, usual));
+  const inSimulator = simulator || isAllSimulator(tenths, total);
 
-  const fitting = countings.find((each) => total > 0 && sumOf(tenths, each) === total);
-  const counting = fitting ?? usual;
-  const read = simulator ? simulated(tenths, counting, total) : counted(tenths, counting);
+  let [counting] = countings;
+  if (cells.day !== undefined) {
+    counting = countings.find((each) => total > 0 && sumOf(tenths, each) === total) ?? counting;
+  } else {
+    if (counting === 'nested' && exceedsNight(tenths) && sumOf(tenths, 'aided') <= total) {
+      counting = 'aided';
+      warnings.push('NVG and NVS time was added to night, which was less than it.');
+    }
+    tenths.day += Math.max(0, total - sumOf(tenths, counting));
+  }
+
+  const read = inSimulator
+    ? simulated(tenths, counting)
+    : flown(tenths, counting, legibleTenths(cells.daySystem));
   const sum = totalTenths(read.tenths);
-  if (total > 0 && total <= MAX_FLIGHT_TENTHS && total !== sum) {
+  if (total > 0 && total !== sum && (total <= MAX_FLIGHT_TENTHS || sum === 0)) {
     const mismatch = `The file’s total is ${formatHours(total)} h, but day, night and sim add up to ${formatHours(sum)} h.`;
     if (sum === 0) return { problem: mismatch };
     warnings.push(mismatch);
   }
   return { ...read, warnings };
+}
+
+/** The hours that an entry holds, as far as they can be read. */
+export function writtenTenths({ cells, slices }: ImportEntry, [counting]: Countings): number {
+  if (slices) return slices.reduce((sum, { hours }) => sum + legibleTenths(hours), 0);
+  const { tenths, total } = legibleAmounts(cells);
+  const sum = sumOf(tenths, counting);
+  return cells.day === undefined ? total || sum : sum || total;
 }

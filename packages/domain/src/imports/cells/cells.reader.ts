@@ -13,17 +13,36 @@ export const quoted = (text: string) => `"${text.length > 40 ? `${text.slice(0, 
 /** What people type into a cell to say that it holds nothing. */
 export const isEmptyCell = (text: string) => /^([\u2010-\u2015-]*|N\/A|NULL)$/i.test(text);
 
-/** Empty, or a ditto mark, which must not become the name of an aircraft or a duty. */
-export const isBlankOrDitto = (text: string) => isEmptyCell(text) || /^["'“”〃]+$/.test(text);
+export const isEmptyOrZero = (text: string) => isEmptyCell(text) || /^[0.,:]+$/.test(text);
+
+export const isDitto = (text: string) => /^(-?["'“”’″〃]+-?|ditto|same( as above)?)$/i.test(text);
+
+/** What a spreadsheet shows in place of a value that it could not work out, such as `#REF!`. */
+export const isErrorCell = (text: string) => /^#(#+|N\/A|[A-Z/0]+[!?])$/.test(text);
+
+/** Whether the cell is no name for an aircraft or a duty. */
+export const namesNothing = (text: string) =>
+  isEmptyCell(text) || isDitto(text) || isErrorCell(text);
+
+export const isYes = (text = '') => /^(y|yes|true|1|x)$/i.test(text);
 
 /** Tenths, with a line added to `warnings` if they were rounded. */
 export function readHoursCell(text: string, warnings: string[]): number | Unreadable {
-  if (isEmptyCell(text)) return 0;
-  const bare = text.replace(/(\d) ?(h|hrs?|hours?)\.?$/i, '$1').replace(/^(\d+:\d\d):\d\d$/, '$1');
+  if (text === '' || isEmptyOrZero(text)) return 0;
+  const bare = text
+    .replace(/(\d) ?(h|hrs?|hours?)\.?$/i, '$1')
+    .replace(/^(\d+:\d\d):\d\d$/, '$1')
+    .replace(/^(\d{1,2})[,. ](\d{3}[.,]\d+)$/, '$1$2');
   const reading = bare.length <= 24 ? readHours(bare) : null;
   if (!reading) return { problem: `${quoted(text)} is not a number of hours. Write 1.5 or 1:30.` };
   if (!reading.exact) warnings.push(`${text} was rounded to ${formatHours(reading.tenths)} h.`);
   return reading.tenths;
+}
+
+/** For adding up rows that are not saved, where a cell that cannot be read has its error already. */
+export function legibleTenths(text = ''): number {
+  const tenths = readHoursCell(text, []);
+  return typeof tenths === 'number' && Number.isSafeInteger(tenths * 1e6) ? tenths : 0;
 }
 
 const CONDITION_WORDS: Partial<Record<ConditionSymbol, string>> = {
@@ -43,10 +62,16 @@ export function readCondition(text: string): ConditionSymbol | undefined {
   );
 }
 
-/** `p.c.` is `PC`. A custom duty stays as written. */
+const CIVIL_DUTIES = new Map([
+  ['PIC', 'PC'],
+  ['SIC', 'PI'],
+  ['CFI', 'IP'],
+]);
+
+/** `p.c.` and `PIC` are `PC`. A custom duty stays as written. */
 export function readDuty(text: string): string {
   const symbol = text.normalize('NFKC').replace(/\./g, '').toUpperCase();
-  return DUTY_POSITIONS.find((duty) => duty === symbol) ?? text;
+  return DUTY_POSITIONS.find((duty) => duty === symbol) ?? CIVIL_DUTIES.get(symbol) ?? text;
 }
 
 const SEAT_SPELLINGS: [CrewSeat, RegExp][] = [

@@ -3,7 +3,7 @@ import { partsOf, shiftDays } from '../../day/day.service';
 import type { Day } from '../../day/day.types';
 import { daySchema } from '../../day/day.validation';
 
-export const DATE_ORDERS = ['month_first', 'day_first'] as const;
+export const DATE_ORDERS = ['month_first', 'day_first', 'year_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 type WrittenDate = { year: string; month: string; day: string };
@@ -42,11 +42,12 @@ function writtenDate(text: string, order: DateOrder): WrittenDate | null {
     const found = spelling.exec(bare);
     if (found) return { year: found[year] ?? '', month: found[month] ?? '', day: found[day] ?? '' };
   }
-  const [, first = '', , second = '', year] = EITHER_ORDER.exec(bare) ?? [];
-  if (!year) return null;
+  const [, first = '', , second = '', last] = EITHER_ORDER.exec(bare) ?? [];
+  if (!last) return null;
+  if (order === 'year_first') return { year: first, month: second, day: last };
   return order === 'month_first'
-    ? { year, month: first, day: second }
-    : { year, month: second, day: first };
+    ? { year: last, month: first, day: second }
+    : { year: last, month: second, day: first };
 }
 
 function monthNumber(month: string): number {
@@ -62,6 +63,9 @@ function fullYear(year: string, today: Day): number {
 
 export const looksLikeDate = (text: string) => writtenDate(text, 'month_first') !== null;
 
+/** For a cell of the date column, where a bare number is a date too. */
+export const isDateCell = (text: string) => looksLikeDate(text) || DAY_NUMBER.test(text);
+
 /** Null for text that is no day of the calendar. */
 export function readDate(text: string, order: DateOrder, today: Day): Day | null {
   if (DAY_NUMBER.test(text)) return shiftDays(DAY_ZERO, parseInt(text, 10));
@@ -72,20 +76,37 @@ export function readDate(text: string, order: DateOrder, today: Day): Day | null
   return daySchema.safeParse(day).success ? day : null;
 }
 
+/** The earliest day that these dates give, or blank if one of them is no day up to today. */
+function earliestDay(dates: readonly string[], order: DateOrder, today: Day): string {
+  const days = dates.map((date) => readDate(date, order, today) ?? '');
+  return days.some((day) => day > today) ? '' : (days.sort()[0] ?? '');
+}
+
 /**
  * The order of a file's all-number dates, or null when it has none. A part above 12 can only be
- * the day. With no such sign, slashes put the month first and dots the day.
+ * the day. With no such sign, slashes put the month first and dots the day. `26-10-02` can also
+ * start with its year, and does if the file then reaches less far back.
  */
-export function dateOrderOf(dates: Iterable<string>): DateOrder | null {
-  let usual: DateOrder | null = null;
-  let dayFirstLead = 0;
-  for (const date of dates) {
-    const [, first, separator, second] = EITHER_ORDER.exec(bareDate(date)) ?? [];
-    if (!separator) continue;
-    usual ??= separator === '.' ? 'day_first' : 'month_first';
-    if (Math.max(Number(first), Number(second)) > 31) continue;
-    dayFirstLead += Number(Number(first) > 12) - Number(Number(second) > 12);
-  }
-  if (dayFirstLead === 0) return usual;
-  return dayFirstLead > 0 ? 'day_first' : 'month_first';
+export function dateOrderOf(dates: Iterable<string>, today: Day): DateOrder | null {
+  const numeric = [...dates].flatMap((date) => {
+    const [, first, separator, second, last] = EITHER_ORDER.exec(bareDate(date)) ?? [];
+    return last ? { date, separator, first: Number(first), second: Number(second) } : [];
+  });
+  const separator = numeric[0]?.separator;
+  if (!separator) return null;
+
+  const dayFirstLead = numeric
+    .filter(({ first, second }) => Math.max(first, second) <= 31)
+    .reduce((lead, { first, second }) => lead + Number(first > 12) - Number(second > 12), 0);
+  const isDayFirst = dayFirstLead === 0 ? separator === '.' : dayFirstLead > 0;
+  const order = isDayFirst ? 'day_first' : 'month_first';
+
+  const mayStartWithYear = numeric.some(({ first }) => first > (separator === '-' ? 12 : 31));
+  if (!mayStartWithYear) return order;
+  const readable = numeric
+    .map(({ date }) => date)
+    .filter((date) => readDate(date, order, today) ?? readDate(date, 'year_first', today));
+  const reachesLessFar =
+    earliestDay(readable, 'year_first', today) > earliestDay(readable, order, today);
+  return reachesLessFar ? 'year_first' : order;
 }

@@ -3,26 +3,35 @@ import {
   CONDITION_SYMBOLS,
   hasInstrumentSlice,
   slicesToTenths,
+  withInstrumentLight,
   type ConditionSlice,
 } from '../../condition/condition.service';
 import { joinWords } from '../../text/text.format';
 import type { HoursRead, Unreadable, WrittenSlice } from '../imports.types';
 import { isEmptyCell, quoted, readCondition, readHoursCell } from './cells.reader';
 
+type SlicesRead = { slices: ConditionSlice[]; warnings: string[] };
+
 /** An aircraft's hours, with the other reading of its hood and weather time. */
-export function convertSlices(slices: ConditionSlice[]): Omit<HoursRead, 'warnings'> {
-  const tenths = slicesToTenths(slices);
-  if (!hasInstrumentSlice(slices)) return { tenths };
-  const atNight = assumesInstrumentAtNight(slices);
+export function convertSlices(
+  slices: ConditionSlice[],
+  atNight = assumesInstrumentAtNight(slices),
+): Omit<HoursRead, 'warnings'> {
+  const tenths = slicesToTenths(slices, { instrumentAtNight: atNight });
+  if (!hasInstrumentSlice(slices)) return { tenths, slices };
   const otherwise = slicesToTenths(slices, { instrumentAtNight: !atNight });
-  return { tenths, instrument: { atNight, otherwise } };
+  return {
+    tenths,
+    slices: withInstrumentLight(slices, atNight),
+    instrument: { atNight, otherwise },
+  };
 }
 
-/** The hours of slices as the form and CAFRS write them. */
-export function hoursOfSlices(
+/** Slices as the form and CAFRS write them. A simulator's may lack their symbols. */
+export function readSlices(
   written: readonly WrittenSlice[],
   simulator: boolean,
-): HoursRead | Unreadable {
+): SlicesRead | Unreadable {
   const warnings: string[] = [];
   const slices: ConditionSlice[] = [];
   for (const { condition, hours } of written) {
@@ -37,8 +46,29 @@ export function hoursOfSlices(
       return { problem: `Unknown condition symbol ${quoted(condition)}. Use ${known}.` };
     }
     if (isEmptyCell(hours)) return { problem: `The condition ${quoted(condition)} has no hours.` };
-    slices.push({ symbol, tenths });
+    if (tenths > 0) slices.push({ symbol, tenths });
   }
-  if (simulator) return { tenths: slicesToTenths(slices, { simulator }), warnings };
-  return { ...convertSlices(slices), warnings };
+  return { slices, warnings };
+}
+
+/** The hours of one part of a sortie. The guess about hood and weather looks at all of `sortie`. */
+export function hoursOfSlices(
+  written: readonly WrittenSlice[],
+  sortie: readonly WrittenSlice[],
+  simulator: boolean,
+): HoursRead | Unreadable {
+  const read = readSlices(written, simulator);
+  if ('problem' in read) return read;
+  const { slices, warnings } = read;
+  if (simulator) {
+    const hasSymbols = written.some(({ condition }) => !isEmptyCell(condition));
+    return {
+      tenths: slicesToTenths(slices, { simulator }),
+      slices: hasSymbols ? slices : [],
+      warnings,
+    };
+  }
+  const whole = sortie.length > written.length ? readSlices(sortie, false) : read;
+  const atNight = assumesInstrumentAtNight('problem' in whole ? slices : whole.slices);
+  return { ...convertSlices(slices, atNight), warnings };
 }

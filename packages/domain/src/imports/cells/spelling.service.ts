@@ -1,8 +1,7 @@
 import type { Day } from '../../day/day.types';
 import { normalizeTail } from '../../flight/flight.choices';
-import { isOwnExport } from '../export.format';
 import type { ImportEntry } from '../imports.types';
-import { quoted, readTail } from './cells.reader';
+import { isEmptyCell, quoted, readTail } from './cells.reader';
 import { readDate, type DateOrder } from './date.reader';
 
 type Spelling = {
@@ -10,40 +9,62 @@ type Spelling = {
   today: Day;
   loggedTails: ReadonlySet<string>;
   workbook: boolean;
+  ownExport: boolean;
 };
+
+const LONGEST_TAIL = 10;
+
+/** A tail as the logbook can hold it, and what the pilot should know if that is not as written. */
+function fittedTail(written: string, read: string): { tail: string; warning?: string } {
+  const tail = read.replace(/[^A-Z0-9]/g, '').slice(0, LONGEST_TAIL);
+  if (tail !== read) {
+    const saved = tail ? `is saved as ${tail}` : 'is left out';
+    return {
+      tail,
+      warning: `The tail ${quoted(written)} ${saved}: a tail is up to ${LONGEST_TAIL} letters and digits.`,
+    };
+  }
+  if (!tail.startsWith('0') || !/^[1-9]/.test(written)) return { tail };
+  return {
+    tail,
+    warning: `The tail ${written} was read as ${tail}, with the zero that spreadsheets drop.`,
+  };
+}
+
+function dateProblem(text: string): string {
+  return isEmptyCell(text)
+    ? 'The date is missing.'
+    : `The date ${quoted(text)} cannot be read as a real date.`;
+}
 
 /** Gives every date and tail its one spelling, so that the lines of one flight can be told. */
 export function normalizeEntries(
   entries: readonly ImportEntry[],
-  spelling: Spelling,
+  { order, today, loggedTails, workbook, ownExport }: Spelling,
 ): ImportEntry[] {
-  const { order, today, loggedTails, workbook } = spelling;
   const distinct = (role: 'date' | 'tail') => [
     ...new Set(entries.map(({ cells }) => cells[role] ?? '')),
   ];
   const days = new Map(distinct('date').map((text) => [text, readDate(text, order, today)]));
-  const knownTails = new Set([...loggedTails, ...distinct('tail').map(normalizeTail)]);
+  const knownTails = ownExport
+    ? loggedTails
+    : new Set([...loggedTails, ...distinct('tail').map(normalizeTail)]);
 
   return entries.map((entry) => {
+    if (entry.passed) return entry;
     const { date: dateText = '', tail: tailText = '' } = entry.cells;
-    const date = days.get(dateText);
-    if (!date) {
-      const problem = dateText
-        ? `The date ${quoted(dateText)} cannot be read as a real date.`
-        : 'The date is missing.';
-      return { ...entry, problem: entry.problem ?? problem };
-    }
+    const date = days.get(dateText) ?? '';
+    if (!date && !entry.catchUp)
+      return { ...entry, problem: entry.problem ?? dateProblem(dateText) };
+
     // Only a spreadsheet drops zeros: what is typed on a form stays as typed.
     const surelySerial = !entry.block && (workbook || entry.slices !== undefined);
-    const tail = loggedTails.has(tailText)
+    const read = loggedTails.has(tailText)
       ? tailText
-      : readTail(tailText, isOwnExport(entry) ? loggedTails : knownTails, surelySerial);
+      : readTail(tailText, knownTails, surelySerial);
+    const { tail, warning } = fittedTail(tailText, read);
     if (date === dateText && tail === tailText) return entry;
-
-    const padded = tail.startsWith('0') && /^[1-9]/.test(tailText);
-    const warning = padded
-      ? `The tail ${tailText} was read as ${tail}, with the zero that spreadsheets drop.`
-      : undefined;
-    return { ...entry, cells: { ...entry.cells, date, tail }, warning: entry.warning ?? warning };
+    const warnings = warning ? [...(entry.warnings ?? []), warning] : entry.warnings;
+    return { ...entry, cells: { ...entry.cells, date, tail }, warnings };
   });
 }

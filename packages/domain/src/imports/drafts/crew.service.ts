@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import type { ImportEntry } from '../imports.types';
 
 const RANK = /^(WO1|CW[2-5]|[12]LT|CPT|MAJ|LTC|COL)$/;
@@ -18,7 +20,7 @@ function wordsOf(name: string): string[] {
 const crewKey = (name: string) => wordsOf(name).join(' ');
 
 /** Whether the shorter name is part of the longer, by whole words and initials: `M Reyes`, `REYES MARIA`. */
-export function namesAgree(one: string, other: string): boolean {
+function namesAgree(one: string, other: string): boolean {
   const [shorter = [], longer = []] = [wordsOf(one), wordsOf(other)].sort(
     (a, b) => a.length - b.length,
   );
@@ -28,25 +30,38 @@ export function namesAgree(one: string, other: string): boolean {
   return shared.length > 0 && shorter.every((word) => shared.includes(word) || isInitialled(word));
 }
 
+const LETTERS_PER_SLIP = 4;
+const LONGEST_NAME = 80;
+
+/** Whether two names could be one person's, written short or with a letter or two wrong. */
+export function mayBeOnePerson(one: string, other: string): boolean {
+  const [a = '', b = ''] = [one, other].map((name) =>
+    wordsOf(name).join('').slice(0, LONGEST_NAME),
+  );
+  const slips = Math.min(2, Math.ceil(Math.min(a.length, b.length) / LETTERS_PER_SLIP));
+  return namesAgree(one, other) || distance(a, b) <= slips;
+}
+
 const flightOf = ({ block, cells }: ImportEntry) =>
   block ?? [cells.date, cells.tail, cells.flightNumber, cells.takeoff].join('|');
 
 /**
- * Leaves out the lines that close a crew list. Slices under no name go on from the line above in
+ * Passes over the lines that close a crew list. Slices under no name go on from the line above in
  * the same flight, as they do on the form when four are not enough.
  */
 export function crewLines(entries: readonly ImportEntry[]): ImportEntry[] {
   const lines: ImportEntry[] = [];
   for (const entry of entries) {
     const key = entry.cells.name ? crewKey(entry.cells.name) : '';
-    if (CLOSING_LINE.test(key)) continue;
     const above = lines.at(-1);
-    const goesOn = !key && entry.slices && above?.cells.name && flightOf(above) === flightOf(entry);
-    lines.push(
-      goesOn
-        ? { ...entry, cells: { ...entry.cells, name: above.cells.name }, warning: UNNAMED }
-        : entry,
-    );
+    const name = above?.passed || entry.passed ? undefined : above?.cells.name;
+    if (CLOSING_LINE.test(key)) {
+      lines.push({ ...entry, passed: 'title' });
+    } else if (!key && entry.slices && above && name && flightOf(above) === flightOf(entry)) {
+      lines.push({ ...entry, cells: { ...entry.cells, name }, warnings: [UNNAMED] });
+    } else {
+      lines.push(entry);
+    }
   }
   return lines;
 }
@@ -54,7 +69,9 @@ export function crewLines(entries: readonly ImportEntry[]): ImportEntry[] {
 /** Each person once, as first spelled. */
 export function crewNames(entries: readonly ImportEntry[]): string[] {
   const names = new Map<string, string>();
-  const written = entries.flatMap(({ problem, cells }) => (problem ? [] : (cells.name ?? [])));
+  const written = entries.flatMap(({ problem, passed, cells }) =>
+    problem || passed ? [] : (cells.name ?? []),
+  );
   for (const name of new Set(written)) {
     const key = crewKey(name);
     if (key && !names.has(key)) names.set(key, name);
@@ -76,19 +93,20 @@ export function chooseCrew(
   return likely.length === 1 ? [...likely] : [];
 }
 
-/** The pilot's own lines. In a file that names nobody, that is all of them. */
-export function ownEntries(
+/** Passes over the lines that are not the pilot's. In a file that names nobody, all are theirs. */
+export function withoutOthers(
   entries: readonly ImportEntry[],
   chosen: readonly string[],
 ): readonly ImportEntry[] {
   const names = crewNames(entries);
   if (names.length === 0) return entries;
   const keys = chosen.map(crewKey);
-  if (!names.some((name) => keys.includes(crewKey(name)))) return [];
+  const isAlone = names.every((name) => keys.includes(crewKey(name)));
 
-  return entries.flatMap((entry) => {
+  return entries.map((entry): ImportEntry => {
     const key = crewKey(entry.cells.name ?? '');
-    if (entry.problem || keys.includes(key) || (!key && names.length === 1)) return entry;
-    return key ? [] : { ...entry, slices: undefined, problem: ANYONES };
+    if (entry.passed || keys.includes(key) || (!key && isAlone)) return entry;
+    if (chosen.length === 0 || (key && !entry.problem)) return { ...entry, passed: 'other_crew' };
+    return { ...entry, problem: entry.problem ?? ANYONES };
   });
 }

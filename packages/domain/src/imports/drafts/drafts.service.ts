@@ -1,89 +1,127 @@
 import { formatHours } from '../../hours/hours.format';
-import { countingsOf, hoursOfCategories } from '../cells/categories.reader';
-import { readHoursCell } from '../cells/cells.reader';
-import { hoursOfSlices } from '../cells/slices.reader';
-import { tenthsFlown } from '../duplicates/duplicates.service';
-import type { Draft, ImportEntry } from '../imports.types';
+import { totalTenths } from '../../hours/hours.service';
+import { hoursOfCategories, writtenTenths, type Countings } from '../cells/categories.reader';
+import { legibleTenths } from '../cells/cells.reader';
+import { hoursOfSlices, readSlices } from '../cells/slices.reader';
+import type { Draft, DraftResult, ImportEntry } from '../imports.types';
 import { blocksOf, flightKey, sortiePartsOf, type SortiePart } from './blocks.service';
-import { draftOf, type DraftContext } from './flight.reader';
+import { readFlight, type DraftContext } from './flight.reader';
 
-function stintDraft(
-  { duty, seat, entry, parts }: SortiePart,
-  sortieId: string | null,
-  context: DraftContext,
-): Draft {
+type Block = [ImportEntry, ...ImportEntry[]];
+
+const sumOf = (tenths: readonly number[]) => tenths.reduce((sum, each) => sum + each, 0);
+
+function partCells({ duty, seat, slices }: SortiePart) {
   const gathered = (role: 'mission' | 'notes' | 'tags') =>
-    [...new Set(parts.map((part) => part.entry.cells[role]))].filter(Boolean);
-  const cells = {
-    ...entry.cells,
+    [...new Set(slices.map(({ entry }) => entry.cells[role]))].filter(Boolean);
+  return {
+    ...slices[0].entry.cells,
     duty,
     seat,
     mission: gathered('mission')[0],
     notes: gathered('notes').join('\n'),
     tags: gathered('tags').join('; '),
   };
-  const warning = parts.find((part) => part.entry.warning)?.entry.warning;
-  const draft = draftOf(
-    { ...entry, cells, warning },
-    (simulator) => hoursOfSlices(parts, simulator),
-    sortieId,
-    context,
-  );
-  if (!('problem' in draft)) return draft;
-  const culprit = parts.find((part) => 'problem' in hoursOfSlices([part], false));
-  return { ...draft, entry: culprit?.entry ?? entry };
 }
 
 function warnAll(drafts: readonly Draft[], warning: string): void {
   for (const draft of drafts) if ('flight' in draft) draft.warnings.push(warning);
 }
 
-function blockDrafts(block: [ImportEntry, ...ImportEntry[]], context: DraftContext): Draft[] {
-  const sortieParts = sortiePartsOf(block);
-  if (sortieParts.length === 0) return [{ entry: block[0], problem: 'This line has no hours.' }];
-  const sortieId = sortieParts.length > 1 ? context.newId() : null;
-  const drafts = sortieParts.map((sortiePart) => stintDraft(sortiePart, sortieId, context));
+/** One draft for each duty and seat. A line's landings and civil times go to its first. */
+function sortieDrafts(block: Block, context: DraftContext): Draft[] {
+  const parts = sortiePartsOf(block);
+  const sortie = parts.flatMap((part) => part.slices);
+  const sortieId = parts.length > 1 ? context.newId() : null;
+  const unused = new Set(block);
 
-  const whole = readHoursCell(block[0].cells.blockHours ?? '', []);
-  const own = tenthsFlown(drafts.flatMap((draft) => ('flight' in draft ? draft.flight : [])));
-  if (typeof whole === 'number' && whole > 0 && whole !== own) {
+  const drafts = parts.map((sortiePart, part): Draft => {
+    const { slices } = sortiePart;
+    const joined = [...new Set(slices.map(({ entry }) => entry))];
+    const details = joined.filter((entry) => unused.delete(entry)).map(({ cells }) => cells);
+    const readHours = (simulator: boolean) => hoursOfSlices(slices, sortie, simulator);
+    const result = readFlight(
+      { cells: partCells(sortiePart), details, readHours, sortieId, catchUp: block[0].catchUp },
+      context,
+    );
+    const culprit =
+      'problem' in result && slices.find((slice) => 'problem' in readSlices([slice], false));
+    const tenths = sumOf(slices.map(({ hours }) => legibleTenths(hours)));
+    return { entry: (culprit || slices[0]).entry, joined, part, tenths, ...result };
+  });
+
+  const [own, whole] = [
+    sumOf(drafts.map(({ tenths }) => tenths)),
+    legibleTenths(block[0].cells.blockHours),
+  ];
+  if (whole > 0 && whole !== own) {
     warnAll(
       drafts,
       `Your time adds up to ${formatHours(own)} h, but the flight lasted ${formatHours(whole)} h.`,
     );
   }
-  return drafts;
+  const lines = block.map(({ slices }) => JSON.stringify(slices));
+  if (new Set(lines).size < lines.length) {
+    warnAll(drafts, 'The file lists one slice of this flight twice, and both were counted.');
+  }
+  const problem = 'This line has no hours.';
+  return [
+    ...drafts,
+    ...[...unused].map((entry) => ({ entry, joined: [entry], part: 0, tenths: 0, problem })),
+  ];
 }
 
-/** Converts and validates one aviator's entries. A flight with an unreadable part is an error whole. */
-export function draftsOf(entries: readonly ImportEntry[], context: DraftContext): Draft[] {
-  const sorties = new Map<string, string>();
-  const sortieIdOf = (written = '') => {
-    if (written && !sorties.has(written)) sorties.set(written, context.newId());
-    return sorties.get(written) ?? null;
+/** A new id for each sortie that a file names, so that a ticked duplicate never joins its original. */
+export function sortieIds(newId: () => string) {
+  const ids = new Map<string, string>();
+  return (written?: string | null) => {
+    if (written && !ids.has(written)) ids.set(written, newId());
+    return ids.get(written ?? '') ?? null;
+  };
+}
+
+/** Converts and validates one aviator's entries. A flight with an unreadable line is an error whole. */
+export function draftsOf(
+  entries: readonly ImportEntry[],
+  countings: Countings,
+  context: DraftContext,
+): Draft[] {
+  const sortieIdOf = sortieIds(context.newId);
+  const whole = (entry: ImportEntry, joined: Block, result: DraftResult): Draft => {
+    const read = 'flight' in result ? result.flight : result.broughtForward;
+    const tenths = read
+      ? totalTenths(read.tenths)
+      : sumOf(joined.map((each) => writtenTenths(each, countings)));
+    return { entry, joined, part: 0, tenths, ...result };
   };
   const formPlaces = new Map<string, string>();
-  const countings = countingsOf(entries);
 
   return blocksOf(entries).flatMap((block): Draft | Draft[] => {
     const [entry] = block;
+    const { cells, catchUp } = entry;
     const broken = block.find((each) => each.problem);
-    if (broken?.problem) return { entry: broken, problem: broken.problem };
+    if (broken?.problem) return whole(broken, block, { problem: broken.problem });
     if (!entry.slices) {
-      const readHours = (simulator: boolean) =>
-        hoursOfCategories(entry.cells, countings, simulator);
-      return draftOf(entry, readHours, sortieIdOf(entry.cells.sortie), context);
+      const readHours = (simulator: boolean) => hoursOfCategories(cells, countings, simulator);
+      const sortieId = sortieIdOf(cells.sortie);
+      return whole(
+        entry,
+        block,
+        readFlight({ cells, details: [cells], readHours, sortieId, catchUp }, context),
+      );
     }
 
-    const drafts = blockDrafts(block, context);
+    const drafts = sortieDrafts(block, context);
     const key = entry.block && flightKey(entry);
     const twin = key && formPlaces.get(key);
-    if (twin)
+    if (twin) {
       warnAll(
         drafts,
         `${twin} has the same date, tail and takeoff. Untick one if the form is in the file twice.`,
       );
-    else if (key) formPlaces.set(key, entry.place);
+    } else if (key) {
+      formPlaces.set(key, entry.place);
+    }
     return drafts;
   });
 }

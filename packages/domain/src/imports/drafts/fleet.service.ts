@@ -1,34 +1,111 @@
+import type { AircraftClass, EngineKind } from '../../aircraft/aircraft.choices';
 import { aircraftKey, isSimulatorModel, standardModel } from '../../aircraft/aircraft.service';
 import type { Aircraft } from '../../aircraft/aircraft.validation';
+import { modelFacts } from '../../aircraft/knownModels.service';
+import { isYes, namesNothing, splitModel } from '../cells/cells.reader';
+import type { EntryCells } from '../imports.types';
+import type { ImportChoices, NamedAircraft } from '../imports.validation';
+import type { ImportPreview } from '../replies.validation';
 
-export type Model = Pick<Aircraft, 'designation' | 'simulator'>;
+export type Fleet = ReturnType<typeof fleetOf>;
 
-/** `stated` is the file's own word on whether the aircraft is a simulator. */
-export type ModelFinder = (written: string, stated: string | undefined) => Model;
+const SIMULATOR_WORD = /\b(SIM|SIMULATOR|SFTS|FFS|FTD|[AB]?ATD|DEVICE)\b/i;
 
-const YES = /^(y|yes|true|1|x)$/i;
-const SIMULATOR_WORD = /\b(SIM|SIMULATOR|SFTS|FFS|FTD)\b/i;
+const CLASS_WORDS: [AircraftClass, RegExp][] = [
+  ['other', /glider|balloon|gyro|airship|lift|^other$/i],
+  ['helicopter', /heli|rotor/i],
+  ['airplane_multi', /multi|\bA?ME[LSPT]?\b/i],
+  ['airplane_single', /single|\bA?SE[LSPT]?\b/i],
+];
 
-const seemsSimulator = (written: string, stated: string | undefined) =>
-  stated ? YES.test(stated) : isSimulatorModel(written) || SIMULATOR_WORD.test(written);
+const ENGINE_WORDS: [EngineKind, RegExp][] = [
+  ['piston', /piston|recip|radial|diesel/i],
+  ['jet', /jet|fan/i],
+  ['turbine', /turb/i],
+];
 
-/** Some sheets log a simulator under the aircraft's own model, with `SIM` for its tail. */
-export const isSimulatorTail = (tail: string) => SIMULATOR_WORD.test(tail.replace(/\d+$/, ''));
+const named = <Kind>(words: [Kind, RegExp][], text = '') =>
+  words.find(([, word]) => word.test(text))?.[0] ?? null;
+
+/** Many logbooks keep a simulator under the aircraft's own model, with a flag or a tail such as `SIM12`. */
+export function isSimulatorRow({
+  tail = '',
+  inSimulator = '',
+  simulatorModel,
+}: EntryCells): boolean {
+  if (simulatorModel && !namesNothing(simulatorModel)) return true;
+  return /^(SIM|SFTS|FFS|FTD)/.test(tail) || isYes(inSimulator) || SIMULATOR_WORD.test(inSimulator);
+}
+
+/** A type code such as `H60` covers several military models, and one such as `C172` tidies civil ones. */
+function writtenModel({ aircraft = '', typeCode = '', simulatorModel = '' }: EntryCells): string {
+  const { model } = splitModel(aircraft);
+  const isMilitary = typeCode && modelFacts(model).civil === false && /\d/.test(model);
+  const candidates = [simulatorModel, isMilitary ? '' : typeCode, model];
+  return candidates.find((text) => !namesNothing(text)) ?? '';
+}
+
+/** What the file and the pilot say of a new aircraft, where that is more than its model says. */
+function factsOf(designation: string, cells: EntryCells, civil?: boolean | null) {
+  const known = { ...modelFacts(designation), simulates: null };
+  const hasCivilTail = /^N\d/.test(cells.tail ?? '') || null;
+  const facts = {
+    civil:
+      civil ??
+      (cells.civil
+        ? isYes(cells.civil)
+        : (known.civil ?? (cells.civil === '' ? null : hasCivilTail))),
+    class: named(CLASS_WORDS, cells.aircraftClass) ?? known.class,
+    engine: named(ENGINE_WORDS, cells.engine) ?? known.engine,
+    engines: /^[0-8]$/.test(cells.engines ?? '') ? Number(cells.engines) : known.engines,
+    simulates: cells.simulates || null,
+  };
+  return JSON.stringify(facts) === JSON.stringify(known) ? undefined : facts;
+}
 
 /** Finds the pilot's aircraft by any spelling, and gives each unknown model one spelling and one kind. */
-export function modelFinder(owned: readonly Model[], chosen: readonly Model[]): ModelFinder {
-  const keyed = (list: readonly Model[]) =>
-    new Map(list.map((each) => [aircraftKey(each.designation), each]));
-  const models = keyed(owned);
-  const choices = keyed(chosen);
+export function fleetOf(
+  owned: readonly Pick<Aircraft, 'designation' | 'simulator'>[],
+  chosen: ImportChoices['aircraft'],
+) {
+  const models = new Map<string, NamedAircraft>(
+    owned.map(({ designation, simulator }) => [
+      aircraftKey(designation),
+      { aircraft: designation, simulator },
+    ]),
+  );
+  const ownedKeys = new Set(models.keys());
+  const added: ImportPreview['newAircraft'] = [];
 
-  return (written, stated) => {
+  function add(written: string, cells: EntryCells, isOwnExport: boolean): NamedAircraft {
     const key = aircraftKey(written);
-    const model = models.get(key) ?? {
-      designation: stated ? written : standardModel(written),
-      simulator: choices.get(key)?.simulator ?? seemsSimulator(written, stated),
-    };
+    const choice = chosen.filter(({ designation }) => aircraftKey(designation) === key).at(-1);
+    const designation = isOwnExport ? written : standardModel(written);
+    const isDevice = written === cells.simulatorModel && modelFacts(written).class === null;
+    const simulator =
+      choice?.simulator ??
+      (cells.simulator
+        ? isYes(cells.simulator)
+        : isDevice || isSimulatorModel(written) || SIMULATOR_WORD.test(written));
+    const aircraftFacts = factsOf(designation, cells, choice?.civil);
+    const joinKey = aircraftKey(choice?.joinTo ?? '');
+    const joined = ownedKeys.has(joinKey) ? models.get(joinKey) : undefined;
+
+    const { civil } = aircraftFacts ?? modelFacts(designation);
+    added.push({ designation, simulator, civil, joinTo: joined?.aircraft });
+    const model = joined ?? { aircraft: designation, simulator, aircraftFacts };
     models.set(key, model);
     return model;
+  }
+
+  return {
+    /** The models that the logbook lacks, in the order in which they were met. */
+    added,
+    /** Undefined for a row that names no model. */
+    aircraftOf(cells: EntryCells, isOwnExport: boolean): NamedAircraft | undefined {
+      const written = isOwnExport ? cells.aircraft : writtenModel(cells);
+      if (!written) return undefined;
+      return models.get(aircraftKey(written)) ?? add(written, cells, isOwnExport);
+    },
   };
 }

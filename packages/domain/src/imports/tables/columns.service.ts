@@ -1,25 +1,39 @@
 import { joinWords } from '../../text/text.format';
-import { CATEGORY_ROLES, COLUMN_ROLES, SLICE_ROLES, type ColumnRoles } from './columns.choices';
+import {
+  CATEGORY_ROLES,
+  COLUMN_ROLES,
+  PILOT_ROLES,
+  SLICE_ROLES,
+  type ColumnRoles,
+} from './columns.choices';
 
 /** Whether hours come as slices, each with a condition symbol, and not as a column per category. */
 export const hasSlices = (roles: ColumnRoles) => roles.includes('condition');
+
+/** Whether each row says its duty, by name or by its PIC, SIC and instructor time. */
+export const namesDuty = (roles: ColumnRoles) =>
+  (['duty', ...PILOT_ROLES] as const).some((role) => roles.includes(role));
+
+/** The roles that several columns of one table can have. */
+export const repeatingRoles = (sliced: boolean): ColumnRoles =>
+  sliced ? [...SLICE_ROLES, 'approaches'] : ['approaches'];
 
 /** Why no flight could be read with these roles, or null when one could. */
 export function columnsProblem(match: { roles: ColumnRoles; duty: string }): string | null {
   const { roles, duty } = match;
   const sliced = hasSlices(roles);
   const hasCategories = roles.some((role) => CATEGORY_ROLES.includes(role));
+  const hasModel = roles.includes('aircraft') || roles.includes('typeCode');
+  const hasDuty = duty || namesDuty(roles);
   const missing = [
     !roles.includes('date') && 'the date',
-    !roles.includes('aircraft') && 'the aircraft model',
-    !roles.includes('duty') && !duty && 'the duty position',
+    !hasModel && 'the aircraft model',
+    !hasDuty && 'the duty position',
     sliced && !roles.includes('hours') && 'the hours in each condition',
-    !sliced && !hasCategories && 'day, night or simulator hours',
+    !sliced && !hasCategories && !roles.includes('total') && 'day, night, simulator or total hours',
   ].filter((what) => what !== false);
   if (missing.length > 0) {
-    const advice = roles.includes('aircraft')
-      ? ''
-      : ' If the file names no model, add a column for it.';
+    const advice = hasModel ? '' : ' If the file names no model, add a column for it.';
     return `No column is matched to ${joinWords(missing, 'or')}.${advice}`;
   }
   if (sliced && hasCategories) {
@@ -27,7 +41,7 @@ export function columnsProblem(match: { roles: ColumnRoles; duty: string }): str
   }
   const twice = roles.find(
     (role, column) =>
-      role && roles.indexOf(role) < column && !(sliced && SLICE_ROLES.includes(role)),
+      role && roles.indexOf(role) < column && !repeatingRoles(sliced).includes(role),
   );
   return twice ? `Two columns are matched to ${COLUMN_ROLES[twice].label}.` : null;
 }

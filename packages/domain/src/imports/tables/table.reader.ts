@@ -1,125 +1,119 @@
-import { TIME_FIELDS } from '../../hours/hours.types';
-import { unguardCell } from '../../reports/csv.format';
-import { looksLikeDate } from '../cells/date.reader';
-import type {
-  EntryCells,
-  ImportEntry,
-  ImportTable,
-  TableRow,
-  WrittenSlice,
-} from '../imports.types';
+import { legibleTenths } from '../cells/cells.reader';
+import { withCorrections, type Corrections } from '../cells/corrections.service';
+import { isDateCell } from '../cells/date.reader';
+import type { TableFormat } from '../formats/formats.choices';
+import type { ImportEntry, ImportTable, TableRow } from '../imports.types';
 import type { ColumnMatch } from '../imports.validation';
-import { SLICE_ROLES, type ColumnRoles } from './columns.choices';
-import { hasSlices } from './columns.service';
-import { meaningOf } from './headings.reader';
+import type { PassReason } from '../passedOver.choices';
+import { HOURS_ROLES } from './columns.choices';
+import { continueFrom } from './continuation.service';
+import { entryAt, entryReader } from './entries.reader';
+import { exportedRowKind, rowKind, type RowKind } from './rowKinds.service';
+import { runningSums } from './runningSums';
+import type { Section } from './sections.reader';
 
-const HOURS_ROLES: ColumnRoles = [...TIME_FIELDS, 'daySystem', 'unaided', 'hours', 'total'];
-const SUM_WORD = /\b(sub-?)?totals?\b|\bforward\b|^sum\b/i;
+export type TableReading = {
+  table: ImportTable;
+  match: ColumnMatch;
+  format: TableFormat;
+  corrections: Corrections;
+};
 
-/** The nth duty, condition, hours and seat columns make a slice. A lone duty or seat serves all. */
-function sliceReader({ headings, roles, duty }: ColumnMatch): (cells: string[]) => WrittenSlice[] {
-  const numberOf = (column: number) => Number(headings[column]?.replace(/\D/g, ''));
-  const [duties = [], conditions = [], hours = [], seats = []] = SLICE_ROLES.map((wanted) =>
-    roles
-      .flatMap((role, column) => (role === wanted ? column : []))
-      .sort((a, b) => numberOf(a) - numberOf(b)),
-  );
-  const longest = hours.length > conditions.length ? hours : conditions;
+/** The rows that a total further down takes in. */
+const SUMMED: RowKind[] = ['flight', 'catch_up', 'earlier_total'];
 
-  return (cells) => {
-    const at = (column = -1) => cells[column] ?? '';
-    return longest.map((_, nth) => ({
-      duty: at(duties[duties.length > 1 ? nth : 0]) || duty,
-      condition: at(conditions[nth]),
-      hours: at(hours[nth]),
-      seat: at(seats[seats.length > 1 ? nth : 0]),
-    }));
+const UNSURE =
+  'This row could be a total of the rows above it. If it is a flight, give it a date, an aircraft and a duty, and no label such as “Total”.';
+
+function applyKind(entry: ImportEntry, kind: RowKind): void {
+  if (kind === 'unsure') entry.problem = UNSURE;
+  else if (kind === 'catch_up') entry.catchUp = true;
+  else if (kind !== 'flight') entry.passed = kind;
+}
+
+/** Finds a row whose every cell repeats an earlier one. A later leg repeats only under a repeated first. */
+function repeatFinder(width: number) {
+  const firstPlaces = new Map<string, string>();
+  let head = '';
+  return (entry: ImportEntry, { cells }: TableRow, continues: boolean) => {
+    const own = cells
+      .slice(0, width)
+      .join('|')
+      .replace(/\|+$/, '')
+      .replace(/\s+/g, ' ')
+      .toLowerCase();
+    const whole = continues ? `${head}\n${own}` : own;
+    const first = firstPlaces.get(whole);
+    if (!first) firstPlaces.set(whole, entry.place);
+    if (!continues) head = first ?? entry.place;
+    return entry.corrected ? undefined : first;
   };
 }
 
-function cellsByRole(row: TableRow, { roles, duty }: ColumnMatch): EntryCells {
-  const cells: EntryCells = {};
-  roles.forEach((role, column) => {
-    if (role) cells[role] ||= unguardCell(row.cells[column] ?? '');
-  });
-  cells.duty ||= duty;
-  return cells;
-}
-
-/** False for titles, repeated headers and subtotals, which are neither flights nor errors. */
-function isFlightRow(cells: EntryCells, fixedDuty: string): boolean {
-  const { date = '', aircraft = '', tail = '', name = '', condition = '' } = cells;
-  const duty = cells.duty === fixedDuty ? '' : (cells.duty ?? '');
-  const hasHours = HOURS_ROLES.some((role) => role && /[1-9]/.test(cells[role] ?? ''));
-  const labels = [date, aircraft, tail, name, duty, condition];
-  const isSum = () => labels.some((label) => SUM_WORD.test(label));
-  const isHeader = () => meaningOf(date)?.role === 'date';
-
-  if (aircraft && duty) return looksLikeDate(date) || !(isSum() || isHeader());
-  if (isSum()) return false;
-  if (looksLikeDate(date)) return hasHours || aircraft !== '';
-  // A subtotal may name an aircraft. A flight that has lost its date to a merged cell says more.
-  const saysMore = duty || tail || condition || (aircraft && (fixedDuty || /\d/.test(date)));
-  return hasHours && Boolean(saysMore);
-}
-
-/** `1,5` typed into a comma-separated file falls into two cells and moves the rest along. */
-function splitsHours({ cells }: TableRow, roles: ColumnRoles): boolean {
-  return roles.some(
-    (role, column) =>
-      HOURS_ROLES.includes(role) && /^\d+,\d\d?$/.test(`${cells[column]},${cells[column + 1]}`),
+function bodyEntries(body: readonly TableRow[], reading: TableReading): ImportEntry[] {
+  const { table, match, format, corrections } = reading;
+  const readEntry = entryReader(table, match);
+  const repeatedPlace = repeatFinder(match.roles.length);
+  const hoursColumns = match.roles.flatMap((role, column) =>
+    HOURS_ROLES.includes(role) ? column : [],
   );
-}
+  const hoursOf = (row: TableRow) => hoursColumns.map((column) => legibleTenths(row.cells[column]));
+  const sums = runningSums();
+  let above: ImportEntry | undefined;
 
-function widthProblem(row: TableRow, roles: ColumnRoles, table: ImportTable): string | undefined {
-  const extra = row.cells.slice(roles.length);
-  if (extra.length > 0 && (extra.some(Boolean) || splitsHours(row, roles))) {
-    return 'This row has more cells than the header. Put quotes around a value that holds the separator.';
-  }
-  const isCut =
-    table.endsMidLine &&
-    row === table.rows.at(-1) &&
-    row.cells.length < roles.length &&
-    row.cells.some(looksLikeDate) &&
-    (table.rows.at(-2)?.cells.length ?? 0) >= roles.length;
-  return isCut
-    ? 'The file seems cut off in this row. If the row is whole, end it with a line break.'
-    : undefined;
-}
-
-/** The entries of `body`, the rows under the table's header. */
-export function tableEntries(
-  table: ImportTable,
-  body: readonly TableRow[],
-  match: ColumnMatch,
-): ImportEntry[] {
-  const slicesOf = hasSlices(match.roles) ? sliceReader(match) : undefined;
-  const firstPlaces = new Map<string, string>();
-  const entries: ImportEntry[] = [];
-
-  for (const row of body) {
-    const cells = cellsByRole(row, match);
-    const problem = row.problem ?? widthProblem(row, match.roles, table);
-    if (!problem && !isFlightRow(cells, match.duty)) continue;
-
-    const place = `${table.workbook ? 'Row' : 'Line'} ${row.line}`;
-    const entry: ImportEntry = {
-      line: row.line,
-      place,
-      cells,
-      slices: slicesOf?.(row.cells),
-      problem,
+  return body.map((row) => {
+    const written = readEntry(row);
+    format.tidy?.(written);
+    const entry = withCorrections(written, corrections);
+    const facts = {
+      entry,
+      row,
+      followsFlight: above !== undefined,
+      sums: () => ({ own: hoursOf(row), above: sums.above(entry.cells.aircraft) }),
     };
-    if (!slicesOf) {
-      const whole = match.roles
-        .map((_, column) => row.cells[column])
-        .join('|')
-        .replace(/\s+/g, ' ')
-        .toLowerCase();
-      entry.repeats = firstPlaces.get(whole);
-      if (!entry.repeats) firstPlaces.set(whole, place);
+    // A row with an id is from our own export, whatever words the pilot once typed into it.
+    const isExported = format.writtenBy === 'logbook' || Boolean(entry.cells.id);
+    const kindOf = isExported ? exportedRowKind : rowKind;
+    const kind = entry.problem ? 'flight' : kindOf(facts);
+    applyKind(entry, kind);
+    if (format.writtenBy === 'logbook') return entry;
+
+    if (kind === 'flight') {
+      const continues =
+        above !== undefined &&
+        !isExported &&
+        !entry.problem &&
+        continueFrom(above, entry, row, match.roles);
+      if (continues) entry.warnings = [`Continues ${above?.place.toLowerCase()}.`];
+      const isNameless = entry.cells.name === '';
+      if (format.writtenBy === 'person')
+        entry.repeats = repeatedPlace(entry, row, continues || isNameless);
     }
-    entries.push(entry);
-  }
-  return entries;
+    if (SUMMED.includes(kind)) sums.add(entry, hoursOf(row));
+    if (kind !== 'flight') sums.addBreak();
+    above = kind === 'flight' ? entry : undefined;
+    return entry;
+  });
+}
+
+/** One entry for each row of a section, in order, marked with what kind of row it is. */
+export function tableEntries(section: Section, reading: TableReading): ImportEntry[] {
+  const { table, match } = reading;
+  const passed = (rows: readonly TableRow[], reason: PassReason) =>
+    rows.map((row) => ({ ...entryAt(row, table), passed: reason }));
+  // Sorting a sheet can leave flights above its header.
+  const isFlight = ({ cells }: TableRow) =>
+    isDateCell(cells[match.roles.indexOf('date')] ?? '') &&
+    match.roles.some(
+      (role, column) => HOURS_ROLES.includes(role) && legibleTenths(cells[column]) > 0,
+    );
+  const first = section.above.findIndex(isFlight);
+  const titles = first < 0 ? section.above : section.above.slice(0, first);
+
+  return [
+    ...passed(section.aircraftList, 'aircraft_list'),
+    ...passed(titles, 'title'),
+    ...passed(section.header, 'header'),
+    ...bodyEntries([...section.above.slice(titles.length), ...section.body], reading),
+  ].sort((a, b) => a.line - b.line);
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { mayBeOnePerson } from '../drafts/crew.service';
 import { hoursOf, previewOf } from './previewOf';
 
 const form = (...lines) =>
@@ -52,6 +53,19 @@ test('two spellings of one pilot can both be chosen', () => {
   expect(previewOf(files, { crewMembers: ['REYES M', 'REYES MARIA'] }).rows.map(hoursOf)).toEqual([
     { day: 10 },
     { night: 20 },
+  ]);
+});
+
+test('a name with a slip in it may be the pilot’s too', () => {
+  const names = ['REYS M', 'RYEES M', 'REYEZ, M.', 'REYES MARIA', 'MARSH E', 'WU M'];
+  expect(names.filter((name) => mayBeOnePerson(name, 'REYES M'))).toEqual(names.slice(0, 4));
+});
+
+test('a line of the form that is typed twice is a duplicate, and adds nothing to its flight', () => {
+  const { rows } = previewOf(form('REYES M|MR1|PC|D|1.0', 'REYES M|MR1|PC|D|1.0'));
+  expect(rows.map((row) => [row.status, row.flight.tenths.day])).toEqual([
+    ['new', 10],
+    ['duplicate', 10],
   ]);
 });
 

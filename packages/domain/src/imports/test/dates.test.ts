@@ -54,6 +54,15 @@ test('the pilot can switch the order', () => {
   expect(datesOf(previewOf(sheet('1/2/2025'), { dateOrders }))).toEqual(['2025-02-01']);
 });
 
+test('a short year can come first, and does where the file then reaches less far back', () => {
+  const file = sheet('26-01-02', '25-10-26');
+  expect(previewOf(file).sources[0].dateOrder).toBe('year_first');
+  expect(datesOf(previewOf(file))).toEqual(['2026-01-02', '2025-10-26']);
+  expect(datesOf(previewOf(sheet('15-01-24')))).toEqual(['2024-01-15']);
+  const dateOrders = [{ source: 'file1.csv', order: 'year_first' }];
+  expect(datesOf(previewOf(sheet('15/01/24'), { dateOrders }))).toEqual(['2015-01-24']);
+});
+
 test('a short year is never read as a year to come', () => {
   expect(datesOf(previewOf(sheet('1 Jan 26', '1 Jan 00', '1 Jan 98', '1 Dec 26')))).toEqual([
     '2026-01-01',

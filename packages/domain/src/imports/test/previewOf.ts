@@ -1,3 +1,6 @@
+import { aLogbook } from '@rotorbook/dev/sample/builders';
+
+import { compareImport } from '../compare/compare.service';
 import { previewImport } from '../preview.service';
 import { openSource } from '../sources.service';
 
@@ -15,23 +18,33 @@ function tableOf(text, index) {
   };
 }
 
-/** Previews one table or several, written with `|` between the cells. */
-export function previewOf(tables, { logbook = {}, crewMembers = [], match, ...choices } = {}) {
+/** One table or several, written with `|` between the cells. */
+function reading(
+  tables,
+  { logbook = {}, crewMembers = [], match, corrections = [], ...choices } = {},
+) {
   const opened = [tables]
     .flat()
-    .map((text, index) => openSource(tableOf(text, index), () => match));
-  return previewImport(opened, {
-    aircraft: logbook.aircraft ?? [],
-    flights: logbook.flights ?? [],
-    profileName: logbook.profile?.displayName ?? '',
+    .flatMap((text, index) =>
+      openSource(tableOf(text, index), { matchFor: () => match, corrections }),
+    );
+  const { flights = [], ...others } = logbook;
+  const context = {
+    logbook: { ...aLogbook(), ...others },
+    flights,
     revision: 7,
     today: TODAY,
     latestDay: TODAY,
     crewMembers,
     choices: { dateOrders: [], aircraft: [], ...choices },
     newId: () => crypto.randomUUID(),
-  });
+  };
+  return [opened, context];
 }
+
+export const previewOf = (tables, options) => previewImport(...reading(tables, options));
+export const comparisonOf = (tables, options, range = {}) =>
+  compareImport(...reading(tables, options), range);
 
 export const rowsOf = (tables, options) => previewOf(tables, options).rows;
 export const statusesOf = (tables, options) => rowsOf(tables, options).map((row) => row.status);

@@ -64,7 +64,7 @@ test.each([
   ['Day|Night|NVG|Total', '1|2|1.5|4.5', { day: 10, night: 35, nvg: 15 }],
   ['D|N|NG|H', '1|2|1.5|0.5', { day: 15, night: 35, nvg: 15, hood: 5 }],
   ['Day|Night|Unaided|NVG', '1|2|0.5|1.5', { day: 10, night: 20, nvg: 15 }],
-  ['Time|Night', '20:30|1', { night: 10 }],
+  ['Time|Day|Night', '20:30||1', { night: 10 }],
   ['Day|Total', '1|#REF!', { day: 10 }],
   ['HR 2|FS 1|FS 2|HR 1', '2|D|NG|1', { day: 10, night: 20, nvg: 20 }],
   ['Day|FS_ID|HRS', 'Fri|N|1', { night: 10 }],
@@ -130,20 +130,21 @@ test.each([
 });
 
 test('a matching that finds no flights can still be changed', () => {
-  const match = { roles: [null, 'date', 'aircraft', 'day'], duty: 'PC' };
+  const match = { roles: [null, 'date', 'day', 'aircraft'], duty: 'PC' };
   const [source] = previewOf('When|Bird|Moon|Sun\n2025-05-02|UH-60M||1.5', { match }).sources;
   expect(source).toMatchObject({ problem: expect.stringContaining('no flights'), columns: match });
 });
 
 test('a tail gets back the zero that a spreadsheet dropped, where there is reason to', () => {
+  const logged = (tailNumber) => ({ ...aFlight({ tailNumber }), aircraft: 'UH-72A' });
   const tailOf = (file, logbook) => rowsOf(file, { logbook })[0].flight.tailNumber;
   const sheet = 'Date|Aircraft|Tail|Duty|Day\n2025-05-02|UH-72A|872044|PI|1';
   const cafrs = 'FLT_DATE|ACFT_MDS|SERIAL_NUM|DS_ID|FS_ID|HRS\n2025-05-02|UH-72A|872044|PI|D|1';
   expect(tailOf(sheet)).toBe('872044');
   expect(tailOf(`${sheet}\n2025-05-03|UH-72A|08-72044|PI|1`)).toBe('0872044');
-  expect(tailOf(sheet, { flights: [aFlight({ tailNumber: '0872044' })] })).toBe('0872044');
+  expect(tailOf(sheet, { flights: [logged('0872044')] })).toBe('0872044');
   expect(tailOf(cafrs)).toBe('0872044');
-  expect(tailOf(cafrs, { flights: [aFlight({ tailNumber: '872044' })] })).toBe('872044');
+  expect(tailOf(cafrs, { flights: [logged('872044')] })).toBe('872044');
 });
 
 test('a decimal comma that split its cell is an error, not five hours of night', () => {

@@ -1,16 +1,16 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import {
-  findHeader,
   IMPORT_LIMITS,
   IMPORT_TOO_LONG,
   MAX_IMPORT_BYTES,
+  tableScore,
   type ImportSource,
   type ImportTable,
 } from '@rotorbook/domain';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
-import { UnreadableFile } from './unreadable';
+import { UnreadableFile, withinColumnLimit } from './unreadable';
 
 type Rows = ImportTable['rows'];
 
@@ -32,7 +32,7 @@ function addRows(rows: Rows, text: string, delimiter: string, firstLine: number)
     step: ({ data, errors, meta }, parser) => {
       reached.broken = errors.length > 0;
       if (reached.broken || rows.length > MOST_LINES) return parser.abort();
-      const cells = data.slice(0, IMPORT_LIMITS.columns).map((cell) => cell.trim());
+      const cells = withinColumnLimit(data.map((cell) => cell.trim()));
       if (cells.some(Boolean)) rows.push({ line: reached.line, cells });
       reached.line += lineBreaksIn(text.slice(reached.offset, meta.cursor));
       reached.offset = meta.cursor;
@@ -57,8 +57,8 @@ function splitRows(text: string, delimiter: string): Rows | null {
 
 /** The one that gives the best header. Counting them would be misled by titles and decimal commas. */
 function separatorOf(text: string): string {
-  const scores = SEPARATORS.map(
-    (each) => findHeader(splitRows(text.slice(0, HEAD_LENGTH), each) ?? []).score,
+  const scores = SEPARATORS.map((each) =>
+    tableScore(splitRows(text.slice(0, HEAD_LENGTH), each) ?? []),
   );
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }

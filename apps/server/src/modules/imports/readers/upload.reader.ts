@@ -1,5 +1,6 @@
-import type { ImportSource } from '@rotorbook/domain';
+import { IMPORT_TOO_LONG, type ImportSource } from '@rotorbook/domain';
 
+import { holdsTooManyValues } from '../json';
 import { IS_A_SCAN, UnreadableFile } from './unreadable';
 
 export type Upload = { name: string; bytes: Uint8Array };
@@ -13,6 +14,11 @@ type Format = {
   failure: string;
 };
 
+const readJson: Reader = (name, bytes) => {
+  if (holdsTooManyValues(bytes)) throw new UnreadableFile(IMPORT_TOO_LONG);
+  return [{ name, kind: 'backup', content: JSON.parse(new TextDecoder().decode(bytes)) }];
+};
+
 /** By the file's first bytes, since names and media types are often wrong. */
 const FORMATS: (Format & { signature: RegExp })[] = [
   {
@@ -20,6 +26,11 @@ const FORMATS: (Format & { signature: RegExp })[] = [
     load: async () => (await import('./xlsx.reader')).readXlsx,
     failure:
       'This is not an xlsx workbook, or it is damaged or cut off. Save it again as xlsx or CSV.',
+  },
+  {
+    signature: /^(\xef\xbb\xbf)?\s*\{\s*"/,
+    load: async () => readJson,
+    failure: 'This export is damaged or cut off. Export it again.',
   },
   {
     signature: /%PDF-\d/,

@@ -1,16 +1,27 @@
-import { IMPORT_LIMITS, MAX_UNPACKED_BYTES, type ImportSource } from '@rotorbook/domain';
-import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
+import {
+  IMPORT_LIMITS,
+  MAX_UNPACKED_BYTES,
+  type ImportSource,
+  type ImportTable,
+} from '@rotorbook/domain';
+import { strFromU8, strToU8, unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
+import { readXlsx as readWorkbook } from 'hucre/xlsx';
 
-import { UnreadableFile } from './unreadable';
+import { UnreadableFile, withinColumnLimit } from './unreadable';
+
+type Sheet = Awaited<ReturnType<typeof readWorkbook>>['sheets'][number];
 
 const MINUTE_MS = 60_000;
 /** The moments from which workbooks count, on old Macs and elsewhere. */
-const TIME_ZEROS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
+const TIME_ZEROS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 31)];
 const EARLIEST_DATE = Date.UTC(1910, 0, 1);
+/** Workbooks count a 29 February 1900 that never was, which a total of over 1,440 hours runs past. */
+const AFTER_FALSE_LEAP_DAY = { start: Date.UTC(1900, 2, 1), end: Date.UTC(1904, 0, 1) };
+const STYLES = 'xl/styles.xml';
+const MOST_MERGED_CELLS = 1_000_000;
 
 /** The workbook's XML, stored without compression, so that nothing can unpack past the cap. */
-function withinUnpackedCap(bytes: Uint8Array): Uint8Array {
+function repacked(bytes: Uint8Array): Uint8Array {
   let unpacked = 0;
   const filter = ({ name, size, originalSize }: UnzipFileInfo) => {
     if (!/\.(xml|rels)$/.test(name)) return false;
@@ -20,7 +31,10 @@ function withinUnpackedCap(bytes: Uint8Array): Uint8Array {
       `This workbook unpacks to more than ${IMPORT_LIMITS.unpackedMegabytes} MB. Save the sheet of flights as CSV.`,
     );
   };
-  return zipSync(unzipSync(bytes, { filter }), { level: 0 });
+  const parts = unzipSync(bytes, { filter });
+  // The reader takes a time shown as `hhmm` for a plain number, which would make 0130 into 0.1 h.
+  parts[STYLES] &&= strToU8(strFromU8(parts[STYLES]).replace(/(formatCode="h+)(mm)/gi, '$1:$2'));
+  return zipSync(parts, { level: 0 });
 }
 
 /** A date cell as its day. A time cell, such as 2:31, arrives as a moment just after the count began. */
@@ -29,7 +43,9 @@ function momentText(moment: number): string {
   if (moment >= EARLIEST_DATE) return new Date(moment + 1).toISOString().slice(0, 10);
   const zero = TIME_ZEROS.find((each) => each <= nearestMinute);
   if (zero === undefined) return '#VALUE!';
-  const minutes = (nearestMinute - zero) / MINUTE_MS;
+  const skipped =
+    moment >= AFTER_FALSE_LEAP_DAY.start && moment < AFTER_FALSE_LEAP_DAY.end ? 24 * 60 : 0;
+  const minutes = (nearestMinute - zero) / MINUTE_MS + skipped;
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
@@ -40,21 +56,37 @@ function cellText(cell: unknown): string {
   return String(cell ?? '').trim();
 }
 
+function rowsOf(sheet: Sheet): ImportTable['rows'] {
+  const rows: ImportTable['rows'] = sheet.rows.map((values, row) => {
+    // A formula that was saved without its result is not an empty cell.
+    const isUnworked = (column: number) =>
+      sheet.cells?.get(`${row},${column}`)?.formula !== undefined;
+    const cells = values.map((value, column) =>
+      value === null && isUnworked(column) ? '#FORMULA!' : cellText(value),
+    );
+    return { line: row + 1, cells: withinColumnLimit(cells) };
+  });
+
+  let room = MOST_MERGED_CELLS;
+  for (const { startRow, endRow, startCol } of sheet.merges ?? []) {
+    const below = rows.slice(startRow + 1, endRow + 1);
+    if ((room -= below.length) < 0)
+      throw new UnreadableFile('This workbook has too many merged cells. Save it as CSV.');
+    for (const row of below) (row.merged ??= []).push(startCol);
+  }
+  return rows.filter((row) => row.cells.some(Boolean));
+}
+
 /** Each sheet that holds anything. */
 export async function readXlsx(name: string, bytes: Buffer): Promise<ImportSource[]> {
-  const sheets = (await readWorkbook(withinUnpackedCap(bytes))).flatMap(({ sheet, data }) => {
-    const rows = data
-      .map((cells, index) => ({
-        line: index + 1,
-        cells: cells.slice(0, IMPORT_LIMITS.columns).map(cellText),
-      }))
-      .filter((row) => row.cells.some(Boolean));
-    return rows.length > 0 ? { sheet, table: { rows, workbook: true, endsMidLine: false } } : [];
-  });
-  if (sheets.length === 0) throw new UnreadableFile('The workbook is empty.');
-  return sheets.map(({ sheet, table }) => ({
-    name: sheets.length > 1 ? `${name} (${sheet})` : name,
+  const { sheets } = await readWorkbook(repacked(bytes));
+  const filled = sheets
+    .map((sheet) => ({ sheet: sheet.name, rows: rowsOf(sheet) }))
+    .filter(({ rows }) => rows.length > 0);
+  if (filled.length === 0) throw new UnreadableFile('The workbook is empty.');
+  return filled.map(({ sheet, rows }) => ({
+    name: filled.length > 1 ? `${name} (${sheet})` : name,
     kind: 'table',
-    table,
+    table: { rows, workbook: true, endsMidLine: false },
   }));
 }

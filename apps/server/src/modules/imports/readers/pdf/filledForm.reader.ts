@@ -44,12 +44,26 @@ const BLOCKS = [
 /** `MODEL` of `form1[0].Page1[0].MODEL[0]`. Tools that join forms add to both ends, or drop the path. */
 const shortName = (name: string) => /^\w*/.exec(name.slice(name.lastIndexOf('.') + 1))?.[0];
 
-/** The flight blocks among one page's fields. Names recur between the pages, but not on one. */
-export function filledBlocks(fields: readonly FormField[]): FormBlock[] {
+/**
+ * The flight blocks among one page's fields, and whether any of their boxes is gone. Names recur
+ * between the pages, but not on one.
+ */
+export function filledBlocks(fields: readonly FormField[]): {
+  blocks: FormBlock[];
+  lacksBoxes: boolean;
+} {
   const values = new Map(fields.map(({ name, value }) => [shortName(name), value]));
-  const read = (name: string) => values.get(name) ?? '';
+  let lacksBoxes = false;
+  const read = (name: string) => {
+    lacksBoxes ||= !values.has(name);
+    return values.get(name) ?? '';
+  };
 
-  return BLOCKS.filter((block) => values.has(block.name)).map((block) => ({
+  const names = [...values.keys()];
+  const sides = [BLOCKS.slice(0, 1), BLOCKS.slice(1)].filter((side) =>
+    side.some((block) => names.some((name) => name?.split('_')[0] === block.name)),
+  );
+  const blocks = sides.flat().map((block) => ({
     header: block === BLOCKS[0] ? readEach(HEADER, read) : undefined,
     cells: readEach(block.cells, read),
     crew: CREW_LINES.map((line) => {
@@ -60,4 +74,5 @@ export function filledBlocks(fields: readonly FormField[]): FormBlock[] {
       return { name: read(block.name + suffix), slices };
     }),
   }));
+  return { blocks, lacksBoxes };
 }

@@ -1,4 +1,4 @@
-import type { ImportEntry } from '@rotorbook/domain';
+import type { FormEntry } from '@rotorbook/domain';
 
 import { IS_A_SCAN, UnreadableFile } from '../unreadable';
 import type { FormBlock, FormHeader } from './form.types';
@@ -16,7 +16,7 @@ function blockEntries(
   header: FormHeader | undefined,
   page: number,
   nth: number,
-): ImportEntry[] {
+): FormEntry[] {
   const { flightNumber } = block.cells;
   return block.crew
     .filter(({ name, slices }) => name || slices.some((slice) => slice.condition || slice.hours))
@@ -29,7 +29,7 @@ function blockEntries(
     }));
 }
 
-const pageProblem = (page: number, problem: string): ImportEntry => ({
+const pageProblem = (page: number, problem: string): FormEntry => ({
   line: page,
   place: `Page ${page}`,
   cells: {},
@@ -37,13 +37,13 @@ const pageProblem = (page: number, problem: string): ImportEntry => ({
 });
 
 /** The crew lines of every form in a file. The back of a form takes its date and aircraft from its front. */
-export function formEntries(pages: readonly FormPage[]): ImportEntry[] {
+export function formEntries(pages: readonly FormPage[]): FormEntry[] {
   if (pages.every((page) => !page.hasText)) throw new UnreadableFile(IS_A_SCAN);
   if (pages.every((page) => page.blocks.length === 0)) {
     throw new UnreadableFile('This PDF is not a DA Form 2408-12, or holds only a picture of one.');
   }
 
-  const entries: ImportEntry[] = [];
+  const entries: FormEntry[] = [];
   let form: FormBlock[] = [];
   for (const { number, blocks } of pages) {
     if (blocks.length === 0) {

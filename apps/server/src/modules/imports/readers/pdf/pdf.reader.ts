@@ -5,7 +5,7 @@ import { UnreadableFile } from '../unreadable';
 import { filledBlocks } from './filledForm.reader';
 import { formEntries, type FormPage } from './formEntries';
 import { wordInBox, wordsOf } from './pageWords';
-import { checkPdf } from './pdfChecks';
+import { checkPdf, PDF_DAMAGED } from './pdfChecks';
 import { printedBlocks } from './printedForm.reader';
 
 type Annotation = {
@@ -26,10 +26,12 @@ function fieldsOf(annotations: readonly Annotation[]) {
 }
 
 /** By field names where the page has the form's own, and otherwise by where things stand. */
-async function readPage(page: PDFPageProxy): Promise<FormPage> {
+async function readPage(page: PDFPageProxy, isLocked: boolean): Promise<FormPage> {
   const number = page.pageNumber;
   const fields = fieldsOf(await page.getAnnotations());
-  const named = filledBlocks(fields);
+  const { blocks: named, lacksBoxes } = filledBlocks(fields);
+  // A locked file's streams could not be checked, and pdf.js drops the fields of a damaged one.
+  if (isLocked && lacksBoxes) throw new UnreadableFile(PDF_DAMAGED);
   if (named.some((block) => block.crew.some((line) => line.name)))
     return { number, hasText: true, blocks: named };
 
@@ -47,7 +49,7 @@ async function readPage(page: PDFPageProxy): Promise<FormPage> {
 }
 
 export async function readPdf(name: string, bytes: Buffer): Promise<ImportSource[]> {
-  checkPdf(bytes);
+  const { isLocked } = checkPdf(bytes);
   const loading = getDocument({
     data: new Uint8Array(bytes),
     verbosity: VerbosityLevel.ERRORS,
@@ -62,7 +64,7 @@ export async function readPdf(name: string, bytes: Buffer): Promise<ImportSource
     }
     const pages: FormPage[] = [];
     for (let number = 1; number <= document.numPages; number++) {
-      pages.push(await readPage(await document.getPage(number)));
+      pages.push(await readPage(await document.getPage(number), isLocked));
     }
     return [{ name, kind: 'form', entries: formEntries(pages) }];
   } catch (error) {

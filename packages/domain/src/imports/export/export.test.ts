@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 
-import { unguardCell, writeCsv } from './csv.format';
+import { unguardCell, writeCsv } from '../../reports/csv.format';
 import { flightsAsCsv, withQueuedRecords } from './export.service';
 
 const read = (csv, options = {}) =>

@@ -1,0 +1,147 @@
+import { modelFacts } from '../../aircraft/knownModels.service';
+import { DUTY_POSITIONS } from '../../flight/flight.choices';
+import { joinWords } from '../../text/text.format';
+import { isEmptyOrZero, legibleTenths, quoted, readDuty } from '../cells/cells.reader';
+import { looksLikeDate } from '../cells/date.reader';
+import type { TableRow } from '../imports.types';
+import { COLUMN_ROLES, HOURS_ROLES, type ColumnRole, type ColumnRoles } from './columns.choices';
+import { hasSlices } from './columns.service';
+import { isMostly, SUM_ROLES, type Column } from './roles.service';
+
+type Guess = { columns: readonly Column[]; roles: ColumnRoles; body: readonly TableRow[] };
+
+/** A question for the pilot, the columns that it is about, and the likeliest answer. */
+export type Doubt = { question: string; doubted: number[]; roles: ColumnRoles };
+
+/** Few flights last longer, and running totals, meters and afternoon times soon do. */
+const LIKELY_FLIGHT_TENTHS = 120;
+
+const hasFractions = ({ values }: Column) => values.some((value) => /[.,:]\d/.test(value));
+
+const holdsHours = ({ values }: Column) =>
+  isMostly(
+    values.filter((value) => !isEmptyOrZero(value)),
+    (value) => legibleTenths(value) > 0 && legibleTenths(value) <= LIKELY_FLIGHT_TENTHS,
+  );
+
+const nameOf = ({ columns }: Guess, column: number) =>
+  columns[column]?.heading ? quoted(columns[column].heading) : `column ${column + 1}`;
+
+function leftOutHours({ columns, roles }: Guess): number[] {
+  return columns.flatMap((each, column) =>
+    !roles[column] && holdsHours(each) && hasFractions(each) ? column : [],
+  );
+}
+
+/** The roles, with the total in the only one of `candidates`. */
+const withTotalIn = (roles: ColumnRoles, candidates: number[]) =>
+  roles.map((role, column) =>
+    candidates.length === 1 && column === candidates[0] ? 'total' : role,
+  );
+
+const KNOWN_BY_VALUES: [ColumnRole, (value: string) => boolean][] = [
+  ['date', looksLikeDate],
+  ['aircraft', (value) => modelFacts(value).civil !== null],
+  ['tail', (value) => /^(\d\d-?\d{5}|N\d\w{1,4})$/i.test(value)],
+  ['duty', (value) => DUTY_POSITIONS.some((duty) => duty === readDuty(value))],
+];
+
+function noHeader(guess: Guess): Doubt | undefined {
+  const { columns } = guess;
+  if (columns.some(({ heading }) => heading)) return undefined;
+  const roles: ColumnRoles = columns.map(() => null);
+  for (const [role, test] of KNOWN_BY_VALUES) {
+    const column = columns.findIndex(({ values }) => isMostly(values, test));
+    if (column >= 0) roles[column] ??= role;
+  }
+  return {
+    question: 'This table has no header row. Say what each column holds.',
+    doubted: [],
+    roles: withTotalIn(roles, leftOutHours({ ...guess, roles })),
+  };
+}
+
+const LANDINGS: Partial<Record<ColumnRole, ColumnRole>> = {
+  day: 'dayLandings',
+  night: 'nightLandings',
+};
+
+function twoForOneRole(guess: Guess): Doubt | undefined {
+  const { columns, body } = guess;
+  const roles = [...guess.roles];
+  const rivalries = columns.flatMap((loser, column) => {
+    const { meaning } = loser;
+    if (!meaning || guess.roles[column]) return [];
+    const isSum =
+      SUM_ROLES.includes(meaning.role) && holdsHours(loser) && !/^time$/i.test(loser.heading);
+    const role = isSum ? 'total' : meaning.role;
+    const kept = guess.roles.indexOf(role);
+    const winner = columns[kept];
+    const isRival =
+      isSum ||
+      winner?.meaning?.rank === meaning.rank ||
+      (role !== 'total' && HOURS_ROLES.includes(role));
+    const valueOf = (text = '') => (HOURS_ROLES.includes(role) ? legibleTenths(text) : text);
+    const differs = ({ cells }: TableRow) =>
+      valueOf(cells[column]) && valueOf(cells[column]) !== valueOf(cells[kept]);
+    if (!winner || !isRival || !body.some(differs)) return [];
+
+    // Of two columns headed "Day", the one of whole numbers is likely to count landings.
+    const [hours, other] =
+      hasFractions(loser) && !hasFractions(winner) ? [column, kept] : [kept, column];
+    roles[hours] = role;
+    roles[other] = hasFractions(loser) === hasFractions(winner) ? null : (LANDINGS[role] ?? null);
+    return { role, rivals: [kept, column] };
+  });
+  if (rivalries.length === 0) return undefined;
+  const labels = [...new Set(rivalries.map(({ role }) => COLUMN_ROLES[role].label))];
+  return {
+    question: `More than one column could hold ${joinWords(labels)}. Check which does.`,
+    doubted: rivalries.flatMap(({ rivals }) => rivals),
+    roles,
+  };
+}
+
+function nightAlone(guess: Guess): Doubt | undefined {
+  const has = (role: ColumnRole) => guess.roles.includes(role);
+  if (!(has('night') || has('unaided')) || has('day') || has('total')) return undefined;
+  const doubted = leftOutHours(guess);
+  const names = joinWords(
+    doubted.map((column) => nameOf(guess, column)),
+    'or',
+  );
+  return {
+    question: `There are night hours, but neither day hours nor a total. Check whether ${names || 'another column'} holds them.`,
+    doubted,
+    roles: withTotalIn(guess.roles, doubted),
+  };
+}
+
+/** Beside a total and night hours, a left-out column matters only in a row that has no other hours. */
+function hoursLeftOut(guess: Guess): Doubt | undefined {
+  const { roles, body } = guess;
+  const isChecked =
+    hasSlices(roles) ||
+    (roles.includes('total') &&
+      (['day', 'night', 'unaided'] as const).some((role) => roles.includes(role)));
+  const hoursColumns = roles.flatMap((role, column) => (HOURS_ROLES.includes(role) ? column : []));
+  const standsAlone = (column: number) =>
+    body.some(
+      ({ cells }) =>
+        legibleTenths(cells[column]) > 0 &&
+        hoursColumns.every((each) => isEmptyOrZero(cells[each] ?? '')),
+    );
+  const doubted = leftOutHours(guess).filter((column) => !isChecked || standsAlone(column));
+  if (doubted.length === 0) return undefined;
+  const names = joinWords(doubted.map((column) => nameOf(guess, column)));
+  return {
+    question: `There may be flight hours in ${names}. Check before leaving them out.`,
+    doubted,
+    roles,
+  };
+}
+
+/** What must be asked before any row of a home-made table is called new. */
+export function doubtAbout(guess: Guess): Doubt | undefined {
+  return noHeader(guess) ?? twoForOneRole(guess) ?? nightAlone(guess) ?? hoursLeftOut(guess);
+}

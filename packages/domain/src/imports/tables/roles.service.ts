@@ -1,0 +1,127 @@
+import { readHours } from '../../hours/hours.format';
+import { isEmptyCell, legibleTenths } from '../cells/cells.reader';
+import { COUNT_ROLES } from '../cells/details.reader';
+import type { TableFormat } from '../formats/formats.choices';
+import type { TableRow } from '../imports.types';
+import { CATEGORY_ROLES, PILOT_ROLES, type ColumnRole, type ColumnRoles } from './columns.choices';
+import { hasSlices, repeatingRoles } from './columns.service';
+import { headingKey, meaningOf, meaningsOf, type Meaning } from './headings.reader';
+
+/** A column, with up to a few hundred of its distinct values. */
+export type Column = { heading: string; values: string[]; meaning?: Meaning };
+
+const SAMPLED_VALUES = 200;
+/** A format's own headings are surer than any shared one. */
+const FORMAT_RANK = -100;
+
+/** They stand in for one another. Beside either of the first two, "Total" adds up several rows. */
+export const SUM_ROLES: ColumnRoles = ['hours', 'blockHours', 'total'];
+
+const FIGURE_ROLES: ColumnRoles = [
+  ...PILOT_ROLES,
+  ...COUNT_ROLES.filter((role) => role !== 'approaches' && role !== 'holds'),
+  'solo',
+  'crossCountry',
+];
+
+export const isMostly = (values: readonly string[], test: (value: string) => unknown) =>
+  values.filter(test).length > values.length / 2;
+
+const isFigure = (text: string) => readHours(text) !== null;
+
+/** "PIC" and "Instructor" also head people's names, and "From" and "To" times of day. */
+function fitsValues(role: ColumnRole, values: readonly string[]): boolean {
+  if (role === 'from' || role === 'to') return !isMostly(values, isFigure);
+  return !FIGURE_ROLES.includes(role) || !isMostly(values, (value) => !/^[\d.,:#]/.test(value));
+}
+
+export function columnsOf(
+  headings: readonly string[],
+  body: readonly TableRow[],
+  format: TableFormat,
+): Column[] {
+  const distinct = headings.map(() => new Set<string>());
+  for (const { cells } of body) {
+    cells.forEach((cell, column) => {
+      const values = cell && distinct[column];
+      if (values && values.size < SAMPLED_VALUES) values.add(cell);
+    });
+  }
+  const own = meaningsOf((role) => format.headings?.[role], FORMAT_RANK);
+  return headings.map((heading, column) => {
+    const values = [...(distinct[column] ?? [])].filter(
+      (value) => value !== heading && !isEmptyCell(value),
+    );
+    const shared = format.ownHeadingsOnly ? undefined : meaningOf(heading);
+    const fitting = shared && fitsValues(shared.role, values) ? shared : undefined;
+    return { heading, values, meaning: own.get(headingKey(heading)) ?? fitting };
+  });
+}
+
+/** Where two headings mean the same, the surer keeps the role, or else the first that holds anything. */
+function withoutRivals(columns: readonly Column[], repeating: ColumnRoles): ColumnRoles {
+  return columns.map((column) => {
+    const { meaning } = column;
+    if (!meaning) return null;
+    const rivals = columns.filter((other) => other.meaning?.role === meaning.role);
+    if (rivals.some((other) => (other.meaning?.rank ?? 0) < meaning.rank)) return null;
+    const equals = rivals.filter((other) => other.meaning?.rank === meaning.rank);
+    const first = equals.find((other) => other.values.length > 0) ?? equals[0];
+    return column === first || repeating.includes(meaning.role) ? meaning.role : null;
+  });
+}
+
+function slicedRoles(columns: readonly Column[]): ColumnRoles {
+  const roles = withoutRivals(columns, repeatingRoles(true));
+  const surest = SUM_ROLES.find((role) => roles.includes(role));
+  return roles.map((role) => {
+    if (role === surest) return 'hours';
+    if (role === 'total') return roles.includes('runningTotal') ? null : 'runningTotal';
+    return CATEGORY_ROLES.includes(role) ? null : role;
+  });
+}
+
+function categoryRoles(columns: readonly Column[], format: TableFormat): ColumnRoles {
+  const roles = withoutRivals(columns, repeatingRoles(false)).map((role, column) => {
+    const key = headingKey(columns[column]?.heading ?? '');
+    // "DS" is the duty symbol only where no surer column is.
+    if (key === 'DS') return role ?? 'daySystem';
+    // Away from a symbol, "Time" is as likely to be the time of day.
+    return key === 'TIME' ? null : role;
+  });
+  const surest = format.headings?.total ? 'total' : SUM_ROLES.find((role) => roles.includes(role));
+  return roles.map((role) => {
+    if (role === surest) return 'total';
+    return role === 'condition' || SUM_ROLES.includes(role) ? null : role;
+  });
+}
+
+/** Under the form's symbol NG or NS, time that is mostly more than night's comes on top of it. */
+function isNightUnaided(columns: readonly Column[], roles: ColumnRoles, body: readonly TableRow[]) {
+  const symbols = columns.flatMap(({ heading }, column) =>
+    /^N[GS]$/.test(headingKey(heading)) ? column : [],
+  );
+  if (symbols.length === 0 || roles.includes('unaided') || roles.includes('total')) return false;
+  const night = roles.indexOf('night');
+  const leads = body.flatMap(({ cells }) => {
+    const aided = Math.max(...symbols.map((column) => legibleTenths(cells[column])));
+    return aided > 0 ? aided - legibleTenths(cells[night]) : [];
+  });
+  return leads.filter((lead) => lead > 0).length > leads.length / 2;
+}
+
+/** What each column holds, going by its heading. */
+export function guessRoles(
+  columns: readonly Column[],
+  body: readonly TableRow[],
+  format: TableFormat,
+): ColumnRoles {
+  const all = columns.map(({ meaning }) => meaning?.role ?? null);
+  // One lone "Day" or "Sim" beside symbols and their hours is a weekday or a tick box.
+  const categories = all.filter((role) => CATEGORY_ROLES.includes(role)).length;
+  if (hasSlices(all) && categories <= (all.includes('hours') ? 1 : 0)) return slicedRoles(columns);
+
+  const roles = categoryRoles(columns, format);
+  if (!isNightUnaided(columns, roles, body)) return roles;
+  return roles.map((role) => (role === 'night' ? 'unaided' : role));
+}
