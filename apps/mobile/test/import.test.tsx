@@ -30,6 +30,7 @@ const flight = {
   dutyPosition: 'PI',
   crewSeat: 'other',
   tenths: tenthsOf({ day: 15 }),
+  slices: [],
   tags: [],
   notes: '',
   previewed: { revision: 3, twins: 0 },
@@ -37,9 +38,18 @@ const flight = {
 const preview = {
   crewMembers: [],
   chosenCrew: [],
-  sources: [{ name: 'März log.csv' }],
+  sources: [{ name: 'März log.csv', format: 'Spreadsheet', rows: 1 }],
+  balance: { file: 30, new: 15, duplicate: 15, unreadable: 0, catchUp: 0, passedOver: 0 },
+  passedOver: [],
   newAircraft: [],
-  rows: [{ status: 'new', flight, source: 0, line: 2, place: 'Line 2' }],
+  rows: ['new', 'duplicate'].map((status, entry) => ({
+    status,
+    flight,
+    source: 0,
+    entry,
+    part: 0,
+    place: `Line ${entry + 2}`,
+  })),
 };
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -108,6 +118,25 @@ test('a failed confirmation keeps the preview, and its retry is the same batch',
     batchId: expect.any(String),
     filename: 'März log.csv',
     flights: [flight],
+    broughtForward: [],
+    replaces: [],
   });
   expect(second).toEqual(first);
+});
+
+test('a tick changed after a lost reply replaces the batch that may have arrived', async () => {
+  const confirm = jest
+    .fn(() => ({ imported: 2, skipped: 0, tenths: 30 }))
+    .mockImplementationOnce(() => new Response('', { status: 502 }));
+  await openImport({ 'POST /imports/parse': () => preview, 'POST /imports/confirm': confirm });
+  await pickFile();
+  await press('Import 1 flight');
+  await screen.findByText(/not answering/);
+  await userEvent.press(screen.getByRole('checkbox', { name: /^Duplicate/ }));
+  await press('Import 2 flights');
+  expect(await screen.findByText('2 flights imported')).toBeOnTheScreen();
+
+  const [first, second] = confirm.mock.calls.map(([call]) => call.body);
+  expect(second.batchId).not.toBe(first.batchId);
+  expect(second.replaces).toEqual([first.batchId]);
 });

@@ -1,30 +1,39 @@
 import { useState } from 'react';
 
-import { PickStep } from './pick/PickStep';
+import { useApi } from '@/store/useServices';
+
+import { CompareSteps } from './compare/CompareScreen';
+import { useComparison } from './compare/useComparison';
+import { ImportPickStep } from './pick/ImportPickStep';
 import { ReadingStep } from './ReadingStep';
 import { Review } from './Review';
 import { SummaryStep, type ImportOutcome } from './SummaryStep';
-import { useImportPreview } from './useImportPreview';
+import { useReading } from './useReading';
 
 export function ImportScreen() {
-  const reading = useImportPreview();
+  const reading = useReading(useApi().imports.parse);
+  const comparing = useComparison();
   const [outcome, setOutcome] = useState<ImportOutcome>();
-  const { preview } = reading;
   const finish = (saved: ImportOutcome) => {
     setOutcome(saved);
     reading.close();
   };
+  const compareInstead = () => {
+    if (reading.request) comparing.open(reading.request);
+    reading.close();
+  };
 
   if (outcome) return <SummaryStep outcome={outcome} onImportMore={() => setOutcome(undefined)} />;
-  // Another crew member has other rows, so the ticks start afresh.
-  if (preview)
+  if (comparing.files.length > 0) return <CompareSteps reading={comparing} />;
+  if (reading.result) {
     return (
       <Review
-        key={preview.chosenCrew.join()}
-        preview={preview}
+        preview={reading.result}
         reading={reading}
         onSaved={finish}
+        onCompare={compareInstead}
       />
     );
-  return reading.busy ? <ReadingStep reading={reading} /> : <PickStep reading={reading} />;
+  }
+  return reading.busy ? <ReadingStep reading={reading} /> : <ImportPickStep reading={reading} />;
 }

@@ -1,16 +1,19 @@
-import { CALL_DEADLINE_MS } from '@rotorbook/client';
+import { CALL_DEADLINE_MS, describeWait } from '@rotorbook/client';
 
 import { Notice } from '@/ui/Notice';
 import { useHasLasted } from '@/ui/useHasLasted';
 
-import type { Reading } from './useImportPreview';
+import type { Reading } from './useReading';
 
 type ReadingNoticeProps = { reading: Reading };
 
-/** Says that reading the files has failed, or is slow. */
+/** Says that reading the files has failed, is slow, or waits its turn. */
 export function ReadingNotice({ reading }: ReadingNoticeProps) {
   const slow = useHasLasted(reading.busy, CALL_DEADLINE_MS);
   const retry = { label: 'Try again', onPress: reading.retry };
+  if (reading.ahead !== null) {
+    return <Notice icon="time-outline" message={describeWait(reading.ahead)} />;
+  }
   if (slow) {
     return (
       <Notice
@@ -24,7 +27,7 @@ export function ReadingNotice({ reading }: ReadingNoticeProps) {
   return (
     <Notice
       tone="red"
-      title="Nothing was imported"
+      title="The file could not be read"
       message={reading.failure}
       action={reading.worthRetrying ? retry : undefined}
     />

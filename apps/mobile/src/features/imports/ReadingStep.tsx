@@ -3,7 +3,7 @@ import { Skeleton } from '@/ui/Skeleton';
 
 import { nameOfFiles } from './importWords';
 import { ReadingNotice } from './ReadingNotice';
-import type { Reading } from './useImportPreview';
+import type { Reading } from './useReading';
 
 type ReadingStepProps = { reading: Reading };
 

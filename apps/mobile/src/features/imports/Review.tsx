@@ -1,20 +1,21 @@
 import type { ImportPreview } from '@rotorbook/domain';
-import { useState } from 'react';
 
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
 import { confirm, type Question } from '@/store/confirmStore';
 
+import { IMPORT_TITLE, nameOfFiles } from './importWords';
 import { PreviewStep } from './preview/PreviewStep';
 import { useRowChoices } from './preview/useRowChoices';
-import { ColumnsStep } from './questions/ColumnsStep';
-import { CrewStep } from './questions/CrewStep';
+import { Questions } from './questions/Questions';
 import type { ImportOutcome } from './SummaryStep';
-import type { Reading } from './useImportPreview';
+import { useSaveImport } from './useImportBatches';
+import type { Reading } from './useReading';
 
 type ReviewProps = {
   preview: ImportPreview;
   reading: Reading;
   onSaved: (outcome: ImportOutcome) => void;
+  onCompare: () => void;
 };
 
 const DISCARD: Question = {
@@ -26,53 +27,34 @@ const DISCARD: Question = {
 };
 
 /** Asks what the files leave open, then shows their rows. */
-export function Review({ preview, reading, onSaved }: ReviewProps) {
-  const { sources, crewMembers, chosenCrew } = preview;
-  const choices = useRowChoices(preview.rows);
-  // Matching ends by itself when the preview that it asked for arrives.
-  const [matching, setMatching] = useState<{ preview: ImportPreview; source: number }>();
-  useLeaveGuard(choices.touched, DISCARD);
+export function Review({ preview, reading, onSaved, onCompare }: ReviewProps) {
+  const choices = useRowChoices(preview);
+  const saveImport = useSaveImport(preview);
+  const unsaved = choices.touched || Boolean(reading.request?.choices?.corrections?.length);
+  useLeaveGuard(unsaved, DISCARD);
 
-  const asked = matching?.preview === preview ? sources[matching.source] : undefined;
-  const unmatched = sources.every((each) => each.problem)
-    ? sources.find((each) => each.columns)
-    : undefined;
-  const source = asked ?? unmatched;
-  const matchColumns = (index: number) => setMatching({ preview, source: index });
-  const back = async () => {
-    if (!choices.touched || (await confirm(DISCARD))) reading.close();
+  const askingFirst = (leave: () => void) => async () => {
+    if (!unsaved || (await confirm(DISCARD))) leave();
+  };
+  const save = async () => {
+    const result = await saveImport(choices.chosen, nameOfFiles(reading.files));
+    const restored = choices.chosen.restore && preview.restore?.adds;
+    onSaved({ ...result, rows: choices.rows, newAircraft: preview.newAircraft, restored });
   };
 
-  if (source?.columns) {
-    const onBack = asked ? () => setMatching(undefined) : reading.close;
-    return (
-      <ColumnsStep
-        key={source.name}
-        name={source.name}
-        columns={source.columns}
-        reading={reading}
-        onBack={onBack}
-      />
-    );
-  }
-  if (crewMembers.length > 0 && chosenCrew.length === 0) {
-    const table = sources.findIndex((each) => each.columns?.roles.includes('name'));
-    return (
-      <CrewStep
-        names={crewMembers}
-        reading={reading}
-        onMatchColumns={table < 0 ? undefined : () => matchColumns(table)}
-      />
-    );
-  }
   return (
-    <PreviewStep
-      preview={preview}
-      reading={reading}
-      choices={choices}
-      onBack={back}
-      onMatchColumns={matchColumns}
-      onSaved={onSaved}
-    />
+    <Questions title={IMPORT_TITLE} read={preview} reading={reading}>
+      {(matchColumns) => (
+        <PreviewStep
+          preview={preview}
+          reading={reading}
+          choices={choices}
+          onBack={askingFirst(reading.close)}
+          onCompare={askingFirst(onCompare)}
+          onMatchColumns={matchColumns}
+          onSave={save}
+        />
+      )}
+    </Questions>
   );
 }

@@ -1,10 +1,9 @@
 import {
   countOf,
+  daysCovered,
   formatCount,
-  formatDay,
   formatHours,
-  formatRange,
-  joinWords,
+  tenthsFlown,
   type ImportPreview,
   type ImportResult,
 } from '@rotorbook/domain';
@@ -14,45 +13,62 @@ import { useCloseScreen } from '@/shell/useCloseScreen';
 import { Button } from '@/ui/Button';
 import { Hero } from '@/ui/Hero';
 import { Icon } from '@/ui/Icon';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, type ListRowProps } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
 import { RowGroup } from '@/ui/RowGroup';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
+import { formatDays, nameSome } from './importWords';
+import { describeRestored, type Restored } from './preview/ExtraRows';
+import { ROW_VIEWS } from './preview/rowViews';
 import type { ChosenRow } from './preview/useRowChoices';
 
 export type ImportOutcome = ImportResult &
-  Pick<ImportPreview, 'newAircraft'> & { rows: readonly ChosenRow[] };
+  Pick<ImportPreview, 'newAircraft'> & { rows: readonly ChosenRow[]; restored?: Restored };
 
 type SummaryStepProps = { outcome: ImportOutcome; onImportMore: () => void };
 
-function linesOf({ rows, skipped, newAircraft }: ImportOutcome) {
-  const flown = new Set(rows.map((row) => row.ticked && row.flight?.aircraft));
-  const added = newAircraft.map((each) => each.designation).filter((model) => flown.has(model));
-  const unticked = (status: ChosenRow['status']) =>
-    formatCount(rows.filter((row) => row.status === status && !row.ticked).length);
-  const lines = [
-    { icon: 'add-circle-outline', title: 'Aircraft added', value: joinWords(added) || '0' },
-    { icon: 'copy-outline', title: 'Duplicates skipped', value: unticked('duplicate') },
-    { icon: 'sync-outline', title: 'Already saved since the preview', value: formatCount(skipped) },
-    { icon: 'remove-circle-outline', title: 'Rows you left out', value: unticked('new') },
-    { icon: 'alert-circle-outline', title: 'Rows with errors', value: unticked('error') },
-  ] as const;
-  return lines.filter((line) => line.value !== '0');
+function linesOf({ rows, skipped, newAircraft, restored }: ImportOutcome) {
+  const ticked = rows.filter((row) => row.ticked);
+  const used = new Set(ticked.map((row) => (row.flight ?? row.broughtForward)?.aircraft));
+  const added = newAircraft.map((each) => each.designation).filter((model) => used.has(model));
+  const earlier = tenthsFlown(ticked.flatMap((row) => row.broughtForward ?? []));
+  const unticked = rows.filter((row) => !row.ticked);
+  const duplicates = unticked.filter(ROW_VIEWS.Duplicates).length;
+  const errors = unticked.filter(ROW_VIEWS.Errors).length;
+  const count = (rowCount: number) => (rowCount > 0 ? formatCount(rowCount) : '');
+
+  const lines: ListRowProps[] = [
+    {
+      icon: 'time-outline',
+      title: 'Hours brought forward',
+      value: earlier ? formatHours(earlier) : '',
+    },
+    { icon: 'add-circle-outline', title: 'Aircraft added', subtitle: nameSome(added) },
+    { icon: 'archive-outline', title: 'Also restored', subtitle: describeRestored(restored) },
+    { icon: 'copy-outline', title: 'Duplicates skipped', value: count(duplicates) },
+    { icon: 'sync-outline', title: 'Already saved since the preview', value: count(skipped) },
+    {
+      icon: 'remove-circle-outline',
+      title: 'Rows left unticked',
+      value: count(unticked.length - duplicates - errors),
+    },
+    { icon: 'alert-circle-outline', title: 'Rows with errors', value: count(errors) },
+  ];
+  return lines.filter((line) => line.value || line.subtitle);
 }
 
-function datesOf(rows: readonly ChosenRow[]): string {
-  const days = rows.flatMap((row) => (row.ticked && row.flight?.date) || []).sort();
-  const [start = '', end = ''] = [days[0], days.at(-1)];
-  return start === end ? formatDay(start) : formatRange({ start, end });
+function datesOf(rows: readonly ChosenRow[]): string | undefined {
+  const flights = rows.flatMap((row) => (row.ticked && row.flight) || []);
+  return flights.length > 0 ? formatDays(daysCovered(flights)) : undefined;
 }
 
 export function SummaryStep({ outcome, onImportMore }: SummaryStepProps) {
   const close = useCloseScreen();
   const lines = linesOf(outcome);
   const headline = `${countOf(outcome.imported, 'flight')} imported`;
-  const hasErrors = outcome.rows.some((row) => row.status === 'error');
+  const hasErrors = outcome.rows.some(ROW_VIEWS.Errors);
   useAnnouncement(headline);
 
   return (

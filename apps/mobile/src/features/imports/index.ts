@@ -1,1 +1,2 @@
+export { CompareScreen } from './compare/CompareScreen';
 export { ImportScreen } from './ImportScreen';

@@ -1,4 +1,4 @@
-import { countOf, type ImportBatch, type ImportFlight } from '@rotorbook/domain';
+import { countOf, type ImportBatch, type ImportPreview } from '@rotorbook/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 
@@ -8,18 +8,28 @@ import { syncNow } from '@/store/logbookActions';
 import { showToast, toastFailure } from '@/store/toastStore';
 import { useApi } from '@/store/useServices';
 
+import type { Chosen } from './preview/useRowChoices';
+
 // The server has the change already. If fetching it fails, the Logbook's banner says so.
 const fetchChanges = () => void syncNow().catch(() => undefined);
 
-/** Saves flights. Trying the same ones again reuses the batch, which the server applies once. */
-export function useSaveImport() {
+/**
+ * Saves what is chosen of a preview. A try that failed may still have arrived, so the same choice
+ * goes again as the same batch, which the server applies once, and a changed one replaces it.
+ */
+export function useSaveImport(preview: ImportPreview) {
   const api = useApi();
-  const tried = useRef<{ flights: ImportFlight[]; batchId: string }>(null);
+  const tries = useRef<{ preview: ImportPreview; chosen: Chosen; batchId: string }[]>([]);
 
-  return async (flights: ImportFlight[], filename: string) => {
-    const batchId = tried.current?.flights === flights ? tried.current.batchId : newId();
-    tried.current = { flights, batchId };
-    const result = await api.imports.confirm({ batchId, filename, flights });
+  return async (chosen: Chosen, filename: string) => {
+    // A later preview has marked whatever did arrive as duplicates, and that must stay saved.
+    const earlier = tries.current.filter((each) => each.preview === preview);
+    const repeated = earlier.at(-1)?.chosen === chosen ? earlier.pop() : undefined;
+    const batchId = repeated?.batchId ?? newId();
+    tries.current = [...earlier, { preview, chosen, batchId }];
+
+    const replaces = earlier.map((each) => each.batchId);
+    const result = await api.imports.confirm({ ...chosen, batchId, filename, replaces });
     fetchChanges();
     return result;
   };
@@ -34,15 +44,16 @@ export function usePastImports() {
     onSuccess: async ({ removed }) => {
       fetchChanges();
       await list.refetch();
-      showToast(`${countOf(removed, 'flight')} removed`);
+      showToast(removed > 0 ? `${countOf(removed, 'flight')} removed` : 'Import undone');
     },
   });
 
   const undo = async ({ id, filename, remaining }: ImportBatch) => {
+    const flights = countOf(remaining, 'flight');
     const agreed = await confirm({
       title: 'Undo this import?',
-      message: `This removes ${countOf(remaining, 'flight')} that came from ${filename}, with any changes you made since. Aircraft and tags stay.`,
-      confirmLabel: `Remove ${countOf(remaining, 'flight')}`,
+      message: `This removes ${remaining > 0 ? `${flights} and all else` : 'all'} that came from ${filename}, with any changes you made since. Aircraft and tags that you have used elsewhere stay.`,
+      confirmLabel: remaining > 0 ? `Remove ${flights}` : 'Undo import',
       destructive: true,
     });
     if (agreed) undoing.mutate(id);

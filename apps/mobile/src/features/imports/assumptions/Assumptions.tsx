@@ -1,45 +1,38 @@
-import { countOf, type ImportPreview } from '@rotorbook/domain';
+import { joinWords } from '@rotorbook/domain';
+import type { ReactNode } from 'react';
 
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SwitchRow } from '@/ui/SwitchRow';
 
-import { HOIST_TAG, type RowChoices } from '../preview/useRowChoices';
-import type { Reading } from '../useImportPreview';
+import type { FilesRead, Reading } from '../useReading';
 import { ColumnsRow } from './ColumnsRow';
 import { CountingRows } from './CountingRows';
 import { CrewRows } from './CrewRows';
 import { DatesRow } from './DatesRow';
 import { NewAircraftRow } from './NewAircraftRow';
 
-type AssumptionsProps = Pick<RowChoices, 'tagHoist' | 'setTagHoist'> & {
-  preview: ImportPreview;
+type AssumptionsProps = {
+  read: FilesRead;
   reading: Reading;
   onMatchColumns: (source: number) => void;
+  /** More rows. */
+  children: ReactNode;
 };
 
-export function Assumptions({
-  preview,
-  reading,
-  tagHoist,
-  setTagHoist,
-  onMatchColumns,
-}: AssumptionsProps) {
-  const hoists = preview.rows.filter((row) => row.hoist).length;
+/** How the files were read, with the way to overrule each guess. */
+export function Assumptions({ read, reading, onMatchColumns, children }: AssumptionsProps) {
+  const { sources } = read;
+  const formats = [...new Set(sources.flatMap(({ format }) => format ?? []))];
+  const named = formats.length > 1 ? { subtitle: joinWords(formats) } : { value: formats[0] };
   return (
     <RowGroup>
-      <CrewRows preview={preview} onChange={(crewMembers) => reading.revise({ crewMembers })} />
-      <DatesRow sources={preview.sources} reading={reading} />
-      <ColumnsRow sources={preview.sources} onMatch={onMatchColumns} />
-      <CountingRows sources={preview.sources} reading={reading} />
-      <NewAircraftRow aircraft={preview.newAircraft} reading={reading} />
-      {hoists > 0 ? (
-        <SwitchRow
-          title={`Add the ${HOIST_TAG} tag`}
-          subtitle={`${countOf(hoists, 'flight')} with hoist cycles`}
-          value={tagHoist}
-          onChange={setTagHoist}
-        />
-      ) : null}
+      <ListRow title="Read as" {...named} />
+      <CrewRows read={read} onChange={(crewMembers) => reading.revise({ crewMembers })} />
+      <DatesRow sources={sources} reading={reading} />
+      <ColumnsRow sources={sources} onMatch={onMatchColumns} />
+      <CountingRows sources={sources} reading={reading} />
+      <NewAircraftRow aircraft={read.newAircraft} reading={reading} />
+      {children}
     </RowGroup>
   );
 }

@@ -1,8 +1,10 @@
-import { joinWords, type PreviewSource } from '@rotorbook/domain';
+import type { PreviewSource } from '@rotorbook/domain';
 import { useState } from 'react';
 
 import { ListRow } from '@/ui/ListRow';
 import { PickerSheet } from '@/ui/PickerSheet';
+
+import { nameSome } from '../importWords';
 
 type ColumnsRowProps = { sources: readonly PreviewSource[]; onMatch: (source: number) => void };
 
@@ -29,7 +31,7 @@ export function ColumnsRow({ sources, onMatch }: ColumnsRowProps) {
     <>
       <ListRow
         title="Columns"
-        subtitle={leftOut.length > 0 ? `Left out: ${joinWords(leftOut)}` : undefined}
+        subtitle={leftOut.length > 0 ? `Left out: ${nameSome(leftOut)}` : undefined}
         value={leftOut.length > 0 ? undefined : 'All read'}
         onPress={() => (tables.length > 1 ? setOpen(true) : onMatch(first.value))}
       />

@@ -2,7 +2,7 @@ import type { ColumnRole, PreviewSource } from '@rotorbook/domain';
 
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import type { Reading } from '../useImportPreview';
+import type { Reading } from '../useReading';
 
 type CountingRowsProps = { sources: readonly PreviewSource[]; reading: Reading };
 type Columns = NonNullable<PreviewSource['columns']>;

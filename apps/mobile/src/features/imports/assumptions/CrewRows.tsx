@@ -1,14 +1,16 @@
-import { namesAgree, type ImportPreview } from '@rotorbook/domain';
+import { mayBeOnePerson } from '@rotorbook/domain';
 import { useState } from 'react';
 
 import { ListRow } from '@/ui/ListRow';
 import { PickerSheet } from '@/ui/PickerSheet';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-type CrewRowsProps = { preview: ImportPreview; onChange: (names: string[]) => void };
+import type { FilesRead } from '../useReading';
+
+type CrewRowsProps = { read: FilesRead; onChange: (names: string[]) => void };
 
 /** Whose hours these are, and other spellings that may be the same pilot. */
-export function CrewRows({ preview: { crewMembers, chosenCrew }, onChange }: CrewRowsProps) {
+export function CrewRows({ read: { crewMembers, chosenCrew }, onChange }: CrewRowsProps) {
   const [choosing, setChoosing] = useState(false);
   const [me] = chosenCrew;
   if (!me) return null;
@@ -21,7 +23,7 @@ export function CrewRows({ preview: { crewMembers, chosenCrew }, onChange }: Cre
         onPress={crewMembers.length > 1 ? () => setChoosing(true) : undefined}
       />
       {crewMembers
-        .filter((name) => name !== me && namesAgree(name, me))
+        .filter((name) => name !== me && mayBeOnePerson(name, me))
         .map((name) => (
           <SwitchRow
             key={name}

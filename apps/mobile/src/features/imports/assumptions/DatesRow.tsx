@@ -4,7 +4,7 @@ import { Column } from '@/ui/Column';
 import { Segments } from '@/ui/Segments';
 import { Text } from '@/ui/Text';
 
-import type { Reading } from '../useImportPreview';
+import type { Reading } from '../useReading';
 import { RevisionRow } from './RevisionRow';
 
 type DatesRowProps = { sources: readonly PreviewSource[]; reading: Reading };
@@ -12,6 +12,7 @@ type DatesRowProps = { sources: readonly PreviewSource[]; reading: Reading };
 const ORDERS: { value: DateOrder; label: string }[] = [
   { value: 'month_first', label: 'Month first' },
   { value: 'day_first', label: 'Day first' },
+  { value: 'year_first', label: 'Year first' },
 ];
 
 /** The order in which all-number dates were read. */
@@ -22,9 +23,9 @@ export function DatesRow({ sources, reading }: DatesRowProps) {
   return (
     <RevisionRow
       title="Dates"
-      value={used.length > 1 ? 'Both orders' : used[0]?.label}
+      value={used.length > 1 ? 'Mixed' : used[0]?.label}
       question="Which comes first?"
-      hint="10/3 is 3 October with the month first, and 10 March with the day first."
+      hint="10/3/25 is 3 Oct 2025 with the month first, 10 Mar 2025 with the day first, and 25 Mar 2010 with the year first."
       reading={reading}
     >
       {sources.map(({ name, dateOrder }, index) =>

@@ -4,7 +4,7 @@ import { ListRow, type ListRowProps } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
 
-import type { Reading } from '../useImportPreview';
+import type { Reading } from '../useReading';
 
 type RevisionRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'value'> & {
   question: string;

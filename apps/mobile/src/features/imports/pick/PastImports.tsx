@@ -37,7 +37,7 @@ export function PastImports() {
           title={batch.filename || 'Import'}
           subtitle={describe(batch)}
           trailing={
-            batch.remaining > 0 ? (
+            batch.remaining > 0 || !batch.undone ? (
               <Button
                 label="Undo"
                 aria-label={`Undo ${batch.filename}`}
@@ -47,7 +47,7 @@ export function PastImports() {
                 onPress={() => undo(batch)}
               />
             ) : (
-              <Pill label={batch.undone ? 'Undone' : 'All deleted'} />
+              <Pill label="Undone" />
             )
           }
         />

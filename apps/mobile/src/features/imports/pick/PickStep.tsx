@@ -1,41 +1,50 @@
+import type { ImportFile } from '@rotorbook/client';
+import type { ReactNode } from 'react';
+
 import { pickImportFiles } from '@/services/importFiles';
 import { StackScreen } from '@/shell/StackScreen';
 import { useSyncState } from '@/store/syncStore';
 import { usePullToRefresh } from '@/store/usePullToRefresh';
 import { Column } from '@/ui/Column';
 import { Hero } from '@/ui/Hero';
-import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
-import { RowGroup } from '@/ui/RowGroup';
 import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
 
-import { IMPORT_TITLE, NEEDS_CONNECTION } from '../importWords';
+import { NEEDS_CONNECTION } from '../importWords';
 import { ReadingNotice } from '../ReadingNotice';
-import type { Reading } from '../useImportPreview';
+import type { Reading } from '../useReading';
 import { DropZone } from './DropZone';
-import { PastImports } from './PastImports';
 
-type PickStepProps = { reading: Reading };
+type PickStepProps = {
+  title: string;
+  eyebrow: string;
+  headline: string;
+  message: string;
+  reading: Reading;
+  children: ReactNode;
+};
 
-export function PickStep({ reading }: PickStepProps) {
-  const offline = useSyncState((sync) => sync.problem?.kind === 'offline');
+export const useIsOffline = () => useSyncState((sync) => sync.problem?.kind === 'offline');
+
+/** Asks for files, by the picker or a drop. */
+export function PickStep({ title, eyebrow, headline, message, reading, children }: PickStepProps) {
+  const offline = useIsOffline();
   const { onRefresh } = usePullToRefresh();
   const picking = useAttempt();
-  const pick = () => picking.attempt(async () => reading.open(await pickImportFiles()));
+  const open = (files: ImportFile[]) => reading.open({ files });
+  const pick = () => picking.attempt(async () => open(await pickImportFiles()));
   const retry = { label: 'Try again', onPress: reading.worthRetrying ? reading.retry : onRefresh };
 
   return (
-    <StackScreen title={IMPORT_TITLE}>
+    <StackScreen title={title}>
       <Hero
-        eyebrow="DA Form 2408-12"
+        eyebrow={eyebrow}
         actions={[{ label: 'Choose files', icon: 'folder-open-outline', onPress: pick }]}
       >
         <Column gap="xxs">
-          <Text variant="title">Skip the retyping</Text>
-          <Text tone="secondary">
-            Pick one form or years of records. You check every row before anything is saved.
-          </Text>
+          <Text variant="title">{headline}</Text>
+          <Text tone="secondary">{message}</Text>
         </Column>
       </Hero>
       {offline ? (
@@ -49,28 +58,8 @@ export function PickStep({ reading }: PickStepProps) {
         <ReadingNotice reading={reading} />
       )}
       {picking.failure ? <Notice tone="red" message={picking.failure} /> : null}
-      <DropZone onDrop={reading.open} />
-      <RowGroup
-        title="What you can import"
-        footnote="Files are not kept. Nor are the crew’s names or personal identifiers."
-      >
-        <ListRow
-          icon="document-text-outline"
-          title="The form as a PDF"
-          subtitle="Filled in or printed to PDF, but not scanned"
-        />
-        <ListRow
-          icon="server-outline"
-          title="CAFRS records"
-          subtitle="Detailed or short, as CSV or xlsx"
-        />
-        <ListRow
-          icon="grid-outline"
-          title="Your own spreadsheet"
-          subtitle="Any columns: you match them once"
-        />
-      </RowGroup>
-      {offline ? null : <PastImports />}
+      <DropZone onDrop={open} />
+      {children}
     </StackScreen>
   );
 }

@@ -4,51 +4,42 @@ import {
   formatHours,
   tenthsFlown,
   type ImportFlight,
-  type ImportRow,
+  type ImportPreview,
 } from '@rotorbook/domain';
 
-import { Column } from '@/ui/Column';
 import { Hero } from '@/ui/Hero';
-import { Row } from '@/ui/Row';
-import { Text } from '@/ui/Text';
 
-type PreviewHeroProps = { rows: readonly ImportRow[]; ticked: readonly ImportFlight[] };
+import { Tallies } from '../Tallies';
+import { ROW_VIEWS } from './rowViews';
 
-function talliesOf(rows: readonly ImportRow[]) {
-  const marked = (status: ImportRow['status']) => rows.filter((row) => row.status === status);
-  const hoursOf = (some: ImportRow[]) =>
-    `${formatHours(tenthsFlown(some.flatMap((row) => row.flight ?? [])))} h`;
-  const [fresh, duplicates, errors] = [marked('new'), marked('duplicate'), marked('error')];
+type PreviewHeroProps = { preview: ImportPreview; ticked: readonly ImportFlight[] };
+
+function talliesOf({ rows, balance, sources }: ImportPreview) {
+  const fresh = rows.filter((row) => row.status === 'new').length;
+  const errors = rows.filter(ROW_VIEWS.Errors).length;
+  const noErrors = sources.some((source) => source.problem) ? 'in what was read' : 'all read';
   return [
-    { count: `${formatCount(fresh.length)} new`, note: hoursOf(fresh) },
-    { count: countOf(duplicates.length, 'duplicate'), note: hoursOf(duplicates) },
+    { count: `${formatCount(fresh)} new`, note: `${formatHours(balance.new)} h` },
     {
-      count: countOf(errors.length, 'error'),
-      note: errors.length > 0 ? 'left out' : 'all read',
-      failed: errors.length > 0,
+      count: countOf(rows.filter(ROW_VIEWS.Duplicates).length, 'duplicate'),
+      note: `${formatHours(balance.duplicate)} h`,
+    },
+    {
+      count: countOf(errors, 'error'),
+      note: errors > 0 ? 'left out' : noErrors,
+      failed: errors > 0,
     },
   ];
 }
 
-export function PreviewHero({ rows, ticked }: PreviewHeroProps) {
+export function PreviewHero({ preview, ticked }: PreviewHeroProps) {
   return (
     <Hero
       eyebrow="Nothing is saved yet"
       figure={formatHours(tenthsFlown(ticked))}
       unit={`hours in ${countOf(ticked.length, 'flight')}`}
     >
-      <Row gap="xl" wrap>
-        {talliesOf(rows).map(({ count, note, failed }) => (
-          <Column key={count} gap="none">
-            <Text weight="bold" tone={failed ? 'red' : 'primary'}>
-              {count}
-            </Text>
-            <Text variant="caption" tone="secondary" tabular>
-              {note}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <Tallies tallies={talliesOf(preview)} />
     </Hero>
   );
 }

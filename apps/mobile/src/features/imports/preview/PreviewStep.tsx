@@ -1,86 +1,76 @@
-import { countOf, type ImportPreview } from '@rotorbook/domain';
-import { FlashList } from '@shopify/flash-list';
+import { countOf, type ImportPreview, type ImportRow } from '@rotorbook/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { haptic } from '@/services/haptics';
 import { StackScreen } from '@/shell/StackScreen';
-import { PAGE_INSET, space } from '@/theme';
 import { Button } from '@/ui/Button';
-import { Column } from '@/ui/Column';
-import { ListCell } from '@/ui/ListCell';
+import { Notice } from '@/ui/Notice';
 import { SubmitButton } from '@/ui/SubmitButton';
 import { useAttempt } from '@/ui/useAttempt';
 
 import { Assumptions } from '../assumptions/Assumptions';
-import { nameOfFiles } from '../importWords';
+import { CardList } from '../CardList';
+import { CorrectionSheet } from '../corrections/CorrectionSheet';
+import { nameOfFiles, placeAmong } from '../importWords';
 import { ReadingNotice } from '../ReadingNotice';
-import type { ImportOutcome } from '../SummaryStep';
-import { useSaveImport } from '../useImportBatches';
-import type { Reading } from '../useImportPreview';
+import { SourceNotices } from '../SourceNotices';
+import type { Reading } from '../useReading';
+import { BalanceCard } from './BalanceCard';
+import { ExtraRows } from './ExtraRows';
 import { PreviewHero } from './PreviewHero';
 import { PreviewRow } from './PreviewRow';
 import { RowControls } from './RowControls';
 import { ROW_VIEWS, type RowView } from './rowViews';
-import { SourceNotices } from './SourceNotices';
-import type { RowChoices } from './useRowChoices';
+import type { Chosen, RowChoices } from './useRowChoices';
 
 type PreviewStepProps = {
   preview: ImportPreview;
   reading: Reading;
   choices: RowChoices;
   onBack: () => void;
+  onCompare: () => void;
   onMatchColumns: (source: number) => void;
-  onSaved: (outcome: ImportOutcome) => void;
+  onSave: () => Promise<void>;
 };
+
+/** Undefined when nothing is chosen. */
+function saveLabelOf({ flights, broughtForward = [], restore }: Chosen): string | undefined {
+  const parts = [
+    flights.length > 0 && countOf(flights.length, 'flight'),
+    broughtForward.length > 0 && countOf(broughtForward.length, 'total'),
+  ].filter(Boolean);
+  return parts.length > 0 ? `Import ${parts.join(' and ')}` : restore && 'Import without flights';
+}
 
 export function PreviewStep({
   preview,
   reading,
   choices,
   onBack,
+  onCompare,
   onMatchColumns,
-  onSaved,
+  onSave,
 }: PreviewStepProps) {
-  const { rows, flights, tick, setAtNight, tagHoist, setTagHoist } = choices;
+  const { rows, chosen, tick, setAtNight } = choices;
   const [view, setView] = useState<RowView>('All');
-  const saveImport = useSaveImport();
+  const [correcting, setCorrecting] = useState<ImportRow>();
   const { attempt, busy, failure } = useAttempt();
   const shown = rows.filter(ROW_VIEWS[view]);
-  const filename = nameOfFiles(reading.files);
+  const differing = preview.rows.filter((row) => row.differs).length;
+  const saveLabel = saveLabelOf(chosen);
 
-  const save = () =>
-    attempt(async () => {
-      onSaved({ ...(await saveImport(flights, filename)), rows, newAircraft: preview.newAircraft });
-      haptic('success');
-    });
-
-  const header = (
-    <Column gap="sm" style={styles.header}>
-      <PreviewHero rows={preview.rows} ticked={flights} />
-      <SourceNotices preview={preview} onMatchColumns={onMatchColumns} />
-      <Assumptions
-        preview={preview}
-        tagHoist={tagHoist}
-        setTagHoist={setTagHoist}
-        reading={reading}
-        onMatchColumns={onMatchColumns}
-      />
-      <RowControls rows={preview.rows} shown={shown} view={view} onView={setView} onTick={tick} />
-    </Column>
-  );
   const dock = (
     <>
       <ReadingNotice reading={reading} />
-      {flights.length > 0 || reading.busy ? (
+      {saveLabel || reading.busy ? (
         <SubmitButton
-          label={`Import ${countOf(flights.length, 'flight')}`}
-          onPress={save}
+          label={saveLabel ?? 'Import'}
+          onPress={() => attempt(() => onSave().then(() => haptic('success')))}
           busy={busy || reading.busy}
           failure={failure}
         />
       ) : (
-        <Button label="Choose other files" variant="secondary" onPress={reading.close} />
+        <Button label="Choose other files" variant="secondary" onPress={onBack} />
       )}
     </>
   );
@@ -88,34 +78,47 @@ export function PreviewStep({
   return (
     <StackScreen
       title="Check and import"
-      subtitle={filename}
+      subtitle={nameOfFiles(reading.files)}
       leave="back"
       onLeave={onBack}
       scroll={false}
       dock={dock}
     >
-      <FlashList
-        data={shown}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.status}
-        renderItem={({ item }) => (
+      <CardList
+        items={shown}
+        typeOf={(row) => row.status}
+        renderCard={(row) => (
           <PreviewRow
-            row={item}
-            file={preview.sources.length > 1 ? preview.sources[item.source]?.name : undefined}
+            row={row}
+            place={placeAmong(preview.sources, row)}
             tick={tick}
             setAtNight={setAtNight}
+            onCorrect={() => setCorrecting(row)}
           />
         )}
-        ListHeaderComponent={header}
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-      />
+      >
+        <PreviewHero preview={preview} ticked={chosen.flights} />
+        <SourceNotices read={preview} onMatchColumns={onMatchColumns} />
+        {differing > 0 && (
+          <Notice
+            icon="git-compare-outline"
+            message={`${countOf(differing, 'row differs', 'rows differ')} from what you logged.`}
+            action={{ label: 'Compare', onPress: onCompare }}
+          />
+        )}
+        <BalanceCard preview={preview} />
+        <Assumptions read={preview} reading={reading} onMatchColumns={onMatchColumns}>
+          <ExtraRows preview={preview} choices={choices} />
+        </Assumptions>
+        <RowControls rows={preview.rows} shown={shown} view={view} onView={setView} onTick={tick} />
+      </CardList>
+      {correcting && (
+        <CorrectionSheet
+          row={correcting}
+          reading={reading}
+          onClose={() => setCorrecting(undefined)}
+        />
+      )}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: PAGE_INSET, paddingBottom: space.sm },
-  header: { paddingTop: space.xxs, paddingBottom: space.sm },
-});

@@ -4,7 +4,7 @@ import { SectionHeading } from '@/ui/SectionHeading';
 import { Segments } from '@/ui/Segments';
 
 import { ROW_VIEW_NAMES, ROW_VIEWS, type RowView } from './rowViews';
-import type { ChosenRow, RowChoices } from './useRowChoices';
+import { isSurelyNew, type ChosenRow, type RowChoices } from './useRowChoices';
 
 type RowControlsProps = {
   rows: readonly ImportRow[];
@@ -22,8 +22,7 @@ export function RowControls({ rows, shown, view, onView, onTick }: RowControlsPr
       (rows.some(ROW_VIEWS[name]) && !rows.every(ROW_VIEWS[name])),
   );
   const ticked = shown.filter((row) => row.ticked);
-  // Duplicates are ticked one at a time, so that no single tap doubles a career.
-  const fresh = shown.filter((row) => row.status === 'new');
+  const fresh = shown.filter(isSurelyNew);
   const action =
     ticked.length > 0
       ? { label: 'Select none', onPress: () => onTick(ticked, false) }

@@ -8,16 +8,23 @@ import { TextLink } from '@/ui/TextLink';
 
 import type { ChosenRow } from './useRowChoices';
 
-type RowRemarksProps = { row: ChosenRow; onAtNight: (atNight: boolean) => void };
+type RowRemarksProps = {
+  row: ChosenRow;
+  place: string;
+  onAtNight: (atNight: boolean) => void;
+  onCorrect: () => void;
+};
 
 /** What a row matched, what to check on it, and the guess about its hood or weather time. */
 export function RowRemarks({
-  row: { status, reason, warnings = [], instrument, flight },
+  row: { status, reason, warnings = [], instrument, flight, cells },
+  place,
   onAtNight,
+  onCorrect,
 }: RowRemarksProps) {
   const styles = useStyles();
   const remarks = reason ? [reason, ...warnings] : warnings;
-  if (remarks.length === 0 && !instrument) return null;
+  if (remarks.length === 0 && !instrument && !cells) return null;
 
   const tone = status === 'new' ? 'amber' : 'secondary';
   const kinds = !flight?.tenths.hood
@@ -52,6 +59,20 @@ export function RowRemarks({
           <TextLink
             label={instrument.atNight ? 'Make it day' : 'Make it night'}
             onPress={() => onAtNight(!instrument.atNight)}
+            style={styles.link}
+          />
+        </Row>
+      ) : null}
+      {cells ? (
+        <Row gap="xs" wrap>
+          <Icon name="create-outline" size={16} tone="secondary" />
+          <Text variant="caption" tone="secondary" style={styles.words}>
+            {flight ? `${place}, as you corrected it` : place}
+          </Text>
+          <TextLink
+            label="Correct"
+            aria-label={`Correct ${place}`}
+            onPress={onCorrect}
             style={styles.link}
           />
         </Row>

@@ -4,8 +4,11 @@ import type { ImportRow } from '@rotorbook/domain';
 export const ROW_VIEWS = {
   All: () => true,
   Duplicates: (row) => row.status === 'duplicate',
-  Errors: (row) => row.status === 'error',
-  Check: (row) => row.status === 'new' && Boolean(row.reason ?? row.warnings ?? row.instrument),
+  Errors: (row) => row.status === 'error' && !row.broughtForward,
+  Check: (row) =>
+    Boolean(
+      row.status === 'new' ? (row.reason ?? row.warnings ?? row.instrument) : row.broughtForward,
+    ),
 } satisfies Record<string, (row: ImportRow) => boolean>;
 
 export type RowView = keyof typeof ROW_VIEWS;

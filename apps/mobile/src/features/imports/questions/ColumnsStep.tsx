@@ -4,6 +4,8 @@ import {
   COLUMN_ROLES,
   columnMatchSchema,
   columnsProblem,
+  countOf,
+  namesDuty,
   type ColumnRole,
   type PreviewSource,
 } from '@rotorbook/domain';
@@ -19,13 +21,15 @@ import { Pill } from '@/ui/Pill';
 import { RowGroup } from '@/ui/RowGroup';
 import { SubmitButton } from '@/ui/SubmitButton';
 
-import { IMPORT_TITLE } from '../importWords';
-import type { Reading } from '../useImportPreview';
+import type { Reading } from '../useReading';
 import { DutyCard } from './DutyCard';
 import { StepIntro } from './StepIntro';
 
 type ColumnsStepProps = {
+  title: string;
   name: string;
+  /** What the reader was unsure of. */
+  question?: string;
   columns: NonNullable<PreviewSource['columns']>;
   reading: Reading;
   onBack: () => void;
@@ -35,8 +39,10 @@ const LEAVE_OUT = 'Leave out';
 type Choice = ColumnRole | typeof LEAVE_OUT;
 
 export function ColumnsStep({
+  title,
   name,
-  columns: { samples, ...match },
+  question,
+  columns: { samples, doubted = [], ...match },
   reading,
   onBack,
 }: ColumnsStepProps) {
@@ -56,7 +62,10 @@ export function ColumnsStep({
   const headingOf = (column: number) => match.headings[column] || `Column ${column + 1}`;
   const options: PickerOption<Choice>[] = [
     { value: LEAVE_OUT, label: LEAVE_OUT },
-    ...COLUMN_ROLE_NAMES.map((role) => ({ value: role, ...COLUMN_ROLES[role] })),
+    // The roles that have no headings belong to one program's export.
+    ...COLUMN_ROLE_NAMES.filter(
+      (role) => COLUMN_ROLES[role].headings || match.roles.includes(role),
+    ).map((role) => ({ value: role, ...COLUMN_ROLES[role] })),
   ];
   const choose = (choice: Choice) =>
     roles.onChange(
@@ -66,9 +75,34 @@ export function ColumnsStep({
     );
   const submit = handleSubmit((chosen) => reading.revise({ columns: [chosen] }));
 
+  const problem = columnsProblem({ roles: roles.value, duty: duty.value });
+  const filled = match.roles.flatMap((role, column) =>
+    role || samples[column]?.length ? column : [],
+  );
+  const empty = match.roles.length - filled.length;
+  const isDoubted = (column: number) => doubted.includes(column);
+  const rowOf = (column: number) => {
+    const role = roles.value[column];
+    return (
+      <ListRow
+        key={column}
+        title={headingOf(column)}
+        subtitle={samples[column]?.join(' · ') || 'Empty'}
+        trailing={
+          role ? (
+            <Pill label={COLUMN_ROLES[role].label} swatch={accents.action} />
+          ) : (
+            <Pill label={LEAVE_OUT} />
+          )
+        }
+        onPress={() => setOpen(column)}
+      />
+    );
+  };
+
   return (
     <StackScreen
-      title={IMPORT_TITLE}
+      title={title}
       subtitle={name}
       leave="back"
       onLeave={onBack}
@@ -85,31 +119,25 @@ export function ColumnsStep({
         title="Match the columns"
         message="Say what each column holds. Rotorbook remembers it for files with these headings."
       />
-      <Notice
-        message={
-          columnsProblem({ roles: roles.value, duty: duty.value }) ??
-          'Everything that a flight needs is matched.'
-        }
-      />
-      {roles.value.includes('duty') && !duty.value ? null : (
+      {question ? <Notice tone="amber" message={question} /> : null}
+      {problem || !question ? (
+        <Notice message={problem ?? 'Everything that a flight needs is matched.'} />
+      ) : null}
+      {doubted.length > 0 && (
+        <RowGroup title="Check these">{filled.filter(isDoubted).map(rowOf)}</RowGroup>
+      )}
+      {namesDuty(roles.value) && !duty.value ? null : (
         <DutyCard value={duty.value} onChange={duty.onChange} />
       )}
-      <RowGroup>
-        {roles.value.map((role, column) => (
-          <ListRow
-            key={column}
-            title={headingOf(column)}
-            subtitle={samples[column]?.join(' · ') || 'Empty'}
-            trailing={
-              role ? (
-                <Pill label={COLUMN_ROLES[role].label} swatch={accents.action} />
-              ) : (
-                <Pill label={LEAVE_OUT} />
-              )
-            }
-            onPress={() => setOpen(column)}
-          />
-        ))}
+      <RowGroup
+        title={doubted.length > 0 ? 'Other columns' : undefined}
+        footnote={
+          empty > 0
+            ? `${countOf(empty, 'empty column is', 'empty columns are')} left out.`
+            : undefined
+        }
+      >
+        {filled.filter((column) => !isDoubted(column)).map(rowOf)}
       </RowGroup>
       {open === undefined ? null : (
         <PickerSheet

@@ -4,19 +4,20 @@ import { StackScreen } from '@/shell/StackScreen';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
-import { IMPORT_TITLE, nameOfFiles } from '../importWords';
+import { nameOfFiles } from '../importWords';
 import { ReadingNotice } from '../ReadingNotice';
-import type { Reading } from '../useImportPreview';
+import type { Reading } from '../useReading';
 import { StepIntro } from './StepIntro';
 
 type CrewStepProps = {
+  title: string;
   names: readonly string[];
   reading: Reading;
   /** Given for a table, whose column of names may mean something else. */
   onMatchColumns?: () => void;
 };
 
-export function CrewStep({ names, reading, onMatchColumns }: CrewStepProps) {
+export function CrewStep({ title, names, reading, onMatchColumns }: CrewStepProps) {
   const [chosen, setChosen] = useState<string>();
   const choose = (name: string) => {
     setChosen(name);
@@ -25,7 +26,7 @@ export function CrewStep({ names, reading, onMatchColumns }: CrewStepProps) {
 
   return (
     <StackScreen
-      title={IMPORT_TITLE}
+      title={title}
       subtitle={nameOfFiles(reading.files)}
       leave="back"
       onLeave={reading.close}
