@@ -116,7 +116,7 @@ test('Android 13, which says "denied" before it has asked, gets its channel and 
   phone.permission = { status: 'denied', granted: false, canAskAgain: true };
   await renderApp({ logbook: logbookWith(currency), url: '/profile' });
   const android = jest.replaceProperty(Platform, 'OS', 'android');
-  await press(/^Reminders/).finally(() => android.restore());
+  await press(/^Notifications/).finally(() => android.restore());
 
   const [channelMade] = setNotificationChannelAsync.mock.invocationCallOrder;
   expect(channelMade).toBeLessThan(requestPermissionsAsync.mock.invocationCallOrder[0]);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { NewAircraftSheet } from '@/features/catalog';
+import { MailRemindersOffer } from '@/features/mailReminders';
 import { useLogbook } from '@/store/logbookStore';
 import { setPreferences, usePreferences } from '@/store/preferenceStore';
 import { useSession } from '@/store/sessionStore';
@@ -27,6 +28,15 @@ function stillToAdd({ minimums, items }: ReturnType<typeof firstRunSteps>): stri
 
 /** Leads a new aviator to a working dashboard, and is gone once they have one. */
 export function FirstRunCard() {
+  return (
+    <>
+      <SetupSteps />
+      <MailRemindersOffer />
+    </>
+  );
+}
+
+function SetupSteps() {
   const complete = useLogbook((logbook) => logbook.complete);
   const done = useLogbook(useShallow(firstRunSteps));
   const userId = useSession(({ session }) => session?.user.id ?? '');

@@ -19,7 +19,7 @@ export function ReminderRow() {
   return (
     <ListRow
       icon="notifications-outline"
-      title="Reminders"
+      title="Notifications"
       {...(permission && STATES[permission])}
     />
   );
