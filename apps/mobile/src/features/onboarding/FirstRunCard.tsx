@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { NewAircraftSheet } from '@/features/catalog';
 import { MailRemindersOffer } from '@/features/mailReminders';
+import { useReopenSheet } from '@/shell/forms/useReopenSheet';
 import { useLogbook } from '@/store/logbookStore';
 import { setPreferences, usePreferences } from '@/store/preferenceStore';
 import { useSession } from '@/store/sessionStore';
@@ -42,6 +43,7 @@ function SetupSteps() {
   const userId = useSession(({ session }) => session?.user.id ?? '');
   const hiddenBy = usePreferences((preferences) => preferences.setupHiddenBy);
   const [addingAircraft, setAddingAircraft] = useState(false);
+  useReopenSheet('aircraft/new', () => setAddingAircraft(true));
   if (!complete || hiddenBy.includes(userId) || Object.values(done).every(Boolean)) return null;
 
   const hide = () => setPreferences({ setupHiddenBy: [...hiddenBy, userId] });

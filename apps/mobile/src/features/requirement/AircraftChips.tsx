@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { NewAircraftSheet } from '@/features/catalog';
+import { useReopenSheet } from '@/shell/forms/useReopenSheet';
 import { useLogbook } from '@/store/logbookStore';
 import { Chip } from '@/ui/Chip';
 
@@ -16,6 +17,7 @@ type AircraftChipsProps = {
 export function AircraftChips({ value, onChange, countsCivil, error }: AircraftChipsProps) {
   const fleet = useLogbook((logbook) => logbook.aircraft);
   const [creating, setCreating] = useState(false);
+  useReopenSheet('aircraft/new', () => setCreating(true));
   const anyHint = !countsCivil && fleet.some(({ civil }) => civil) && 'Civil aircraft do not count';
   const hint =
     value.length === 0 ? anyHint : value.length > 1 && 'A flight in any one of these counts';

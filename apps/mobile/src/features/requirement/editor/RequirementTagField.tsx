@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { NewTagSheet } from '@/features/catalog';
+import { useReopenSheet } from '@/shell/forms/useReopenSheet';
 import { useLogbook } from '@/store/logbookStore';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -20,6 +21,7 @@ export function RequirementTagField({ control }: RequirementTagFieldProps) {
   const tasks = taskTagIds(useLogbook((logbook) => logbook.requirements));
   const [startedOn] = useState(value);
   const [creating, setCreating] = useState(false);
+  useReopenSheet('tag/new', () => setCreating(true));
   return (
     <>
       <ChipGroup label="Tag" error={fieldState.error?.message}>
