@@ -1,10 +1,11 @@
-import { failedWith } from '@rotorbook/client';
+import { failedWith, refusedAs } from '@rotorbook/client';
 
 const LEAST = 10;
 
 /**
  * How many records to move in one call. A weak signal may never carry the most before the
- * deadline, and a proxy may turn it down, so the size falls sharply and creeps back with success.
+ * deadline, and a proxy or the server may turn it down, so the size falls sharply and creeps back
+ * with success.
  */
 export function createCallSize(most: number) {
   let size = most;
@@ -15,7 +16,8 @@ export function createCallSize(most: number) {
         size = Math.min(most, Math.ceil(size * 1.25));
         return reply;
       } catch (error) {
-        if (failedWith(error, 'timeout', 'server')) size = Math.max(LEAST, Math.ceil(size / 4));
+        const wasTooMuch = failedWith(error, 'timeout', 'server') || refusedAs(error, 'too_large');
+        if (wasTooMuch) size = Math.max(LEAST, Math.ceil(size / 4));
         throw error;
       }
     },
