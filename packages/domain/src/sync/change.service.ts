@@ -15,6 +15,7 @@ import { idAfterMerges } from './references.service';
 import { LOGBOOK_FULL, type SettledChange, type StoredRecord } from './sync.types';
 import type { SentChange } from './sync.validation';
 import { isRetryOf, rankChange, timingOf, type Ranking, type Sender } from './timing.service';
+import { undoOppositeMerge } from './unmerge.service';
 
 /** What the changes of one push share. */
 export type Settling = Sender &
@@ -35,14 +36,11 @@ function lifeAfter(change: SentChange, stamp: RecordStamp, workingSet: WorkingSe
   const { kind, mergedInto, offeredBack } = change;
   const { id, deleted } = stamp;
   if (!deleted || !mergedInto || kind === 'flight') return { deleted };
-  if (
-    workingSet.find(kind, mergedInto) &&
-    idAfterMerges(kind, mergedInto, workingSet.find, id) !== id
-  ) {
-    return { deleted, mergedInto };
-  }
+  const target = workingSet.find(kind, mergedInto);
+  const leadsBack = idAfterMerges(kind, mergedInto, workingSet.find, id) === id;
+  if (target && (!leadsBack || target.mergedInto === id)) return { deleted, mergedInto };
   // A merge that cannot be done must not become a delete, which would take a tag off its flights.
-  if (offeredBack || workingSet.find(kind, mergedInto)) return { deleted: false };
+  if (offeredBack || target) return { deleted: false };
   return { problem: 'What it was merged into is not in your logbook' };
 }
 
@@ -126,6 +124,9 @@ export function settleChange(change: SentChange, settling: Settling): Verdict {
   if (!change.offeredBack) {
     settling.remember({ changeId, kind, recordId: id, outcome, version, ...timing });
   }
-  if (stored) workingSet.put(stored);
+  if (stored) {
+    workingSet.put(stored);
+    undoOppositeMerge(stored, workingSet);
+  }
   return { ...decision, id };
 }

@@ -58,7 +58,11 @@ export function readRecord(kind: RecordKind, sent: unknown): KindedRecord | Prob
 }
 
 /** A stored record with some of its fields changed. Hours given alone outdate a flight's slices. */
-export function readEdited(kind: RecordKind, stored: Fields, given: Fields): KindedRecord | Problem {
+export function readEdited(
+  kind: RecordKind,
+  stored: Fields,
+  given: Fields,
+): KindedRecord | Problem {
   const hasNewHours = kind === 'flight' && given.tenths && stored.tenths;
   const tenths = hasNewHours && flightFieldsSchema.shape.tenths.safeParse(given.tenths).data;
   const kept = tenths ? fitToHours({ slices: [], ...stored, tenths } as unknown as Flight) : stored;

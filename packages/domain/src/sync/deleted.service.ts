@@ -11,7 +11,8 @@ const SAME_DELETE_MS = 2000;
 export type DeletedItem = { deletedAt: string; records: [KindedRecord, ...KindedRecord[]] };
 
 /** A unit's requirement is the unit's to bring back. */
-const isRestorable = ({ kind, record }: KindedRecord) => kind !== 'requirement' || !record.issuedBy;
+export const isRestorable = ({ kind, record }: KindedRecord) =>
+  kind !== 'requirement' || !record.issuedBy;
 
 const dayFlown = ({ kind, record }: KindedRecord) => (kind === 'flight' ? record.date : '');
 

@@ -5,7 +5,7 @@ import { formatHours } from '../hours/hours.format';
 import { CATEGORY_LABELS } from '../hours/hours.types';
 import type { Fields, RecordKind, RecordOf } from '../record/record.kinds';
 import { fieldNamesOf } from '../record/record.merges';
-import { isObject, isUnset, sameValue } from '../record/values.service';
+import { isObject, isUnset, pickFields, sameValue } from '../record/values.service';
 
 /** A field in which two versions of a record differ, in a pilot's words. */
 export type FieldDifference = { label: string; values: [string, string] };
@@ -31,12 +31,12 @@ function plainly(value: unknown): string {
   return isObject(value) ? figures({}, plainly)(value) : String(value);
 }
 
-/** `Day 1.5 · NVG 0.8`, without those that are zero or not given. */
+/** `Day 1.5 · NVG 0.8`, in the order of the labels and without those that are zero or not given. */
 const figures =
   (labels: Record<string, string>, format: (figure: number) => string) => (amounts: object) =>
-    Object.entries(amounts)
+    Object.entries(pickFields({ ...amounts }, Object.keys({ ...labels, ...amounts })))
       .filter(([, amount]) => amount)
-      .map(([name, amount]) => `${labels[name] ?? inWords(name)} ${format(amount)}`)
+      .map(([name, amount]) => `${labels[name] ?? inWords(name)} ${format(amount as number)}`)
       .join(' · ');
 
 const listOf =

@@ -14,7 +14,15 @@ import {
 import type { StoredRecord } from './sync.types';
 import type { SentChange } from './sync.validation';
 import type { Ranking } from './timing.service';
-import { lastWriteOf, LIFE_PARTS, nextVersion, writesOf, writtenFields } from './writes.service';
+import {
+  isMergedByPilot,
+  lastWriteOf,
+  LIFE_PARTS,
+  MERGE_PART,
+  nextVersion,
+  writesOf,
+  writtenFields,
+} from './writes.service';
 
 export type Life = { deleted: boolean; mergedInto?: string };
 
@@ -26,7 +34,8 @@ function membersWritten(held: StoredRecord, change: SentChange, sent: Fields, fi
   const [fields, writes] = [writtenFields(held), writesOf(held)];
   const named = change.members?.filter((part) => part.startsWith(`${field}/`)) ?? [];
   const isKnown = (part: string) =>
-    (writes[part] ?? valueOfPart(kind, sent, part) ?? valueOfPart(kind, fields, part)) !== undefined;
+    (writes[part] ?? valueOfPart(kind, sent, part) ?? valueOfPart(kind, fields, part)) !==
+    undefined;
   if (named.length > 0) return named.filter(isKnown);
   return changedMembers(kind, fields, sent, field);
 }
@@ -42,6 +51,17 @@ function partsWritten(held: StoredRecord, change: SentChange, given: Fields, ran
       ? membersWritten(held, change, given, field).filter((part) => !isBehindOn(part))
       : field,
   );
+}
+
+/**
+ * A pilot's merge outranks an edit or delete made apart from it, even a later one. It has also joined
+ * the hours brought forward, and undoing half of it could count those twice.
+ */
+function rankLife(held: StoredRecord, life: Life, ranking: Ranking) {
+  const { wins, apart } = ranking.against(lastWriteOf(held, 'mergedInto'));
+  const merges = Boolean(life.mergedInto);
+  const wasMerged = Boolean(held.mergedInto) && isMergedByPilot(held);
+  return { wins: apart && merges !== wasMerged ? merges : wins, apart };
 }
 
 /** Gives each part of a stored record to its latest write, and keeps what lost to an edit made apart. */
@@ -60,9 +80,14 @@ export function mergeChange(
 
   const sent: Fields = { ...edited.record, deleted: life.deleted, mergedInto: life.mergedInto };
   const differs = (part: string) => differsIn(kind, before, sent, part);
-  const rank = (part: string) => ranking.against(lastWriteOf(held, part));
+  const rank = (part: string) =>
+    LIFE_PARTS.includes(part)
+      ? rankLife(held, life, ranking)
+      : ranking.against(lastWriteOf(held, part));
   const fieldParts = partsWritten(held, change, pickFields(sent, Object.keys(given)), ranking);
-  const parts = [...fieldParts, ...LIFE_PARTS].filter((part) => !change.offeredBack || differs(part));
+  const parts = [...fieldParts, ...LIFE_PARTS].filter(
+    (part) => !change.offeredBack || differs(part),
+  );
   const won = parts.filter((part) => rank(part).wins);
   const lost = parts.filter((part) => !won.includes(part) && differs(part));
 
@@ -97,9 +122,14 @@ export function mergeChange(
   const sets = Object.keys(given).filter(
     (field) => replacesSets && isSetField(kind, field) && rank(field).wins,
   );
-  const written = { parts: [...won, ...sets], madeAt: ranking.madeAt };
+  const merge = life.mergedInto && won.includes('mergedInto') ? [MERGE_PART] : [];
+  const written = { parts: [...won, ...sets, ...merge], madeAt: ranking.madeAt };
   const next = written.parts.length > 0 ? nextVersion(held, after, written) : held;
   const tookAField = written.parts.some((part) => fieldOfPart(part) in given);
   const shows = after.deleted === life.deleted && (tookAField || lost.length === 0);
-  return { stored: withConflicts(next, conflicts), outcome: shows ? 'applied' : 'superseded', asSent };
+  return {
+    stored: withConflicts(next, conflicts),
+    outcome: shows ? 'applied' : 'superseded',
+    asSent,
+  };
 }

@@ -1,5 +1,5 @@
 export { blankProfile, describeIssue, readEdited } from './change.validation';
-export { deletedSince, RESTORABLE_DAYS, type DeletedItem } from './deleted.service';
+export { deletedSince, isRestorable, RESTORABLE_DAYS, type DeletedItem } from './deleted.service';
 export { describeDifferences, type FieldDifference } from './difference.format';
 export { countProblem } from './logbook.validation';
 export { changedParts, copyParts, fieldOfPart, fieldsOfParts } from './parts.service';

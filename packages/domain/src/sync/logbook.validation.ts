@@ -74,7 +74,12 @@ function simulatorProblem(
   workingSet: WorkingSet,
 ) {
   const held = workingSet.find('aircraft', record.id);
-  const flownAs = mergedInto ? aircraftAfterMerges(mergedInto, workingSet) : record;
+  const target = workingSet.find('aircraft', mergedInto ?? '');
+  const isOpposed = target?.mergedInto === record.id;
+  const flownAs =
+    target && !isOpposed
+      ? aircraftAfterMerges(target.record.id, workingSet)
+      : (target?.record ?? record);
   const isSame = held?.record.simulator === record.simulator && held.mergedInto === mergedInto;
   if (!flownAs?.simulator || isSame) return undefined;
 

@@ -2,6 +2,7 @@ import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import type { WorkingSet } from './workingSet.service';
 import { idAfterMerges, repointRecord } from './references.service';
 import { mergeTwins, type TwinContext } from './twins.service';
+import { restoreUncoveredRequirements } from './unmerge.service';
 import { nextVersion, writtenFields } from './writes.service';
 
 /** No hour may lose its aircraft: a deleted one that still has hours comes back, archived. */
@@ -32,10 +33,11 @@ function repointAll(workingSet: WorkingSet, kinds: readonly RecordKind[]): void 
 
 /** Puts right what the changes of a push, each valid alone, did to one another's records. */
 export function tidyLogbook(context: TwinContext): void {
-  const { workingSet } = context;
+  const { workingSet, before } = context;
   keepFlownAircraft(workingSet);
   mergeTwins('aircraft', context);
   mergeTwins('tag', context);
+  restoreUncoveredRequirements(workingSet, before);
   repointAll(workingSet, RECORD_KINDS);
   // These are twins by the aircraft and tags that they name once those are merged.
   for (const kind of ['requirement', 'brought_forward'] as const) {

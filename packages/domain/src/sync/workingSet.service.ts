@@ -15,6 +15,8 @@ export function openWorkingSet(held: readonly StoredRecord[]) {
     return records as Map<string, StoredRecord<Kind>>;
   }
 
+  const all = <Kind extends RecordKind>(kind: Kind) => [...recordsOf(kind).values()];
+
   function put(stored: StoredRecord): void {
     const records = recordsOf(stored.kind);
     if (!records.has(stored.record.id)) count++;
@@ -26,8 +28,9 @@ export function openWorkingSet(held: readonly StoredRecord[]) {
   return {
     put,
     find: <Kind extends RecordKind>(kind: Kind, id: string) => recordsOf(kind).get(id),
+    all,
     live: <Kind extends RecordKind>(kind: Kind) =>
-      [...recordsOf(kind).values()].filter(({ record }) => !record.deleted),
+      all(kind).filter(({ record }) => !record.deleted),
     added: () => count - heldCount,
     changed: () =>
       [...byKind.values()].flatMap((records) =>

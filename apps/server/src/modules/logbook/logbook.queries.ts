@@ -7,7 +7,13 @@ import {
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import { fieldsOf, RECORD_TABLES, SYNC_FIELDS, syncFieldsOf, type SyncField } from './logbook.tables';
+import {
+  fieldsOf,
+  RECORD_TABLES,
+  SYNC_FIELDS,
+  syncFieldsOf,
+  type SyncField,
+} from './logbook.tables';
 
 /** A record with its seven kinds of time laid flat, as `selectRecords` gives it. */
 export type RecordRow = Record<string, unknown>;

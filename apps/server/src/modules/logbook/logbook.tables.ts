@@ -1,4 +1,9 @@
-import { PROFILE_ID, type RecordKind, type RecordStamp, type StoredRecord } from '@rotorbook/domain';
+import {
+  PROFILE_ID,
+  type RecordKind,
+  type RecordStamp,
+  type StoredRecord,
+} from '@rotorbook/domain';
 
 import { aircraftTable } from './tables/aircraft.table';
 import { broughtForwardTable } from './tables/broughtForward.table';

@@ -20,11 +20,11 @@ const KEY = ['user_id', 'id'];
 const namesOf = (columns: { column: string }[]) => columns.map(({ column }) => column);
 
 /** Holds the user's row until the transaction ends. Gives nothing if the account is gone. */
-export async function lockUser(
-  trx: Knex,
-  userId: string,
-): Promise<LockedUser | undefined> {
-  return trx('users').where({ id: userId }).forNoKeyUpdate().first('record_count as recordCount', 'time_zone as timeZone');
+export async function lockUser(trx: Knex, userId: string): Promise<LockedUser | undefined> {
+  return trx('users')
+    .where({ id: userId })
+    .forNoKeyUpdate()
+    .first('record_count as recordCount', 'time_zone as timeZone');
 }
 
 export async function raiseRevision(

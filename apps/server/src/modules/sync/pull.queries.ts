@@ -37,7 +37,10 @@ export async function findInWindow(
   limit: number,
 ): Promise<SyncedRecord[]> {
   const order = kind === 'flight' ? 'date desc, id desc' : 'id desc';
-  const rows = await selectWindow(db, kind, window).select(syncColumns(db, kind, 'writes')).orderByRaw(order).limit(limit);
+  const rows = await selectWindow(db, kind, window)
+    .select(syncColumns(db, kind, 'writes'))
+    .orderByRaw(order)
+    .limit(limit);
   return rows.map((row) => storedFromRow(kind, row));
 }
 

@@ -49,7 +49,12 @@ const besideRecord = {
   asWritten: someFields.optional(),
   conflicts: z
     .array(
-      z.object({ id: z.string(), parts: z.array(z.string()), lost: someFields, madeAt: z.string() }),
+      z.object({
+        id: z.string(),
+        parts: z.array(z.string()),
+        lost: someFields,
+        madeAt: z.string(),
+      }),
     )
     .optional(),
 };
