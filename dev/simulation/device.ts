@@ -25,12 +25,16 @@ export type DeviceOptions = {
 /** The app's own sync engine, started on a device's storage, beside what its screens would show. */
 export async function startApp(options: DeviceOptions) {
   const { pilot, baseUrl, fetch, storage, tabs = joinOtherTabs(pilot.id) } = options;
-  const { now = () => new Date(), newId = () => crypto.randomUUID(), appVersion = '2.0.0' } = options;
+  const {
+    now = () => new Date(),
+    newId = () => crypto.randomUUID(),
+    appVersion = '2.0.0',
+  } = options;
   const shown = { logbook: CLOSED_LOGBOOK, first: CLOSED_LOGBOOK, state: {} as Partial<SyncState> };
   const engine = startEngine({
     userId: pilot.id,
     appVersion,
-    api: createApi({ baseUrl, fetch, getToken: () => pilot.token }).sync,
+    api: createApi({ baseUrl, fetch, appVersion, getToken: () => pilot.token }).sync,
     storage,
     tabs,
     now,

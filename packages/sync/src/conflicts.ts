@@ -1,6 +1,7 @@
 import {
   changedParts,
   copyParts,
+  isRestorable,
   repointRecord,
   type Conflict,
   type FindRecord,
@@ -23,7 +24,7 @@ export const isOverDeletion = ({ kept, other }: OpenConflict) =>
 /** Those over a deleted record's fields wait for its restoring, and those over unknown fields for an update. */
 function isWorthShowing(conflict: OpenConflict): boolean {
   const { kept, other } = conflict;
-  if (isOverDeletion(conflict)) return true;
+  if (isOverDeletion(conflict)) return isRestorable(kept);
   const isGone = kept.record.deleted && !kept.mergedInto;
   return !isGone && changedParts(kept.kind, kept.record, other.record).length > 0;
 }

@@ -36,11 +36,13 @@ function withGiven(kind: RecordKind, shown: Fields, given: Fields): Fields {
   return edited;
 }
 
+type Typing = { fields: Fields; seen: Fields; isUndo?: boolean };
+
 /**
  * What the pilot changed from `seen` to `fields`, laid on the record as it is shown now. Gives the
  * new fields, the parts that differ, and those of them that had changed since the pilot saw them.
  */
-export function editFields(kind: RecordKind, shown: Fields, fields: Fields, seen: Fields) {
+export function editFields(kind: RecordKind, shown: Fields, { fields, seen, isUndo }: Typing) {
   const touched = fieldNamesOf(kind).filter(
     (name) =>
       fields[name] !== undefined &&
@@ -50,8 +52,11 @@ export function editFields(kind: RecordKind, shown: Fields, fields: Fields, seen
 
   const typed = withGiven(kind, shown, pickFields(fields, touched));
   const started = { ...shown, ...pickFields(seen, touched) };
-  const edited = copyParts(kind, changedParts(kind, started, typed), { from: typed, onto: shown });
-  const parts = changedParts(kind, shown, edited);
   const syncedIn = changedParts(kind, started, shown);
+  const wanted = changedParts(kind, started, typed).filter(
+    (part) => !isUndo || !syncedIn.includes(part),
+  );
+  const edited = copyParts(kind, wanted, { from: typed, onto: shown });
+  const parts = changedParts(kind, shown, edited);
   return { edited, parts, unseen: parts.filter((part) => syncedIn.includes(part)) };
 }

@@ -10,6 +10,7 @@ import {
   repointRecord,
   requirementKey,
   sortieKey,
+  type Fields,
   type KindedRecord,
   type RecordKind,
   type recordSchemas,
@@ -35,8 +36,10 @@ export type Edit = {
     /** The values that the pilot started from, if not those that are shown now. */
     seen?: FieldsOf<Kind>;
     deleted?: boolean;
-    /** The aircraft or tag that takes this one's place. */
+    /** The record that takes this one's place. */
     mergedInto?: string;
+    /** It takes back a save, and so leaves alone whatever has been changed or deleted since. */
+    isUndo?: boolean;
   };
 }[RecordKind];
 
@@ -90,10 +93,13 @@ function planChange(
   onScreen: ShownRecord,
   find: Find,
 ): Planned {
-  const { kind, mergedInto } = edit;
+  const { kind, mergedInto, isUndo } = edit;
   const shown = entry.record;
+  const seen: Fields = edit.seen ?? onScreen.record;
+  if (isUndo && shown.deleted !== seen.deleted) return { saved: entry, changes: [] };
+
   const fields = stamp.deleted ? {} : edit.fields;
-  const { edited, parts, unseen } = editFields(kind, shown, fields, edit.seen ?? onScreen.record);
+  const { edited, parts, unseen } = editFields(kind, shown, { fields, seen, isUndo });
   const lifeChanges = shown.deleted !== stamp.deleted || (mergedInto && !entry.mergedInto);
   if (parts.length === 0 && !lifeChanges) return { saved: entry, changes: [] };
 
@@ -107,7 +113,7 @@ function planChange(
   // What the pilot writes over without having seen it names no base, so the server tells of it.
   const missedNews = stamp.deleted
     ? changedParts(kind, onScreen.record, shown).length > 0
-    : shown.deleted && !onScreen.record.deleted;
+    : shown.deleted && !seen.deleted;
   const blind = unseen.length > 0 || missedNews ? [{ ...saved, parts: unseen, basedOn: null }] : [];
   const rest = written.filter((part) => !unseen.includes(part));
   const changes = rest.length === 0 && blind[0] ? blind : [...blind, { ...saved, parts: rest }];
@@ -117,7 +123,8 @@ function planChange(
     kind,
     // The server keeps no tombstone of a record that it never took, so Undo may need all of it.
     fields: stamp.deleted ? shown : { ...pickFields(shown, names), id: shown.id },
-    seen: edited,
+    seen: { ...edited, deleted: stamp.deleted },
+    isUndo: true,
     deleted: shown.deleted,
     mergedInto: entry.mergedInto,
   } as Edit;

@@ -15,7 +15,10 @@ import { untilClosed } from './untilClosed';
 
 function problemOf(error: unknown): SyncProblem {
   if (error instanceof CallFailure) {
-    return { kind: error.code === UPDATE_REQUIRED ? error.code : error.kind, message: error.message };
+    return {
+      kind: error.code === UPDATE_REQUIRED ? error.code : error.kind,
+      message: error.message,
+    };
   }
   if (error instanceof StorageFailure) return { kind: 'storage', message: error.message };
   return { kind: 'server', message: 'Sync stopped unexpectedly. Try again.' };

@@ -18,7 +18,8 @@ export const asWritten = (entry: SyncedRecord): Fields => ({ ...entry.record, ..
 /** `onto` with the parts that each of `changes` wrote. */
 export function withChanges(onto: Fields, changes: readonly NewChange[]): Fields {
   return changes.reduce(
-    (fields, { kind, parts = [], record }) => copyParts(kind, parts, { from: record, onto: fields }),
+    (fields, { kind, parts = [], record }) =>
+      copyParts(kind, parts, { from: record, onto: fields }),
     onto,
   );
 }

@@ -76,12 +76,6 @@ export async function clearLogbookCache(userId: string): Promise<void> {
   await emptyFolder(foldersOf(deviceStorage, userId).cache);
 }
 
-/** For a deleted account: removes the unsent edits too. */
-export async function eraseLogbook(userId: string): Promise<void> {
-  await clearLogbookCache(userId);
-  await emptyFolder(foldersOf(deviceStorage, userId).outbox);
-}
-
 export function currentLogbook() {
   if (!session) throw logbookIsClosed();
   return session;

@@ -11,7 +11,7 @@ export function offerUndo(message: string, undo: readonly Edit[]): void {
 /** Saves `edits`, then says so in a toast whose Undo takes back what they changed, and no more. */
 export async function saveWithUndo(
   message: string,
-  ...[edits]: [edits: readonly Edit[], unused?: readonly Edit[]]
+  edits: readonly Edit[],
 ): Promise<KindedRecord[]> {
   const { records, undo } = await saveEdits(edits);
   offerUndo(message, undo);

@@ -40,7 +40,9 @@ export function createOutbox(folder: KeyValueStorage, { newKey, now, edition }: 
 
   /** The marker goes last, so that no piece ever counts without the others. */
   async function removeUnfinished(marker: string): Promise<void> {
-    const pieces = (await folder.keys()).filter((key) => key !== marker && markerOf(key) === marker);
+    const pieces = (await folder.keys()).filter(
+      (key) => key !== marker && markerOf(key) === marker,
+    );
     for (const key of [...pieces, marker]) await folder.remove(key);
   }
 

@@ -1,9 +1,4 @@
-import {
-  adaptRecord,
-  fieldNamesOf,
-  type Change,
-  type KindedRecord,
-} from '@rotorbook/domain';
+import { adaptRecord, fieldNamesOf, type Change, type KindedRecord } from '@rotorbook/domain';
 
 import type { KeyValueStorage } from './keyValueStorage';
 import { readStored, toStoredText } from './storedFormat';

@@ -62,7 +62,8 @@ export function createRecordCache(folder: KeyValueStorage, newKey: () => string,
       const stored = await readStored<Index>(folder, INDEX_KEY);
       if (toStoredText(stored) === knownIndex && !damaged) return;
       knownIndex = toStoredText(stored);
-      const index: Index = stored && stored !== 'unreadable' ? stored : { ...NO_POSITION, pageKeys: [] };
+      const index: Index =
+        stored && stored !== 'unreadable' ? stored : { ...NO_POSITION, pageKeys: [] };
       outdated = index.pageKeys.length > 0 && index.edition !== edition;
 
       const newest = await readPages(index.pageKeys.slice(0, FIRST_PAGES));

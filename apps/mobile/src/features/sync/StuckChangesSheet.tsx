@@ -33,10 +33,13 @@ export function StuckChangesSheet({ onClose }: StuckChangesSheetProps) {
             title={title}
             details={describeDetails([change], nameOf)}
             reason={change.refusal}
-            onFix={() => {
-              onClose();
-              router.push(editor);
-            }}
+            onFix={
+              editor &&
+              (() => {
+                onClose();
+                router.push(editor);
+              })
+            }
             onDiscard={() => discardRefused(change)}
           />
         );

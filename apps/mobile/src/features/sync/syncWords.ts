@@ -36,7 +36,7 @@ export function namesIn({ aircraftById, tagsById, deleted }: LogbookView): NameO
   };
 }
 
-type RecordWords = { title: string; icon: IconName; editor: Href };
+type RecordWords = { title: string; icon: IconName; editor?: Href };
 
 /** What to call a record, and where it is edited. */
 export function describeRecord({ kind, record }: KindedRecord): RecordWords {
@@ -57,6 +57,8 @@ export function describeRecord({ kind, record }: KindedRecord): RecordWords {
       return { title: 'Hours brought forward', icon: 'time-outline', editor: '/brought-forward' };
     case 'profile':
       return { title: 'Your profile', icon: 'person-outline', editor: '/edit-profile' };
+    default:
+      return { title: 'An entry from a newer version', icon: 'help-circle-outline' };
   }
 }
 
@@ -72,7 +74,7 @@ function detailsOf({ kind, record }: KindedRecord, nameOf: NameOf): string[] {
       return ['Requirement', ...record.aircraftIds.map(nameOf)];
     case 'brought_forward':
       return [nameOf(record.aircraftId)];
-    case 'profile':
+    default:
       return [];
   }
 }

@@ -23,13 +23,17 @@ function describeConflict(conflict: OpenConflict, nameOf: NameOf) {
     const differences = describeDifferences(kept.kind, [kept.record, other.record], nameOf);
     return { summary: 'Changed on two devices.', differences };
   }
-  const fateOf = ({ record, mergedInto }: SyncedRecord) => {
-    if (mergedInto) return `Merged into ${nameOf(mergedInto)}`;
-    return record.deleted ? 'Deleted' : 'In your logbook, with the edit';
+  const isMerge = Boolean(kept.mergedInto ?? other.mergedInto);
+  const fateOf = ({ kind, record, mergedInto }: SyncedRecord) => {
+    if (!record.deleted) return isMerge ? 'Separate, with the edit' : 'Edited, not deleted';
+    if (!mergedInto) return 'Deleted';
+    return `Merged into ${kind === 'aircraft' || kind === 'tag' ? nameOf(mergedInto) : 'another'}`;
   };
-  const removal = (kept.mergedInto ?? other.mergedInto) ? 'Merged' : 'Deleted';
-  const difference: FieldDifference = { label: '', values: [fateOf(kept), fateOf(other)] };
-  return { summary: `${removal} on one device and edited on another.`, differences: [difference] };
+  const differences: FieldDifference[] = [{ label: '', values: [fateOf(kept), fateOf(other)] }];
+  const summary = `${isMerge ? 'Merged' : 'Deleted'} on one device and edited on another.`;
+  const hours =
+    isMerge && kept.kind === 'aircraft' ? ' Hours brought forward stay as they are.' : '';
+  return { summary: summary + hours, differences };
 }
 
 /** The latest first. */
