@@ -9,7 +9,8 @@ async function keepAppFiles(onNewVersion: () => void): Promise<void> {
     if (installed) onNewVersion();
     installed = true;
   });
-  const registration = await serviceWorker.register(`${process.env.EXPO_BASE_URL}/sw.js`);
+  await serviceWorker.register(`${process.env.EXPO_BASE_URL}/sw.js`);
+  const registration = await serviceWorker.ready;
 
   // The browser looks for a new version only on a navigation, and this page can stay open for weeks.
   const check = () => void registration.update().catch(() => undefined);
