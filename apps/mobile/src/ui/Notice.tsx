@@ -5,6 +5,7 @@ import { corners, space, TOUCH_TARGET, useTheme, type Accent } from '@/theme';
 
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
@@ -23,10 +24,20 @@ type NoticeProps = {
   tone?: Accent;
   icon?: IconName;
   action?: Action;
+  /** Drawn as a cross. Its label is for screen readers. */
+  dismiss?: Action;
   children?: ReactNode;
 };
 
-export function Notice({ message, title, tone = 'action', icon, action, children }: NoticeProps) {
+export function Notice({
+  message,
+  title,
+  tone = 'action',
+  icon,
+  action,
+  dismiss,
+  children,
+}: NoticeProps) {
   const { accents, colors } = useTheme();
   // Grey's own tint would be lost on the page.
   const tint = tone === 'grey' ? colors.hairline : accents[tone].tint;
@@ -56,6 +67,15 @@ export function Notice({ message, title, tone = 'action', icon, action, children
         </View>
         {action && <TextLink {...action} style={styles.action} />}
       </View>
+      {dismiss && (
+        <IconButton
+          {...dismiss}
+          icon="close"
+          variant="plain"
+          tone="secondary"
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -79,4 +99,5 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
   action: { marginVertical: -13 },
+  dismiss: { marginVertical: -13, marginRight: -space.sm },
 });
