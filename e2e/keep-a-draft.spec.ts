@@ -2,6 +2,7 @@ import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
 
 import { expectAccessible } from './support/accessibility';
 import { answer, appPath, button, openApp, reconnect, signInByCode } from './support/app';
+import { DESK, openConsole } from './support/console';
 import { expect, test } from './support/fixtures';
 import {
   fillFlight,
@@ -107,6 +108,29 @@ test('a half-typed flight outlasts a reload and a killed tab, and is saved once'
   await onServer(stack, pilot).toMatchObject({ flights: [{ tenths: { day: 27 } }, {}] });
 });
 
+test('the other forms come back after a reload too, those in sheets included', async ({
+  page,
+  stack,
+}) => {
+  await openApp(page, await stack.createPilot({ logbook }));
+  await expect(flightRows(page)).toHaveCount(1);
+  page.on('dialog', (dialog) => dialog.accept());
+  for (const [path, label, typed, sheet] of [
+    ['requirement/new/currency', 'Name', 'Deck landings'],
+    ['requirement/new/task-list', 'Task list', '1058 Perform VMC approach'],
+    ['brought-forward/new', 'Day hours', '1500.5'],
+    ['aircraft-and-tags', 'Tag name', 'Bambi bucket', 'New tag'],
+  ]) {
+    await page.goto(appPath(path));
+    if (sheet) await page.getByRole('button', { name: sheet }).click();
+    const field = page.getByRole('textbox', { name: label, exact: true });
+    await field.fill(typed);
+    await expect.poll(() => storedText(page)).toContain(typed);
+    await page.reload();
+    await expect(field).toHaveValue(typed);
+  }
+});
+
 test('a draft that is discarded, or started over, does not come back', async ({
   page,
   context,
@@ -165,4 +189,32 @@ test('an ended session locks a half-typed flight away at once, for its own accou
   await saveFlight(page);
   await onServer(stack, pilot).toMatchObject({ flights: [{ tenths: { day: 27 } }, {}] });
   await onServer(stack, other).toHaveProperty('flights.length', 1);
+});
+
+test('the console keeps a half-typed dialog for its own account, until it is saved', async ({
+  stack,
+  newDevice,
+}) => {
+  const [manager, other] = [await stack.createPilot(), await stack.createPilot()];
+  const desk = await newDevice(DESK);
+  const name = desk.getByRole('textbox', { name: 'Unit name' });
+  async function changeSession(from, to) {
+    await stack.context.db('sessions').where({ user_id: from.id }).delete();
+    await desk.reload();
+    await signInByCode(desk, stack, to.email);
+    await button(desk, 'New unit').click();
+  }
+  await openConsole(desk, stack, manager);
+  await button(desk, 'New unit').click();
+  await name.fill('C Company, 2-3 GSAB');
+
+  await changeSession(manager, other);
+  await expect(name).toHaveValue('');
+  await name.fill('Left behind');
+  await (await stack.createPilot({ email: other.email })).api.account.remove();
+
+  await changeSession(other, manager);
+  await answer(desk, 'Create unit');
+  await expect(desk.getByRole('link', { name: 'C Company, 2-3 GSAB' })).toBeVisible();
+  await expect.poll(() => storedText(desk)).not.toContain('draft/');
 });

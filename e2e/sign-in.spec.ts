@@ -49,6 +49,30 @@ test('a pilot mistypes, asks again, pastes the code and stays signed in', async 
   await expect(page.getByText('No flights yet')).toBeVisible();
 });
 
+test('the console’s code step outlasts a reload, and Resend clears its error', async ({
+  page,
+  stack,
+}) => {
+  const { email } = await stack.createPilot();
+  await page.clock.install();
+  await page.goto(`${stack.url}/console/`);
+  await expect(page.getByRole('link', { name: 'Privacy policy' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await button(page, 'Send code').click();
+  const code = page.getByRole('textbox', { name: 'Code' });
+  await code.waitFor();
+  await page.reload();
+
+  await code.fill(stack.inbox.codeFor(email) === '000000' ? '111111' : '000000');
+  await expect(page.getByText('That code is not right')).toBeVisible();
+  await page.clock.fastForward(31_000);
+  await button(page, 'Resend code').click();
+  await expect(page.getByText('That code is not right')).toBeHidden();
+  await code.fill(stack.inbox.codeFor(email));
+  await page.getByRole('link', { name: 'Account' }).click();
+  await expect(page.getByRole('link', { name: 'Terms of use' })).toBeVisible();
+});
+
 test('signing out revokes this session, and signing out everywhere revokes all', async ({
   page,
   stack,

@@ -57,6 +57,30 @@ test('someone who has paid goes from sign-in straight to the Logbook', async ({ 
   await expect(page.getByText('No flights yet')).toBeVisible();
 });
 
+test('someone who has paid while the store is down gets in once it is back', async ({
+  page,
+  stack,
+  newDevice,
+}) => {
+  const [pilot, manager] = [
+    await stack.createPilot({ entitlement: null }),
+    await stack.createPilot({ entitlement: null }),
+  ];
+  for (const { email } of [pilot, manager]) stack.store.record(email);
+  stack.store.down = true;
+  const desk = await newDevice();
+  await openConsole(desk, stack, manager);
+  await page.clock.install();
+  await openApp(page, pilot);
+  for (const each of [desk, page]) await each.getByText('The store cannot be reached').waitFor();
+
+  stack.store.down = false;
+  await page.clock.fastForward(16_000);
+  await expect(page.getByText('No flights yet')).toBeVisible();
+  await button(desk, 'Try again').click();
+  await expect(desk.getByText('No units yet')).toBeVisible();
+});
+
 test('check 3: a lifetime user with a canceled subscription goes straight in', async ({
   page,
   stack,

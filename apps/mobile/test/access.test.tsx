@@ -1,14 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { anAircraft } from '@rotorbook/dev/sample/builders';
+import { signInLinkParameters } from '@rotorbook/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 
 import { createServerBilling } from '@/services/serverBilling';
 
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'de-DE' }],
+  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+}));
 
 const DAY = 86_400_000;
 const keptToken = () => SecureStore.getItemAsync('rotorbook.token');
@@ -25,6 +31,45 @@ test('signing in keeps the token in the keychain and nowhere else', async () => 
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(await keptToken()).toEqual(expect.any(String));
   expect(JSON.stringify(stored)).not.toContain(await keptToken());
+});
+
+test('the code step outlasts the app being killed while the mail is read', async () => {
+  const { server, pilot, restart } = await renderApp({ signedIn: false });
+  fireEvent.changeText(screen.getByLabelText('E-mail'), pilot.email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByLabelText('Code');
+  await restart();
+
+  fireEvent.changeText(screen.getByLabelText('Code'), server.codeFor(pilot.email));
+  expect(await screen.findByText('No flights yet')).toBeOnTheScreen();
+});
+
+test('a mailed link that the browser hands over signs in at a tap, and not before', async () => {
+  const redeem = jest.fn();
+  const { pilot } = await renderApp({ signedIn: false, routes: { 'POST /auth/link': redeem } });
+  redeem.mockReturnValue({ ...(await pilot.api.account.read()), token: pilot.token });
+  const link = { email: pilot.email, key: 'a7'.repeat(32) };
+  const url = `rotorbook://sign-in?${signInLinkParameters(link)}`;
+  act(() => Linking.addEventListener.mock.lastCall[1]({ url }));
+
+  expect(screen.getByText('Finish signing in')).toBeOnTheScreen();
+  expect(redeem).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  expect(await screen.findByText('No flights yet')).toBeOnTheScreen();
+  expect(redeem.mock.lastCall[0].body).toEqual(link);
+});
+
+test('an account that was deleted elsewhere leaves the phone', async () => {
+  const { pilot, restart } = await renderApp({ logbook: { aircraft: [anAircraft()] } });
+  const ownKeys = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(pilot.id));
+  expect(await ownKeys()).not.toEqual([]);
+  await pilot.api.account.remove();
+  await restart();
+
+  expect(await screen.findByText('This account was deleted')).toBeOnTheScreen();
+  expect(await ownKeys()).toEqual([]);
+  expect(await keptToken()).toBeNull();
 });
 
 test('a token that outlived an uninstall is dropped', async () => {
