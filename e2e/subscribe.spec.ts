@@ -260,6 +260,7 @@ test('a lapsed pilot exports the logbook and deletes the account', async ({ page
 
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export flights' }).click();
+  await page.getByRole('button', { name: 'Spreadsheet CSV' }).click();
   const chunks = await (await (await downloading).createReadStream()).toArray();
   expect(chunks.join('').trim().split('\r\n')).toHaveLength(4);
 
