@@ -7,6 +7,7 @@ import {
 } from '@rotorbook/domain';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
+import { useKeptDraft } from '@/features/access';
 import { api } from '@/services/api';
 import { useUnit } from '@/store/useUnits';
 import { Button } from '@/ui/Button';
@@ -35,6 +36,7 @@ export function InviteDialog({ onClose }: Props) {
     resolver: zodResolver(invitationListSchema),
     defaultValues: { addresses: '' },
   });
+  const close = useKeptDraft(`invite/${unitId}`, form, onClose);
   const { value: role = 'aviator', onChange } = useController({
     control: form.control,
     name: 'role',
@@ -52,7 +54,7 @@ export function InviteDialog({ onClose }: Props) {
       title={`Invite to ${unitName}`}
       closeLabel={send.isSuccess ? 'Done' : 'Cancel'}
       unsaved={addresses.trim() !== ''}
-      onClose={onClose}
+      onClose={close}
       onSubmit={form.handleSubmit((list) => send.mutate(list))}
       action={
         <Button type="submit" variant="primary" busy={send.isPending}>

@@ -3,6 +3,7 @@ import { type Membership, type UnitFields, unitFieldsSchema } from '@rotorbook/d
 import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
+import { useKeptDraft } from '@/features/access';
 import { api } from '@/services/api';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -17,15 +18,17 @@ type Props = {
 
 export function UnitNameDialog({ unit, onClose }: Props) {
   const navigate = useNavigate();
-  const { register, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(unitFieldsSchema),
     defaultValues: { name: unit?.unitName ?? '' },
   });
+  const { register, handleSubmit, formState } = form;
+  const close = useKeptDraft(`unit/${unit?.unitId ?? 'new'}`, form, onClose);
   const save = useChange(
     async (fields: UnitFields) =>
       unit ? api.units.rename(unit.unitId, fields) : api.units.create(fields),
     (created) => {
-      onClose();
+      close();
       if (created) void navigate(`/units/${created.id}`);
     },
   );
@@ -34,7 +37,7 @@ export function UnitNameDialog({ unit, onClose }: Props) {
     <Dialog
       title={unit ? 'Rename unit' : 'New unit'}
       unsaved={formState.isDirty}
-      onClose={onClose}
+      onClose={close}
       onSubmit={handleSubmit((fields) => save.mutate(fields))}
       action={
         <Button type="submit" variant="primary" busy={save.isPending}>
