@@ -23,6 +23,7 @@ export {
   shiftDays,
   shiftMonths,
   timeInZone,
+  weekdayOf,
 } from './day.service';
 export { EARLIEST_DAY, LATEST_DAY, type Day, type DayRange, type Month } from './day.types';
 export { daySchema, instantSchema } from './day.validation';

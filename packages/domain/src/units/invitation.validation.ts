@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { emailSchema } from '../account/account.validation';
+import { idSchema } from '../record/record.validation';
 import { splitAddresses } from './addresses.service';
 import { unitRoleSchema } from './unit.validation';
 
@@ -10,7 +11,10 @@ const TOO_MANY = `Invite up to ${MAX_ADDRESSES} people at a time`;
 
 const role = unitRoleSchema.default('aviator');
 
-export const invitationSchema = z.object({ email: emailSchema, role });
+/** A requirement set that goes with an aviator's invitation. */
+const setId = idSchema().optional();
+
+export const invitationSchema = z.object({ email: emailSchema, role, setId });
 
 export const invitationListSchema = z.object({
   /** As pasted from a mail program, a spreadsheet or a document. */
@@ -20,6 +24,7 @@ export const invitationListSchema = z.object({
     .refine((list) => splitAddresses(list).length > 0, 'Enter at least one e-mail address')
     .refine((list) => splitAddresses(list).length <= MAX_ADDRESSES, TOO_MANY),
   role,
+  setId,
 });
 
 export const invitationReportSchema = z.object({

@@ -3,13 +3,16 @@ import { compareText } from '../text/text.service';
 import { dueDayOf, leadingItem, rosterStatus } from './roster.service';
 import { ROSTER_STATUSES, type RosterAviator } from './roster.validation';
 
-/** Those whose name holds every typed word, whatever the case and accents. */
-export function findByName<Person extends { name: string }>(
+/** Those whose name or address holds every typed word, whatever the case and accents. */
+export function findByName<Person extends { name: string; email?: string }>(
   people: readonly Person[],
   typed: string,
 ): Person[] {
   const words = foldText(typed).split(/[\s,]+/);
-  return people.filter(({ name }) => words.every((word) => foldText(name).includes(word)));
+  return people.filter(({ name, email = '' }) => {
+    const text = foldText(`${name} ${email}`);
+    return words.every((word) => text.includes(word));
+  });
 }
 
 const NAME_SUFFIX = /[\s,]+(jr|sr|ii|iii|iv)\.?$/;

@@ -1,11 +1,16 @@
 import { writeCsv } from '../reports/csv.format';
-import { describeMostUrgent, rosterStatusLabel } from './roster.format';
-import { dueDayOf, leadingItem, rosterStatus } from './roster.service';
-import type { RosterAviator } from './roster.validation';
+import { type BoardLayout, shownCell } from './board/layout.service';
+import type { FlyingGroup } from './plan.service';
+import { aviatorStatusLabel, describeItemPeriods, describeMostUrgent } from './roster.format';
+import { dueDayOf, leadingItem } from './roster.service';
+import type { JudgedPerson, RosterAviator, RosterItem } from './roster.validation';
 import type { Shortfall } from './shortfall.service';
 
 const hours = (tenths: number | undefined) =>
   tenths === undefined ? '' : (tenths / 10).toFixed(1);
+const hoursLeft = (period?: RosterItem['period']) =>
+  period?.measure === 'hours' ? hours(period.remainingTenths) : '';
+const labelsOf = ({ labels }: JudgedPerson) => labels.map(({ name }) => name).join(', ');
 
 /** With a topic, the status column is named for it, since it then speaks of nothing else. */
 export function rosterAsCsv(aviators: readonly RosterAviator[], topic?: string): string {
@@ -22,20 +27,22 @@ export function rosterAsCsv(aviators: readonly RosterAviator[], topic?: string):
       'Hours required',
       'Period ends',
       'Days since sync',
+      'Hours short last period',
     ],
     ...aviators.map((aviator) => {
       const minimum = leadingItem(aviator);
       return [
         aviator.name,
         aviator.aircraft.join(', '),
-        rosterStatusLabel(rosterStatus(aviator)),
+        aviatorStatusLabel(aviator),
         aviator.day,
-        describeMostUrgent(aviator),
+        describeMostUrgent(aviator, topic),
         minimum?.title ?? '',
         hours(minimum?.period?.loggedTenths),
         hours(minimum?.period?.minTenths),
         minimum?.period?.end ?? '',
         aviator.daysSinceSync ?? 'Never',
+        hoursLeft(minimum?.missedPeriod),
       ];
     }),
   ]);
@@ -52,6 +59,7 @@ export function shortfallsAsCsv(shortfalls: readonly Shortfall[]): string {
       'Hours needed',
       'Detail',
       'Days since sync',
+      'Progress',
     ],
     ...shortfalls.map(({ aviator, item, badge }) => [
       aviator.name,
@@ -59,9 +67,51 @@ export function shortfallsAsCsv(shortfalls: readonly Shortfall[]): string {
       badge,
       aviator.day,
       dueDayOf(item),
-      hours(item.period?.remainingTenths),
+      hoursLeft(item.missedPeriod ?? item.period),
       item.advice,
       aviator.daysSinceSync ?? 'Never',
+      describeItemPeriods(item),
     ]),
+  ]);
+}
+
+/** Two columns for each requirement, so that a spreadsheet can sort the dates and filter the words. */
+export function boardAsCsv({ columns, groups }: BoardLayout): string {
+  const rows = groups
+    .flatMap(({ people }) => people)
+    .map((aviator) => [
+      aviator.name,
+      labelsOf(aviator),
+      aviatorStatusLabel({ ...aviator, items: aviator.cells }),
+      aviator.day,
+      aviator.daysSinceSync ?? 'Never',
+      ...columns.flatMap((column) => {
+        const { figure = '', label = '', detail = '' } = shownCell(aviator, column) ?? {};
+        return [figure, detail ? `${label} (${detail})` : label];
+      }),
+    ]);
+  const headings = columns.flatMap(({ title }) => [title, `${title} status`]);
+  return writeCsv([
+    ['Aviator', 'Labels', 'Status', 'As of', 'Days since sync', ...headings],
+    ...rows,
+  ]);
+}
+
+export function flyingAsCsv(groups: readonly FlyingGroup[]): string {
+  const rows = groups.flatMap(({ aircraft, condition, needs }) =>
+    needs.map(({ aviator, position, tenths, serves }) => [
+      aircraft,
+      condition,
+      aviator.name,
+      labelsOf(aviator),
+      position,
+      tenths > 0 ? hours(tenths) : 'One flight',
+      serves,
+      aviator.day,
+    ]),
+  );
+  return writeCsv([
+    ['Aircraft', 'Condition', 'Aviator', 'Labels', 'Position', 'Hours', 'For', 'Through'],
+    ...rows,
   ]);
 }

@@ -1,15 +1,16 @@
-import { formatHours } from '../hours/hours.format';
+import { describePeriods, formatShortage } from '../readiness/progress.format';
 import { STATUS_LABELS } from '../readiness/readiness.format';
+import { formatMeasured } from '../requirement/requirement.format';
 import { formatDaysAgo } from '../tag/tag.format';
 import { countOf, formatCount } from '../text/text.format';
 import {
   isSyncStale,
-  leadingItem,
+  NOT_TRACKED,
   type RosterScope,
   rosterStatus,
   STALE_SYNC_DAYS,
 } from './roster.service';
-import type { RosterAviator, RosterItem, RosterStatus } from './roster.validation';
+import type { JudgedPerson, RosterAviator, RosterItem, RosterStatus } from './roster.validation';
 
 export const UNCONFIRMED_MEANING = `Unconfirmed means good by what was last synced, which was over ${STALE_SYNC_DAYS} days ago.`;
 
@@ -25,9 +26,22 @@ export function formatRosterCount(
   return `${formatCount(counts[status])} ${rosterStatusLabel(status).toLowerCase()}`;
 }
 
+/** The word of the aviator's worst item, so that someone who never qualified has not "expired". */
+export function aviatorStatusLabel(
+  aviator: Pick<RosterAviator, 'status' | 'daysSinceSync'> & {
+    items: readonly Pick<RosterItem, 'status' | 'label'>[];
+  },
+): string {
+  const status = rosterStatus(aviator);
+  const worst =
+    status === 'green' ? undefined : aviator.items.find((item) => item.status === status);
+  return worst?.label ?? rosterStatusLabel(status);
+}
+
 /** `NVG currency · 4 days over`. */
-export function describeMostUrgent({ items: [item] }: RosterAviator): string {
-  return item ? `${item.title} · ${item.badge}` : 'No requirements yet';
+export function describeMostUrgent({ items: [item] }: RosterAviator, topic?: string): string {
+  if (!item) return topic ? NOT_TRACKED : 'No requirements yet';
+  return `${item.title} · ${item.missedPeriod ? formatShortage(item.missedPeriod) : item.badge}`;
 }
 
 /** `Today`, `23 days ago`, `Never`. */
@@ -35,18 +49,32 @@ export function describeLastSync({ daysSinceSync }: Pick<RosterAviator, 'daysSin
   return daysSinceSync === null ? 'Never' : formatDaysAgo(daysSinceSync);
 }
 
+/** A minimum's figures, with a missed period apart from the open one. Blank for other items. */
+export function describeItemPeriods({ period, missedPeriod }: RosterItem): string {
+  return period ? describePeriods({ period, missedPeriod }) : '';
+}
+
 /** `NVG currency`, or for a minimum `Aircraft hours · 9.0 h to go`. */
-export function describeShortfall({ title, period }: RosterItem): string {
-  return period ? `${title} · ${formatHours(period.remainingTenths)} h to go` : title;
+export function describeShortfall(item: RosterItem): string {
+  const { title, period, missedPeriod } = item;
+  if (missedPeriod) return `${title} · ${describeItemPeriods(item)}`;
+  if (period) return `${title} · ${formatMeasured(period.remainingTenths, period.measure)} to go`;
+  return item.kind === 'semiannual_min' ? `${title} · ${item.advice}` : title;
 }
 
 export function describeNoShortfalls(daysAhead: number): string {
-  return `Nothing that these aviators track has expired, expires within ${daysAhead} days or is behind pace.`;
+  return `Nothing that these aviators track has expired, is due soon, expires within ${daysAhead} days or is behind pace.`;
 }
 
 /** An aviator who is missing from a list of shortfalls is not always in the clear. */
-export function describeUnjudgedAviators(aviators: readonly RosterAviator[]): string | null {
-  const unknown = aviators.filter((aviator) => aviator.status === 'grey' || isSyncStale(aviator));
+export function describeUnjudgedAviators(
+  aviators: readonly (JudgedPerson & { items?: RosterItem[] })[],
+): string | null {
+  const unknown = aviators.filter(
+    (aviator) =>
+      isSyncStale(aviator) ||
+      [aviator, ...(aviator.items ?? [])].some(({ status }) => status === 'grey'),
+  );
   if (unknown.length === 0) return null;
   return `This may miss shortfalls of ${countOf(unknown.length, 'aviator')} not set up or not synced lately.`;
 }
@@ -57,8 +85,11 @@ export function describeScope(
   { aircraft = '', topic }: RosterScope,
 ): string {
   if (!topic) return aircraft && `${aircraft} aviators`;
-  const name = `${aircraft} ${topic}`.trim();
-  if (scoped.some(leadingItem)) return name;
+  const items = scoped.flatMap((aviator) => aviator.items);
+  const isOfAircraft = !aircraft || items.every((item) => item.aircraft.length > 0);
+  const name = isOfAircraft ? `${aircraft} ${topic}`.trim() : `${topic} of ${aircraft} aviators`;
+  if (items.every(({ badge }) => badge === NOT_TRACKED)) return `${name} · ${NOT_TRACKED}`;
+  if (items.some(({ kind }) => kind === 'semiannual_min')) return name;
   // Someone who is due soon is still current on the day judged.
   const current = scoped.filter((aviator) => ['green', 'amber'].includes(rosterStatus(aviator)));
   return `${name} · ${formatCount(current.length)} of ${formatCount(scoped.length)} current`;

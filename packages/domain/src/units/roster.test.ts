@@ -3,7 +3,11 @@ import { describe, expect, test } from 'vitest';
 
 import {
   countRoster,
+  describeItemPeriods,
+  describeScope,
+  describeShortfall,
   describeUnjudgedAviators,
+  distinctNames,
   findByName,
   progressPoints,
   rosterAsCsv,
@@ -90,6 +94,30 @@ describe('the roster', () => {
     expect(statuses({ aircraft: 'UH-60L' })).toEqual(['red']);
   });
 
+  test('does not call someone current in an aircraft by flights in another', () => {
+    const chinook = anAircraft({ designation: 'CH-47F' });
+    const flights = [flown(2), aFlight({ date: '2021-05-01', aircraftId: chinook.id })];
+    const aviators = [
+      aviator('Reyes', { aircraft: [mike, chinook], flights, requirements: [aRequirement()] }),
+    ];
+    const words = (aircraft) => {
+      const scope = { aircraft, topic: 'Aircraft currency' };
+      return describeScope(scopeRoster(aviators, scope), scope);
+    };
+    expect(words('CH-47F')).toBe('CH-47F Aircraft currency · Not tracked');
+    expect(words('UH-60M')).toBe('UH-60M Aircraft currency · 1 of 1 current');
+    expect(scopeRoster(aviators, { aircraft: 'CH-47F' })[0].status).toBe('grey');
+  });
+
+  test('lets no one spelling rename an aircraft, and finds people by address', () => {
+    expect(
+      distinctNames(['UH 60M', 'OH 58D', 'oh58d', 'OH-58D', 'MI 17', 'Mi-17', 'Mi-17']),
+    ).toEqual(['Mi-17', 'OH-58D', 'UH-60M']);
+    expect(
+      findByName([{ name: 'CW2 Dana Okafor', email: 'hawk6@unit.test' }], 'hawk6@'),
+    ).toHaveLength(1);
+  });
+
   test('exports a name that looks like a formula as text', () => {
     const csv = rosterAsCsv([aviator('=SUM(A1)', good, 20)]);
     expect(csv).toContain(`"'=SUM(A1)",UH-60M,Unconfirmed,2026-01-15,Physical · 200 days left`);
@@ -119,6 +147,35 @@ describe('shortfalls', () => {
     expect(titles(90)).toEqual(['Never flown', 'Overdue', 'In 30 days', 'In 61 days', 'Behind']);
   });
 
+  test('include whatever is due soon, however far off', () => {
+    const requirements = [{ ...due('Physical', 45), warnDays: 90 }];
+    expect(shortfallsOf([aviator('Reyes', { requirements })], 30)).toMatchObject([
+      { status: 'amber' },
+    ]);
+  });
+
+  test('of one aircraft leave out the rules of another', () => {
+    const requirements = [mike, lima].map(({ id }) => aRequirement({ aircraftIds: [id] }));
+    const scoped = scopeRoster([aviator('Reyes', { aircraft: [mike, lima], requirements })], {
+      aircraft: 'UH-60L',
+    });
+    expect(shortfallsOf(scoped, 30).map(({ item }) => item.title)).toEqual(['UH-60L currency']);
+  });
+
+  test('keep a missed period apart from the open one, and give a waived one no "of 0.0"', () => {
+    const flights = [flown(5, { day: 14 }), flown(150, { day: 90 })];
+    const hours = aRequirement({ kind: 'semiannual_min' });
+    const shortfalls = shortfallsOf([aviator('Reyes', { flights, requirements: [hours] })], 30);
+    expect(describeShortfall(shortfalls[0].item)).toBe(
+      'Total hours · 3.0 h short on 30 Sep 2025; this period 1.4 of 12.0',
+    );
+    expect(shortfallsAsCsv(shortfalls)).toContain('Missed,2026-01-15,2025-09-30,3.0,');
+
+    const adjustments = [{ periodStart: '2025-10-01', minTenths: 0, reason: 'Waived' }];
+    const { items } = aviator('Reyes', { flights, requirements: [{ ...hours, adjustments }] });
+    expect(describeItemPeriods(items.at(-1))).toBe('1.4 h · none required');
+  });
+
   test('say how many hours are still needed', () => {
     expect(shortfallsAsCsv(shortfallsOf(unit, 30))).toContain(
       'Reyes,Behind,Behind pace,2026-01-15,2026-03-31,38.0,',
@@ -133,7 +190,7 @@ test('a progress chart runs month by month to the hours logged, and no further',
     flown(20, { day: 30 }),
     flown(0, { sim: 5 }),
   ];
-  const [item] = shareDetail(
+  const [, item] = shareDetail(
     logbookOf({ flights, requirements: [minimum('Total', 182)] }),
     TODAY,
   ).items;

@@ -1,127 +1,126 @@
-import { monthEnd } from '../day/day.service';
+import { standardModel } from '../aircraft/aircraft.service';
 import type { Day } from '../day/day.types';
-import { CATEGORY_LABELS } from '../hours/hours.types';
 import { leadingMinimum } from '../readiness/dashboard.service';
-import { assessInLogbook, assessLogbook } from '../readiness/readiness.service';
+import { assessLogbook, lineOfRequirement } from '../readiness/readiness.service';
 import type {
   AssessedRequirement,
+  PeriodProgress,
   Readiness,
-  StatusFlight,
   StatusLogbook,
+  SummaryLine,
 } from '../readiness/readiness.types';
-import { loggedByEachDay } from '../readiness/minimum.service';
-import { mostUrgentFirst, worstStatus } from '../readiness/status.service';
-import type { Logbook } from '../record/record.types';
-import { summarizeCareer } from '../reports/career.service';
-import { monthsOf } from '../reports/span.service';
-import { describeRequirement, requirementDesignations } from '../requirement/requirement.format';
-import type { Requirement } from '../requirement/requirement.validation';
-import { compareText } from '../text/text.service';
+import {
+  describeRequirement,
+  requirementDesignations,
+  requirementTagName,
+} from '../requirement/requirement.format';
+import type { RequirementNames } from '../requirement/requirement.types';
+import type { RequirementFields } from '../requirement/requirement.validation';
+import { suggestedRequirementName } from '../requirement/requirementDraft.service';
+import { MEASURE_NOUNS } from '../requirement/requirement.choices';
+import { untrackedItem } from './roster.service';
 import type { RosterItem } from './roster.validation';
 
-export type RosterLogbook = Omit<StatusLogbook, 'aircraft'> & Pick<Logbook, 'aircraft'>;
-
-function topicOf({ kind, category, name, tagId }: Requirement, { tags }: RosterLogbook): string {
-  if (kind === 'readiness_item' || category === null) return name;
-  const noun = kind === 'currency' ? 'currency' : 'hours';
+/** Names a requirement by what it counts, so that like ones of different aviators go together. */
+export function topicOf(requirement: RequirementFields, names: RequirementNames): string {
+  const { kind, category, measure, name } = requirement;
+  if (kind === 'readiness_item') return name;
   if (category === 'tag') {
-    const tag = tags.find(({ id }) => id === tagId);
-    return tag ? `${tag.name} ${noun}` : name;
+    const noun = kind === 'currency' ? 'currency' : MEASURE_NOUNS[measure][1];
+    const isGone = !requirement.issuedBy && !names.tags.some(({ id }) => id === requirement.tagId);
+    return isGone ? name : `${requirementTagName(requirement, names)} ${noun}`;
   }
-  const isAnyFlight = kind === 'currency' && category === 'total';
-  return `${CATEGORY_LABELS[isAnyFlight ? 'aircraft' : category]} ${noun}`;
+  const counted = suggestedRequirementName(requirement, names);
+  return kind === 'currency' && measure !== 'hours' ? `${counted} currency` : counted;
 }
 
-function shareItem(item: AssessedRequirement, logbook: RosterLogbook): RosterItem {
-  const { requirement, title, status, badge, expiresOn, daysLeft, period } = item;
+/** The reason for an adjustment is the aviator's own text, and stays theirs. */
+export function sharePeriod(period: PeriodProgress | null): RosterItem['period'] {
+  if (!period) return null;
+  const { start, end, measure, loggedTenths, minTenths, remainingTenths, paceTenths } = period;
+  return { start, end, measure, loggedTenths, minTenths, remainingTenths, paceTenths };
+}
+
+export function shareLine({
+  id,
+  title,
+  status,
+  label,
+  badge,
+  advice,
+  expiresOn,
+  daysLeft,
+}: SummaryLine): RosterItem {
+  const words = { title, topic: title, label, badge, advice };
+  const periods = { period: null, missedPeriod: null, missedOn: null };
   return {
-    id: requirement.id,
-    kind: requirement.kind,
-    title,
-    topic: topicOf(requirement, logbook),
-    aircraft: requirementDesignations(requirement, logbook),
+    id,
+    kind: 'semiannual_min',
+    aircraft: [],
     status,
-    badge,
-    // Here the phone counts the hours left in a sliding window. Asked for day after day, that
-    // figure would give away the date and length of each flight.
-    advice: item.standing === 'no_flight' ? describeRequirement(requirement, logbook) : item.advice,
+    ...words,
     expiresOn,
     daysLeft,
-    // The reason for an adjustment is the aviator's own text, and stays theirs.
-    period: period && {
-      start: period.start,
-      end: period.end,
-      loggedTenths: period.loggedTenths,
-      minTenths: period.minTenths,
-      remainingTenths: period.remainingTenths,
-      paceTenths: period.paceTenths,
-    },
-    missedOn: item.missedPeriod?.end ?? null,
+    ...periods,
   };
 }
 
-function share<Item>(
-  logbook: RosterLogbook,
-  readiness: Pick<Readiness, 'day' | 'status' | 'items'>,
-  itemOf: (item: AssessedRequirement) => Item,
-) {
-  const flown = logbook.aircraft.filter(({ archived, simulator }) => !archived && !simulator);
+export function shareItem(item: AssessedRequirement, names: RequirementNames): RosterItem {
+  const { requirement, standing, period, missedPeriod } = item;
   return {
-    day: readiness.day,
+    ...shareLine(lineOfRequirement(item)),
+    kind: requirement.kind,
+    topic: topicOf(requirement, names),
+    aircraft: requirementDesignations(requirement, names).map(standardModel),
+    // Here the phone counts the hours left in a sliding window, which is no total of the logbook.
+    advice: standing === 'no_flight' ? describeRequirement(requirement, names) : item.advice,
+    period: sharePeriod(period),
+    missedPeriod: sharePeriod(missedPeriod),
+    missedOn: missedPeriod?.end ?? null,
+  };
+}
+
+/** Each line of Army status as a manager sees it, with the requirement behind it, if it is one. */
+export function shareLines({ lines, items }: Readiness, names: RequirementNames) {
+  const byId = new Map(items.map((item) => [item.requirement.id, item]));
+  return lines.map((line): { shared: RosterItem; item?: AssessedRequirement } => {
+    const item = byId.get(line.id);
+    if (item) return { shared: shareItem(item, names), item };
+    return {
+      shared: line.kind === 'aircraft' ? untrackedItem(standardModel(line.title)) : shareLine(line),
+    };
+  });
+}
+
+/** The phone's own assessment, cut down to what a manager may see. Tasks are one item. */
+export function shareReadiness(
+  logbook: StatusLogbook,
+  day: Day,
+  readiness = assessLogbook(logbook, day),
+) {
+  const flown = logbook.aircraft.filter((each) => !each.archived && !each.simulator && !each.civil);
+  return {
+    day,
     status: readiness.status,
-    aircraft: flown.map(({ designation }) => designation).sort(),
-    items: readiness.items.map(itemOf),
+    aircraft: flown.map(({ designation }) => standardModel(designation)).sort(),
+    items: shareLines(readiness, logbook).map(({ shared }) => shared),
+    byAircraft: readiness.aircraft.flatMap(({ aircraft, items }) =>
+      items
+        .filter(({ requirement }) => requirement.aircraftIds.length === 0)
+        .map((item) => ({
+          ...shareItem(item, logbook),
+          aircraft: [standardModel(aircraft.designation)],
+        })),
+    ),
     leadingItemId: leadingMinimum(readiness)?.requirement.id ?? null,
   };
 }
 
-/** The phone's own assessment, cut down to what a manager may see. A requirement can bring its own flights. */
-export function shareReadiness(
-  logbook: RosterLogbook,
-  day: Day,
-  flightsByRequirement?: ReadonlyMap<Requirement, readonly StatusFlight[]>,
-) {
-  const items = logbook.requirements
-    .map((requirement) => {
-      const flights = flightsByRequirement?.get(requirement) ?? logbook.flights;
-      return assessInLogbook(requirement, { ...logbook, flights }, day);
-    })
-    .sort(
-      (a, b) =>
-        mostUrgentFirst(a, b) ||
-        compareText(a.title + a.requirement.id, b.title + b.requirement.id),
-    );
-  return share(logbook, { day, status: worstStatus(items), items }, (item) =>
-    shareItem(item, logbook),
-  );
-}
-
-function monthlyProgress(
-  { requirement, period }: AssessedRequirement,
-  logbook: Logbook,
-  today: Day,
-): number[] {
-  if (!period) return [];
-  const ends = monthsOf({ start: period.start, end: today }).map((month) =>
-    monthEnd(month) < today ? monthEnd(month) : today,
-  );
-  const logged = loggedByEachDay(ends, period, requirement, logbook);
-  return logged.map((tenths, index) => tenths - (logged[index - 1] ?? 0));
-}
-
-/** As `shareReadiness`, with each requirement in words, its progress by month, and career totals. */
-export function shareDetail(logbook: Logbook, day: Day) {
-  const readiness = share(logbook, assessLogbook(logbook, day), (item) => ({
-    ...shareItem(item, logbook),
-    rule: describeRequirement(item.requirement, logbook),
-    monthlyTenths: monthlyProgress(item, logbook, day),
-  }));
-  const career = summarizeCareer(logbook).aircraft.map((row) => {
-    const { total, night, weather, hood, nvg, nvs, sim } = row;
-    return {
-      aircraft: row.label,
-      tenths: { total, day: row.day, night, weather, hood, nvg, nvs, sim },
-    };
-  });
-  return { ...readiness, career };
+/** Leaves out what was flown in civil aircraft. */
+export function withoutCivil<Flown extends { aircraftId: string }>(
+  flown: readonly Flown[],
+  { aircraft }: Pick<StatusLogbook, 'aircraft'>,
+): Flown[] {
+  const civilIds = new Set(aircraft.flatMap(({ id, civil }) => (civil ? id : [])));
+  return flown.filter(({ aircraftId }) => !civilIds.has(aircraftId));
 }

@@ -1,7 +1,7 @@
-import { isBehindPace } from '../readiness/minimum.service';
+import { BEHIND_PACE } from '../readiness/readiness.format';
 import { compareText } from '../text/text.service';
-import { dueDayOf, rosterStatus } from './roster.service';
-import type { RosterAviator, RosterItem, RosterStatus } from './roster.validation';
+import { dueDayOf, type ItemTone, itemTone } from './roster.service';
+import type { RosterAviator, RosterItem } from './roster.validation';
 
 export const SHORTFALL_HORIZONS = [30, 60, 90] as const;
 
@@ -9,34 +9,52 @@ export type Shortfall = {
   key: string;
   aviator: RosterAviator;
   item: RosterItem;
-  /** `behind` is a minimum that is still green, but short of an even pace. */
-  status: RosterStatus | 'behind';
+  status: ItemTone;
   badge: string;
 };
 
-function fallsShort({ status, period, daysLeft }: RosterItem, daysAhead: number): boolean {
-  if (status === 'red') return true;
-  if (period && isBehindPace(period)) return true;
+function fallsShort({ kind, status, label, daysLeft }: RosterItem, daysAhead: number): boolean {
+  if (status === 'red' || status === 'amber' || label === BEHIND_PACE) return true;
   // Every period ends some day. That is no shortfall while its hours are met or on pace.
-  if (period && status === 'green') return false;
-  return daysLeft !== null && daysLeft <= daysAhead;
+  return kind !== 'semiannual_min' && daysLeft !== null && daysLeft <= daysAhead;
 }
 
-/** What has lapsed, lapses within `daysAhead` or is behind pace, nearest expiry first. */
+/** What is red, amber or behind pace, or lapses within `daysAhead`, nearest expiry first. */
 export function shortfallsOf(aviators: readonly RosterAviator[], daysAhead: number): Shortfall[] {
   const shortfalls = aviators.flatMap((aviator) =>
     aviator.items
       .filter((item) => fallsShort(item, daysAhead))
-      .map((item): Shortfall => {
-        const found = { key: `${aviator.userId} ${item.id}`, aviator, item };
-        return item.period && item.status === 'green'
-          ? { ...found, status: 'behind', badge: 'Behind pace' }
-          : { ...found, status: rosterStatus(aviator, item.status), badge: item.badge };
-      }),
+      .map((item) => ({
+        key: `${aviator.userId} ${item.id}`,
+        aviator,
+        item,
+        status: itemTone(aviator, item),
+        badge: item.badge,
+      })),
   );
   return shortfalls.sort(
     (a, b) =>
       compareText(dueDayOf(a.item), dueDayOf(b.item)) ||
       compareText(a.aviator.name, b.aviator.name),
   );
+}
+
+/** What is red now, and then what falls due in each 30 days of the next 90. Each is listed once. */
+export function shortfallsByHorizon(
+  aviators: readonly RosterAviator[],
+): { title: string; shortfalls: Shortfall[] }[] {
+  const all = shortfallsOf(aviators, Math.max(...SHORTFALL_HORIZONS));
+  const horizonOf = ({ status, item: { daysLeft } }: Shortfall) =>
+    status === 'red' ? 0 : SHORTFALL_HORIZONS.find((days) => daysLeft !== null && daysLeft <= days);
+  const within = (days: number) => all.filter((shortfall) => horizonOf(shortfall) === days);
+  return [
+    { title: 'Expired, missed or not current', shortfalls: within(0) },
+    ...SHORTFALL_HORIZONS.map((days, index) => {
+      const before = SHORTFALL_HORIZONS[index - 1];
+      return {
+        title: before ? `Due in ${before + 1} to ${days} days` : `Due in the next ${days} days`,
+        shortfalls: within(days),
+      };
+    }),
+  ];
 }

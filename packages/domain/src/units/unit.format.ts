@@ -15,14 +15,20 @@ export const UNIT_SHARING = {
     'Your hour totals by month, aircraft and category',
     'When you last synced',
   ],
-  neverSeen: 'Never your notes, tail numbers or single flights',
+  inferred: 'Expiry dates and changing totals can show when and how long you flew',
+  neverSeen: 'Never your notes, tail numbers, routes, civil flying or a list of your flights',
 } as const;
 
 export const MANAGER_POWERS =
-  'A manager sees the readiness and hours of the unit’s aviators, and can invite and remove people. Your own logbook is not shared.';
+  'A manager sees the readiness and hours of the unit’s aviators, issues requirements, and can invite and remove people. Managing shares nothing of your own logbook.';
 
 export const DISSOLVE_WARNING =
-  'Every membership and invitation ends, and this cannot be undone. Nobody’s logbook is touched.';
+  'Every membership and invitation ends, and this cannot be undone. Aviators keep its requirements as their own.';
+
+/** Said before a unit is handed to, or shared with, someone who has no subscription. */
+export function lapsedManagerWarning(name: string): string {
+  return `${name} has no active subscription, and cannot open the unit until they renew.`;
+}
 
 type Person = { displayName: string; rank: string; email: string };
 
