@@ -41,7 +41,7 @@ test('check 11: a manager sees an aviator’s status until the aviator leaves', 
 
   await openApp(page, aviator, 'profile');
   await unitRow(page).click();
-  await expect(page.getByText('Never your notes, tail numbers or single flights')).toBeVisible();
+  await expect(page.getByText('totals can show when and how long you flew')).toBeVisible();
   await expectAccessible(page);
   await answer(page, 'Accept');
   await expect(unitRow(page)).toContainText('sharing');

@@ -7,6 +7,7 @@ import {
 
 import type { StackWithDesk } from '../desk/desk';
 import { TEST_LOGINS, type TestLogin } from '../sample/logins';
+import { seedBattalion } from '../sample/unitBattalion';
 import { seedUnits } from '../sample/units';
 import { startStack, type Stack } from '../stack';
 
@@ -30,7 +31,8 @@ async function createLogin(stack: Stack, { email, ...login }: TestLogin): Promis
     logbook: login.logbook?.(today),
   });
   if (login.lifetime) await grantLifetime(stack.context.db, [email]);
-  if (login.managesUnits) await seedUnits(stack, today);
+  if (login.manages === 'units') await seedUnits(stack, today);
+  if (login.manages === 'battalion') await seedBattalion(stack, today, { email });
 }
 
 /** Creates the test logins that are missing, and leaves the others as they were last used. */

@@ -11,7 +11,7 @@ export type TestLogin = {
   lifetime?: boolean;
   /** Just after sign-in the store gains an annual plan, of which the server hears nothing. */
   restorable?: boolean;
-  managesUnits?: boolean;
+  manages?: 'units' | 'battalion';
   logbook?: (today: Day) => Logbook;
 };
 
@@ -40,6 +40,12 @@ export const TEST_LOGINS: TestLogin[] = [
     email: 'manager@rotorbook.test',
     about: 'manages two units in the console',
     subscription: {},
-    managesUnits: true,
+    manages: 'units',
+  },
+  {
+    email: 'battalion@rotorbook.test',
+    about: 'manages 120 aviators with requirement sets',
+    subscription: {},
+    manages: 'battalion',
   },
 ];

@@ -1,6 +1,7 @@
 import type { Day } from '@rotorbook/domain';
 
-import type { Stack } from '../stack';
+import type { Pilot, Stack } from '../stack';
+import { aLogbook } from './builders';
 import { enlist } from './enlist';
 import { type AviatorSketch, sketchLogbook } from './unitAviators';
 
@@ -47,17 +48,17 @@ export const SAMPLE_AVIATORS = [...new Set(UNITS.flatMap(({ aviators }) => aviat
 
 const addressOf = (name: string) => `${name}@rotorbook.test`.toLowerCase();
 
+/** As if the pilot's phone, in this machine's time zone, had last synced so many days ago. */
+export async function markSynced({ context: { db, now } }: Stack, { id }: Pilot, daysAgo: number) {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const syncedAt = new Date(now().getTime() - daysAgo * DAY_MS);
+  await db('users').where({ id }).update({ last_synced_at: syncedAt, time_zone: timeZone });
+}
+
 /** Gives `manager@rotorbook.test` two units, filled through the API as a manager would fill them. */
 export async function seedUnits(stack: Stack, today: Day) {
-  const { db, now } = stack.context;
-  const profile = {
-    displayName: 'Erin Marsh',
-    rank: 'MAJ',
-    birthMonth: null,
-    theme: 'system',
-  } as const;
-  const manager = await stack.createPilot({ email: addressOf('manager'), logbook: { profile } });
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const logbook = aLogbook({ profile: { displayName: 'Erin Marsh', rank: 'MAJ' } });
+  const manager = await stack.createPilot({ email: addressOf('manager'), logbook });
   const units = await Promise.all(
     UNITS.map(async (unit) => ({
       ...unit,
@@ -71,10 +72,7 @@ export async function seedUnits(stack: Stack, today: Day) {
       email,
       logbook: sketchLogbook(member, index, today),
     });
-    const syncedAt = new Date(now().getTime() - (member.daysSinceSync ?? 0) * DAY_MS);
-    await db('users')
-      .where({ id: pilot.id })
-      .update({ last_synced_at: syncedAt, time_zone: timeZone });
+    await markSynced(stack, pilot, member.daysSinceSync ?? 0);
     for (const { id } of units.filter(({ aviators }) => aviators.includes(member))) {
       await enlist({ manager, unitId: id }, pilot);
     }

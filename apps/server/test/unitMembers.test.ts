@@ -54,7 +54,7 @@ describe('invitations', () => {
       subject: 'Invitation to join A Company on Rotorbook',
     });
     expect(mail.text).toContain(manager.email);
-    expect(mail.text).toContain('Never your notes, tail numbers or single flights');
+    expect(mail.text).toContain('totals can show when and how long you flew');
     expect(await membershipsOf(await stack.createPilot({ email: mail.to }))).toMatchObject([
       { unitId, status: 'invited' },
     ]);
@@ -139,6 +139,49 @@ describe('invitations', () => {
 
     expect((await pilot.api.units.roster(unit.unitId)).aviators).toEqual([]);
   });
+});
+
+it('answers a stale Withdraw or Decline with "Already accepted", and keeps the member', async () => {
+  const unit = await foundUnit(stack);
+  const pilot = await joiner(unit);
+  const { id } = (await membersOf(unit)).find(({ email }) => email === pilot.email);
+  await expect(unit.manager.api.units.withdrawInvitation(unit.unitId, id)).rejects.toThrow(
+    'Already accepted',
+  );
+  await expect(pilot.api.units.decline(unit.unitId, 'aviator')).rejects.toThrow('Already accepted');
+  expect(await membershipsOf(pilot)).toMatchObject([{ status: 'active' }]);
+});
+
+it('makes one unit of a request that is sent twice', async () => {
+  const [manager, other] = [await stack.createPilot(), await stack.createPilot()];
+  const unit = { id: crypto.randomUUID(), name: 'D Troop' };
+  await Promise.all([manager.api.units.create(unit), manager.api.units.create(unit)]);
+  await expect(other.api.units.create({ ...unit, name: 'Mine' })).rejects.toMatchObject({
+    code: 'no_such_unit',
+  });
+  expect(await membershipsOf(manager)).toMatchObject([{ unitName: 'D Troop' }]);
+});
+
+it('tells whoever is made a manager, removed from both roles or handed the unit', async () => {
+  const unit = await foundUnit(stack);
+  const { units } = unit.manager.api;
+  const [deputy, heir] = [await joiner(unit), await joiner(unit)];
+  const lastMailTo = async ({ email }) => {
+    await stack.context.jobs.runDue();
+    return stack.inbox.mails.find(({ to }) => to === email).text;
+  };
+  const { id } = (await membersOf(unit)).find(({ email }) => email === deputy.email);
+  await units.makeManager(unit.unitId, id);
+  expect(await lastMailTo(deputy)).toContain('has made you a manager of A Company');
+  await units.removeMember(unit.unitId, id, true);
+  expect(await lastMailTo(deputy)).toContain('as an aviator and a manager');
+  expect(await membershipsOf(deputy)).toEqual([]);
+
+  await lapse(heir);
+  const { successors } = await units.successors(unit.unitId);
+  expect(successors).toMatchObject([{ lapsed: true }]);
+  await units.leave(unit.unitId, { successorId: successors[0].id });
+  expect(await lastMailTo(heir)).toContain('has handed A Company over to you');
 });
 
 it('lets an aviator with no subscription leave', async () => {

@@ -39,6 +39,9 @@ async function everythingSeen({ api: { units } }, unitId, userId, on) {
     units.overview(on),
     units.roster(unitId, on),
     units.aviator(unitId, userId, on),
+    units.board(unitId, { on }),
+    units.board(null, { on }),
+    units.plan(unitId, on),
     units.hours(unitId),
     units.hours(unitId, { userId }),
     units.members(unitId),
@@ -84,12 +87,31 @@ it('gives no way to tell apart, on any day, logbooks that differ only in single 
   }
 });
 
+it('shares no civil flying, and no rule that counts it', async () => {
+  const unit = await foundUnit(stack);
+  const cessna = anAircraft({ designation: 'C172' });
+  const civil = {
+    ...logbook,
+    aircraft: [aircraft, cessna],
+    flights: [aFlight({ date: '2026-01-10', aircraftId: cessna.id, tenths: { day: 77 } }), flight],
+    requirements: [
+      aRequirement(),
+      aRequirement({ name: 'SECRET', countsCivil: true }),
+      aRequirement({ name: 'SECRET', aircraftIds: [cessna.id] }),
+    ],
+  };
+  const pilot = await enlist(unit, await stack.createPilot({ logbook: civil }));
+  const seen = await everythingSeen(unit.manager, unit.unitId, pilot.id);
+  expect(seen).toContain('"recentTenths":15');
+  expect(seen).not.toMatch(/SECRET|C172|[:,[](77|92)[,}\]]/);
+});
+
 it('refuses to judge a past day', async () => {
   const unit = await foundUnit(stack);
   const pilot = await enlist(unit, await stack.createPilot({ logbook }));
   const seen = JSON.parse(await everythingSeen(unit.manager, unit.unitId, pilot.id, '2026-01-14'));
 
-  expect(seen.slice(1, 4)).toEqual(Array(3).fill('Choose today or a later day'));
+  expect(seen.slice(1, 7)).toEqual(Array(6).fill('Choose today or a later day'));
 });
 
 it('shows nothing of someone who is only invited, has left or was removed', async () => {

@@ -1,7 +1,10 @@
 import { removeExpiredRows } from '../cleanUp';
 import { reminderJob } from '../modules/reminders/reminder.job';
 import { queueMorningReminders } from '../modules/reminders/reminders.service';
+import { digestJob, queueDueDigests } from '../modules/units/chasing/digest.service';
 import { invitationJob } from '../modules/units/invitation.job';
+import { judgeAhead } from '../modules/units/judging/judgements.service';
+import { reissueJob } from '../modules/units/sets/issuing.service';
 import type { RecurringJob } from './jobs.types';
 import { mailJob } from './mail.job';
 
@@ -9,11 +12,15 @@ import { mailJob } from './mail.job';
 export const JOBS = {
   invitation: invitationJob,
   mail: mailJob,
+  reissue: reissueJob,
   reminder: reminderJob,
+  unitDigest: digestJob,
 };
 
 /** Each runs every five minutes in one process, and looks for whatever has come due. */
 export const RECURRING_JOBS: Record<string, RecurringJob> = {
   cleanUp: removeExpiredRows,
   reminders: queueMorningReminders,
+  unitDigests: queueDueDigests,
+  unitJudgements: judgeAhead,
 };

@@ -9,6 +9,9 @@ export const HEAVY_JOBS = {
   imports: () => import('../modules/imports/imports.worker'),
   reminders: () => import('../modules/reminders/reminders.worker'),
   reports: () => import('../modules/reports/reports.worker'),
+  unitAviator: () => import('../modules/units/roster/aviator.worker'),
+  unitBrief: () => import('../modules/units/brief/brief.worker'),
+  unitJudgements: () => import('../modules/units/judging/judgements.worker'),
 };
 
 export type JobName = keyof typeof HEAVY_JOBS;

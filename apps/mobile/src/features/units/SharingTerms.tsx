@@ -14,7 +14,7 @@ export function SharingTerms({ role, heading }: SharingTermsProps) {
     <>
       <Column gap="xs">
         <Text weight="semibold">{heading}</Text>
-        {UNIT_SHARING.seen.map((line) => (
+        {[...UNIT_SHARING.seen, UNIT_SHARING.inferred].map((line) => (
           <Row key={line} gap="sm">
             <Icon name="eye-outline" tone="secondary" />
             <Text>{line}</Text>

@@ -28,7 +28,7 @@ export async function signIn(context: ServerContext, email: string): Promise<Sig
 export async function deleteAccount(context: ServerContext, user: User): Promise<void> {
   await stopRenewal(context, user);
   await context.db.transaction(async (trx) => {
-    await releaseUnitsOf(trx, user.id);
+    await releaseUnitsOf(context, trx, user.id);
     await revokeLifetime(trx, user.email);
     await deleteUser(trx, user);
   });

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../db/rateLimiter';
 import type { DurableJob } from '../../jobs/jobs.types';
 import { type Invitation, invitationMail } from './invitation.mail';
+import { linksOf } from './links';
 import { isInvited, setMailStatus } from './members.queries';
 
 const DAY_SECONDS = 24 * 60 * 60;
@@ -47,10 +48,12 @@ async function giveUp(context: ServerContext, job: InvitationJob): Promise<void>
 
 export const invitationJob: DurableJob<InvitationJob> = {
   async run(context, job) {
-    const { db, mailer, config } = context;
+    const { db, mailer } = context;
     // It may have been withdrawn or answered while the mail waited.
     if (!(await isInvited(db, job.memberId))) return giveUp(context, job);
-    await mailer.send(invitationMail(job.email, job.invitation, config.publicUrl));
+    await mailer.send(
+      invitationMail(job.email, job.invitation, linksOf(context, job.invitation.unitId)),
+    );
     await setMailStatus(db, job.memberId, 'sent');
   },
   giveUp,

@@ -1,5 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
 import {
   emailSchema,
   formatCount,
@@ -7,22 +5,24 @@ import {
   type InvitationReport,
   MAX_UNIT_MEMBERS,
   splitAddresses,
-  type UnitMember,
   type UnitRole,
 } from '@rotorbook/domain';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
 import { batchesOf } from './batches';
 import { giveBackAllowance, takeAllowance } from './invitation.job';
 import type { Invitation } from './invitation.mail';
-import { markMailWaiting, saveInvitations, selectMembers } from './members.queries';
+import { markMailWaiting, type Member, saveInvitations, selectMembers } from './members.queries';
+import { insertAssignments } from './sets/sets.queries';
+import { setOfUnit } from './sets/sets.service';
 import type { UnitCall } from './unitCall';
-import { changeAsManager, managedUnit } from './units.service';
+import { changeAsManager, managedUnit, waitForJobs } from './units.service';
 
 const ADDRESSES_AT_ONCE = 4;
-/** Long enough for a working mail server to take a few mails, or to refuse their addresses. */
-const MAIL_WAIT_MS = 3000;
+
+type Terms = Pick<InvitationList, 'role' | 'setId'>;
 
 type Outcome = { address: string; refusal?: Refusal; mailWaits?: boolean };
 
@@ -48,7 +48,7 @@ const going = (outcomes: readonly Outcome[]) =>
   outcomes.filter(({ refusal }) => !refusal).map(({ address }) => address);
 
 /** Refuses an address that cannot be invited, and counts the others against the unit's room. */
-function doorkeeper(members: readonly UnitMember[], role: UnitRole) {
+function doorkeeper(members: readonly Member[], role: UnitRole) {
   const statuses = new Map(
     members.filter((member) => member.role === role).map(({ email, status }) => [email, status]),
   );
@@ -70,9 +70,22 @@ function doorkeeper(members: readonly UnitMember[], role: UnitRole) {
   };
 }
 
-function mailStatuses(members: readonly UnitMember[], role: UnitRole) {
+function mailStatuses(members: readonly Member[], role: UnitRole) {
   const inRole = members.filter((member) => member.role === role);
   return new Map(inRole.map(({ email, mailStatus }) => [email, mailStatus]));
+}
+
+async function assignToInvited(trx: Knex, unitId: string, setId: string, emails: string[]) {
+  // The set may have been deleted while the allowances were counted.
+  await setOfUnit(trx, unitId, setId);
+  const invited = (await selectMembers(trx, unitId)).filter(
+    ({ role, email }) => role === 'aviator' && emails.includes(email),
+  );
+  await insertAssignments(
+    trx,
+    setId,
+    invited.map(({ id }) => id),
+  );
 }
 
 /** Never looks at accounts, so nothing in the answer tells whether an address has one. */
@@ -80,14 +93,17 @@ async function invite(
   context: ServerContext,
   call: UnitCall,
   addresses: readonly string[],
-  role: UnitRole,
+  { role, setId }: Terms,
 ): Promise<Outcome[]> {
   const { db, jobs, now } = context;
   const { user, unitId } = call;
   const unit = await managedUnit(db, call);
   const members = await selectMembers(db, unitId);
   const inviter = members.find(({ email, status }) => email === user.email && status === 'active');
+  const set = setId && role === 'aviator' ? await setOfUnit(db, unitId, setId) : undefined;
   const invitation: Invitation = {
+    unitId,
+    setName: set?.name,
     unitName: unit.name,
     inviter: { name: inviter?.name ?? user.email, email: user.email },
     role,
@@ -110,6 +126,7 @@ async function invite(
     }
     const queued = await changeAsManager(context, call, async (trx) => {
       await saveInvitations(trx, { unitId, emails: going(outcomes), role, at: now() });
+      if (set) await assignToInvited(trx, unitId, set.id, going(outcomes));
       const toMail = await markMailWaiting(trx, { unitId, emails: [...unusedAllowances], role });
       const mails = toMail.map((member) => ({ ...member, inviterId: user.id, invitation }));
       await jobs.add(trx, 'invitation', mails);
@@ -122,7 +139,7 @@ async function invite(
     }
   }
 
-  await Promise.race([jobs.runDue(), pause(MAIL_WAIT_MS, undefined, { ref: false })]);
+  await waitForJobs(context);
   const mail = mailStatuses(await selectMembers(db, unitId), role);
   const mailed = await advance(outcomes, (address) => {
     if (mail.get(address) !== 'failed') return;
@@ -134,18 +151,18 @@ async function invite(
 export async function inviteOne(
   context: ServerContext,
   call: UnitCall,
-  { email, role }: { email: string; role: UnitRole },
+  { email, ...terms }: Terms & { email: string },
 ): Promise<void> {
-  const [outcome] = await invite(context, call, [email], role);
+  const [outcome] = await invite(context, call, [email], terms);
   if (outcome?.refusal) throw outcome.refusal;
 }
 
 export async function inviteList(
   context: ServerContext,
   call: UnitCall,
-  { addresses, role }: InvitationList,
+  { addresses, ...terms }: InvitationList,
 ): Promise<InvitationReport> {
-  const outcomes = await invite(context, call, splitAddresses(addresses), role);
+  const outcomes = await invite(context, call, splitAddresses(addresses), terms);
   return {
     sent: going(outcomes),
     waiting: going(outcomes.filter(({ mailWaits }) => mailWaits)),

@@ -1,37 +1,57 @@
-import { memberName, type Membership, type UnitMember, type UnitRole } from '@rotorbook/domain';
+import {
+  type Entitlement,
+  memberName,
+  type Membership,
+  type UnitMember,
+  type UnitRole,
+} from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 type Person = Parameters<typeof memberName>[0];
-type MemberRow = Person &
-  Pick<UnitMember, 'id' | 'role' | 'status' | 'mailStatus'> & { invitedAt: Date };
-type MembershipRow = Omit<Membership, 'managers'> & { managers: Person[] };
+export type Member = Omit<UnitMember, 'lapsed' | 'sets'>;
+type MemberRow = Person & Omit<Member, 'name' | 'invitedAt'> & { invitedAt: Date };
+type OwnMembership = Omit<Membership, 'sets'> & { memberId: string };
+type MembershipRow = Omit<OwnMembership, 'managers'> & { managers: Person[] };
 
-export async function selectMembers(db: Knex, unitId: string): Promise<UnitMember[]> {
+export async function selectMembers(db: Knex, unitId: string): Promise<Member[]> {
   const rows: MemberRow[] = await db('unit_members as member')
     .leftJoin('users', 'users.id', 'member.user_id')
     .where('member.unit_id', unitId)
     .whereNot('member.status', 'left')
     .orderBy('member.role')
-    .select('member.id', 'member.email', 'member.role', 'member.status')
-    .select('member.mail_status as mailStatus')
+    .select('member.id', 'member.email', 'member.role', 'member.status', 'member.labels')
+    .select('member.mail_status as mailStatus', 'member.user_id as userId')
     .select('member.invited_at as invitedAt', 'users.display_name as displayName', 'users.rank');
-  return rows.map((row) => {
-    const { id, email, role, status, mailStatus } = row;
-    return {
-      id,
-      email,
-      role,
-      status,
-      mailStatus,
-      name: memberName(row),
-      invitedAt: row.invitedAt.toISOString(),
-    };
-  });
+  return rows.map(({ displayName, rank, invitedAt, ...member }) => ({
+    ...member,
+    name: memberName({ displayName, rank, email: member.email }),
+    invitedAt: invitedAt.toISOString(),
+  }));
 }
 
-export async function selectMemberships(db: Knex, email: string): Promise<Membership[]> {
+/** What each active member holds, by member id. A lifetime grant comes before a subscription. */
+export async function selectEntitlements(db: Knex, unitId: string) {
+  const { rows } = await db.raw<{ rows: (Entitlement & { id: string })[] }>(
+    `select member.id, held.status, to_json(current_period_end) as "currentPeriodEnd",
+       will_renew as "willRenew", case when grants.email is null then kind else 'lifetime' end as kind
+     from unit_members member
+     left join entitlements held on held.user_id = member.user_id
+     left join lifetime_grants grants on grants.email = member.email
+     where unit_id = ? and member.status = 'active' and coalesce(kind, grants.email) is not null`,
+    [unitId],
+  );
+  return new Map<string, Entitlement>(rows.map(({ id, ...entitlement }) => [id, entitlement]));
+}
+
+export async function findPerson(db: Knex, userId: string): Promise<Person | undefined> {
+  return db('users').where({ id: userId }).first('display_name as displayName', 'rank', 'email');
+}
+
+export async function selectMemberships(db: Knex, email: string): Promise<OwnMembership[]> {
   const { rows } = await db.raw<{ rows: MembershipRow[] }>(
     `select units.id as "unitId", units.name as "unitName", mine.role, mine.status,
+       mine.id as "memberId",
+       exists (select from unit_digests where member_id = mine.id) as "weeklyDigest",
        array(
          select json_build_object('displayName', display_name, 'rank', rank, 'email', users.email)
          from unit_members join users on users.id = user_id
@@ -100,20 +120,23 @@ export async function activateMember(
   return changed > 0;
 }
 
+/** The row is used again by a later invitation, so it keeps nothing of this membership. */
 export async function endMemberships(db: Knex, memberIds: readonly string[]): Promise<void> {
-  await db('unit_members').whereIn('id', memberIds).update({ status: 'left', user_id: null });
+  await db('unit_members')
+    .whereIn('id', memberIds)
+    .update({ status: 'left', user_id: null, labels: '[]' });
+  await db('set_assignments').whereIn('member_id', memberIds).delete();
+  await db('unit_digests').whereIn('member_id', memberIds).delete();
 }
 
-/** Gives an active member the manager's role as well. False when the unit has no such member. */
-export async function addManagerRole(db: Knex, unitId: string, memberId: string): Promise<boolean> {
-  const { rowCount } = await db.raw<{ rowCount: number }>(
+/** Gives an active member the manager's role as well. */
+export async function addManagerRole(db: Knex, memberId: string): Promise<void> {
+  await db.raw(
     `insert into unit_members (unit_id, email, user_id, role, status, invited_at)
-     select unit_id, email, user_id, 'manager', status, invited_at
-     from unit_members where unit_id = ? and id = ? and status = 'active'
+     select unit_id, email, user_id, 'manager', status, invited_at from unit_members where id = ?
      on conflict (unit_id, email, role) do update set status = 'active', user_id = excluded.user_id`,
-    [unitId, memberId],
+    [memberId],
   );
-  return rowCount > 0;
 }
 
 /** Removes every trace of the user's address: memberships, past ones and invitations. */
@@ -121,4 +144,15 @@ export async function deleteMemberRowsOf(db: Knex, userId: string): Promise<void
   await db('unit_members')
     .whereIn('email', db('users').where('id', userId).select('email'))
     .delete();
+}
+
+export async function updateLabels(
+  db: Knex,
+  members: readonly Pick<Member, 'id' | 'labels'>[],
+): Promise<void> {
+  await db.raw(
+    `update unit_members set labels = given.labels
+       from json_to_recordset(?) as given (id uuid, labels jsonb) where unit_members.id = given.id`,
+    [JSON.stringify(members)],
+  );
 }

@@ -3,14 +3,21 @@ import {
   invitationListSchema,
   invitationReportSchema,
   invitationSchema,
+  labelChangeSchema,
   unitMemberSchema,
 } from '@rotorbook/domain';
 import { z } from 'zod';
 
 import { NO_CONTENT, type Routes } from '../../http/routes';
 import { inviteList, inviteOne } from './invitations.service';
-import { makeManager, membersOf, removeMember } from './members.service';
-import { callOf, unitParams } from './unitCall';
+import {
+  changeLabels,
+  makeManager,
+  membersOf,
+  removeMember,
+  withdrawInvitation,
+} from './members.service';
+import { callOf, CHOSEN_BODY_BYTES, unitParams } from './unitCall';
 
 const memberParams = unitParams.extend({ memberId: idSchema() });
 
@@ -79,12 +86,47 @@ export const membersRoutes: Routes = async (app, { context }) => {
     {
       schema: {
         summary: 'Remove a member or withdraw an invitation',
+        description: '`allRoles` also ends the other role of someone who flies and manages.',
+        params: memberParams,
+        querystring: z.object({ allRoles: z.stringbool().optional() }),
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      await removeMember(context, callOf(request), { ...request.params, ...request.query });
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    '/units/:id/invitations/:memberId',
+    {
+      schema: {
+        summary: 'Withdraw an invitation, unless it has been accepted',
         params: memberParams,
         response: NO_CONTENT,
       },
     },
     async (request, reply) => {
-      await removeMember(context, callOf(request), request.params.memberId);
+      await withdrawInvitation(context, callOf(request), request.params.memberId);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/units/:id/labels',
+    {
+      bodyLimit: CHOSEN_BODY_BYTES,
+      schema: {
+        summary: 'Add labels to aviators, or take them off',
+        description: 'A company, FAC or readiness level replaces the one that an aviator had.',
+        params: unitParams,
+        body: labelChangeSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      await changeLabels(context, callOf(request), request.body);
       return reply.status(204).send();
     },
   );

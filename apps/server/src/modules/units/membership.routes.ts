@@ -7,7 +7,13 @@ import {
 import { z } from 'zod';
 
 import { NO_CONTENT, type Routes } from '../../http/routes';
-import { acceptInvitation, leaveUnit, membershipsOf, successorsOf } from './members.service';
+import { successorsOf } from './members.service';
+import {
+  acceptInvitation,
+  declineInvitation,
+  leaveUnit,
+  membershipsOf,
+} from './membership.service';
 import { callOf, unitParams } from './unitCall';
 
 /** What people do about their own membership. Leaving never needs a subscription. */
@@ -36,6 +42,23 @@ export const membershipRoutes: Routes = async (app, { context }) => {
     },
     async (request, reply) => {
       await acceptInvitation(context, callOf(request), request.body?.role);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/units/:id/decline',
+    {
+      config: { access: 'session' },
+      schema: {
+        summary: 'Decline an invitation, unless it has been accepted',
+        params: unitParams,
+        body: acceptRequestSchema.nullish(),
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      await declineInvitation(context, callOf(request), request.body?.role);
       return reply.status(204).send();
     },
   );

@@ -19,9 +19,13 @@ export async function findManagedUnit(
   return managedBy(db, userId).where('id', unitId).first();
 }
 
-/** Makes changes of membership take turns, so that two managers cannot both be "not the last". */
-export async function lockUnit(trx: Knex, unitId: string): Promise<void> {
-  await trx('units').where('id', unitId).forUpdate().select('id');
+/**
+ * Makes changes to a unit take turns, so that two managers cannot both be "not the last". Those who
+ * only need it to stay as it is can hold it `shared`, all at once.
+ */
+export async function lockUnit(trx: Knex, unitId: string, mode?: 'shared'): Promise<void> {
+  const unit = trx('units').where('id', unitId).select('id');
+  await (mode ? unit.forShare() : unit.forUpdate());
 }
 
 /** Locks every unit that the user belongs to, and gives their ids. */
@@ -30,8 +34,9 @@ export async function lockUnitsOf(trx: Knex, userId: string): Promise<string[]> 
   return trx<Unit>('units').whereIn('id', unitIds).orderBy('id').forUpdate().pluck('id');
 }
 
-export async function insertUnit(db: Knex, unit: Unit): Promise<void> {
-  await db('units').insert(unit);
+/** False when a unit has this id already. */
+export async function insertUnit(db: Knex, unit: Unit): Promise<boolean> {
+  return (await db('units').insert(unit).onConflict('id').ignore().returning('id')).length > 0;
 }
 
 export async function updateUnit(db: Knex, { id, name }: Unit): Promise<void> {
@@ -42,12 +47,16 @@ export async function deleteUnit(db: Knex, id: string): Promise<void> {
   await db('units').where({ id }).delete();
 }
 
-export async function deleteUnitsWithoutManager(
+export async function selectUnitsWithoutManager(
   db: Knex,
   unitIds: readonly string[],
-): Promise<void> {
+): Promise<Unit[]> {
   const managers = db('unit_members')
     .whereRaw('unit_id = units.id')
     .where({ role: 'manager', status: 'active' });
-  await db('units').whereIn('id', unitIds).whereNotExists(managers).delete();
+  return db<Unit>('units').whereIn('id', unitIds).whereNotExists(managers).select('id', 'name');
+}
+
+export function selectUnitIds(db: Knex): Promise<string[]> {
+  return db<Unit>('units').pluck('id');
 }

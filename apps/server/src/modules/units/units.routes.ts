@@ -1,10 +1,12 @@
-import { unitFieldsSchema } from '@rotorbook/domain';
+import { newUnitSchema, unitFieldsSchema } from '@rotorbook/domain';
 import { z } from 'zod';
 
 import { NO_CONTENT, type Routes } from '../../http/routes';
+import { chasingRoutes } from './chasing/chasing.routes';
 import { membersRoutes } from './members.routes';
 import { membershipRoutes } from './membership.routes';
 import { rosterRoutes } from './roster/roster.routes';
+import { setsRoutes } from './sets/sets.routes';
 import { callOf, unitParams } from './unitCall';
 import { createUnit, dissolveUnit, renameUnit } from './units.service';
 
@@ -12,13 +14,15 @@ export const unitsRoutes: Routes = async (app, { context }) => {
   app.register(membershipRoutes, { context });
   app.register(membersRoutes, { context });
   app.register(rosterRoutes, { context });
+  app.register(setsRoutes, { context });
+  app.register(chasingRoutes, { context });
 
   app.post(
     '/units',
     {
       schema: {
         summary: 'Create a unit, with you as its manager',
-        body: unitFieldsSchema,
+        body: newUnitSchema,
         response: { 200: z.object({ id: z.string() }) },
       },
     },

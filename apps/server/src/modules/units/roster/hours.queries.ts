@@ -19,7 +19,8 @@ export async function selectMonthlySums(
        where user_id = asked.id and date between :start and :end and not deleted and :hours: > 0
        group by 1, 2
      ) as sums
-     join aircraft on aircraft.user_id = asked.id and aircraft.id = aircraft_id`,
+     join aircraft on aircraft.user_id = asked.id and aircraft.id = aircraft_id
+      where civil is not true`,
     { userIds, start, end, hours: `${category}_hrs` },
   );
   return rows;

@@ -16,9 +16,9 @@ import type { ServerContext } from '../../../context';
 import { todayOf } from '../../logbook/logbook.service';
 import type { UnitCall } from '../unitCall';
 import { readAsManager } from '../units.service';
+import { sharingAviator } from './aviators.service';
 import { selectMonthlySums } from './hours.queries';
 import { selectSharingAviators, type SharingAviator } from './roster.queries';
-import { sharingAviator } from './roster.service';
 
 /** Whole months, up to the latest that any of the aviators has reached. */
 function lastMonths(

@@ -1,53 +1,41 @@
-import {
-  countRoster,
-  type Day,
-  sumOfTenths,
-  type UnitFigures,
-  type UnitsOverview,
-} from '@rotorbook/domain';
-
+import { countRoster, sumOfTenths, type UnitFigures, type UnitsOverview } from '@rotorbook/domain';
 import type { ServerContext } from '../../../context';
-import type { User } from '../../account/account.types';
-import { inSnapshot } from '../../logbook/logbook.queries';
-import { selectManagedUnits } from '../units.queries';
+import { withJudgements } from '../judging/judgements.service';
+import { aviatorsInView, personOf, type UnitView } from './aviators.service';
 import { sumHours } from './hours.service';
-import { selectSharingAviators } from './roster.queries';
-import { assessAviators, refusePastDay } from './roster.service';
 
 const MONTHS = 12;
 
-export function overviewOf(
-  context: ServerContext,
-  manager: User,
-  on?: Day,
-): Promise<UnitsOverview> {
-  refusePastDay(context, on);
-  return inSnapshot(context.db, async (db) => {
-    const units = await selectManagedUnits(db, manager.id);
-    const sharing = await selectSharingAviators(
-      db,
-      units.map(({ id }) => id),
-    );
-    const assessed = await assessAviators(context, db, sharing, on);
-    const hours = await sumHours(context, db, sharing, { months: MONTHS, category: 'total' });
-    const monthly = new Map(hours.aviators.map((each) => [each.userId, each.monthlyTenths]));
-
-    const figuresOf = (aviators: typeof assessed): UnitFigures => ({
-      aviators: aviators.length,
-      counts: countRoster(aviators.map(({ shared }) => shared)),
-      recentTenths: sumOfTenths(aviators.map(({ recentTenths }) => recentTenths)),
-      monthlyTenths: Array.from({ length: MONTHS }, (_, month) =>
-        sumOfTenths(aviators.map(({ shared }) => monthly.get(shared.userId)?.[month] ?? 0)),
-      ),
-    });
-    return {
-      range: hours.range,
-      all: figuresOf(assessed),
-      aircraft: hours.aircraft,
-      units: units.map((unit) => ({
-        ...unit,
-        ...figuresOf(assessed.filter(({ unitIds }) => unitIds.includes(unit.id))),
-      })),
-    };
+export async function overviewOf(context: ServerContext, view: UnitView): Promise<UnitsOverview> {
+  const { units, aviators } = await aviatorsInView(context, view);
+  const judged = await withJudgements(context, aviators, ['totals'], view.caller);
+  const hours = await sumHours(context, context.db, aviators, {
+    months: MONTHS,
+    category: 'total',
   });
+  const monthly = new Map(hours.aviators.map((each) => [each.userId, each.monthlyTenths]));
+
+  const figuresOf = (some: typeof judged): UnitFigures => ({
+    aviators: some.length,
+    counts: countRoster(some.map((each) => personOf(each, each.totals.status, view))),
+    recentTenths: sumOfTenths(some.map(({ totals }) => totals.recentTenths)),
+    monthlyTenths: Array.from({ length: MONTHS }, (_, month) =>
+      sumOfTenths(some.map(({ userId }) => monthly.get(userId)?.[month] ?? 0)),
+    ),
+  });
+  /** As on its own roster, where another unit's sets do not count. */
+  const inUnit = (unitId: string) =>
+    judged.flatMap((aviator) => {
+      const membership = aviator.memberships.find((each) => each.unitId === unitId);
+      return membership
+        ? { ...aviator, sets: aviator.sets.filter(({ memberId }) => memberId === membership.id) }
+        : [];
+    });
+
+  return {
+    range: hours.range,
+    all: figuresOf(judged),
+    aircraft: hours.aircraft,
+    units: units.map((unit) => ({ ...unit, ...figuresOf(inUnit(unit.id)) })),
+  };
 }

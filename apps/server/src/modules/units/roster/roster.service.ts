@@ -1,110 +1,94 @@
 import {
+  assembleBoard,
   type AviatorDetail,
-  type Day,
-  dayInZone,
-  daysBetween,
-  laterDaySchema,
-  recentFlying,
+  type Board,
+  type BoardQuery,
+  type Judgement,
   type Roster,
-  shareDetail,
-  shareReadiness,
+  type RosterAviator,
+  type RosterItemsQuery,
   sumOfTenths,
+  unacceptedItems,
+  type UnitPlan,
+  withEachTask,
+  withItems,
+  withNoDetail,
 } from '@rotorbook/domain';
-import type { Knex } from 'knex';
-
 import type { ServerContext } from '../../../context';
-import { Refusal } from '../../../refusal';
-import { readLogbook, todayOf } from '../../logbook/logbook.service';
-import { batchesOf } from '../batches';
-import type { UnitCall } from '../unitCall';
-import { readAsManager } from '../units.service';
-import { selectSharingAviators, type SharingAviator } from './roster.queries';
-import { type JudgedAviator, readStatusLogbooks } from './statusLogbooks.service';
+import { withJudgements } from '../judging/judgements.service';
+import { notOnRoster } from '../units.service';
+import { aviatorsInView, personOf, type UnitView, type ViewedAviator } from './aviators.service';
 
-/** Bounds the memory that a large unit takes, and how long others wait for the process. */
-const AVIATORS_AT_ONCE = 150;
-const LAST_ZONE_ON_EARTH = 'Etc/GMT+12';
-
-export function refusePastDay(context: ServerContext, on?: Day): void {
-  if (!on) return;
-  const { error } = laterDaySchema(dayInZone(context.now(), LAST_ZONE_ON_EARTH)).safeParse({ on });
-  if (error?.issues[0]) throw new Refusal(400, 'past_day', error.issues[0].message);
+export function rosterAviatorOf(
+  aviator: ViewedAviator & Pick<Judgement, 'summary'>,
+  view: UnitView,
+): RosterAviator {
+  const person = personOf(aviator, aviator.summary.status, view);
+  return withItems({ ...aviator.summary, ...person }, unacceptedItems(person.sets));
 }
 
-function withDays(context: ServerContext, aviator: SharingAviator, on?: Day): JudgedAviator {
-  const today = todayOf(context, aviator);
-  return { ...aviator, today, day: on && on > today ? on : today };
-}
-
-function identityOf({ userId, name, lastSyncedAt, timeZone, today }: JudgedAviator) {
+export async function rosterOf(
+  context: ServerContext,
+  view: UnitView,
+  tasks: RosterItemsQuery['tasks'] = 'list',
+): Promise<Roster> {
+  const { aviators } = await aviatorsInView(context, view);
+  const parts =
+    tasks === 'each' ? (['totals', 'summary', 'tasks'] as const) : (['totals', 'summary'] as const);
+  const judged = await withJudgements(context, aviators, parts, view.caller);
   return {
-    userId,
-    name,
-    lastSyncedAt: lastSyncedAt && lastSyncedAt.toISOString(),
-    daysSinceSync:
-      lastSyncedAt && Math.max(0, daysBetween(dayInZone(lastSyncedAt, timeZone), today)),
+    recentTenths: sumOfTenths(judged.map(({ totals }) => totals.recentTenths)),
+    aviators: judged.map((each) => {
+      const aviator = rosterAviatorOf(each, view);
+      return tasks === 'each' ? withEachTask(aviator, each.tasks) : aviator;
+    }),
   };
 }
 
-export async function assessAviators(
+export async function boardOf(
   context: ServerContext,
-  db: Knex,
-  sharing: readonly SharingAviator[],
-  on?: Day,
-) {
-  const assessed = [];
-  for (const batch of batchesOf(sharing, AVIATORS_AT_ONCE)) {
-    const judged = batch.map((aviator) => withDays(context, aviator, on));
-    for (const { aviator, logbook, flightsByRequirement } of await readStatusLogbooks(db, judged)) {
-      assessed.push({
-        shared: {
-          ...identityOf(aviator),
-          ...shareReadiness(logbook, aviator.day, flightsByRequirement),
-        },
-        unitIds: aviator.unitIds,
-        recentTenths: recentFlying(logbook.flights, aviator.today).tenths,
-      });
-    }
-  }
-  return assessed;
+  view: UnitView,
+  columns: BoardQuery['columns'],
+): Promise<Board> {
+  const { units, aviators } = await aviatorsInView(context, view);
+  const part = columns === 'tasks' ? 'taskBoard' : 'board';
+  const judged = await withJudgements(context, aviators, ['totals', part], view.caller);
+  const rows = judged.map((each) => ({
+    person: personOf(each, each.totals.status, view),
+    entries: each[part],
+    sets: each.sets,
+  }));
+  return assembleBoard(
+    rows,
+    units.map(({ id }) => id),
+    columns,
+  );
 }
 
-export function rosterOf(context: ServerContext, call: UnitCall, on?: Day): Promise<Roster> {
-  return readAsManager(context, call, async (db) => {
-    refusePastDay(context, on);
-    const assessed = await assessAviators(
-      context,
-      db,
-      await selectSharingAviators(db, [call.unitId]),
-      on,
-    );
-    return {
-      recentTenths: sumOfTenths(assessed.map(({ recentTenths }) => recentTenths)),
-      aviators: assessed.map(({ shared }) => shared),
-    };
-  });
+/** What each aviator must fly from today to be good through the day in view. */
+export async function planOf(context: ServerContext, view: UnitView): Promise<UnitPlan> {
+  const { aviators } = await aviatorsInView(context, view);
+  const judged = await withJudgements(context, aviators, ['totals', 'plan'], view.caller);
+  return {
+    aviators: judged.map((each) => ({ ...personOf(each, each.totals.status, view), ...each.plan })),
+  };
 }
 
-export async function sharingAviator(
-  db: Knex,
-  unitId: string,
-  userId: string,
-): Promise<SharingAviator> {
-  const [aviator] = await selectSharingAviators(db, [unitId], userId);
-  if (!aviator)
-    throw new Refusal(404, 'no_such_aviator', 'This aviator is not on the unit’s roster.');
-  return aviator;
-}
-
-export function aviatorOf(
+export async function aviatorOf(
   context: ServerContext,
-  call: UnitCall,
+  view: UnitView,
   userId: string,
-  on?: Day,
 ): Promise<AviatorDetail> {
-  return readAsManager(context, call, async (db) => {
-    refusePastDay(context, on);
-    const aviator = withDays(context, await sharingAviator(db, call.unitId, userId), on);
-    return { ...identityOf(aviator), ...shareDetail(await readLogbook(db, userId), aviator.day) };
-  });
+  const {
+    aviators: [aviator],
+  } = await aviatorsInView(context, view, userId);
+  if (!aviator || !view.unitId) throw notOnRoster();
+  const { today, day } = aviator;
+  const detail = await context.workers.run(
+    'unitAviator',
+    { userId, unitId: view.unitId, today, day },
+    view.caller,
+  );
+  const person = personOf(aviator, detail.status, view);
+  return withItems({ ...detail, ...person }, unacceptedItems(person.sets).map(withNoDetail));
 }

@@ -1,0 +1,49 @@
+import { bindIssued, judgeAviator, type Judgement, type StatusLogbook } from '@rotorbook/domain';
+import type { Knex } from 'knex';
+import type { JobContext } from '../../../workers/jobs';
+import { inSnapshot } from '../../logbook/logbook.queries';
+import { selectRequirementsAndNames } from '../sets/sets.queries';
+import {
+  type JudgementKey,
+  type Part,
+  saveJudgement,
+  selectJudgements,
+  selectStatusFlights,
+} from './judgements.queries';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+function readStatusLogbook(db: Knex, userId: string): Promise<StatusLogbook> {
+  return inSnapshot(db, async (snapshot) => {
+    const { birthMonth, ...logbook } = await selectRequirementsAndNames(snapshot, userId);
+    const flights = await selectStatusFlights(snapshot, userId);
+    return { ...logbook, profile: { birthMonth }, requirements: bindIssued(logbook), flights };
+  });
+}
+
+/** Judges whole logbooks and keeps the results. Gives the parts that are wanted, by user. */
+export default async function judgeAviators(
+  { keys, parts }: { keys: JudgementKey[]; parts: readonly Part[] },
+  { db }: JobContext,
+): Promise<Map<string, Partial<Judgement>>> {
+  // Another request may have judged them while this one waited for its turn.
+  const found: Map<string, Partial<Judgement>> = await selectJudgements(db, keys, parts);
+  const waiting = keys.filter(({ userId }) => !found.has(userId)).values();
+
+  async function judgeInTurn(): Promise<void> {
+    for (const key of waiting) {
+      const judgement = judgeAviator(await readStatusLogbook(db, key.userId), key.today, key.day);
+      try {
+        await saveJudgement(db, key, judgement);
+        found.set(key.userId, Object.fromEntries(parts.map((part) => [part, judgement[part]])));
+      } catch (error) {
+        const isAccountDeleted = Reflect.get(Object(error), 'code') === FOREIGN_KEY_VIOLATION;
+        if (!isAccountDeleted) throw error;
+      }
+    }
+  }
+
+  // The database reads one logbook while this process judges another.
+  await Promise.all([judgeInTurn(), judgeInTurn()]);
+  return found;
+}
