@@ -77,6 +77,28 @@ test('a pasted list goes out but for its bad address, and can be resent and with
   await expect(rowHeads(page, 'Open invitations')).toHaveText([dana]);
 });
 
+test('an invitation made while mail is down is shown as waiting, not as sent', async ({
+  page,
+  stack,
+}) => {
+  const { manager, unitId } = await foundUnit(stack);
+  const dana = `dana.${manager.email}`;
+  await openConsole(page, stack, manager, `units/${unitId}/invitations`);
+  await button(page, 'Invite').click();
+  await page.getByLabel('E-mail addresses').fill(dana);
+
+  stack.inbox.faults.down = true;
+  await answer(page, 'Send invitations');
+  await expect(page.getByText('1 invitation will be sent as soon as')).toBeVisible();
+  await answer(page, 'Done');
+  await expect(rowOf(page, dana)).toContainText('Waiting to send');
+
+  stack.inbox.faults.down = false;
+  await stack.runJobs();
+  await page.reload();
+  await expect(rowOf(page, dana)).not.toContainText('Waiting to send');
+});
+
 test('Escape asks before it discards what was typed, however often it is pressed', async ({
   page,
   stack,

@@ -8,6 +8,8 @@ import { Notice } from '@/ui/Notice';
 import { type Column, Table } from '@/ui/Table';
 import { useChange } from '@/ui/useChange';
 
+const UNSENT = { waiting: 'Waiting to send', failed: 'Could not be sent', sent: null };
+
 type Props = { invitations: readonly UnitMember[] };
 
 export function InvitationTable({ invitations }: Props) {
@@ -32,9 +34,10 @@ export function InvitationTable({ invitations }: Props) {
       heading: 'Sent',
       cell: (invitation) => (
         <span aria-live="polite" className="noBreakHyphens">
-          {isResent(invitation) && resend.isSuccess
-            ? 'Sent again'
-            : formatDay(localDay(new Date(invitation.invitedAt)))}
+          {UNSENT[invitation.mailStatus] ??
+            (isResent(invitation) && resend.isSuccess
+              ? 'Sent again'
+              : formatDay(localDay(new Date(invitation.invitedAt))))}
         </span>
       ),
     },

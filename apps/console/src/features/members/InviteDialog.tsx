@@ -47,7 +47,8 @@ export function InviteDialog({ onClose }: Props) {
     // What did not go stays in the box, to be put right and sent again.
     ({ notSent }) => form.setValue('addresses', notSent.map(({ address }) => address).join('\n')),
   );
-  const { sent = [], notSent = [] } = send.data ?? {};
+  const { sent = [], waiting = [], notSent = [] } = send.data ?? {};
+  const mailed = sent.length - waiting.length;
 
   return (
     <Dialog
@@ -79,7 +80,13 @@ export function InviteDialog({ onClose }: Props) {
       </Field>
       <Segments label="Role" value={role} choices={ROLES} onChange={onChange} />
       <p className="caption">{MEANINGS[role]}</p>
-      {sent.length > 0 && <Notice>Sent {countOf(sent.length, 'invitation')}.</Notice>}
+      {mailed > 0 && <Notice>Sent {countOf(mailed, 'invitation')}.</Notice>}
+      {waiting.length > 0 && (
+        <Notice>
+          {countOf(waiting.length, 'invitation')} will be sent as soon as the mail server is ready.
+          There is no need to send again.
+        </Notice>
+      )}
       {notSent.length > 0 && (
         <Notice variant="failure">
           <ul>
