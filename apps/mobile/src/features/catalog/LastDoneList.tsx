@@ -8,6 +8,7 @@ import {
 } from '@rotorbook/domain';
 import { useState } from 'react';
 
+import { useReopenSheet } from '@/shell/forms/useReopenSheet';
 import { useOpenFlights } from '@/shell/useOpenFlights';
 import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
@@ -26,6 +27,7 @@ export function LastDoneList() {
   const today = useToday();
   const openFlights = useOpenFlights();
   const [adding, setAdding] = useState(false);
+  useReopenSheet('tag/new', () => setAdding(true));
   if (!logbook.complete) return <Skeleton height={280} />;
 
   const usage = tagUsage(logbook);
