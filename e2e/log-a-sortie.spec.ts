@@ -6,6 +6,7 @@ import {
   aSortie,
   aTag,
 } from '@rotorbook/dev/sample/builders';
+import { flightsAsCsv } from '@rotorbook/domain';
 
 import { expectAccessible } from './support/accessibility';
 import { answer, button, daysFromToday, openApp } from './support/app';
@@ -43,7 +44,7 @@ const logbook = aLogbook({
 
 const showPart = (page, number) => page.getByRole('radio', { name: `Part ${number},` }).click();
 
-test('a three-part sortie is typed, and reopens unchanged on a second device', async ({
+test('a three-part sortie is typed, reopened on a second device and exported unchanged', async ({
   page,
   stack,
   newDevice,
@@ -87,6 +88,20 @@ test('a three-part sortie is typed, and reopens unchanged on a second device', a
   await showPart(second, 3);
   await expect(hoursField(second, 'NG')).toHaveValue('0.8');
   await expect(second.getByRole('textbox', { name: 'Notes' })).toHaveValue('Table 6');
+  await saveFlight(second);
+
+  const file = new File([flightsAsCsv(await pilot.api.reports.flightRecords())], 'flights.csv');
+  const { api } = await stack.createPilot();
+  const flights = (await api.imports.parse({ files: [file] })).rows.map((row) => row.flight);
+  await api.imports.confirm({ batchId: crypto.randomUUID(), filename: file.name, flights });
+  const [last, middle, first] = (await api.reports.flightRecords()).flights;
+  const sortieId = first.sortieId ?? 'none';
+  const hood = { symbol: 'H', tenths: 5, atNight: true };
+  expect([first, middle, last]).toMatchObject([
+    { sortieId, crewSeat: 'front', slices: [{ symbol: 'D', tenths: 8 }, hood], notes: 'Table 6' },
+    { sortieId, slices: [{ symbol: 'NG', tenths: 9 }], tagCounts: [{ mode: 'NG', count: 4 }] },
+    { sortieId, dutyPosition: 'PC', slices: [{ symbol: 'NG', tenths: 8 }] },
+  ]);
 });
 
 test('a sortie repeats, loses a part, is deleted and comes back as one', async ({

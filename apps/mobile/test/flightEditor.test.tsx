@@ -109,8 +109,11 @@ test('an edit keeps a tag that has not reached this device yet', async () => {
 
 test('a save that the device cannot store says so, and can be tried again', async () => {
   await openEditor();
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const store = setItem.getMockImplementation();
+  setItem.mockRejectedValue(new Error('database or disk is full'));
   await press('Save flight');
+  setItem.mockImplementation(store);
   expect(screen.getByText(/storage/)).toBeOnTheScreen();
   expect(flights()).toHaveLength(1);
 

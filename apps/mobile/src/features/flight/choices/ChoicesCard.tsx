@@ -38,6 +38,12 @@ export function ChoicesCard(props: ChoicesProps) {
   const { draft, aircraft, errors, onChange } = props;
   const styles = useStyles();
   const [open, setOpen] = useState(!aircraft || !draft.parts[0]?.dutyPosition);
+  // A new part needs the room for its duty and hours.
+  const [partCount, setPartCount] = useState(draft.parts.length);
+  if (partCount !== draft.parts.length) {
+    setPartCount(draft.parts.length);
+    if (aircraft && partCount < draft.parts.length) setOpen(false);
+  }
 
   const [only] = draft.parts.length === 1 ? draft.parts : [];
   const model = aircraft?.designation ?? 'No aircraft';
