@@ -11,7 +11,6 @@ import {
   saveSubscription,
 } from '@rotorbook/server/modules/billing/entitlement.queries';
 import { writeLogbook } from '@rotorbook/server/modules/logbook/logbook.service';
-import { choose } from '@rotorbook/server/modules/reminders/reminders.service';
 
 import { recordsOfLogbook } from './sample/logbookRecords';
 
@@ -55,8 +54,6 @@ export async function createPilot(
   if (entitlement) await entitle(context, user, entitlement);
   if (logbook)
     await writeLogbook(db, user.id, ({ save }) => save(recordsOfLogbook(logbook, now())));
-  // A pilot who already has requirements has already answered the offer of e-mail reminders.
-  if (logbook?.requirements?.length) await choose(context, user, false);
   const token = await startSession(context, user.id);
   return { id: user.id, email, token, api: createApi({ baseUrl, getToken: () => token }) };
 }
