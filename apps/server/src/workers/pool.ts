@@ -9,6 +9,8 @@ const DEADLINE_MS = 60_000;
 const IDLE_MS = 10 * 60_000;
 /** A process seldom gives memory back, so one that has grown past this share of its cap is ended. */
 const KEPT_SHARE = 0.4;
+/** Work that nobody asked for takes its turn as one more account. */
+const THE_SERVER: Caller = { userId: '' };
 
 export type WorkerPool = ReturnType<typeof createWorkerPool>;
 
@@ -33,6 +35,11 @@ export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () =>
     return worker;
   }
 
+  function startIdling(worker: JobProcess): void {
+    const timer = setTimeout(() => endIdling(worker).stop(), IDLE_MS);
+    idleTimers.set(worker, timer);
+  }
+
   function takeProcess(): JobProcess {
     // The latest to finish, so that spare ones stay idle and end.
     const latest = [...idleTimers.keys()].at(-1);
@@ -47,7 +54,7 @@ export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () =>
   async function run<Name extends JobName>(
     name: Name,
     input: Parameters<Job<Name>>[0],
-    { deadlineMs = DEADLINE_MS, ...caller }: Caller & { deadlineMs?: number } = { userId: '' },
+    { deadlineMs = DEADLINE_MS, ...caller }: Caller & { deadlineMs?: number } = THE_SERVER,
   ): Promise<Awaited<ReturnType<Job<Name>>>> {
     const endTurn = await queue.takeTurn(caller);
     try {
@@ -58,11 +65,7 @@ export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () =>
         throw error;
       });
       if (reply.residentBytes > jobBytes * KEPT_SHARE) await worker.stop();
-      else
-        idleTimers.set(
-          worker,
-          setTimeout(() => endIdling(worker).stop(), IDLE_MS),
-        );
+      else startIdling(worker);
       return resultOf(reply) as Awaited<ReturnType<Job<Name>>>;
     } finally {
       endTurn();
