@@ -10,8 +10,7 @@ import { TaskTicksSheet } from './TaskTicksSheet';
 export type TaskTicksProps = {
   /** The flight, or the part of a sortie, as it has been typed so far. */
   flight: StatusFlight;
-  /** The saved flights that are being edited. */
-  replacedIds?: readonly string[];
+  otherParts: readonly StatusFlight[];
   onChange: (tags: { tagIds: string[]; tagCounts: TagCount[] }) => void;
 };
 

@@ -29,14 +29,14 @@ import type { TaskTicksProps } from './TaskTicks';
 
 type TaskTicksSheetProps = TaskTicksProps & { onClose: () => void };
 
-export function TaskTicksSheet({ flight, replacedIds, onChange, onClose }: TaskTicksSheetProps) {
+export function TaskTicksSheet({ flight, otherParts, onChange, onClose }: TaskTicksSheetProps) {
   const logbook = useLogbook();
   const today = useToday();
   const [search, setSearch] = useState('');
   const [showsDone, setShowsDone] = useState(false);
 
   const modes = joinWords(modesFlown(flight).map((mode) => formatModes([mode])));
-  const tasks = tickableTasks(flight, logbook, today, replacedIds);
+  const tasks = tickableTasks(flight, logbook, today, otherParts);
   const owed = tasks.filter(({ ticks }) => ticks.some((tick) => tick.owed + tick.count > 0));
   const shown =
     search || showsDone ? tasks.filter(({ name }) => matchesTaskSearch(name, search)) : owed;

@@ -2,6 +2,7 @@ import { modesFlown, TAG_MODES, type TagMode } from '../../condition/condition.s
 import type { Day } from '../../day/day.types';
 import type { TagCount } from '../../flight/flightDetail.validation';
 import { counterOf } from '../counting.service';
+import { liveNewestFirst } from '../flightRange.service';
 import { flyingUpTo } from '../history.service';
 import { progressIn } from '../minimum.service';
 import type { StatusFlight, StatusLogbook } from '../readiness.types';
@@ -17,16 +18,18 @@ export type TickableTask = { tagId: string; name: string; ticks: TaskTick[] };
 
 /**
  * The tasks that a flight can count toward, in the modes that it was flown in and any that it has
- * a count for, by name. `replacedIds` are the saved flights that it takes the place of.
+ * a count for, by name. It and the sortie's `otherParts` count as typed, not as they are saved.
  */
 export function tickableTasks(
   flight: StatusFlight,
   logbook: StatusLogbook,
   today: Day,
-  replacedIds: readonly string[] = [],
+  otherParts: readonly StatusFlight[] = [],
 ): TickableTask[] {
   const { birthMonth } = logbook.profile;
-  const flights = logbook.flights.filter(({ id = '' }) => !replacedIds.includes(id));
+  const typedIds = [flight, ...otherParts].map(({ id }) => id);
+  const saved = logbook.flights.filter(({ id }) => !typedIds.includes(id));
+  const flights = liveNewestFirst([...otherParts, ...saved]);
   const history = flyingUpTo({ ...logbook, flights }, today);
   const names = new Map(logbook.tags.map(({ id, name }) => [id, name]));
   const flown = modesFlown(flight);

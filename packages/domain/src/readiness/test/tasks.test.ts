@@ -131,10 +131,15 @@ describe('ticking off tasks', () => {
 
   test('does not count a saved flight twice while it is edited', () => {
     const saved = { ...logbook, flights: [ticked, ...logbook.flights] };
-    expect(tickableTasks(ticked, saved, today, [ticked.id])[0].ticks).toEqual([
+    expect(tickableTasks(ticked, saved, today)[0].ticks).toEqual([
       { mode: 'NG', count: 1, owed: 1 },
     ]);
     expect(assessLogbook(saved, today).taskList.done).toBe(1);
+  });
+
+  test('counts what another part of the sortie has ticked', () => {
+    const other = { ...ticked, id: 'other part' };
+    expect(tickableTasks(flight, logbook, today, [other])[0].ticks).toMatchObject([{ owed: 1 }]);
   });
 
   test('takes the tag off with its last count', () => {

@@ -117,7 +117,7 @@ export function PartCards(props: PartCardsProps) {
           <>
             <TaskTicks
               flight={flown}
-              replacedIds={[part.id]}
+              otherParts={entered.filter((other) => other !== flown)}
               onChange={({ tagIds, tagCounts }) => shown.onChange(() => ({ tagIds, tagCounts }))}
             />
             <Card>
