@@ -137,6 +137,8 @@ export {
 } from './sets/set.validation';
 export {
   draftOfSetRequirement,
+  issuedAdjustmentFormSchema,
+  setFormSchema,
   setRequirementDraftSchema,
   setTasksFormSchema,
   type SetRequirementDraft,

@@ -20,7 +20,7 @@ import type { RequirementNames } from '../../requirement/requirement.types';
 import type { RequirementFields } from '../../requirement/requirement.validation';
 import { compactCode } from '../../text/text.service';
 import { AIRCRAFT_CURRENCY, distinctNames, NOT_TRACKED, sumOfTenths } from '../roster.service';
-import { shareLines, topicOf } from '../sharing.service';
+import { shareLines, sharePeriod, topicOf } from '../sharing.service';
 
 /** Requirements with one key share a column, and columns stand in the order of their keys. */
 export type Heading = [key: string, title: string];

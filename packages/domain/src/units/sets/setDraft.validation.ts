@@ -2,15 +2,18 @@ import { z } from 'zod';
 import { LATEST_DAY } from '../../day/day.types';
 import { taskRequirements } from '../../readiness/tasks/taskList.service';
 import { pastedTasksFormSchema } from '../../readiness/tasks/taskList.validation';
-import type { PeriodSpan } from '../../requirement/requirement.choices';
+import type { Measure, PeriodSpan } from '../../requirement/requirement.choices';
 import {
   draftOfRequirement,
   type RequirementDraft,
 } from '../../requirement/requirementDraft.service';
 import { requirementDraftSchema } from '../../requirement/requirementDraft.validation';
+import { adjustmentFormSchema } from '../../requirement/requirementForms.validation';
 import { asRequirement, setRequirementKey, setRequirementTitle } from './set.service';
 import {
+  type IssuedAdjustment,
   modelsSchema,
+  setNameSchema,
   type SetRequirementFields,
   setRequirementFieldsSchema,
   STAND_IN_ID,
@@ -92,3 +95,32 @@ export const setTasksFormSchema = z
           ) ?? [],
       );
   });
+
+/** Each requirement has been through its own form. */
+export const setFormSchema = setNameSchema.extend({
+  requirements: z
+    .custom<SetRequirementFields[]>()
+    .refine((list) => list.length > 0, 'Add at least one requirement'),
+});
+
+/** `change` is the months that count, `figure` for a typed one, or `undo`. */
+type AdjustmentForm = Pick<IssuedAdjustment, 'period'> &
+  Record<'change' | 'figure' | 'reason', string>;
+
+export function issuedAdjustmentFormSchema(measure: Measure) {
+  const { shape } = adjustmentFormSchema(measure);
+  return z
+    .custom<AdjustmentForm>()
+    .transform(
+      ({ period, change, ...typed }, context): Omit<IssuedAdjustment, 'requirementIds'> => {
+        if (change === 'undo') return { period, minTenths: null, reason: '' };
+        const reason = parsePart(shape.reason, typed.reason, context, () => 'reason') ?? '';
+        if (change !== 'figure') return { period, months: Number(change), reason };
+        return {
+          period,
+          minTenths: parsePart(shape.minTenths, typed.figure, context, () => 'figure'),
+          reason,
+        };
+      },
+    );
+}
