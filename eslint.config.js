@@ -69,7 +69,17 @@ const APP_FEATURES = [
   'billing',
   'profile',
 ];
-const CONSOLE_FEATURES = ['access', 'members', 'hours', 'roster', 'overview', 'aviator'];
+const CONSOLE_FEATURES = [
+  'access',
+  'members',
+  'hours',
+  'roster',
+  'board',
+  'plan',
+  'sets',
+  'overview',
+  'aviator',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist*', '**/.expo', '**/expo-env.d.ts', 'test-results']),
@@ -100,7 +110,10 @@ export default defineConfig(
   boundary(['apps/**', 'packages/**']),
   boundary(
     ['packages/domain/**'],
-    forbid('^(?!\\.|zod|papaparse|yalps|date-fns/)', 'The domain is pure: no React, Node or network.'),
+    forbid(
+      '^(?!\\.|zod|papaparse|yalps|date-fns/)',
+      'The domain is pure: no React, Node or network.',
+    ),
   ),
   boundary(
     ['packages/sync/**'],

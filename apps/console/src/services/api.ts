@@ -62,3 +62,5 @@ export function signOut(): void {
 
 /** Where the store's pages come back to. */
 export const consoleUrl = () => location.origin + import.meta.env.BASE_URL;
+
+export const APP_URL = `${import.meta.env.VITE_API_URL ?? ''}/app/`;

@@ -8,9 +8,13 @@ import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { Layout } from '@/ui/Layout';
 
-type Props = { onClose: () => void };
+type Props = { title?: string; hint?: string; onClose: () => void };
 
-export function DayDialog({ onClose }: Props) {
+export function DayDialog({
+  title = 'Check another day',
+  hint = 'See who will still be current if nobody flies before then.',
+  onClose,
+}: Props) {
   const { today, day, setOn } = useJudgedDay();
   const { register, handleSubmit, formState } = useForm({
     resolver: zodResolver(laterDaySchema(today)),
@@ -23,7 +27,7 @@ export function DayDialog({ onClose }: Props) {
 
   return (
     <Dialog
-      title="Check another day"
+      title={title}
       onClose={onClose}
       onSubmit={handleSubmit(show)}
       action={
@@ -32,16 +36,17 @@ export function DayDialog({ onClose }: Props) {
         </Button>
       }
     >
-      <Field
-        label="Day"
-        hint="See who will still be current if nobody flies before then."
-        error={formState.errors.on?.message}
-      >
+      <Field label="Day" hint={hint} error={formState.errors.on?.message}>
         {(control) => (
           <input type="date" min={today} max={LATEST_DAY} {...control} {...register('on')} />
         )}
       </Field>
       <Layout as="row">
+        {day !== today && (
+          <Button variant="quiet" onClick={() => show({ on: today })}>
+            Today
+          </Button>
+        )}
         {SHORTFALL_HORIZONS.map((days) => (
           <Button key={days} variant="quiet" onClick={() => show({ on: shiftDays(today, days) })}>
             In {days} days

@@ -10,17 +10,27 @@ import { Notice } from '@/ui/Notice';
 import { DayDialog } from './DayDialog';
 import { Page } from './Page';
 
-type Props = { title: string; subject?: string; actions?: ReactNode; children: ReactNode };
+type Props = {
+  title: string;
+  subject?: string;
+  /** Quiet buttons, which come before the day's. */
+  tools?: ReactNode;
+  actions?: ReactNode;
+  fillsWindow?: boolean;
+  children: ReactNode;
+};
 
 /** A page of statuses, which can be judged on a later day. */
-export function JudgedPage({ title, subject, actions, children }: Props) {
+export function JudgedPage({ title, subject, tools, actions, fillsWindow, children }: Props) {
   const { today, on, day, setOn } = useJudgedDay();
   return (
     <Page
       title={title}
       line={`${subject ? `${subject} · as` : 'As'} of ${formatDay(day)}`}
+      fillsWindow={fillsWindow}
       actions={
         <>
+          {tools}
           <DialogButton icon={calendarOutline} dialog={(close) => <DayDialog onClose={close} />}>
             Check another day
           </DialogButton>

@@ -92,8 +92,24 @@
 }
 
 @media (max-width: 40em) {
+  .views .entry {
+    padding-inline: var(--space-xs);
+    font-size: 0.875rem;
+  }
+
+  .views .entry > :first-child {
+    display: none;
+  }
+
+  .units a {
+    flex: 0 1 auto;
+    min-width: 0;
+    max-width: 100%;
+  }
+
   .units {
     flex-basis: 100%;
+    flex-wrap: wrap;
     order: 1;
   }
 }

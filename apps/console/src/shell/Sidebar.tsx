@@ -2,9 +2,12 @@ import {
   addOutline,
   alertCircleOutline,
   flagOutline,
+  gridOutline,
   idCardOutline,
   layersOutline,
+  listOutline,
   mailOutline,
+  navigateOutline,
   peopleOutline,
   personCircleOutline,
   settingsOutline,
@@ -22,8 +25,11 @@ import styles from './Sidebar.module.css';
 
 const VIEWS = [
   { path: '', label: 'Roster', icon: peopleOutline },
+  { path: '/board', label: 'Board', icon: gridOutline, forAllUnits: true },
   { path: '/shortfalls', label: 'Shortfalls', icon: alertCircleOutline },
+  { path: '/plan', label: 'Who must fly', icon: navigateOutline, forAllUnits: true },
   { path: '/hours', label: 'Hours', icon: trendingUpOutline },
+  { path: '/requirements', label: 'Requirements', icon: listOutline },
   { path: '/invitations', label: 'Invitations', icon: mailOutline },
   { path: '/members', label: 'Members', icon: idCardOutline },
   { path: '/settings', label: 'Settings', icon: settingsOutline },
@@ -40,7 +46,9 @@ export function Sidebar({ NewUnitDialog }: SidebarProps) {
   const open = units.find(({ unitId }) => unitId === params?.unitId);
   const lastOpened = useHomeUnit();
   const home = open ?? lastOpened;
-  const viewPath = VIEWS.find(({ path }) => path === `/${params?.['*']}`)?.path ?? '';
+  const view = VIEWS.find(({ path }) => path === `/${open ? params?.['*'] : params?.unitId}`);
+  const viewPath = view?.path ?? '';
+  const inAllUnits = !open && (pathname === '/units' || Boolean(view?.forAllUnits));
 
   const entry = (
     to: string,
@@ -63,18 +71,26 @@ export function Sidebar({ NewUnitDialog }: SidebarProps) {
         </Link>
         {home && (
           <nav aria-label="Views" className={styles.views}>
-            {VIEWS.map(({ path, label, icon }) =>
-              entry(
-                `/units/${home.unitId}${path}`,
-                label,
-                icon,
-                home === open && path === viewPath && 'page',
-              ),
+            {VIEWS.map(({ path, label, icon, forAllUnits }) =>
+              inAllUnits && forAllUnits
+                ? entry(`/units${path}`, label, icon)
+                : entry(
+                    `/units/${home.unitId}${path}`,
+                    label,
+                    icon,
+                    home === open && path === viewPath && 'page',
+                  ),
             )}
           </nav>
         )}
         <nav aria-label="Units" className={styles.units}>
-          {units.length > 1 && entry('/units', 'All units', layersOutline)}
+          {units.length > 1 &&
+            entry(
+              `/units${view?.forAllUnits ? viewPath : ''}`,
+              'All units',
+              layersOutline,
+              inAllUnits,
+            )}
           {units.map((unit) =>
             entry(`/units/${unit.unitId}${viewPath}`, unit.unitName, flagOutline, unit === open),
           )}

@@ -1,8 +1,9 @@
 import { useJudgedDay } from './useJudgedDay';
-import { useUnit } from './useUnits';
+import { useScope } from './useUnits';
 
 export function useAviatorLink() {
-  const { unitId } = useUnit();
+  const scope = useScope();
   const { linkTo } = useJudgedDay();
-  return ({ userId }: { userId: string }) => linkTo(`/units/${unitId}/aviators/${userId}`);
+  return ({ userId, unitId }: { userId: string; unitId?: string }) =>
+    linkTo(`/units/${scope.unitId ?? unitId}/aviators/${userId}`);
 }

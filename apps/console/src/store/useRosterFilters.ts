@@ -1,4 +1,11 @@
-import { ROSTER_STATUSES, rosterStatusLabel } from '@rotorbook/domain';
+import {
+  findByName,
+  type MemberLabel,
+  readLabelKeys,
+  ROSTER_STATUSES,
+  rosterStatusLabel,
+  withLabels,
+} from '@rotorbook/domain';
 
 import { useAddressChoice, useAddressText } from './useAddress';
 
@@ -7,12 +14,23 @@ export function useRosterFilters() {
   const [status, setStatus] = useAddressChoice('status', [...ROSTER_STATUSES, ''], '');
   const [aircraft, setAircraft] = useAddressText('aircraft');
   const [topic, setTopic] = useAddressText('requirement');
-  const clear = () => [setSearch, setStatus, setAircraft, setTopic].forEach((reset) => reset(''));
-  const set = [topic, aircraft, status && rosterStatusLabel(status), search && `“${search}”`];
-  /** The filters in words, since their controls are not printed. Blank with none. */
-  const summary = set.filter(Boolean).join(' · ');
+  /** As in `company:A Co,fac:FAC 1`. */
+  const [labels, setLabels] = useAddressText('labels');
+
+  const labelNames = labels
+    .split(',')
+    .map((label) => label.slice(label.indexOf(':') + 1))
+    .join(' · ');
+  const set = [
+    topic,
+    aircraft,
+    labelNames,
+    status && rosterStatusLabel(status),
+    search && `“${search}”`,
+  ];
   return {
-    summary,
+    /** The filters in words, since their controls are not printed. Blank with none. */
+    summary: set.filter(Boolean).join(' · '),
     search,
     setSearch,
     status,
@@ -21,6 +39,13 @@ export function useRosterFilters() {
     setAircraft,
     topic,
     setTopic,
-    clear,
+    labels,
+    setLabels,
+    labelNames,
+    /** Those who match the search and the labels. */
+    find: <Person extends { name: string; labels: MemberLabel[] }>(people: readonly Person[]) =>
+      findByName(withLabels(people, readLabelKeys(labels)), search),
+    clear: () =>
+      [setSearch, setStatus, setAircraft, setTopic, setLabels].forEach((reset) => reset('')),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  type BoardQuery,
   managesUnit,
   type Membership,
   type UnitHoursQuery,
@@ -42,6 +43,40 @@ export function useUnit(): Membership {
   return useOutletContext();
 }
 
+/** For a view that also serves all units, which have no id. */
+export function useScope(): { unitId: string | null; unitName: string } {
+  return useOutletContext<Membership | undefined>() ?? { unitId: null, unitName: 'All units' };
+}
+
+export function useBoard(columns: BoardQuery['columns']) {
+  const { unitId } = useScope();
+  const { on } = useJudgedDay();
+  return useQuery({
+    queryKey: ['units', unitId, 'board', columns, on],
+    queryFn: () => api.units.board(unitId, { on, columns }),
+    ...LIVE,
+  });
+}
+
+export function usePlan() {
+  const { unitId } = useScope();
+  const { on } = useJudgedDay();
+  return useQuery({
+    queryKey: ['units', unitId, 'plan', on],
+    queryFn: () => api.units.plan(unitId, on),
+    ...LIVE,
+  });
+}
+
+export function useSets() {
+  const { unitId } = useUnit();
+  return useQuery({
+    queryKey: ['units', unitId, 'sets'],
+    queryFn: async () => (await api.units.sets(unitId)).sets,
+    ...LIVE,
+  });
+}
+
 export function useRoster() {
   const { unitId } = useUnit();
   const { on } = useJudgedDay();
@@ -72,14 +107,23 @@ export function useHours(query: Partial<UnitHoursQuery>) {
   });
 }
 
-export function useMembers(status: UnitMember['status']) {
+export function useMembers(status?: UnitMember['status']) {
   const { unitId } = useUnit();
   return useQuery({
     queryKey: ['units', unitId, 'members'],
     queryFn: () => api.units.members(unitId),
-    select: ({ members }) => members.filter((member) => member.status === status),
+    select: ({ members }) => members.filter((member) => !status || member.status === status),
     ...LIVE,
   });
+}
+
+export type RosterMember = UnitMember & { userId: string };
+
+/** The members who fly and have accepted. */
+export function onRoster(members: readonly UnitMember[]): RosterMember[] {
+  return members.filter(
+    (member): member is RosterMember => member.role === 'aviator' && member.userId !== null,
+  );
 }
 
 export function useOverview() {

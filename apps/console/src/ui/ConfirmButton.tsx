@@ -1,8 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Notice } from './Notice';
 import { useChange } from './useChange';
 
 type Props = {
@@ -33,6 +33,12 @@ export function ConfirmButton({
     setAsking(false);
     onDone?.();
   });
+  const queries = useQueryClient();
+  const close = () => {
+    setAsking(false);
+    // A refusal most often means that the page is out of date.
+    if (change.isError) void queries.invalidateQueries({ queryKey: ['units'] });
+  };
   const ask = () => {
     change.reset();
     setAsking(true);
@@ -45,7 +51,8 @@ export function ConfirmButton({
       {asking && (
         <Dialog
           title={title}
-          onClose={() => setAsking(false)}
+          onClose={close}
+          problem={change.error?.message}
           onSubmit={() => change.mutate()}
           action={
             <Button type="submit" variant={safe ? 'primary' : 'danger'} busy={change.isPending}>
@@ -54,7 +61,6 @@ export function ConfirmButton({
           }
         >
           {children}
-          {change.error && <Notice variant="failure">{change.error.message}</Notice>}
         </Dialog>
       )}
     </>

@@ -1,8 +1,11 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { flushSync } from 'react-dom';
 
 import { Button } from './Button';
 import { Modal } from './Modal';
+import { Notice } from './Notice';
+import { CHANGE } from './useChange';
 
 type Props = {
   title: string;
@@ -13,18 +16,44 @@ type Props = {
   closeLabel?: string;
   /** Something has been typed, so closing asks first. */
   unsaved?: boolean;
+  /** Why the last save failed. */
+  problem?: string;
+  wide?: boolean;
   children: ReactNode;
 };
 
-export function Dialog({ onClose, action, closeLabel = 'Cancel', unsaved, ...form }: Props) {
+export function Dialog({
+  onClose,
+  action,
+  closeLabel = 'Cancel',
+  unsaved,
+  problem,
+  ...form
+}: Props) {
   const [asking, setAsking] = useState(false);
-  const close = unsaved ? () => setAsking(true) : onClose;
+  const [heldOpen, setHeldOpen] = useState(false);
+  const isSending = useIsMutating(CHANGE) > 0;
+  if (heldOpen && !isSending) setHeldOpen(false);
+  const close = () => {
+    if (isSending) setHeldOpen(true);
+    else if (unsaved) setAsking(true);
+    else onClose();
+  };
   const keep = () => setAsking(false);
   return (
     <>
       <Modal
         {...form}
         onDismiss={close}
+        notice={
+          heldOpen ? (
+            <Notice>
+              This is already on its way and cannot be canceled. The result comes next.
+            </Notice>
+          ) : (
+            problem && <Notice variant="failure">{problem}</Notice>
+          )
+        }
         buttons={
           <>
             <Button onClick={close}>{closeLabel}</Button>

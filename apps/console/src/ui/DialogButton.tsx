@@ -1,15 +1,12 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, useContext } from 'react';
 
 import { Button } from './Button';
+import { type DrawDialog, OpenDialog } from './DialogHost';
 
-type Props = ComponentProps<typeof Button> & { dialog: (close: () => void) => ReactNode };
+type Props = ComponentProps<typeof Button> & { dialog: DrawDialog };
 
+/** Its dialog keeps the props that it was opened with. */
 export function DialogButton({ dialog, ...button }: Props) {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Button aria-haspopup="dialog" onClick={() => setOpen(true)} {...button} />
-      {open && dialog(() => setOpen(false))}
-    </>
-  );
+  const open = useContext(OpenDialog);
+  return <Button aria-haspopup="dialog" onClick={() => open(dialog)} {...button} />;
 }

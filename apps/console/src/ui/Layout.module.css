@@ -6,6 +6,21 @@
   gap: var(--space-md);
 }
 
+.window {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-sm);
+  max-height: max(32rem, 100dvh - var(--space-lg) - var(--space-sm));
+  margin-bottom: calc(var(--space-sm) - var(--space-xxxl));
+}
+
+.fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
+  align-items: start;
+  gap: var(--space-sm) var(--space-md);
+}
+
 .row,
 .controls {
   display: flex;

@@ -4,10 +4,11 @@ import styles from './Layout.module.css';
 
 type Props = {
   /**
-   * `stack` is one column. `row` wraps, and `controls` is a row that is not printed. `aside` sets
-   * a narrow second child beside the first where there is room.
+   * `stack` is one column, and `window` one that is no taller than the window.
+   * `row` wraps, and `controls` is a row that is not printed. `aside` sets
+   * a narrow second child beside the first where there is room, and `fields` two to a line.
    */
-  as: 'stack' | 'row' | 'controls' | 'aside';
+  as: 'stack' | 'window' | 'row' | 'controls' | 'aside' | 'fields';
   children: ReactNode;
 };
 

@@ -1,8 +1,7 @@
 .meter {
   display: grid;
   gap: 3px;
-  min-width: 5.25rem;
-  white-space: nowrap;
+  min-width: 5.5rem;
 }
 
 .track {

@@ -1,17 +1,17 @@
-import { formatHours, percentOf } from '@rotorbook/domain';
+import { describeItemPeriods, percentOf, type RosterItem } from '@rotorbook/domain';
 
 import styles from './Meter.module.css';
 
-type Props = { loggedTenths: number; minTenths: number; paceTenths: number };
+type Props = { item: RosterItem };
 
-/** Hours against a minimum, with a notch where an even pace would be. */
-export function Meter({ loggedTenths, minTenths, paceTenths }: Props) {
+/** A minimum's open period, with a notch where an even pace would be. */
+export function Meter({ item }: Props) {
+  if (!item.period) return null;
+  const { loggedTenths, minTenths, paceTenths } = item.period;
   const share = (part: number) => `${Math.min(100, percentOf(part, minTenths))}%`;
   return (
     <div className={styles.meter}>
-      <span className="caption">
-        {formatHours(loggedTenths)} of {formatHours(minTenths)}
-      </span>
+      <span className="caption">{describeItemPeriods(item)}</span>
       <div aria-hidden className={styles.track}>
         <div className={styles.fill} style={{ width: share(loggedTenths) }} />
         {loggedTenths < minTenths && (

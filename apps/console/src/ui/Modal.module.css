@@ -1,6 +1,10 @@
 .dialog {
-  width: min(30rem, 100vw - 2 * var(--space-md));
-  padding: var(--space-xl);
+  --inset: clamp(var(--space-md), 4vw, var(--space-xl));
+
+  width: min(var(--width, 30rem), 100vw - 2 * var(--space-xs));
+  max-width: none;
+  padding: var(--inset) var(--inset) 0;
+  scroll-padding-bottom: 6rem;
   border: 1px solid var(--hairline);
   border-radius: var(--corner-hero);
   background: var(--card);
@@ -9,6 +13,10 @@
   font: var(--type-body);
   overflow-wrap: anywhere;
   animation: rise 160ms ease-out;
+}
+
+.dialog[data-wide] {
+  --width: 48rem;
 }
 
 .dialog::backdrop {
@@ -25,12 +33,21 @@
   font: 700 var(--type-number);
 }
 
+.foot {
+  position: sticky;
+  bottom: 0;
+  display: grid;
+  gap: var(--space-sm);
+  margin: calc(-1 * var(--space-xxs)) -4px 0;
+  padding: var(--space-sm) 4px var(--inset);
+  background: var(--card);
+}
+
 .buttons {
   display: flex;
   flex-wrap: wrap;
   justify-content: flex-end;
   gap: var(--space-xs);
-  margin-top: var(--space-xs);
 }
 
 @keyframes rise {

@@ -8,6 +8,9 @@ type Props = {
   onDismiss: () => void;
   onSubmit: () => void;
   buttons: ReactNode;
+  /** Stays in view above the buttons, however long the form is. */
+  notice?: ReactNode;
+  wide?: boolean;
   children: ReactNode;
 };
 
@@ -19,7 +22,7 @@ const handleWith = (handler: () => void) => (event: SyntheticEvent) => {
 };
 
 /** A form over the page, open for as long as it is mounted. */
-export function Modal({ title, onDismiss, onSubmit, buttons, children }: Props) {
+export function Modal({ title, onDismiss, onSubmit, buttons, notice, wide, children }: Props) {
   const ref = useRef<HTMLDialogElement>(null);
   const titleId = useId();
 
@@ -35,6 +38,7 @@ export function Modal({ title, onDismiss, onSubmit, buttons, children }: Props) 
     <dialog
       ref={ref}
       className={styles.dialog}
+      data-wide={wide || undefined}
       aria-labelledby={titleId}
       onCancel={dismiss}
       // A browser lets a page refuse one `cancel`, and closes the dialog at a second Escape.
@@ -43,7 +47,10 @@ export function Modal({ title, onDismiss, onSubmit, buttons, children }: Props) 
       <form noValidate onSubmit={handleWith(onSubmit)}>
         <h2 id={titleId}>{title}</h2>
         {children}
-        <div className={styles.buttons}>{buttons}</div>
+        <div className={styles.foot}>
+          {notice}
+          <div className={styles.buttons}>{buttons}</div>
+        </div>
       </form>
     </dialog>,
     document.body,

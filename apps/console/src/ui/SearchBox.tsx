@@ -14,6 +14,8 @@ export function SearchBox({ label, value, onChange }: Props) {
         aria-label={label}
         placeholder={label}
         value={value}
+        // Inside a dialog, Enter would send the form.
+        onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
         onChange={(event) => onChange(event.target.value)}
       />
     </label>

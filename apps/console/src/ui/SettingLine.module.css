@@ -15,3 +15,8 @@
 .line h3 {
   font: 600 var(--type-body);
 }
+
+.line[data-compact] {
+  row-gap: 0;
+  padding-block: var(--space-xs);
+}

@@ -79,6 +79,55 @@
   border-top: 1px solid var(--hairline);
 }
 
+/* On a phone each row is a small card, and only the headings that sort stay at the top. */
+@media screen and (max-width: 40em) {
+  .table,
+  .table :is(thead, tbody) {
+    display: block;
+  }
+
+  .table thead tr {
+    display: flex;
+    flex-wrap: wrap;
+  }
+
+  .table thead th:not(:has(button)) {
+    position: absolute;
+    max-width: 1px;
+    overflow: hidden;
+    clip-path: inset(50%);
+  }
+
+  .table tbody tr {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    padding: var(--space-xs) 0;
+  }
+
+  .table tbody :is(th, td) {
+    padding-block: var(--space-xxs);
+    text-align: start;
+    white-space: normal;
+    overflow-wrap: anywhere;
+  }
+
+  .table tbody :is(th, [data-kind='actions']) {
+    grid-column: 1 / -1;
+  }
+
+  .table td[data-kind='actions'] {
+    padding: 0;
+    text-align: end;
+  }
+
+  .table td:not([data-kind='actions'])::before {
+    content: attr(data-heading) / '';
+    display: block;
+    color: var(--text-secondary);
+    font: 600 var(--type-badge);
+  }
+}
+
 @media print {
   .scroller {
     margin: 0;

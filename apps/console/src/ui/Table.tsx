@@ -12,6 +12,8 @@ export type Column<Row> = {
   cell: (row: Row) => ReactNode;
   /** `figure` aligns to the right. `actions` does too, hides its heading and is not printed. */
   kind?: 'figure' | 'actions';
+  /** For tables that stand one above another, to line them up. */
+  width?: string;
   sort?: { direction?: 'ascending' | 'descending'; onPress: () => void };
 };
 
@@ -35,8 +37,14 @@ export function Table<Row>({ label, columns, rows, keyOf }: Props<Row>) {
       <table aria-label={label} className={styles.table}>
         <thead>
           <tr>
-            {columns.map(({ heading, kind, sort }) => (
-              <th key={heading} scope="col" data-kind={kind} aria-sort={sort?.direction}>
+            {columns.map(({ heading, kind, width, sort }) => (
+              <th
+                key={heading}
+                scope="col"
+                data-kind={kind}
+                aria-sort={sort?.direction}
+                style={{ width }}
+              >
                 {sort ? (
                   <button type="button" onClick={sort.onPress}>
                     {heading}
@@ -60,7 +68,7 @@ export function Table<Row>({ label, columns, rows, keyOf }: Props<Row>) {
                     {cell(row)}
                   </th>
                 ) : (
-                  <td key={heading} data-kind={kind}>
+                  <td key={heading} data-kind={kind} data-heading={heading}>
                     {cell(row)}
                   </td>
                 ),

@@ -1,5 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+export const CHANGE = { mutationKey: ['change'] };
+
 /** A call that changes a unit. What is on screen is read again before `onDone` hears of it. */
 export function useChange<Result, Input = void>(
   call: (input: Input) => Promise<Result>,
@@ -7,6 +9,7 @@ export function useChange<Result, Input = void>(
 ) {
   const queries = useQueryClient();
   return useMutation({
+    ...CHANGE,
     mutationFn: (input: Input) => call(input),
     onSuccess: async (result) => {
       await queries.invalidateQueries({ queryKey: ['units'] });

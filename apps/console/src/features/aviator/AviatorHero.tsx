@@ -34,7 +34,7 @@ export function AviatorHero({ aviator }: Props) {
     const { loggedTenths, minTenths } = minimum.period;
     figures.unshift({
       value: formatHours(loggedTenths),
-      unit: `of ${formatHours(minTenths)}`,
+      unit: minTenths > 0 ? `of ${formatHours(minTenths)}` : 'h, none required',
       label: `${minimum.title} this period`,
     });
   }

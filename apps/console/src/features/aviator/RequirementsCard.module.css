@@ -20,3 +20,13 @@
   gap: var(--space-xs);
   font-weight: 600;
 }
+
+.foot {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+}
+
+.foot button {
+  margin: 0 calc(-1 * var(--space-sm)) -10px 0;
+}

@@ -18,7 +18,7 @@ type Props = { aviator: AviatorDetail };
 
 export function ProgressCard({ aviator: { items, leadingItemId, day } }: Props) {
   const [chosenId, choose] = useAddressText('minimum');
-  const minimums = items.filter(({ period }) => period);
+  const minimums = items.filter(({ period }) => period?.measure === 'hours');
   const withId = (wanted: string | null) => minimums.find(({ id }) => id === wanted);
   const item = withId(chosenId) ?? withId(leadingItemId);
   if (!item?.period) {

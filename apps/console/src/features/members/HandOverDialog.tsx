@@ -1,5 +1,6 @@
+import { lapsedManagerWarning } from '@rotorbook/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
 import { api } from '@/services/api';
@@ -8,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { Loaded } from '@/ui/Loaded';
+import { Notice } from '@/ui/Notice';
 import { useChange } from '@/ui/useChange';
 
 import { DissolveButton } from './DissolveButton';
@@ -22,7 +24,10 @@ export function HandOverDialog({ onClose }: Props) {
     queryFn: () => api.units.successors(unitId),
     gcTime: 0,
   });
-  const { register, handleSubmit, formState } = useForm({ defaultValues: { successorId: '' } });
+  const form = useForm({ defaultValues: { successorId: '' } });
+  const { register, handleSubmit, formState } = form;
+  const chosenId = useWatch({ control: form.control, name: 'successorId' });
+  const chosen = candidates.data?.successors.find(({ id }) => id === chosenId);
   const handOver = useChange(
     (successorId: string) => api.units.leave(unitId, { role: 'manager', successorId }),
     () => void navigate('/', { replace: true }),
@@ -77,6 +82,7 @@ export function HandOverDialog({ onClose }: Props) {
           )
         }
       </Loaded>
+      {chosen?.lapsed && <Notice variant="failure">{lapsedManagerWarning(chosen.name)}</Notice>}
     </Dialog>
   );
 }

@@ -29,11 +29,19 @@ export function InvitationTable({ invitations }: Props) {
         </>
       ),
     },
-    { heading: 'Role', cell: ({ role }) => UNIT_ROLE_LABELS[role] },
+    {
+      heading: 'Role',
+      cell: ({ role, sets }) => (
+        <>
+          {UNIT_ROLE_LABELS[role]}
+          <p className="caption">{sets.map(({ name }) => name).join(', ')}</p>
+        </>
+      ),
+    },
     {
       heading: 'Sent',
       cell: (invitation) => (
-        <span aria-live="polite" className="noBreakHyphens">
+        <span aria-live="polite" className="unbroken">
           {UNSENT[invitation.mailStatus] ??
             (isResent(invitation) && resend.isSuccess
               ? 'Sent again'
@@ -57,7 +65,7 @@ export function InvitationTable({ invitations }: Props) {
             label="Withdraw"
             title="Withdraw this invitation?"
             confirmLabel="Withdraw"
-            onConfirm={() => api.units.removeMember(unitId, invitation.id)}
+            onConfirm={() => api.units.withdrawInvitation(unitId, invitation.id)}
           >
             <p>{invitation.email} will no longer be able to accept it.</p>
           </ConfirmButton>

@@ -9,7 +9,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useKeptDraft } from '@/features/access';
 import { api } from '@/services/api';
-import { useUnit } from '@/store/useUnits';
+import { useSets, useUnit } from '@/store/useUnits';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
@@ -32,6 +32,7 @@ type Props = { onClose: () => void };
 
 export function InviteDialog({ onClose }: Props) {
   const { unitId, unitName } = useUnit();
+  const sets = useSets().data ?? [];
   const form = useForm({
     resolver: zodResolver(invitationListSchema),
     defaultValues: { addresses: '' },
@@ -80,6 +81,23 @@ export function InviteDialog({ onClose }: Props) {
       </Field>
       <Segments label="Role" value={role} choices={ROLES} onChange={onChange} />
       <p className="caption">{MEANINGS[role]}</p>
+      {role === 'aviator' && sets.length > 0 && (
+        <Field label="Requirement set">
+          {(control) => (
+            <select
+              {...control}
+              {...form.register('setId', { setValueAs: (id) => id || undefined })}
+            >
+              <option value="">None for now</option>
+              {sets.map(({ id, name }) => (
+                <option key={id} value={id}>
+                  {name}
+                </option>
+              ))}
+            </select>
+          )}
+        </Field>
+      )}
       {mailed > 0 && <Notice>Sent {countOf(mailed, 'invitation')}.</Notice>}
       {waiting.length > 0 && (
         <Notice>

@@ -1,16 +1,38 @@
-import type { UnitMember } from '@rotorbook/domain';
+import { lapsedManagerWarning, SET_STANDING_LABELS, type UnitMember } from '@rotorbook/domain';
 
 import { api } from '@/services/api';
 import { useAccount } from '@/store/useAccount';
 import { useUnit } from '@/store/useUnits';
 import { ConfirmButton } from '@/ui/ConfirmButton';
+import { DialogButton } from '@/ui/DialogButton';
+import { Notice } from '@/ui/Notice';
 import { type Column, Table } from '@/ui/Table';
 
 import { LeaveButton } from './LeaveButton';
+import { RemoveDialog } from './RemoveDialog';
 
 type Props = { label: string; members: readonly UnitMember[] };
 
-function MemberActions({ member: { id, name, email, role } }: { member: UnitMember }) {
+const AVIATOR_COLUMNS: Column<UnitMember>[] = [
+  { heading: 'Labels', cell: ({ labels }) => labels.map(({ name }) => name).join(' · ') || '–' },
+  {
+    heading: 'Requirement set',
+    cell: ({ sets }) =>
+      sets.length === 0 ? (
+        <span className="caption">No set</span>
+      ) : (
+        sets.map(({ id, name, standing }) => (
+          <div key={id}>
+            {name}
+            {standing !== 'accepted' && <p className="caption">{SET_STANDING_LABELS[standing]}</p>}
+          </div>
+        ))
+      ),
+  },
+];
+
+function MemberActions({ member }: { member: UnitMember }) {
+  const { id, name, email, lapsed } = member;
   const { unitId, unitName, managers } = useUnit();
   return (
     <>
@@ -26,21 +48,15 @@ function MemberActions({ member: { id, name, email, role } }: { member: UnitMemb
             They stay on the roster. They will see all that you see of {unitName}, and can invite
             and remove people.
           </p>
+          {lapsed && <Notice variant="failure">{lapsedManagerWarning(name)}</Notice>}
         </ConfirmButton>
       )}
-      <ConfirmButton
-        label="Remove"
-        title={`Remove ${name}?`}
-        confirmLabel="Remove"
-        onConfirm={() => api.units.removeMember(unitId, id)}
+      <DialogButton
+        variant="quiet"
+        dialog={(close) => <RemoveDialog member={member} onClose={close} />}
       >
-        <p>
-          {role === 'manager'
-            ? `They will no longer see or manage ${unitName}.`
-            : `They leave the roster of ${unitName} at once.`}{' '}
-          Their own logbook is not touched.
-        </p>
-      </ConfirmButton>
+        Remove
+      </DialogButton>
     </>
   );
 }
@@ -57,6 +73,7 @@ export function MemberTable({ label, members }: Props) {
         </>
       ),
     },
+    ...(members[0]?.role === 'aviator' ? AVIATOR_COLUMNS : []),
     {
       heading: 'Actions',
       kind: 'actions',

@@ -7,7 +7,7 @@ import { Notice } from '@/ui/Notice';
 
 function termsOf({ role }: Membership): string {
   if (role === 'manager') return MANAGER_POWERS;
-  return `Its managers will see ${UNIT_SHARING.seen.join('; ').toLowerCase()}. ${UNIT_SHARING.neverSeen}.`;
+  return `Its managers will see ${UNIT_SHARING.seen.join('; ').toLowerCase()}. ${UNIT_SHARING.inferred}. ${UNIT_SHARING.neverSeen}.`;
 }
 
 /** The invitations that wait for the signed-in account's own answer. */
@@ -22,7 +22,7 @@ export function OwnInvitations() {
           label="Decline"
           title={`Decline ${unitName}?`}
           confirmLabel="Decline"
-          onConfirm={() => api.units.leave(unitId, { role })}
+          onConfirm={() => api.units.decline(unitId, role)}
         >
           <p>Nothing is shared. A manager can invite you again.</p>
         </ConfirmButton>

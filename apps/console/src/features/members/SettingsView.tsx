@@ -6,6 +6,7 @@ import { Card } from '@/ui/Card';
 import { DialogButton } from '@/ui/DialogButton';
 import { SettingLine } from '@/ui/SettingLine';
 
+import { DigestSetting } from './DigestSetting';
 import { DissolveButton } from './DissolveButton';
 import { LeaveButton } from './LeaveButton';
 import { UnitNameDialog } from './UnitNameDialog';
@@ -20,6 +21,7 @@ export function SettingsView() {
             Rename
           </DialogButton>
         </SettingLine>
+        <DigestSetting />
         <SettingLine
           title="Stop managing"
           line={

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Membership, type UnitFields, unitFieldsSchema } from '@rotorbook/domain';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
@@ -18,6 +19,8 @@ type Props = {
 
 export function UnitNameDialog({ unit, onClose }: Props) {
   const navigate = useNavigate();
+  // A second try after a lost answer then makes no second unit.
+  const [id] = useState(() => crypto.randomUUID());
   const form = useForm({
     resolver: zodResolver(unitFieldsSchema),
     defaultValues: { name: unit?.unitName ?? '' },
@@ -26,7 +29,7 @@ export function UnitNameDialog({ unit, onClose }: Props) {
   const close = useKeptDraft(`unit/${unit?.unitId ?? 'new'}`, form, onClose);
   const save = useChange(
     async (fields: UnitFields) =>
-      unit ? api.units.rename(unit.unitId, fields) : api.units.create(fields),
+      unit ? api.units.rename(unit.unitId, fields) : api.units.create({ ...fields, id }),
     (created) => {
       close();
       if (created) void navigate(`/units/${created.id}`);

@@ -1,9 +1,12 @@
+export { AviatorPicker, tickChanges } from './AviatorPicker';
 export { HomeView } from './HomeView';
 export { InvitationsView } from './InvitationsView';
 export { InviteButton } from './InviteButton';
+export { LabelFilters } from './LabelFilters';
 export { MembersView } from './MembersView';
 export { NoAviators } from './NoAviators';
 export { NoMatches } from './NoMatches';
 export { OwnInvitations } from './OwnInvitations';
+export { RemindButton } from './RemindButton';
 export { SettingsView } from './SettingsView';
 export { UnitNameDialog } from './UnitNameDialog';

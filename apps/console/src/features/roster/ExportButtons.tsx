@@ -1,34 +1,33 @@
 import { downloadOutline, printOutline } from 'ionicons/icons';
 
+import { download } from '@/services/download';
 import { useJudgedDay } from '@/store/useJudgedDay';
-import { useUnit } from '@/store/useUnits';
+import { useScope } from '@/store/useUnits';
 import { Button } from '@/ui/Button';
 
 type Props = { name: string; csv: () => string };
 
-export function ExportButtons({ name, csv }: Props) {
-  const { unitName } = useUnit();
+export function CsvButton({ name, csv }: Props) {
+  const { unitName } = useScope();
   const { day } = useJudgedDay();
   return (
+    <Button
+      variant="quiet"
+      icon={downloadOutline}
+      onClick={() => download(`${unitName} ${name} ${day}.csv`, csv(), 'text/csv')}
+    >
+      Export CSV
+    </Button>
+  );
+}
+
+export function ExportButtons(props: Props) {
+  return (
     <div>
-      <Button
-        variant="quiet"
-        icon={downloadOutline}
-        onClick={() => downloadCsv(`${unitName} ${name} ${day}`, csv())}
-      >
-        Export CSV
-      </Button>
+      <CsvButton {...props} />
       <Button variant="quiet" icon={printOutline} onClick={() => print()}>
         Print
       </Button>
     </div>
   );
-}
-
-function downloadCsv(name: string, csv: string): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
-  link.download = `${name}.csv`;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }

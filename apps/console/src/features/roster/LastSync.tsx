@@ -9,6 +9,6 @@ export function LastSync({ aviator }: Props) {
   return isSyncStale(aviator) ? (
     <StatusPill status="unconfirmed" label={words} />
   ) : (
-    <span className="caption noBreakHyphens">{words}</span>
+    <span className="caption unbroken">{words}</span>
   );
 }

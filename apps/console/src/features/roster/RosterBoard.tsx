@@ -4,12 +4,14 @@ import {
   describeScope,
   findByName,
   formatCount,
+  readLabelKeys,
   type Roster,
   rosterAsCsv,
   rosterStatus,
   scopeRoster,
   sortRoster,
   UNCONFIRMED_MEANING,
+  withLabels,
 } from '@rotorbook/domain';
 import { useMemo } from 'react';
 
@@ -29,12 +31,13 @@ type Props = { roster: Roster };
 
 export function RosterBoard({ roster: { aviators, recentTenths } }: Props) {
   const filters = useRosterFilters();
-  const { aircraft, topic, status, search, summary } = filters;
+  const { aircraft, topic, labels, status, search, summary } = filters;
   const { by, direction } = useRosterOrder();
   const scoped = useMemo(() => {
-    const sorted = sortRoster(scopeRoster(aviators, { aircraft, topic }), by);
+    const labelled = withLabels(aviators, readLabelKeys(labels));
+    const sorted = sortRoster(scopeRoster(labelled, { aircraft, topic }), by);
     return direction === 'descending' ? sorted.reverse() : sorted;
-  }, [aviators, aircraft, topic, by, direction]);
+  }, [aviators, aircraft, topic, labels, by, direction]);
   const counts = countRoster(scoped);
   const shown = findByName(scoped, search).filter(
     (aviator) => !status || rosterStatus(aviator) === status,
@@ -45,7 +48,7 @@ export function RosterBoard({ roster: { aviators, recentTenths } }: Props) {
       <ReadinessHero
         counts={counts}
         recentTenths={recentTenths}
-        scope={describeScope(scoped, filters)}
+        scope={describeScope(scoped, filters) || filters.labelNames}
         filter={filters}
       />
       <Layout as="aside">

@@ -5,6 +5,7 @@ import {
   rosterStatusLabel,
 } from '@rotorbook/domain';
 
+import { LabelFilters } from '@/features/members';
 import { useRosterFilters } from '@/store/useRosterFilters';
 import { ChipSelect } from '@/ui/ChipSelect';
 import { Layout } from '@/ui/Layout';
@@ -46,6 +47,7 @@ export function RosterFilters({ aviators, byStatus }: Props) {
         choices={choicesOf('All requirements', topics, filters.topic)}
         onChange={filters.setTopic}
       />
+      <LabelFilters people={aviators} value={filters.labels} onChange={filters.setLabels} />
     </Layout>
   );
 }

@@ -1,8 +1,9 @@
 import {
+  aviatorStatusLabel,
+  describeMostUrgent,
   leadingItem,
   type RosterAviator,
   rosterStatus,
-  rosterStatusLabel,
 } from '@rotorbook/domain';
 import { Link } from 'react-router';
 
@@ -21,13 +22,12 @@ type Props = {
 };
 
 function statusOf(aviator: RosterAviator) {
-  const status = rosterStatus(aviator);
-  return <StatusPill status={status} label={rosterStatusLabel(status)} />;
+  return <StatusPill status={rosterStatus(aviator)} label={aviatorStatusLabel(aviator)} />;
 }
 
 function periodHoursOf(aviator: RosterAviator) {
-  const period = leadingItem(aviator)?.period;
-  return period ? <Meter {...period} /> : <span className="caption">–</span>;
+  const item = leadingItem(aviator);
+  return item ? <Meter item={item} /> : <span className="caption">–</span>;
 }
 
 export function RosterTable({ aviators, topic }: Props) {
@@ -47,15 +47,15 @@ export function RosterTable({ aviators, topic }: Props) {
     { heading: 'Status', sort: sortOn('status'), cell: statusOf },
     {
       heading: topic ? 'Requirement' : 'Most urgent',
-      cell: ({ items: [item] }) => (
+      cell: (aviator) => (
         <>
-          {item?.title ?? (topic ? 'Not tracked' : 'No requirements yet')}
-          <p className="caption">{item?.badge}</p>
+          {aviator.items[0]?.title ?? describeMostUrgent(aviator, topic)}
+          <p className="caption">{aviator.items[0]?.badge}</p>
         </>
       ),
     },
     ...(aviators.some(leadingItem)
-      ? [{ heading: 'Period hours', sort: sortOn('hours'), cell: periodHoursOf }]
+      ? [{ heading: 'Period hours', width: '22%', sort: sortOn('hours'), cell: periodHoursOf }]
       : []),
     {
       heading: 'Last sync',

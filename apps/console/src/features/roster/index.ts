@@ -1,3 +1,4 @@
+export { CsvButton, ExportButtons } from './ExportButtons';
 export { ReadinessHero } from './ReadinessHero';
 export { RosterView } from './RosterView';
 export { ShortfallsView } from './shortfalls/ShortfallsView';

@@ -1,6 +1,5 @@
 import {
   describeUnjudgedAviators,
-  findByName,
   formatCount,
   type RosterAviator,
   scopeRoster,
@@ -10,7 +9,7 @@ import {
   shortfallsOf,
 } from '@rotorbook/domain';
 
-import { NoMatches } from '@/features/members';
+import { NoMatches, RemindButton } from '@/features/members';
 import { useAddressChoice } from '@/store/useAddress';
 import { useRosterFilters } from '@/store/useRosterFilters';
 import { Card } from '@/ui/Card';
@@ -29,20 +28,27 @@ const HORIZONS = SHORTFALL_HORIZONS.map((days) => ({ value: String(days), label:
 export function ShortfallBoard({ aviators }: Props) {
   const filters = useRosterFilters();
   const [daysAhead, setDaysAhead] = useAddressChoice('ahead', SHORTFALL_HORIZONS, 30);
-  const scoped = findByName(scopeRoster(aviators, filters), filters.search);
+  const scoped = scopeRoster(filters.find(aviators), filters);
   const shortfalls = shortfallsOf(scoped, daysAhead);
 
+  const affected = [...new Set(shortfalls.map(({ aviator }) => aviator))];
   const count = (label: string, counts: (shortfall: Shortfall) => boolean) => ({
     label,
     value: formatCount(shortfalls.filter(counts).length),
   });
   const figures = [
     count('Expired or missed', ({ status }) => status === 'red'),
-    count(`Due within ${daysAhead} days`, ({ status, item }) => status !== 'red' && !item.period),
-    count('Minimums at risk', ({ status, item }) => status !== 'red' && item.period !== null),
+    count(
+      `Due soon or within ${daysAhead} days`,
+      ({ status, item }) => status !== 'red' && item.kind !== 'semiannual_min',
+    ),
+    count(
+      'Minimums at risk',
+      ({ status, item }) => status !== 'red' && item.kind === 'semiannual_min',
+    ),
     {
       label: 'Aviators affected',
-      value: formatCount(new Set(shortfalls.map(({ aviator }) => aviator)).size),
+      value: formatCount(affected.length),
       unit: `of ${formatCount(scoped.length)}`,
     },
   ];
@@ -57,6 +63,7 @@ export function ShortfallBoard({ aviators }: Props) {
         note={filters.summary || 'Nearest expiry first'}
         actions={
           <>
+            <RemindButton aviators={scoped} suggested={affected} />
             <ExportButtons name="shortfalls" csv={() => shortfallsAsCsv(shortfalls)} />
             <Segments
               label="Look ahead"

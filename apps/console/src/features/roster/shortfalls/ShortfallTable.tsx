@@ -1,4 +1,11 @@
-import { dueDayOf, formatDay, formatHours, type Shortfall } from '@rotorbook/domain';
+import {
+  dueDayOf,
+  formatDay,
+  formatLogged,
+  formatMeasured,
+  formatShortage,
+  type Shortfall,
+} from '@rotorbook/domain';
 import { Link } from 'react-router';
 
 import { useAviatorLink } from '@/store/useAviatorLink';
@@ -29,14 +36,16 @@ const DETAILS: Column<Shortfall>[] = [
     ),
   },
   {
-    heading: 'Hours needed',
-    cell: ({ item: { period } }) =>
+    heading: 'Still needed',
+    cell: ({ item: { period, missedPeriod } }) =>
       period ? (
         <>
-          <strong>{formatHours(period.remainingTenths)} h</strong>
-          <p className="caption noBreakHyphens">
-            {formatHours(period.loggedTenths)} of {formatHours(period.minTenths)} flown
-          </p>
+          <strong>
+            {missedPeriod
+              ? formatShortage(missedPeriod)
+              : formatMeasured(period.remainingTenths, period.measure)}
+          </strong>
+          <p className="caption unbroken">This period {formatLogged(period)}</p>
         </>
       ) : (
         <span className="caption">–</span>
