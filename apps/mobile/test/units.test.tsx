@@ -1,5 +1,5 @@
 import { aLogbook, aRequirement } from '@rotorbook/dev/sample/builders';
-import { shareReadiness } from '@rotorbook/domain';
+import { newSetSchema, shareReadiness } from '@rotorbook/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './support/renderApp';
@@ -7,6 +7,7 @@ import { renderApp } from './support/renderApp';
 const unit = {
   unitId: 'a',
   unitName: 'A Company',
+  sets: [],
   managers: [{ name: 'MAJ Erin Marsh', email: 'marsh@rotorbook.test' }],
 };
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -52,4 +53,38 @@ test('a manager does not see a long-silent aviator as good', async () => {
   await press(/A Company/);
   const card = await screen.findByRole('button', { name: /Gallagher/ });
   expect(card).toHaveTextContent(/Unconfirmed.*Last sync: 19 days ago/);
+});
+
+test('a set says what it counts, and one tap accepts it and retires the pilot’s own match', async () => {
+  const own = aRequirement({ kind: 'readiness_item' });
+  const { requirements } = newSetSchema.parse({
+    name: 'FAC 1',
+    requirements: [
+      { kind: 'readiness_item', name: 'Flight physical', repeatMonths: 12 },
+      { kind: 'semiannual_min', name: 'NVG hours', category: 'nvg', minTenths: 90 },
+    ],
+  });
+  const set = { id: 's', name: 'FAC 1', standing: 'not_accepted', news: [] };
+  const accept = jest.fn(() => Object.assign(set, { standing: 'accepted' }));
+  await renderApp({
+    url: '/unit/set/s',
+    logbook: aLogbook({ requirements: [own] }),
+    routes: {
+      'GET /units': () => ({
+        memberships: [{ ...unit, role: 'aviator', status: 'active', sets: [set] }],
+      }),
+      'GET /units/a/requirement-sets/s': () => ({
+        ...set,
+        version: 3,
+        acceptedVersion: 0,
+        requirements: requirements.map((each) => ({ ...each, id: each.name, since: 1 })),
+      }),
+      'POST /units/a/requirement-sets/s/accept': accept,
+    },
+  });
+
+  expect(await screen.findByText('Log 9.0 NVG hours each semiannual period.')).toBeOnTheScreen();
+  await press('Accept requirements');
+  expect(await screen.findByText('FAC 1 is under Readiness')).toBeOnTheScreen();
+  expect(accept.mock.calls).toMatchObject([[{ body: { version: 3, retire: [own.id] } }]]);
 });

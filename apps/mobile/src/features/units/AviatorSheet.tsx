@@ -1,4 +1,10 @@
-import { type RosterAviator, rosterStatus, UNCONFIRMED_MEANING } from '@rotorbook/domain';
+import {
+  describeItemPeriods,
+  itemTone,
+  type RosterAviator,
+  rosterStatus,
+  UNCONFIRMED_MEANING,
+} from '@rotorbook/domain';
 
 import { EmptyView } from '@/ui/EmptyView';
 import { ListRow } from '@/ui/ListRow';
@@ -21,7 +27,7 @@ export function AviatorSheet({ aviator, onClose }: AviatorSheetProps) {
         <EmptyView
           icon="shield-outline"
           title="No requirements yet"
-          message="They add their own under Readiness."
+          message="Assign them a set in the Rotorbook console on the web."
         />
       ) : (
         <RowGroup>
@@ -29,10 +35,8 @@ export function AviatorSheet({ aviator, onClose }: AviatorSheetProps) {
             <ListRow
               key={item.id}
               title={item.title}
-              subtitle={item.advice}
-              trailing={
-                <RosterBadge status={rosterStatus(aviator, item.status)} label={item.badge} />
-              }
+              subtitle={item.missedPeriod ? describeItemPeriods(item) : item.advice}
+              trailing={<RosterBadge status={itemTone(aviator, item)} label={item.badge} />}
             />
           ))}
         </RowGroup>

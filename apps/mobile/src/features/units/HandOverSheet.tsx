@@ -1,4 +1,10 @@
-import { DISSOLVE_WARNING, findByName, type Membership, type Successor } from '@rotorbook/domain';
+import {
+  DISSOLVE_WARNING,
+  findByName,
+  lapsedManagerWarning,
+  type Membership,
+  type Successor,
+} from '@rotorbook/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -36,8 +42,11 @@ export function HandOverSheet({
   const successors = data?.successors ?? [];
   const listed = findByName(successors, typed).slice(0, MOST_LISTED);
 
-  const handOver = async ({ id, name }: Successor) => {
-    const message = `They become the manager of ${unitName} and see its roster. You stop managing it.`;
+  const handOver = async ({ id, name, lapsed }: Successor) => {
+    const outcome = lapsed
+      ? lapsedManagerWarning(name)
+      : `They become the manager of ${unitName} and see its roster.`;
+    const message = `${outcome} You stop managing it.`;
     if (!(await confirm({ title: `Hand over to ${name}?`, message, confirmLabel: 'Hand over' })))
       return;
     change(
@@ -91,6 +100,7 @@ export function HandOverSheet({
             <ListRow
               key={successor.id}
               title={successor.name}
+              subtitle={successor.lapsed ? 'No active subscription' : undefined}
               onPress={() => handOver(successor)}
             />
           ))}

@@ -1,6 +1,6 @@
 import { failedWith } from '@rotorbook/client';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { onForeground } from '@/services/foreground';
@@ -14,17 +14,26 @@ import { Skeleton } from '@/ui/Skeleton';
 
 import { RosterList } from './RosterList';
 
+/** A roster that is left open follows new flights and departures. */
+const READ_AGAIN_MS = 20_000;
+
 type UnitRosterProps = { unitId: string };
 
 export function UnitRoster({ unitId }: UnitRosterProps) {
   const api = useApi();
   const today = useToday();
   // Other people's status is kept neither past this screen nor past midnight.
-  const { data, error, isRefetching, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['roster', unitId, today],
     queryFn: () => api.units.roster(unitId),
     gcTime: 0,
+    refetchInterval: READ_AGAIN_MS,
   });
+  const [pulled, setPulled] = useState(false);
+  const pull = () => {
+    setPulled(true);
+    void refetch().then(() => setPulled(false));
+  };
   useEffect(() => onForeground(() => void refetch()), [refetch]);
 
   const roster = failedWith(error, 'refused') ? undefined : data;
@@ -37,9 +46,7 @@ export function UnitRoster({ unitId }: UnitRosterProps) {
         action={{ label: 'Retry', onPress: refetch }}
       />
     );
-    return (
-      <RosterList roster={roster} notice={notice} refreshing={isRefetching} onRefresh={refetch} />
-    );
+    return <RosterList roster={roster} notice={notice} refreshing={pulled} onRefresh={pull} />;
   }
   return (
     <View style={styles.inset}>

@@ -1,11 +1,11 @@
 import {
+  aviatorStatusLabel,
   describeLastSync,
   describeMostUrgent,
   describeShortfall,
   isSyncStale,
   type RosterAviator,
   rosterStatus,
-  rosterStatusLabel,
   type Shortfall,
   shortfallsOf,
   sortRoster,
@@ -26,7 +26,7 @@ export function aviatorLines(aviators: readonly RosterAviator[]): RosterLine[] {
   return sortRoster(aviators, 'status').map((aviator) => {
     const status = rosterStatus(aviator);
     const detail = withStaleness(describeMostUrgent(aviator), aviator);
-    return { key: aviator.userId, aviator, status, badge: rosterStatusLabel(status), detail };
+    return { key: aviator.userId, aviator, status, badge: aviatorStatusLabel(aviator), detail };
   });
 }
 
