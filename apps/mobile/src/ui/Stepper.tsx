@@ -2,13 +2,15 @@ import { useState, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { haptic } from '@/services/haptics';
-import { corners, themed, typeScale } from '@/theme';
+import { corners, themed, TOUCH_TARGET, typeScale } from '@/theme';
 
 import { Field, type FieldWords } from './Field';
+import { Icon } from './Icon';
 import { useInputStyles } from './inputStyles';
-import { StepButton } from './StepButton';
+import { Tappable } from './Tappable';
 import { useInput } from './useInput';
 
+const STEPS_WHEN_HELD = 10;
 const ARROW_STEPS: Record<string, number> = { ArrowUp: 1, ArrowDown: -1 };
 
 export type StepperProps = Omit<TextInputProps, 'style'> &
@@ -49,6 +51,20 @@ export function Stepper({
     step(steps);
   };
 
+  // Tab skips these, since the arrow keys step the number itself.
+  const button = (icon: 'add' | 'remove', verb: string, direction: number) => (
+    <Tappable
+      aria-label={`${verb} ${label}`}
+      tabIndex={-1}
+      repeatable
+      onPress={() => step(direction)}
+      onLongPress={() => step(direction * STEPS_WHEN_HELD)}
+      style={[styles.button, input.focused && styles.buttonFocused]}
+    >
+      <Icon name={icon} size={18} />
+    </Tappable>
+  );
+
   return (
     <Field
       label={note ? `${label} · ${note}` : label}
@@ -57,14 +73,10 @@ export function Stepper({
       errorId={input.errorId}
     >
       <View style={[styles.well, input.focused && styles.focused, input.outline]}>
-        <StepButton icon="remove" label={`Decrease ${label}`} onStep={(steps) => step(-steps)} />
+        {button('remove', 'Decrease', -1)}
         <TextInput
           ref={ref}
-          aria-label={`${label} hours`}
-          placeholder="0.0"
-          inputMode="decimal"
           autoComplete="off"
-          maxLength={8}
           selectTextOnFocus
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
           onKeyPress={stepByArrow}
@@ -76,7 +88,7 @@ export function Stepper({
             { fontSize: sizeToFit(rest.value, room / fontScale) },
           ]}
         />
-        <StepButton icon="add" label={`Increase ${label}`} onStep={step} />
+        {button('add', 'Increase', 1)}
       </View>
     </Field>
   );
@@ -104,6 +116,17 @@ const useStyles = themed(({ colors }) => ({
     borderRadius: corners.control,
   },
   focused: { backgroundColor: colors.actionTint },
+  // The border has the well's colour, so the button looks smaller than its touch target.
+  button: {
+    width: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.card,
+    borderWidth: 3,
+    borderColor: colors.well,
+    borderRadius: corners.control,
+  },
+  buttonFocused: { borderColor: colors.actionTint },
   number: {
     marginHorizontal: -2,
     fontWeight: '700',

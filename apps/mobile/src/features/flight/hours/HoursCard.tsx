@@ -7,11 +7,11 @@ import {
   shownHoursBoxes,
   simQuestion,
 } from '@rotorbook/domain';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { setPreferences } from '@/store/preferenceStore';
-import { space } from '@/theme';
+import { space, WIDE_FROM } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';
@@ -22,6 +22,9 @@ import { Row } from '@/ui/Row';
 import type { PartProps } from '../flightForm';
 import { HoursInput } from './HoursInput';
 import { SliceOutcome } from './SliceOutcome';
+
+/** A window this tall shows the details and the first hours together. */
+const TALL_FROM = 640;
 
 const SWITCHES = {
   categories: {
@@ -48,6 +51,9 @@ type HoursCardProps = PartProps & {
 
 export function HoursCard(props: HoursCardProps) {
   const { title, part, errors, aircraft, sortie, onChange, onEnter, children } = props;
+  const { width, height } = useWindowDimensions();
+  // Elsewhere a keypad or a scroll would hide the details before they had been seen.
+  const atDesk = Platform.OS === 'web' && width >= WIDE_FROM && height >= TALL_FROM;
   const { hours } = part;
   const simulator = aircraft?.simulator ?? false;
   const [unswitchable, setUnswitchable] = useState('');
@@ -88,12 +94,12 @@ export function HoursCard(props: HoursCardProps) {
       <FieldError message={errors?.hours?.simInDoubt?.message} />
       <Grid>
         {boxes.map((box) => (
-          <View key={box} style={styles.box}>
+          <Fragment key={box}>
             <HoursInput
               box={box}
               text={hours.typed[box]}
               error={errors?.hours?.typed?.[box]?.message}
-              first={box === boxes[0] && isBlankHours(hours)}
+              autoFocus={atDesk && box === boxes[0] && isBlankHours(hours)}
               onChange={onChange}
               onEnter={onEnter}
             />
@@ -103,9 +109,10 @@ export function HoursCard(props: HoursCardProps) {
                 variant="tinted"
                 size="small"
                 onPress={() => replace(repair.repaired)}
+                style={styles.answers}
               />
             )}
-          </View>
+          </Fragment>
         ))}
       </Grid>
       {hours.mode === 'conditions' && (
@@ -117,6 +124,5 @@ export function HoursCard(props: HoursCardProps) {
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.xs },
   answers: { marginTop: space.xs },
 });
