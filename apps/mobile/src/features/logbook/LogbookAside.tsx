@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { UnknownAircraftCard } from '@/features/catalog';
 import { FirstRunCard } from '@/features/onboarding';
 import { LogbookHero } from '@/features/readiness';
+import { UnitNotices } from '@/features/units';
 import { useLogbook } from '@/store/logbookStore';
 import { PAGE_INSET, space } from '@/theme';
 import { Card } from '@/ui/Card';
@@ -27,6 +28,7 @@ export function LogbookAside({ filter, onChange, width, hidden }: LogbookAsidePr
       <PaneWidthContext value={width}>
         <LogbookHero />
         <UnknownAircraftCard />
+        <UnitNotices />
         <FirstRunCard />
         {canFilter && (
           <Card title="Filters" action={countFilterChoices(filter) > 0 ? reset : undefined}>
