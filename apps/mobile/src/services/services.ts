@@ -7,6 +7,6 @@ export type Connection = { api: Api; billing: BillingService };
 /** What an entry point hands to the app. */
 export type Services = {
   connect(
-    session: Pick<TransportOptions, 'getToken' | 'getSessionSignal' | 'onFailure'>,
+    session: Pick<TransportOptions, 'appVersion' | 'getToken' | 'getSessionSignal' | 'onFailure'>,
   ): Connection;
 };

@@ -1,5 +1,6 @@
 import type { CallFailure } from '@rotorbook/client';
 
+import { APP_VERSION } from '@/services/appVersion';
 import type { Connection, Services } from '@/services/services';
 
 import { currentToken } from './sessionStore';
@@ -20,6 +21,7 @@ export function connectEachSession(
     current?.life.abort();
     const life = new AbortController();
     const connection: Connection = services.connect({
+      appVersion: APP_VERSION,
       getToken: () => token,
       getSessionSignal: () => life.signal,
       onFailure: (failure) => onFailure(failure, connection),
