@@ -46,7 +46,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     // An app built with the iOS 27 SDK does not launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',

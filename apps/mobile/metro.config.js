@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { version } = require('./package.json');
+
 const config = getDefaultConfig(process.cwd());
 
 // The web's typeface.
@@ -10,7 +12,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// These settings are compiled into the code, and a cached build would keep their old values.
-config.cacheVersion += `|${process.env.EXPO_PUBLIC_API_URL}|${process.env.EXPO_PUBLIC_SENTRY_DSN}`;
+// These are compiled into the code, and a cached build would keep their old values.
+config.cacheVersion += `|${version}|${process.env.EXPO_PUBLIC_API_URL}|${process.env.EXPO_PUBLIC_SENTRY_DSN}`;
 
 module.exports = config;

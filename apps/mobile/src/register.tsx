@@ -3,9 +3,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { App } from './App';
 import { listenForBrowserBack } from './services/browserBack';
 import type { Services } from './services/services';
-import { Routes } from './shell/Routes';
 import { ServicesProvider } from './shell/ServicesProvider';
 
 /** Starts the app on the services that an entry point hands in. */
@@ -14,7 +14,7 @@ export function registerRotorbook(services: Services): void {
   listenForBrowserBack();
   registerRootComponent(() => (
     <ServicesProvider services={services}>
-      <Routes />
+      <App />
     </ServicesProvider>
   ));
 }

@@ -1,14 +1,12 @@
 import type { ThemeChoice } from '@rotorbook/domain';
-import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDialogOpen } from '@/store/dialogStore';
-import { AppThemeContext, ThemeContext, themes, type Theme } from '@/theme';
+import { AppThemeContext, ThemeContext, themes } from '@/theme';
 import { applyTheme } from '@/theme/applyTheme';
-import { QuestionDialog } from '@/ui/dialog/QuestionDialog';
 import { FormScope } from '@/ui/FormScope';
 import { inertProps } from '@/ui/inertProps';
 import { ToastSlot } from '@/ui/ToastSlot';
@@ -17,10 +15,10 @@ import { watchReducedMotion } from '@/ui/useReducedMotion';
 
 import { PlatformRoot } from './PlatformRoot';
 
-type AppFrameProps = { theme: ThemeChoice; children: ReactNode };
+type AppFrameProps = { theme: ThemeChoice; dialog?: ReactNode; children: ReactNode };
 
 /** What every screen stands in: the theme, the status bar, dialogs and toasts. */
-export function AppFrame({ theme: choice, children }: AppFrameProps) {
+export function AppFrame({ theme: choice, dialog, children }: AppFrameProps) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[choice === 'system' ? system : choice];
 
@@ -29,15 +27,13 @@ export function AppFrame({ theme: choice, children }: AppFrameProps) {
 
   return (
     <ThemeContext value={theme}>
-      <ThemeProvider value={navigationTheme(theme)}>
-        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <PlatformRoot style={[styles.frame, { backgroundColor: theme.colors.page }]}>
-          <AppThemeContext value={theme}>
-            <Screens>{children}</Screens>
-            <QuestionDialog />
-          </AppThemeContext>
-        </PlatformRoot>
-      </ThemeProvider>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <PlatformRoot style={[styles.frame, { backgroundColor: theme.colors.page }]}>
+        <AppThemeContext value={theme}>
+          <Screens>{children}</Screens>
+          {dialog}
+        </AppThemeContext>
+      </PlatformRoot>
     </ThemeContext>
   );
 }
@@ -53,11 +49,6 @@ function Screens({ children }: { children: ReactNode }) {
       <ToastSlot fallback bottomInset={bottom} />
     </View>
   );
-}
-
-function navigationTheme({ scheme, colors }: Theme) {
-  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  return { ...base, colors: { ...base.colors, background: colors.page } };
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,15 @@
-import { type Href, router, Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, type Href, router, ThemeProvider } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useLogbook } from '@/store/logbookStore';
-import { useSession } from '@/store/sessionStore';
+import { useSession, type SessionState } from '@/store/sessionStore';
 import { setSignInProgress, useSignIn } from '@/store/signInStore';
+import { useTheme } from '@/theme';
+import { QuestionDialog } from '@/ui/dialog/QuestionDialog';
 
 import { AppFrame } from './AppFrame';
+import { GateNavigator } from './GateNavigator';
 
 /** Shows the one part of the app that the session and its entitlement allow. */
 export function Gate() {
@@ -28,21 +31,31 @@ export function Gate() {
 
   if (starting) return null;
   return (
-    <AppFrame theme={theme}>
-      <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
-        <Stack.Protected guard={gate === 'open'}>
-          <Stack.Screen name="(pilot)" />
-        </Stack.Protected>
-        <Stack.Protected guard={gate === 'signed_out'}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-        <Stack.Protected guard={gate === 'lapsed'}>
-          <Stack.Screen name="paywall" />
-        </Stack.Protected>
-        <Stack.Protected guard={gate === 'unconfirmed'}>
-          <Stack.Screen name="reconnect" />
-        </Stack.Protected>
-      </Stack>
+    <AppFrame theme={theme} dialog={<QuestionDialog />}>
+      <GateStack gate={gate} />
     </AppFrame>
+  );
+}
+
+function GateStack({ gate }: Pick<SessionState, 'gate'>) {
+  const { scheme, colors } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
+      <GateNavigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <GateNavigator.Protected guard={gate === 'open'}>
+          <GateNavigator.Screen name="(pilot)" />
+        </GateNavigator.Protected>
+        <GateNavigator.Protected guard={gate === 'signed_out'}>
+          <GateNavigator.Screen name="sign-in" />
+        </GateNavigator.Protected>
+        <GateNavigator.Protected guard={gate === 'lapsed'}>
+          <GateNavigator.Screen name="paywall" />
+        </GateNavigator.Protected>
+        <GateNavigator.Protected guard={gate === 'unconfirmed'}>
+          <GateNavigator.Screen name="reconnect" />
+        </GateNavigator.Protected>
+      </GateNavigator>
+    </ThemeProvider>
   );
 }

@@ -36,7 +36,7 @@ export function StackHeader({
   const focused = useIsFocused();
   const underDialog = useIsDialogOpen();
   const [actionsWidth, setActionsWidth] = useState<number>(TOUCH_TARGET);
-  usePageTitle(title);
+  usePageTitle(title, focused);
   // The navigator closes a screen on Android's Back, but knows nothing of Escape or of steps.
   const takesKey = Platform.OS === 'web' ? !underDialog : onLeave !== undefined;
   useBackKey(focused && takesKey, onLeave ?? close);

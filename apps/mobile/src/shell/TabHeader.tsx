@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Caption } from '@/ui/Caption';
@@ -15,7 +16,7 @@ export type TabHeaderProps = {
 };
 
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
-  usePageTitle(title);
+  usePageTitle(title, useIsFocused());
   return (
     <Row>
       <Column gap="none" grow>

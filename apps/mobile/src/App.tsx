@@ -1,0 +1,1 @@
+export { Routes as App } from './shell/Routes';

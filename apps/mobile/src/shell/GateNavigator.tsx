@@ -1,0 +1,1 @@
+export { Stack as GateNavigator } from 'expo-router';
