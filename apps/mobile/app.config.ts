@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APP_ID = 'app.rotorbook';
 const BUILD_NUMBER = 1;
 
@@ -13,7 +15,7 @@ const config: ExpoConfig = {
   description: 'A flight logbook and readiness tracker for Army helicopter pilots.',
   slug: 'rotorbook',
   scheme: 'rotorbook',
-  version: '1.0.0',
+  version,
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',

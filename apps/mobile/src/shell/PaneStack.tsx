@@ -1,6 +1,6 @@
 import { withLayoutContext } from 'expo-router';
 import { useNavigationBuilder } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { themed } from '@/theme';
@@ -10,7 +10,7 @@ import { useLayerFocus, type FirstFocus } from '@/ui/useLayerFocus';
 import { PaneWidthContext } from '@/ui/usePane';
 
 import { paneRouter } from './paneRouter';
-import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
+import { OpenIdContext, ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
 type PaneNavigatorProps = { id?: string; initialRouteName?: string; children: ReactNode };
 
@@ -24,6 +24,7 @@ function PaneNavigator({ id, ...options }: PaneNavigatorProps) {
   const [tabs, ...screens] = state.routes;
   const top = screens.at(-1);
   const beside = wide && top !== undefined;
+  const openId = beside ? (top.params as { id?: string } | undefined)?.id : undefined;
 
   return (
     <NavigationContent>
@@ -34,7 +35,7 @@ function PaneNavigator({ id, ...options }: PaneNavigatorProps) {
         style={{ left: 0, right: beside ? screenWidth : 0 }}
       >
         <ScreenOpenContext value={beside}>
-          {tabs && descriptors[tabs.key]?.render()}
+          <OpenIdContext value={openId}>{tabs && descriptors[tabs.key]?.render()}</OpenIdContext>
         </ScreenOpenContext>
       </Pane>
       <PaneWidthContext value={screenWidth}>
@@ -67,7 +68,17 @@ type PaneProps = ViewProps & { firstFocus: FirstFocus; onTop: boolean; covered: 
 function Pane({ firstFocus, onTop, covered, style, ...rest }: PaneProps) {
   const styles = useStyles();
   const ref = useLayerFocus(onTop, firstFocus);
-  return <View ref={ref} {...inertProps(covered)} {...rest} style={[styles.pane, style]} />;
+  // A browser restyles all that turns inert, which can wait until the new screen is on its way.
+  const inert = useDeferredValue(covered) && covered;
+  return (
+    <View
+      ref={ref}
+      {...inertProps(inert)}
+      aria-hidden={covered}
+      {...rest}
+      style={[styles.pane, style]}
+    />
+  );
 }
 
 const useStyles = themed(({ colors }) => ({

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReadiness } from '@/store/useReadiness';
 import { space, themed } from '@/theme';
@@ -13,7 +14,8 @@ import { TABS, TABS_ROUTE } from './tabs';
 import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
 /** A bar at the foot of a phone, a rail on a tablet and a sidebar on a desktop. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const { wide, shape, railWidth } = usePaneLayout();
   const screenOpen = useContext(ScreenOpenContext);

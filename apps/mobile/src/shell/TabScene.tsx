@@ -1,7 +1,6 @@
-import { useIsFocused, useRoute } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
+import { useIsFocused } from 'expo-router';
 import { useContext, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_INSET, space } from '@/theme';
@@ -11,12 +10,10 @@ import { PaneWidthContext } from '@/ui/usePane';
 
 import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 
-type TabSceneProps = { banners: ReactNode; children: ReactNode };
+type TabSceneProps = { showing: boolean; banners: ReactNode; children: ReactNode };
 
 /** Surrounds each tab. The one that shows carries the app-wide banners. */
-export function TabScene({ banners, children }: TabSceneProps) {
-  const { key } = useRoute();
-  const showing = useNavigationState((tabs) => tabs.routes[tabs.index]?.key === key);
+export function TabScene({ showing, banners, children }: TabSceneProps) {
   const focused = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
   const { wide, contentWidth, screenWidth } = usePaneLayout();
@@ -31,7 +28,7 @@ export function TabScene({ banners, children }: TabSceneProps) {
         {showing && <Banners>{banners}</Banners>}
         {children}
       </PaneWidthContext>
-      {focused && <ToastSlot bottomInset={wide ? bottom : 0} />}
+      {focused && showing && <ToastSlot bottomInset={wide ? bottom : 0} />}
     </View>
   );
 }
@@ -55,9 +52,12 @@ function Banners({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
+  scene: { position: 'absolute', inset: 0 },
   // Unlike `display`, this keeps the layout, without which a long list would draw every row.
-  behind: { visibility: 'hidden' },
+  behind: Platform.select({
+    web: { visibility: 'hidden' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
   banners: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
   bannerList: { gap: space.xs, paddingHorizontal: PAGE_INSET },
 });

@@ -12,6 +12,9 @@ export type TabBarShape = keyof typeof TAB_BAR_WIDTHS;
 /** Whether a screen is open beside the tabs. */
 export const ScreenOpenContext = createContext(false);
 
+/** The id of the record that is open beside the tabs, so that a list can mark its row. */
+export const OpenIdContext = createContext<string | undefined>(undefined);
+
 /** How the window is shared between the tab bar, the tab and an open screen. */
 export function usePaneLayout() {
   const { width } = useWindowDimensions();

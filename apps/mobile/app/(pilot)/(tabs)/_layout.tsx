@@ -1,13 +1,9 @@
-import { Tabs } from 'expo-router/js-tabs';
-
 import { PastDueNotice } from '@/features/billing';
 import { SyncBanner } from '@/features/sync';
 import { NewVersionNotice } from '@/features/update';
 import { UnsavedFormNotice } from '@/shell/forms/UnsavedFormNotice';
-import { TabBar } from '@/shell/TabBar';
+import { TabNavigator } from '@/shell/TabNavigator';
 import { TABS } from '@/shell/tabs';
-import { TabScene } from '@/shell/TabScene';
-import { useIsWide } from '@/ui/usePane';
 
 const banners = (
   <>
@@ -19,17 +15,11 @@ const banners = (
 );
 
 export default function TabsLayout() {
-  const wide = useIsWide();
   return (
-    <Tabs
-      backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScene banners={banners}>{children}</TabScene>}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-    >
+    <TabNavigator banners={banners}>
       {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
+        <TabNavigator.Screen key={name} name={name} />
       ))}
-    </Tabs>
+    </TabNavigator>
   );
 }
