@@ -4,6 +4,8 @@ import type { ServerContext } from '../context';
 export type DurableJob<Data> = {
   /** Tried again while it throws, for up to a day. A crash can also make it run a second time. */
   run: (context: ServerContext, data: Data) => Promise<void>;
+  /** Goes ahead of waiting mail, which a slow mail server can hold up for minutes. */
+  urgent?: boolean;
   /** Called when the day has passed, or a mail server has refused the address for good. */
   giveUp?: (context: ServerContext, data: Data) => Promise<void>;
 };

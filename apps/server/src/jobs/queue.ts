@@ -121,7 +121,8 @@ export function createJobQueue(db: Knex, now: () => Date, { timers = true } = {}
     async add(writer, name, items) {
       if (items.length === 0) return;
       const addedAt = now().getTime();
-      const jobs = items.map((data) => ({ name: QUEUE, data: { name, data, addedAt } }));
+      const priority = JOBS[name].urgent ? 1 : 0;
+      const jobs = items.map((data) => ({ name: QUEUE, priority, data: { name, data, addedAt } }));
       await boss.insert(jobs, { db: bossDatabase(writer) });
       if (!writer.isTransaction) return wake();
       (writer as Knex.Transaction).executionPromise.then(wake, () => undefined);
