@@ -27,7 +27,7 @@ export const CONDITIONS: Record<ConditionSymbol, Condition> = {
 export const isConditionSymbol = (text: string): text is ConditionSymbol => text in CONDITIONS;
 
 function hasLight(slices: readonly ConditionSlice[], light: Condition['light']): boolean {
-  return slices.some((slice) => slice.tenths > 0 && CONDITIONS[slice.symbol].light === light);
+  return slices.some((slice) => slice.tenths > 0 && CONDITIONS[slice.symbol]?.light === light);
 }
 
 /** Whether any slice is H or W, of which the form does not say if it was flown at night. */
@@ -56,6 +56,8 @@ export function slicesToTenths(
       tenths.sim += slice.tenths;
       continue;
     }
+    // A newer version's condition is none of this one's categories.
+    if (!isConditionSymbol(slice.symbol)) continue;
     const atNight = slice.atNight ?? instrumentAtNight;
     const { light = atNight ? 'night' : 'day', part } = CONDITIONS[slice.symbol];
     tenths[light] += slice.tenths;
