@@ -31,7 +31,15 @@ export type LogbookView = Logbook & {
 };
 
 export const CLOSED_LOGBOOK: LogbookView = {
-  profile: { displayName: '', rank: '', birthMonth: null, trainingStage: null, theme: 'system' },
+  profile: {
+    displayName: '',
+    rank: '',
+    birthMonth: null,
+    trainingStage: null,
+    theme: 'system',
+    dutyRoles: [],
+    sortieAdditionTenths: 0,
+  },
   aircraft: [],
   tags: [],
   requirements: [],

@@ -1,6 +1,7 @@
+import { formatDay } from '../day/day.format';
 import { formatHours } from '../hours/hours.format';
 import type { Tenths } from '../hours/hours.types';
-import type { Totals } from '../reports/totals.types';
+import type { LeftOutEntry, Totals } from '../reports/totals.types';
 import { categoryWord } from '../requirement/requirement.format';
 import { countOf, joinWords } from '../text/text.format';
 import { hoursBeyondEntry } from './broughtForward.service';
@@ -18,9 +19,18 @@ export function shortEntryWords(entered: Tenths, covered: Tenths): string {
     ({ category, tenths }) => `${formatHours(tenths)} ${categoryWord(category)}`,
   );
   if (beyond.length === 0) return '';
-  return `These totals are ${joinWords(beyond)} hours short of what was logged.`;
+  return `These totals are ${joinWords(beyond)} hours short of what was logged. The logged hours count.`;
 }
 
 export function coverageWords(entered: Tenths, covered: Totals): string {
   return `${coveredFlightsWords(covered)} ${shortEntryWords(entered, covered)}`.trim();
+}
+
+/** Says which entries a career that ends before their date does not hold. Blank when none. */
+export function leftOutWords(leftOut: readonly LeftOutEntry[]): string {
+  if (leftOut.length === 0) return '';
+  const entries = leftOut.map(
+    ({ label, asOf, tenths }) => `${formatHours(tenths)} h of ${label} as of ${formatDay(asOf)}`,
+  );
+  return `Hours brought forward are left out: ${joinWords(entries)}. Totals cannot be split at an earlier date, so only logged flights count in their place.`;
 }

@@ -8,4 +8,6 @@ export const BROUGHT_FORWARD_MERGES: FieldMerges<BroughtForwardFields> = {
   duties: 'group:hours',
   combatTenths: 'group:hours',
   imminentDangerTenths: 'group:hours',
+  civilTenths: 'group:hours',
+  civilCounts: 'group:hours',
 };

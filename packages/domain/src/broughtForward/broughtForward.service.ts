@@ -1,8 +1,7 @@
-import type { Flight } from '../flight/flight.validation';
 import { categoryTenths } from '../hours/hours.service';
 import type { Tenths, TimeCategory } from '../hours/hours.types';
 import { compareText } from '../text/text.service';
-import type { BroughtForward, BroughtForwardFields } from './broughtForward.validation';
+import type { BroughtForward } from './broughtForward.validation';
 
 /**
  * One entry for each aircraft. Two offline devices can each make one, and adding them would double
@@ -15,14 +14,6 @@ export function entriesInForce(entries: readonly BroughtForward[]): BroughtForwa
   return [...new Map(oldestFirst.map((entry) => [entry.aircraftId, entry])).values()];
 }
 
-/** Whether the entry's totals already hold this flight. */
-export function coversFlight(
-  entry: Pick<BroughtForwardFields, 'aircraftId' | 'asOf'>,
-  flight: Flight,
-): boolean {
-  return flight.aircraftId === entry.aircraftId && flight.date <= entry.asOf;
-}
-
 /** An entry's duty hours divide its aircraft time, or its simulator time if it has no other. */
 export function dutyTimeKind(tenths: Tenths): 'aircraft' | 'sim' {
   return categoryTenths(tenths, 'aircraft') > 0 ? 'aircraft' : 'sim';
@@ -30,7 +21,7 @@ export function dutyTimeKind(tenths: Tenths): 'aircraft' | 'sim' {
 
 const COMPARED: TimeCategory[] = ['aircraft', 'sim', 'night', 'nvg', 'nvs', 'hood', 'weather'];
 
-/** Logged time that a career leaves out because the entry standing in for it states less. */
+/** By how much the flights that an entry covers exceed what it states. */
 export function hoursBeyondEntry(entered: Tenths, covered: Tenths, categories = COMPARED) {
   return categories
     .map((category) => ({

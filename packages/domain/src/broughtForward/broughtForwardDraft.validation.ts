@@ -1,14 +1,18 @@
 import { z } from 'zod';
 
-import type { Aircraft } from '../aircraft/aircraft.validation';
 import type { Day } from '../day/day.types';
-import { DUTY_POSITIONS } from '../flight/flight.choices';
 import { flightContextProblems } from '../flight/flight.validation';
-import { formatHours } from '../hours/hours.format';
-import { tenthsOf } from '../hours/hours.service';
-import { TIME_FIELDS, type Tenths } from '../hours/hours.types';
 import { typedHoursSchema } from '../hours/hours.validation';
+import type { Logbook } from '../record/record.types';
+import {
+  CARRIED_COUNTS,
+  CARRIED_TIMES,
+  ENTRY_MODES,
+  MODE_BOXES,
+  TOTAL_BOXES,
+} from './broughtForward.choices';
 import { broughtForwardFieldsSchema, type BroughtForwardFields } from './broughtForward.validation';
+import { workOutTotals, type TypedTotals } from './typedTotals.service';
 
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+([.:]\d*)?$/;
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d?\.\d{3}(,\d*)?$/;
@@ -22,63 +26,86 @@ const typedTotal = z
   .pipe(typedHoursSchema);
 
 /** Blank means "not known", which is not the same as zero. */
-const optionalTotal = z
+export const optionalTotal = z
   .string()
   .transform((text) => text.trim() || null)
   .pipe(typedTotal.nullable());
 
+const optionalCount = z
+  .string()
+  .trim()
+  .regex(/^(\d*|\d{1,3}(,\d{3})+)$/, 'Type a whole number')
+  .transform((text) => (text === '' ? null : Number(text.replace(/,/g, ''))));
+
+const typedHours = z
+  .object({ mode: z.enum(ENTRY_MODES), boxes: z.record(z.enum(TOTAL_BOXES), z.string()) })
+  .transform(({ mode, boxes }, context) => {
+    const refuse = (box: string, message: string) =>
+      context.addIssue({ code: 'custom', path: ['boxes', box], message });
+    const typed: TypedTotals = {};
+    for (const box of MODE_BOXES[mode]) {
+      const { data, error } = optionalTotal.safeParse(boxes[box]);
+      typed[box] = data ?? undefined;
+      for (const { message } of error?.issues ?? []) refuse(box, message);
+    }
+    const { tenths, problem } = workOutTotals(mode, typed);
+    if (problem && context.issues.length === 0) refuse('total', problem);
+    return tenths;
+  });
+
 const typedEntry = z.object({
   aircraftId: z.string().min(1, 'Choose an aircraft'),
   asOf: z.string().min(1, 'Choose the date of these totals'),
-  tenths: z.record(z.enum(TIME_FIELDS), typedTotal),
+  hours: typedHours,
   duties: z.array(z.object({ dutyPosition: z.string(), tenths: optionalTotal })),
   combatTenths: optionalTotal,
   imminentDangerTenths: optionalTotal,
+  civilTenths: z.record(z.enum(CARRIED_TIMES), optionalTotal),
+  civilCounts: z.record(z.enum(CARRIED_COUNTS), optionalCount),
 });
 
 /** An entry as its form holds it, with every figure still text. */
 export type BroughtForwardDraft = z.input<typeof typedEntry>;
 
-function withoutBlankDuties(
-  entry: z.output<typeof typedEntry>,
-): z.input<typeof broughtForwardFieldsSchema> {
-  const duties = entry.duties.flatMap(({ dutyPosition, tenths }) =>
-    tenths === null ? [] : { dutyPosition, tenths },
-  );
-  return { ...entry, duties };
+type Problem = { path: PropertyKey[]; message: string };
+
+type DraftContext = Pick<Logbook, 'aircraft' | 'broughtForward'> & {
+  today: Day;
+  /** The aircraft of the entry that is being edited. */
+  ownAircraftId?: string;
+};
+
+function logbookProblems(entry: BroughtForwardFields, context: DraftContext): Problem[] {
+  const { aircraftId, asOf, tenths } = entry;
+  const aircraft = context.aircraft.find(({ id }) => id === aircraftId);
+  const problems = flightContextProblems({ date: asOf, tenths }, { ...context, aircraft });
+  const isTaken =
+    aircraftId !== context.ownAircraftId &&
+    context.broughtForward.some((other) => other.aircraftId === aircraftId);
+  const message = `${aircraft?.designation} already has hours brought forward`;
+  return isTaken ? [...problems, { path: ['aircraftId'], message }] : problems;
 }
 
-export function broughtForwardDraftSchema(today: Day, fleet: readonly Aircraft[]) {
-  const fields = broughtForwardFieldsSchema.superRefine(({ aircraftId, asOf, tenths }, context) => {
-    const aircraft = fleet.find(({ id }) => id === aircraftId);
-    const problems = flightContextProblems({ date: asOf, tenths }, { today, aircraft });
-    for (const { path, message } of problems) {
-      context.addIssue({ code: 'custom', path: path[0] === 'date' ? ['asOf'] : path, message });
+/** Day and night may have been worked out, so what is wrong with them shows at the total. */
+function placeInForm(path: PropertyKey[]): PropertyKey[] {
+  const [field, category = 'day'] = path;
+  if (field === 'date') return ['asOf'];
+  if (field !== 'tenths') return path;
+  return ['hours', 'boxes', category === 'day' || category === 'night' ? 'total' : category];
+}
+
+export function broughtForwardDraftSchema(draftContext: DraftContext) {
+  return typedEntry.transform(({ hours, duties, ...typed }, context): BroughtForwardFields => {
+    const { data, error } = broughtForwardFieldsSchema.safeParse({
+      ...typed,
+      tenths: hours,
+      // Blank duties go in as zero, so that a message keeps the place of its box.
+      duties: duties.map((duty) => ({ ...duty, tenths: duty.tenths ?? 0 })),
+    });
+    for (const { path, message } of error ? error.issues : logbookProblems(data, draftContext)) {
+      context.addIssue({ code: 'custom', path: placeInForm(path), message });
     }
+    if (error) return z.NEVER;
+    return { ...data, duties: data.duties.filter((_, place) => duties[place]?.tenths !== null) };
   });
-  return typedEntry.transform(withoutBlankDuties).pipe(fields);
-}
-
-export function broughtForwardDraftOf(entry: Partial<BroughtForwardFields>): BroughtForwardDraft {
-  const text = (tenths?: number | null) => (typeof tenths === 'number' ? formatHours(tenths) : '');
-  const stated = new Map(entry.duties?.map((duty) => [duty.dutyPosition, duty.tenths]));
-  const hours = TIME_FIELDS.map((field) => [field, text(entry.tenths?.[field] || null)]);
-  return {
-    aircraftId: entry.aircraftId ?? '',
-    asOf: entry.asOf ?? '',
-    tenths: Object.fromEntries(hours),
-    duties: [...new Set([...DUTY_POSITIONS, ...stated.keys()])].map((dutyPosition) => ({
-      dutyPosition,
-      tenths: text(stated.get(dutyPosition)),
-    })),
-    combatTenths: text(entry.combatTenths),
-    imminentDangerTenths: text(entry.imminentDangerTenths),
-  };
-}
-
-/** The hours so far, with whatever cannot be read yet as zero. */
-export function broughtForwardDraftTenths(typed: BroughtForwardDraft['tenths']): Tenths {
-  const tenths = tenthsOf();
-  for (const field of TIME_FIELDS) tenths[field] = typedTotal.safeParse(typed[field]).data ?? 0;
-  return tenths;
 }

@@ -1,5 +1,17 @@
-export { coverageWords, coveredFlightsWords, shortEntryWords } from './broughtForward.format';
-export { coversFlight, hoursBeyondEntry } from './broughtForward.service';
+export {
+  CARRIED_COUNTS,
+  CARRIED_TIMES,
+  MODE_BOXES,
+  type EntryMode,
+  type TotalBox,
+} from './broughtForward.choices';
+export {
+  coverageWords,
+  coveredFlightsWords,
+  leftOutWords,
+  shortEntryWords,
+} from './broughtForward.format';
+export { hoursBeyondEntry } from './broughtForward.service';
 export {
   broughtForwardSchema,
   type BroughtForward,
@@ -7,7 +19,11 @@ export {
 } from './broughtForward.validation';
 export {
   broughtForwardDraftOf,
+  inEntryMode,
+  workOutDraftHours,
+} from './broughtForwardDraft.service';
+export {
   broughtForwardDraftSchema,
-  broughtForwardDraftTenths,
   type BroughtForwardDraft,
 } from './broughtForwardDraft.validation';
+export { coverFlights, simulatorPartners } from './coverage.service';

@@ -1,5 +1,7 @@
 import { dutyTimeKind } from '../broughtForward/broughtForward.service';
 import type { BroughtForward } from '../broughtForward/broughtForward.validation';
+import type { CivilFigure } from '../civil/civil.choices';
+import { civilCell, summarizeCivil } from '../civil/civil.service';
 import { MISSIONS, wordKey } from '../flight/flight.choices';
 import { addTenths, tenthsOf } from '../hours/hours.service';
 import type { Logbook } from '../record/record.types';
@@ -26,6 +28,8 @@ export function joinBroughtForward(
   const both = { ...logbook, flights: logbook.flights.filter(ofEither), broughtForward: entries };
   const career = summarizeCareer(both, asOf);
   const tenths = addTenths(tenthsOf(), career.totals);
+  // An entry without sim hours covers no simulator flight, and so takes in none.
+  if (entries.every((entry) => entry.tenths.sim === 0)) tenths.sim = 0;
 
   // What no entry stated is left to be read from the flights, as it was before.
   const statedDuties = entries.flatMap(({ duties }) =>
@@ -37,6 +41,15 @@ export function joinBroughtForward(
   const missionTime = (field: 'combatTenths' | 'imminentDangerTenths', mission: string) =>
     entries.some((entry) => entry[field] !== null) ? aircraftTimeOf(career.mission, mission) : null;
 
+  const { models } = summarizeCivil(both, asOf, asOf);
+  const civilFigures = <Field extends 'civilTenths' | 'civilCounts'>(field: Field) => {
+    const stated = entries
+      .flatMap((entry) => Object.entries(entry[field]))
+      .filter(([, amount]) => amount !== null)
+      .map(([figure]) => [figure, civilCell(models, figure as CivilFigure).value]);
+    return { ...kept[field], ...Object.fromEntries(stated) };
+  };
+
   const joined: BroughtForward = {
     ...kept,
     aircraftId: intoId,
@@ -45,6 +58,8 @@ export function joinBroughtForward(
     duties,
     combatTenths: missionTime('combatTenths', MISSIONS.C),
     imminentDangerTenths: missionTime('imminentDangerTenths', MISSIONS.D),
+    civilTenths: civilFigures('civilTenths'),
+    civilCounts: civilFigures('civilCounts'),
   };
   const others = entries.filter((entry) => entry !== kept);
   return [joined, ...others.map((entry) => ({ ...entry, deleted: true }))];

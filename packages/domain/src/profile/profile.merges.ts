@@ -7,4 +7,6 @@ export const PROFILE_MERGES: FieldMerges<ProfileFields> = {
   birthMonth: 'alone',
   trainingStage: 'alone',
   theme: 'alone',
+  dutyRoles: 'set:duty',
+  sortieAdditionTenths: 'alone',
 };

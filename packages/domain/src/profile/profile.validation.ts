@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { dutyRolesSchema, sortieAdditionSchema } from '../civil/civil.validation';
 import { recordShape } from '../record/record.validation';
 import { typedText } from '../text/text.validation';
 
@@ -19,6 +20,8 @@ export const profileFieldsSchema = z.object({
   /** Decides which requirements are offered, and nothing about their status. */
   trainingStage: z.enum(TRAINING_STAGES).nullable().default(null),
   theme: z.enum(THEME_CHOICES).default('system'),
+  dutyRoles: dutyRolesSchema,
+  sortieAdditionTenths: sortieAdditionSchema,
 });
 
 export const profileSchema = profileFieldsSchema.extend({

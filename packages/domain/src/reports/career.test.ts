@@ -1,26 +1,19 @@
 import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
+import { anEntry } from '@rotorbook/dev/sample/mixedCareer';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { broughtForwardSchema } from '../broughtForward';
+import { hoursBeyondEntry } from '../broughtForward';
 import { shiftDays } from '../day';
 import { summarizeCareer } from './career.service';
-import { summarizeFlights } from './totals.service';
+import { summarizeFlights, totalsOf } from './totals.service';
 import { BREAKDOWNS, TOTAL_CATEGORIES } from './totals.types';
 
-const fleet = ['UH-60M', 'UH-72A', 'CH-47F'].map((designation) => anAircraft({ designation }));
-const [blackHawk, lakota] = fleet;
+const fleet = ['UH-60M', 'UH-72A', '2B60M'].map((designation) => anAircraft({ designation }));
+const [blackHawk, lakota, trainer] = fleet;
 
 const flown = (fields) => aFlight({ aircraftId: blackHawk.id, ...fields });
-const carried = (fields) =>
-  broughtForwardSchema.parse({
-    id: crypto.randomUUID(),
-    updatedAt: '2026-01-01T00:00:00.000Z',
-    aircraftId: blackHawk.id,
-    asOf: '2025-01-15',
-    tenths: { day: 1000 },
-    ...fields,
-  });
+const carried = (fields) => anEntry(blackHawk, fields);
 const careerOf = (broughtForward, flights = [], through = undefined) =>
   summarizeCareer(aLogbook({ aircraft: fleet, broughtForward, flights }), through);
 const hoursBy = (rows) => rows.map((row) => [row.label, row.total]);
@@ -78,8 +71,8 @@ describe('hours brought forward', () => {
     ]);
     expect(hoursBy(mission)).toEqual([
       ['Imminent danger', 20],
-      ['Combat', 0],
-      ['Not itemized', 980],
+      ['Combat', 15],
+      ['Not itemized', 965],
     ]);
   });
 
@@ -90,7 +83,55 @@ describe('hours brought forward', () => {
 
   it('are left out of a career that ends before their date', () => {
     const flights = [flown({ date: '2025-01-10' }), flown({ date: '2025-01-15' })];
-    expect(careerOf([carried({})], flights, '2025-01-14').totals.total).toBe(15);
+    expect(careerOf([carried({})], flights, '2025-01-14')).toMatchObject({
+      totals: { total: 15 },
+      leftOut: [{ label: 'UH-60M', asOf: '2025-01-15', tenths: 1000 }],
+    });
+  });
+
+  it.each([
+    ['the aircraft', trainer, [carried({ tenths: { day: 1000, sim: 1200 } })]],
+    ['its simulator', blackHawk, [carried({}), anEntry(trainer, { tenths: { sim: 1200 } })]],
+  ])('as sim time under %s hold the sessions logged under the other', (_, logged, entries) => {
+    const flights = [
+      flown({ aircraftId: logged.id, date: '2025-01-10', tenths: { sim: 60 } }),
+      flown({ aircraftId: logged.id, date: '2025-01-20', tenths: { sim: 15 } }),
+    ];
+    const career = careerOf(entries, flights);
+    expect(career.totals.sim).toBe(1215);
+    expect(
+      career.carried.flatMap(({ entry, covered }) =>
+        hoursBeyondEntry(entry.tenths, covered.totals),
+      ),
+    ).toEqual([]);
+  });
+
+  it('hold no kind of time that they do not have', () => {
+    const flights = [flown({ tenths: { sim: 20 } }), flown({ aircraftId: lakota.id })];
+    const career = careerOf([carried({}), anEntry(lakota, { tenths: { sim: 300 } })], flights);
+    expect(career.logged).toMatchObject({ aircraft: 15, sim: 20 });
+  });
+
+  it('share one simulator’s sessions between the two models that it serves', () => {
+    const aircraft = ['UH-60A', 'UH-60L', '2B38'].map((designation) => anAircraft({ designation }));
+    const broughtForward = aircraft
+      .slice(0, 2)
+      .map((each) => anEntry(each, { tenths: { sim: 40 } }));
+    const flights = [20, 20, 20].map((sim) =>
+      flown({ aircraftId: aircraft[2].id, tenths: { sim } }),
+    );
+    expect(summarizeCareer({ aircraft, broughtForward, flights }).totals.sim).toBe(80);
+  });
+
+  it.each([
+    [{ day: 50 }, { aircraft: 70, day: 40, night: 30 }],
+    [
+      { day: 90, night: 10 },
+      { aircraft: 100, day: 70, night: 30 },
+    ],
+  ])('of %j give way to flights that hold more', (tenths, totals) => {
+    const flights = [flown({ tenths: { day: 40, night: 30 } })];
+    expect(careerOf([carried({ tenths })], flights).totals).toMatchObject(totals);
   });
 });
 
@@ -151,17 +192,22 @@ describe('any career', () => {
     });
   });
 
-  it('is its hours brought forward and the flights that they do not hold', () => {
+  it('is never less than its flights or its entries, nor more than both together', () => {
     holds((logbook) => {
       const career = summarizeCareer(logbook);
-      const entries = career.carried.map(({ entry }) => entry);
-      const later = logbook.flights.filter((flight) =>
-        entries.every((each) => each.aircraftId !== flight.aircraftId || flight.date > each.asOf),
+      const logged = summarizeFlights(logbook.flights, fleet);
+      const entered = totalsOf(career.carried.map(({ entry }) => entry));
+      for (const category of TOTAL_CATEGORIES) {
+        expect(career.totals[category]).toBeGreaterThanOrEqual(logged.totals[category]);
+      }
+      for (const kind of ['aircraft', 'sim']) {
+        expect(career.totals[kind]).toBeGreaterThanOrEqual(entered[kind]);
+        expect(career.totals[kind]).toBeLessThanOrEqual(entered[kind] + logged.totals[kind]);
+      }
+      const shrunk = BREAKDOWNS.flatMap((by) =>
+        logged[by].filter((row) => row.total > career[by].find(({ key }) => key === row.key).total),
       );
-      const counted = [...entries, ...later].map(({ tenths }) => tenths);
-      const { totals } = career;
-      expect(totals.total).toBe(sum(counted, 'day') + sum(counted, 'night') + sum(counted, 'sim'));
-      expect(new Set(entries.map((each) => each.aircraftId)).size).toBe(entries.length);
+      expect(shrunk).toEqual([]);
     });
   });
 });

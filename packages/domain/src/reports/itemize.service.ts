@@ -4,13 +4,13 @@ import { MISSIONS } from '../flight/flight.choices';
 import { largestFirst } from './totals.service';
 import type { BreakdownRow, CarriedEntry } from './totals.types';
 
-type Claim = Pick<BreakdownRow, 'key' | 'label' | 'flights' | 'aircraft' | 'sim'>;
+type Claim = Pick<BreakdownRow, 'key' | 'label' | 'aircraft' | 'sim'>;
 
 const identityOf = ({ key }: Claim) => key?.toLowerCase();
 
 function statedClaims(entry: BroughtForward, by: 'duty' | 'mission'): Claim[] {
   const claim = (key: string, kind: 'aircraft' | 'sim', tenths: number | null): Claim[] =>
-    tenths === null ? [] : [{ key, label: key, flights: 0, aircraft: 0, sim: 0, [kind]: tenths }];
+    tenths === null ? [] : [{ key, label: key, aircraft: 0, sim: 0, [kind]: tenths }];
   if (by === 'duty') {
     const kind = dutyTimeKind(entry.tenths);
     return entry.duties.flatMap((duty) => claim(duty.dutyPosition, kind, duty.tenths));
@@ -22,31 +22,28 @@ function statedClaims(entry: BroughtForward, by: 'duty' | 'mission'): Claim[] {
 }
 
 /**
- * Shares out an entry's hours by duty or mission: first as the entry states them, then as the
- * flights that it covers were logged, and the rest as "Not itemized". The shares never pass the
- * entry's own totals, even where the logged flights do.
+ * Shares out by duty or mission the hours that an entry has beyond its logged flights: to each what
+ * the entry states above what was logged, as far as they go, and the rest to "Not itemized".
  */
-export function itemize(
-  { entry, totals, covered }: CarriedEntry,
+export function itemizeUnlogged(
+  { entry, covered, unlogged }: CarriedEntry,
   by: 'duty' | 'mission',
 ): BreakdownRow[] {
-  const stated = statedClaims(entry, by);
-  const statedKind = by === 'duty' ? dutyTimeKind(entry.tenths) : 'aircraft';
-  const logged = covered[by].map((row) =>
-    stated.some((claim) => identityOf(claim) === identityOf(row))
-      ? { ...row, [statedKind]: 0 }
-      : row,
-  );
-  const rest: Claim = { ...totals, key: null, label: 'Not itemized', flights: 0 };
+  const logged = new Map(covered[by].map((row) => [identityOf(row), row]));
+  const rest: Claim = { ...unlogged, key: null, label: 'Not itemized' };
+  const left = { aircraft: unlogged.aircraft, sim: unlogged.sim };
 
-  const left = { aircraft: totals.aircraft, sim: totals.sim };
-  return [...stated, ...logged, rest].map(({ key, label, flights, ...claim }) => {
-    const aircraft = Math.min(claim.aircraft, left.aircraft);
-    const sim = Math.min(claim.sim, left.sim);
-    left.aircraft -= aircraft;
-    left.sim -= sim;
+  return [...statedClaims(entry, by), rest].map((claim) => {
+    const take = (kind: 'aircraft' | 'sim') => {
+      const beyond = claim[kind] - (logged.get(identityOf(claim))?.[kind] ?? 0);
+      const share = Math.min(Math.max(0, beyond), left[kind]);
+      left[kind] -= share;
+      return share;
+    };
+    const { key, label } = claim;
+    const [aircraft, sim] = [take('aircraft'), take('sim')];
     const total = aircraft + sim;
-    return { key, label, flights, aircraft, sim, total, broughtForward: total };
+    return { key, label, flights: 0, aircraft, sim, total, broughtForward: total };
   });
 }
 

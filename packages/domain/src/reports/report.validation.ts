@@ -4,13 +4,15 @@ import { daySchema } from '../day/day.validation';
 import { flightSchema } from '../flight/flight.validation';
 import { restoreSchema } from '../imports/backup/backup.validation';
 
-export const REPORT_TYPES = ['summary', 'career', 'readiness'] as const;
+export const REPORT_TYPES = ['summary', 'career', 'readiness', 'faa', 'logbook'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 export const REPORT_TITLES: Record<ReportType, string> = {
   summary: 'Flight summary',
   career: 'Career totals',
   readiness: 'Readiness report',
+  faa: 'Civil flight times',
+  logbook: 'Pilot logbook',
 };
 
 export const REPORT_FAILED = 'Report could not be generated, try again';
@@ -23,8 +25,8 @@ export const reportRangeSchema = z
   });
 
 export const reportRequestSchema = reportRangeSchema.safeExtend({
-  type: z.enum(REPORT_TYPES, 'A report is summary, career or readiness'),
-  /** Prints each flight's tags and notes in a summary. Off unless asked for: notes are private. */
+  type: z.enum(REPORT_TYPES, 'A report is summary, career, readiness, faa or logbook'),
+  /** Prints each flight's tags and notes where flights are listed. Off by default: they are private. */
   withNotes: z.boolean().default(false),
 });
 

@@ -1,4 +1,6 @@
 import type { BroughtForward } from '../broughtForward/broughtForward.validation';
+import type { Day } from '../day/day.types';
+import type { Flight } from '../flight/flight.validation';
 import type { Tenths } from '../hours/hours.types';
 
 /** The figures that reports show, each part after the whole that holds it. */
@@ -44,14 +46,22 @@ export type HoursSummary = {
 export type CarriedEntry = {
   entry: BroughtForward;
   label: string;
+  /** What it counts for, which is never less than its flights. */
   totals: Totals;
-  /** The logged flights that the entry already holds. */
+  /** The logged flights that the entry already holds, and their sums. */
+  flights: readonly Flight[];
   covered: HoursSummary;
+  /** The part of `totals` that those flights do not account for. */
+  unlogged: Totals;
 };
+
+/** An entry that is dated after the end of the career being summed. */
+export type LeftOutEntry = { label: string; asOf: Day; tenths: number };
 
 /** `totals` is `broughtForward` and `logged` together. */
 export type CareerSummary = HoursSummary & {
   broughtForward: Totals;
   logged: Totals;
   carried: CarriedEntry[];
+  leftOut: LeftOutEntry[];
 };

@@ -1,3 +1,4 @@
+import { civilFigureOf } from '../civil/flightTimes.service';
 import { wordKey } from '../flight/flight.choices';
 import type { Flight } from '../flight/flight.validation';
 import { categoryTenths } from '../hours/hours.service';
@@ -7,11 +8,11 @@ import { type ListedFlight, withCounted } from './listing.service';
 type Flights = readonly ListedFlight[];
 
 /**
- * Keeps the order. Dates, aircraft and tags choose whole flights. Mission, duty and category choose
- * parts, so that the hours found are those of the figure in Reports.
+ * Keeps the order. Dates, aircraft and tags choose whole flights. The rest choose parts, so that
+ * the hours found are those of the figure in Reports.
  */
 export function filterFlights(flights: Flights, filter: FlightFilter): Flights {
-  const { from, to, aircraftIds, tagIds, missions, duties, categories } = filter;
+  const { from, to, aircraftIds, tagIds, missions, duties, categories, civil } = filter;
   let found = flights;
   if (from) found = found.filter(({ date }) => date >= from);
   if (to) found = found.filter(({ date }) => date <= to);
@@ -24,6 +25,7 @@ export function filterFlights(flights: Flights, filter: FlightFilter): Flights {
       categories.some((category) => categoryTenths(tenths, category) > 0),
     );
   }
+  if (civil) found = keepParts(found, (part) => civilFigureOf([part], civil) > 0);
   return found;
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { civilFilterSchema } from '../civil/civil.validation';
 import { daySchema } from '../day/day.validation';
 import { TIME_CATEGORIES } from '../hours/hours.types';
 
@@ -15,6 +16,7 @@ const flightFilterSchema = z
     duties: choices,
     categories: z.array(z.enum(TIME_CATEGORIES)).readonly(),
     tagIds: choices,
+    civil: civilFilterSchema,
   })
   .partial();
 

@@ -1,3 +1,6 @@
+import { CIVIL_LABELS, type CivilFigure } from '../civil/civil.choices';
+import { formatCivil } from '../civil/civil.format';
+import { civilFigureOf } from '../civil/flightTimes.service';
 import { formatDay, formatRange } from '../day/day.format';
 import { formatHours } from '../hours/hours.format';
 import { categoryTenths } from '../hours/hours.service';
@@ -11,11 +14,18 @@ export function formatFlightTally({ count, tenths }: FlightTally): string {
   return `${countOf(count, 'flight')} · ${formatHours(tenths)} h`;
 }
 
-/** `NVG 4.2` for each category that the filter names, since that is only part of those flights. */
+const IN_THE_TALLY: CivilFigure[] = ['total', 'flights', 'sim', 'simSessions'];
+
+/** `NVG 4.2` for each figure that the filter names, since that is only part of those flights. */
 export function formatCategorySums(
   flights: readonly ListedFlight[],
-  { categories = [] }: FlightFilter,
+  { categories = [], civil }: FlightFilter,
 ): string[] {
+  if (civil && !IN_THE_TALLY.includes(civil.figure)) {
+    const parts = flights.flatMap(({ counted }) => counted);
+    const value = civilFigureOf(parts, civil);
+    return [`${CIVIL_LABELS[civil.figure]} ${formatCivil({ ...civil, value })}`];
+  }
   return categories
     .filter((category) => category !== 'total')
     .map((category) => {

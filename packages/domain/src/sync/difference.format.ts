@@ -1,4 +1,5 @@
 import { AIRCRAFT_CLASS_LABELS } from '../aircraft/aircraft.choices';
+import { CIVIL_LABELS, CIVIL_ROLE_LABELS } from '../civil/civil.choices';
 import { formatDay, monthName } from '../day/day.format';
 import { COUNT_LABELS, FAA_LABELS } from '../flight/flightDetail.choices';
 import { formatHours } from '../hours/hours.format';
@@ -56,6 +57,8 @@ const WORDINGS: { [Name in FieldName]?: Wording<ValueOf<Name>> } = {
   birthMonth: ['Birth month', monthName],
   trainingStage: ['Stage of training', inWords],
   theme: ['Theme', inWords],
+  dutyRoles: ['Duty table', listOf(({ duty, role }) => `${duty}: ${CIVIL_ROLE_LABELS[role]}`)],
+  sortieAdditionTenths: ['Sortie addition', hours],
 
   designation: ['Model'],
   class: ['Class', labelled(AIRCRAFT_CLASS_LABELS)],
@@ -121,6 +124,8 @@ const WORDINGS: { [Name in FieldName]?: Wording<ValueOf<Name>> } = {
   ],
   combatTenths: ['Combat', hours],
   imminentDangerTenths: ['Imminent danger', hours],
+  civilTenths: ['Civil time', figures(CIVIL_LABELS, formatHours)],
+  civilCounts: ['Counts', figures(CIVIL_LABELS, String)],
 };
 
 export function describeDifferences(

@@ -1,8 +1,8 @@
 import {
-  broughtForwardDraftTenths,
   formatHours,
   shortEntryWords,
   totalTenths,
+  workOutDraftHours,
   type BroughtForwardDraft,
 } from '@rotorbook/domain';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -21,7 +21,7 @@ type BroughtForwardDockProps = { busy: boolean; failure?: string; onSave: () => 
 export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDockProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   const { errors } = useFormState({ control });
-  const entered = broughtForwardDraftTenths(useWatch({ control, name: 'tenths' }));
+  const entered = workOutDraftHours(useWatch({ control, name: 'hours' })).tenths;
   const total = totalTenths(entered);
   const short = shortEntryWords(entered, useCoveredTotals());
   const invalid = Object.keys(errors).length > 0;
@@ -35,7 +35,10 @@ export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDock
         </Text>
       )}
       <Row gap="md">
-        <Stat label="Total" value={`${formatHours(total)} h`} />
+        <Stat
+          label={entered.sim > 0 && entered.sim < total ? 'With sim' : 'Total'}
+          value={`${formatHours(total)} h`}
+        />
         <Button label="Save totals" grow busy={busy} onPress={onSave} />
       </Row>
     </>

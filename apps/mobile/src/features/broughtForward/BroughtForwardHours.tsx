@@ -1,86 +1,100 @@
 import {
-  CATEGORY_LABELS,
-  MISSIONS,
+  formatHours,
+  inEntryMode,
+  MODE_BOXES,
+  simulatorPartners,
+  workOutDraftHours,
   type BroughtForwardDraft,
-  type TimeField,
+  type EntryMode,
+  type TotalBox,
 } from '@rotorbook/domain';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useLogbook } from '@/store/logbookStore';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
-import { FieldError } from '@/ui/FieldError';
-import { FoldAway } from '@/ui/FoldAway';
 import { Grid } from '@/ui/Grid';
+import { Notice } from '@/ui/Notice';
+import { Segments } from '@/ui/Segments';
 
-import { TotalField } from './TotalField';
+import { TotalField, type SubmitProps } from './TotalField';
 
-const FLYING: [TimeField, string][] = [
-  ['day', 'Total minus night'],
-  ['night', 'N + NG + NS'],
-  ['nvg', 'NG, part of night'],
-  ['nvs', 'NS, part of night'],
-  ['hood', 'H, in day or night'],
-  ['weather', 'W, in day or night'],
-];
+const MODES = [
+  { value: 'category', label: 'By category' },
+  { value: 'condition', label: 'By condition' },
+] as const;
 
-type BroughtForwardHoursProps = { onSubmit: () => void };
+const GUIDES: Record<EntryMode, string> = {
+  category:
+    'Type the totals that you have, and the rest is worked out. Night includes NVG and NVS.',
+  condition: 'Type the totals that you have, and the rest is worked out. Each hour has one symbol.',
+};
 
-export function BroughtForwardHours({ onSubmit }: BroughtForwardHoursProps) {
-  const { control } = useFormContext<BroughtForwardDraft>();
-  const { errors } = useFormState({ control });
-  const [aircraftId, tenths, duties, combat, danger] = useWatch({
-    control,
-    name: ['aircraftId', 'tenths', 'duties', 'combatTenths', 'imminentDangerTenths'],
-  });
-  const simulator = useLogbook((logbook) => logbook.aircraftById.get(aircraftId)?.simulator);
-  // What was typed before a simulator was chosen stays in sight, so that it can be cleared.
-  const flying =
-    !simulator || [combat, danger, ...FLYING.map(([field]) => tenths[field])].some(Boolean);
+const BOXES: Record<TotalBox, [label: string, symbol?: string]> = {
+  total: ['Total'],
+  day: ['Day'],
+  night: ['Night'],
+  D: ['Day', 'D'],
+  DS: ['Day system', 'DS'],
+  N: ['Unaided night', 'N'],
+  nvg: ['NVG', 'NG'],
+  nvs: ['NVS', 'NS'],
+  hood: ['Hood', 'H'],
+  weather: ['Weather', 'W'],
+  sim: ['Sim'],
+};
 
+export function BroughtForwardHours({ flying, onSubmit }: SubmitProps & { flying: boolean }) {
+  const { control, setValue } = useFormContext<BroughtForwardDraft>();
+  const [aircraftId, hours] = useWatch({ control, name: ['aircraftId', 'hours'] });
+  const { mode, boxes } = hours;
+  const { figures } = workOutDraftHours(hours);
+
+  const fieldOf = (box: TotalBox) => {
+    const [label, symbol] = BOXES[box];
+    const isWorkedOut = boxes[box] === '' && figures[box] > 0;
+    const usualHint = box === 'total' ? 'Without simulator' : undefined;
+    return (
+      <TotalField
+        key={box}
+        name={`hours.boxes.${box}`}
+        label={mode === 'condition' && symbol ? `${symbol} · ${label}` : label}
+        placeholder={isWorkedOut ? formatHours(figures[box]) : undefined}
+        hint={isWorkedOut ? 'Worked out' : usualHint}
+        onSubmit={onSubmit}
+      />
+    );
+  };
   return (
-    <>
-      <Card title="Hours">
-        <Grid>
-          {flying &&
-            FLYING.map(([field, hint]) => (
-              <TotalField
-                key={field}
-                name={`tenths.${field}`}
-                label={CATEGORY_LABELS[field]}
-                hint={hint}
-                onSubmit={onSubmit}
-              />
-            ))}
-          <TotalField name="tenths.sim" label={CATEGORY_LABELS.sim} onSubmit={onSubmit} />
-        </Grid>
-      </Card>
-      <FoldAway
-        title={flying ? 'Duty and combat time' : 'Duty time'}
-        summary="Optional: PC, IP and other totals"
-        startsOpen={[combat, danger, ...duties.map((duty) => duty.tenths)].some(Boolean)}
-        forceOpen={Boolean(errors.duties ?? errors.combatTenths ?? errors.imminentDangerTenths)}
-      >
-        <Caption>
-          What you leave blank is taken from your logged flights up to that date. The rest shows as
-          “Not itemized”.
-        </Caption>
-        <FieldError message={errors.duties?.root?.message ?? errors.duties?.message} />
-        <Grid>
-          {duties.map(({ dutyPosition }, index) => (
-            <TotalField
-              key={dutyPosition}
-              name={`duties.${index}.tenths`}
-              label={dutyPosition}
-              onSubmit={onSubmit}
-            />
-          ))}
-          {flying && <TotalField name="combatTenths" label={MISSIONS.C} onSubmit={onSubmit} />}
-          {flying && (
-            <TotalField name="imminentDangerTenths" label={MISSIONS.D} onSubmit={onSubmit} />
-          )}
-        </Grid>
-      </FoldAway>
-    </>
+    <Card title="Hours">
+      {flying && (
+        <>
+          <Segments
+            label="Totals are listed"
+            options={MODES}
+            value={mode}
+            onChange={(chosen) => setValue('hours', inEntryMode(hours, chosen))}
+          />
+          <Caption>{GUIDES[mode]}</Caption>
+        </>
+      )}
+      <Grid>{flying ? MODE_BOXES[mode].map(fieldOf) : fieldOf('sim')}</Grid>
+      {figures.sim > 0 && <OtherSimTotals aircraftId={aircraftId} />}
+    </Card>
   );
+}
+
+/** The same simulator hours could be typed under the aircraft and again under its simulator. */
+function OtherSimTotals({ aircraftId }: { aircraftId: string }) {
+  const { aircraft, broughtForward } = useLogbook();
+  return simulatorPartners(aircraft, aircraftId).map(({ id, designation }) => {
+    const sim = broughtForward.find((entry) => entry.aircraftId === id)?.tenths.sim;
+    return sim ? (
+      <Notice
+        key={id}
+        tone="amber"
+        message={`${formatHours(sim)} sim hours are already brought forward under ${designation}. These are added to them.`}
+      />
+    ) : null;
+  });
 }

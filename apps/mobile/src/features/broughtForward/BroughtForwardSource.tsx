@@ -1,21 +1,30 @@
-import { coveredFlightsWords, type BroughtForwardDraft } from '@rotorbook/domain';
+import {
+  coveredFlightsWords,
+  formatHours,
+  totalTenths,
+  type BroughtForward,
+  type BroughtForwardDraft,
+} from '@rotorbook/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { NewAircraftSheet } from '@/features/catalog';
+import { useReopenSheet } from '@/shell/forms/useReopenSheet';
 import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FormDateField } from '@/ui/FormDateField';
+import { Notice } from '@/ui/Notice';
 
 import { useCoveredTotals } from './useCoveredTotals';
 
-type BroughtForwardSourceProps = { ownAircraftId?: string };
+type BroughtForwardSourceProps = { ownAircraftId?: string; newId: string };
 
-/** Which aircraft the totals are for, of those that have none yet, and their date. */
-export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProps) {
+/** The totals' aircraft and date. Choosing an aircraft that has an entry opens that entry. */
+export function BroughtForwardSource({ ownAircraftId, newId }: BroughtForwardSourceProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   const aircraft = useController({ control, name: 'aircraftId' });
   const covered = useCoveredTotals();
@@ -23,25 +32,41 @@ export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProp
   const fleet = useLogbook((logbook) => logbook.aircraft);
   const entries = useLogbook((logbook) => logbook.broughtForward);
   const [adding, setAdding] = useState(false);
+  useReopenSheet('aircraft/new', () => setAdding(true));
 
   const chosenId = aircraft.field.value;
-  const isOffered = (id: string) =>
-    id === ownAircraftId || id === chosenId || entries.every((entry) => entry.aircraftId !== id);
+  const entryOf = (aircraftId: string) =>
+    aircraftId === ownAircraftId
+      ? undefined
+      : entries.find((entry) => entry.aircraftId === aircraftId && entry.id !== newId);
+  const open = ({ id }: BroughtForward) => router.replace(`/brought-forward/${id}`);
+  const choose = ({ id }: { id: string }) => {
+    const entry = entryOf(id);
+    if (entry) open(entry);
+    else aircraft.field.onChange(id);
+  };
+  // Another device can make one while this form is open.
+  const taken = entryOf(chosenId);
   return (
     <Card>
       <ChipGroup label="Aircraft" error={aircraft.fieldState.error?.message}>
-        {fleet
-          .filter(({ id }) => isOffered(id))
-          .map(({ id, designation }) => (
-            <Chip
-              key={id}
-              label={designation}
-              selected={id === chosenId}
-              onPress={() => aircraft.field.onChange(id)}
-            />
-          ))}
+        {fleet.map((each) => (
+          <Chip
+            key={each.id}
+            label={each.designation}
+            selected={each.id === chosenId}
+            onPress={() => choose(each)}
+          />
+        ))}
         <Chip label="New aircraft" icon="add" onPress={() => setAdding(true)} />
       </ChipGroup>
+      {taken && (
+        <Notice
+          tone="amber"
+          message={`${formatHours(totalTenths(taken.tenths))} h were entered for this aircraft in the meantime.`}
+          action={{ label: 'Open them', onPress: () => open(taken) }}
+        />
+      )}
       <FormDateField
         control={control}
         name="asOf"
@@ -53,7 +78,7 @@ export function BroughtForwardSource({ ownAircraftId }: BroughtForwardSourceProp
         <NewAircraftSheet
           offersCurrency={false}
           onClose={() => setAdding(false)}
-          onCreated={({ id }) => aircraft.field.onChange(id)}
+          onCreated={choose}
         />
       )}
     </Card>

@@ -3,23 +3,27 @@ import { useFormContext, type FieldPath } from 'react-hook-form';
 
 import { FormTextField } from '@/ui/FormTextField';
 
-type TotalFieldProps = {
+export type SubmitProps = { onSubmit: () => void };
+
+type TotalFieldProps = SubmitProps & {
   name: FieldPath<BroughtForwardDraft>;
   label: string;
   hint?: string;
-  onSubmit: () => void;
+  placeholder?: string;
+  /** A number of things, such as landings, and not of hours. */
+  counted?: boolean;
 };
 
-/** One figure of the hours brought forward. Thousands of hours are typed, never stepped. */
-export function TotalField({ onSubmit, ...field }: TotalFieldProps) {
+/** One figure of the hours brought forward. Thousands are typed, never stepped. */
+export function TotalField({ onSubmit, counted, ...field }: TotalFieldProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   return (
     <FormTextField
       {...field}
       control={control}
-      aria-label={`${field.label} hours`}
-      inputMode="decimal"
-      suffix="h"
+      aria-label={counted ? field.label : `${field.label} hours`}
+      inputMode={counted ? 'numeric' : 'decimal'}
+      suffix={counted ? undefined : 'h'}
       maxLength={12}
       onSubmitEditing={onSubmit}
     />

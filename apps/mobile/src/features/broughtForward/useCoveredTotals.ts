@@ -1,4 +1,10 @@
-import { coversFlight, totalsOf, type BroughtForwardDraft, type Totals } from '@rotorbook/domain';
+import {
+  coverFlights,
+  totalsOf,
+  workOutDraftHours,
+  type BroughtForwardDraft,
+  type Totals,
+} from '@rotorbook/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useLogbook } from '@/store/logbookStore';
@@ -6,7 +12,11 @@ import { useLogbook } from '@/store/logbookStore';
 /** The logged flights that the entry in the form would stand in for. */
 export function useCoveredTotals(): Totals {
   const { control } = useFormContext<BroughtForwardDraft>();
-  const [aircraftId, asOf] = useWatch({ control, name: ['aircraftId', 'asOf'] });
-  const flights = useLogbook((logbook) => logbook.flights);
-  return totalsOf(flights.filter((flight) => coversFlight({ aircraftId, asOf }, flight)));
+  const [aircraftId, asOf, hours] = useWatch({ control, name: ['aircraftId', 'asOf', 'hours'] });
+  const { flights, aircraft, broughtForward } = useLogbook();
+  const entries = [
+    { aircraftId, asOf, tenths: workOutDraftHours(hours).tenths },
+    ...broughtForward.filter((other) => other.aircraftId !== aircraftId),
+  ];
+  return totalsOf(coverFlights(entries, flights, aircraft).covers[0]?.flights ?? []);
 }

@@ -9,5 +9,7 @@ export const broughtForwardTable: RecordTable<'brought_forward'> = {
     duties: json('duties'),
     combatTenths: hours('combat_hrs'),
     imminentDangerTenths: hours('imminent_danger_hrs'),
+    civilTenths: json('civil_tenths'),
+    civilCounts: json('civil_counts'),
   },
 };

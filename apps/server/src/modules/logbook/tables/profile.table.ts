@@ -1,4 +1,4 @@
-import { column, type RecordTable } from './columns';
+import { column, hours, json, type RecordTable } from './columns';
 
 export const profileTable: RecordTable<'profile'> = {
   name: 'users',
@@ -8,5 +8,7 @@ export const profileTable: RecordTable<'profile'> = {
     birthMonth: column('birth_month', 'int'),
     trainingStage: column('training_stage'),
     theme: column('theme'),
+    dutyRoles: json('duty_roles'),
+    sortieAdditionTenths: hours('sortie_addition_hrs'),
   },
 };
