@@ -81,7 +81,7 @@ it('lets a report expire after an hour, and then removes it', async () => {
 it.each([
   [{ from: '2025-04-01' }, 'The end date cannot be before the start date'],
   [{ to: '2025-02-30' }, 'Enter a real date'],
-  [{ type: 'invoice' }, 'A report is summary, career or readiness'],
+  [{ type: 'invoice' }, 'A report is summary, career, readiness, faa or logbook'],
 ])('refuses %j', async (change, message) => {
   const { api } = await stack.createPilot();
   await expect(api.reports.generate({ ...request, ...change })).rejects.toThrow(message);

@@ -1,4 +1,10 @@
-import { assessLogbook, flightsDuring, summarizeCareer, trendRange } from '@rotorbook/domain';
+import {
+  assessLogbook,
+  flightsDuring,
+  summarizeCareer,
+  summarizeCivil,
+  trendRange,
+} from '@rotorbook/domain';
 
 import type { ReportJob, ReportOrder } from './reports.types';
 
@@ -7,7 +13,10 @@ export function jobFor(order: ReportOrder): ReportJob {
   const { type, logbook, range, today } = order;
   const flights = flightsDuring(logbook.flights, trendRange(range));
   const job = { ...order, logbook: { ...logbook, flights } };
-  if (type === 'career') return { ...job, type, career: summarizeCareer(logbook, range.end) };
+  if (type === 'summary') return { ...job, type };
   if (type === 'readiness') return { ...job, type, readiness: assessLogbook(logbook, today) };
-  return { ...job, type };
+
+  const civil = summarizeCivil(logbook, today, range.end);
+  if (type !== 'career') return { ...job, type, civil };
+  return { ...job, type, civil, career: summarizeCareer(logbook, range.end) };
 }

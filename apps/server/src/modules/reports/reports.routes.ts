@@ -11,7 +11,7 @@ export const reportsRoutes: Routes = async (app, { context }) => {
     {
       config: { bulky: true },
       schema: {
-        summary: 'Build a summary, career or readiness PDF',
+        summary: 'Build a summary, career, readiness, FAA or logbook PDF',
         body: reportRequestSchema,
         response: { 200: reportLinkSchema },
       },

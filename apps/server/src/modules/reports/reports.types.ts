@@ -1,5 +1,6 @@
 import type {
   CareerSummary,
+  CivilSummary,
   Day,
   DayRange,
   Logbook,
@@ -21,6 +22,9 @@ export type ReportOrder = {
 export type ReportJob = ReportOrder &
   (
     | { type: 'summary' }
-    | { type: 'career'; career: CareerSummary }
+    | { type: 'career'; career: CareerSummary; civil: CivilSummary }
+    | { type: 'faa' | 'logbook'; civil: CivilSummary }
     | { type: 'readiness'; readiness: Readiness }
   );
+
+export type CivilJob = ReportOrder & { civil: CivilSummary };

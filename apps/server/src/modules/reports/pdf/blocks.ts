@@ -29,18 +29,42 @@ export function drawFigures(paper: Paper, figures: readonly Figure[]): void {
     const left = paper.area.left + index * width;
     if (index > 0) paper.draw((doc) => doc.rect(left, top, 1, height).fill(INK.card));
     paper.write(label, left + 10, top + 9, { size: 8, color: INK.textSecondary });
-    paper.write(value, left + 10, top + 22, { size: 16, face: 'bold' });
+    const style = paper.shrunkToFit(value, width - 14, { size: 16, face: 'bold' });
+    paper.write(value, left + 10, top + 22, style);
   });
   paper.y = top + height;
 }
 
+/** A paragraph that is measured first, so that room can be kept for it. */
+export function measureParagraph(paper: Paper, text: string, size = 8) {
+  const style: TextStyle = { size, color: INK.textSecondary };
+  const [gap, lineHeight] = [6, size * 1.375];
+  const lines = paper.wrap(text, paper.area.width, style);
+  const draw = () => {
+    paper.y += gap;
+    for (const line of lines) {
+      paper.reserve(lineHeight);
+      paper.write(line, paper.area.left, paper.y, style);
+      paper.y += lineHeight;
+    }
+  };
+  return { height: gap + lines.length * lineHeight, draw };
+}
+
 export function drawParagraph(paper: Paper, text: string): void {
-  const style: TextStyle = { size: 8, color: INK.textSecondary };
-  paper.y += 6;
-  for (const line of paper.wrap(text, paper.area.width, style)) {
-    paper.reserve(11);
-    paper.write(line, paper.area.left, paper.y, style);
-    paper.y += 11;
+  measureParagraph(paper, text).draw();
+}
+
+/** What a reader must not miss, beside a heavy bar. Nothing is drawn for a blank. */
+export function drawWarning(paper: Paper, text: string): void {
+  if (text === '') return;
+  const style: TextStyle = { size: 8.5, face: 'bold' };
+  paper.y += 10;
+  for (const line of paper.wrap(text, paper.area.width - 10, style)) {
+    paper.reserve(12);
+    paper.horizontalLine(paper.area.left, paper.y + 5.5, 3, INK.text, 12.5);
+    paper.write(line, paper.area.left + 10, paper.y, style);
+    paper.y += 12;
   }
 }
 

@@ -1,7 +1,19 @@
-import { coverageWords, formatDay, type CareerSummary } from '@rotorbook/domain';
+import {
+  coverageWords,
+  formatCivil,
+  formatCount,
+  formatDay,
+  formatDutyRoles,
+  formatHours,
+  headlineTimes,
+  INCOMPLETE_MARK,
+  leftOutWords,
+  type CareerSummary,
+  type CivilSummary,
+} from '@rotorbook/domain';
 
-import { drawParagraph } from './blocks';
-import { drawBreakdowns, drawHeadline } from './hoursSections';
+import { drawFigures, drawParagraph, drawWarning } from './blocks';
+import { drawBreakdowns } from './hoursSections';
 import { categoryCells, categoryColumns } from './hoursTables';
 import type { Paper } from './paper';
 import { drawTable, type Table } from './table';
@@ -13,7 +25,7 @@ function broughtForwardTable({ carried, broughtForward, logged, totals }: Career
     rows: [
       ...carried.map((each) => ({
         cells: [each.label, formatDay(each.entry.asOf), ...categoryCells(each.totals)],
-        notes: [coverageWords(each.totals, each.covered.totals)],
+        notes: [coverageWords(each.entry.tenths, each.covered.totals)],
       })),
       { cells: ['Brought forward', null, ...categoryCells(broughtForward)], kind: 'total' },
       { cells: ['Other logged flights', null, ...categoryCells(logged)] },
@@ -22,8 +34,25 @@ function broughtForwardTable({ carried, broughtForward, logged, totals }: Career
   };
 }
 
-export function drawCareer(paper: Paper, career: CareerSummary): void {
-  drawHeadline(paper, career);
+function drawHeadline(paper: Paper, { totals, leftOut }: CareerSummary, civil: CivilSummary): void {
+  const { pic, sic } = headlineTimes(civil);
+  drawFigures(paper, [
+    { label: 'Flight time', value: formatHours(totals.aircraft) },
+    { label: 'PIC', value: formatCivil(pic) },
+    { label: 'SIC', value: formatCivil(sic) },
+    { label: 'NVG', value: formatHours(totals.nvg) },
+    { label: 'Simulator, apart', value: formatHours(totals.sim) },
+    { label: 'Flights logged', value: formatCount(totals.flights) },
+  ]);
+  drawWarning(paper, leftOutWords(leftOut));
+  const mark = pic.incomplete
+    ? ` ${INCOMPLETE_MARK} Hours that are not itemized may hold more.`
+    : '';
+  drawParagraph(paper, formatDutyRoles(civil.dutyRoles) + mark);
+}
+
+export function drawCareer(paper: Paper, career: CareerSummary, civil: CivilSummary): void {
+  drawHeadline(paper, career, civil);
   if (career.totals.total > 0) drawBreakdowns(paper, career);
   if (career.carried.length > 0) {
     drawTable(paper, broughtForwardTable(career));

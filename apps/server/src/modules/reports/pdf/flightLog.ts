@@ -1,7 +1,7 @@
 import {
   breakdownLabeller,
   formatDay,
-  SEAT_LABELS,
+  seatLabel,
   totalsOf,
   type Flight,
   type Logbook,
@@ -20,14 +20,30 @@ const FLIGHT_COLUMNS: Column[] = [
   { heading: 'Mission' },
 ];
 
-/** Every flight, oldest first, with each page closed by its own and the running totals. */
-export function flightLog({ flights, aircraft, tags }: Logbook, withNotes: boolean): Table {
-  const modelOf = breakdownLabeller('aircraft', aircraft);
+const LONGEST_DUTY_IN_CELL = 4;
+
+/** A duty of the pilot's own can be too long for its column, and then shares the next two. */
+function crewCells({ dutyPosition, crewSeat, mission }: Flight): Row['cells'] {
+  const cells = [dutyPosition, crewSeat === 'other' ? '' : seatLabel(crewSeat), mission];
+  if (dutyPosition.length <= LONGEST_DUTY_IN_CELL) return cells;
+  return [cells.filter(Boolean).join(' · '), null, null];
+}
+
+/** Gives the paragraphs under a flight: its tags and notes, if they were asked for. */
+export function notesReader({ tags }: Logbook, withNotes: boolean): (flight: Flight) => string[] {
   const tagNames = new Map(tags.map((tag) => [tag.id, tag.name]));
-  const noteOf = (flight: Flight) => {
-    const named = flight.tagIds.flatMap((id) => tagNames.get(id) ?? []);
-    return [named.join(', '), flight.notes].filter(Boolean).join(' · ');
+  return ({ tagIds, notes }) => {
+    if (!withNotes) return [];
+    const named = tagIds.flatMap((id) => tagNames.get(id) ?? []);
+    return [named.join(', '), notes].filter(Boolean).join(' · ').split('\n');
   };
+}
+
+/** Every flight, oldest first, with each page closed by its own and the running totals. */
+export function flightLog(logbook: Logbook, withNotes: boolean): Table {
+  const { flights, aircraft } = logbook;
+  const modelOf = breakdownLabeller('aircraft', aircraft);
+  const notesOf = notesReader(logbook, withNotes);
   const oldestFirst = [...flights].reverse();
   const sumRow = (label: string, start: number, end: number): Row => ({
     cells: [
@@ -45,12 +61,10 @@ export function flightLog({ flights, aircraft, tags }: Logbook, withNotes: boole
         formatDay(flight.date),
         modelOf(flight.aircraftId),
         flight.tailNumber,
-        flight.dutyPosition,
-        SEAT_LABELS[flight.crewSeat],
-        flight.mission,
+        ...crewCells(flight),
         ...categoryCells(totalsOf([flight]), ''),
       ],
-      notes: withNotes ? noteOf(flight).split('\n') : [],
+      notes: notesOf(flight),
     })),
     pageFoot: (start, end) => [
       sumRow('This page', start, end),

@@ -13,7 +13,7 @@ import type { ReportJob } from '../reports.types';
 import { drawFigures, drawEmptySection, drawParagraph } from './blocks';
 import { categoryTable, roleTables } from './hoursTables';
 import { INK, type Paper } from './paper';
-import { drawTable, drawTablePair } from './table';
+import { drawTable, drawTablesAcross } from './table';
 import { drawTrendChart } from './trendChart';
 
 const DUTY_NAMES = new Map([
@@ -29,7 +29,13 @@ const DUTY_NAMES = new Map([
   ['ME', 'maintenance evaluator'],
 ]);
 
-export function drawHeadline(paper: Paper, { totals, duty }: HoursSummary): void {
+/** Spells out the Army's duties for a reader outside it. */
+export function dutyKey(duties: readonly string[]): string {
+  const named = [...new Set(duties)].filter((duty) => DUTY_NAMES.has(duty));
+  return named.map((duty) => `${duty}: ${DUTY_NAMES.get(duty)}`).join(' · ');
+}
+
+function drawHeadline(paper: Paper, { totals, duty }: HoursSummary): void {
   drawFigures(paper, [
     { label: 'Total hours', value: formatHours(totals.total) },
     { label: 'Aircraft', value: formatHours(totals.aircraft) },
@@ -40,7 +46,7 @@ export function drawHeadline(paper: Paper, { totals, duty }: HoursSummary): void
   ]);
 }
 
-/** By aircraft and category, by duty and by mission, with a key for a reader outside the Army. */
+/** By aircraft and category, by duty and by mission. */
 export function drawBreakdowns(paper: Paper, summary: HoursSummary): void {
   const unaided = formatHours(summary.totals.unaided_night);
   drawTable(paper, categoryTable(summary));
@@ -48,10 +54,9 @@ export function drawBreakdowns(paper: Paper, summary: HoursSummary): void {
     paper,
     `Total is day + night + sim. Hood and weather are part of day and night. NVG and NVS are part of night, of which ${unaided} is unaided.`,
   );
-  drawTablePair(paper, roleTables(summary));
-  const named = summary.duty.filter(({ label }) => DUTY_NAMES.has(label));
-  if (named.length === 0) return;
-  drawParagraph(paper, named.map(({ label }) => `${label}: ${DUTY_NAMES.get(label)}`).join(' · '));
+  drawTablesAcross(paper, roleTables(summary));
+  const key = dutyKey(summary.duty.map(({ label }) => label));
+  if (key) drawParagraph(paper, key);
 }
 
 /** The flying of the report's date range. */

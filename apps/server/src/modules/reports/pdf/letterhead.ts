@@ -16,6 +16,7 @@ type Letterhead = {
 const DISCLAIMER = 'A personal record kept by the aviator. It is not an official flight record.';
 const SMALL: TextStyle = { size: 7.5, color: INK.textSecondary };
 const NAME: TextStyle = { size: 22, face: 'bold' };
+const LONG_NAME: TextStyle = { ...NAME, size: 15 };
 const MARK_SIZE = 20;
 
 function drawMark(doc: PDFKit.PDFDocument, x: number, y: number): void {
@@ -37,9 +38,11 @@ export function drawMasthead(paper: Paper, { title, subject, dates, madeOn }: Le
 
   paper.write(title, paper.area.left, 41, { size: 11, face: 'bold', color: INK.actionText });
   paper.y = 57;
-  for (const line of paper.wrap(subject, paper.area.width - 100, NAME)) {
-    paper.write(line, paper.area.left, paper.y, NAME);
-    paper.y += 28;
+  const width = markLeft - paper.area.left - 8;
+  const name = paper.wrap(subject, width, NAME).length > 1 ? LONG_NAME : NAME;
+  for (const line of paper.wrap(subject, width, name)) {
+    paper.write(line, paper.area.left, paper.y, name);
+    paper.y += name.size + 6;
   }
   paper.write(dates, paper.area.left, paper.y + 1, { size: 10 });
   const made = `Prepared ${formatDay(madeOn)}`;

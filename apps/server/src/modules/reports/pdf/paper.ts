@@ -27,7 +27,23 @@ export type TextStyle = {
 
 const ONE_LINE = { lineBreak: false };
 
+const SMALLEST_TYPE = 4.5;
+
 type Drawing = (doc: PDFKit.PDFDocument) => void;
+
+/** Gives PDFKit a page's operators at once. It makes a buffer for each that it is given apart. */
+class BatchedDocument extends PDFDocument {
+  private operators: string[] = [];
+
+  override addContent(operator: string): this {
+    this.operators.push(operator);
+    return this;
+  }
+
+  endPage(): void {
+    super.addContent(Buffer.from(this.operators.splice(0).join('\n'), 'latin1'));
+  }
+}
 
 /**
  * A PDF laid out from the top down. Nothing is drawn until `finish`, when the number of pages is
@@ -42,13 +58,23 @@ export class Paper {
   private readonly pages = [this.page];
   /** Saves setting the colour again for each cell of a row. */
   private textColor: string | null = null;
-  private readonly doc: PDFKit.PDFDocument;
+  /** Widths at size 1. A long log measures the same few hundred figures on every page. */
+  private readonly widths: Record<Face, Map<string, number>> = {
+    regular: new Map(),
+    bold: new Map(),
+  };
+  private readonly doc: BatchedDocument;
 
   constructor(info: PDFKit.DocumentInfo, layout: Layout = 'portrait') {
     this.layout = layout;
     this.area = AREAS[layout];
     this.y = this.area.top;
-    this.doc = new PDFDocument({ autoFirstPage: false, displayTitle: true, lang: 'en-US', info });
+    this.doc = new BatchedDocument({
+      autoFirstPage: false,
+      displayTitle: true,
+      lang: 'en-US',
+      info,
+    });
     for (const face of ['regular', 'bold'] as const) {
       // PDFKit takes an opened font, though its typings list only paths and bytes.
       this.doc.registerFont(face, fontOf(face) as unknown as Buffer);
@@ -71,10 +97,29 @@ export class Paper {
   }
 
   widthOf(text: string, { face = 'regular', size }: TextStyle): number {
-    return this.doc.font(face, size).widthOfString(text);
+    const known = this.widths[face];
+    const width = known.get(text) ?? this.doc.font(face, 1).widthOfString(text);
+    known.set(text, width);
+    return width * size;
   }
 
-  /** Breaks text into lines at its spaces, and inside a word that is wider than a line. */
+  /** The style in smaller type, if that keeps every word of the text whole and legible. */
+  shrunkToFit(text: string, width: number, style: TextStyle): TextStyle {
+    if (this.widthOf(printable(text), style) <= width) return style;
+    const words = printable(text).split(/ |(?<=\w{3}[-/])/);
+    const widest = Math.max(...words.map((word) => this.widthOf(word, style)));
+    const size = Math.floor((style.size * width * 20) / widest) / 20;
+    return size < style.size && size >= SMALLEST_TYPE ? { ...style, size } : style;
+  }
+
+  /** A word that is wider than a line breaks after its hyphens and slashes, or else anywhere. */
+  private piecesOf(word: string, width: number, style: TextStyle): string[] {
+    const fits = (piece: string) => this.widthOf(piece.trimEnd(), style) <= width;
+    if (fits(word)) return [word];
+    return word.split(/(?<=[-/])/).flatMap((part) => (fits(part) ? part : [...part]));
+  }
+
+  /** Breaks text into lines at its spaces. */
   wrap(text: string, width: number, style: TextStyle): string[] {
     const whole = printable(text).trim();
     if (this.widthOf(whole, style) <= width) return [whole];
@@ -82,8 +127,7 @@ export class Paper {
     let line = '';
     let used = 0;
     for (const word of whole.split(/(?<= )/)) {
-      const pieces = this.widthOf(word.trimEnd(), style) > width ? [...word] : [word];
-      for (const piece of pieces) {
+      for (const piece of this.piecesOf(word, width, style)) {
         if (line !== '' && used + this.widthOf(piece.trimEnd(), style) > width) {
           lines.push(line.trimEnd());
           [line, used] = ['', 0];
@@ -126,6 +170,7 @@ export class Paper {
       stamp(index + 1, this.pages.length);
       this.doc.addPage({ size: 'LETTER', layout: this.layout, margin: 0 });
       for (const drawing of page.splice(0)) drawing(this.doc);
+      this.doc.endPage();
     });
     this.doc.end();
     return buffer(this.doc);

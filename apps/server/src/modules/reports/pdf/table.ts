@@ -1,14 +1,19 @@
 import { drawHeading, HEADING_HEIGHT } from './blocks';
+import { columnGroups } from './columnGroups';
 import { INK, type Paper } from './paper';
 import { bandsOf, type Band, type Column, type Row } from './tableRows';
 
 export type Table = {
-  title: string;
+  title?: string;
   columns: readonly Column[];
   rows: readonly Row[];
   size?: number;
+  /** Sets the rows closer together. */
+  tight?: boolean;
   /** The rows that close a page which holds the rows from `start` up to but not `end`. */
   pageFoot?: (start: number, end: number) => Row[];
+  /** Stands under those rows on every page. */
+  pageEnd?: Band;
 };
 
 type Place = { left: number; width: number };
@@ -17,13 +22,18 @@ const GUTTER = 20;
 
 const heightOf = (bands: readonly Band[]) => bands.reduce((sum, band) => sum + band.height, 0);
 
-function measurer(paper: Paper, { columns, size = 8.5 }: Table, { left, width }: Place) {
-  return (rows: readonly Row[]) =>
-    rows.flatMap((row) => bandsOf(paper, { columns, size, left, width }, row));
+function layOut(paper: Paper, { columns, size = 8.5, tight }: Table, { left, width }: Place) {
+  const grid = { columns, size, tight, left, width };
+  const measure = (rows: readonly Row[]) => rows.flatMap((row) => bandsOf(paper, grid, row));
+  const { headings, drawRules } = columnGroups(paper, grid);
+  const cells = columns.map((column) => column.heading);
+  return { measure, drawRules, head: [...headings, ...measure([{ kind: 'heading', cells }])] };
 }
 
-function headingRow({ columns }: Table): Row {
-  return { kind: 'heading', cells: columns.map((column) => column.heading) };
+/** The height of its headings and rows, if they were all on one page. */
+export function tableHeight(paper: Paper, table: Table, width: number = paper.area.width): number {
+  const { head, measure } = layOut(paper, table, { left: 0, width });
+  return heightOf([...head, ...measure(table.rows)]);
 }
 
 function drawBands(paper: Paper, bands: readonly Band[]): void {
@@ -35,29 +45,34 @@ function drawBands(paper: Paper, bands: readonly Band[]): void {
 
 /** Flows over as many pages as it needs, with its headings on each. */
 export function drawTable(paper: Paper, table: Table, place: Place = paper.area): void {
-  const { title, rows, pageFoot } = table;
-  const measure = measurer(paper, table, place);
-  const head = measure([headingRow(table)]);
-  const footHeight = heightOf(measure(pageFoot?.(0, 0) ?? []));
-  let pageStart = 0;
+  const { title, rows, pageFoot, pageEnd } = table;
+  const { measure, head, drawRules } = layOut(paper, table, place);
+  const footHeight = heightOf(measure(pageFoot?.(0, 0) ?? [])) + (pageEnd?.height ?? 0);
+  let [pageStart, pageTop] = [0, 0];
+  const openPage = () => {
+    pageTop = paper.y;
+    drawBands(paper, head);
+  };
   const closePage = (end: number) => {
-    if (!pageFoot) return;
-    const top = paper.y;
-    drawBands(paper, measure(pageFoot(pageStart, end)));
-    paper.horizontalLine(place.left, top, place.width, INK.text);
+    const footTop = paper.y;
+    drawBands(paper, measure(pageFoot?.(pageStart, end) ?? []));
+    if (pageFoot) paper.horizontalLine(place.left, footTop, place.width, INK.text);
+    drawRules(pageTop, paper.y);
+    if (pageEnd) drawBands(paper, [pageEnd]);
     pageStart = end;
   };
 
-  const opening = [...head, ...measure(rows.slice(0, 3)).slice(0, 3)];
-  drawHeading(paper, title, heightOf(opening) + footHeight, place.left);
-  drawBands(paper, head);
+  const opening = heightOf([...head, ...measure(rows.slice(0, 3)).slice(0, 3)]) + footHeight;
+  if (title) drawHeading(paper, title, opening, place.left);
+  else paper.reserve(opening);
+  openPage();
   rows.forEach((row, index) => {
     measure([row]).forEach((band, part) => {
       if (!paper.fits(band.height + footHeight)) {
         // A row's hours belong to the page that its first band is on.
         closePage(part === 0 ? index : index + 1);
         paper.turnPage();
-        drawBands(paper, head);
+        openPage();
       }
       drawBands(paper, [band]);
     });
@@ -66,12 +81,11 @@ export function drawTable(paper: Paper, table: Table, place: Place = paper.area)
 }
 
 /** Side by side, unless one of them needs more than a page. */
-export function drawTablePair(paper: Paper, tables: readonly [Table, Table]): void {
-  const width = (paper.area.width - GUTTER) / 2;
-  const heights = tables.map((table) =>
-    heightOf(measurer(paper, table, { left: 0, width })([headingRow(table), ...table.rows])),
+export function drawTablesAcross(paper: Paper, tables: readonly Table[]): void {
+  const width = (paper.area.width + GUTTER) / tables.length - GUTTER;
+  const height = Math.max(
+    ...tables.map((table) => tableHeight(paper, table, width) + (table.title ? HEADING_HEIGHT : 0)),
   );
-  const height = HEADING_HEIGHT + Math.max(...heights);
   if (height > paper.area.bottom - paper.area.top)
     return tables.forEach((table) => drawTable(paper, table));
 
