@@ -63,6 +63,8 @@ const APP_FEATURES = [
   'readiness',
   'requirement',
   'broughtForward',
+  'bulkEdit',
+  'civil',
   'imports',
   'reports',
   'logbook',

@@ -1,5 +1,6 @@
 import type { FlightFilter } from '@rotorbook/domain';
 
+import { SelectButton, SelectionBar, useSelection } from '@/features/bulkEdit';
 import { StackScreen } from '@/shell/StackScreen';
 import { useCloseScreen } from '@/shell/useCloseScreen';
 import { useLogbook } from '@/store/logbookStore';
@@ -15,6 +16,7 @@ type FilteredFlightsProps = { title: string; filter: FlightFilter };
 export function FilteredFlights({ title, filter }: FilteredFlightsProps) {
   const complete = useLogbook((logbook) => logbook.complete);
   const found = useFoundFlights(filter);
+  const { selection, begin } = useSelection(found.entries);
   const close = useCloseScreen();
   const empty = complete ? (
     <EmptyView
@@ -27,8 +29,16 @@ export function FilteredFlights({ title, filter }: FilteredFlightsProps) {
     <FlightsLoading />
   );
   return (
-    <StackScreen title={title} subtitle={found.summary} leave="back" scroll={false}>
-      <FlightList found={found} empty={empty} />
+    <StackScreen
+      title={title}
+      subtitle={found.summary}
+      leave="back"
+      onLeave={selection?.end}
+      scroll={false}
+      actions={!selection && complete && found.count > 0 && <SelectButton onPress={begin} />}
+      dock={selection && <SelectionBar {...selection} />}
+    >
+      <FlightList found={found} selection={selection} empty={empty} />
     </StackScreen>
   );
 }

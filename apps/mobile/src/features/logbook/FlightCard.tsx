@@ -18,6 +18,7 @@ import { useLogbook } from '@/store/logbookStore';
 import { space, themed } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
+import { CheckMark } from '@/ui/CheckMark';
 import { Pill, type PillProps } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 
@@ -30,6 +31,8 @@ type FlightCardProps = AccessibilityProps & {
   open?: boolean;
   /** Where this search matches the notes, the card shows that part of them. */
   query?: string;
+  /** Makes the card a checkbox, while flights are being selected. */
+  checked?: boolean;
 };
 
 /** Front and back are different jobs. Left and right matter only between a sortie's parts. */
@@ -43,7 +46,7 @@ function crewOfPart({ dutyPosition, crewSeat }: Flight): string {
   return crewSeat === 'other' ? dutyPosition : `${dutyPosition} · ${seatLabel(crewSeat)}`;
 }
 
-export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProps) {
+export function FlightCard({ flight, open, query = '', checked, ...rest }: FlightCardProps) {
   const { parts, counted, date } = flight;
   const styles = useStyles();
   const model = useLogbook(
@@ -78,7 +81,14 @@ export function FlightCard({ flight, open, query = '', ...rest }: FlightCardProp
   ];
 
   return (
-    <Card aria-label={spoken.join(', ')} {...rest} style={[styles.card, open && styles.open]}>
+    <Card
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      aria-label={spoken.join(', ')}
+      {...rest}
+      style={[styles.card, open && styles.open]}
+    >
+      {checked !== undefined && <CheckMark checked={checked} />}
       <View style={styles.date}>
         <Text variant="number" maxFontSizeMultiplier={1.4} style={styles.day}>
           {date.slice(-2)}

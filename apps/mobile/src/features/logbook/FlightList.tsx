@@ -11,12 +11,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Selection } from '@/features/bulkEdit';
 import { usePullToRefresh } from '@/store/usePullToRefresh';
 import { PAGE_INSET, space, themed } from '@/theme';
 import { ListCell } from '@/ui/ListCell';
 import { SectionHeading } from '@/ui/SectionHeading';
 
-import { FlightRow } from './FlightRow';
+import { FlightRow, SelectableRow } from './FlightRow';
 import type { FoundFlights } from './useFoundFlights';
 
 type Entry = FlightListing['entries'][number];
@@ -32,10 +33,15 @@ const headingOf = (tally: MonthTally) => ({
 // Holding the old first row in place would push a flight just logged out of sight above it.
 const LET_ROWS_MOVE = { disabled: true };
 
-type FlightListProps = { found: FoundFlights; header?: ReactElement; empty: ReactElement };
+type FlightListProps = {
+  found: FoundFlights;
+  selection: Selection | null;
+  header?: ReactElement;
+  empty: ReactElement;
+};
 
 /** Flights under month headings. */
-export function FlightList({ found, header, empty }: FlightListProps) {
+export function FlightList({ found, selection, header, empty }: FlightListProps) {
   const { entries, query, filter } = found;
   const styles = useStyles();
   const list = useRef<FlashListRef<Entry>>(null);
@@ -58,12 +64,13 @@ export function FlightList({ found, header, empty }: FlightListProps) {
     setTopMonth(top && (isMonth(top) ? top.month : monthOf(top.date)));
   };
 
-  const renderEntry = ({ item }: { item: Entry }) =>
-    isMonth(item) ? (
-      <SectionHeading {...headingOf(item)} style={styles.month} />
-    ) : (
+  const renderEntry = ({ item }: { item: Entry }) => {
+    if (isMonth(item)) return <SectionHeading {...headingOf(item)} style={styles.month} />;
+    if (selection) return <SelectableRow flight={item} query={query} selection={selection} />;
+    return (
       <FlightRow flight={item} open={item.parts.some(({ id }) => id === openId)} query={query} />
     );
+  };
 
   return (
     <View role="group" aria-label="Flights" style={styles.list}>

@@ -2,6 +2,7 @@ import type { ListedFlight } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import type { Selection } from '@/features/bulkEdit';
 import { deleteFlight } from '@/features/flight';
 import { corners, space, themed } from '@/theme';
 import { SwipeRow } from '@/ui/swipe/SwipeRow';
@@ -43,6 +44,22 @@ export function FlightRow({ flight, open, query }: FlightRowProps) {
           />
         </View>
       </SwipeRow>
+    </View>
+  );
+}
+
+type SelectableRowProps = { flight: ListedFlight; query: string; selection: Selection };
+
+export function SelectableRow({ flight, query, selection }: SelectableRowProps) {
+  const checked = selection.ids.has(flight.id);
+  return (
+    <View style={useStyles().row}>
+      <FlightCard
+        flight={flight}
+        query={query}
+        checked={checked}
+        onPress={() => selection.choose([flight], !checked)}
+      />
     </View>
   );
 }

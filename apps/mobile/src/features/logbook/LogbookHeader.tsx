@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { SelectButton } from '@/features/bulkEdit';
 import { TabHeader } from '@/shell/TabHeader';
 import { useLogbook } from '@/store/logbookStore';
 import { themed } from '@/theme';
@@ -10,9 +11,11 @@ type LogbookHeaderProps = {
   tally: string | null;
   /** Set while the hero, which has the usual Log flight, is away. */
   offersLog: boolean;
+  /** Left out while there is nothing to select. */
+  onSelect?: () => void;
 };
 
-export function LogbookHeader({ tally, offersLog }: LogbookHeaderProps) {
+export function LogbookHeader({ tally, offersLog, onSelect }: LogbookHeaderProps) {
   const styles = useStyles();
   // With hours brought forward, the career in Reports is more than these flights.
   const suffix = useLogbook((logbook) => (logbook.broughtForward.length > 0 ? ' logged here' : ''));
@@ -22,6 +25,7 @@ export function LogbookHeader({ tally, offersLog }: LogbookHeaderProps) {
       subtitle={tally ? `${tally}${suffix}` : 'Loading…'}
       actions={
         <>
+          {onSelect && <SelectButton onPress={onSelect} />}
           <IconButton
             icon="download-outline"
             label="Import flights"

@@ -1,0 +1,2 @@
+export { SelectButton, SelectionBar } from './SelectionBar';
+export { useSelection, type Selection } from './useSelection';
