@@ -89,7 +89,7 @@ test('a pilot steps through ranges, reads the trend and opens the flights behind
   stack,
 }) => {
   await openApp(page, await stack.createPilot({ logbook }), 'reports');
-  await button(page, 'Show March 2025').click();
+  await expect(figure(page, 'Total')).toHaveAccessibleName('Total 1.2 1 flight');
   await button(page, 'Previous month').click();
   await expect(figure(page, 'Total')).toHaveAccessibleName('Total 4.3 2 flights');
   await expect(button(page, '11 Feb 2025: 2.3 hours')).toBeVisible();
@@ -120,6 +120,7 @@ test('hours brought forward join the career without counting a flight twice', as
   await radio(page, 'UH-60M').click();
   await page.getByLabel('As of').fill('2025-01-08');
   await hours('Day').fill('1,500');
+  await hours('Night').fill('0');
   await hours('NVG').fill('400');
   await expect(page.getByText('2 logged flights (6.1 h) on or before this date')).toBeVisible();
   await page.getByRole('button', { name: 'Duty and combat time' }).click();

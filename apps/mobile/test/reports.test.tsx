@@ -1,14 +1,18 @@
 import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
+import { anEntry } from '@rotorbook/dev/sample/mixedCareer';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { reportFailure } from '@/services/crashReports';
 import { saveRecord } from '@/store/logbookActions';
+import { useLogbook } from '@/store/logbookStore';
 import { signOut } from '@/store/sessionActions';
 
 import { renderApp, settle } from './support/renderApp';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('@/services/crashReports');
 
@@ -90,10 +94,12 @@ test('a failed build is shown and reported, and nothing is shared', async () => 
 
 test("offline the export shares this device's flights, in place of an earlier file", async () => {
   const { network } = await openReports();
-  await press('Export flights as CSV');
+  await press('Export flights');
+  await press(/^Spreadsheet CSV/);
   network.online = false;
   await act(() => saveRecord('flight', { ...flight, notes: '=1+1' }));
-  await press('Export flights as CSV');
+  await press('Export flights');
+  await press(/^Spreadsheet CSV/);
 
   expect(sharedFile().name).toBe('rotorbook-flights-2026-06-15.csv');
   const [, ...rows] = (await sharedFile().text()).trim().split('\r\n');
@@ -107,4 +113,36 @@ test('a tap on a bar of the trend gives that month’s figures', async () => {
 
   fireEvent.press(screen.getByRole('radio', { name: 'May 2026: 0.0 hours' }));
   expect(screen.getByText('May 2026 · 0.0 h')).toBeOnTheScreen();
+});
+
+test('a long press copies a civil figure', async () => {
+  await renderApp({ logbook, url: '/reports?view=civil' });
+  fireEvent(screen.getByRole('button', { name: 'Turbine PIC: 1.5' }), 'longPress');
+  await settle();
+  expect(setStringAsync.mock.calls).toEqual([['1.5']]);
+  expect(screen.getByText('Copied 1.5')).toBeOnTheScreen();
+});
+
+test('the flights behind a figure take a new duty together, and Undo keeps a later edit', async () => {
+  await renderApp({ logbook, url: '/flights' });
+  for (const name of ['Select flights', 'Select all', 'Edit']) await press(name);
+  fireEvent.press(screen.getByRole('radio', { name: 'Duty' }));
+  await press('Change flights');
+  expect(screen.getByText('Choose a duty position')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'IP' }));
+  await press('Change 1 flight');
+  expect(useLogbook.getState().flights).toMatchObject([{ dutyPosition: 'IP' }]);
+
+  await act(() => saveRecord('flight', { id: flight.id, notes: 'Later' }));
+  await press('Undo');
+  expect(useLogbook.getState().flights).toMatchObject([{ dutyPosition: 'PC', notes: 'Later' }]);
+});
+
+test('totals that arrive while the form is open are pointed out', async () => {
+  await renderApp({ logbook, url: '/brought-forward/new' });
+  fireEvent.press(screen.getByRole('radio', { name: 'UH-60M' }));
+  fireEvent.changeText(screen.getByLabelText('Total hours'), '50');
+  await act(() => saveRecord('brought_forward', anEntry(hawk)));
+  expect(screen.getByText(/100\.0 h were entered for this aircraft/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open them' })).toBeOnTheScreen();
 });

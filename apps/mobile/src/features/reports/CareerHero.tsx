@@ -6,14 +6,10 @@ import {
   type FlightFilter,
   type TotalCategory,
 } from '@rotorbook/domain';
-import { StyleSheet } from 'react-native';
 
-import { corners, space, TOUCH_TARGET } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Hero } from '@/ui/Hero';
-import { Row } from '@/ui/Row';
-import { Stat } from '@/ui/Stat';
-import { Tappable } from '@/ui/Tappable';
+import { HeroFigures } from '@/ui/HeroFigures';
 
 import { useOpenFigure } from './useOpenFigure';
 
@@ -51,23 +47,14 @@ export function CareerHero({ career, onGenerate }: CareerHeroProps) {
       unit="hours"
       actions={[{ label: 'Generate report', icon: 'document-text-outline', onPress: onGenerate }]}
     >
-      <Row gap="none" wrap style={styles.figures}>
-        {figures.map(({ label, tenths, filter }) => (
-          <Tappable
-            key={label}
-            disabled={tenths === 0}
-            onPress={() => openFigure(label, filter)}
-            style={styles.figure}
-          >
-            <Stat label={label} value={formatHours(tenths)} size="small" />
-          </Tappable>
-        ))}
-      </Row>
+      <HeroFigures
+        figures={figures.map(({ label, tenths, filter }) => ({
+          label,
+          value: formatHours(tenths),
+          disabled: tenths === 0,
+          onPress: () => openFigure(label, filter),
+        }))}
+      />
     </Hero>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { maxWidth: 480, margin: -space.xxs },
-  figure: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: space.xxs, borderRadius: corners.badge },
-});

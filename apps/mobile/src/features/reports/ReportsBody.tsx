@@ -1,26 +1,59 @@
 import { summarizeCareer, type Logbook } from '@rotorbook/domain';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { BroughtForwardGroup, ShortEntryNotice } from '@/features/broughtForward';
+import { CivilTotals } from '@/features/civil';
+import { AfterFirstPaint } from '@/ui/AfterFirstPaint';
 import { EmptyView } from '@/ui/EmptyView';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+import { Segments } from '@/ui/Segments';
 
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { CareerHero } from './CareerHero';
 import { CareerSection } from './CareerSection';
 import { GenerateReportSheet } from './pdf/GenerateReportSheet';
 import { RangeSummary } from './range/RangeSummary';
 
+const VIEWS = [
+  { value: 'army', label: 'Army totals' },
+  { value: 'civil', label: 'Civil totals' },
+] as const;
+
+type Params = { view?: string };
 type ReportsBodyProps = { logbook: Logbook };
 
 export function ReportsBody({ logbook }: ReportsBodyProps) {
-  const router = useRouter();
+  const navigation = useNavigation<{ setParams: (params: Params) => void }>();
+  const view = useLocalSearchParams<Params>().view === 'civil' ? 'civil' : 'army';
   const [generating, setGenerating] = useState(false);
+  const Totals = view === 'civil' ? CivilTotals : ArmyTotals;
+  return (
+    <>
+      <Segments
+        label="Kind of totals"
+        options={VIEWS}
+        value={view}
+        onChange={(chosen) => navigation.setParams({ view: chosen })}
+      />
+      <Totals logbook={logbook} onGenerate={() => setGenerating(true)} />
+      {generating && (
+        <GenerateReportSheet
+          firstType={view === 'civil' ? 'faa' : 'summary'}
+          onClose={() => setGenerating(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ArmyTotals({ logbook, onGenerate }: ReportsBodyProps & { onGenerate: () => void }) {
+  const router = useRouter();
   const career = summarizeCareer(logbook);
   const lastFlown = logbook.flights[0]?.date;
   return (
     <>
-      <CareerHero career={career} onGenerate={() => setGenerating(true)} />
+      <CareerHero career={career} onGenerate={onGenerate} />
       {career.carried.map((carried) => (
         <ShortEntryNotice key={carried.entry.id} {...carried} />
       ))}
@@ -39,11 +72,18 @@ export function ReportsBody({ logbook }: ReportsBodyProps) {
       )}
       {career.totals.total > 0 && (
         <AfterFirstPaint>
+          <RowGroup>
+            <ListRow
+              icon="git-compare-outline"
+              title="Compare records"
+              subtitle="Check your logbook against CAFRS before the close-out"
+              onPress={() => router.push('/import/compare')}
+            />
+          </RowGroup>
           <CareerSection career={career} />
           <BroughtForwardGroup title="Hours brought forward" carried={career.carried} />
         </AfterFirstPaint>
       )}
-      {generating && <GenerateReportSheet onClose={() => setGenerating(false)} />}
     </>
   );
 }

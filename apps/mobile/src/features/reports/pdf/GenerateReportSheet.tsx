@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { describeWait } from '@rotorbook/client';
 import {
   countOf,
+  EARLIEST_DAY,
   REPORT_FAILED,
+  REPORT_TYPES,
   reportRequestSchema,
   monthRange,
   monthsUpTo,
@@ -12,13 +14,16 @@ import {
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { useLogbook } from '@/store/logbookStore';
 import { useSyncState } from '@/store/syncStore';
 import { useApi } from '@/store/useServices';
 import { useToday } from '@/store/useToday';
 import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { FormDateField } from '@/ui/FormDateField';
 import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
-import { Segments } from '@/ui/Segments';
 import { Sheet } from '@/ui/Sheet';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useAttempt } from '@/ui/useAttempt';
@@ -29,26 +34,33 @@ import { useReportRange } from '../range/useReportRange';
 import { generateReport } from './generateReport';
 import { ReportPreview } from './ReportPreview';
 
-const TYPES = [
-  { value: 'summary', label: 'Summary' },
-  { value: 'career', label: 'Career' },
-  { value: 'readiness', label: 'Readiness' },
-] as const;
+const TYPE_LABELS: Record<ReportType, string> = {
+  summary: 'Summary',
+  career: 'Career',
+  readiness: 'Readiness',
+  faa: 'FAA times',
+  logbook: 'Civil logbook',
+};
 
-type GenerateReportSheetProps = { onClose: () => void };
+type GenerateReportSheetProps = { firstType: ReportType; onClose: () => void };
 
-/** A summary starts with the dates that the tab shows, and the others with the last twelve months. */
-export function GenerateReportSheet({ onClose }: GenerateReportSheetProps) {
+/** Each type starts with its usual dates, until the pilot chooses others. */
+export function GenerateReportSheet({ firstType, onClose }: GenerateReportSheetProps) {
   const today = useToday();
   const shown = useReportRange().range ?? monthRange(today);
-  const usualRange = (type: ReportType) => (type === 'summary' ? shown : monthsUpTo(today, 12));
+  const firstFlown = useLogbook((logbook) => logbook.flights.at(-1)?.date) ?? today;
+  const usualRange = (type: ReportType) => {
+    if (type === 'summary') return shown;
+    if (type === 'faa') return { start: EARLIEST_DAY, end: today };
+    return type === 'logbook' ? { start: firstFlown, end: today } : monthsUpTo(today, 12);
+  };
   const refused = useSyncState((sync) => sync.refused.length);
   const api = useApi();
   const { attempt, busy, failure } = useAttempt();
   const [ahead, setAhead] = useState<number | null>(null);
   const form = useForm({
     resolver: zodResolver(reportRequestSchema),
-    defaultValues: { type: 'summary', withNotes: false, ...datesOf(shown) },
+    defaultValues: { type: firstType, withNotes: false, ...datesOf(usualRange(firstType)) },
   });
   const [type, from, to, withNotes = false] = useWatch({
     control: form.control,
@@ -56,7 +68,9 @@ export function GenerateReportSheet({ onClose }: GenerateReportSheetProps) {
   });
   const range = { start: from, end: to };
   const chooseType = (chosen: ReportType) => {
-    const next = isSameRange(range, usualRange(type)) ? usualRange(chosen) : range;
+    // FAA times have only an end date, so no range is carried into or out of them.
+    const keepsDates = ![type, chosen].includes('faa') && !isSameRange(range, usualRange(type));
+    const next = keepsDates ? range : usualRange(chosen);
     form.reset({ type: chosen, withNotes, ...datesOf(next) });
   };
   const submit = form.handleSubmit((request) =>
@@ -84,13 +98,26 @@ export function GenerateReportSheet({ onClose }: GenerateReportSheetProps) {
   );
   return (
     <Sheet title="Generate report" onClose={onClose} footer={footer}>
-      <Segments label="Type of report" options={TYPES} value={type} onChange={chooseType} />
+      <ChipGroup label="Type of report">
+        {REPORT_TYPES.map((each) => (
+          <Chip
+            key={each}
+            label={TYPE_LABELS[each]}
+            selected={each === type}
+            onPress={() => chooseType(each)}
+          />
+        ))}
+      </ChipGroup>
       <FormProvider {...form}>
-        <RangeFields />
+        {type === 'faa' ? (
+          <FormDateField control={form.control} name="to" label="Up to" />
+        ) : (
+          <RangeFields />
+        )}
       </FormProvider>
       <RowGroup>
         <ReportPreview type={type} range={range} />
-        {type === 'summary' && (
+        {(type === 'summary' || type === 'logbook') && (
           <SwitchRow
             title="Include tags and notes"
             value={withNotes}

@@ -14,13 +14,13 @@ import {
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { AfterFirstPaint } from '@/ui/AfterFirstPaint';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { EmptyView } from '@/ui/EmptyView';
 import { Segments } from '@/ui/Segments';
 import { SideBySide } from '@/ui/SideBySide';
 
-import { AfterFirstPaint } from '../AfterFirstPaint';
 import { BreakdownList } from '../BreakdownList';
 import { BREAKDOWN_WORDS } from '../breakdowns';
 import { CalendarCard } from '../calendar/CalendarCard';

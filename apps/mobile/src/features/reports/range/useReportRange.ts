@@ -26,17 +26,18 @@ export type ReportView = ReturnType<typeof useReportRange>;
 type RangeParams = { unit?: string; from?: Day; to?: Day };
 
 /**
- * The days that the tab sums up, kept in its address so that a reload returns to them. The range is
- * null for a semiannual period while there is no birth month.
+ * The days that the tab sums up, kept in its address so that a reload returns to them. It starts
+ * on the month last flown. The range is null for a semiannual period while there is no birth month.
  */
 export function useReportRange() {
   const params = useLocalSearchParams<RangeParams>();
   const navigation = useNavigation<{ setParams: (params: RangeParams) => void }>();
   const today = useToday();
   const birthMonth = useLogbook((logbook) => logbook.profile.birthMonth);
+  const latest = useLogbook((logbook) => logbook.flights[0]?.date) ?? today;
 
   const unit = RANGE_UNITS.find(({ value }) => value === params.unit)?.value ?? 'month';
-  const { from, to } = reportRangeSchema.safeParse(params).data ?? { from: today, to: today };
+  const { from, to } = reportRangeSchema.safeParse(params).data ?? { from: latest, to: latest };
   const ranges: Record<RangeUnit, DayRange | null> = {
     month: monthRange(to),
     period: birthMonth ? periodOf(to, birthMonth) : null,

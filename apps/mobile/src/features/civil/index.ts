@@ -1,0 +1,1 @@
+export { CivilTotals } from './CivilTotals';
