@@ -6,12 +6,13 @@ import {
   type MonthTally,
 } from '@rotorbook/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { usePathname, useScrollToTop } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Selection } from '@/features/bulkEdit';
+import { OpenIdContext } from '@/shell/usePaneLayout';
 import { usePullToRefresh } from '@/store/usePullToRefresh';
 import { PAGE_INSET, space, themed } from '@/theme';
 import { ListCell } from '@/ui/ListCell';
@@ -45,8 +46,7 @@ export function FlightList({ found, selection, header, empty }: FlightListProps)
   const { entries, query, filter } = found;
   const styles = useStyles();
   const list = useRef<FlashListRef<Entry>>(null);
-  // Only this much of the path, so that opening any other screen draws no row again.
-  const openId = /^\/flight\/(?!new$)(.+)/.exec(usePathname())?.[1];
+  const openId = useContext(OpenIdContext);
   const { bottom } = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh();
   useScrollToTop(list);
