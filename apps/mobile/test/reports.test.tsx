@@ -1,5 +1,6 @@
 import { aFlight, aLogbook, anAircraft } from '@rotorbook/dev/sample/builders';
 import { anEntry } from '@rotorbook/dev/sample/mixedCareer';
+import { summarizeCareer } from '@rotorbook/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
@@ -145,4 +146,17 @@ test('totals that arrive while the form is open are pointed out', async () => {
   await act(() => saveRecord('brought_forward', anEntry(hawk)));
   expect(screen.getByText(/100\.0 h were entered for this aircraft/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open them' })).toBeOnTheScreen();
+});
+
+test('sessions in a simulator that stands for no aircraft are asked about', async () => {
+  const device = anAircraft({ designation: 'TBOS', simulator: true });
+  const entry = anEntry(hawk, { tenths: { day: 1000, sim: 1200 } });
+  const flights = [aFlight({ aircraftId: device.id, tenths: { sim: 60 } })];
+  await renderApp({
+    logbook: aLogbook({ aircraft: [hawk, device], flights, broughtForward: [entry] }),
+    url: `/brought-forward/${entry.id}`,
+  });
+  expect(screen.getByText(/6\.0 h logged in TBOS by this date are added/)).toBeOnTheScreen();
+  await press('It is');
+  expect(summarizeCareer(useLogbook.getState()).totals.sim).toBe(1200);
 });

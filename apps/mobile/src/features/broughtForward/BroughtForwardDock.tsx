@@ -14,7 +14,7 @@ import { Row } from '@/ui/Row';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 
-import { useCoveredTotals } from './useCoveredTotals';
+import { useCoverage } from './useCoverage';
 
 type BroughtForwardDockProps = { busy: boolean; failure?: string; onSave: () => void };
 
@@ -23,7 +23,7 @@ export function BroughtForwardDock({ busy, failure, onSave }: BroughtForwardDock
   const { errors } = useFormState({ control });
   const entered = workOutDraftHours(useWatch({ control, name: 'hours' })).tenths;
   const total = totalTenths(entered);
-  const short = shortEntryWords(entered, useCoveredTotals());
+  const short = shortEntryWords(entered, useCoverage().covered);
   const invalid = Object.keys(errors).length > 0;
   return (
     <>

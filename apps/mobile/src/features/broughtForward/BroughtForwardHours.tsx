@@ -2,7 +2,6 @@ import {
   formatHours,
   inEntryMode,
   MODE_BOXES,
-  simulatorPartners,
   workOutDraftHours,
   type BroughtForwardDraft,
   type EntryMode,
@@ -10,13 +9,12 @@ import {
 } from '@rotorbook/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { useLogbook } from '@/store/logbookStore';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
 import { Grid } from '@/ui/Grid';
-import { Notice } from '@/ui/Notice';
 import { Segments } from '@/ui/Segments';
 
+import { SimNotices } from './SimNotices';
 import { TotalField, type SubmitProps } from './TotalField';
 
 const MODES = [
@@ -46,7 +44,7 @@ const BOXES: Record<TotalBox, [label: string, symbol?: string]> = {
 
 export function BroughtForwardHours({ flying, onSubmit }: SubmitProps & { flying: boolean }) {
   const { control, setValue } = useFormContext<BroughtForwardDraft>();
-  const [aircraftId, hours] = useWatch({ control, name: ['aircraftId', 'hours'] });
+  const hours = useWatch({ control, name: 'hours' });
   const { mode, boxes } = hours;
   const { figures } = workOutDraftHours(hours);
 
@@ -79,22 +77,7 @@ export function BroughtForwardHours({ flying, onSubmit }: SubmitProps & { flying
         </>
       )}
       <Grid>{flying ? MODE_BOXES[mode].map(fieldOf) : fieldOf('sim')}</Grid>
-      {figures.sim > 0 && <OtherSimTotals aircraftId={aircraftId} />}
+      {figures.sim > 0 && <SimNotices />}
     </Card>
   );
-}
-
-/** The same simulator hours could be typed under the aircraft and again under its simulator. */
-function OtherSimTotals({ aircraftId }: { aircraftId: string }) {
-  const { aircraft, broughtForward } = useLogbook();
-  return simulatorPartners(aircraft, aircraftId).map(({ id, designation }) => {
-    const sim = broughtForward.find((entry) => entry.aircraftId === id)?.tenths.sim;
-    return sim ? (
-      <Notice
-        key={id}
-        tone="amber"
-        message={`${formatHours(sim)} sim hours are already brought forward under ${designation}. These are added to them.`}
-      />
-    ) : null;
-  });
 }

@@ -19,7 +19,7 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { FormDateField } from '@/ui/FormDateField';
 import { Notice } from '@/ui/Notice';
 
-import { useCoveredTotals } from './useCoveredTotals';
+import { useCoverage } from './useCoverage';
 
 type BroughtForwardSourceProps = { ownAircraftId?: string; newId: string };
 
@@ -27,7 +27,7 @@ type BroughtForwardSourceProps = { ownAircraftId?: string; newId: string };
 export function BroughtForwardSource({ ownAircraftId, newId }: BroughtForwardSourceProps) {
   const { control } = useFormContext<BroughtForwardDraft>();
   const aircraft = useController({ control, name: 'aircraftId' });
-  const covered = useCoveredTotals();
+  const { covered } = useCoverage();
   const today = useToday();
   const fleet = useLogbook((logbook) => logbook.aircraft);
   const entries = useLogbook((logbook) => logbook.broughtForward);

@@ -3,14 +3,13 @@ import {
   totalsOf,
   workOutDraftHours,
   type BroughtForwardDraft,
-  type Totals,
 } from '@rotorbook/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useLogbook } from '@/store/logbookStore';
 
-/** The logged flights that the entry in the form would stand in for. */
-export function useCoveredTotals(): Totals {
+/** The logged flights that the entry in the form would stand in for, and those that add to it. */
+export function useCoverage() {
   const { control } = useFormContext<BroughtForwardDraft>();
   const [aircraftId, asOf, hours] = useWatch({ control, name: ['aircraftId', 'asOf', 'hours'] });
   const { flights, aircraft, broughtForward } = useLogbook();
@@ -18,5 +17,6 @@ export function useCoveredTotals(): Totals {
     { aircraftId, asOf, tenths: workOutDraftHours(hours).tenths },
     ...broughtForward.filter((other) => other.aircraftId !== aircraftId),
   ];
-  return totalsOf(coverFlights(entries, flights, aircraft).covers[0]?.flights ?? []);
+  const { covers, added } = coverFlights(entries, flights, aircraft);
+  return { covered: totalsOf(covers[0]?.flights ?? []), added };
 }
