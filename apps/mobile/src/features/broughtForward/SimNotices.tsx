@@ -37,9 +37,13 @@ export function SimNotices() {
       if (sim === 0) return null;
       const label = `${designation} stands for ${chosen.designation}`;
       const onPress = () =>
-        saveWithUndo(label, [{ kind: 'aircraft', fields: { id, simulatesId: aircraftId } }]).catch(toastFailure);
+        saveWithUndo(label, [{ kind: 'aircraft', fields: { id, simulatesId: aircraftId } }]).catch(
+          toastFailure,
+        );
       const message = `${formatHours(sim)} h logged in ${designation} by this date are added to these, unless it is this aircraft’s simulator.`;
-      return <Notice key={id} tone="amber" message={message} action={{ label: 'It is', onPress }} />;
+      return (
+        <Notice key={id} tone="amber" message={message} action={{ label: 'It is', onPress }} />
+      );
     });
   return [...entered, ...logged];
 }
