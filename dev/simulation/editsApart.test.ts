@@ -159,7 +159,7 @@ describe.each(ORDERS)('edits made offline on A and then B, with %s reconnecting 
     await b.save(edit('flight', flight, { tenths: { day: 5 } }));
     const { conflicts } = await reconnect();
     expect(conflicts.flatMap(inWords)).toEqual([
-      { label: 'Hours', values: ['Day 0.5', 'Night 2.0 · NVG 2.0'] },
+      { label: 'Hours', values: ['Day 0.5', 'Night 2.0\nNVG 2.0'] },
     ]);
 
     const { undo } = await a.review(conflicts, 'other');

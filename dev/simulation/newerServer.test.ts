@@ -67,6 +67,16 @@ it.each([
   expect(statusOf(app).status).toBe(status);
 });
 
+it('counts a simulator period in an unknown condition toward no category', async () => {
+  const slices = [{ symbol: 'DVE', tenths: 15 }];
+  const { app } = await pulling([
+    { kind: 'aircraft', record: hawk },
+    { kind: 'requirement', record: aRequirement({ category: 'day', countsSimulator: true }) },
+    { kind: 'flight', record: { ...aFlight({ ...flight, tenths: { sim: 15 } }), slices } },
+  ]);
+  expect(statusOf(app).status).not.toBe('green');
+});
+
 it('keeps its outbox while a server asks for an update, and sends it once updated', async () => {
   const stack = await startStack({ settings: { MIN_APP_VERSION: '2.10.0' } });
   onTestFinished(stack.stop);

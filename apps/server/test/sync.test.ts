@@ -66,6 +66,18 @@ describe('push and pull', () => {
     }
   });
 
+  it('keeps a field that a change leaves out, and resets one that it sends as null', async () => {
+    const hoist = aTag();
+    const flight = flightInHawk({ notes: 'Kept', route: 'KOZR', tagIds: [hoist.id] });
+    const { api } = await pilotWith({ tags: [hoist], flights: [flight] });
+    await push(api, [
+      edit('flight', { id: flight.id, mission: 'Service', route: null, tagIds: null }),
+    ]);
+    expect((await pullAll(api)).live('flight')).toEqual([
+      { ...flight, mission: 'Service', route: '', tagIds: [], updatedAt: expect.any(String) },
+    ]);
+  });
+
   it('stores hours, their total and the import hash in their columns', async () => {
     const { id, api } = await pilotWith();
     const flight = flightInHawk({ tenths: { day: 1, night: 22, nvg: 18 } });

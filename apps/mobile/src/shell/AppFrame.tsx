@@ -18,7 +18,9 @@ import { PlatformRoot } from './PlatformRoot';
 type AppFrameProps = { theme: ThemeChoice; dialog?: ReactNode; children: ReactNode };
 
 /** What every screen stands in: the theme, the status bar, dialogs and toasts. */
-export function AppFrame({ theme: choice, dialog, children }: AppFrameProps) {
+export function AppFrame({ theme: saved, dialog, children }: AppFrameProps) {
+  // A newer version may have saved a theme that this one lacks.
+  const choice = saved in themes ? saved : 'system';
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[choice === 'system' ? system : choice];
 

@@ -1,4 +1,5 @@
-import type { Api } from '@rotorbook/client';
+import { refusedAs, type Api } from '@rotorbook/client';
+import { UPDATE_REQUIRED } from '@rotorbook/domain';
 import { emptyFolder, foldersOf, keepSyncing, logbookIsClosed, startEngine } from '@rotorbook/sync';
 
 import { APP_VERSION } from '@/services/appVersion';
@@ -33,7 +34,7 @@ function startSession(userId: string, api: Api) {
   const schedule = keepSyncing({
     sync: engine.sync,
     isInForeground,
-    onFailure: (error) => reportFailure(error, 'sync'),
+    onFailure: (error) => refusedAs(error, UPDATE_REQUIRED) || reportFailure(error, 'sync'),
   });
   const stops = [schedule.stop, onForeground(schedule.prompt), onNetworkChange(schedule.prompt)];
   schedule.prompt();

@@ -36,7 +36,7 @@ export function deletedSince(tombstones: readonly KindedRecord[], since: string)
     const key = each.kind === 'flight' ? sortieKey(each.record) : null;
     const sortie = key && sorties.get(key);
     if (sortie && Date.parse(sortie.deletedAt) - Date.parse(deletedAt) < SAME_DELETE_MS) {
-      sortie.records.push(each);
+      sortie.records.unshift(each);
       continue;
     }
     const item: DeletedItem = { deletedAt, records: [each] };

@@ -32,13 +32,13 @@ function plainly(value: unknown): string {
   return isObject(value) ? figures({}, plainly)(value) : String(value);
 }
 
-/** `Day 1.5 · NVG 0.8`, in the order of the labels and without those that are zero or not given. */
+/** A line such as `NVG 0.8` for each that is not zero, in the order of the labels. */
 const figures =
   (labels: Record<string, string>, format: (figure: number) => string) => (amounts: object) =>
     Object.entries(pickFields({ ...amounts }, Object.keys({ ...labels, ...amounts })))
       .filter(([, amount]) => amount)
       .map(([name, amount]) => `${labels[name] ?? inWords(name)} ${format(amount as number)}`)
-      .join(' · ');
+      .join('\n');
 
 const listOf =
   <Item>(format: (item: Item, nameOf: NameOf) => string) =>

@@ -1,5 +1,5 @@
 import { formatCount } from '@rotorbook/domain';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { discardRefused, discardUnreadable } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
@@ -19,6 +19,11 @@ export function StuckChangesSheet({ onClose }: StuckChangesSheetProps) {
   const unreadable = useSyncState((state) => state.unreadable);
   const nameOf = namesIn(useLogbook());
 
+  function fixIn(editor: Href) {
+    onClose();
+    router.push(editor);
+  }
+
   return (
     <Sheet
       title="Changes that could not sync"
@@ -33,13 +38,7 @@ export function StuckChangesSheet({ onClose }: StuckChangesSheetProps) {
             title={title}
             details={describeDetails([change], nameOf)}
             reason={change.refusal}
-            onFix={
-              editor &&
-              (() => {
-                onClose();
-                router.push(editor);
-              })
-            }
+            onFix={editor ? () => fixIn(editor) : undefined}
             onDiscard={() => discardRefused(change)}
           />
         );

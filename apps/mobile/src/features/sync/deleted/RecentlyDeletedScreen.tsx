@@ -20,6 +20,7 @@ import { RowGroup } from '@/ui/RowGroup';
 import { Skeleton } from '@/ui/Skeleton';
 import { useAction } from '@/ui/useAction';
 
+import { ConnectionNotice } from '../ConnectionNotice';
 import { describeDetails, describeRecord, namesIn, type NameOf } from '../syncWords';
 import { restoreItem } from './restoreItem';
 import { useRecentlyDeleted } from './useRecentlyDeleted';
@@ -40,6 +41,7 @@ export function RecentlyDeletedScreen() {
 
   return (
     <StackScreen title="Recently deleted" leave="back">
+      {!logbook.complete && <ConnectionNotice />}
       {[...new Set(shown.map(({ age }) => age))].map((age) => (
         <RowGroup
           key={age}
