@@ -132,6 +132,20 @@ it('keeps numbering its edits upward across a restart, while a refused one stays
   expect(await flightsOf(pilot)).toMatchObject([{ notes: 'three' }]);
 });
 
+it('tells of a value that synced in beneath a queued edit, if the pilot types over it', async () => {
+  const { app, open } = await onWire();
+  const tablet = await open({ storage: createMemoryStorage() });
+  await tablet.sync();
+  await tablet.save(editFlight({ date: '2025-01-10' }));
+  await tablet.sync();
+  await app.save(editFlight({ date: '2199-01-01' }));
+  await app.sync();
+
+  await app.save(editFlight({ date: '2025-01-20' }));
+  await app.sync();
+  expect(app.logbook.conflicts).toMatchObject([{ other: { record: { date: '2025-01-10' } } }]);
+});
+
 it('takes a deleted tag off its flights at once, and leaves it on its requirement', async () => {
   const { app } = await onWire();
   await app.save([{ kind: 'tag', fields: hoist, deleted: true }]);

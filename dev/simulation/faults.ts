@@ -1,3 +1,4 @@
+import type { KindedRecord, PushReply } from '@rotorbook/domain';
 import type { KeyValueStorage } from '@rotorbook/sync';
 
 import type { Random } from '../sample/random';
@@ -33,6 +34,7 @@ export type Network = ReturnType<typeof createNetwork>;
 /** Drops requests, loses replies, and holds some pushes back to arrive after the sender gave up. */
 export function createNetwork(random: Random, tally: Tally) {
   const heldBack: { url: string; init: RequestInit }[] = [];
+  const refused: KindedRecord[] = [];
   const conditions = {
     faulty: true,
     holdsBack: false,
@@ -55,6 +57,10 @@ export function createNetwork(random: Random, tally: Tally) {
     const response = await fetch(url, init);
     const body = await response.text();
     if (!response.ok) note(tally, 'server errors');
+    const { results = [] }: Partial<PushReply> = JSON.parse(body);
+    results.forEach(({ outcome }, place) => {
+      if (outcome === 'refused') refused.push(JSON.parse(String(init.body)).changes[place]);
+    });
     await conditions.meanwhile();
     failSometimes('lost replies', 0.12);
     return new Response(body, { status: response.status });
@@ -62,6 +68,7 @@ export function createNetwork(random: Random, tally: Tally) {
 
   return {
     conditions,
+    refused,
     fetch: send,
     /** Gives the bodies that it delivered. */
     async deliverHeldBack(): Promise<string[]> {

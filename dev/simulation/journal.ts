@@ -20,6 +20,8 @@ export type SavedEdit = {
 
 type Outcome = {
   journal: SavedEdit[];
+  /** The edits that the server refused at least once. */
+  refused: readonly SavedEdit[];
   onServer: readonly SyncedRecord[];
   /** Every conflict that the pilot reviewed, or is shown at the end. */
   told: readonly OpenConflict[];
@@ -39,7 +41,7 @@ const hasTag = (fields: Fields | undefined, tagId: string) =>
  * What became of every value that was ever saved. It uses nothing of sync's own rules: only what the
  * screens showed, the true order of the edits, and what the server holds at the end.
  */
-export function judge({ journal, onServer, told }: Outcome): Finding[] {
+export function judge({ journal, refused, onServer, told }: Outcome): Finding[] {
   const finals = lastByRecord(onServer);
   // A request that arrives late can still deliver what the pilot has discarded since.
   const counted = journal.filter((edit) => !edit.discarded || edit.timeUnknown);
@@ -62,14 +64,20 @@ export function judge({ journal, onServer, told }: Outcome): Finding[] {
 
     const later = after(edit).filter((each) => each.entry.kind === entry.kind);
     const ofRecord = later.filter((each) => recordKey(each.entry) === recordKey(entry));
-    // The server never took it, and the pilot deleted it.
-    if (chain.length === 0 && editsOf(entry).at(-1)?.entry.record.deleted) return 'replaced';
+    // Deleting a record also gives up that device's refused edits of it.
+    const deletesIt = (each: SavedEdit) => each.device === edit.device && each.entry.record.deleted;
+    if ((chain.length === 0 || refused.includes(edit)) && ofRecord.some(deletesIt))
+      return 'replaced';
     const isLast = !ofRecord.some((each) => wrote(each, field));
     const hasNoTwins = entry.kind === 'flight' || entry.kind === 'profile';
     if (isLast && hasNoTwins && isOrderKnown(entry)) return 'lost to an earlier edit';
 
+    // A device may have typed over the value already, in an edit that it later discarded.
     const sawIt = (each: SavedEdit) =>
-      holdsIt(each.before) || (each.device === edit.device && ofRecord.includes(each));
+      (each.device === edit.device && ofRecord.includes(each)) ||
+      journal
+        .slice(0, journal.indexOf(each) + 1)
+        .some((own) => own.device === each.device && wrote(own, field) && holdsIt(own.before));
     if (later.some((each) => wrote(each, field) && sawIt(each))) return 'replaced';
     if (told.some(({ other }) => other.kind === entry.kind && holdsIt(other.record))) return 'told';
     const { record, conflicts = [] } = chain.at(-1) ?? {};

@@ -150,6 +150,7 @@ export async function createWorld({ stack, clock, tally }: Setting, seed: number
     devices,
     journal,
     reviewed,
+    refused: () => network.refused.flatMap(journalled),
     tally,
     passTime,
     edit,

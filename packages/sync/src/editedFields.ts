@@ -2,6 +2,7 @@ import {
   changedParts,
   copyParts,
   fieldNamesOf,
+  fieldOfPart,
   isObject,
   omitFields,
   pickFields,
@@ -57,6 +58,8 @@ export function editFields(kind: RecordKind, shown: Fields, { fields, seen, isUn
     (part) => !isUndo || !syncedIn.includes(part),
   );
   const edited = copyParts(kind, wanted, { from: typed, onto: shown });
-  const parts = changedParts(kind, shown, edited);
-  return { edited, parts, unseen: parts.filter((part) => syncedIn.includes(part)) };
+  const changed = changedParts(kind, shown, edited);
+  // A tag that is off only because it was just deleted must stay off if it is restored.
+  const parts = [...new Set([...changed, ...wanted.filter((part) => part !== fieldOfPart(part))])];
+  return { edited, parts, unseen: changed.filter((part) => syncedIn.includes(part)) };
 }

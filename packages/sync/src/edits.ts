@@ -110,11 +110,11 @@ function planChange(
   };
   const saved = { kind, record, mergedInto, basedOn: baseOf(entry) } as ShownRecord;
 
-  // What the pilot writes over without having seen it names no base, so the server tells of it.
   const missedNews = stamp.deleted
     ? changedParts(kind, onScreen.record, shown).length > 0
     : shown.deleted && !seen.deleted;
-  const blind = unseen.length > 0 || missedNews ? [{ ...saved, parts: unseen, basedOn: null }] : [];
+  const blind =
+    unseen.length > 0 || missedNews ? [{ ...saved, parts: unseen, overUnseen: true }] : [];
   const rest = written.filter((part) => !unseen.includes(part));
   const changes = rest.length === 0 && blind[0] ? blind : [...blind, { ...saved, parts: rest }];
 
@@ -167,7 +167,7 @@ export function planSave(edits: readonly Edit[], context: SaveContext): SavePlan
     const id = kind === 'profile' ? PROFILE_ID : (edit.fields.id ?? context.newId());
     const stamp = { id, updatedAt, deleted: Boolean(edit.deleted || edit.mergedInto) };
     const blank = kind === 'profile' ? { ...blankProfile(), basedOn: null } : undefined;
-    const found = find(kind, id) ?? blank;
+    const found = find(kind, id) ?? findOnScreen(kind, id) ?? blank;
     if (!found) return stamp.deleted ? undefined : planCreation(edit, stamp);
 
     const entry = repointRecord(found, find);

@@ -27,7 +27,15 @@ function narrowed(change: QueuedChange, madeOn: SyncedRecord | undefined, copy: 
 }
 
 function toChange(change: QueuedChange): Change {
-  const { queueId, refusal, partsUnknown, parts = change.dismissed && [], ...sent } = change;
+  const {
+    queueId,
+    refusal,
+    partsUnknown,
+    overUnseen,
+    parts = change.dismissed && [],
+    ...sent
+  } = change;
+  if (overUnseen) sent.basedOn = null;
   if (!parts) return sent;
   const members = parts.filter((part) => part !== fieldOfPart(part));
   const record = pickFields(sent.record, ['id', 'updatedAt', 'deleted', ...fieldsOfParts(parts)]);

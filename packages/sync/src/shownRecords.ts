@@ -10,7 +10,7 @@ import {
 import { finderOf, groupByRecord, mergeRecords } from './recordLists';
 import type { NewChange, QueuedChange } from './storage/outboxFormat';
 
-/** A record as the device shows it. One with queued edits names the server's version beneath them. */
+/** A record as the device shows it. One with queued edits names the server's version that they began on. */
 export type ShownRecord = SyncedRecord & { basedOn?: string | null };
 
 export const asWritten = (entry: SyncedRecord): Fields => ({ ...entry.record, ...entry.asWritten });
@@ -46,7 +46,9 @@ function withQueued(held: SyncedRecord | undefined, changes: [QueuedChange, ...Q
   if (!last) return { ...(base ?? changes[0]), basedOn, conflicts };
   const record = base && last.basedOn !== basedOn ? rebased(base, edits, last) : last.record;
   const { kind, mergedInto } = last;
-  return { kind, record, mergedInto, conflicts, basedOn: basedOn ?? last.basedOn } as ShownRecord;
+  // Queued edits cover what has synced in beneath them, so the pilot has seen only the oldest base.
+  const bases = [...edits.map((edit) => edit.basedOn ?? ''), ...(basedOn ? [basedOn] : [])];
+  return { kind, record, mergedInto, conflicts, basedOn: bases.sort()[0] || null } as ShownRecord;
 }
 
 /** The server's records with the queued edits on top, as the server will hold them. */

@@ -44,10 +44,9 @@ function lifeAfter(change: SentChange, stamp: RecordStamp, workingSet: WorkingSe
   return { problem: 'What it was merged into is not in your logbook' };
 }
 
-function create(change: SentChange, life: Life, ranking: Ranking, lastDeletedAt: number) {
-  if (lastDeletedAt > 0 && !ranking.against([lastDeletedAt, lastDeletedAt]).wins) {
-    return { outcome: 'superseded' } as const;
-  }
+function create(change: SentChange, life: Life, ranking: Ranking) {
+  // A delete that came before its record left no tombstone, and is known only from the history.
+  if (ranking.precedesAnother()) return { outcome: 'superseded' } as const;
   const read = readRecord(change.kind, change.record);
   // A delete needs only its id and time. With nothing held and nothing valid there is no tombstone.
   if ('problem' in read) return life.deleted ? ({ outcome: 'applied' } as const) : read;
@@ -82,13 +81,10 @@ function decide(
 
   const life = lifeAfter(change, stamp, workingSet);
   if ('problem' in life) return life;
-  // A delete that came before its record left no tombstone, and is known only from the history.
-  const lastDeletedAt = () =>
-    settling.historyOf(kind, stamp.id).reduce((last, { madeAt }) => Math.max(last, madeAt), 0);
   const base = held ?? (kind === 'profile' ? blankProfile() : undefined);
   const decision: Decision | Problem = base
     ? mergeChange(base, change, life, ranking)
-    : create(change, life, ranking, lastDeletedAt());
+    : create(change, life, ranking);
   if ('problem' in decision || !decision.stored || decision.stored === held) return decision;
 
   const stored = withCreationDay(decision.stored, settling);

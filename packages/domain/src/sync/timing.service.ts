@@ -57,6 +57,11 @@ export function rankChange(
       return { wins, apart: !wins || basedOn !== undefined };
     },
 
+    precedesAnother: () =>
+      history.some((past) =>
+        ownEdits.includes(past) ? past.sequence > timing.sequence : past.madeAt > timing.madeAt,
+      ),
+
     followsOwnEditAt: (madeAt: number) =>
       ownEdits.some((past) => past.madeAt === madeAt && past.sequence < timing.sequence),
   };

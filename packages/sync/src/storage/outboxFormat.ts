@@ -8,6 +8,8 @@ export type NewChange = KindedRecord &
   Pick<Change, 'mergedInto' | 'basedOn' | 'offeredBack' | 'besides' | 'dismissed'> & {
     /** What the edit wrote. A new or offered record has none, and is sent whole. */
     parts?: string[];
+    /** It writes over what the pilot had not seen. It is sent with no base, so the server tells of it. */
+    overUnseen?: boolean;
     /** Version 1 did not note what an edit changed, so `parts` lists every field that it had. */
     partsUnknown?: boolean;
   };
