@@ -16,7 +16,11 @@ function withName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function runOnce(databaseUrl: string, sql: string, names: string[] = []): Promise<void> {
+export async function runOnce(
+  databaseUrl: string,
+  sql: string,
+  names: string[] = [],
+): Promise<void> {
   const db = openDatabase(readDatabaseUrl({ ...process.env, DATABASE_URL: databaseUrl }));
   try {
     await db.raw(sql, names);
