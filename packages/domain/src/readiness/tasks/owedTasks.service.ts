@@ -1,16 +1,16 @@
 import { modesFlown, TAG_MODES, type TagMode } from '../../condition/condition.service';
 import type { Day } from '../../day/day.types';
 import type { TagCount } from '../../flight/flightDetail.validation';
-import { counterOf } from '../counting.service';
-import { liveNewestFirst } from '../flightRange.service';
-import { flyingUpTo } from '../history.service';
-import { progressIn } from '../minimum.service';
-import type { StatusFlight, StatusLogbook } from '../readiness.types';
 import { needsNewerApp } from '../../record/newer.service';
 import { periodOf } from '../../requirement/period.service';
 import { TENTHS_PER_COUNT } from '../../requirement/requirement.choices';
 import { isTask, requiredTenths } from '../../requirement/requirement.service';
 import { compareText } from '../../text/text.service';
+import { counterOf } from '../counting.service';
+import { flightsDuring, liveNewestFirst } from '../flightRange.service';
+import { flyingUpTo } from '../history.service';
+import { progressIn } from '../minimum.service';
+import type { StatusFlight, StatusLogbook } from '../readiness.types';
 
 /** `count` is what this flight adds, and `owed` what the period still lacks with it. */
 type TaskTick = { mode: TagMode; count: number; owed: number };
@@ -27,9 +27,15 @@ export function tickableTasks(
   otherParts: readonly StatusFlight[] = [],
 ): TickableTask[] {
   const { birthMonth } = logbook.profile;
-  const typedIds = [flight, ...otherParts].map(({ id }) => id);
-  const saved = logbook.flights.filter(({ id }) => !typedIds.includes(id));
-  const flights = liveNewestFirst([...otherParts, ...saved]);
+  const typed = [flight, ...otherParts];
+  const typedIds = typed.map(({ id }) => id);
+  const sameYear = birthMonth
+    ? flightsDuring(logbook.flights, periodOf(flight.date, birthMonth, 'year'))
+    : [];
+  const flights = liveNewestFirst([
+    ...typed,
+    ...sameYear.filter(({ id }) => !typedIds.includes(id)),
+  ]);
   const history = flyingUpTo({ ...logbook, flights }, today);
   const names = new Map(logbook.tags.map(({ id, name }) => [id, name]));
   const flown = modesFlown(flight);
@@ -41,11 +47,10 @@ export function tickableTasks(
     if (!name || needsNewerApp(requirement)) continue;
 
     const period = birthMonth && periodOf(flight.date, birthMonth, requirement.span);
-    const lacking = period
-      ? progressIn(period, requirement, history).remainingTenths
-      : requiredTenths(requirement);
     const counter = counterOf(requirement, logbook.aircraft);
-    const left = Math.max(0, lacking - counter.weigh([flight]).tenths);
+    const left = period
+      ? progressIn(period, requirement, history).remainingTenths
+      : Math.max(0, requiredTenths(requirement) - counter.weigh(typed).tenths);
     const task = tasks.get(tagId) ?? { tagId, name, ticks: [] };
     for (const mode of TAG_MODES) {
       const count = timesTicked(flight, tagId, mode, flown);

@@ -1,3 +1,4 @@
+import { monthStart, shiftDays } from '../../day/day.service';
 import type { Day } from '../../day/day.types';
 import type { Logbook } from '../../record/record.types';
 import { reviseRequirement } from '../../requirement/adjustment.service';
@@ -29,6 +30,8 @@ export function taskRequirements(
   today: Day,
 ): RequirementFields[] {
   const blank = blankRequirement('semiannual_min');
+  // As of yesterday, so that today's flight adds to it, unless that may be in another period.
+  const asOf = today === monthStart(today) ? today : shiftDays(today, -1);
   return task.counts.map(({ modes, count, doneSoFar }) => ({
     ...blank,
     name: task.name,
@@ -39,7 +42,7 @@ export function taskRequirements(
     measure: 'iterations',
     modes,
     minCount: count,
-    startingPoint: doneSoFar > 0 ? { asOf: today, tenths: doneSoFar * TENTHS_PER_COUNT } : null,
+    startingPoint: doneSoFar > 0 ? { asOf, tenths: doneSoFar * TENTHS_PER_COUNT } : null,
     createdOn: today,
   }));
 }

@@ -142,6 +142,21 @@ describe('ticking off tasks', () => {
     expect(tickableTasks(flight, logbook, today, [other])[0].ticks).toMatchObject([{ owed: 1 }]);
   });
 
+  test.each([
+    [today, 0],
+    ['2027-01-05', 1],
+  ])(
+    'beside what was done before, a flight on %s leaves %i owed here and on the dashboard',
+    (date, owed) => {
+      const joined = paste('Sling load: 1 of 2 NG', { ...career, tags: logbook.tags });
+      const done = { ...ticked, date };
+      expect(tickableTasks(done, joined, today)[0].ticks).toMatchObject([{ owed }]);
+      expect(assessLogbook({ ...joined, flights: [done] }, today).taskList.tasks).toMatchObject([
+        { owed },
+      ]);
+    },
+  );
+
   test('takes the tag off with its last count', () => {
     expect(withTaskCount(ticked, { tagId, mode: 'NG', count: 0 })).toEqual({
       tagIds: [],

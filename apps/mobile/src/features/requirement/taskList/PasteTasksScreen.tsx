@@ -58,7 +58,7 @@ export function PasteTasksScreen() {
           name="text"
           label="Task list"
           placeholder={EXAMPLE}
-          hint="Copy the cells with their heading row (Task, D, N, NG), or type a task on each line. Write “1 of 2” for what you have already done this period."
+          hint="Copy the cells with their heading row (Task, D, N, NG), or type a task on each line. Write “1 of 2” for what you did this period before today."
           multiline
           autoCorrect={false}
           style={styles.text}
