@@ -5,6 +5,7 @@ import {
   formatHours,
   formatPlannedTime,
   isOnTaskList,
+  joinWords,
   lineOfRequirement,
   nameRequirements,
   periodOf,
@@ -35,6 +36,7 @@ import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Text } from '@/ui/Text';
 
 const DAYS_AHEAD = 30;
+const NAMED_TASKS = 3;
 
 export function FlyNextScreen() {
   const otherDay = useOtherDay();
@@ -125,6 +127,8 @@ function PlannedCard({ line, shown }: { line: PlannedFlying; shown: Readiness })
   const title = describeWayToFly(line);
   const served = line.serves.map(({ requirement }) => requirement.id);
   const tasks = line.serves.filter(isOnTaskList);
+  const names = [...new Set(tasks.map(({ requirement }) => requirement.name))];
+  const unnamed = names.length - NAMED_TASKS;
   return (
     <View role="group" aria-label={title}>
       <RowGroup>
@@ -142,7 +146,10 @@ function PlannedCard({ line, shown }: { line: PlannedFlying; shown: Readiness })
         {tasks.length > 0 && (
           <ListRow
             title={nameRequirements(tasks)}
-            subtitle="To tick off on these flights"
+            subtitle={joinWords([
+              ...names.slice(0, NAMED_TASKS),
+              ...(unnamed > 0 ? [`${unnamed} more`] : []),
+            ])}
             onPress={() => openRequirement(TASK_LIST_ID)}
           />
         )}

@@ -78,7 +78,8 @@ export function whatToFlyNext(
       return tenths + simTenths > 0;
     };
     const serving = [...planned.keys()].filter(serves);
-    const another = serving.length === 0 && ways.find(serves);
+    const choices = item.requirement.kind === 'currency' ? ways : allWays;
+    const another = serving.length === 0 && choices.find(serves);
     if (another) planned.set(another, 0);
     else if (serving.length === 0) unplanned.push(item);
 
