@@ -1,4 +1,4 @@
-export { firstRunSteps } from './firstRun.service';
+export { firstRunSteps, hasMinimums } from './firstRun.service';
 export {
   PROFILE_ID,
   profileFieldsSchema,

@@ -62,6 +62,7 @@ export function starterFormSchema(today: Day) {
     ticked: z.record(z.string(), z.boolean().optional()),
     required: hours,
     soFar: hours,
+    soFarOn: pastDaySchema(today),
     lastFlown: z.record(z.string(), pastDaySchema(today).nullish()),
   });
 }
@@ -71,14 +72,13 @@ export type StarterChoices = z.output<ReturnType<typeof starterFormSchema>>;
 
 /** The offers that were taken up, each with the starting point that it was given. */
 export function chosenRequirements(
-  { ticked, required, soFar, lastFlown }: StarterChoices,
+  { ticked, required, soFar, soFarOn, lastFlown }: StarterChoices,
   offers: readonly StarterOffer[],
-  today: Day,
 ): RequirementFields[] {
   return offers.flatMap(({ key, requirement, proposed }): RequirementFields[] => {
     if (requirement.kind === 'semiannual_min') {
       const [minTenths, tenths] = [required[key], soFar[key]];
-      const startingPoint = tenths ? { asOf: today, tenths } : null;
+      const startingPoint = tenths ? { asOf: soFarOn, tenths } : null;
       return minTenths ? [{ ...requirement, minTenths, startingPoint }] : [];
     }
     const asOf = lastFlown[key];

@@ -24,9 +24,17 @@ const logbook = aLogbook({
 });
 
 function choose(stage, entered = {}, from = logbook) {
-  const draft = { stage, ticked: {}, required: {}, soFar: {}, lastFlown: {}, ...entered };
+  const draft = {
+    stage,
+    ticked: {},
+    required: {},
+    soFar: {},
+    soFarOn: today,
+    lastFlown: {},
+    ...entered,
+  };
   const offers = starterOffers(stage, from, today);
-  return chosenRequirements(starterFormSchema(today).parse(draft), offers, today).map(aRequirement);
+  return chosenRequirements(starterFormSchema(today).parse(draft), offers).map(aRequirement);
 }
 
 test.each([

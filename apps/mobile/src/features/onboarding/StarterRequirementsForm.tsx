@@ -28,6 +28,7 @@ import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Column } from '@/ui/Column';
 import { FoldAway } from '@/ui/FoldAway';
+import { FormDateField } from '@/ui/FormDateField';
 import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { SectionHeading } from '@/ui/SectionHeading';
@@ -47,7 +48,7 @@ export function StarterRequirementsForm() {
   const logbook = useLogbook();
   // Offers follow the live logbook, so what another device adds meanwhile is not added twice.
   const requirementsOf = (choices: StarterChoices) =>
-    chosenRequirements(choices, starterOffers(choices.stage, logbook, today), today);
+    chosenRequirements(choices, starterOffers(choices.stage, logbook, today));
   // Currency that came with an aircraft needs a starting point as much as what is added here.
   const unflown = useReadiness()
     .items.filter(({ standing }) => standing === 'no_flight')
@@ -68,6 +69,7 @@ export function StarterRequirementsForm() {
       ticked: {},
       required: {},
       soFar: {},
+      soFarOn: today,
       lastFlown: {},
     },
     edits: (choices) => [
@@ -146,9 +148,18 @@ export function StarterRequirementsForm() {
           title="Joining mid-period?"
           summary="Start from where you stand, with no flights to retype"
         >
-          <Caption>These stand in for flights up to today that are not in this logbook.</Caption>
+          <Caption>These stand in for flights that are not in this logbook.</Caption>
           <OfferLastFlown control={control} offers={chosenCurrencies} />
           <OfferHours control={control} offers={chosenMinimums} name="soFar" />
+          {chosenMinimums.length > 0 && (
+            <FormDateField
+              control={control}
+              name="soFarOn"
+              label="Hours as of"
+              hint="Flights after this day add to them"
+              max={today}
+            />
+          )}
         </FoldAway>
       )}
       {yearly.length > 0 && (
