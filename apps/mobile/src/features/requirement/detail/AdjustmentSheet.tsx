@@ -66,6 +66,12 @@ export function AdjustmentSheet({ name, requirement, period, onClose }: Adjustme
     const { minTenths } = proposeProration(requirement, period, chosen);
     form.setValue('minTenths', formatAmount(minTenths, measure));
   };
+  // The dates start as the whole period, and being away for all of it would ask for nothing.
+  const setAway = (away: boolean) => {
+    const isWhole =
+      dates.start === period.start && dates.end === (away ? period.end : period.start);
+    setDates(isWhole ? { away, end: away ? period.start : period.end } : { away });
+  };
   const save = () => submit((store) => store('Period adjusted').then(onClose));
 
   return (
@@ -80,7 +86,7 @@ export function AdjustmentSheet({ name, requirement, period, onClose }: Adjustme
         label="Prorate by"
         options={MEANINGS}
         value={dates.away ? 'away' : 'count'}
-        onChange={(meaning) => setDates({ away: meaning === 'away' })}
+        onChange={(meaning) => setAway(meaning === 'away')}
       />
       <Grid minCellWidth={160}>
         <DateField label="From" value={dates.start} onChange={(start) => setDates({ start })} />
