@@ -8,9 +8,9 @@ import {
   type Readiness,
   type Status,
 } from '@rotorbook/domain';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { corners, space, themed } from '@/theme';
+import { corners, space, useTheme } from '@/theme';
 import { SpaceBetween } from '@/ui/SpaceBetween';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -19,6 +19,8 @@ import { newRequirement, openRequirement } from './readinessRoutes';
 import { StatusLine } from './StatusLine';
 
 const LEAST_TILE_WIDTH = 132;
+/** The alpha of a tile's outline, to follow a hex colour. */
+const FAINT = '55';
 
 type AircraftLineProps = {
   standing: AircraftStatus;
@@ -28,7 +30,6 @@ type AircraftLineProps = {
 };
 
 export function AircraftLine({ standing, expired, readiness }: AircraftLineProps) {
-  const styles = useStyles();
   const { aircraft, modes, items } = standing;
   const { designation } = aircraft;
   const lapsed = items.filter(
@@ -40,7 +41,7 @@ export function AircraftLine({ standing, expired, readiness }: AircraftLineProps
   return (
     <View style={styles.line}>
       <SpaceBetween>
-        <Text variant="number">{designation}</Text>
+        <Text variant="heading">{designation}</Text>
         {problem && (
           <StatusLine
             status="red"
@@ -86,13 +87,20 @@ type TileProps = {
 };
 
 function Tile({ aircraft, status, heading, answer, onPress }: TileProps) {
-  const styles = useStyles();
+  const { tint, text } = useTheme().accents[status];
   const { fontScale } = useWindowDimensions();
   return (
     <Tappable
       aria-label={`${aircraft}, ${heading}, ${answer}`}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: LEAST_TILE_WIDTH * fontScale }]}
+      style={[
+        styles.tile,
+        {
+          flexBasis: LEAST_TILE_WIDTH * fontScale,
+          backgroundColor: tint,
+          borderColor: text + FAINT,
+        },
+      ]}
     >
       <StatusLine status={status} label={heading} />
       <Text weight="bold">{answer}</Text>
@@ -100,15 +108,15 @@ function Tile({ aircraft, status, heading, answer, onPress }: TileProps) {
   );
 }
 
-const useStyles = themed(({ colors }) => ({
-  line: { gap: space.xxs },
+const styles = StyleSheet.create({
+  line: { gap: 6 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    backgroundColor: colors.onHeroWell,
+    borderWidth: 1,
     borderRadius: corners.control,
   },
-}));
+});

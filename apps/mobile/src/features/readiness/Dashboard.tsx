@@ -1,6 +1,7 @@
-import { minimumsOf, type Readiness } from '@rotorbook/domain';
+import { hasMinimums, minimumsOf, type Readiness } from '@rotorbook/domain';
 import { startTransition, useEffect, useState } from 'react';
 
+import { useLogbook } from '@/store/logbookStore';
 import { SideBySide } from '@/ui/SideBySide';
 
 import { AircraftHero } from './AircraftHero';
@@ -27,11 +28,14 @@ type DashboardProps = { readiness: Readiness; onCheckDay: () => void };
 export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
   const whole = useHasDrawn();
   const minimums = minimumsOf(readiness);
+  const offersMinimums = useLogbook(({ profile }) => hasMinimums(profile.trainingStage));
   return (
     <SideBySide>
       <>
         <AircraftHero readiness={readiness} onCheckDay={onCheckDay} />
-        <MinimumsCard minimums={whole ? minimums : minimums.slice(0, MINIMUMS_ON_FIRST_SCREEN)} />
+        {(offersMinimums || minimums.length > 0) && (
+          <MinimumsCard minimums={whole ? minimums : minimums.slice(0, MINIMUMS_ON_FIRST_SCREEN)} />
+        )}
         {whole && <TaskListCard taskList={readiness.taskList} />}
       </>
       <>

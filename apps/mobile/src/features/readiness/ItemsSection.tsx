@@ -88,7 +88,8 @@ function BirthMonthCard({ window, toDo, done }: BirthMonthItems) {
           status={worstStatus(items)}
         />
       </Column>
-      {rowsOf(items)}
+      {rowsOf(toDo)}
+      {rowsOf(done.map((item) => (item.status === 'green' ? { ...item, badge: 'Done' } : item)))}
     </RowGroup>
   );
 }

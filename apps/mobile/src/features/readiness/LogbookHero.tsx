@@ -4,6 +4,7 @@ import {
   formatHours,
   lastRepeatable,
   leadingMinimum,
+  linesNeedingAttention,
   minimumsOf,
   RECENT_DAYS,
   recentFlying,
@@ -13,7 +14,6 @@ import { router } from 'expo-router';
 
 import { useLogbook } from '@/store/logbookStore';
 import { useReadiness } from '@/store/useReadiness';
-import { useTheme } from '@/theme';
 import type { Action } from '@/ui/action';
 import { Hero } from '@/ui/Hero';
 import { Skeleton } from '@/ui/Skeleton';
@@ -37,10 +37,10 @@ function bandActions(lastFlightId: string | undefined): Action[] {
 export function LogbookHero() {
   const logbook = useLogbook();
   const readiness = useReadiness();
-  // Read outside the hero, so that in daylight the badge is bright against the navy.
-  const swatch = useTheme().accents[readiness.status];
+  const [worst] = readiness.loading ? [] : linesNeedingAttention(readiness);
+  const link = <WorstStatusLink readiness={readiness} worst={worst} />;
   const frame = {
-    corner: <WorstStatusLink readiness={readiness} swatch={swatch} />,
+    corner: !worst && link,
     actions: bandActions(lastRepeatable(logbook)?.id),
   };
   const recentDays = `Last ${RECENT_DAYS} days`;
@@ -66,6 +66,7 @@ export function LogbookHero() {
         unit={period.minTenths > 0 ? `of ${formatHours(period.minTenths)} ${unit}` : unit}
       >
         <PeriodMeter label={title} progress={period} status={missedPeriod ? undefined : status} />
+        {worst && link}
       </Hero>
     );
   }
@@ -79,6 +80,7 @@ export function LogbookHero() {
       unit={recent.flights > 0 ? `hours in ${countOf(recent.flights, 'flight')}` : 'hours'}
     >
       <RecentDays tenthsByDay={recent.tenthsByDay} />
+      {worst && link}
     </Hero>
   );
 }

@@ -58,6 +58,7 @@ export function MinimumRow({ item }: MinimumRowProps) {
           note={missed}
         />
       )}
+      {missedPeriod && <Caption style={styles.newPeriod}>This period</Caption>}
       {period && (
         <Period
           label={title}
@@ -97,5 +98,6 @@ const useStyles = themed(({ colors }) => ({
     borderColor: colors.hairline,
     outlineOffset: -3,
   },
+  newPeriod: { marginTop: space.xxs },
   footnote: { marginTop: -6 },
 }));

@@ -16,6 +16,9 @@ import { OtherDaySheet } from './OtherDaySheet';
 import { chooseTemplate } from './readinessRoutes';
 import { useOtherDay } from './useOtherDay';
 
+/** A long summary wraps between its counts, and never after a number. */
+const keptTogether = (summary: string) => summary.replace(/(\d) /g, '$1\u00a0');
+
 export function ReadinessScreen() {
   const otherDay = useOtherDay();
   const [choosingDay, setChoosingDay] = useState(false);
@@ -28,7 +31,7 @@ export function ReadinessScreen() {
       {otherDay && <OtherDayBanner day={otherDay} />}
       <TabScreen
         title="Readiness"
-        subtitle={formatStatusCounts(readiness)}
+        subtitle={keptTogether(formatStatusCounts(readiness))}
         actions={<IconButton icon="add" label="Add requirement" onPress={() => chooseTemplate()} />}
         refreshControl={<RefreshControl {...refresh} />}
       >

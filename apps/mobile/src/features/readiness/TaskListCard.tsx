@@ -1,4 +1,4 @@
-import { countOf, TASK_LIST_ID, TASK_LIST_TITLE, type TaskListProgress } from '@rotorbook/domain';
+import { TASK_LIST_ID, TASK_LIST_TITLE, type TaskListProgress } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,7 @@ export function TaskListCard({ taskList }: TaskListCardProps) {
           <ListRow
             icon="search-outline"
             title="See what is owed"
-            value={countOf(taskList.tasks.length, 'task')}
+            value={`${taskList.tasks.filter(({ owed }) => owed > 0).length} of ${taskList.tasks.length}`}
             onPress={() => openRequirement(TASK_LIST_ID)}
           />
         </>

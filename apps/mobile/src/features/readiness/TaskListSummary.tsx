@@ -34,7 +34,7 @@ export function TaskListSummary({ taskList }: TaskListSummaryProps) {
       {isJudged && owedByMode.length > 0 && (
         <Row gap="xxs" wrap>
           {owedByMode.map(({ modes, owed }) => (
-            <Pill key={modes} label={`${modes} × ${owed}`} />
+            <Pill key={modes} label={`${owed} ${modes}`} />
           ))}
         </Row>
       )}

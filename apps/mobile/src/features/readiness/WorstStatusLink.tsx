@@ -1,11 +1,13 @@
-import { formatWorstCount, linesNeedingAttention, type Readiness } from '@rotorbook/domain';
+import { formatWorstCount, type Readiness, type SummaryLine } from '@rotorbook/domain';
 import { router } from 'expo-router';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corners, space, TOUCH_TARGET, type Swatch } from '@/theme';
+import { AppThemeContext, corners, space, TOUCH_TARGET } from '@/theme';
 import { Pill } from '@/ui/Pill';
 import { STATUS_ICONS } from '@/ui/statusIcons';
 import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
 
 import { showToday } from './useOtherDay';
 
@@ -14,20 +16,21 @@ function openReadiness(): void {
   router.navigate('/readiness');
 }
 
-type WorstStatusLinkProps = { readiness: Readiness; swatch: Swatch };
+type WorstStatusLinkProps = { readiness: Readiness; worst?: SummaryLine };
 
 /** Names what most needs attention or, with all in order, counts what is good. */
-export function WorstStatusLink({ readiness, swatch }: WorstStatusLinkProps) {
-  const [worst] = readiness.loading ? [] : linesNeedingAttention(readiness);
-  const named = worst && `${worst.title} · ${worst.badge}`;
+export function WorstStatusLink({ readiness, worst }: WorstStatusLinkProps) {
+  // Not the hero's own colours, so that in daylight the badge is bright against the navy.
+  const swatch = useContext(AppThemeContext).accents[readiness.status];
   const count = formatWorstCount(readiness);
   return (
     <Tappable
-      aria-label={named ? `Status: ${count}. ${named}` : `Status: ${count}`}
+      aria-label={`Status: ${count}${worst ? `. ${worst.title} ${worst.badge}` : ''}`}
       onPress={openReadiness}
       style={styles.link}
     >
-      <Pill label={named ?? count} icon={STATUS_ICONS[readiness.status]} swatch={swatch} />
+      {worst && <Text weight="semibold">{worst.title}</Text>}
+      <Pill label={worst?.badge ?? count} icon={STATUS_ICONS[readiness.status]} swatch={swatch} />
     </Tappable>
   );
 }
@@ -35,11 +38,16 @@ export function WorstStatusLink({ readiness, swatch }: WorstStatusLinkProps) {
 const styles = StyleSheet.create({
   // A full touch target that takes up only the badge's room.
   link: {
-    flexShrink: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
     minHeight: TOUCH_TARGET,
     marginVertical: -10,
     marginHorizontal: -space.xs,
+    paddingVertical: 10,
     paddingHorizontal: space.xs,
     borderRadius: corners.control,
   },
