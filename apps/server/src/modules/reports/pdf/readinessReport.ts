@@ -33,7 +33,7 @@ import { drawStatusMark } from './statusMark';
 import { drawTable } from './table';
 import type { Column, Row } from './tableRows';
 
-type StatusRow = Row & { status: Status };
+type StatusRow = Row & { status: Status | null };
 type StatusTable = { title: string; columns: Column[]; rows: StatusRow[] };
 
 const dayCell = (day: Day | null) => (day ? formatDay(day) : '–');
@@ -117,8 +117,9 @@ function taskTable({ tasks, line, done, required }: TaskListProgress): StatusTab
     ],
     rows: [
       { kind: 'total', status: line.status, cells: [line.advice, total, null] },
-      ...tasks.map(({ title, status, items }) => ({
-        status,
+      ...tasks.map(({ title, status, owed, items }) => ({
+        // A tick beside a task that is still owed would read as done.
+        status: status === 'green' && owed > 0 ? null : status,
         cells: [
           title,
           items.map(describeTaskMode).join(', '),
@@ -144,7 +145,7 @@ function drawStatusTable(paper: Paper, { title, columns, rows }: StatusTable): v
     rows: rows.map(({ status, cells, ...row }) => ({
       ...row,
       cells: ['', ...cells],
-      mark: (y) => drawStatusMark(paper, status, paper.area.left + 8, y),
+      mark: (y) => status && drawStatusMark(paper, status, paper.area.left + 8, y),
     })),
   });
 }
