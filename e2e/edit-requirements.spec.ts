@@ -3,7 +3,7 @@ import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/samp
 import { expectAccessible } from './support/accessibility';
 import { answer, button, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { liveOn, requirementRow } from './support/readiness';
+import { liveOn, requirementRow, section } from './support/readiness';
 
 const hawk = anAircraft();
 const medevac = anAircraft({ designation: 'HH-60M' });
@@ -17,8 +17,8 @@ const minimum = aRequirement({ kind: 'semiannual_min', createdOn: '2025-10-01' }
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const preview = (page) => page.getByRole('status', { name: 'Status today' });
 
-/** Opens Readiness on 10 April, just into the first period of a pilot born in March. */
-async function openReadiness(page, stack, requirements = []) {
+/** Opens Readiness, by default just into the first period of a pilot born in March. */
+async function openReadiness(page, stack, requirements = [], day = '2026-04-10') {
   const logbook = aLogbook({
     profile: { birthMonth: 3 },
     aircraft: [hawk, medevac],
@@ -26,7 +26,7 @@ async function openReadiness(page, stack, requirements = []) {
     requirements,
   });
   const pilot = await stack.createPilot({ logbook });
-  await liveOn(page, '2026-04-10');
+  await liveOn(page, day);
   await openApp(page, pilot, 'readiness');
   return pilot;
 }
@@ -166,4 +166,89 @@ test('a repeating item is marked done, and then deleted', async ({ page, stack }
   await button(page, 'Delete item').click();
   await answer(page, 'Delete');
   await expect(page.getByRole('heading', { name: 'No requirements yet' })).toBeVisible();
+});
+
+test('a typo in a new minimum leaves no green behind once it is corrected', async ({
+  page,
+  stack,
+}) => {
+  await openReadiness(page, stack);
+  await startFrom(page, 'Aircraft hours');
+  await field(page, 'Hours required').fill('1.2');
+  await button(page, 'Save minimum').click();
+  await requirementRow(page, 'Aircraft hours').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Hours required').fill('12');
+  await button(page, 'Save minimum').click();
+  await expect(section(page, 'Missed period')).toContainText(/9\.0 of 12\.0.*3\.0 h short/);
+
+  await button(page, 'Waived').click();
+  await expect(section(page, 'Last period')).toContainText('9.0 h · Waived');
+  await button(page, 'Edit').click();
+  await page.getByRole('checkbox', { name: 'UH-60M' }).check();
+  await expect(page.getByText('it loses its adjustments')).toBeVisible();
+  await button(page, 'Save minimum').click();
+  await expect(section(page, 'Missed period')).toContainText('9.0 of 12.0');
+});
+
+test('a minimum by seat takes simulator credit, and is prorated from dates that reopen as left', async ({
+  page,
+  stack,
+}) => {
+  await openReadiness(page, stack);
+  await startFrom(page, 'Aircraft hours');
+  await field(page, 'Hours required').fill('48');
+  await page.getByRole('button', { name: /^Seat, duty and class/ }).click();
+  await page.getByRole('checkbox', { name: 'Left' }).check();
+  await page.getByRole('button', { name: /^More options/ }).click();
+  await field(page, 'Simulator credit').fill('12');
+  await expectAccessible(page);
+  await button(page, 'Save minimum').click();
+  await requirementRow(page, 'Left seat hours').click();
+  await expect(section(page, 'Status')).toContainText('Up to 12.0 h of it can be in a simulator');
+
+  await button(page, 'Adjust').click();
+  await page.getByLabel('From', { exact: true }).fill('2026-05-15');
+  await expect(field(page, 'Hours required')).toHaveValue('32.0');
+  await answer(page, 'Save adjustment');
+  await expect(section(page, 'This period')).toContainText('0.0 of 32.0');
+  await button(page, 'Adjust').click();
+  await expect(page.getByLabel('From', { exact: true })).toHaveValue('2026-05-15');
+  await expect(field(page, 'Hours required')).toHaveValue('32.0');
+});
+
+test('a short currency is green on the day after it is flown', async ({ page, stack }) => {
+  await openReadiness(page, stack);
+  await startFrom(page, 'Aircraft currency');
+  await field(page, 'Window').fill('30');
+  await expect(page.getByText('15-day warning')).toBeVisible();
+  await button(page, 'Save currency').click();
+  await expect(requirementRow(page, 'UH-60M currency')).toContainText('Good through 9 May');
+});
+
+test('birth-month items are counted as they are done, and a one-off item is kept as complete', async ({
+  page,
+  stack,
+}) => {
+  const yearly = { kind: 'readiness_item', repeatMonths: 12 };
+  const requirements = [
+    aRequirement(yearly),
+    aRequirement({ ...yearly, name: 'NVG evaluation' }),
+    aRequirement({ kind: 'readiness_item', name: 'Dunker' }),
+  ];
+  await openReadiness(page, stack, requirements, '2026-03-20');
+  await expect(section(page, 'Birth-month items')).toContainText('0 of 2 done');
+
+  for (const [name, outcome] of [
+    ['Flight physical', 'Due 31 Mar 2027'],
+    ['Dunker', 'Complete'],
+  ]) {
+    await requirementRow(page, name).click();
+    await button(page, 'Mark done').click();
+    await answer(page, 'Save');
+    await button(page, 'Back').click();
+    await expect(requirementRow(page, name)).toContainText(outcome);
+  }
+  await expect(section(page, 'Birth-month items')).toContainText('1 of 2 done');
+  await expectAccessible(page);
 });
