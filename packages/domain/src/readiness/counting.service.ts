@@ -101,15 +101,18 @@ export function counterOf(requirement: RequirementFields, fleet: readonly Status
     return Number(isAskedMode(modes, other ? undefined : mode, carrier));
   }
 
+  /** Whether a part has any of the landings or the like, where those are what is counted. */
+  const hasCounted = ({ counts }: StatusFlight) =>
+    !countIn || (counts !== undefined && countIn(counts) > 0);
+
   return {
+    hasCounted,
     inAircraft,
     inSeat,
     inScope,
 
     /** A quick test that some part passes, of any sortie that counts without a tag. */
-    mayCount: countIn
-      ? (part: StatusFlight) => part.counts !== undefined && countIn(part.counts) > 0
-      : takesPart,
+    mayCount: countIn ? (part: StatusFlight) => hasCounted(part) && inScope(part) : takesPart,
 
     /** What a whole sortie adds. */
     weigh(parts: readonly StatusFlight[]): Weight {

@@ -23,7 +23,7 @@ export function indexOnOrBefore(flights: readonly StatusFlight[], day: Day): num
   return countNewest(flights, (date) => date > day);
 }
 
-export function indexBefore(flights: readonly StatusFlight[], day: Day): number {
+function indexBefore(flights: readonly StatusFlight[], day: Day): number {
   return countNewest(flights, (date) => date >= day);
 }
 

@@ -7,9 +7,9 @@ import { TENTHS_PER_COUNT } from '../requirement/requirement.choices';
 import { requiredTenths, simCreditOf } from '../requirement/requirement.service';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { counterOf } from './counting.service';
-import { flightsDuring, indexBefore } from './flightRange.service';
+import { flightsDuring } from './flightRange.service';
 import { flyingUpTo, type History } from './history.service';
-import type { Assessment, PeriodProgress, StatusLogbook } from './readiness.types';
+import type { Assessment, PeriodProgress, StatusFlight, StatusLogbook } from './readiness.types';
 import { expiring } from './status.service';
 
 /** A starting point stands in for the period's flights up to its day, and the larger counts. */
@@ -82,12 +82,20 @@ export function progressIn(
 /** A pilot who flew before a period, but logged no landings or tasks then, was not counting them. */
 function wasLoggingBefore(day: Day, requirement: RequirementFields, history: History): boolean {
   const { measure, tagId } = requirement;
-  const { inAircraft, mayCount } = counterOf(requirement, history.aircraft);
-  const flights = measure === 'iterations' ? history.flightsTagged(tagId) : history.flights;
-  const anyFlightWillDo = measure === 'hours' || measure === 'flights' || measure === 'iterations';
-  return flights
-    .slice(indexBefore(flights, day))
-    .some((flight) => (anyFlightWillDo || mayCount(flight)) && inAircraft(flight));
+  const { inAircraft, hasCounted } = counterOf(requirement, history.aircraft);
+  const isEarlier = (flight?: StatusFlight) =>
+    flight !== undefined && flight.date < day && inAircraft(flight);
+  if (measure === 'iterations') return history.flightsTagged(tagId).some(isEarlier);
+  return history
+    .crews()
+    .some(
+      ({ sample, alike }) =>
+        isEarlier(sample) &&
+        [...alike.values()].some(
+          (each) =>
+            hasCounted(each.sample) && isEarlier(history.flights[each.positions.at(-1) ?? 0]),
+        ),
+    );
 }
 
 /** A logbook begun after a period says nothing about it, and must not turn its owner red. */

@@ -139,6 +139,23 @@ test.each([
   60_000,
 );
 
+test('long runs of flying that a requirement does not cover hide nothing from it', () => {
+  const [civil] = aircraft.filter((each) => each.civil);
+  const uncovered = { aircraftId: civil.id, tenths: { day: 10 } };
+  const holds = (fields, flights) => {
+    const requirement = { ...fields, aircraftIds: [], countsCivil: false };
+    const padded = flights.flatMap((flight) => [
+      ...Array(201).fill({ ...uncovered, date: flight.date }),
+      flight,
+    ]);
+    expect(assess(requirement, padded)).toEqual(assess(requirement, flights));
+  };
+  fc.assert(fc.property(fc.oneof(anyCurrency, anyMinimum), anyFlights, holds), {
+    ...seeded,
+    numRuns: 80,
+  });
+}, 60_000);
+
 test('requirements that are judged together come out as each does alone', () => {
   const holds = (requirements, flights) => {
     for (const item of assessLogbook(logbookOf(requirements, flights), today).items) {
