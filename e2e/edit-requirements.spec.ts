@@ -155,7 +155,7 @@ test('a repeating item is marked done, and then deleted', async ({ page, stack }
   await expect(requirementRow(page, 'Flight physical')).toContainText('10 days over');
   await requirementRow(page, 'Flight physical').click();
   await button(page, 'Mark done').click();
-  await expect(page.getByLabel('Next due')).toHaveValue('2027-03-31');
+  await expect(page.getByLabel('Next due')).toHaveValue('31 Mar 2027');
   await expectAccessible(page);
   await answer(page, 'Save');
   await expect(page.getByRole('group', { name: 'Status' })).toContainText(
@@ -213,7 +213,7 @@ test('a minimum by seat takes simulator credit, and is prorated from dates that 
   await answer(page, 'Save adjustment');
   await expect(section(page, 'This period')).toContainText('0.0 of 32.0');
   await button(page, 'Adjust').click();
-  await expect(page.getByLabel('From', { exact: true })).toHaveValue('2026-05-15');
+  await expect(page.getByLabel('From', { exact: true })).toHaveValue('15 May 2026');
   await expect(field(page, 'Hours required')).toHaveValue('32.0');
 });
 

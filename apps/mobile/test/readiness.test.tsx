@@ -30,9 +30,11 @@ test('a save that storage refuses says so, keeps the form, and can be tried agai
   fireEvent.changeText(await screen.findByLabelText('Window'), '90');
   const save = () => fireEvent.press(screen.getByRole('button', { name: 'Save currency' }));
 
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  const write = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockRejectedValue(new Error('database or disk is full'));
   save();
   await settle();
+  AsyncStorage.setItem.mockImplementation(write);
   expect(screen.getByText(/storage/)).toBeOnTheScreen();
   expect(screen.getByText('63 days left')).toBeOnTheScreen();
 
