@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { FirstRunCard } from '@/features/onboarding';
+import { UnitNotices } from '@/features/units';
 import { TabScreen } from '@/shell/TabScreen';
 import { usePullToRefresh } from '@/store/usePullToRefresh';
 import { useReadiness } from '@/store/useReadiness';
@@ -35,6 +36,7 @@ export function ReadinessScreen() {
         actions={<IconButton icon="add" label="Add requirement" onPress={() => chooseTemplate()} />}
         refreshControl={<RefreshControl {...refresh} />}
       >
+        <UnitNotices />
         <FirstRunCard />
         {hasRequirements && (
           <Dashboard readiness={readiness} onCheckDay={() => setChoosingDay(true)} />
