@@ -211,6 +211,26 @@ it.each([
   expect(await issued.held()).toMatchObject(Array(kept).fill({ issuedBy: null, windowDays: 60 }));
 });
 
+it.each([true, false])(
+  'lets an aviator leave with a twin of an issued rule and its tag deleted, keeping: %s',
+  async (keepRequirements) => {
+    const { pilot, unitId, accept, held } = await issue(
+      [hours, slopes, physical],
+      [aRequirement({ ...hours, minTenths: 700 })],
+    );
+    await accept();
+    const [tag] = (await pullAll(pilot.api)).live('tag');
+    expect(
+      outcomesOf(await push(pilot.api, [edit('tag', { id: tag.id }, { deleted: true })])),
+    ).toEqual(['applied']);
+    await pilot.api.units.leave(unitId, { keepRequirements });
+    expect((await held()).filter(({ issuedBy }) => issuedBy)).toEqual([]);
+    expect(await held()).toContainEqual(
+      expect.objectContaining({ name: 'Aircraft hours', minTenths: 700 }),
+    );
+  },
+);
+
 it.each([
   [[{ ...currency, aircraft: ['C172'] }], 'Civil flying is not shared'],
   [[{ ...hours, minTenths: null }], 'Aircraft hours: Enter the hours required'],

@@ -92,7 +92,12 @@ export function drawCounts(
   if (columns.length > 0) {
     drawTable(
       paper,
-      countTable('Aviators by requirement', 'Requirement', ['behind', ...COUNTED], byRequirement),
+      countTable(
+        'Aviators by requirement',
+        'Requirement',
+        ['green', 'behind', ...COUNTED.slice(1)],
+        byRequirement,
+      ),
     );
   }
 }

@@ -68,6 +68,7 @@ export function reissue(
 
 /** A set can be in 2,000 logbooks, which is too many to change within the manager's request. */
 export const reissueJob: DurableJob<AviatorInUnit> = {
+  urgent: true,
   async run(context, aviator) {
     try {
       await reissue(context, context.db, aviator);

@@ -14,6 +14,7 @@ import { Refusal } from '../../../refusal';
 import { type Member, selectMembers } from '../members.queries';
 import type { Sender } from '../notices.mail';
 import type { UnitCall } from '../unitCall';
+import type { Unit } from '../units.queries';
 import {
   changeAsManager,
   chosenAviators,
@@ -36,6 +37,14 @@ import {
 /** The app keeps this many lines of what changed. The mail has them all. */
 const MAX_NEWS = 50;
 
+/** Each of these can mail a whole unit. */
+const SET_CHANGES = {
+  name: 'set_changes',
+  points: 200,
+  seconds: 3600,
+  message: 'You can change or assign sets 200 times an hour.',
+};
+
 const newId = () => crypto.randomUUID();
 const idsOf = (members: readonly Member[]) => members.map(({ id }) => id);
 
@@ -52,6 +61,15 @@ export function setsOf(context: ServerContext, call: UnitCall): Promise<Requirem
   return readAsManager(context, call, (db) => selectSets(db, call.unitId));
 }
 
+async function changeSets<Result>(
+  context: ServerContext,
+  call: UnitCall,
+  change: (trx: Knex, unit: Unit) => Promise<Result>,
+): Promise<Result> {
+  await context.limiter.take(SET_CHANGES, call.user.id);
+  return changeAsManager(context, call, change);
+}
+
 async function store(trx: Knex, unitId: string, set: RequirementSet): Promise<void> {
   const others = (await selectSets(trx, unitId)).filter(({ id }) => id !== set.id);
   if (others.length >= MAX_UNIT_SETS) {
@@ -62,7 +80,7 @@ async function store(trx: Knex, unitId: string, set: RequirementSet): Promise<vo
 
 export function createSet(context: ServerContext, call: UnitCall, sent: NewSet) {
   const { id = newId(), name, requirements } = sent;
-  return changeAsManager(context, call, async (trx, unit) => {
+  return changeSets(context, call, async (trx, unit) => {
     const isRetry = (await selectSets(trx, unit.id)).some((set) => set.id === id);
     const empty = { id, name, version: 0, requirements: [] };
     if (isRetry)
@@ -146,7 +164,7 @@ export async function changeSet(
   call: UnitCall,
   change: SetChange & { setId: string },
 ): Promise<void> {
-  await changeAsManager(context, call, async (trx, unit) =>
+  await changeSets(context, call, async (trx, unit) =>
     edit(context, trx, call, await senderOf(context, trx, call.user, unit), change),
   );
   await waitForJobs(context);
@@ -155,7 +173,7 @@ export async function changeSet(
 type Chosen = { setId: string; userIds: readonly string[] };
 
 export function assignSet(context: ServerContext, call: UnitCall, { setId, userIds }: Chosen) {
-  return changeAsManager(context, call, async (trx, unit) => {
+  return changeSets(context, call, async (trx, unit) => {
     const set = await setOfUnit(trx, unit.id, setId);
     const chosen = chosenAviators(await selectMembers(trx, unit.id), userIds);
     const addedIds = new Set(await insertAssignments(trx, setId, idsOf(chosen)));
@@ -175,7 +193,7 @@ export async function withdrawSet(
   call: UnitCall,
   { setId, userIds }: Partial<Chosen> & { setId: string },
 ): Promise<void> {
-  await changeAsManager(context, call, async (trx, unit) => {
+  await changeSets(context, call, async (trx, unit) => {
     const set = await setOfUnit(trx, unit.id, setId);
     const members = await selectMembers(trx, unit.id);
     const chosen = userIds ? chosenAviators(members, userIds) : members;
