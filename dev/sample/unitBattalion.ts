@@ -49,7 +49,11 @@ export function withTasksFlown(logbook: Logbook, tasks: readonly string[], since
 /** Most are current. A few have been off the schedule, or off goggles, for some weeks. */
 function battalionLogbook(seat: number, today: Day): Logbook {
   const random = seededRandom(seat);
-  const career = generateCareer({ seed: seat, flights: 120, today });
+  const career = generateCareer({
+    seed: seat,
+    flights: 120,
+    today: shiftDays(today, -random.between(0, 20)),
+  });
   const birthMonth = random.between(1, 12);
   const lastFlown = shiftDays(today, seat % 17 === 5 ? -random.between(48, 75) : 0);
   const lastGoggles = shiftDays(today, seat % 9 === 2 ? -random.between(40, 62) : 0);

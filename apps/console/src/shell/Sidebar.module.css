@@ -92,8 +92,14 @@
 }
 
 @media (max-width: 40em) {
+  .views {
+    gap: 0;
+  }
+
   .views .entry {
-    padding-inline: var(--space-xs);
+    flex: 1 0 auto;
+    justify-content: center;
+    padding-inline: 6px;
     font-size: 0.875rem;
   }
 

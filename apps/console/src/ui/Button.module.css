@@ -73,3 +73,11 @@
     rotate: 1turn;
   }
 }
+
+@media (max-width: 40em) {
+  .button {
+    gap: 6px;
+    padding-inline: 10px;
+    font-size: 0.8125rem;
+  }
+}

@@ -13,6 +13,7 @@
   border: 0;
   border-radius: var(--corner-pill);
   background: var(--well);
+  box-shadow: inset 0 0 0 1px var(--hairline);
   font-weight: 600;
   text-overflow: ellipsis;
   appearance: none;
@@ -32,4 +33,11 @@
 
 .chip[data-set='true'] select {
   background: var(--action-tint);
+}
+
+@media (max-width: 40em) {
+  .chip select {
+    padding-left: var(--space-sm);
+    font-size: 0.8125rem;
+  }
 }

@@ -17,6 +17,16 @@
   outline-offset: -1px;
 }
 
+select.control {
+  --arrow: transparent 50%, var(--text-secondary) 50%;
+
+  padding-right: var(--space-xxl);
+  background:
+    linear-gradient(45deg, var(--arrow)) right 19px center / 5px 5px no-repeat,
+    linear-gradient(315deg, var(--arrow)) right 14px center / 5px 5px no-repeat var(--card);
+  appearance: none;
+}
+
 textarea.control {
   resize: vertical;
 }

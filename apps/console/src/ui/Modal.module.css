@@ -16,7 +16,7 @@
 }
 
 .dialog[data-wide] {
-  --width: 48rem;
+  --width: 51rem;
 }
 
 .dialog::backdrop {

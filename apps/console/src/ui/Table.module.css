@@ -91,6 +91,10 @@
     flex-wrap: wrap;
   }
 
+  .table thead th {
+    min-width: max-content;
+  }
+
   .table thead th:not(:has(button)) {
     position: absolute;
     max-width: 1px;

@@ -33,9 +33,9 @@ export function aviatorStatusLabel(
   },
 ): string {
   const status = rosterStatus(aviator);
-  const worst =
-    status === 'green' ? undefined : aviator.items.find((item) => item.status === status);
-  return worst?.label ?? rosterStatusLabel(status);
+  const worst = status === 'green' ? [] : aviator.items.filter((item) => item.status === status);
+  // A set that waits comes last, and is most often the reason for the other greys.
+  return worst.at(status === 'grey' ? -1 : 0)?.label ?? rosterStatusLabel(status);
 }
 
 /** `NVG currency · 4 days over`. */

@@ -10,6 +10,7 @@ import {
 } from '@rotorbook/domain';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useKeptDraft } from '@/features/access';
 import { api } from '@/services/api';
 import { useUnit } from '@/store/useUnits';
 import { Button } from '@/ui/Button';
@@ -76,6 +77,7 @@ export function AdjustDialog({ aviator, title, items, onClose }: Props) {
       reason: '',
     },
   });
+  const close = useKeptDraft(`adjust/${unitId}/${aviator.userId}/${title}`, form, onClose);
   const change = useWatch({ control: form.control, name: 'change' });
   const save = useChange(
     (adjustment: Omit<IssuedAdjustment, 'requirementIds'>) =>
@@ -83,7 +85,7 @@ export function AdjustDialog({ aviator, title, items, onClose }: Props) {
         ...adjustment,
         requirementIds: items.map(({ id }) => id),
       }),
-    onClose,
+    close,
   );
 
   return (
@@ -91,7 +93,7 @@ export function AdjustDialog({ aviator, title, items, onClose }: Props) {
       title={`Prorate or waive ${title}`}
       unsaved={form.formState.isDirty}
       problem={save.error?.message}
-      onClose={onClose}
+      onClose={close}
       onSubmit={form.handleSubmit((adjustment) => save.mutate(adjustment))}
       action={
         <Button type="submit" variant="primary" busy={save.isPending}>
@@ -111,7 +113,7 @@ export function AdjustDialog({ aviator, title, items, onClose }: Props) {
         />
       )}
       {change !== 'undo' && (
-        <InputField form={form} name="reason" label="Reason" hint="The aviator is told it." />
+        <InputField form={form} name="reason" label="Reason" hint="The aviator sees this." />
       )}
     </Dialog>
   );

@@ -1,11 +1,11 @@
 import {
   type AviatorDetail,
+  aviatorStatusLabel,
   describeLastSync,
   formatHours,
   isSyncStale,
   leadingItem,
   rosterStatus,
-  rosterStatusLabel,
   sumOfTenths,
   formatStatusCounts,
 } from '@rotorbook/domain';
@@ -43,7 +43,7 @@ export function AviatorHero({ aviator }: Props) {
       <p data-tone={status} className={styles.status}>
         <strong>
           <Icon icon={STATUS_ICONS[status]} />
-          {rosterStatusLabel(status)}
+          {aviatorStatusLabel(aviator)}
         </strong>
         {items.length > 0 ? formatStatusCounts({ lines: items }) : 'No requirements yet'}
         {isSyncStale(aviator) && ' at last sync'}

@@ -25,7 +25,7 @@ function RequirementLine({ aviator, item }: Props & { item: DetailItem }) {
   const isTaskList = id === TASK_LIST_ID;
   const toAdjust = (isTaskList ? aviator.tasks : [item]).filter((each) => each.adjustable);
   const notes = [
-    setName,
+    rule && !setName && aviator.sets.length > 0 && 'Their own',
     adjustable?.open.adjustedFor && `This period: ${adjustable.open.adjustedFor}`,
     adjustable?.last.adjustedFor && `Last period: ${adjustable.last.adjustedFor}`,
   ];
@@ -72,7 +72,7 @@ export function RequirementsCard({ aviator }: Props) {
   })).filter(({ items }) => items.length > 0);
 
   return (
-    <Card title="Requirements">
+    <Card title="Requirements" note={aviator.sets.map(({ name }) => name).join(', ')}>
       {groups.length === 0 && (
         <EmptyView
           icon={shieldOutline}

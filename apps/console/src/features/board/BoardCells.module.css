@@ -59,7 +59,7 @@
   font-weight: 600;
 }
 
-.cell[data-tone='green'] strong {
+.cell:is([data-tone='green'], [data-tone='unconfirmed']) strong {
   font-weight: 500;
 }
 
@@ -68,11 +68,26 @@
   align-items: center;
   gap: 2px;
   color: var(--tone);
-  letter-spacing: -0.035em;
 }
 
 .none.none {
   padding-left: 5px;
   color: var(--text-secondary);
   font-size: 0.75rem;
+}
+
+/* The name takes both lines, since cutting it short would lose the surname. */
+@media (max-width: 40em) {
+  .aviator.aviator strong {
+    grid-row: span 2;
+    max-height: 2lh;
+    overflow: hidden;
+    white-space: normal;
+  }
+
+  .aviator small {
+    position: absolute;
+    max-width: 1px;
+    clip-path: inset(50%);
+  }
 }

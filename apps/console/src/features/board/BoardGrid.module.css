@@ -1,5 +1,5 @@
 .scroller {
-  --names: clamp(8.5rem, 16vw, 15rem);
+  --names: clamp(9.5rem, 6rem + 8.8vw, 16rem);
   min-height: 0;
   overflow: auto;
   border: 1px solid var(--hairline);
@@ -57,7 +57,7 @@
   color: var(--text-secondary);
   font-size: 0.75rem;
   font-weight: 600;
-  letter-spacing: -0.035em;
+  letter-spacing: -0.02em;
   line-height: 0.875rem;
   text-align: start;
 }

@@ -16,7 +16,7 @@ import styles from './BoardGrid.module.css';
 import { useBoardChoices } from './useBoardChoices';
 
 const ROW_REM = 2;
-const COLUMN_REM = 5.75;
+const COLUMN_REM = 6.125;
 /** Up to this many columns are all drawn, and stretch to fill the width. */
 const COLUMNS_DRAWN = 16;
 
@@ -55,6 +55,7 @@ export function BoardGrid({ layout: { columns, groups } }: { layout: BoardLayout
   const getScrollElement = () => scroller.current;
   const rows = windowOf(
     lines,
+    // eslint-disable-next-line react-hooks/incompatible-library -- the console is not built with React Compiler
     useVirtualizer({
       count: lines.length,
       getScrollElement,

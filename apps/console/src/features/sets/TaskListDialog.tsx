@@ -8,6 +8,7 @@ import {
 } from '@rotorbook/domain';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useKeptDraft } from '@/features/access';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
@@ -25,10 +26,11 @@ export function TaskListDialog({ onAdd, onClose }: Props) {
     resolver: zodResolver(setTasksFormSchema),
     defaultValues: { text: '', span: 'year' as const, aircraft: '' },
   });
+  const close = useKeptDraft('task-list', form, onClose);
   const { tasks, leftOut } = readTaskList(useWatch({ control: form.control, name: 'text' }));
   const add = form.handleSubmit((requirements) => {
     onAdd(requirements);
-    onClose();
+    close();
   });
 
   return (
@@ -36,7 +38,7 @@ export function TaskListDialog({ onAdd, onClose }: Props) {
       title="Paste a task list"
       wide
       unsaved={form.formState.isDirty}
-      onClose={onClose}
+      onClose={close}
       onSubmit={add}
       action={
         <Button type="submit" variant="primary">
