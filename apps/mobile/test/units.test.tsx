@@ -1,4 +1,4 @@
-import { aLogbook, aRequirement } from '@rotorbook/dev/sample/builders';
+import { aLogbook, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { newSetSchema, shareReadiness } from '@rotorbook/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -87,4 +87,20 @@ test('a set says what it counts, and one tap accepts it and retires the pilot’
   await press('Accept requirements');
   expect(await screen.findByText('FAC 1 is under Readiness')).toBeOnTheScreen();
   expect(accept.mock.calls).toMatchObject([[{ body: { version: 3, retire: [own.id] } }]]);
+});
+
+test('a tag that an issued requirement counts can be added back in one tap', async () => {
+  const issuedBy = {
+    unitId: crypto.randomUUID(),
+    unitName: 'A Company',
+    setId: crypto.randomUUID(),
+    tag: 'Hoist',
+  };
+  const renamed = aTag({ name: 'Winch' });
+  const requirements = [
+    aRequirement({ name: 'Hoist', category: 'tag', tagId: renamed.id, issuedBy }),
+  ];
+  await renderApp({ url: '/readiness', logbook: aLogbook({ tags: [renamed], requirements }) });
+  await press('Add back');
+  expect(await screen.findAllByText('No qualifying flight')).not.toHaveLength(0);
 });

@@ -3,6 +3,7 @@ import { type Href, router } from 'expo-router';
 
 import { Notice } from '@/ui/Notice';
 
+import { LackedNamesNotice } from './LackedNamesNotice';
 import { useMemberships } from './useMemberships';
 
 type Waiting = { key: string; message: string; href: Href };
@@ -24,12 +25,17 @@ function waitingIn({ unitId, unitName, role, status, sets }: Membership): Waitin
 /** Invitations and requirement sets that wait for the pilot. With none, or no signal, it is nothing. */
 export function UnitNotices() {
   const waiting = useMemberships().data?.memberships.flatMap(waitingIn) ?? [];
-  return waiting.map(({ key, message, href }) => (
-    <Notice
-      key={key}
-      icon="people-outline"
-      message={message}
-      action={{ label: 'Review', onPress: () => router.push(href) }}
-    />
-  ));
+  return (
+    <>
+      {waiting.map(({ key, message, href }) => (
+        <Notice
+          key={key}
+          icon="people-outline"
+          message={message}
+          action={{ label: 'Review', onPress: () => router.push(href) }}
+        />
+      ))}
+      <LackedNamesNotice />
+    </>
+  );
 }

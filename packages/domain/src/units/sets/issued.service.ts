@@ -1,9 +1,9 @@
 import { findAircraftNamed } from '../../aircraft/aircraft.service';
 import type { Logbook } from '../../record/record.types';
-import type { IssuedBy } from '../../requirement/issuedBy.validation';
+import { sameValue } from '../../record/values.service';
 import { REQUIREMENT_MERGES } from '../../requirement/requirement.merges';
 import type { Requirement, RequirementFields } from '../../requirement/requirement.validation';
-import { findTagNamed, tagKey } from '../../tag/tag.service';
+import { tagKey } from '../../tag/tag.service';
 
 /** What stays the aviator's to change on an issued requirement. */
 export const AVIATOR_FIELDS = ['dueDate', 'lastDoneOn', 'completed', 'startingPoint'] as const;
@@ -13,18 +13,12 @@ const NO_AIRCRAFT_ID = '00000000-0000-0000-0000-000000000000';
 
 type Catalog = Pick<Logbook, 'aircraft' | 'tags'>;
 
-/** PostgreSQL reorders the keys of stored JSON, so they are sorted before values are compared. */
-const sortKeys = (_key: string, value: unknown) =>
-  value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
-
 /** Why a device may not make this change to a requirement, if a unit has issued it. */
 export function issuedProblem(next: Requirement, held?: Requirement): string | undefined {
   if (!held?.issuedBy) return next.issuedBy ? 'Only a unit can issue a requirement' : undefined;
   const fields = Object.keys(REQUIREMENT_MERGES) as (keyof RequirementFields)[];
   const changesLockedField = fields.some(
-    (field) =>
-      !AVIATOR_FIELDS.some((own) => own === field) &&
-      JSON.stringify(next[field], sortKeys) !== JSON.stringify(held[field], sortKeys),
+    (field) => !AVIATOR_FIELDS.some((own) => own === field) && !sameValue(next[field], held[field]),
   );
   return changesLockedField || next.deleted !== held.deleted
     ? `${held.issuedBy.unitName} issued this requirement, so only its managers can change it`
@@ -63,13 +57,19 @@ export function bindIssued({
   return bound.every((each, index) => each === requirements[index]) ? requirements : bound;
 }
 
-/** The model and the tag without which no flight can count toward an issued requirement. */
-export function lackedByLogbook(
-  { aircraft: models, tag }: Pick<IssuedBy, 'aircraft' | 'tag'>,
-  { aircraft, tags }: Catalog,
-): { model?: string; tag?: string } {
-  return {
-    model: militaryIdsOf(models, aircraft).length === 0 ? models[0] : undefined,
-    tag: tag && !findTagNamed(tags, tag) ? tag : undefined,
-  };
+/** The models and tags without which no flight can count toward some issued requirement. */
+export function lackedByLogbook({
+  aircraft,
+  tags,
+  requirements,
+}: Catalog & Pick<Logbook, 'requirements'>): { models: string[]; tags: string[] } {
+  const issued = requirements.flatMap(({ issuedBy }) => issuedBy ?? []);
+  const tagKeys = new Set(issued.length > 0 ? tags.map(({ name }) => tagKey(name)) : []);
+  const models = issued.flatMap((each) =>
+    each.aircraft.some((model) => findAircraftNamed(aircraft, model))
+      ? []
+      : each.aircraft.slice(0, 1),
+  );
+  const lackedTags = issued.flatMap(({ tag }) => (tag && !tagKeys.has(tagKey(tag)) ? tag : []));
+  return { models: [...new Set(models)], tags: [...new Set(lackedTags)] };
 }
