@@ -131,3 +131,17 @@ test('a roster that cannot be loaded in the app says so, and loads on another tr
   await expect(page.getByText('No aviators yet')).toBeVisible();
   await expectAccessible(page);
 });
+
+test('someone who leaves disappears from a roster that is left open in the app', async ({
+  page,
+  stack,
+}) => {
+  const unit = await foundUnit(stack);
+  const pilot = await enlist(unit, await stack.createPilot({ logbook: dueSoon() }));
+  await page.clock.install();
+  await openApp(page, unit.manager, `unit/${unit.unitId}`);
+  await expect(page.getByText('CW2 Dana Okafor')).toBeVisible();
+  await pilot.api.units.leave(unit.unitId, {});
+  await page.clock.fastForward(21_000);
+  await expect(page.getByText('No aviators yet')).toBeVisible();
+});

@@ -187,3 +187,48 @@ test('someone invited as a manager accepts in the console, and can dissolve the 
   await expect(page.getByText('No units yet')).toBeVisible();
   expect(await manager.api.units.list()).toEqual({ memberships: [] });
 });
+
+test('the invitation dialog outlasts the first acceptance, and cannot discard what is being sent', async ({
+  page,
+  stack,
+}) => {
+  const unit = await foundUnit(stack);
+  await openConsole(page, stack, unit.manager);
+  await button(page, 'Invite aviators').click();
+  await page.getByLabel('E-mail addresses').fill(`next.${unit.manager.email}`);
+  const first = await enlist(unit, await stack.createPilot());
+  await page.evaluate(() => dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText(first.email)).toBeAttached();
+
+  const held = new Promise((resolve) => page.route('**/invitation-lists', resolve));
+  await answer(page, 'Send invitations');
+  const route = await held;
+  await answer(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toContainText('cannot be canceled');
+  await route.continue();
+  await expect(page.getByText('Sent 1 invitation.')).toBeVisible();
+});
+
+test('an aviator accepts in the console, is made a manager, and is removed from both roles', async ({
+  page,
+  stack,
+}) => {
+  const { manager, unitId } = await foundUnit(stack);
+  const pilot = await stack.createPilot();
+  await manager.api.units.invite(unitId, pilot.email, 'aviator');
+  await openConsole(page, stack, pilot);
+  await button(page, 'Review').click();
+  await answer(page, 'Accept');
+  await expect(page.getByText('You are on the roster of A Company')).toBeVisible();
+
+  await openConsole(page, stack, manager, `units/${unitId}/members`);
+  await button(page, 'Make manager').click();
+  await answer(page, 'Make manager');
+  await page
+    .getByRole('table', { name: 'Unit aviators' })
+    .getByRole('button', { name: 'Remove' })
+    .click();
+  await expect(page.getByLabel('Also remove them as a manager')).toBeChecked();
+  await answer(page, 'Remove');
+  await expect.poll(pilot.api.units.list).toEqual({ memberships: [] });
+});
