@@ -1,5 +1,12 @@
 import { EARLIEST_DAY, LATEST_DAY } from '@rotorbook/domain';
-import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type CSSProperties,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fontFamily, space, TOUCH_TARGET, useTheme } from '@/theme';
@@ -22,6 +29,8 @@ export function DateTrigger({ children, style, endsInIcon, ...choice }: DateTrig
   const box = useRef<HTMLInputElement>(null);
   const calendar = useRef<HTMLInputElement>(null);
   const byFinger = useRef(false);
+  // A browser is slow to make its first date input, and no screen needs to wait for that.
+  const hasPainted = useDeferredValue(true, false);
   const editing = focused || typed.error !== undefined;
 
   // Another chip of the group replaces what was typed, even one whose day was already chosen.
@@ -51,19 +60,21 @@ export function DateTrigger({ children, style, endsInIcon, ...choice }: DateTrig
         style={[style, editing && styles.editing]}
       >
         {children}
-        <input
-          ref={calendar}
-          type="date"
-          aria-hidden
-          tabIndex={-1}
-          required
-          value={typed.error ? '' : (value ?? '')}
-          min={min}
-          max={max}
-          onChange={({ target }) => target.value && typed.choose(target.value)}
-          onKeyDown={() => box.current?.focus()}
-          style={{ ...cover, opacity: 0, pointerEvents: 'none' }}
-        />
+        {hasPainted && (
+          <input
+            ref={calendar}
+            type="date"
+            aria-hidden
+            tabIndex={-1}
+            required
+            value={typed.error ? '' : (value ?? '')}
+            min={min}
+            max={max}
+            onChange={({ target }) => target.value && typed.choose(target.value)}
+            onKeyDown={() => box.current?.focus()}
+            style={{ ...cover, opacity: 0, pointerEvents: 'none' }}
+          />
+        )}
         <input
           ref={box}
           aria-label={label}
