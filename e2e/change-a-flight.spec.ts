@@ -37,7 +37,7 @@ test('check 12: a deleted flight leaves the list and the totals, until Undo', as
   await openApp(page, pilot);
   await expect(page.getByText('2 flights · 3.8 h')).toBeVisible();
 
-  await flightRows(page, /UH-60M/).click();
+  await flightRows(page, /UH-60M,/).click();
   await button(page, 'Delete flight').click();
   await expectAccessible(page);
   await answer(page, 'Cancel');
@@ -84,19 +84,19 @@ test('an edit changes only what was changed, archived aircraft and tags included
 test('leaving with changes asks first, by every way out', async ({ page, stack }) => {
   await page.setViewportSize({ width: 1280, height: 1000 });
   await openApp(page, await stack.createPilot({ logbook }));
-  await flightRows(page, /UH-60M/).click();
+  await flightRows(page, /UH-60M,/).click();
   await button(page, 'Enter as on the 2408-12').click();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Save flight')).toBeHidden();
 
-  await flightRows(page, /UH-60M/).click();
+  await flightRows(page, /UH-60M,/).click();
   await button(page, 'Enter as on the 2408-12').click();
   await hoursField(page, 'D').fill('3');
   const waysOut = [
     () => button(page, 'Close').click(),
     () => hoursField(page, 'D').press('Escape'),
     () => page.evaluate(() => history.back()),
-    () => flightRows(page, /UH-60L/).click(),
+    () => flightRows(page, /UH-60L,/).click(),
     () => button(page, 'Repeat flight').click(),
   ];
   for (const leave of waysOut) {
@@ -113,8 +113,8 @@ test('leaving with changes asks first, by every way out', async ({ page, stack }
   await page.evaluate(() => location.reload());
   expect(await asked).toBe('beforeunload');
 
-  await flightRows(page, /UH-60L/).click();
+  await flightRows(page, /UH-60L,/).click();
   await answer(page, 'Discard');
   await expect(hoursField(page, 'Day')).toHaveValue('1.5');
-  await expect(flightRows(page, /UH-60M/)).toHaveAccessibleName(/2\.3 hours/);
+  await expect(flightRows(page, /UH-60M,/)).toHaveAccessibleName(/2\.3 hours/);
 });

@@ -100,7 +100,7 @@ test('an edit keeps a tag that has not reached this device yet', async () => {
   const { network } = await renderApp({ logbook });
   network.online = false;
   const tagIds = [aTag().id];
-  act(() => useLogbook.setState({ flights: [{ ...last, tagIds }] }));
+  await act(() => saveRecord('flight', { ...last, tagIds }));
   await press(/^20 Feb 2026/);
   await type('Day hours', '2');
   await press('Save flight');
