@@ -1,4 +1,11 @@
-import { DarkTheme, DefaultTheme, type Href, router, ThemeProvider } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type Href,
+  router,
+  ThemeProvider,
+  useSegments,
+} from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
@@ -15,26 +22,31 @@ import { GateNavigator } from './GateNavigator';
 export function Gate() {
   const gate = useSession((state) => state.gate);
   const theme = useLogbook((logbook) => logbook.profile.theme);
+  const target = useSignIn((progress) => progress.target);
   const starting = gate === 'starting';
 
   useEffect(() => {
     if (!starting) hideSplash();
   }, [starting]);
 
-  // A link that met the gate opens over the Logbook once the pilot is through.
-  const target = useSignIn((progress) => progress.target);
-  useEffect(() => {
-    if (gate !== 'open' || !target) return;
-    setSignInProgress({ target: undefined });
-    router.navigate(target.href as Href, { withAnchor: true });
-  }, [gate, target]);
-
   if (starting) return null;
   return (
     <AppFrame theme={theme} dialog={<QuestionDialog />}>
       <GateStack gate={gate} />
+      {gate === 'open' && target && <FollowLink href={target.href} />}
     </AppFrame>
   );
+}
+
+/** Opens a link that met the gate, once the router has left the gate's screens. */
+function FollowLink({ href }: { href: string }) {
+  const through = useSegments()[0] === '(pilot)';
+  useEffect(() => {
+    if (!through) return;
+    setSignInProgress({ target: undefined });
+    router.navigate(href as Href, { withAnchor: true });
+  }, [through, href]);
+  return null;
 }
 
 function GateStack({ gate }: Pick<SessionState, 'gate'>) {
