@@ -4,7 +4,7 @@ import { useLogbook } from '@/store/logbookStore';
 
 import { renderApp, settle } from './support/renderApp';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 async function typeRank() {
   const app = await renderApp({ url: '/edit-profile' });
