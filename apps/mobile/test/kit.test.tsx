@@ -2,19 +2,22 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
-import { Text } from 'react-native';
+import { Platform } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { showToast } from '@/store/toastStore';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { FailedView } from '@/ui/FailedView';
 import { FieldError } from '@/ui/FieldError';
 import { FoldAway } from '@/ui/FoldAway';
 import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
 import { scrollToFirstError } from '@/ui/scrollToError';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { SwipeRow } from '@/ui/swipe/SwipeRow';
+import { Text } from '@/ui/Text';
 import { ToastSlot } from '@/ui/ToastSlot';
 
 jest.mock(
@@ -39,6 +42,27 @@ test('TalkBack’s live regions are views that Android does not flatten', async 
     while (!view.props['aria-live']) view = view.parent;
     expect(view.props.collapsable).toBe(false);
   }
+});
+
+test('TalkBack stops on the words in a labelled group, and hears a status change', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await renderAsync(
+    <Card role="group" aria-label="Status">
+      <Text>Expired</Text>
+      <Text aria-live="polite">3 selected</Text>
+      <Row testID="outlook" role="status" aria-label="Status today" />
+      <Button label="Log flight" />
+    </Card>,
+  );
+  platform.restore();
+  expect(screen.getByText('Expired')).toHaveProp('screenReaderFocusable', true);
+  expect(screen.getByText('Log flight')).toHaveProp('screenReaderFocusable', false);
+  expect(screen.getByText('3 selected')).toHaveProp('accessibilityLiveRegion', 'polite');
+  expect(screen.queryByLabelText('Status today')).toBeNull();
+  expect(screen.getByTestId('outlook').props).toMatchObject({
+    'aria-live': 'polite',
+    collapsable: false,
+  });
 });
 
 // A box whose text arrives a commit late is first put back to the old text, which moves the cursor.

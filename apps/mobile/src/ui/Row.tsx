@@ -2,6 +2,8 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { space } from '@/theme';
 
+import { liveRegionFor } from './screenReader';
+
 type RowProps = ViewProps & {
   gap?: keyof typeof space | 'none';
   align?: ViewStyle['alignItems'];
@@ -26,7 +28,11 @@ export function Row({
     justifyContent: justify,
   };
   return (
-    <View {...rest} style={[styles.row, layout, wrap && styles.wrap, grow && styles.grow, style]} />
+    <View
+      {...rest}
+      {...liveRegionFor(rest)}
+      style={[styles.row, layout, wrap && styles.wrap, grow && styles.grow, style]}
+    />
   );
 }
 

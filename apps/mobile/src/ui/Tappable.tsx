@@ -11,6 +11,7 @@ import {
 import { themed } from '@/theme';
 
 import { isSecondTap } from './doubleTap';
+import { InControlContext } from './screenReader';
 
 export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress?: () => void;
@@ -24,7 +25,7 @@ export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 export function Tappable({ role = 'button', style, onPress, repeatable, ...rest }: TappableProps) {
   const styles = useStyles();
   const press = () => onPress?.();
-  return (
+  const control = (
     <Pressable
       role={role}
       onPress={(event) => (isSecondTap(event, repeatable) ? undefined : press())}
@@ -38,6 +39,7 @@ export function Tappable({ role = 'button', style, onPress, repeatable, ...rest 
       ]}
     />
   );
+  return Platform.OS === 'android' ? <InControlContext value>{control}</InControlContext> : control;
 }
 
 // React Native for Web lets the space bar press buttons, but not tabs, radios or checkboxes.

@@ -1,8 +1,15 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { use } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { fontFamily, themed, typeScale, type Tone } from '@/theme';
 
 import { noBreakHyphens } from './noBreakHyphens';
+import { InControlContext } from './screenReader';
 
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof typeScale;
@@ -27,9 +34,16 @@ export function Text({
   ...rest
 }: TextProps) {
   const tones = useTones();
+  // TalkBack says a group's label in place of any words in it that it cannot stop on. And React
+  // Native maps `aria-live` only on a view.
+  const forTalkBack = Platform.OS === 'android' && {
+    screenReaderFocusable: !use(InControlContext),
+    accessibilityLiveRegion: 'aria-live' in rest ? ('polite' as const) : undefined,
+  };
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      {...forTalkBack}
       {...rest}
       style={[
         styles[variant],
