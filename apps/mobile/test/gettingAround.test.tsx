@@ -1,9 +1,9 @@
 import { aFlight, aLogbook, anAircraft, aTag } from '@rotorbook/dev/sample/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { Dimensions } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { openTab } from '@/shell/openTab';
 import { confirm } from '@/store/confirmStore';
 import { closeOverlays } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
@@ -11,6 +11,10 @@ import { showToast } from '@/store/toastStore';
 import { fitBackButton } from './support/backButton';
 import { renderApp, settle } from './support/renderApp';
 import { inSheet, openSheets } from './support/sheet';
+
+jest.mock('@/services/importFiles', () => ({
+  pickImportFiles: async () => [new File(['Date'], 'flights.csv')],
+}));
 
 const hawk = anAircraft();
 const hoist = aTag();
@@ -125,10 +129,42 @@ test('going to a tab from a screen closes that screen', async () => {
   const { pathname } = await renderApp({ logbook });
   const before = nativeScreens().length;
   await press('Log flight');
-  act(() => router.dismissTo('/readiness'));
+  act(() => openTab('/readiness'));
   await settle();
   expect(pathname()).toBe('/readiness');
   expect(nativeScreens()).toHaveLength(before);
+
+  act(() => openTab('/profile'));
+  await settle();
+  expect(pathname()).toBe('/profile');
+});
+
+test('a tab that is left gives up the keyboard and screen readers, and Back returns to it', async () => {
+  const pressBack = fitBackButton();
+  const { pathname } = await renderApp({ logbook });
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await settle(1000);
+  expect(dismiss).toHaveBeenCalled();
+  expect(screen.queryByLabelText('Search flights')).toBeNull();
+  expect(screen.queryByRole('heading', { name: 'Reports' })).toBeNull();
+
+  await pressBack();
+  expect(pathname()).toBe('/');
+});
+
+test('within a screen’s steps, Android’s Back goes one step and an iPhone’s swipe is off', async () => {
+  const pressBack = fitBackButton();
+  const routes = { 'POST /imports/parse': () => new Promise(() => undefined) };
+  const { pathname } = await renderApp({ logbook, url: '/import', routes });
+  const swipes = () => nativeScreens().at(-1).props.gestureEnabled !== false;
+  await press('Choose files');
+  expect(screen.getByText('Reading…')).toBeOnTheScreen();
+  expect(swipes()).toBe(false);
+
+  await pressBack();
+  await settle();
+  expect([pathname(), swipes()]).toEqual(['/import', true]);
 });
 
 test.each([

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useIsDialogOpen } from '@/store/dialogStore';
@@ -40,6 +40,7 @@ export function StackHeader({
   // The navigator closes a screen on Android's Back, but knows nothing of Escape or of steps.
   const takesKey = Platform.OS === 'web' ? !underDialog : onLeave !== undefined;
   useBackKey(focused && takesKey, onLeave ?? close);
+  useSwipeBack(onLeave === undefined);
   return (
     <Row style={styles.header}>
       <Row style={[styles.side, styles.leave, { flexBasis: actionsWidth }]}>
@@ -73,6 +74,16 @@ export function StackHeader({
       </Row>
     </Row>
   );
+}
+
+/** An iPhone's swipe closes the whole screen, which would skip the steps within it. */
+function useSwipeBack(allowed: boolean): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (allowed || Platform.OS !== 'ios') return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [allowed, navigation]);
 }
 
 const styles = StyleSheet.create({

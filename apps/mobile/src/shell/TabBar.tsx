@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReadiness } from '@/store/useReadiness';
@@ -23,6 +23,8 @@ export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 
   const attention = { count: red + amber, status: red > 0 ? 'red' : 'amber' } as const;
 
   const open = (name: string) => {
+    // A tab that is left stays mounted, and its search box would keep the keyboard.
+    Keyboard.dismiss();
     const route = state.routes.find((each) => each.name === name);
     // By way of the stack, so that a screen with unsaved changes can ask before it closes.
     if (screenOpen) return navigation.navigate(TABS_ROUTE, { screen: name, params: route?.params });

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ComponentRef, type Ref } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import { Platform, type ScrollView, type ScrollViewProps } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -25,6 +25,8 @@ export function FormScroll({ dockHeight = 0, ref, ...rest }: FormScrollProps) {
         ref={scroll}
         bottomOffset={dockHeight + ROOM_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
+        // An iPhone's number pad has no key that puts it away.
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         {...rest}
       />
     </FormScrollContext>
