@@ -32,3 +32,8 @@ test('follows the system’s zone after a flight from Chicago to Seoul, which He
   changeAppState('active');
   expect(result.current).toBe('2027-01-10');
 });
+
+test('keeps the engine’s own zone when the system names one that it does not know', () => {
+  getCalendars.mockReturnValue([{ timeZone: 'GMT+09:00' }]);
+  expect(renderHook(useToday).result.current).toBe('2026-03-04');
+});
