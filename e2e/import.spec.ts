@@ -47,9 +47,12 @@ for (const name of ['form-table.csv', 'form-filled.pdf']) {
 
     await button(page, 'Import 2 flights').click();
     await expect(text(page, '2 flights imported')).toBeVisible();
+    await expect(page.getByText('the Logbook counts 1')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Done').click();
-    await expect(flightRows(page)).toHaveCount(3);
+    // The two new rows are the parts of one sortie.
+    await expect(flightRows(page)).toHaveCount(2);
+    await onServer(stack, pilot).toMatchObject({ flights: { length: 3 } });
   });
 }
 

@@ -34,6 +34,9 @@ function linesOf({ rows, skipped, newAircraft, restored }: ImportOutcome) {
   const used = new Set(ticked.map((row) => (row.flight ?? row.broughtForward)?.aircraft));
   const added = newAircraft.map((each) => each.designation).filter((model) => used.has(model));
   const earlier = tenthsFlown(ticked.flatMap((row) => row.broughtForward ?? []));
+  const flights = ticked.flatMap((row) => row.flight ?? []);
+  const sorties = new Set(flights.map((flight) => flight.sortieId ?? flight)).size;
+  const joined = `A sortie’s parts show as one flight, so the Logbook counts ${formatCount(sorties)}`;
   const unticked = rows.filter((row) => !row.ticked);
   const duplicates = unticked.filter(ROW_VIEWS.Duplicates).length;
   const errors = unticked.filter(ROW_VIEWS.Errors).length;
@@ -44,6 +47,11 @@ function linesOf({ rows, skipped, newAircraft, restored }: ImportOutcome) {
       icon: 'time-outline',
       title: 'Hours brought forward',
       value: earlier ? formatHours(earlier) : '',
+    },
+    {
+      icon: 'link-outline',
+      title: 'Sorties',
+      subtitle: sorties < flights.length && !skipped ? joined : '',
     },
     { icon: 'add-circle-outline', title: 'Aircraft added', subtitle: nameSome(added) },
     { icon: 'archive-outline', title: 'Also restored', subtitle: describeRestored(restored) },

@@ -19,6 +19,10 @@ const ORDERS: { value: DateOrder; label: string }[] = [
 export function DatesRow({ sources, reading }: DatesRowProps) {
   const used = ORDERS.filter(({ value }) => sources.some((source) => source.dateOrder === value));
   if (used.length === 0) return null;
+  // A choice shows at once, while the files are read again.
+  const asked = new Map(
+    reading.request?.choices?.dateOrders?.map((each) => [each.source, each.order]),
+  );
 
   return (
     <RevisionRow
@@ -35,7 +39,7 @@ export function DatesRow({ sources, reading }: DatesRowProps) {
             <Segments
               label={name}
               options={ORDERS}
-              value={dateOrder}
+              value={asked.get(name) ?? dateOrder}
               onChange={(order) => reading.revise({ dateOrders: [{ source: name, order }] })}
             />
           </Column>

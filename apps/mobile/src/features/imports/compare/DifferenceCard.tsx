@@ -58,9 +58,10 @@ export function DifferenceCard({ difference, taken, onTake }: DifferenceCardProp
   const { kind, date, logbook, file, fields, place } = difference;
   const { label, icon, ifTaken } = KIND_WORDS[kind];
   const flights = kind === 'only_file' ? file : logbook;
-  const lines = flights.map((flight) =>
-    [...flightParticulars(flight), describeHours(flight)].join('\u00a0· '),
-  );
+  const lines = flights.flatMap((flight) => [
+    flightParticulars(flight).join('\u00a0· '),
+    describeHours(flight),
+  ]);
 
   return (
     <Card role="group" aria-label={`${formatDay(date)}, ${label}`}>
@@ -74,7 +75,7 @@ export function DifferenceCard({ difference, taken, onTake }: DifferenceCardProp
               swatch={kind === 'differs' ? accents.action : undefined}
             />
           </Row>
-          <Caption>{[...lines, place].filter(Boolean).join('\n')}</Caption>
+          <Caption>{[lines.join('\n'), place].filter(Boolean).join('\u00a0· ')}</Caption>
         </Column>
         <Text variant="number" maxFontSizeMultiplier={1.4}>
           {formatHours(tenthsFlown(flights))}

@@ -61,7 +61,7 @@ function Overview({ comparison }: { comparison: Comparison }) {
         <Notice
           tone="amber"
           title={`${countOf(errors.length, 'row')} could not be read`}
-          message="Until they are corrected, their flights look missing from the file."
+          message="A flight that is not read looks missing from the file. Correct it below."
         />
       )}
       {differences.length === 0 &&
