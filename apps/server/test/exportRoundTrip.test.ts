@@ -8,7 +8,14 @@ import {
 } from '@rotorbook/dev/sample/builders';
 import { generateCareer } from '@rotorbook/dev/sample/career';
 import { startStack } from '@rotorbook/dev/stack';
-import { flightsAsCivilCsv, flightsAsCsv, logbookAsJson, totalsOf } from '@rotorbook/domain';
+import {
+  flightsAsCivilCsv,
+  flightsAsCsv,
+  IMPORT_LIMITS,
+  logbookAsJson,
+  MAX_IMPORT_BYTES,
+  totalsOf,
+} from '@rotorbook/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 let stack;
@@ -182,6 +189,12 @@ describe.each([
       expect(rows.at(-1).reason).toContain('this has Date 3 Feb 2001, Duty XP');
     },
   );
+});
+
+it('keeps the whole export of the longest logbook within the size of one import', () => {
+  const career = generateCareer({ seed: 8, flights: 1000, today: '2026-06-15' });
+  const perFlight = logbookAsJson(career).length / career.flights.length;
+  expect(perFlight * IMPORT_LIMITS.rows).toBeLessThan(MAX_IMPORT_BYTES);
 });
 
 it('brings a unit’s requirement back as the pilot’s own, and one whose tag is gone as it was', async () => {

@@ -21,7 +21,11 @@ function failureOf(exitCode: number | null, signal: NodeJS.Signals | null): Erro
 /** A process that runs one job at a time, and is killed if it outgrows `maxBytes`. */
 export function startJobProcess(workerFile: URL, maxBytes: number) {
   const child = fork(workerFile, [String(maxBytes)], {
-    execArgv: [`--max-old-space-size=${Math.floor((maxBytes * HEAP_SHARE) / 2 ** 20)}`],
+    execArgv: [
+      `--max-old-space-size=${Math.floor((maxBytes * HEAP_SHARE) / 2 ** 20)}`,
+      // Left alone, V8 lets garbage grow to more than what is live before it collects.
+      '--heap-growing-percent=25',
+    ],
     serialization: 'advanced',
     // What a library prints may quote the file that it is reading.
     stdio: 'ignore',

@@ -2,7 +2,7 @@ import { tenthsOf } from '@rotorbook/domain';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
-import { previewOf, sample } from './support';
+import { flightsOf, previewOf, sample } from './support';
 
 const logbook = (name) => sample(`logbooks/${name}`);
 const marked = ({ rows }, status) => rows.filter((row) => row.status === status);
@@ -23,6 +23,16 @@ test.each(JSON.parse(logbook('expected.json')).cases)(
     if (errors !== null) expect(marked(preview, 'error')).toHaveLength(errors);
   },
 );
+
+const reversedColumns = (text) => Papa.unparse(Papa.parse(text).data.map((row) => row.reverse()));
+
+test.each([
+  ['myflightbook.csv', 'its columns reversed', reversedColumns],
+  ['mccpilotlog-minutes.csv', 'a point in its minutes', (text) => text.replaceAll('"18"', '18.0')],
+  ['pasted-twice.csv', 'a full stop after one duty', (text) => text.replace(',PC,', ',PC.,')],
+])('%s reads the same with %s', async (name, _, change) => {
+  expect(await flightsOf(change(String(logbook(name))))).toEqual(await flightsOf(logbook(name)));
+});
 
 /** A sample's real header, with these rows under it in place of its own. */
 function under(name, ...rows) {

@@ -38,6 +38,8 @@ export function unstatedIn({ columns, format }: PreviewSource): Unstated {
   return {
     times: saysAll ? [] : OPTIONAL_TIMES.filter((field) => !roles.includes(field)),
     instrumentLight: format !== OWN_FORMAT.name,
+    // PIC time does not tell a PC from an MP or a UT.
+    duty: roles !== undefined && !roles.includes('duty'),
   };
 }
 

@@ -33,7 +33,8 @@ function readCount(text: string, role: (typeof COUNT_ROLES)[number]): number | n
 export function readCounts(rows: readonly EntryCells[]): FlightCounts | Unreadable {
   const sums = { ...NO_COUNTS, landings: 0 };
   for (const role of COUNT_ROLES) {
-    for (const text of rows.flatMap((cells) => (cells[role] ? cells[role].split('\n') : []))) {
+    if (!rows.some((cells) => cells[role])) continue;
+    for (const text of rows.flatMap((cells) => cells[role]?.split('\n') ?? [])) {
       const count = readCount(text, role);
       if (count === null) {
         return { problem: `${quoted(text)} under ${COLUMN_ROLES[role].label} is not a count.` };

@@ -124,6 +124,7 @@ export function compareImport(
     (first && unstatedBySource[rowOf.get(first)?.source ?? 0]) ?? {
       times: [],
       instrumentLight: false,
+      duty: false,
     };
   const agrees = (pairing: Pairing) => fieldDifferences(pairing, unstatedOf(pairing)).length === 0;
   const agreed = matchFlights({ rows: listed, saved }, agreeingPasses(agrees));

@@ -21,7 +21,7 @@ export type TableFormat = {
 
 function tidyMinutes({ cells }: ImportEntry): void {
   for (const role of DURATION_ROLES) {
-    const minutes = role && /^\d+$/.test(cells[role] ?? '') ? Number(cells[role]) : 0;
+    const minutes = role && Number(/^(\d+)([.,]0+)?$/.exec(cells[role] ?? '')?.[1]);
     if (role && minutes)
       cells[role] = `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
   }

@@ -138,7 +138,9 @@ export function fieldDifferences(pairing: Pairing, unstated: Unstated): FieldDif
       : { field, logbook: formatHours(logbook), file: formatHours(file) };
   });
   return [
-    ...SHARES.flatMap((shares) => sharesDifference(pairing, shares)),
+    ...SHARES.filter(([field]) => field !== 'dutyPosition' || !unstated.duty).flatMap((shares) =>
+      sharesDifference(pairing, shares),
+    ),
     ...tailDifference(pairing),
     ...times,
   ];

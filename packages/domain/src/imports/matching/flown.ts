@@ -20,8 +20,8 @@ export type Flown = Pick<
 /** A saved flight, or with `file`, a new row of a file picked before this one. */
 export type Held = Flown & { file?: string };
 
-/** What a file does not say: the kinds of time that it has no column for, and when H and W were flown. */
-export type Unstated = { times: readonly TimeField[]; instrumentLight: boolean };
+/** What a file does not say: the kinds of time that it has no column for, when H and W were flown, and the duty. */
+export type Unstated = { times: readonly TimeField[]; instrumentLight: boolean; duty: boolean };
 
 /** Rows and saved flights that are the same flying. Most pairings are one to one. */
 export type Pairing<Row = Flown, Saved = Flown> = { rows: Row[]; saved: Saved[] };

@@ -16,7 +16,8 @@ export type Doubt = { question: string; doubted: number[]; roles: ColumnRoles };
 /** Few flights last longer, and running totals, meters and afternoon times soon do. */
 const LIKELY_FLIGHT_TENTHS = 120;
 
-const hasFractions = ({ values }: Column) => values.some((value) => /[.,:]\d/.test(value));
+const hasPoints = ({ values }: Column) => values.some((value) => /[.,:]\d/.test(value));
+const hasFractions = ({ values }: Column) => values.some((value) => /[.,:]0*[1-9]/.test(value));
 
 const holdsHours = ({ values }: Column) =>
   isMostly(
@@ -29,7 +30,7 @@ const nameOf = ({ columns }: Guess, column: number) =>
 
 function leftOutHours({ columns, roles }: Guess): number[] {
   return columns.flatMap((each, column) =>
-    !roles[column] && holdsHours(each) && hasFractions(each) ? column : [],
+    !roles[column] && holdsHours(each) && hasPoints(each) ? column : [],
   );
 }
 

@@ -72,14 +72,15 @@ export function entryReader(
   const blank: EntryCells = { ...Object.fromEntries(matched.map(({ role }) => [role, ''])) };
 
   return (row) => {
+    const { cells } = row;
     const entry = entryAt(row, table);
     entry.cells = { ...blank };
     for (const { role, column } of matched) {
-      const [text, before] = [row.cells[column], entry.cells[role]];
+      const [text, before] = [cells[column], entry.cells[role]];
       if (text && !before) entry.cells[role] = unguardCell(text);
       else if (text && role === 'approaches') entry.cells[role] = `${before}\n${text}`;
     }
-    entry.slices = slicesOf?.(row.cells);
+    entry.slices = slicesOf?.(cells);
     entry.problem = row.problem ?? widthProblem(row, match.roles, table);
     return entry;
   };

@@ -58,7 +58,7 @@ export function columnsOf(
   });
 }
 
-/** Where two headings mean the same, the surer keeps the role, or else the first that holds anything. */
+/** Where two headings mean the same, the surer keeps the role, or else the one that holds most. */
 function withoutRivals(columns: readonly Column[], repeating: ColumnRoles): ColumnRoles {
   return columns.map((column) => {
     const { meaning } = column;
@@ -66,8 +66,8 @@ function withoutRivals(columns: readonly Column[], repeating: ColumnRoles): Colu
     const rivals = columns.filter((other) => other.meaning?.role === meaning.role);
     if (rivals.some((other) => (other.meaning?.rank ?? 0) < meaning.rank)) return null;
     const equals = rivals.filter((other) => other.meaning?.rank === meaning.rank);
-    const first = equals.find((other) => other.values.length > 0) ?? equals[0];
-    return column === first || repeating.includes(meaning.role) ? meaning.role : null;
+    const [fullest] = equals.sort((a, b) => b.values.length - a.values.length);
+    return column === fullest || repeating.includes(meaning.role) ? meaning.role : null;
   });
 }
 

@@ -22,7 +22,7 @@ const LONG_LEG_TENTHS = 60;
 
 const TOTAL_WORD = /\b(sub-? ?)?totals?\b|^sum\b/i;
 const EARLIER_WORD =
-  /\b(brought|carried|carry|totals?|amount|amt|balance|time|hours) ?(forward(ed)?|fwd|over)\b|^(forward|fwd)$|^[bc]\/f$|^(previous|prior|earlier|opening|starting)\b/i;
+  /\b(brought|carried|carry|totals?|amount|amt|balance|time|hours)\s?(forward(ed)?|fwd|over)\b|^(forward|fwd)$|^[bc]\/f$|^(previous|prior|earlier|opening|starting)\b/i;
 /** Free text must be a label and no more, so that "Total hydraulic failure" stays a flight. */
 const TOTAL_LABEL =
   /^(\S+ ){0,2}((sub-? ?)?totals?|sum|(brought|carried) (forward|over))( (hours|time|\d+|(for|of|this|to) .{1,20}))?:?$/i;

@@ -39,6 +39,8 @@ function repeatFinder(width: number) {
     const own = cells
       .slice(0, width)
       .join('|')
+      .normalize()
+      .replace(/\.(?=\||$)/g, '')
       .replace(/\|+$/, '')
       .replace(/\s+/g, ' ')
       .toLowerCase();

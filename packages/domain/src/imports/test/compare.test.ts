@@ -153,6 +153,9 @@ test('what the file does not say is not compared', () => {
   expect(totalOnly.differences).toEqual([]);
   expect(totalOnly.totals).toContainEqual({ category: 'nvg', logbook: 20, file: null });
 
+  const picOnly = 'Date|Aircraft|Total|PIC\n2025-03-03|UH-60M|1|1';
+  expect(comparisonOf(picOnly, holding(flown(3, 'MP', ['D 1.0']))).differences).toEqual([]);
+
   const hoodAtNight = flown(3, 'PC', [], {
     slices: undefined,
     tenths: { day: 10, night: 5, hood: 5 },

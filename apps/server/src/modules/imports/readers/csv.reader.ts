@@ -21,6 +21,28 @@ const MOST_BROKEN_QUOTES = 200;
 const MOST_LINES = IMPORT_LIMITS.rows * 2;
 const BROKEN_QUOTE = 'A quotation mark on this line is not closed, or the file is cut off here.';
 
+const WIDE_ROW = 100;
+
+/** Holds only the filled cells. In full, 50,000 of LogTen's mostly empty rows would take 110 MB. */
+class WideRow {
+  readonly line: number;
+  private readonly width: number;
+  private readonly columns: number[] = [];
+  private readonly texts: string[];
+
+  constructor(line: number, cells: string[]) {
+    this.line = line;
+    this.width = cells.length;
+    this.texts = cells.filter((text, column) => text && this.columns.push(column));
+  }
+
+  get cells(): string[] {
+    const cells = Array<string>(this.width).fill('');
+    this.columns.forEach((column, nth) => (cells[column] = this.texts[nth] ?? ''));
+    return cells;
+  }
+}
+
 const lineBreaksIn = (text: string) => text.split('\n').length - 1;
 
 /** Adds rows up to the first broken quote, and gives where that row starts. */
@@ -33,7 +55,12 @@ function addRows(rows: Rows, text: string, delimiter: string, firstLine: number)
       reached.broken = errors.length > 0;
       if (reached.broken || rows.length > MOST_LINES) return parser.abort();
       const cells = withinColumnLimit(data.map((cell) => cell.trim()));
-      if (cells.some(Boolean)) rows.push({ line: reached.line, cells });
+      if (cells.some(Boolean))
+        rows.push(
+          cells.length > WIDE_ROW
+            ? new WideRow(reached.line, cells)
+            : { line: reached.line, cells },
+        );
       reached.line += lineBreaksIn(text.slice(reached.offset, meta.cursor));
       reached.offset = meta.cursor;
     },
