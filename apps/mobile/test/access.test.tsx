@@ -8,6 +8,7 @@ import { Linking } from 'react-native';
 
 import { createServerBilling } from '@/services/serverBilling';
 
+import { fitBackButton } from './support/backButton';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -42,6 +43,17 @@ test('the code step outlasts the app being killed while the mail is read', async
 
   fireEvent.changeText(screen.getByLabelText('Code'), server.codeFor(pilot.email));
   expect(await screen.findByText('No flights yet')).toBeOnTheScreen();
+});
+
+test('Android’s Back on the code step returns to the address', async () => {
+  const pressBack = fitBackButton();
+  const { pilot } = await renderApp({ signedIn: false });
+  fireEvent.changeText(screen.getByLabelText('E-mail'), pilot.email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByLabelText('Code');
+
+  await pressBack();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(pilot.email);
 });
 
 test('a mailed link that the browser hands over signs in at a tap, and not before', async () => {

@@ -27,10 +27,9 @@ export function renewalTerms(plan: Plan): string {
   return `Renews at ${plan.localizedPrice} every ${PLAN_UNITS[plan.period]} until you cancel. Cancel at any time and keep access to the end of the paid period.`;
 }
 
-const dayText = (instant: Date | string) => formatDay(localDay(new Date(instant)));
-
 /** `Active · renews 4 Mar 2027`, on the reader's own calendar. */
-export function describeEntitlement(entitlement: Entitlement): string {
+export function describeEntitlement(entitlement: Entitlement, dayAt = localDay): string {
+  const dayText = (instant: Date | string) => formatDay(dayAt(new Date(instant)));
   const { kind, status, currentPeriodEnd: end, willRenew } = entitlement;
   if (kind === 'lifetime') return 'Permanent access, with nothing to renew';
   const deadline = pastDueDeadline(entitlement);
@@ -40,7 +39,7 @@ export function describeEntitlement(entitlement: Entitlement): string {
 }
 
 /** The warning for a past-due subscription, and null for any other. */
-export function pastDueWarning(entitlement: Entitlement | null): string | null {
+export function pastDueWarning(entitlement: Entitlement | null, dayAt = localDay): string | null {
   const deadline = pastDueDeadline(entitlement);
-  return deadline && `Your last payment failed. Access ends ${dayText(deadline)}.`;
+  return deadline && `Your last payment failed. Access ends ${formatDay(dayAt(deadline))}.`;
 }

@@ -24,6 +24,7 @@ test('a subscription says when it renews or ends', () => {
   };
   expect(describeEntitlement(plan)).toBe('Active · renews 4 Mar 2026');
   expect(describeEntitlement({ ...plan, willRenew: false })).toBe('Active · ends 4 Mar 2026');
+  expect(describeEntitlement(plan, () => '2026-03-05')).toBe('Active · renews 5 Mar 2026');
   expect(pastDueWarning(plan)).toBeNull();
   expect(pastDueWarning({ ...plan, status: 'past_due' })).toBe(
     'Your last payment failed. Access ends 11 Mar 2026.',

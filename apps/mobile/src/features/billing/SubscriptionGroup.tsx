@@ -1,5 +1,6 @@
 import { describeEntitlement, PLAN_LABELS } from '@rotorbook/domain';
 
+import { deviceDay } from '@/services/clock';
 import { useEntitlement } from '@/store/sessionStore';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
@@ -15,7 +16,7 @@ export function SubscriptionGroup() {
       <ListRow
         icon="ribbon-outline"
         title={PLAN_LABELS[entitlement.kind]}
-        subtitle={describeEntitlement(entitlement)}
+        subtitle={describeEntitlement(entitlement, deviceDay)}
       />
       {entitlement.kind !== 'lifetime' && (
         <ListRow icon="card-outline" title="Manage subscription" {...manage} />

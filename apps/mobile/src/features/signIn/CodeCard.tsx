@@ -1,7 +1,7 @@
 import type { CodeSent } from '@rotorbook/client';
 import { describeResend, linkKeyIn, readTypedCode } from '@rotorbook/domain';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { signIn } from '@/store/sessionActions';
 import { showToast } from '@/store/toastStore';
@@ -15,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { TextLink } from '@/ui/TextLink';
 import { useAttempt } from '@/ui/useAttempt';
+import { useBackKey } from '@/ui/useBackKey';
 
 import { useSendCode } from './useSendCode';
 
@@ -24,6 +25,7 @@ export function CodeCard({ sent, onBack }: CodeCardProps) {
   const { email, caveat } = sent;
   const { account } = useApi();
   const [code, setCode] = useState('');
+  useBackKey(Platform.OS !== 'web', onBack);
   const { attempt, busy, failure } = useAttempt();
   const check = (digits: string) => attempt(() => account.verifyCode(email, digits).then(signIn));
 
