@@ -66,9 +66,9 @@ function tagCountProblems(part: EnteredPart, { tags, editing = [] }: DraftRules)
     });
 }
 
-// The seat, slices and tag counts are chosen, not typed, and may hold a newer version's values.
+// The seat, source, slices and tag counts are not typed, and may hold a newer version's values.
 const typedFieldsSchema = z.lazy(() =>
-  flightFieldsSchema.omit({ crewSeat: true, slices: true, tagCounts: true }),
+  flightFieldsSchema.omit({ crewSeat: true, source: true, slices: true, tagCounts: true }),
 );
 
 function checkPart(draft: PartDraft, part: EnteredPart, rules: DraftRules, aircraft?: Aircraft) {
