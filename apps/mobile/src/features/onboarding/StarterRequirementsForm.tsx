@@ -10,10 +10,10 @@ import {
   TRAINING_STAGES,
   type TrainingStage,
 } from '@rotorbook/domain';
-import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
 import { useRecordForm } from '@/shell/forms/useRecordForm';
+import { openTab } from '@/shell/openTab';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
 import type { Edit } from '@/store/logbookActions';
@@ -94,7 +94,7 @@ export function StarterRequirementsForm() {
       }
       await save();
       showToast(count > 0 ? `${countOf(count, 'requirement')} added` : 'Saved');
-      leave(() => router.navigate('/readiness'));
+      leave(() => openTab('/readiness'));
       if (count > 0) void offerReminders();
     });
 

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openTab } from '@/shell/openTab';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLogbook } from '@/store/logbookStore';
 import { EmptyView } from '@/ui/EmptyView';
@@ -15,7 +14,7 @@ export function MissingRequirement() {
           icon="shield-outline"
           title="Requirement not found"
           message="It may have been deleted on another device."
-          actions={[{ label: 'Open Readiness', onPress: () => router.navigate('/readiness') }]}
+          actions={[{ label: 'Open Readiness', onPress: () => openTab('/readiness') }]}
         />
       ) : (
         <Skeleton count={2} height={160} />
