@@ -17,7 +17,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('@/services/crashReports');
 
-const PDF = new Uint8Array([0x25, 0x50, 0x44, 0x46, 0x00, 0xff]);
+const PDF = new Uint8Array([0x25, 0x50, 0x44, 0x46, 0x00, 0xff, ...Buffer.from('%%EOF')]);
 const FAILED = 'Report could not be generated, try again';
 
 const hawk = anAircraft();
