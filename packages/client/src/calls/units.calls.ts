@@ -28,7 +28,7 @@ import type {
   UnitsOverview,
 } from '@rotorbook/domain';
 import type { CallOptions, Transport } from '../transport';
-import { heavyCall } from './heavyCall';
+import { heavyCall, inQueue } from './heavyCall';
 
 /** For a long list of invitations, or a large unit's brief. */
 const LONG_DEADLINE_MS = 120_000;
@@ -75,7 +75,10 @@ function statusCalls(transport: Transport) {
       judged<Board>(path(id, 'board'), query),
     plan: (id: string | null, through?: Day) => judged<UnitPlan>(path(id, 'plan'), { through }),
     brief: (id: string | null, query: Partial<BriefQuery> = {}) =>
-      transport.bytes(path(id, 'brief'), { query, deadlineMs: LONG_DEADLINE_MS }),
+      inQueue(transport, (options) => transport.bytes(path(id, 'brief'), options), {
+        query,
+        deadlineMs: LONG_DEADLINE_MS,
+      }),
   };
 }
 

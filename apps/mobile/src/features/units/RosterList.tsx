@@ -7,7 +7,7 @@ import {
 } from '@rotorbook/domain';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_INSET, space } from '@/theme';
@@ -92,6 +92,7 @@ export function RosterList({ roster, notice, ...refresh }: RosterListProps) {
         ListEmptyComponent={nothing}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={{ paddingHorizontal: PAGE_INSET, paddingBottom: space.lg + bottom }}
       />
       {opened && <AviatorSheet aviator={opened} onClose={() => setOpenId(undefined)} />}
