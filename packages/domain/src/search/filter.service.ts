@@ -14,10 +14,15 @@ type Flights = readonly ListedFlight[];
 export function filterFlights(flights: Flights, filter: FlightFilter): Flights {
   const { from, to, aircraftIds, tagIds, missions, duties, categories, civil } = filter;
   let found = flights;
+  // Tags come first, since they leave the fewest flights to look at.
+  if (tagIds?.length) {
+    const wanted = new Set(tagIds);
+    const isWanted = (id: string) => wanted.has(id);
+    found = found.filter((each) => each.tagIds.length > 0 && each.tagIds.some(isWanted));
+  }
   if (from) found = found.filter(({ date }) => date >= from);
   if (to) found = found.filter(({ date }) => date <= to);
   if (aircraftIds?.length) found = found.filter((each) => aircraftIds.includes(each.aircraftId));
-  if (tagIds?.length) found = found.filter((each) => each.tagIds.some((id) => tagIds.includes(id)));
   if (missions?.length) found = keepParts(found, hasWordIn('mission', missions));
   if (duties?.length) found = keepParts(found, hasWordIn('dutyPosition', duties));
   if (categories?.length) {
@@ -31,7 +36,9 @@ export function filterFlights(flights: Flights, filter: FlightFilter): Flights {
 
 function hasWordIn(field: 'mission' | 'dutyPosition', words: readonly string[]) {
   const keys = words.map(wordKey);
-  return (part: Flight) => words.includes(part[field]) || keys.includes(wordKey(part[field]));
+  // A career has few spellings, so each is compared once.
+  const answers: Record<string, boolean> = Object.create(null);
+  return (part: Flight) => (answers[part[field]] ??= keys.includes(wordKey(part[field])));
 }
 
 function keepParts(flights: Flights, passes: (part: Flight) => boolean): Flights {

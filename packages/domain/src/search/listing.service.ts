@@ -10,6 +10,8 @@ export type ListedFlight = Pick<Flight, 'id' | 'date' | 'aircraftId' | 'tailNumb
   /** The parts that pass the filter, and their hours. */
   counted: readonly Flight[];
   tenths: number;
+  /** Filled in by the first search. */
+  searchText: string | null;
 };
 
 export type FlightTally = { count: number; tenths: number };
@@ -30,13 +32,23 @@ const byFirstPart = new WeakMap<Flight, ListedFlight>();
 function listed(parts: Sortie): ListedFlight {
   const first = parts[0];
   const known = byFirstPart.get(first);
-  if (known?.parts.length === parts.length && known.parts.every((part, at) => part === parts[at])) {
-    return known;
+  if (known?.parts.length === parts.length) {
+    if (!parts[1] || known.parts.every((part, at) => part === parts[at])) return known;
   }
   const { id, date, aircraftId, tailNumber } = first;
   const tagIds = parts[1] ? [...new Set(parts.flatMap((part) => part.tagIds))] : first.tagIds;
   const tenths = parts.reduce(addHours, 0);
-  const flight = { id, date, aircraftId, tailNumber, tagIds, parts, counted: parts, tenths };
+  const flight = {
+    id,
+    date,
+    aircraftId,
+    tailNumber,
+    tagIds,
+    parts,
+    counted: parts,
+    tenths,
+    searchText: null,
+  };
   byFirstPart.set(first, flight);
   return flight;
 }

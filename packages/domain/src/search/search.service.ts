@@ -1,5 +1,4 @@
 import type { Flight } from '../flight/flight.validation';
-import type { Sortie } from '../flight/sortie.service';
 import type { Logbook } from '../record/record.types';
 import { compactCode } from '../text/text.service';
 import { foldText } from './fold.service';
@@ -11,20 +10,14 @@ type Catalog = Pick<Logbook, 'aircraft' | 'tags'>;
 const LEAD_IN_WORDS = 2;
 const EXCERPT_WORDS = 30;
 
-// Flights are never changed in place, so each is folded once, and an edit costs only its own.
-const foldedFlights = new WeakMap<Sortie, string>();
-
 // No field can hold a NUL, so no phrase runs from one into the next.
-const addText = (text: string, { mission, route, notes }: Flight) =>
-  `${text}${mission}\0${route}\0${notes && notes.replace(/\s{2,}|\n/g, ' ')}\0`;
+const wordsOf = ({ mission, route, notes }: Flight) => `${mission}\0${route}\0${notes}`;
 
-function textOf({ parts }: ListedFlight): string {
-  let text = foldedFlights.get(parts);
-  if (text === undefined) {
-    text = foldText(parts.reduce(addText, ''));
-    foldedFlights.set(parts, text);
-  }
-  return text;
+// Flights are never changed in place, so each is folded once, and an edit costs only its own.
+function textOf(flight: ListedFlight): string {
+  const { parts } = flight;
+  flight.searchText ??= foldText(parts[1] ? parts.map(wordsOf).join('\0') : wordsOf(parts[0]));
+  return flight.searchText;
 }
 
 /** Does ahead of time the work that the first keystroke would otherwise wait for. */
@@ -68,7 +61,7 @@ function holds({ text, isIn, code }: SearchTerm, { aircraft, tags }: Catalog) {
   const isWantedTag = (id: string) => tagIds.has(id);
   const [anyAircraft, anyTag] = [aircraftIds.size > 0, tagIds.size > 0];
   return (flight: ListedFlight) =>
-    isIn(textOf(flight)) ||
+    isIn(flight.searchText ?? textOf(flight)) ||
     (code !== null && flight.tailNumber.includes(code)) ||
     (anyAircraft && aircraftIds.has(flight.aircraftId)) ||
     (anyTag && flight.tagIds.some(isWantedTag));

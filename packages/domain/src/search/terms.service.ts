@@ -26,6 +26,15 @@ function standingApart(term: string, before: RegExp, after: RegExp | null) {
   };
 }
 
+/** Any run of spaces or line breaks parts its words. One still being typed may end mid-word. */
+function asPhrase(phrase: string, isClosed: boolean) {
+  const isIn = standingApart(phrase, WORD_CHARACTER, isClosed ? WORD_CHARACTER : null);
+  const [firstWord = '', nextWord] = phrase.split(' ');
+  if (!nextWord) return isIn;
+  return (text: string) =>
+    text.includes(firstWord) && text.includes(nextWord) && isIn(text.replace(/\s+/g, ' '));
+}
+
 /**
  * A word is found anywhere, and a phrase as whole words. Beside other words, one or two characters
  * would be in nearly every tail and model, so they must be a whole number or the start of a word:
@@ -39,8 +48,7 @@ export function searchTerms(query: string): SearchTerm[] {
     const isShort = text.length <= SHORT_TERM;
     const code = compactCode(text) || text;
     if (phrase !== undefined) {
-      const isIn = standingApart(text, WORD_CHARACTER, closingQuote ? WORD_CHARACTER : null);
-      return { text, isIn, code: isShort ? null : code };
+      return { text, isIn: asPhrase(text, closingQuote !== ''), code: isShort ? null : code };
     }
     if (!isShort || typed.length === 1) return { text, code, isIn: (all) => all.includes(text) };
     const isIn = /^\d+$/.test(text)
