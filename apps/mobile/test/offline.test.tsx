@@ -134,9 +134,44 @@ test('discards a refused change after asking', async () => {
 test('keeps the editor open with a message when the phone cannot store a flight', async () => {
   const { pathname } = await renderApp({ logbook, url: '/flight/new' });
   fireEvent.changeText(screen.getByLabelText('Day hours'), '2.5');
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-  await press('Save flight');
+  const full = () => Promise.reject(new Error('database or disk is full'));
+  await AsyncStorage.setItem.withImplementation(full, () => press('Save flight'));
   expect(screen.getByText(/Could not save on this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Day hours')).toHaveDisplayValue('2.5');
   expect(pathname()).toBe('/flight/new');
+});
+
+test('shows both values of a conflict, and takes the other with one tap', async () => {
+  const { network, pilot } = await renderApp({ logbook });
+  network.online = false;
+  await editFlight({ tailNumber: 'EARLIER' });
+  await editElsewhere(pilot, 'LATER');
+  network.online = true;
+  await press('Retry');
+  await press('Review');
+  expect(screen.getByLabelText('Now')).toHaveTextContent(/Tail number.*LATER/);
+  expect(screen.getByLabelText('Other version')).toHaveTextContent(/Tail number.*EARLIER/);
+
+  await press('Use this');
+  expect(screen.queryByText(/conflict/i)).toBeNull();
+  expect(await flightsOf(pilot)).toMatchObject([{ tailNumber: 'EARLIER' }]);
+});
+
+test('lists 30 days of deletions, and asks before restoring a flight that was logged again', async () => {
+  const deleted = (days, dutyPosition) => {
+    const updatedAt = new Date(Date.now() - days * 86_400_000).toISOString();
+    return aFlight({ aircraftId: hawk.id, dutyPosition, deleted: true, updatedAt });
+  };
+  const { pilot } = await renderApp({
+    url: '/recently-deleted',
+    logbook: { aircraft: [hawk], flights: [flight, deleted(29, 'PC'), deleted(32, 'IP')] },
+  });
+  expect(screen.getByText('UH-60M · PC · 1.5 h')).toBeOnTheScreen();
+  expect(screen.queryByText('UH-60M · IP · 1.5 h')).toBeNull();
+
+  await press('Restore');
+  expect(screen.getByText(/Both would count in your totals/)).toBeOnTheScreen();
+  await press('Restore anyway');
+  expect(screen.getByText('Nothing deleted lately')).toBeOnTheScreen();
+  expect(await flightsOf(pilot)).toHaveLength(2);
 });
