@@ -1,12 +1,20 @@
 import { aircraftKey } from '../../aircraft/aircraft.service';
-import { roleTenthsOf } from '../../civil/roleTimes.service';
+import { roleTenthsOf } from '../../civil/dutyRoles.service';
 import type { Flight } from '../../flight/flight.validation';
+import type { FaaField } from '../../flight/flightDetail.choices';
 import { formatHours } from '../../hours/hours.format';
 import { tagNamesOf, type ExportColumn, type NamedFlight } from './ownCsv.format';
 
+const hoursText = (tenths: number) => (tenths ? formatHours(tenths) : '');
+
 const hours = (heading: string, tenthsOf: (flight: Flight) => number): ExportColumn => [
   heading,
-  ({ flight }) => (tenthsOf(flight) ? formatHours(tenthsOf(flight)) : ''),
+  ({ flight }) => hoursText(tenthsOf(flight)),
+];
+
+const roleTime = (heading: string, field: FaaField): ExportColumn => [
+  heading,
+  ({ flight, dutyRoles }) => hoursText(roleTenthsOf(flight, dutyRoles)[field]),
 ];
 
 const count = (heading: string, countOf: (flight: Flight) => number): ExportColumn => [
@@ -40,18 +48,18 @@ export const CIVIL_COLUMNS: ExportColumn[] = [
   count('Landings', ({ counts }) => counts.dayLandings + counts.nightLandings),
   // It refuses night landings on a flight that has no night time.
   count('FS Night Landings', ({ counts, tenths }) => (tenths.night ? counts.nightLandings : 0)),
-  hours('X-Country', (flight) => roleTenthsOf(flight).crossCountry),
+  roleTime('X-Country', 'crossCountry'),
   hours('Night', ({ tenths }) => tenths.night),
   hours('IMC', ({ tenths }) => tenths.weather),
   hours('Simulated Instrument', ({ tenths }) => tenths.hood),
   hours('Ground Simulator', ({ tenths }) => tenths.sim),
-  hours('Dual Received', (flight) => roleTenthsOf(flight).dual),
-  hours('CFI', (flight) => roleTenthsOf(flight).instructor),
-  hours('SIC', (flight) => roleTenthsOf(flight).sic),
-  hours('PIC', (flight) => roleTenthsOf(flight).pic),
+  roleTime('Dual Received', 'dual'),
+  roleTime('CFI', 'instructor'),
+  roleTime('SIC', 'sic'),
+  roleTime('PIC', 'pic'),
   ['Route', ({ flight }) => flight.route],
   ['Comments', commentsOf],
-  hours('Solo Time', (flight) => roleTenthsOf(flight).solo),
+  roleTime('Solo Time', 'solo'),
   hours('Night Vision Time (Goggles)', ({ tenths }) => tenths.nvg),
   hours('Night Vision Time (FLIR)', ({ tenths }) => tenths.nvs),
 ];

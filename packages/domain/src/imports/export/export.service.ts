@@ -8,7 +8,7 @@ import type { SyncedRecord } from '../../sync/sync.types';
 import { CIVIL_COLUMNS } from './civilCsv.format';
 import { OWN_COLUMNS, type ExportColumn } from './ownCsv.format';
 
-type FlightRecords = Pick<Logbook, 'aircraft' | 'tags' | 'flights'>;
+type FlightRecords = Pick<Logbook, 'profile' | 'aircraft' | 'tags' | 'flights'>;
 
 function flightsUnder(columns: readonly ExportColumn[], records: FlightRecords): string {
   const fleet = new Map(records.aircraft.map((each) => [each.id, each]));
@@ -17,7 +17,7 @@ function flightsUnder(columns: readonly ExportColumn[], records: FlightRecords):
   const rows = records.flights.map((flight) => {
     const aircraft = fleet.get(flight.aircraftId);
     const simulates = fleet.get(aircraft?.simulatesId ?? '')?.designation;
-    const named = { flight, aircraft, simulates, tagName };
+    const named = { flight, aircraft, simulates, tagName, dutyRoles: records.profile.dutyRoles };
     return columns.map(([, cell]) => cell(named) ?? '');
   });
   return writeCsv([columns.map(([heading]) => heading), ...rows.reverse()]);

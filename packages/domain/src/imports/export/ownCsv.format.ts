@@ -1,5 +1,6 @@
 import { AIRCRAFT_CLASS_LABELS, ENGINE_LABELS } from '../../aircraft/aircraft.choices';
 import type { Aircraft } from '../../aircraft/aircraft.validation';
+import type { DutyRoles } from '../../civil/civil.validation';
 import { slicesAgree, type ConditionSlice } from '../../condition/condition.service';
 import { SEAT_LABELS } from '../../flight/flight.choices';
 import type { Flight } from '../../flight/flight.validation';
@@ -22,6 +23,7 @@ export type NamedFlight = {
   /** The model that its simulator names. */
   simulates?: string;
   tagName: (id: string) => string | undefined;
+  dutyRoles: DutyRoles;
 };
 
 export type ExportColumn = [heading: string, cell: (named: NamedFlight) => string | undefined];
