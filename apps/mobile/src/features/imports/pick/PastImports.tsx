@@ -1,5 +1,6 @@
-import { formatDay, formatFlightTally, localDay, type ImportBatch } from '@rotorbook/domain';
+import { formatDay, formatFlightTally, type ImportBatch } from '@rotorbook/domain';
 
+import { deviceDay } from '@/services/clock';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
@@ -10,7 +11,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { usePastImports } from '../useImportBatches';
 
 function describe({ createdAt, imported, tenths }: ImportBatch): string {
-  return `${formatDay(localDay(new Date(createdAt)))} · ${formatFlightTally({ count: imported, tenths })}`;
+  return `${formatDay(deviceDay(new Date(createdAt)))} · ${formatFlightTally({ count: imported, tenths })}`;
 }
 
 export function PastImports() {
