@@ -58,7 +58,9 @@ export async function startStack(options: StackOptions = {}) {
       LOG_LEVEL: 'error',
       ...options.settings,
     };
-    const context = createContext(readConfig(settings), { workerFile: SOURCE_WORKER, now, timers });
+    // A job run from source also holds the TypeScript loader, and would be restarted after each PDF.
+    const config = readConfig({ JOB_MEMORY_MB: '1536', ...settings });
+    const context = createContext(config, { workerFile: SOURCE_WORKER, now, timers });
     toStop.unshift(() => closeContext(context));
     await migrate(context.db);
 
