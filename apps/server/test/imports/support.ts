@@ -29,7 +29,7 @@ export async function previewOf(content, crewMember, chosen = {}) {
       latestDay: TODAY,
       newId: () => crypto.randomUUID(),
     });
-    return JSON.parse(Buffer.concat(jsonParts(preview)));
+    return JSON.parse([...jsonParts(preview)].join(''));
   } catch (error) {
     if (error.name !== 'Refusal') throw error;
     return { refusal: error.message };

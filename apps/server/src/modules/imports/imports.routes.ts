@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { gunzipSync } from 'node:zlib';
 
 import multipart from '@fastify/multipart';
 import {
@@ -37,6 +38,10 @@ const COUNTED_BYTES = 3 * 2 ** 20;
 const UPLOAD =
   'Multipart fields: `file`, once for each file; optionally `crewMember`, once for each spelling of the aviator’s name; optionally `choices`, the JSON that docs/api.md describes.';
 
+function* unpacked(parts: readonly Uint8Array[]): Generator<Buffer> {
+  for (const part of parts) yield gunzipSync(part);
+}
+
 export const importsRoutes: Routes = async (app, { context }) => {
   await app.register(multipart);
   const heavy = {
@@ -52,9 +57,12 @@ export const importsRoutes: Routes = async (app, { context }) => {
       callerOf(request, reply),
     );
     const type = task.task === 'report' ? 'application/pdf' : 'application/json';
+    const body = unpacked(parts);
     await reply
       .type(type)
-      .send(parts.length > 1 ? Readable.from(parts, { objectMode: false }) : Buffer.concat(parts));
+      .send(
+        parts.length > 1 ? Readable.from(body, { objectMode: false }) : Buffer.concat([...body]),
+      );
   }
 
   app.post(

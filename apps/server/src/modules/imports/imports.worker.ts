@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import { differencesReportSchema } from '@rotorbook/domain';
 
 import type { JobContext } from '../../workers/jobs';
@@ -8,11 +10,12 @@ import { checked, jsonParts, parseJson, readConfirmation } from './json';
 import { readFiles } from './preview.service';
 import { undoImport } from './undo.service';
 
-/** Does the whole of one import call and gives its answer's bytes, which the server only passes on. */
-export default async function runImportTask(
-  job: ImportTask & { user: User },
+type ImportJob = ImportTask & { user: User };
+
+async function answerTo(
+  job: ImportJob,
   context: JobContext,
-): Promise<Uint8Array[]> {
+): Promise<Iterable<string | Uint8Array>> {
   const { user } = job;
   switch (job.task) {
     case 'parse':
@@ -29,4 +32,15 @@ export default async function runImportTask(
       ];
     }
   }
+}
+
+/**
+ * Does the whole of one import call and gives its answer in parts, which the server only passes on.
+ * They are gzipped, since the way from one process to another copies them several times over.
+ */
+export default async function runImportTask(
+  job: ImportJob,
+  context: JobContext,
+): Promise<Uint8Array[]> {
+  return Array.from(await answerTo(job, context), (part) => gzipSync(part, { level: 1 }));
 }

@@ -53,9 +53,7 @@ export function readConfirmation(json: Uint8Array): ImportConfirmation {
 }
 
 /** An answer's JSON in parts, so that no process ever holds its long lists as one string. */
-export function jsonParts(answer: object): Uint8Array[] {
-  const encoder = new TextEncoder();
-  const parts: Uint8Array[] = [];
+export function* jsonParts(answer: object): Generator<string> {
   let text = '{';
   const fields = Object.entries(answer).filter(([, value]) => value !== undefined);
   for (const [nth, [name, value]] of fields.entries()) {
@@ -66,9 +64,9 @@ export function jsonParts(answer: object): Uint8Array[] {
     }
     for (let start = 0; start < value.length; start += ITEMS_PER_PART) {
       const items = JSON.stringify(value.slice(start, start + ITEMS_PER_PART)).slice(1, -1);
-      parts.push(encoder.encode(start === 0 ? `${text}[${items}` : `,${items}`));
+      yield start === 0 ? `${text}[${items}` : `,${items}`;
     }
     text = ']';
   }
-  return [...parts, encoder.encode(`${text}}`)];
+  yield `${text}}`;
 }
