@@ -140,3 +140,19 @@ test('a tick changed after a lost reply replaces the batch that may have arrived
   expect(second.batchId).not.toBe(first.batchId);
   expect(second.replaces).toEqual([first.batchId]);
 });
+
+test('an untick stays on its flight when a misspelled name brings rows in above it', async () => {
+  const [row] = preview.rows;
+  const named = { ...preview, crewMembers: ['REYES M', 'REYS M'], chosenCrew: ['REYES M'] };
+  const above = { ...row, entry: 7, flight: { ...flight, date: '2025-03-01' } };
+  const parse = jest
+    .fn(() => ({ ...named, rows: [above, row] }))
+    .mockImplementationOnce(() => ({ ...named, rows: [row] }));
+  await openImport({ 'POST /imports/parse': parse });
+  await pickFile();
+  await userEvent.press(await screen.findByRole('checkbox', { name: /4 Mar/ }));
+  await userEvent.press(screen.getByRole('switch', { name: /REYS M is me too/ }));
+
+  expect(await screen.findByRole('checkbox', { name: /1 Mar/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /4 Mar/ })).not.toBeChecked();
+});
