@@ -60,7 +60,7 @@ export function BoardGrid({ layout: { columns, groups } }: { layout: BoardLayout
       count: lines.length,
       getScrollElement,
       estimateSize: () => ROW_REM * rem,
-      overscan: 8,
+      overscan: 4,
     }),
   );
   const across = windowOf(

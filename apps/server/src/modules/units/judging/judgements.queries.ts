@@ -18,7 +18,7 @@ const COLUMNS: Record<Part, string> = {
 
 const LATER_DAYS_KEPT = 4;
 
-/** What no status depends on. Leaving these out halves the time that a career takes to read. */
+/** What no status depends on. */
 const UNREAD = new Set([
   'id',
   'updatedAt',
@@ -74,13 +74,15 @@ export async function deleteOldJudgements(db: Knex): Promise<void> {
   await db('judged_aviators').whereRaw(`judged_at < now() - interval '26 hours'`).delete();
 }
 
-/** A whole career, newest first. */
+/** A whole career, newest first. One JSON value is read much faster than a row for each flight. */
 export async function selectStatusFlights(db: Knex, userId: string): Promise<StatusFlight[]> {
   const fields = fieldsOf('flight').filter(({ name }) => !UNREAD.has(name));
-  const { rows } = await db.raw<{ rows: RecordRow[] }>(
-    `select ${fields.map(({ name, read }) => `${read} as "${name}"`).join()}
-       from flights where user_id = ? and not deleted order by date desc, logged_at desc, id`,
+  const { rows } = await db.raw<{ rows: [{ flights: RecordRow[] }] }>(
+    `select to_json(array(select flight from (
+       select ${fields.map(({ name, read }) => `${read} as "${name}"`).join()}
+         from flights where user_id = ? and not deleted order by date desc, logged_at desc, id
+     ) as flight)) as flights`,
     [userId],
   );
-  return rows.map((row) => recordFromRow('flight', row));
+  return rows[0].flights.map((row) => recordFromRow('flight', row));
 }
