@@ -127,6 +127,20 @@ export default defineConfig(
   boundary(['apps/server/**/*.service.ts'], forbid('\\.routes$', 'Services know no routes.')),
   boundary(['apps/server/**/*.queries.ts'], forbid('\\.(routes|service)$', 'Queries come last.')),
   {
+    files: ['apps/mobile/{app,src}/**'],
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ImportSpecifier[imported.name='localDay'], MemberExpression[property.name=/^(get(FullYear|Month|Date|Day|Hours)|toLocale(Date|Time)String)$/]",
+          message: 'Hermes keeps the zone that it started in: use services/clock.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/domain/**'],
     ignores: ['**/*.test.*'],
     rules: {
