@@ -23,6 +23,12 @@ const addressOf = (file) =>
     .replace('[id]', ids[file.split('/')[0]] ?? 'new')
     .replace('[start]', 'aircraft_currency');
 
+const addresses = [
+  ...files.map(addressOf),
+  '/?select=on',
+  ...['employers', '8710', 'atp'].map((part) => `/reports?view=civil&part=${part}`),
+];
+
 /** What a browser draws and a phone throws on: words outside a Text, and the browser's own tags. */
 function webOnlyParts(node, inText = false) {
   if (typeof node === 'string') return inText ? [] : [node];
@@ -37,11 +43,11 @@ test.each([
 ])('every screen of %s is made of parts that a phone has', async (_, logbook) => {
   jest.useFakeTimers({ now: new Date(2026, 5, 15, 12) });
   await renderApp({ logbook });
-  for (const file of files) {
-    act(() => router.navigate(addressOf(file)));
+  for (const address of addresses) {
+    act(() => router.navigate(address));
     await settle();
     const broken = screen.queryByText(/^(Something went wrong|Page not found)$/) !== null;
-    expect([file, broken, webOnlyParts(screen.UNSAFE_root)]).toEqual([file, false, []]);
+    expect([address, broken, webOnlyParts(screen.UNSAFE_root)]).toEqual([address, false, []]);
     act(() => openTab('/'));
   }
 });

@@ -167,6 +167,16 @@ test('within a screen’s steps, Android’s Back goes one step and an iPhone’
   expect([pathname(), swipes()]).toEqual(['/import', true]);
 });
 
+test.each(['/', '/flights'])('at %s, Android’s Back ends a selection and stays', async (url) => {
+  const pressBack = fitBackButton();
+  const { pathname } = await renderApp({ logbook, url });
+  await press('Select flights');
+  await pressBack();
+  await settle();
+  expect(button('Select flights')).toBeOnTheScreen();
+  expect(pathname()).toBe(url);
+});
+
 test.each([
   ['a phone', 390, 0],
   ['a tablet', 744, 4],

@@ -2,17 +2,16 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { useIsDialogOpen } from '@/store/dialogStore';
 import { PAGE_INSET, space, TOUCH_TARGET } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Column } from '@/ui/Column';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { useBackKey } from '@/ui/useBackKey';
 
 import { useCloseScreen } from './useCloseScreen';
 import { usePageTitle } from './usePageTitle';
+import { useScreenBack } from './useScreenBack';
 
 export type StackHeaderProps = {
   title: string;
@@ -34,12 +33,10 @@ export function StackHeader({
 }: StackHeaderProps) {
   const close = useCloseScreen();
   const focused = useIsFocused();
-  const underDialog = useIsDialogOpen();
   const [actionsWidth, setActionsWidth] = useState<number>(TOUCH_TARGET);
   usePageTitle(title, focused);
   // The navigator closes a screen on Android's Back, but knows nothing of Escape or of steps.
-  const takesKey = Platform.OS === 'web' ? !underDialog : onLeave !== undefined;
-  useBackKey(focused && takesKey, onLeave ?? close);
+  useScreenBack(Platform.OS === 'web' || onLeave !== undefined, onLeave ?? close);
   useSwipeBack(onLeave === undefined);
   return (
     <Row style={styles.header}>
