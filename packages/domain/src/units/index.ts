@@ -62,7 +62,6 @@ export {
   isSyncStale,
   itemTone,
   leadingItem,
-  NOT_TRACKED,
   rosterStatus,
   scopeRoster,
   sumOfTenths,
@@ -97,7 +96,7 @@ export {
   type UnitPlan,
   type UnitsOverview,
 } from './roster.validation';
-export { bindIssued, issuedProblem, lackedByLogbook } from './sets/issued.service';
+export { bindIssued, lackedByLogbook } from './sets/issued.service';
 export { adjustIssued } from './sets/issuedAdjustment.service';
 export { issuingPatches, leavingPatches, type IssuingLogbook } from './sets/issuing.service';
 export {
@@ -124,7 +123,6 @@ export {
   requirementSetSchema,
   setAcceptanceSchema,
   setChangeSchema,
-  setNameSchema,
   type AssignedSet,
   type IssuedAdjustment,
   type NewSet,
