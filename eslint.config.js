@@ -113,7 +113,7 @@ export default defineConfig(
   boundary(
     ['packages/domain/**'],
     forbid(
-      '^(?!\\.|zod|papaparse|yalps|date-fns/)',
+      '^(?!\\.|zod|papaparse|yalps|fastest-levenshtein|date-fns/)',
       'The domain is pure: no React, Node or network.',
     ),
   ),

@@ -92,7 +92,7 @@ test('a pilot overrules each assumption, leaves a row out, and later undoes the 
   await page.getByRole('switch', { name: 'Add the Hoist tag' }).click();
   await page.getByRole('button', { name: 'Dates Month first' }).click();
   await page.getByRole('radio', { name: 'Day first' }).click();
-  await expect(page.getByRole('radio', { name: 'Day first' })).toBeChecked();
+  await expect(text(page, '1 Feb 2025')).toBeVisible();
   await answer(page, 'Done');
   await sayAircraftIs(page, 'AVCATT', 'Military simulator');
   await expectAccessible(page);

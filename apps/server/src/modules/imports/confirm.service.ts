@@ -21,9 +21,10 @@ import type { Knex } from 'knex';
 import { Refusal } from '../../refusal';
 import type { JobContext } from '../../workers/jobs';
 import { writeLogbook } from '../logbook/logbook.service';
-import { findAllButFlights, findFlown, findUsedIds } from './flown.queries';
+import { inWrites, undoBatch } from './batches.service';
+import { findFlown, findUsedIds } from './flown.queries';
 import { findBatchResult, findPreviewBatches, findRevision, insertBatch } from './imports.queries';
-import { inWrites, kindedRecords, undoBatch } from './undo.service';
+import { findAllButFlights, kindedRecords } from './savedRecords.service';
 
 const NOTHING = {
   imported: 0,

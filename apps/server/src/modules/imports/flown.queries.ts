@@ -1,8 +1,7 @@
-import { TIME_FIELDS, type Logbook, type SavedFlown } from '@rotorbook/domain';
+import { TIME_FIELDS, type SavedFlown } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
 import { selectOwned } from '../logbook/logbook.queries';
-import { readLogbook } from '../logbook/logbook.service';
 import { RECORD_TABLES } from '../logbook/logbook.tables';
 
 const FLOWN_FIELDS = [
@@ -17,8 +16,6 @@ const FLOWN_FIELDS = [
   'notes',
   'revision',
 ] satisfies (keyof SavedFlown)[];
-
-const NO_DAYS = { start: '2000-01-02', end: '2000-01-01' };
 
 /** What an import compares of every live flight. */
 export function findFlown(
@@ -43,10 +40,6 @@ export function findFlown(
     ])
     .from(live.as('flight'))
     .join(fleet.as('fleet'), (join) => join.using('aircraftId'));
-}
-
-export function findAllButFlights(db: Knex, userId: string): Promise<Omit<Logbook, 'flights'>> {
-  return readLogbook(db, userId, NO_DAYS);
 }
 
 /** Every id that the account has given a record, deleted ones included. */

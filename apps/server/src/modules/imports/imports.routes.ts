@@ -17,7 +17,7 @@ import { z } from 'zod';
 
 import { bytesOf, callerOf, leaveJsonUnparsed } from '../../http/heavyRoutes';
 import type { Routes } from '../../http/routes';
-import { findBatches } from './imports.queries';
+import { listImports } from './batches.service';
 import type { ImportTask } from './imports.types';
 import { holdsTooManyValues, tooManyRows } from './json';
 import { readParseRequest } from './parseRequest';
@@ -142,7 +142,7 @@ export const importsRoutes: Routes = async (app, { context }) => {
         response: { 200: z.object({ batches: z.array(importBatchSchema) }) },
       },
     },
-    async (request) => ({ batches: await findBatches(context.db, request.user.id) }),
+    async (request) => ({ batches: await listImports(context, request.user.id) }),
   );
 
   app.post(

@@ -4,11 +4,11 @@ import { differencesReportSchema } from '@rotorbook/domain';
 
 import type { JobContext } from '../../workers/jobs';
 import type { User } from '../account/account.types';
+import { undoImport } from './batches.service';
 import { confirmImport } from './confirm.service';
 import type { ImportTask } from './imports.types';
 import { checked, jsonParts, parseJson, readConfirmation } from './json';
 import { readFiles } from './preview.service';
-import { undoImport } from './undo.service';
 
 type ImportJob = ImportTask & { user: User };
 

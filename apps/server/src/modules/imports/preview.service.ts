@@ -17,11 +17,12 @@ import type { JobContext } from '../../workers/jobs';
 import type { User } from '../account/account.types';
 import { inSnapshot } from '../logbook/logbook.queries';
 import { todayOf } from '../logbook/logbook.service';
-import { findAllButFlights, findFlown } from './flown.queries';
+import { findFlown } from './flown.queries';
 import { findColumnMatches, findRevision, saveColumnMatches } from './imports.queries';
 import type { ColumnMatches, ParseRequest } from './imports.types';
 import { tooManyRows } from './json';
 import { readUpload } from './readers/upload.reader';
+import { findAllButFlights } from './savedRecords.service';
 
 /** Recognises a header when it comes again, without keeping any text of the file. */
 const headingsDigest = (headings: readonly string[]) =>

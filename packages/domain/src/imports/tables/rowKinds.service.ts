@@ -1,5 +1,5 @@
 import { MAX_FLIGHT_TENTHS } from '../../hours/hours.validation';
-import { isEmptyOrZero, isErrorCell, isYes, readCondition } from '../cells/cells.reader';
+import { isErrorCell, isYes, readCondition } from '../cells/cells.reader';
 import { isDateCell } from '../cells/date.reader';
 import type { ImportEntry, TableRow } from '../imports.types';
 import type { PassReason } from '../passedOver.choices';

@@ -1,16 +1,22 @@
-import { referencesOf, type KindedRecord, type Logbook, type RecordPatch } from '@rotorbook/domain';
+import {
+  referencesOf,
+  type ImportBatch,
+  type KindedRecord,
+  type RecordPatch,
+} from '@rotorbook/domain';
 
 import { Refusal } from '../../refusal';
 import type { JobContext } from '../../workers/jobs';
 import { writeLogbook } from '../logbook/logbook.service';
-import { findAllButFlights } from './flown.queries';
 import {
+  findBatches,
   findBatchFlightIds,
   findFlownIds,
   findUndoneCreations,
   markUndone,
   type BatchKey,
 } from './imports.queries';
+import { findAllButFlights, kindedRecords } from './savedRecords.service';
 
 type LogbookWriter = Parameters<Parameters<typeof writeLogbook>[2]>[0];
 
@@ -21,15 +27,6 @@ export function* inWrites<Each>(records: readonly Each[]): Generator<Each[]> {
   for (let start = 0; start < records.length; start += RECORDS_PER_WRITE) {
     yield records.slice(start, start + RECORDS_PER_WRITE);
   }
-}
-
-export function kindedRecords(logbook: Omit<Logbook, 'flights'>): KindedRecord[] {
-  return [
-    ...logbook.aircraft.map((record) => ({ kind: 'aircraft' as const, record })),
-    ...logbook.tags.map((record) => ({ kind: 'tag' as const, record })),
-    ...logbook.requirements.map((record) => ({ kind: 'requirement' as const, record })),
-    ...logbook.broughtForward.map((record) => ({ kind: 'brought_forward' as const, record })),
-  ];
 }
 
 /** Those of `made` that no flight uses, nor any record that stays. */
@@ -92,4 +89,8 @@ export function undoImport(
       throw new Refusal(404, 'not_found', 'That import is not in your logbook.');
     return { removed };
   });
+}
+
+export function listImports({ db }: JobContext, userId: string): Promise<ImportBatch[]> {
+  return findBatches(db, userId);
 }
