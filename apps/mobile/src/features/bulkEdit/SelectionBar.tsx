@@ -1,14 +1,12 @@
 import { formatCount } from '@rotorbook/domain';
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { useIsDialogOpen } from '@/store/dialogStore';
+import { useScreenBack } from '@/shell/useScreenBack';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { TextLink } from '@/ui/TextLink';
-import { useBackKey } from '@/ui/useBackKey';
 
 import { BulkEditSheet } from './BulkEditSheet';
 import type { Selection } from './useSelection';
@@ -20,8 +18,7 @@ export function SelectButton({ onPress }: { onPress: () => void }) {
 /** Stands under a list while its flights are being ticked. */
 export function SelectionBar({ listed, chosen, choose, end }: Selection) {
   const [editing, setEditing] = useState(false);
-  const [focused, underDialog] = [useIsFocused(), useIsDialogOpen()];
-  useBackKey(focused && !underDialog, end);
+  useScreenBack(true, end);
   const hasAll = chosen.length > 0 && chosen.length === listed.length;
   return (
     <Row role="toolbar" aria-label="Selection" gap="sm">
