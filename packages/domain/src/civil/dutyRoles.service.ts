@@ -32,7 +32,10 @@ export function dutiesOf(logbook: Pick<Logbook, 'flights' | 'broughtForward'>): 
  * A flight's civil times: its own figure where it has one, or else its duty's. The duty takes only
  * the time not typed in another role, so that no hour is both PIC and SIC. A simulator has none.
  */
-export function roleTenthsOf(flight: Flight, dutyRoles: DutyRoles): Record<FaaField, number> {
+export function roleTenthsOf(
+  flight: Pick<Flight, 'tenths' | 'faaTenths' | 'dutyPosition'>,
+  dutyRoles: DutyRoles,
+): Record<FaaField, number> {
   const flown = flight.tenths.day + flight.tenths.night;
   if (flown === 0) return { pic: 0, sic: 0, instructor: 0, dual: 0, solo: 0, crossCountry: 0 };
 

@@ -16,7 +16,7 @@ export {
   type AircraftQuestion,
 } from './civil.service';
 export type { CivilCell, CivilRow, CivilSummary, CivilTable } from './civil.types';
-export { dutiesOf, roleOfDuty, withDutyRole } from './dutyRoles.service';
+export { dutiesOf, roleOfDuty, roleTenthsOf, withDutyRole } from './dutyRoles.service';
 export { headlineTimes, modelTable, overallTimes } from './employers.service';
 export { civilTimesOf } from './flightTimes.service';
 export { classTotals, pilotTimeGrid } from './form8710.service';
