@@ -22,6 +22,7 @@ export const reportsRoutes: Routes = async (app, { context }) => {
   app.get(
     '/reports/:id',
     {
+      config: { bulky: true },
       schema: {
         summary: 'Download one of your own PDFs, within an hour of building it',
         params: z.object({ id: idSchema() }),
