@@ -1,5 +1,5 @@
 import { tenthsOf } from '@rotorbook/domain';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
@@ -52,7 +52,10 @@ const preview = {
   })),
 };
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
 
 /** The picker copies the file into the cache under a name of its own. */
 function pickFile(size = CSV.length) {
@@ -132,7 +135,7 @@ test('a tick changed after a lost reply replaces the batch that may have arrived
   await pickFile();
   await press('Import 1 flight');
   await screen.findByText(/not answering/);
-  await userEvent.press(screen.getByRole('checkbox', { name: /^Duplicate/ }));
+  await press(/^Duplicate/, 'checkbox');
   await press('Import 2 flights');
   expect(await screen.findByText('2 flights imported')).toBeOnTheScreen();
 
@@ -150,8 +153,8 @@ test('an untick stays on its flight when a misspelled name brings rows in above 
     .mockImplementationOnce(() => ({ ...named, rows: [row] }));
   await openImport({ 'POST /imports/parse': parse });
   await pickFile();
-  await userEvent.press(await screen.findByRole('checkbox', { name: /4 Mar/ }));
-  await userEvent.press(screen.getByRole('switch', { name: /REYS M is me too/ }));
+  await press(/4 Mar/, 'checkbox');
+  await press(/REYS M is me too/, 'switch');
 
   expect(await screen.findByRole('checkbox', { name: /1 Mar/ })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: /4 Mar/ })).not.toBeChecked();
