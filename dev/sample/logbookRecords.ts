@@ -1,4 +1,9 @@
-import { PROFILE_ID, type KindedRecord, type Logbook } from '@rotorbook/domain';
+import {
+  PROFILE_ID,
+  profileFieldsSchema,
+  type KindedRecord,
+  type Logbook,
+} from '@rotorbook/domain';
 
 export function recordsOfLogbook(logbook: Partial<Logbook>, now: Date): KindedRecord[] {
   const {
@@ -11,7 +16,9 @@ export function recordsOfLogbook(logbook: Partial<Logbook>, now: Date): KindedRe
   } = logbook;
   const stamp = { id: PROFILE_ID, updatedAt: now.toISOString(), deleted: false } as const;
   return [
-    ...(profile ? [{ kind: 'profile' as const, record: { ...profile, ...stamp } }] : []),
+    ...(profile
+      ? [{ kind: 'profile' as const, record: { ...profileFieldsSchema.parse(profile), ...stamp } }]
+      : []),
     ...aircraft.map((record) => ({ kind: 'aircraft' as const, record })),
     ...tags.map((record) => ({ kind: 'tag' as const, record })),
     ...requirements.map((record) => ({ kind: 'requirement' as const, record })),
