@@ -6,9 +6,8 @@ import {
   requirementDesignations,
 } from '../requirement/requirement.format';
 import {
-  addsUp,
   countsAnyFlying,
-  requiredTenths,
+  tenthsInOneFlight,
   windowStart,
 } from '../requirement/requirement.service';
 import type { RequirementFields } from '../requirement/requirement.validation';
@@ -53,8 +52,7 @@ export function evidenceDuring<Entry extends StatusFlight>(
 ): Evidence<Entry>[] {
   const counter = counterOf(requirement, logbook.aircraft);
   const wider = counterOf(widened(requirement), logbook.aircraft);
-  const inOneFlight = requirement.kind === 'currency' && !addsUp(requirement);
-  const needed = inOneFlight ? requiredTenths(requirement) : 0;
+  const needed = tenthsInOneFlight(requirement);
 
   /** Null where nobody would expect the part to count. */
   function whyNot(part: Entry): string | null {

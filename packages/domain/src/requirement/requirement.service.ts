@@ -33,16 +33,20 @@ export function isCivilRequirement(
   return countsCivil || fleet.some(({ id, civil }) => civil && aircraftIds.includes(id));
 }
 
-/** The most simulator time that counts toward one period. */
+function capsSimulator(requirement: RequirementFields): boolean {
+  const { category, simCreditTenths } = requirement;
+  return simCreditTenths !== null && isHoursMinimum(requirement) && category !== 'sim';
+}
+
+/** The most simulator time that is credited to one period. */
 export function simCreditOf(requirement: RequirementFields): number {
-  const takesCredit = isHoursMinimum(requirement) && requirement.category !== 'sim';
-  return takesCredit ? (requirement.simCreditTenths ?? 0) : 0;
+  return capsSimulator(requirement) ? (requirement.simCreditTenths ?? 0) : 0;
 }
 
 /** Whether simulator flights count in full. Total hours hold them, unless a credit caps them. */
 export function takesSimulator(requirement: RequirementFields): boolean {
   const { category, countsSimulator, modes } = requirement;
-  if (simCreditOf(requirement) > 0) return false;
+  if (capsSimulator(requirement)) return false;
   if (category === 'tag') return countsSimulator || modes.includes('SIM');
   if (category === 'total' || category === null) {
     return countsSimulator || isHoursMinimum(requirement);
@@ -63,6 +67,11 @@ export function addsUp({
   return accumulate || measure === 'flights';
 }
 
+/** What a single flight must hold to count at all. Zero where flights add up. */
+export function tenthsInOneFlight(requirement: RequirementFields): number {
+  return requirement.kind === 'currency' && !addsUp(requirement) ? requiredTenths(requirement) : 0;
+}
+
 type Window = Pick<RequirementFields, 'windowDays' | 'windowMonths'>;
 
 /** The last good day of a currency that was met on `day`. */
@@ -77,7 +86,7 @@ export function windowStart({ windowDays, windowMonths }: Window, day: Day): Day
     : shiftDays(day, -(windowDays ?? 0));
 }
 
-const DAYS_IN_A_MONTH = 30;
+export const DAYS_IN_A_MONTH = 30;
 
 /** At most half the window or repeat, so that nothing is amber on the day that it is done. */
 export function suggestedWarnDays({

@@ -30,6 +30,7 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { Column } from '@/ui/Column';
 import { DateChip } from '@/ui/DateChip';
 import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { Skeleton } from '@/ui/Skeleton';
 import { SpaceBetween } from '@/ui/SpaceBetween';
@@ -56,7 +57,7 @@ function Plan({ shown }: { shown: Readiness }) {
   const { day: today } = readiness;
   const [chosen, setChosen] = useState(shown.day);
   const through = chosen > today ? chosen : today;
-  const { tenths, flying, unplanned } = whatToFlyNext(readiness, logbook, through);
+  const { tenths, flying, inOneFlight, unplanned } = whatToFlyNext(readiness, logbook, through);
 
   const { birthMonth } = logbook.profile;
   const shortcuts = [
@@ -109,6 +110,9 @@ function Plan({ shown }: { shown: Readiness }) {
           />
         </ChipGroup>
       </Card>
+      {inOneFlight.length > 0 && (
+        <Notice message={`Fly the hours for ${nameRequirements(inOneFlight)} in one flight.`} />
+      )}
       {flying.map((line) => (
         <PlannedCard key={describeWayToFly(line)} line={line} shown={shown} />
       ))}

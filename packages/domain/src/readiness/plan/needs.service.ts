@@ -1,13 +1,22 @@
 import { shiftDays } from '../../day/day.service';
 import type { Day } from '../../day/day.types';
-import { requiredTenths, windowEnd } from '../../requirement/requirement.service';
+import {
+  requiredTenths,
+  tenthsInOneFlight,
+  windowEnd,
+} from '../../requirement/requirement.service';
 import { tenthsToLastThrough } from '../currency.service';
 import type { History } from '../history.service';
 import { paceOn } from '../minimum.service';
 import type { AssessedRequirement } from '../readiness.types';
 
-/** `tenths` is zero for what takes a flight but no set time, such as landings or a task. */
-export type Need = { item: AssessedRequirement; tenths: number };
+export type Need = {
+  item: AssessedRequirement;
+  /** Zero for what takes a flight but no set time, such as landings or a task. */
+  tenths: number;
+  /** What each flight must hold, or zero where flights add up. */
+  flightTenths: number;
+};
 
 function currencyNeed(item: AssessedRequirement, history: History, through: Day): number | null {
   const { requirement, status, expiresOn } = item;
@@ -45,6 +54,8 @@ export function needsThrough(
   return items.flatMap((item) => {
     const amount = amountNeeded(item, history, through);
     if (amount === null) return [];
-    return { item, tenths: item.requirement.measure === 'hours' ? amount : 0 };
+    const { requirement } = item;
+    if (requirement.measure !== 'hours') return { item, tenths: 0, flightTenths: 0 };
+    return { item, tenths: amount, flightTenths: tenthsInOneFlight(requirement) };
   });
 }

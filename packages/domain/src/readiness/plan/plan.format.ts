@@ -16,9 +16,10 @@ export const PLANNED_MODE_LABELS: Record<PlannedMode, string> = {
   SIM: 'Simulator',
 };
 
-/** `UH-60M · NVG`, `AH-64E · NVS · front seat · PC`. */
-export function describeWayToFly({ aircraft, mode, seat, duty }: WayToFly): string {
-  return [aircraft?.designation, PLANNED_MODE_LABELS[mode], seat && `${seat} seat`, duty]
+/** `UH-60M · NVG`, `AH-64E · NVS · front seat · PC`, `2B60M · Simulator · Hood`. */
+export function describeWayToFly({ aircraft, mode, simulated, seat, duty }: WayToFly): string {
+  const conditions = [mode, simulated].map((each) => each && PLANNED_MODE_LABELS[each]);
+  return [aircraft?.designation, ...conditions, seat && `${seat} seat`, duty]
     .filter(Boolean)
     .join(' · ');
 }

@@ -1,5 +1,6 @@
 import type { Day } from '../../day/day.types';
-import { addsUp, simCreditOf } from '../../requirement/requirement.service';
+import { simCreditOf } from '../../requirement/requirement.service';
+import type { Weight } from '../counting.service';
 import { flyingUpTo } from '../history.service';
 import type { AssessedRequirement, Readiness, StatusLogbook } from '../readiness.types';
 import { fewestHours, type HoursNeed } from './fewestHours.service';
@@ -14,32 +15,39 @@ export type FlyingPlan = {
   tenths: number;
   /** What serves the most urgent need comes first. */
   flying: PlannedFlying[];
+  /** Currencies whose hours are on several lines, which must then be one flight. */
+  inOneFlight: AssessedRequirement[];
   /** What needs flying that none of the pilot's aircraft can give. */
   unplanned: AssessedRequirement[];
 };
 
 type WeighedNeed = Need & { weigh: ReturnType<typeof weigherOf> };
 
-function hoursNeedsOf(needs: readonly WeighedNeed[], ways: readonly WayToFly[]): HoursNeed[] {
-  const timed = needs
-    .filter(({ tenths }) => tenths > 0)
-    .map((need) => ({ ...need, serving: ways.filter((way) => need.weigh(way).tenths > 0) }))
-    .filter(({ serving }) => serving.length > 0);
-  const usefulness = (way: WayToFly) => timed.filter(({ serving }) => serving.includes(way)).length;
+const counts = ({ tenths, simTenths }: Weight) => tenths + simTenths > 0;
 
-  return timed.map(({ item: { requirement, period }, tenths, serving, weigh }) => {
-    // Hours that one flight must hold stay on one line of the plan, however the rest is flown.
-    const inOneFlight = requirement.kind === 'currency' && !addsUp(requirement);
-    const best = inOneFlight && serving.reduce((a, b) => (usefulness(b) > usefulness(a) ? b : a));
-    const creditTenths = simCreditOf(requirement) - (period?.creditedTenths ?? 0);
-    const earnsCredit = (way: WayToFly) => way.aircraft && weigh(way).simTenths > 0;
-    return {
-      tenths,
-      ways: new Set(best ? [best] : serving),
-      creditTenths,
-      creditWays: new Set(creditTenths > 0 ? ways.filter(earnsCredit) : []),
-    };
-  });
+function hoursNeedsOf(needs: readonly WeighedNeed[], ways: readonly WayToFly[]): HoursNeed[] {
+  return needs
+    .filter(({ tenths }) => tenths > 0)
+    .map(({ item: { requirement, period }, tenths, flightTenths, weigh }) => {
+      const creditTenths = simCreditOf(requirement) - (period?.creditedTenths ?? 0);
+      const earnsCredit = (way: WayToFly) => way.aircraft && weigh(way).simTenths > 0;
+      return {
+        tenths,
+        flightTenths,
+        ways: ways.filter((way) => weigh(way).tenths > 0),
+        creditTenths,
+        creditWays: creditTenths > 0 ? ways.filter(earnsCredit) : [],
+      };
+    })
+    .filter((need) => need.ways.length > 0);
+}
+
+/** The planned ways that count toward a need. One that takes a whole flight needs it in one aircraft. */
+function waysServing({ weigh, flightTenths }: WeighedNeed, planned: Map<WayToFly, number>) {
+  const counting = [...planned].filter(([way]) => counts(weigh(way)));
+  const heldBeside = ({ aircraft }: WayToFly) =>
+    counting.reduce((sum, [way, tenths]) => sum + (way.aircraft === aircraft ? tenths : 0), 0);
+  return counting.map(([way]) => way).filter((way) => heldBeside(way) >= flightTenths);
 }
 
 /**
@@ -72,16 +80,15 @@ export function whatToFlyNext(
 
   const flying = new Map<WayToFly, PlannedFlying>();
   const unplanned: AssessedRequirement[] = [];
-  for (const { item, weigh } of needs) {
-    const serves = (way: WayToFly) => {
-      const { tenths, simTenths } = weigh(way);
-      return tenths + simTenths > 0;
-    };
-    const serving = [...planned.keys()].filter(serves);
+  const inOneFlight: AssessedRequirement[] = [];
+  for (const need of needs) {
+    const { item, flightTenths, weigh } = need;
+    const serving = waysServing(need, planned);
     const choices = item.requirement.kind === 'currency' ? ways : allWays;
-    const another = serving.length === 0 && choices.find(serves);
+    const another = serving.length === 0 && choices.find((way) => counts(weigh(way)));
     if (another) planned.set(another, 0);
     else if (serving.length === 0) unplanned.push(item);
+    else if (serving.every((way) => (planned.get(way) ?? 0) < flightTenths)) inOneFlight.push(item);
 
     for (const way of another ? [another] : serving) {
       const line = flying.get(way) ?? { ...way, tenths: planned.get(way) ?? 0, serves: [] };
@@ -91,5 +98,5 @@ export function whatToFlyNext(
   }
 
   const tenths = [...planned.values()].reduce((sum, each) => sum + each, 0);
-  return { through, tenths, flying: [...flying.values()], unplanned };
+  return { through, tenths, flying: [...flying.values()], inOneFlight, unplanned };
 }

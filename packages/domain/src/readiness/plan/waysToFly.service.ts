@@ -1,19 +1,23 @@
-import { slicesToTenths, type TagMode } from '../../condition/condition.service';
+import { type ConditionSymbol, slicesToTenths } from '../../condition/condition.service';
 import type { CrewSeat } from '../../flight/flight.choices';
 import { tenthsOf } from '../../hours/hours.service';
+import { simCreditOf } from '../../requirement/requirement.service';
 import type { StatusAircraft } from '../../requirement/requirement.types';
 import type { RequirementFields } from '../../requirement/requirement.validation';
 import { counterOf } from '../counting.service';
 import type { StatusFlight, StatusLogbook } from '../readiness.types';
 
 /** The plainest first, so that goggles are planned only where something asks for them. */
-export const PLANNED_MODES = ['D', 'H', 'W', 'NG', 'N', 'NS', 'SIM'] as const satisfies TagMode[];
+const PLANNED_CONDITIONS = ['D', 'H', 'W', 'NG', 'N', 'NS'] as const satisfies ConditionSymbol[];
+export const PLANNED_MODES = [...PLANNED_CONDITIONS, 'SIM'] as const;
 export type PlannedMode = (typeof PLANNED_MODES)[number];
 
 /** One kind of flight. With no aircraft, the pilot has yet to add one or a simulator. */
 export type WayToFly = {
   aircraft: StatusAircraft | null;
   mode: PlannedMode;
+  /** The condition that a simulator must show to earn credit. */
+  simulated: (typeof PLANNED_CONDITIONS)[number] | null;
   seat: CrewSeat | null;
   duty: string | null;
 };
@@ -35,11 +39,19 @@ export function waysToFly(
   const fleet = lastFlownFirst(logbook);
   const seats = [null, ...new Set(requirements.flatMap((each) => each.seats))];
   const duties = [null, ...new Set(requirements.flatMap((each) => each.duties))];
-  return PLANNED_MODES.flatMap((mode) =>
-    [...fleet.filter(({ simulator }) => simulator === (mode === 'SIM')), null].flatMap((aircraft) =>
-      seats.flatMap((seat) => duties.map((duty) => ({ aircraft, mode, seat, duty }))),
-    ),
-  );
+  const crews = seats.flatMap((seat) => duties.map((duty) => ({ seat, duty })));
+  const credited = requirements.some((each) => simCreditOf(each) > 0) ? PLANNED_CONDITIONS : [];
+  const conditions = [
+    ...PLANNED_MODES.map((mode) => ({ mode, simulated: null })),
+    ...credited.map((simulated) => ({ mode: 'SIM' as const, simulated })),
+  ];
+  return conditions.flatMap((condition) => {
+    const fitting = fleet.filter(({ simulator }) => simulator === (condition.mode === 'SIM'));
+    const choices = fitting.some(({ civil }) => civil === false) ? fitting : [...fitting, null];
+    return choices.flatMap((aircraft) =>
+      crews.map((crew) => ({ aircraft, ...condition, ...crew })),
+    );
+  });
 }
 
 const ONE_TENTH = new Map(
@@ -50,7 +62,8 @@ const ONE_TENTH = new Map(
 );
 
 /** A flight of that kind, on which the pilot does all that it allows. */
-function flownAs({ aircraft, mode, seat, duty }: WayToFly, tagId: string | null): StatusFlight {
+function flownAs(way: WayToFly, tagId: string | null): StatusFlight {
+  const { aircraft, mode, simulated, seat, duty } = way;
   const tenths = ONE_TENTH.get(mode) ?? tenthsOf();
   const instrument = tenths.hood + tenths.weather + tenths.sim;
   return {
@@ -59,6 +72,7 @@ function flownAs({ aircraft, mode, seat, duty }: WayToFly, tagId: string | null)
     crewSeat: seat ?? undefined,
     dutyPosition: duty ?? undefined,
     tenths,
+    slices: simulated ? [{ symbol: simulated, tenths: 1 }] : [],
     counts: {
       dayLandings: tenths.day + tenths.sim,
       nightLandings: tenths.night + tenths.sim,

@@ -9,6 +9,7 @@ import {
   formatPlannedTime,
   linesNeedingAttention,
   shiftDays,
+  slicesToTenths,
   TIME_CATEGORIES,
   whatToFlyNext,
 } from '../..';
@@ -71,6 +72,33 @@ test('simulator hours that are needed anyway earn their credit, up to the cap', 
   expect(plan(requirements)).toEqual(['2B60M · Simulator: 6.0 h', 'UH-60M · Day: 6.0 h']);
 });
 
+test('a simulator period is planned in the condition that earns credit', () => {
+  const requirements = [minimum('sim', 60), minimum('nvg', 90, { simCreditTenths: 30 })];
+  expect(plan(requirements)).toEqual([
+    '2B60M · Simulator · NVG: 3.0 h',
+    '2B60M · Simulator: 3.0 h',
+    'UH-60M · NVG: 6.0 h',
+  ]);
+});
+
+test('an hour that one flight must hold goes where most of it is flown anyway', () => {
+  const requirements = [
+    goggles(hawk, lima),
+    minimum('nvg', 2, { aircraftIds: [hawk.id] }),
+    minimum('nvg', 8, { aircraftIds: [lima.id] }),
+  ];
+  expect(plan(requirements)).toEqual(['UH-60L · NVG: 1.0 h', 'UH-60M · NVG: 0.2 h']);
+});
+
+test('that hour can be in two conditions, and the plan then asks for one flight', () => {
+  const currency = aRequirement({ aircraftIds: [hawk.id], minTenths: 10 });
+  const logbook = logbookOf([currency, minimum('hood', 5), minimum('nvg', 5)]);
+  expect(whatToFlyNext(assessLogbook(logbook, today), logbook)).toMatchObject({
+    tenths: 10,
+    inOneFlight: [{ requirement: currency }],
+  });
+});
+
 test('a minimum that is only behind asks for its pace, and through the period’s end for all of it', () => {
   const requirements = [minimum('aircraft', 182)];
   expect(plan(requirements, { day: '2026-10-31' })).toEqual(['UH-60M · Day: 3.0 h']);
@@ -94,38 +122,81 @@ test('civil recency is no part of the plan', () => {
   expect(plan([aRequirement({ countsCivil: true })])).toEqual([]);
 });
 
-test('flying the plan leaves nothing amber, red or behind', () => {
-  const anyRequirement = fc
+/** One sortie in each aircraft, with a part for each line. */
+const flightsOf = (lines) =>
+  lines.map(({ aircraft: { id }, mode, simulated, seat, tenths }) => ({
+    date: today,
+    aircraftId: id,
+    sortieId: id,
+    crewSeat: seat ?? 'other',
+    tagIds: [],
+    slices: simulated ? [{ symbol: simulated, tenths }] : [],
+    tenths: slicesToTenths([{ symbol: mode, tenths }], { simulator: mode === 'SIM' }),
+  }));
+
+function leftAfter(lines, logbook) {
+  const flights = [...flightsOf(lines), ...logbook.flights];
+  const left = linesNeedingAttention(assessLogbook({ ...logbook, flights }, today));
+  return left.filter(({ kind }) => kind !== 'aircraft');
+}
+
+const anyRequirement = (fields) =>
+  fc
     .record({
       kind: fc.constantFrom('currency', 'semiannual_min'),
-      category: fc.constantFrom(...TIME_CATEGORIES),
       aircraftIds: fc.subarray([hawk.id, lima.id]),
-      seats: fc.subarray(['left']),
-      minTenths: fc.integer({ min: 1, max: 40 }),
-      simCreditTenths: fc.constantFrom(null, 10),
-      accumulate: fc.boolean(),
+      ...fields,
     })
     .filter(({ category, aircraftIds }) => category !== 'sim' || aircraftIds[0] !== lima.id)
     .map(aRequirement);
+
+test('flying the plan leaves nothing amber, red or behind', () => {
+  const requirement = anyRequirement({
+    category: fc.constantFrom(...TIME_CATEGORIES),
+    seats: fc.subarray(['left']),
+    minTenths: fc.integer({ min: 1, max: 40 }),
+    simCreditTenths: fc.constantFrom(null, 10),
+    accumulate: fc.boolean(),
+  });
   const before = [flown(45, hawk, { night: 8, nvg: 8 }), flown(5, lima, { day: 6, hood: 3 })];
 
   const holds = (requirements) => {
     const logbook = logbookOf(requirements, before);
     const { flying } = whatToFlyNext(assessLogbook(logbook, today), logbook);
-    const flights = flying.map(({ aircraft: { id }, mode, seat, tenths }) =>
-      aFlight({
-        date: today,
-        aircraftId: id,
-        crewSeat: seat ?? 'other',
-        ...(mode === 'SIM' ? { tenths: { sim: tenths } } : { slices: [{ symbol: mode, tenths }] }),
-      }),
-    );
-    const after = assessLogbook(logbookOf(requirements, [...before, ...flights]), today);
-    expect(linesNeedingAttention(after).filter(({ kind }) => kind !== 'aircraft')).toEqual([]);
+    expect(leftAfter(flying, logbook)).toEqual([]);
   };
-  fc.assert(fc.property(fc.array(anyRequirement, { maxLength: 8 }), holds), {
+  fc.assert(fc.property(fc.array(requirement, { maxLength: 30, size: 'max' }), holds), {
     seed: 7120,
     numRuns: 150,
+  });
+});
+
+test('no way of flying a tenth less would do', () => {
+  const requirement = anyRequirement({
+    category: fc.constantFrom('aircraft', 'day', 'night', 'hood', 'nvg'),
+    minTenths: fc.integer({ min: 1, max: 3 }),
+  });
+  // Hood and goggles give all that plain day and night do.
+  const ways = [hawk, lima].flatMap((each) =>
+    ['H', 'NG'].map((mode) => ({ aircraft: each, mode })),
+  );
+  const splits = (total, [way, ...others]) =>
+    others.length === 0
+      ? [[{ ...way, tenths: total }]]
+      : Array.from({ length: total + 1 }, (_, tenths) =>
+          splits(total - tenths, others).map((rest) => [{ ...way, tenths }, ...rest]),
+        ).flat();
+
+  const holds = (requirements) => {
+    const logbook = logbookOf(requirements);
+    const { tenths } = whatToFlyNext(assessLogbook(logbook, today), logbook);
+    const clears = (lines) => leftAfter(lines, logbook).length === 0;
+    expect(splits(tenths - 1, ways).filter(clears)).toEqual([]);
+    expect(splits(tenths, ways).some(clears)).toBe(true);
+  };
+  fc.assert(fc.property(fc.array(requirement, { minLength: 3, maxLength: 6 }), holds), {
+    seed: 7120,
+    numRuns: 40,
   });
 });
 
