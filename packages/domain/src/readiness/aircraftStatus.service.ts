@@ -32,7 +32,7 @@ type Assess = (requirement: Requirement) => AssessedRequirement;
 
 /**
  * The currencies that name an aircraft. One for any aircraft is judged again on this aircraft's
- * flights, and is left out where its colour comes from flying in another.
+ * flights, and is left out where its colour comes from flying in another, or from a starting point.
  */
 function currenciesOf(
   aircraft: StatusAircraft,
@@ -42,11 +42,10 @@ function currenciesOf(
 ): AssessedRequirement[] {
   const own = currencies.flatMap((item) => {
     const { requirement } = item;
-    if (requirement.aircraftIds.length > 0) {
-      return requirement.aircraftIds.includes(aircraft.id) ? item : [];
-    }
-    if (!isInUse || !modeOf(requirement) || !coversAircraft(requirement, aircraft, [])) return [];
-    const alone = assess({ ...requirement, aircraftIds: [aircraft.id] });
+    if (!coversAircraft(requirement, aircraft, [])) return [];
+    if (requirement.aircraftIds.length > 0) return item;
+    if (!isInUse || !modeOf(requirement)) return [];
+    const alone = assess({ ...requirement, aircraftIds: [aircraft.id], startingPoint: null });
     return alone.status === item.status ? { ...alone, requirement } : [];
   });
   return own.sort(mostUrgentFirst);
@@ -80,7 +79,9 @@ export function aircraftStatuses(
         const item = own.find(({ requirement }) => modeOf(requirement) === name);
         return item ? { name, item } : [];
       });
-      return { aircraft, lastFlownOn, status: worstStatus(own), items: own, modes };
+      const tracksDay = modes[0]?.name === 'Day';
+      const status = worstStatus(tracksDay ? own : [...own, { status: 'grey' }]);
+      return { aircraft, lastFlownOn, status, items: own, modes, tracksDay };
     })
     .filter((each) => each.lastFlownOn !== null || each.items.length > 0)
     .sort(
@@ -88,6 +89,11 @@ export function aircraftStatuses(
         compareText(b.lastFlownOn ?? '', a.lastFlownOn ?? '') ||
         compareText(a.aircraft.designation, b.aircraft.designation),
     );
+}
+
+/** A currency of simulator time says nothing about flying the aircraft. */
+export function isUntracked({ items, lastFlownOn }: AircraftStatus): boolean {
+  return lastFlownOn !== null && items.every(({ requirement }) => requirement.category === 'sim');
 }
 
 export function lineOfUntracked({ aircraft }: Pick<AircraftStatus, 'aircraft'>): SummaryLine {

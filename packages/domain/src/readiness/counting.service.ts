@@ -1,5 +1,10 @@
 import { simulatedAircraft } from '../aircraft/knownModels.service';
-import { modesFlown, slicesToTenths, type TagMode } from '../condition/condition.service';
+import {
+  hasInstrumentSlice,
+  modesFlown,
+  slicesToTenths,
+  type TagMode,
+} from '../condition/condition.service';
 import { wordKey } from '../flight/flight.choices';
 import type { FlightCounts } from '../flight/flightDetail.choices';
 import { categoryTenths } from '../hours/hours.service';
@@ -44,6 +49,17 @@ function countedCategory(requirement: RequirementFields): TimeCategory {
   return takesSimulator(requirement) ? 'total' : 'aircraft';
 }
 
+const LIGHT_CATEGORIES: TimeCategory[] = ['day', 'night', 'unaided_night'];
+
+/** Simulator time of one kind: only slices of that condition, so hood or weather is never night. */
+function simulatedTenths({ tenths, slices = [] }: StatusFlight, category: TimeCategory): number {
+  if (category === 'aircraft') return tenths.sim;
+  const counted = LIGHT_CATEGORIES.includes(category)
+    ? slices.filter((slice) => !hasInstrumentSlice([slice]))
+    : slices;
+  return categoryTenths(slicesToTenths(counted), category);
+}
+
 /** Day system is flown by day, and whatever a simulator shows is done in the simulator. */
 function isAskedMode(asked: readonly TagMode[], mode: TagMode | undefined, part: StatusFlight) {
   if (asked.length === 0 || (part.tenths.sim > 0 && asked.includes('SIM'))) return true;
@@ -73,10 +89,6 @@ export function counterOf(requirement: RequirementFields, fleet: readonly Status
     seats.length + duties.length === 0
       ? inAircraft
       : (part: StatusFlight) => inAircraft(part) && inSeat(part) && inDuty(part);
-
-  /** Simulator time of the kind that is counted: for NVG or hood hours, only slices of it. */
-  const simulated = ({ tenths, slices = [] }: StatusFlight) =>
-    category === 'aircraft' ? tenths.sim : categoryTenths(slicesToTenths(slices), category);
 
   const takesPart = (part: StatusFlight) =>
     inScope(part) && (categoryTenths(part.tenths, category) > 0 || takesCredit);
@@ -128,7 +140,7 @@ export function counterOf(requirement: RequirementFields, fleet: readonly Status
         const time = categoryTenths(part.tenths, category);
         tenths += time;
         if (countIn && time > 0 && part.counts) count += countIn(part.counts);
-        if (takesCredit && part.tenths.sim > 0) simTenths += simulated(part);
+        if (takesCredit && part.tenths.sim > 0) simTenths += simulatedTenths(part, category);
       }
       if (measure === 'hours') return { tenths, simTenths };
       return { tenths: (countIn ? count : Math.sign(tenths)) * TENTHS_PER_COUNT, simTenths: 0 };

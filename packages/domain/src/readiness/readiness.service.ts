@@ -3,7 +3,7 @@ import { requirementTitle } from '../requirement/requirement.format';
 import { isCivilRequirement, isTask } from '../requirement/requirement.service';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { compareText } from '../text/text.service';
-import { aircraftStatuses, lineOfUntracked } from './aircraftStatus.service';
+import { aircraftStatuses, isUntracked, lineOfUntracked } from './aircraftStatus.service';
 import { assessInHistory } from './assessment.service';
 import { flyingUpTo } from './history.service';
 import { adviceOf, badgeOf, labelOf } from './readiness.format';
@@ -79,7 +79,7 @@ export function assessLogbook(logbook: StatusLogbook, day: Day): Readiness {
 
   const single = items.filter((item) => !item.civil && !isOnTaskList(item));
   const aircraft = aircraftStatuses(single, logbook, day, assess);
-  const untracked = loading ? [] : aircraft.filter((each) => each.items.length === 0);
+  const untracked = loading ? [] : aircraft.filter(isUntracked);
   const taskList = taskListProgress(items.filter(isOnTaskList), day);
   const lines = [
     ...single.map(lineOfRequirement),

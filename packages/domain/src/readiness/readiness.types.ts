@@ -137,12 +137,13 @@ export type AircraftStatus = {
   aircraft: StatusAircraft;
   /** Within the last year. */
   lastFlownOn: Day | null;
-  /** The worst of `items`, and grey with none. */
+  /** The worst of `items`, and no better than grey without `tracksDay`. */
   status: Status;
   /** Most urgent first. */
   items: AssessedRequirement[];
   /** The currency that ends first by day, under goggles and by night system, where one is tracked. */
   modes: { name: string; item: AssessedRequirement }[];
+  tracksDay: boolean;
 };
 
 export type Readiness = {

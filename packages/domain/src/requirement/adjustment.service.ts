@@ -91,6 +91,14 @@ function periodsClosedSinceCreated(
   return periods;
 }
 
+/** A proration that was taken as proposed is a share of the figure, and follows it. */
+function proratedAgain(adjustment: Adjustment, was: RequirementFields, now: RequirementFields) {
+  const { periodStart: start, dates, minTenths } = adjustment;
+  const period = { start, end: shiftDays(shiftMonths(start, MONTHS_IN[now.span]), -1) };
+  if (!dates || proposeProration(was, period, dates).minTenths !== minTenths) return adjustment;
+  return { ...adjustment, minTenths: proposeProration(now, period, dates).minTenths };
+}
+
 /**
  * Applies an edit. A minimum's new figure holds from the open period on. A waiver or starting point
  * says nothing about other flying, so both go when the requirement counts something else.
@@ -111,8 +119,14 @@ export function reviseRequirement<Fields extends RequirementFields>(
 
   const minTenths = requiredTenths(requirement);
   if (requirement.kind === 'currency' || minTenths === requiredTenths(revised)) return revised;
-  const kept = periodsClosedSinceCreated(requirement, calendar)
+  const closed = periodsClosedSinceCreated(requirement, calendar);
+  const adjusted = revised.adjustments.map((adjustment) =>
+    closed.some(({ start }) => start === adjustment.periodStart)
+      ? adjustment
+      : proratedAgain(adjustment, requirement, revised),
+  );
+  const kept = closed
     .filter((period) => !adjustmentFor(revised, period))
     .map((period) => ({ periodStart: period.start, minTenths, reason: KEPT_FIGURE }));
-  return { ...revised, adjustments: [...revised.adjustments, ...kept] };
+  return { ...revised, adjustments: [...adjusted, ...kept] };
 }

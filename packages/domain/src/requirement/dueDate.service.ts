@@ -33,3 +33,22 @@ export function birthMonthWindow(day: Day, birthMonth: number): DayRange {
   const { end } = periodOf(day, birthMonth, 'year');
   return { start: monthStart(shiftMonths(end, -EARLY_MONTHS)), end };
 }
+
+function dueByBirthMonth(item: RequirementFields, birthMonth: number | null): Day | null {
+  const { createdOn, lastDoneOn, repeatMonths, countsCivil } = item;
+  if (!birthMonth || !createdOn || repeatMonths !== 12 || countsCivil) return null;
+  const dueDate = periodOf(createdOn, birthMonth, 'year').end;
+  return lastDoneOn ? nextDueDate({ ...item, dueDate }, lastDoneOn) : dueDate;
+}
+
+/** The yearly items that took their date from a wrong birth month, each dated by the right one. */
+export function movedWithBirthMonth<Item extends RequirementFields>(
+  items: readonly Item[],
+  wrong: number | null,
+  right: number | null,
+): (Item & { dueDate: Day })[] {
+  return items.flatMap((item) => {
+    const dueDate = wrong !== right && dueByBirthMonth(item, right);
+    return dueDate && item.dueDate === dueByBirthMonth(item, wrong) ? [{ ...item, dueDate }] : [];
+  });
+}

@@ -7,7 +7,7 @@ export {
   withAdjustment,
   withoutAdjustment,
 } from './adjustment.service';
-export { nextDueDate } from './dueDate.service';
+export { movedWithBirthMonth, nextDueDate } from './dueDate.service';
 export { currencyOffers, startingRequirement, type CurrencyOffer } from './offers.service';
 export { periodBefore, periodOf } from './period.service';
 export {
@@ -70,7 +70,11 @@ export {
   suggestedRequirementName,
   type RequirementDraft,
 } from './requirementDraft.service';
-export { requirementDraftSchema, suggestedWarning } from './requirementDraft.validation';
+export {
+  convertedWindow,
+  requirementDraftSchema,
+  suggestedWarning,
+} from './requirementDraft.validation';
 export {
   adjustmentFormSchema,
   completionFormSchema,

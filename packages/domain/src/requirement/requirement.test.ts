@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import {
   CIVIL_TEMPLATES,
   describeRequirement,
+  movedWithBirthMonth,
   nextDueDate,
   requirementFieldsSchema,
   requirementFromTemplate,
@@ -116,6 +117,21 @@ test('a flight review that is done early runs from the month it was done', () =>
     countsCivil: true,
   };
   expect(nextDueDate(aRequirement(review), '2027-01-07')).toBe('2029-01-31');
+});
+
+test('correcting a birth month moves the dates that came from it, and no other', () => {
+  const items = [
+    { name: 'Proposed' },
+    { name: 'Done', lastDoneOn: '2026-02-10' },
+    { name: 'Typed', dueDate: '2026-12-15' },
+    { name: 'Once', repeatMonths: null },
+  ].map((fields) =>
+    requirementFromTemplate('flight_physical', { today: '2026-01-05', birthMonth: 12 }, fields),
+  );
+  expect(movedWithBirthMonth(items, 12, 2)).toMatchObject([
+    { name: 'Proposed', dueDate: '2026-02-28' },
+    { name: 'Done', dueDate: '2027-02-28' },
+  ]);
 });
 
 describe('templates', () => {

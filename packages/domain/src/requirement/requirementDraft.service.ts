@@ -13,7 +13,7 @@ type TypedField = 'minTenths' | 'minCount' | 'simCreditTenths' | 'warnDays' | 'r
 export type RequirementDraft = Omit<RequirementFields, TypedField | 'windowDays' | 'windowMonths'> &
   Record<TypedField | 'window', string> & { windowUnit: 'days' | 'months' };
 
-const typedHours = (tenths: number | null) => (tenths ? formatHours(tenths) : '');
+const typedHours = (tenths: number | null) => (tenths === null ? '' : formatHours(tenths));
 
 export function draftOfRequirement(
   requirement: RequirementFields,
@@ -23,7 +23,7 @@ export function draftOfRequirement(
   return {
     ...fields,
     tagId: liveTagId(requirement, tags),
-    minTenths: typedHours(requirement.minTenths),
+    minTenths: typedHours(requirement.minTenths || null),
     minCount: String(requirement.minCount ?? ''),
     simCreditTenths: typedHours(requirement.simCreditTenths),
     window: String(windowMonths ?? windowDays ?? ''),

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import {
   adjustmentFormSchema,
   completionFormSchema,
+  convertedWindow,
   draftOfRequirement,
   requirementFieldsSchema,
   requirementDraftSchema,
@@ -134,4 +135,17 @@ test.each([
 test('the proposed warning fits the window', () => {
   const warningFor = (window) => suggestedWarning(draft('currency', { window }));
   expect(['30', '60', '365', 'x'].map(warningFor)).toEqual(['15', '30', '30', '']);
+});
+
+test('a window keeps its length when its unit changes', () => {
+  const inMonths = ['60', '10', 'x'].map((window) => convertedWindow(window, 'months'));
+  expect([...inMonths, convertedWindow('6', 'days')]).toEqual(['2', '1', 'x', '180']);
+});
+
+test('a simulator credit of zero is not the same as a blank one, which may count it all', () => {
+  const saved = ['0', ' '].map((simCreditTenths) =>
+    requirementDraftSchema([]).parse(draft('semiannual_min', { simCreditTenths })),
+  );
+  expect(saved.map(({ simCreditTenths }) => simCreditTenths)).toEqual([0, null]);
+  expect(draftOfRequirement(saved[0], { tags: [] }).simCreditTenths).toBe('0.0');
 });

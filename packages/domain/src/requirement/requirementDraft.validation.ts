@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { typedHoursSchema } from '../hours/hours.validation';
-import { requirementKey, suggestedWarnDays } from './requirement.service';
+import { DAYS_IN_A_MONTH, requirementKey, suggestedWarnDays } from './requirement.service';
 import { type RequirementFields, requirementFieldsSchema } from './requirement.validation';
 import type { RequirementDraft } from './requirementDraft.service';
 
@@ -30,6 +30,15 @@ export function suggestedWarning(draft: TypedLength): string {
   return days < 0 ? '' : String(days);
 }
 
+/** The window as typed, after a change of its unit: 60 days become 2 months, not 60. */
+export function convertedWindow(window: string, unit: RequirementDraft['windowUnit']): string {
+  const count = typedCount(window) ?? NOT_A_COUNT;
+  if (count <= 0) return window;
+  return String(
+    unit === 'days' ? count * DAYS_IN_A_MONTH : Math.max(1, Math.floor(count / DAYS_IN_A_MONTH)),
+  );
+}
+
 /**
  * Turns a draft into fields that the server will take, and that none of `others` has already.
  * One failed save names everything that is wrong.
@@ -42,13 +51,14 @@ export function requirementDraftSchema(others: readonly RequirementFields[]) {
     };
     const inHours = draft.measure === 'hours';
     const hoursOf = (field: 'minTenths' | 'simCreditTenths') => {
-      const { data, error } = typedHoursSchema.safeParse(inHours ? draft[field] : '');
+      if (!inHours || draft[field].trim() === '') return null;
+      const { data = null, error } = typedHoursSchema.safeParse(draft[field]);
       for (const { message } of error?.issues ?? []) report(field, message);
-      return data || null;
+      return data;
     };
 
     const isTagged = draft.category === 'tag';
-    const minTenths = hoursOf('minTenths');
+    const minTenths = hoursOf('minTenths') || null;
     const fields: RequirementFields = {
       ...draft,
       ...lengthOf(draft),

@@ -1,6 +1,9 @@
 import {
+  formatDay,
   formatRange,
+  joinWords,
   MONTH_NAMES,
+  movedWithBirthMonth,
   periodOf,
   profileFieldsSchema,
   shortMonthName,
@@ -10,12 +13,14 @@ import { useController } from 'react-hook-form';
 import { useRecordForm } from '@/shell/forms/useRecordForm';
 import { StackScreen } from '@/shell/StackScreen';
 import { useLeaveGuard } from '@/shell/useLeaveGuard';
+import type { Edit } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { FormTextField } from '@/ui/FormTextField';
 import { Grid } from '@/ui/Grid';
+import { Notice } from '@/ui/Notice';
 import { Stat } from '@/ui/Stat';
 import { SubmitButton } from '@/ui/SubmitButton';
 
@@ -28,15 +33,26 @@ const identitySchema = profileFieldsSchema.pick({
 export function ProfileForm() {
   const today = useToday();
   const { displayName, rank, birthMonth: month } = useLogbook((logbook) => logbook.profile);
+  const requirements = useLogbook((logbook) => logbook.requirements);
+  const movedBy = (chosen: number | null) => movedWithBirthMonth(requirements, month, chosen);
   const { form, changed, submit, busy, failure } = useRecordForm({
     name: 'profile',
     noun: 'profile',
     schema: identitySchema,
     saved: { displayName, rank, birthMonth: month },
-    edits: (fields) => [{ kind: 'profile', fields }],
+    edits: (fields) => [
+      { kind: 'profile', fields },
+      ...movedBy(fields.birthMonth).map(({ id, dueDate }): Edit => ({
+        kind: 'requirement',
+        fields: { id, dueDate },
+      })),
+    ],
   });
   const { control, setFocus } = form;
   const { field: birthMonth } = useController({ control, name: 'birthMonth' });
+  const moves = movedBy(birthMonth.value ?? null).map(
+    ({ name, dueDate }) => `${name} to ${formatDay(dueDate)}`,
+  );
   const leave = useLeaveGuard(changed);
   const saveAndLeave = () => submit((save) => save().then(() => leave()));
 
@@ -90,6 +106,7 @@ export function ProfileForm() {
               : 'Set by your birth month'
           }
         />
+        {moves.length > 0 && <Notice message={`Due dates move with it: ${joinWords(moves)}.`} />}
       </Card>
     </StackScreen>
   );

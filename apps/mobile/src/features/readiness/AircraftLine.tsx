@@ -30,13 +30,13 @@ type AircraftLineProps = {
 };
 
 export function AircraftLine({ standing, expired, readiness }: AircraftLineProps) {
-  const { aircraft, modes, items } = standing;
+  const { aircraft, modes, tracksDay, items } = standing;
   const { designation } = aircraft;
   const lapsed = items.filter(
     (item) => item.status === 'red' && !modes.some((mode) => mode.item === item),
   );
   const [problem, ...moreProblems] = [...expired, ...lapsed];
-  const lacksDay = modes[0]?.name !== 'Day' && !readiness.loading;
+  const lacksDay = !tracksDay && !readiness.loading;
 
   return (
     <View style={styles.line}>

@@ -1,6 +1,7 @@
 import { modesFlown, TAG_MODES, type TagMode } from '../../condition/condition.service';
 import type { Day } from '../../day/day.types';
 import type { TagCount } from '../../flight/flightDetail.validation';
+import { tagCountsOf, withTagCount } from '../../flight/tagCount.service';
 import { needsNewerApp } from '../../record/newer.service';
 import { periodOf } from '../../requirement/period.service';
 import { TENTHS_PER_COUNT } from '../../requirement/requirement.choices';
@@ -83,10 +84,7 @@ export function withTaskCount(
   { tagIds, tagCounts = [] }: Pick<StatusFlight, 'tagIds' | 'tagCounts'>,
   set: TagCount,
 ): { tagIds: string[]; tagCounts: TagCount[] } {
-  const counts = tagCounts.filter(({ tagId, mode }) =>
-    tagId === set.tagId ? mode !== set.mode && tagIds.includes(tagId) : true,
-  );
-  if (set.count > 0) counts.push(set);
+  const counts = withTagCount(tagCountsOf({ tagIds: [...tagIds], tagCounts }), set);
   const others = tagIds.filter((id) => id !== set.tagId);
   const isDone = counts.some(({ tagId }) => tagId === set.tagId);
   return { tagIds: isDone ? [...others, set.tagId] : others, tagCounts: counts };

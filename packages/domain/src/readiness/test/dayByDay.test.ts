@@ -40,7 +40,7 @@ const anyPart = fc.record({
     fc.record({
       symbol: fc.constantFrom(...SYMBOLS),
       tenths: upTo(15, 1),
-      atNight: fc.constant(false),
+      atNight: fc.boolean(),
     }),
     { minLength: 1, maxLength: 2 },
   ),

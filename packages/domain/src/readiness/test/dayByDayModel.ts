@@ -21,7 +21,7 @@ function hoursOf({ day, night, nvg, nvs, hood, weather, sim }, category) {
 }
 
 const SYMBOLS_OF = {
-  day: ['D', 'H', 'W'],
+  day: ['D'],
   night: ['N', 'NG', 'NS'],
   nvg: ['NG'],
   nvs: ['NS'],
@@ -59,7 +59,8 @@ function timeOf(asked, { tenths }) {
   const withSimulator =
     asked.countsSimulator ||
     (category === 'total' ? isHoursMinimum(asked) : asked.modes.includes('SIM'));
-  return inAircraft + (withSimulator && !creditCap(asked) ? tenths.sim : 0);
+  const isCapped = isHoursMinimum(asked) && asked.simCreditTenths !== null;
+  return inAircraft + (withSimulator && !isCapped ? tenths.sim : 0);
 }
 
 function iterationsOf(asked, sortie, covered) {

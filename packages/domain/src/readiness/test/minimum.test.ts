@@ -164,6 +164,17 @@ describe('editing the hours', () => {
     }
   });
 
+  test.each([
+    ['as proposed follows it', 8, 80],
+    ['as typed stays', 5, 5],
+  ])('with a proration %s', (_, minTenths, after) => {
+    const dates = { start: '2026-06-01', end: '2026-09-30', away: false };
+    const adjustments = [{ periodStart: '2026-04-01', minTenths, reason: 'Prorated', dates }];
+    const mistyped = minimum({ minTenths: 12, adjustments });
+    const corrected = reviseRequirement(mistyped, { minTenths: 120 }, calendar);
+    expect(assess(corrected, [], calendar.today).period.minTenths).toBe(after);
+  });
+
   test('keeps no old figure or starting point when it counts something else', () => {
     const total = minimum({ startingPoint: { asOf: '2026-04-05', tenths: 50 } });
     const requirement = reviseRequirement(total, { category: 'nvg', minTenths: 30 }, calendar);

@@ -57,6 +57,15 @@ describe('an aircraft with no currency', () => {
       ['CH-47F', 'grey'],
     ]);
   });
+
+  test.each([
+    ['an any-aircraft starting point', { startingPoint: { asOf: today } }],
+    ['simulator currency', { aircraftIds: [hawk.id], category: 'sim' }],
+  ])('is not made current by %s', (_, fields) => {
+    const flights = [flown(155, hawk), flown(2, simulator, { sim: 20 })];
+    const readiness = assess([aRequirement(fields)], flights);
+    expect(readiness).toMatchObject({ status: 'grey', aircraft: [{ status: 'grey' }] });
+  });
 });
 
 test('each aircraft says through which day it is current, by day and under goggles', () => {

@@ -1,4 +1,4 @@
-import { readHours } from '@rotorbook/domain';
+import { convertedWindow, readHours } from '@rotorbook/domain';
 import { useController, useWatch } from 'react-hook-form';
 
 import { FoldAway } from '@/ui/FoldAway';
@@ -12,17 +12,16 @@ import type { RequirementControl, RequirementFieldsProps } from './requirementFo
 export function RequirementOptions({ control, onSubmit }: RequirementFieldsProps) {
   const draft = useWatch({ control });
   const { kind, category, measure, minTenths = '', simCreditTenths = '', warnDays = '' } = draft;
-  const { value: windowUnit, onChange: setWindowUnit } = useController({
-    control,
-    name: 'windowUnit',
-  }).field;
 
   const inHours = measure === 'hours';
   const isHoursMinimum = kind === 'semiannual_min' && inHours;
   const offersCredit = isHoursMinimum && category !== 'sim';
-  const hasCredit = offersCredit && Boolean(readHours(simCreditTenths)?.tenths);
+  const hasCredit = offersCredit && simCreditTenths.trim() !== '';
   const offersSimulator =
     !hasCredit && (category === 'tag' || (category === 'total' && !isHoursMinimum));
+  const countsSimulator = offersSimulator
+    ? draft.countsSimulator
+    : !hasCredit && category === 'total';
   const offersAccumulate =
     kind === 'currency' &&
     (inHours ? Boolean(readHours(minTenths)?.tenths) : measure !== 'flights');
@@ -30,8 +29,7 @@ export function RequirementOptions({ control, onSubmit }: RequirementFieldsProps
   const summary = [
     `${warnDays.trim() || 0}-day warning`,
     hasCredit && `${simCreditTenths.trim()} h simulator credit`,
-    offersCredit && !hasCredit && category !== 'total' && 'no simulator credit',
-    offersSimulator && draft.countsSimulator && 'simulator counts',
+    countsSimulator ? 'simulator counts' : offersCredit && !hasCredit && 'no simulator credit',
     offersAccumulate && draft.accumulate && accumulateTitle.toLowerCase(),
     draft.countsCivil && 'civil',
   ];
@@ -75,14 +73,7 @@ export function RequirementOptions({ control, onSubmit }: RequirementFieldsProps
             subtitle="Across the flights in the window"
           />
         )}
-        {kind === 'currency' && (
-          <SwitchRow
-            title="Window in calendar months"
-            subtitle="It runs to the end of the last month"
-            value={windowUnit === 'months'}
-            onChange={(inMonths) => setWindowUnit(inMonths ? 'months' : 'days')}
-          />
-        )}
+        {kind === 'currency' && <WindowUnitSwitch control={control} />}
         <Switch
           control={control}
           name="countsCivil"
@@ -91,6 +82,23 @@ export function RequirementOptions({ control, onSubmit }: RequirementFieldsProps
         />
       </RowGroup>
     </FoldAway>
+  );
+}
+
+function WindowUnitSwitch({ control }: { control: RequirementControl }) {
+  const unit = useController({ control, name: 'windowUnit' }).field;
+  const window = useController({ control, name: 'window' }).field;
+  const choose = (chosen: typeof unit.value) => {
+    unit.onChange(chosen);
+    window.onChange(convertedWindow(window.value, chosen));
+  };
+  return (
+    <SwitchRow
+      title="Window in calendar months"
+      subtitle="It runs to the end of the last month"
+      value={unit.value === 'months'}
+      onChange={(inMonths) => choose(inMonths ? 'months' : 'days')}
+    />
   );
 }
 

@@ -47,8 +47,13 @@ export function RevisionNotice({
   if (lost.length > 0) {
     return <Notice message={`It will count other flying, so it loses its ${joinWords(lost)}.`} />;
   }
-  if (revised.adjustments.length === saved.adjustments.length) return null;
-  return <Notice message="The new figure holds from this period on. Closed periods keep theirs." />;
+  const effects = [
+    revised.adjustments.length > saved.adjustments.length &&
+      'The new figure holds from this period on. Closed periods keep theirs.',
+    saved.adjustments.some((each, at) => each.minTenths !== revised.adjustments[at]?.minTenths) &&
+      'Its proration is worked out again from the new figure.',
+  ].filter(Boolean);
+  return effects.length > 0 && <Notice message={effects.join(' ')} />;
 }
 
 /** The status that the requirement would have if it were saved as it stands. */

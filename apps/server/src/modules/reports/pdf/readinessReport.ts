@@ -50,9 +50,9 @@ function aircraftTable({ aircraft }: Readiness): StatusTable {
       { heading: 'Currency' },
       { heading: 'Last flown', width: 60 },
     ],
-    rows: aircraft.map(({ aircraft: { designation }, status, modes, lastFlownOn }) => {
+    rows: aircraft.map(({ aircraft: { designation }, status, modes, tracksDay, lastFlownOn }) => {
       const tracked = modes.map(({ name, item }) => `${name}: ${formatCurrentThrough(item)}`);
-      const untracked = modes[0]?.name === 'Day' ? [] : [`Day: ${STATUS_LABELS.grey}`];
+      const untracked = tracksDay ? [] : [`Day: ${STATUS_LABELS.grey}`];
       const currency = [...untracked, ...tracked].join(' · ');
       return { status, cells: [designation, currency, dayCell(lastFlownOn)] };
     }),
