@@ -1,3 +1,4 @@
+import { foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
 import { readSignInLink } from '@rotorbook/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -90,17 +91,30 @@ describe('a stranger', () => {
     expect(await networkCount().pluck('points')).toEqual([6]);
   });
 
-  it('who uses a network’s allowance up stops no pilot, and learns of no account', async () => {
-    await stack.createPilot({ email });
+  it('who has used a network’s allowance up holds up no new account', async () => {
     await ask('first@rotorbook.test');
-    await networkCount().update({ points: 599 });
+    await networkCount().update({ points: 600 });
     expect(await ask('last@rotorbook.test')).toBe('ok');
 
+    await visitor.requestCode(email);
+    expect(await visitor.verifyCode(email, stack.inbox.codeFor(email))).toHaveProperty('token');
+  });
+
+  it('who keeps flooding a network stops no pilot or invited aviator, and learns of none', async () => {
+    const { manager, unitId } = await foundUnit(stack);
+    await manager.api.units.invite(unitId, email, 'aviator');
+    await ask('first@rotorbook.test');
+    await networkCount().update({ points: 600 });
+    await ask('last@rotorbook.test');
+    await db('rate_limits').whereLike('key', 'spare-network%').increment('expire', MINUTE);
+
+    const known = [manager.email, email];
     const messageFor = (address) => visitor.requestCode(address).catch(({ message }) => message);
-    expect(await messageFor('made-up@rotorbook.test')).toBe(await messageFor(email));
+    const messages = await Promise.all(['made-up@rotorbook.test', ...known].map(messageFor));
+    expect([...new Set(messages)]).toEqual([expect.stringContaining('mobile data')]);
     await expect
-      .poll(() => db('sign_in_links').where({ email }), { timeout: 9000 })
-      .toHaveLength(1);
+      .poll(() => db('sign_in_links').whereIn('email', known), { timeout: 9000 })
+      .toHaveLength(2);
     expect(mailsTo('made-up@rotorbook.test')).toEqual([]);
     expect(await visitor.verifyCode(email, stack.inbox.codeFor(email))).toHaveProperty('token');
   });

@@ -48,3 +48,14 @@ export async function findDeletedIds(db: Knex, ids: string[]): Promise<string[]>
     .pluck('id_hash');
   return ids.filter((id) => hashes.includes(digestOf(id)));
 }
+
+/** Whether the address has an account, a unit's invitation or a lifetime grant. */
+export async function isKnownAddress(db: Knex, email: string): Promise<boolean> {
+  const naming = (table: string) => db(table).where({ email }).select('email');
+  const rows = await db.union([
+    naming('users'),
+    naming('unit_members').where({ status: 'invited' }),
+    naming('lifetime_grants'),
+  ]);
+  return rows.length > 0;
+}

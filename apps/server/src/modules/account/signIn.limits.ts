@@ -31,13 +31,23 @@ export const ADDRESS_TRIES: RateLimit = {
   message: `Too many wrong codes were tried for this address. ${USE_LINK}`,
 };
 
+const CROWDED_NETWORK =
+  'Too many sign-ins came from this network, so only an address with an account or an invitation is mailed. If you are new, use another connection, such as mobile data.';
+
 // A whole base can sit behind one IP address, and a battalion may sign in at one briefing.
 export const NETWORK_MAILS: RateLimit = {
   name: 'network-codes',
   points: 600,
   seconds: 15 * MINUTE,
-  message:
-    'Too many sign-ins came from this network, so a code is sent only if the address already has an account.',
+  message: CROWDED_NETWORK,
+};
+
+/** Comes round soon enough to wait for, so a burst that is over holds nobody up. */
+export const SPARE_NETWORK_MAIL: RateLimit = {
+  name: 'spare-network-code',
+  points: 1,
+  seconds: 2,
+  message: CROWDED_NETWORK,
 };
 
 export const NETWORK_TRIES: RateLimit = {

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { signInLinkParameters } from '@rotorbook/domain';
 
 import type { ServerContext } from '../../context';
 import type { RateLimit, RateLimiter } from '../../db/rateLimiter';
 import { isRefusedAddress } from '../../gateways/mail.gateway';
-import { findHolder } from '../billing/entitlement.queries';
+import { isKnownAddress } from './account.queries';
 import { saveCode } from './code.queries';
 import { newCode } from './code.service';
 import { saveLink } from './link.queries';
@@ -15,6 +16,7 @@ import {
   LINK_MINUTES,
   NETWORK_MAILS,
   SPARE_MAIL,
+  SPARE_NETWORK_MAIL,
   USUAL_MAILS,
 } from './signIn.limits';
 
@@ -39,12 +41,12 @@ async function send({ config, db, mailer, now }: ServerContext, email: string): 
 }
 
 /** Counts against every one of `limits`, or against none. */
-async function takeAll(limiter: RateLimiter, limits: RateLimit[], email: string) {
+async function takeAll(limiter: RateLimiter, limits: RateLimit[], key: string) {
   const taken: RateLimit[] = [];
-  const giveBack = () => Promise.all(taken.map((limit) => limiter.giveBack(limit, email)));
+  const giveBack = () => Promise.all(taken.map((limit) => limiter.giveBack(limit, key)));
   try {
     for (const limit of limits) {
-      await limiter.take(limit, email);
+      await limiter.take(limit, key);
       taken.push(limit);
     }
   } catch (refusal) {
@@ -66,6 +68,13 @@ async function sendWithinAllowance(context: ServerContext, email: string): Promi
   }
 }
 
+function takeNetworkMail(limiter: RateLimiter, network: string) {
+  const takeSpare = () => takeAll(limiter, [SPARE_NETWORK_MAIL], network);
+  return takeAll(limiter, [NETWORK_MAILS], network)
+    .catch(takeSpare)
+    .catch(() => pause(SPARE_NETWORK_MAIL.seconds * 1000).then(takeSpare));
+}
+
 /** Mails a code and a link. A request that sends nothing uses no allowance. */
 export async function mailSignIn(
   context: ServerContext,
@@ -73,11 +82,11 @@ export async function mailSignIn(
   logFailure: (error: unknown) => void,
 ): Promise<void> {
   const { db, limiter } = context;
-  await limiter.take(NETWORK_MAILS, network).catch((refusal: unknown) => {
+  const giveBack = await takeNetworkMail(limiter, network).catch((refusal: unknown) => {
     // Nobody on a network can shut its pilots out. This is not waited for, so that the time taken
     // does not tell who has an account.
-    findHolder(db, email)
-      .then((holder) => holder && sendWithinAllowance(context, email))
+    isKnownAddress(db, email)
+      .then((isKnown) => (isKnown ? sendWithinAllowance(context, email) : undefined))
       .catch(logFailure);
     throw refusal;
   });
@@ -85,7 +94,7 @@ export async function mailSignIn(
     await sendWithinAllowance(context, email);
   } catch (error) {
     // Made-up addresses do count, since they harm the sender's standing with mail servers.
-    if (!isRefusedAddress(error)) await limiter.giveBack(NETWORK_MAILS, network);
+    if (!isRefusedAddress(error)) await giveBack();
     throw error;
   }
 }
