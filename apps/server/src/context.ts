@@ -48,6 +48,8 @@ export function createContext(config: Config, options: ContextOptions): ServerCo
 }
 
 export async function closeContext({ db, jobs, workers }: ServerContext): Promise<void> {
+  // Otherwise a stored job that takes turn after turn would hold the server up.
+  workers.refuseMore();
   await jobs.stop();
   await Promise.all([workers.close(), db.destroy()]);
 }

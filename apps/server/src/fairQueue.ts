@@ -33,11 +33,12 @@ export function createFairQueue({ capacity = Infinity, perAccount }: Limits) {
   // A Map keeps its order of insertion, which is the order of the rotation.
   const accounts = new Map<string, Account>();
   let room = capacity;
+  let closed = false;
 
   function startWhatFits(): void {
     for (const account of accounts.values()) {
       for (const waiter of account.waiting) {
-        if (account.running >= perAccount || waiter.weight > room) break;
+        if (closed || account.running >= perAccount || waiter.weight > room) break;
         waiter.start();
       }
     }
@@ -52,6 +53,7 @@ export function createFairQueue({ capacity = Infinity, perAccount }: Limits) {
   /** Resolves with the function that ends the turn, to be called once. */
   function takeTurn({ userId, signal }: Caller, weight = 1): Promise<() => void> {
     const account = accounts.get(userId) ?? { running: 0, waiting: new Set() };
+    if (closed) return Promise.reject(busy());
     if (signal?.aborted) return Promise.reject(hungUp());
     if (account.waiting.size >= MAX_WAITING_PER_ACCOUNT) return Promise.reject(tooManyAtOnce());
 
@@ -97,9 +99,9 @@ export function createFairQueue({ capacity = Infinity, perAccount }: Limits) {
     return { state: 'waiting', ahead: [...accounts.keys()].indexOf(userId) };
   }
 
-  /** Refuses whoever is waiting, and starts no more turns. */
+  /** Refuses whoever is waiting, and whoever comes later. */
   function close(): void {
-    room = -Infinity;
+    closed = true;
     const waiters = [...accounts.values()].flatMap(({ waiting }) => [...waiting]);
     for (const waiter of waiters) waiter.refuse();
   }

@@ -1,16 +1,19 @@
 import type { FastifyInstance } from 'fastify';
 
 import { readConfig, SettingsError } from './config/config';
-import { closeContext, createContext } from './context';
+import { closeContext, createContext, type ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { createServer } from './server';
 
 const SHUTDOWN_DEADLINE_MS = 25_000;
+/** Whoever still waits for a job process then is told `busy`, and their app tries again. */
+const LAST_JOB_STARTS_MS = 15_000;
 
 /** Requests under way finish. One that outlasts the deadline is cut off, and its writes roll back. */
-async function drain(server: FastifyInstance): Promise<void> {
+async function drain(server: FastifyInstance, { workers }: ServerContext): Promise<void> {
   setTimeout(() => process.exit(1), SHUTDOWN_DEADLINE_MS).unref();
+  setTimeout(workers.refuseMore, LAST_JOB_STARTS_MS).unref();
   // A connection that is busy now would otherwise be kept alive after its answer.
   setInterval(() => server.server.closeIdleConnections(), 100).unref();
   await server.close();
@@ -39,7 +42,7 @@ async function serve(): Promise<void> {
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );
   server.log.info({ signal }, 'stopping');
-  await drain(server);
+  await drain(server, context);
   await closeContext(context);
 }
 

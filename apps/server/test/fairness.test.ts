@@ -1,6 +1,7 @@
 import { request } from 'node:http';
 
 import { aFlight, anAircraft } from '@rotorbook/dev/sample/builders';
+import { enlist, foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
 import { openDatabase } from '@rotorbook/server/db/database';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
@@ -51,6 +52,25 @@ it('queues the reports of 40 pilots, and tells each their place', async () => {
   expect(Math.max(...places.values())).toBe(39);
   await release();
   expect(new Set((await Promise.all(reports)).map(({ url }) => url)).size).toBe(40);
+});
+
+it.each([
+  ['roster', (units, id) => units.roster(id)],
+  ['board', (units, id) => units.board(id)],
+  ['plan', (units, id) => units.plan(id)],
+  ['brief', (units, id) => units.brief(id)],
+  ['hours', (units, id) => units.hours(id)],
+  ['overview', (units) => units.overview()],
+])('has a unit’s %s assembled in a job process, even once it is judged', async (_name, read) => {
+  const { manager, unitId } = await foundUnit(stack);
+  await enlist({ manager, unitId }, await newPilot());
+  await manager.api.units.roster(unitId);
+  const run = vi.spyOn(stack.context.workers, 'run');
+  onTestFinished(() => run.mockRestore());
+
+  await read(manager.api.units, unitId);
+  expect(run.mock.calls).toMatchObject([['unitViews', {}, { userId: manager.id }]]);
+  expect(await run.mock.results[0].value).toBeInstanceOf(Uint8Array);
 });
 
 it('leaves connections for others while one account’s pushes all wait', async () => {

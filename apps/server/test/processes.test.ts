@@ -25,16 +25,18 @@ async function launch(settings = {}) {
   return server;
 }
 
-/** Starts a push and holds it after its flights are written, before it commits. */
-async function stallPush(api, changes) {
+/** Starts a call and holds it where it writes to `table`, before it commits. */
+async function stallAt(table, call) {
   const blocker = await stack.context.db.transaction();
-  await blocker.raw('lock table push_receipts in exclusive mode');
-  const reply = push(api, changes).catch((failure) => failure);
+  await blocker.raw('lock table ?? in exclusive mode', [table]);
+  const reply = call().catch((failure) => failure);
   const waiting = () =>
-    blocker('pg_locks').whereRaw(`relation = 'push_receipts'::regclass and not granted`);
+    blocker('pg_locks').whereRaw('relation = ?::regclass and not granted', [table]);
   await expect.poll(waiting, PATIENTLY).toHaveLength(1);
   return { reply, release: () => blocker.commit() };
 }
+
+const stallPush = (api, changes) => stallAt('push_receipts', () => push(api, changes));
 
 describe('one process', () => {
   it('will not start without a setting, and names it', async () => {
@@ -81,14 +83,23 @@ describe('one process', () => {
     await expect.poll(() => statusOf('/health/ready'), PATIENTLY).toBe(200);
   });
 
-  it('runs a worker from the bundle', async () => {
+  it('finishes a PDF, and ends its job process, before it stops on request', async () => {
     const [pilot, server] = await Promise.all([newPilot(), launch()]);
-    const response = await fetch(`${server.url}/reports`, {
-      method: 'POST',
-      headers: { authorization: `Bearer ${pilot.token}`, 'content-type': 'application/json' },
-      body: JSON.stringify({ type: 'summary', from: '2025-01-01', to: '2025-01-31' }),
-    });
-    expect(await response.json()).toMatchObject({ url: expect.any(String) });
+    const { reply, release } = await stallAt('reports', () =>
+      apiAt(server, pilot).reports.generate({
+        type: 'summary',
+        from: '2025-01-01',
+        to: '2025-01-31',
+      }),
+    );
+
+    const stopped = server.stop();
+    await expect.poll(server.output, PATIENTLY).toContain('stopping');
+    await release();
+
+    expect(await reply).toMatchObject({ url: expect.any(String) });
+    await stopped;
+    expect(server.exitCode()).toBe(0);
   });
 
   it('logs no note, address, code or token, even when a write fails', async () => {

@@ -138,7 +138,9 @@ it('judges a logbook again only when it or the day has changed', async () => {
     const { items } = (await units.roster(unitId)).aviators.find(
       ({ userId }) => userId === pilot.id,
     );
-    const judged = run.mock.calls.flatMap(([, { keys }]) => keys).length;
+    const judged = run.mock.calls.flatMap(([job, keys]) =>
+      job === 'unitJudgements' ? keys : [],
+    ).length;
     return { judged, daysLeft: items.find(({ title }) => title === 'UH-60M currency').daysLeft };
   };
   const { daysLeft } = await read();

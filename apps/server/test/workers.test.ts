@@ -58,6 +58,14 @@ it('serves accounts in rotation, tells each its place, and skips one that hung u
   expect(served).toEqual(['ana', 'ben', 'cal', 'ana', 'ben', 'ana']);
 });
 
+it('lets a running job finish when it takes no more, and tells the rest to try again', async () => {
+  const pool = startPool(1);
+  const jobs = Promise.allSettled([pool.run('calm', 0, ana), pool.run('calm', 0, ben)]);
+  pool.refuseMore();
+  await expect(pool.run('calm', 0, cal)).rejects.toMatchObject({ code: 'busy' });
+  expect(await jobs).toMatchObject([{ status: 'fulfilled' }, { reason: { code: 'busy' } }]);
+});
+
 it('passes on what the log needs of a job’s error', async () => {
   await expect(startPool(1).run('fail', null, ana)).rejects.toMatchObject({
     name: 'RangeError',

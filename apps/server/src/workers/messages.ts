@@ -5,7 +5,7 @@ export type JobRequest = {
   name: string;
   input: unknown;
   now: Date;
-  database: Pick<Config, 'databaseUrl' | 'statementMs'>;
+  config: Pick<Config, 'databaseUrl' | 'statementMs' | 'publicUrl'>;
 };
 
 /** An error loses its class and its fields between processes, so they cross as data. */

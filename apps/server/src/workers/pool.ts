@@ -3,7 +3,7 @@ import { type Caller, createFairQueue } from '../fairQueue';
 import { Refusal } from '../refusal';
 import { type JobProcess, startJobProcess } from './jobProcess';
 import type { Job, JobName } from './jobs';
-import type { JobOutcome } from './messages';
+import type { JobOutcome, JobRequest } from './messages';
 
 const DEADLINE_MS = 60_000;
 const IDLE_MS = 10 * 60_000;
@@ -14,7 +14,7 @@ const THE_SERVER: Caller = { userId: '' };
 
 export type WorkerPool = ReturnType<typeof createWorkerPool>;
 
-type PoolConfig = Pick<Config, 'databaseUrl' | 'statementMs' | 'jobProcesses' | 'jobBytes'>;
+type PoolConfig = JobRequest['config'] & Pick<Config, 'jobProcesses' | 'jobBytes'>;
 
 function resultOf(outcome: JobOutcome): unknown {
   if ('result' in outcome) return outcome.result;
@@ -24,7 +24,7 @@ function resultOf(outcome: JobOutcome): unknown {
 
 /** Runs heavy jobs in processes of their own. An account has one running at a time. */
 export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () => Date) {
-  const { databaseUrl, statementMs, jobProcesses, jobBytes } = config;
+  const { jobProcesses, jobBytes } = config;
   const queue = createFairQueue({ capacity: jobProcesses, perAccount: 1 });
   const started = new Set<JobProcess>();
   const idleTimers = new Map<JobProcess, NodeJS.Timeout>();
@@ -36,7 +36,8 @@ export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () =>
   }
 
   function startIdling(worker: JobProcess): void {
-    const timer = setTimeout(() => endIdling(worker).stop(), IDLE_MS);
+    // The last one stays, so that a quiet server's next job waits for no process to start.
+    const timer = setTimeout(() => started.size > 1 && endIdling(worker).stop(), IDLE_MS);
     idleTimers.set(worker, timer);
   }
 
@@ -59,7 +60,8 @@ export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () =>
     const endTurn = await queue.takeTurn(caller);
     try {
       const worker = takeProcess();
-      const request = { name, input, now: now(), database: { databaseUrl, statementMs } };
+      const { databaseUrl, statementMs, publicUrl } = config;
+      const request = { name, input, now: now(), config: { databaseUrl, statementMs, publicUrl } };
       const reply = await worker.run(request, deadlineMs).catch(async (error: unknown) => {
         await worker.stop();
         throw error;
@@ -77,5 +79,5 @@ export function createWorkerPool(workerFile: URL, config: PoolConfig, now: () =>
     await Promise.all([...started].map((worker) => worker.stop()));
   }
 
-  return { run, placeOf: queue.placeOf, close };
+  return { run, placeOf: queue.placeOf, refuseMore: queue.close, close };
 }

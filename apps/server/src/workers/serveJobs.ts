@@ -26,10 +26,10 @@ export function serveJobs(jobs: Record<string, () => Promise<JobModule>>): void 
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 
   let db: Knex | undefined;
-  async function run({ name, input, now, database }: JobRequest): Promise<JobOutcome> {
-    db ??= openDatabase(database.databaseUrl, database);
+  async function run({ name, input, now, config }: JobRequest): Promise<JobOutcome> {
+    db ??= openDatabase(config.databaseUrl, config);
     const module = await jobs[name]?.();
-    return { result: await module?.default(input as never, { db, now: () => now }) };
+    return { result: await module?.default(input as never, { db, config, now: () => now }) };
   }
 
   process.on('message', async (request: JobRequest) => {

@@ -62,18 +62,20 @@ function setCalls({ json }: Transport) {
   };
 }
 
-/** These wait for logbooks to be judged, unless that has been done already. */
+/** These wait for a job process on the server. */
 function statusCalls(transport: Transport) {
-  const judged = <Result>(address: string, query: CallOptions['query']) =>
+  const queued = <Result>(address: string, query: CallOptions['query']) =>
     heavyCall<Result>(transport, 'GET', address, { query });
   return {
-    roster: (id: string, on?: Day) => judged<Roster>(path(id, 'roster'), { on, tasks: 'list' }),
+    roster: (id: string, on?: Day) => queued<Roster>(path(id, 'roster'), { on, tasks: 'list' }),
     aviator: (id: string, userId: string, on?: Day) =>
-      judged<AviatorDetail>(path(id, 'aviators', userId), { on }),
-    overview: (on?: Day) => judged<UnitsOverview>(path('overview'), { on }),
+      queued<AviatorDetail>(path(id, 'aviators', userId), { on }),
+    overview: (on?: Day) => queued<UnitsOverview>(path('overview'), { on }),
     board: (id: string | null, query: Partial<BoardQuery> = {}) =>
-      judged<Board>(path(id, 'board'), query),
-    plan: (id: string | null, through?: Day) => judged<UnitPlan>(path(id, 'plan'), { through }),
+      queued<Board>(path(id, 'board'), query),
+    plan: (id: string | null, through?: Day) => queued<UnitPlan>(path(id, 'plan'), { through }),
+    hours: (id: string, query: Partial<UnitHoursQuery> = {}) =>
+      queued<UnitHours>(path(id, 'hours'), query),
     brief: (id: string | null, query: Partial<BriefQuery> = {}) =>
       inQueue(transport, (options) => transport.bytes(path(id, 'brief'), options), {
         query,
@@ -116,8 +118,6 @@ export function unitsCalls(transport: Transport) {
       heavyCall<ReminderReport>(transport, 'POST', path(id, 'reminders'), { body: { userIds } }),
     chooseDigest: (id: string, body: DigestChoice) => json('PATCH', path(id, 'digest'), { body }),
 
-    hours: (id: string, query: Partial<UnitHoursQuery> = {}) =>
-      json<UnitHours>('GET', path(id, 'hours'), { query }),
     ...statusCalls(transport),
     ...setCalls(transport),
   };

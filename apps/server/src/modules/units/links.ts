@@ -1,9 +1,9 @@
-import type { ServerContext } from '../../context';
+import type { JobContext } from '../../workers/jobs';
 
 export const DIGEST_UNSUBSCRIBE_PATH = '/units/digests/unsubscribe';
 
 /** Where a unit's mails lead. */
-export function linksOf({ config: { publicUrl } }: Pick<ServerContext, 'config'>, unitId: string) {
+export function linksOf({ config: { publicUrl } }: Pick<JobContext, 'config'>, unitId: string) {
   return {
     invitation: `${publicUrl}/app/unit/invitation/${unitId}`,
     set: (setId: string) => `${publicUrl}/app/unit/set/${setId}`,

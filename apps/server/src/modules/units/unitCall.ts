@@ -4,7 +4,6 @@ import { z } from 'zod';
 
 import { callerOf } from '../../http/heavyRoutes';
 import type { User } from '../account/account.types';
-import type { UnitView } from './roster/aviators.service';
 
 /** Who is asking, and about which unit. */
 export type UnitCall = { user: User; unitId: string };
@@ -23,7 +22,7 @@ export function callOf({ user, params }: { user: User; params: { id: string } })
 }
 
 /** A route with no unit in its path looks at all the units that the user manages. */
-export function viewOf(request: FastifyRequest, reply: FastifyReply, on?: Day): UnitView {
+export function viewOf(request: FastifyRequest, reply: FastifyReply, on?: Day) {
   const { id } = unitParams.partial().parse({ ...Object(request.params) });
   return { user: request.user, unitId: id, on, caller: callerOf(request, reply) };
 }

@@ -5,6 +5,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { Refusal } from '../../refusal';
+import type { JobContext } from '../../workers/jobs';
 import type { User } from '../account/account.types';
 import { inSnapshot } from '../logbook/logbook.queries';
 import { linksOf } from './links';
@@ -40,7 +41,7 @@ export async function managedUnit(db: Knex, { user, unitId }: UnitCall): Promise
 
 /** Reads from one moment, at which the caller manages the unit. */
 export function readAsManager<Result>(
-  { db }: ServerContext,
+  { db }: JobContext,
   call: UnitCall,
   read: (db: Knex) => Promise<Result>,
 ): Promise<Result> {
@@ -73,7 +74,7 @@ export function chosenAviators(members: readonly Member[], userIds: readonly str
 }
 
 export async function senderOf(
-  context: ServerContext,
+  context: JobContext,
   db: Knex,
   { id, email }: User,
   unit: Unit,

@@ -6,21 +6,20 @@ import {
   readLabelKeys,
   withLabels,
 } from '@rotorbook/domain';
-import type { ServerContext } from '../../../context';
+import type { JobContext } from '../../../workers/jobs';
 import { todayOf } from '../../logbook/logbook.service';
-import { DOWNLOAD_LIMIT } from '../../reports/reports.service';
 import { aviatorsInView, type UnitView } from '../roster/aviators.service';
 import { boardOf, rosterOf } from '../roster/roster.service';
+import { drawBrief } from './drawBrief';
 
 const MOST_UNITS_NAMED = 3;
 
 export async function briefOf(
-  context: ServerContext,
+  context: JobContext,
   view: UnitView,
   { columns, group, labels }: BriefQuery,
 ): Promise<Uint8Array> {
   const { units, aviators } = await aviatorsInView(context, view);
-  await context.limiter.take(DOWNLOAD_LIMIT, view.user.id);
   const keys = readLabelKeys(labels);
   const board = await boardOf(context, view, columns);
   const roster = await rosterOf(context, view);
@@ -31,13 +30,12 @@ export async function briefOf(
   const unitNames = units.length <= MOST_UNITS_NAMED && joinWords(units.map(({ name }) => name));
   // A manager who uses only the console has no time zone on record, but the aviators do.
   const madeOn = aviators.map(({ today }) => today).sort()[0] ?? todayOf(context, view.user);
-  const brief = {
+  return drawBrief({
     subject: [unitNames || 'All units', ...named.map(({ name }) => name)].join(' · '),
     madeOn,
     day: view.on && view.on > madeOn ? view.on : madeOn,
     group,
     board: { ...board, aviators: withLabels(board.aviators, keys) },
     aviators: withLabels(roster.aviators, keys),
-  };
-  return context.workers.run('unitBrief', brief, view.caller);
+  });
 }

@@ -11,12 +11,10 @@ import type { ServerContext } from '../../../context';
 import type { DurableJob } from '../../../jobs/jobs.types';
 import { Refusal } from '../../../refusal';
 import { entitlementOf } from '../../billing/entitlement.service';
-import { linksOf } from '../links';
 import { selectMembers } from '../members.queries';
-import { rosterOf } from '../roster/roster.service';
+import { readView } from '../roster/views.service';
 import type { UnitCall } from '../unitCall';
 import { changeAsManager } from '../units.service';
-import { digestMail } from './chasing.mail';
 import { deleteDigest, findDigestReader, lockDueDigests, saveDigest } from './chasing.queries';
 
 const MONDAY = 1;
@@ -73,8 +71,7 @@ export const digestJob: DurableJob<{ memberId: string }> = {
   async run(context, { memberId }) {
     const reader = await findDigestReader(context.db, memberId);
     if (!reader || !hasAccess(await entitlementOf(context, reader), context.now())) return;
-    const { unitId } = reader;
-    const roster = await rosterOf(context, { user: reader, unitId, caller: { userId: reader.id } });
-    await context.mailer.send(digestMail(reader, roster, linksOf(context, unitId)));
+    const call = { user: reader, unitId: reader.unitId };
+    await context.mailer.send(await readView(context, 'digest', call, reader));
   },
 };

@@ -1,51 +1,29 @@
-import type { Judgement } from '@rotorbook/domain';
-import manifest from '../../../../package.json' with { type: 'json' };
 import type { ServerContext } from '../../../context';
 import type { Caller } from '../../../fairQueue';
 import { todayOf } from '../../logbook/logbook.service';
 import { batchesOf } from '../batches';
-import type { ViewedAviator } from '../roster/aviators.service';
 import { selectSharingAviators } from '../roster/roster.queries';
 import { selectUnitIds } from '../units.queries';
-import {
-  deleteOldJudgements,
-  type JudgementKey,
-  type Part,
-  selectJudgements,
-} from './judgements.queries';
+import { type Judgeable, keyOf } from './judgementKey';
+import { deleteOldJudgements, selectJudgements } from './judgements.queries';
 
 /** About a second's work, after which others get their turn at the job processes. */
 const AVIATORS_AT_ONCE = 50;
 /** Well inside the five minutes between rounds. The next round takes up what is left. */
 const JUDGE_AHEAD_MS = 2 * 60_000;
 
-type Judgeable = Pick<ViewedAviator, 'userId' | 'revision' | 'today' | 'day'>;
-
-/** An accepted set is part of the logbook, so a change to it raises the revision too. */
-function keyOf({ userId, revision, today, day }: Judgeable): JudgementKey {
-  return { userId, today, day, basis: `${manifest.version} ${revision} ${today}` };
-}
-
-/** Adds parts of each aviator's judgement, judging only those whose logbook or day has changed. */
-export async function withJudgements<Aviator extends Judgeable, Wanted extends Part>(
+/** Has those judged whose logbook or day has changed, a few at each turn. */
+export async function judgeInTurns(
   { db, workers }: ServerContext,
-  aviators: readonly Aviator[],
-  parts: readonly Wanted[],
+  aviators: readonly Judgeable[],
   caller?: Caller,
-): Promise<(Aviator & Pick<Judgement, Wanted>)[]> {
+): Promise<void> {
   const wanted = aviators.map(keyOf);
-  const found = await selectJudgements(db, wanted, parts);
-  for (const keys of batchesOf(
-    wanted.filter(({ userId }) => !found.has(userId)),
-    AVIATORS_AT_ONCE,
-  )) {
-    const judged = await workers.run('unitJudgements', { keys, parts }, caller);
-    judged.forEach((judgement, userId) => found.set(userId, judgement as Pick<Judgement, Wanted>));
+  const found = await selectJudgements(db, wanted, []);
+  const waiting = wanted.filter(({ userId }) => !found.has(userId));
+  for (const keys of batchesOf(waiting, AVIATORS_AT_ONCE)) {
+    await workers.run('unitJudgements', keys, caller);
   }
-  return aviators.flatMap((aviator) => {
-    const judgement = found.get(aviator.userId);
-    return judgement ? [{ ...aviator, ...judgement }] : [];
-  });
 }
 
 /** Judges each aviator soon after their midnight or a change, so that no manager waits for it. */
@@ -59,6 +37,6 @@ export async function judgeAhead(context: ServerContext): Promise<void> {
   });
   for (const batch of batchesOf(aviators, AVIATORS_AT_ONCE)) {
     if (performance.now() > deadline) return;
-    await withJudgements(context, batch, []);
+    await judgeInTurns(context, batch);
   }
 }

@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import type { JobContext } from '../../../workers/jobs';
 import { inSnapshot } from '../../logbook/logbook.queries';
 import { selectRequirementsAndNames } from '../sets/sets.queries';
+import { type Judgeable, keyOf } from './judgementKey';
 import {
   type JudgementKey,
   type Part,
@@ -21,12 +22,12 @@ function readStatusLogbook(db: Knex, userId: string): Promise<StatusLogbook> {
   });
 }
 
-/** Judges whole logbooks and keeps the results. Gives the parts that are wanted, by user. */
-export default async function judgeAviators(
-  { keys, parts }: { keys: JudgementKey[]; parts: readonly Part[] },
-  { db }: JobContext,
+/** The wanted parts, by user. Logbooks whose kept judgement no longer holds are judged anew. */
+async function judgementsOf(
+  db: Knex,
+  keys: readonly JudgementKey[],
+  parts: readonly Part[],
 ): Promise<Map<string, Partial<Judgement>>> {
-  // Another request may have judged them while this one waited for its turn.
   const found: Map<string, Partial<Judgement>> = await selectJudgements(db, keys, parts);
   const waiting = keys.filter(({ userId }) => !found.has(userId)).values();
 
@@ -46,4 +47,21 @@ export default async function judgeAviators(
   // The database reads one logbook while this process judges another.
   await Promise.all([judgeInTurn(), judgeInTurn()]);
   return found;
+}
+
+/** Adds parts of each aviator's judgement. */
+export async function withJudgements<Aviator extends Judgeable, Wanted extends Part>(
+  { db }: JobContext,
+  aviators: readonly Aviator[],
+  parts: readonly Wanted[],
+): Promise<(Aviator & Pick<Judgement, Wanted>)[]> {
+  const found = await judgementsOf(db, aviators.map(keyOf), parts);
+  return aviators.flatMap((aviator) => {
+    const judgement = found.get(aviator.userId) as Pick<Judgement, Wanted> | undefined;
+    return judgement ? [{ ...aviator, ...judgement }] : [];
+  });
+}
+
+export default async function keepJudgements(keys: JudgementKey[], { db }: JobContext) {
+  await judgementsOf(db, keys, []);
 }

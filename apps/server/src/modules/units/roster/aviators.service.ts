@@ -10,9 +10,8 @@ import {
   worstStatus,
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
-import type { ServerContext } from '../../../context';
-import type { Caller } from '../../../fairQueue';
 import { Refusal } from '../../../refusal';
+import type { JobContext } from '../../../workers/jobs';
 import type { User } from '../../account/account.types';
 import { inSnapshot } from '../../logbook/logbook.queries';
 import { todayOf } from '../../logbook/logbook.service';
@@ -24,7 +23,7 @@ import { selectSharingAviators, type SharingAviator } from './roster.queries';
 const LAST_ZONE_ON_EARTH = 'Etc/GMT+12';
 
 /** A manager's look at one unit or, with no `unitId`, at all of theirs. */
-export type UnitView = { user: User; unitId?: string; on?: Day; caller: Caller };
+export type UnitView = { user: User; unitId?: string; on?: Day };
 
 export type ViewedAviator = SharingAviator & { today: Day; day: Day; sets: HeldSet[] };
 
@@ -38,7 +37,7 @@ export async function sharingAviator(
   return aviator;
 }
 
-function refusePastDay({ now }: ServerContext, on?: Day): void {
+function refusePastDay({ now }: JobContext, on?: Day): void {
   if (!on) return;
   const { error } = laterDaySchema(dayInZone(now(), LAST_ZONE_ON_EARTH)).safeParse({ on });
   if (error?.issues[0]) throw new Refusal(400, 'past_day', error.issues[0].message);
@@ -46,7 +45,7 @@ function refusePastDay({ now }: ServerContext, on?: Day): void {
 
 /** The units and aviators that a manager may see at this moment, each with the day to judge. */
 export function aviatorsInView(
-  context: ServerContext,
+  context: JobContext,
   { user, unitId, on }: UnitView,
   onlyUserId?: string,
 ) {

@@ -12,7 +12,7 @@ import {
 } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 
-import type { ServerContext } from '../../../context';
+import type { JobContext } from '../../../workers/jobs';
 import { todayOf } from '../../logbook/logbook.service';
 import type { UnitCall } from '../unitCall';
 import { readAsManager } from '../units.service';
@@ -22,7 +22,7 @@ import { selectSharingAviators, type SharingAviator } from './roster.queries';
 
 /** Whole months, up to the latest that any of the aviators has reached. */
 function lastMonths(
-  context: ServerContext,
+  context: JobContext,
   sharing: readonly SharingAviator[],
   months: number,
 ): DayRange {
@@ -33,7 +33,7 @@ function lastMonths(
 }
 
 export async function sumHours(
-  context: ServerContext,
+  context: JobContext,
   db: Knex,
   sharing: readonly SharingAviator[],
   { months, category }: UnitHoursQuery,
@@ -63,7 +63,7 @@ export async function sumHours(
 }
 
 export function hoursOf(
-  context: ServerContext,
+  context: JobContext,
   call: UnitCall,
   query: UnitHoursQuery,
 ): Promise<UnitHours> {

@@ -1,14 +1,14 @@
 import { countRoster, sumOfTenths, type UnitFigures, type UnitsOverview } from '@rotorbook/domain';
-import type { ServerContext } from '../../../context';
-import { withJudgements } from '../judging/judgements.service';
+import type { JobContext } from '../../../workers/jobs';
+import { withJudgements } from '../judging/judgements.worker';
 import { aviatorsInView, personOf, type UnitView } from './aviators.service';
 import { sumHours } from './hours.service';
 
 const MONTHS = 12;
 
-export async function overviewOf(context: ServerContext, view: UnitView): Promise<UnitsOverview> {
+export async function overviewOf(context: JobContext, view: UnitView): Promise<UnitsOverview> {
   const { units, aviators } = await aviatorsInView(context, view);
-  const judged = await withJudgements(context, aviators, ['totals'], view.caller);
+  const judged = await withJudgements(context, aviators, ['totals']);
   const hours = await sumHours(context, context.db, aviators, {
     months: MONTHS,
     category: 'total',

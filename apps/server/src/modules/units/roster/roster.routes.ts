@@ -12,39 +12,41 @@ import {
   unitPlanSchema,
   unitsOverviewSchema,
 } from '@rotorbook/domain';
-import { asStored, type Routes } from '../../../http/routes';
-import { briefOf } from '../brief/brief.service';
+import type { FastifyReply } from 'fastify';
+import { callerOf } from '../../../http/heavyRoutes';
+import type { Routes } from '../../../http/routes';
+import { DOWNLOAD_LIMIT } from '../../reports/reports.service';
 import { aviatorParams, callOf, unitParams, viewOf } from '../unitCall';
-import { hoursOf } from './hours.service';
-import { overviewOf } from './overview.service';
-import { aviatorOf, boardOf, planOf, rosterOf } from './roster.service';
-
-/** These can wait for logbooks to be judged, and checking their answers would double their time. */
-const JUDGED = { config: { bulky: true }, serializerCompiler: asStored };
+import { readView } from './views.service';
 
 const SCOPES = [
   { path: '/units/:id', whose: 'a unit', params: { params: unitParams } },
   { path: '/units', whose: 'all your units', params: {} },
 ];
 
+async function sendJson(reply: FastifyReply, json: Promise<Uint8Array>): Promise<void> {
+  await reply.type('application/json; charset=utf-8').send(await json);
+}
+
 export const rosterRoutes: Routes = async (app, { context }) => {
   app.get(
     '/units/overview',
     {
-      ...JUDGED,
+      config: { bulky: true },
       schema: {
         summary: 'Compare the readiness and hours of every unit that you manage',
         querystring: rosterQuerySchema,
         response: { 200: unitsOverviewSchema },
       },
     },
-    (request, reply) => overviewOf(context, viewOf(request, reply, request.query.on)),
+    (request, reply) =>
+      sendJson(reply, readView(context, 'overview', viewOf(request, reply, request.query.on))),
   );
 
   app.get(
     '/units/:id/roster',
     {
-      ...JUDGED,
+      config: { bulky: true },
       schema: {
         summary: 'Read the status of a unit’s aviators',
         description:
@@ -54,14 +56,16 @@ export const rosterRoutes: Routes = async (app, { context }) => {
         response: { 200: rosterSchema },
       },
     },
-    (request, reply) =>
-      rosterOf(context, viewOf(request, reply, request.query.on), request.query.tasks),
+    (request, reply) => {
+      const { on, tasks } = request.query;
+      return sendJson(reply, readView(context, 'roster', viewOf(request, reply, on), tasks));
+    },
   );
 
   app.get(
     '/units/:id/aviators/:userId',
     {
-      ...JUDGED,
+      config: { bulky: true },
       schema: {
         summary: 'Read one aviator’s requirements, progress and career totals',
         params: aviatorParams,
@@ -69,13 +73,16 @@ export const rosterRoutes: Routes = async (app, { context }) => {
         response: { 200: aviatorDetailSchema },
       },
     },
-    (request, reply) =>
-      aviatorOf(context, viewOf(request, reply, request.query.on), request.params.userId),
+    (request, reply) => {
+      const view = viewOf(request, reply, request.query.on);
+      return sendJson(reply, readView(context, 'aviator', view, request.params.userId));
+    },
   );
 
   app.get(
     '/units/:id/hours',
     {
+      config: { bulky: true },
       schema: {
         summary: 'Read a unit’s monthly hours by aircraft and by aviator',
         params: unitParams,
@@ -83,14 +90,17 @@ export const rosterRoutes: Routes = async (app, { context }) => {
         response: { 200: unitHoursSchema },
       },
     },
-    (request) => hoursOf(context, callOf(request), request.query),
+    (request, reply) => {
+      const call = { ...callOf(request), caller: callerOf(request, reply) };
+      return sendJson(reply, readView(context, 'hours', call, request.query));
+    },
   );
 
   for (const { path, whose, params } of SCOPES) {
     app.get(
       `${path}/board`,
       {
-        ...JUDGED,
+        config: { bulky: true },
         schema: {
           summary: `Read the board of ${whose}: aviators down, requirements across`,
           ...params,
@@ -98,14 +108,16 @@ export const rosterRoutes: Routes = async (app, { context }) => {
           response: { 200: boardSchema },
         },
       },
-      (request, reply) =>
-        boardOf(context, viewOf(request, reply, request.query.on), request.query.columns),
+      (request, reply) => {
+        const { on, columns } = request.query;
+        return sendJson(reply, readView(context, 'board', viewOf(request, reply, on), columns));
+      },
     );
 
     app.get(
       `${path}/plan`,
       {
-        ...JUDGED,
+        config: { bulky: true },
         schema: {
           summary: `Read what each aviator of ${whose} must fly through a day`,
           ...params,
@@ -113,13 +125,14 @@ export const rosterRoutes: Routes = async (app, { context }) => {
           response: { 200: unitPlanSchema },
         },
       },
-      (request, reply) => planOf(context, viewOf(request, reply, request.query.through)),
+      (request, reply) =>
+        sendJson(reply, readView(context, 'plan', viewOf(request, reply, request.query.through))),
     );
 
     app.get(
       `${path}/brief`,
       {
-        config: JUDGED.config,
+        config: { bulky: true },
         schema: {
           summary: `Download the commander’s brief of ${whose}`,
           ...params,
@@ -128,7 +141,9 @@ export const rosterRoutes: Routes = async (app, { context }) => {
         },
       },
       async (request, reply) => {
-        const pdf = await briefOf(context, viewOf(request, reply, request.query.on), request.query);
+        const { user, query } = request;
+        await context.limiter.take(DOWNLOAD_LIMIT, user.id);
+        const pdf = await readView(context, 'brief', viewOf(request, reply, query.on), query);
         return reply
           .type('application/pdf')
           .header('content-disposition', 'attachment; filename="rotorbook-brief.pdf"')

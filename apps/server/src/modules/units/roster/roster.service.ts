@@ -7,6 +7,7 @@ import {
   type Roster,
   type RosterAviator,
   type RosterItemsQuery,
+  shareDetail,
   sumOfTenths,
   unacceptedItems,
   type UnitPlan,
@@ -14,8 +15,9 @@ import {
   withItems,
   withNoDetail,
 } from '@rotorbook/domain';
-import type { ServerContext } from '../../../context';
-import { withJudgements } from '../judging/judgements.service';
+import type { JobContext } from '../../../workers/jobs';
+import { readLogbook } from '../../logbook/logbook.service';
+import { withJudgements } from '../judging/judgements.worker';
 import { notOnRoster } from '../units.service';
 import { aviatorsInView, personOf, type UnitView, type ViewedAviator } from './aviators.service';
 
@@ -28,14 +30,14 @@ export function rosterAviatorOf(
 }
 
 export async function rosterOf(
-  context: ServerContext,
+  context: JobContext,
   view: UnitView,
   tasks: RosterItemsQuery['tasks'] = 'list',
 ): Promise<Roster> {
   const { aviators } = await aviatorsInView(context, view);
   const parts =
     tasks === 'each' ? (['totals', 'summary', 'tasks'] as const) : (['totals', 'summary'] as const);
-  const judged = await withJudgements(context, aviators, parts, view.caller);
+  const judged = await withJudgements(context, aviators, parts);
   return {
     recentTenths: sumOfTenths(judged.map(({ totals }) => totals.recentTenths)),
     aviators: judged.map((each) => {
@@ -46,13 +48,13 @@ export async function rosterOf(
 }
 
 export async function boardOf(
-  context: ServerContext,
+  context: JobContext,
   view: UnitView,
   columns: BoardQuery['columns'],
 ): Promise<Board> {
   const { units, aviators } = await aviatorsInView(context, view);
   const part = columns === 'tasks' ? 'taskBoard' : 'board';
-  const judged = await withJudgements(context, aviators, ['totals', part], view.caller);
+  const judged = await withJudgements(context, aviators, ['totals', part]);
   const rows = judged.map((each) => ({
     person: personOf(each, each.totals.status, view),
     entries: each[part],
@@ -66,16 +68,16 @@ export async function boardOf(
 }
 
 /** What each aviator must fly from today to be good through the day in view. */
-export async function planOf(context: ServerContext, view: UnitView): Promise<UnitPlan> {
+export async function planOf(context: JobContext, view: UnitView): Promise<UnitPlan> {
   const { aviators } = await aviatorsInView(context, view);
-  const judged = await withJudgements(context, aviators, ['totals', 'plan'], view.caller);
+  const judged = await withJudgements(context, aviators, ['totals', 'plan']);
   return {
     aviators: judged.map((each) => ({ ...personOf(each, each.totals.status, view), ...each.plan })),
   };
 }
 
 export async function aviatorOf(
-  context: ServerContext,
+  context: JobContext,
   view: UnitView,
   userId: string,
 ): Promise<AviatorDetail> {
@@ -84,11 +86,10 @@ export async function aviatorOf(
   } = await aviatorsInView(context, view, userId);
   if (!aviator || !view.unitId) throw notOnRoster();
   const { today, day } = aviator;
-  const detail = await context.workers.run(
-    'unitAviator',
-    { userId, unitId: view.unitId, today, day },
-    view.caller,
-  );
+  const detail = shareDetail(await readLogbook(context.db, userId), day, {
+    unitId: view.unitId,
+    today,
+  });
   const person = personOf(aviator, detail.status, view);
   return withItems({ ...detail, ...person }, unacceptedItems(person.sets).map(withNoDetail));
 }

@@ -21,7 +21,7 @@ type Brief = {
   aviators: RosterAviator[];
 };
 
-export default function drawBrief({
+export function drawBrief({
   subject,
   madeOn,
   day,
