@@ -17,7 +17,10 @@ module.exports = {
   },
   // These ship only ES modules.
   transformIgnorePatterns: [
-    libraries.replace('(?!(', '(?!(nanoid|@shopify/flash-list|@lodev09/react-native-true-sheet|'),
+    libraries.replace(
+      '(?!(',
+      '(?!(nanoid|@noble/hashes|@shopify/flash-list|@lodev09/react-native-true-sheet|',
+    ),
     ...otherPatterns,
   ],
   // The first test of a cold run compiles the whole app.

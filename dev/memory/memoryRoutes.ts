@@ -1,4 +1,5 @@
-import { revocationKeyOf } from '@rotorbook/client';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   accountIdsSchema,
   codeCheckSchema,
@@ -27,6 +28,8 @@ type MemoryCall = {
   query: URLSearchParams;
   body: unknown;
 };
+
+const revocationKeyOf = (token: string) => bytesToHex(sha256(utf8ToBytes(token)));
 
 function accountOf({ state, token }: Pick<MemoryCall, 'state' | 'token'>): MemoryAccount {
   const account = state.accounts.find(({ tokens }) => tokens.includes(token));

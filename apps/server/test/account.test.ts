@@ -1,4 +1,5 @@
-import { revocationKeyOf } from '@rotorbook/client';
+import { createHash } from 'node:crypto';
+
 import { generateCareer } from '@rotorbook/dev/sample/career';
 import { startStack } from '@rotorbook/dev/stack';
 import { digestOf } from '@rotorbook/server/digest';
@@ -111,7 +112,7 @@ describe('sessions', () => {
 
   it('end by a revocation key, which opens nothing', async () => {
     const [pilot, other] = [await stack.createPilot({ email }), await stack.createPilot({ email })];
-    const key = revocationKeyOf(pilot.token);
+    const key = createHash('sha256').update(pilot.token).digest('hex');
     await expect(apiAt(stack, { token: key }).account.read()).rejects.toMatchObject(SIGNED_OUT);
     await visitor.revoke(key);
     await visitor.revoke(key);

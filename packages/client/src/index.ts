@@ -1,6 +1,5 @@
 export * from './api';
 export * from './failure';
-export { revocationKeyOf } from './revocationKey';
 export { CALL_DEADLINE_MS, type TransportOptions } from './transport';
 export type { CodeSent } from './calls/account.calls';
 export type { ImportFile, ImportRequest } from './calls/imports.calls';

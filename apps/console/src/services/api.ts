@@ -1,4 +1,4 @@
-import { createApi, revocationKeyOf } from '@rotorbook/client';
+import { createApi } from '@rotorbook/client';
 import type { SignIn } from '@rotorbook/domain';
 import { QueryClient } from '@tanstack/react-query';
 
@@ -52,9 +52,14 @@ revokeQueued();
 addEventListener('online', revokeQueued);
 sessionToken.subscribe(revokeQueued);
 
-export function signOut(): void {
+async function revocationKeyOf(token: string): Promise<string> {
+  const hash = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(token));
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+export async function signOut(): Promise<void> {
   const token = sessionToken.get();
-  if (token) localStorage.setItem(TO_REVOKE + revocationKeyOf(token), '');
+  if (token) localStorage.setItem(TO_REVOKE + (await revocationKeyOf(token)), '');
   localStorage.removeItem(USER_KEY);
   lastUnitId.set(null);
   sessionToken.set(null);

@@ -1,4 +1,4 @@
-import { getRandomValues, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto';
 import { customRandom, urlAlphabet } from 'nanoid';
 
 /** A record's id. */
@@ -10,3 +10,8 @@ export function newId(): string {
 export const newChangeId: () => string = customRandom(urlAlphabet, 21, (size) =>
   getRandomValues(new Uint8Array(size)),
 );
+
+/** Ends a session and can do nothing else, so a device that has signed out may keep it. */
+export function revocationKeyOf(token: string): Promise<string> {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, token);
+}

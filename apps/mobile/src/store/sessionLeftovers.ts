@@ -1,6 +1,7 @@
-import { type Api, revocationKeyOf } from '@rotorbook/client';
+import type { Api } from '@rotorbook/client';
 
 import { deviceStorage } from '@/services/deviceStorage';
+import { revocationKeyOf } from '@/services/ids';
 
 import { closeLogbook } from './logbookSession';
 import { useSession } from './sessionStore';
@@ -12,8 +13,8 @@ const TO_REVOKE = 'to-revoke/';
 const accountOfKey = (key: string) => /^[^/]+\/([0-9a-f-]{36})(\/|$)/.exec(key)?.[1];
 
 /** Notes that this session must end on the server, without keeping its token. */
-export function queueRevocation(token: string): Promise<void> {
-  return deviceStorage.set(TO_REVOKE + revocationKeyOf(token), '');
+export async function queueRevocation(token: string): Promise<void> {
+  await deviceStorage.set(TO_REVOKE + (await revocationKeyOf(token)), '');
 }
 
 async function revokeQueued(api: Api, keys: readonly string[]): Promise<void> {

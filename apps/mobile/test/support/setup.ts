@@ -22,8 +22,13 @@ jest.mock('@lodev09/react-native-true-sheet', () =>
 );
 
 jest.mock('expo-crypto', () => {
-  const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
-  return { randomUUID, getRandomValues };
+  const { createHash, randomUUID, getRandomValues } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    getRandomValues,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
 });
 
 jest.mock('expo-localization', () => ({

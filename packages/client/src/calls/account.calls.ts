@@ -27,7 +27,7 @@ export function accountCalls({ json }: Transport) {
     read: () => json<Account>('GET', '/account'),
     signOut: () => json('POST', '/auth/sign-out'),
     signOutEverywhere: () => json('POST', '/auth/sign-out-everywhere'),
-    /** Ends a session by its `revocationKeyOf`, and needs no token. */
+    /** Ends a session by its token's SHA-256 in hex, which opens nothing and so may be kept. */
     revoke: (key: string) => json('POST', '/auth/revoke', { body: { key } }),
     remove: () => json('DELETE', '/account'),
     deletedAmong: async (userIds: string[]) =>
