@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 
-import { MAX_REQUIREMENT_NAME } from '../../requirement/requirement.choices';
+import { MAX_REQUIREMENT_NAME, type PeriodSpan } from '../../requirement/requirement.choices';
 import { formatModes } from '../../requirement/requirement.format';
 import { tagKey } from '../../tag/tag.service';
 import { formatCount } from '../../text/text.format';
 import { NO_NUMBER, readTaskLine } from './taskLine.reader';
 import type { ListedTask, TaskListReading } from './taskList.types';
 import { readCountCell, readTaskHeadings, readTaskRow, type TaskColumn } from './taskTable.reader';
+import { spanMentioned } from './taskWords.reader';
 
 export const MAX_LISTED_TASKS = 300;
 const MAX_LIST_LENGTH = 100_000;
@@ -37,6 +38,14 @@ function addTask(tasks: Map<string, ListedTask>, read: ListedTask): string | und
   return undefined;
 }
 
+const SECTION_NOTE = 'It is a heading, and the tasks under it are semiannual';
+
+/** Only the stricter period is taken from a name or heading. The other is the pilot's to choose. */
+function inSection(task: ListedTask, section: PeriodSpan | null): ListedTask {
+  const isSemiannual = (task.span ?? spanMentioned(task.name) ?? section) === 'half_year';
+  return isSemiannual ? { ...task, span: 'half_year' } : task;
+}
+
 const refused = (reason: string) => ({ tasks: [], leftOut: [{ text: 'The whole list', reason }] });
 
 /**
@@ -54,6 +63,7 @@ export function readTaskList(text: string): TaskListReading {
   const leftOut: TaskListReading['leftOut'] = [];
   const unreadColumns = new Set<string>();
   let columns: TaskColumn[] | null = null;
+  let section: PeriodSpan | null = null;
   for (const row of rows) {
     const cells = row.map((cell) => cell.replace(/\s+/g, ' ').trim());
     const headings = readTaskHeadings(cells);
@@ -65,8 +75,16 @@ export function readTaskList(text: string): TaskListReading {
     if (line.length <= MAX_LINE_LENGTH) {
       read = columns ? readTaskRow(cells, columns) : readTaskLine(line);
     }
-    const reason = typeof read === 'string' ? read : addTask(tasks, read);
-    if (reason) leftOut.push({ text: shortened(line), reason });
+    const reason: string | undefined =
+      typeof read === 'string' ? read : addTask(tasks, inSection(read, section));
+    const opens: PeriodSpan | null = reason === NO_NUMBER ? spanMentioned(line) : null;
+    section = opens ?? section;
+    if (reason) {
+      leftOut.push({
+        text: shortened(line),
+        reason: opens === 'half_year' ? SECTION_NOTE : reason,
+      });
+    }
     columns?.forEach(({ role, heading }, index) => {
       const holdsCount = role === 'other' && readCountCell(cells[index] ?? '')?.count;
       if (holdsCount) unreadColumns.add(heading || String(index + 1));

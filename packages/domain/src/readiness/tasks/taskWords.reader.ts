@@ -41,3 +41,9 @@ export function takeSpan(text: string): { span: PeriodSpan | null; rest: string 
   if (!found) return { span: null, rest: text };
   return { span: found[1] ? 'half_year' : 'year', rest: text.slice(0, found.index) };
 }
+
+/** The period that a name or a heading mentions anywhere, as in `Semiannual tasks`. */
+export function spanMentioned(text: string): PeriodSpan | null {
+  if (/\bsemi-? ?annual/i.test(text)) return 'half_year';
+  return /\b(annual|yearly)/i.test(text) ? 'year' : null;
+}

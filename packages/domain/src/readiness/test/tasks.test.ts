@@ -164,3 +164,17 @@ describe('ticking off tasks', () => {
     });
   });
 });
+
+test('a task is semiannual if its name or the heading above it says so', () => {
+  const { tasks } = readTaskList(
+    [
+      'Hoist (semiannual): 1 NG',
+      'Slope: 1 day',
+      'SEMI-ANNUAL TASKS',
+      'Sling load: 2 day',
+      'Annual tasks',
+      'Dust: 1 day',
+    ].join('\n'),
+  );
+  expect(tasks.map(({ span }) => span)).toEqual(['half_year', null, 'half_year', null]);
+});
