@@ -114,3 +114,73 @@ it('so does the roster, without what is civil', async () => {
   }
   expect(JSON.stringify(aviators)).not.toMatch(/Flight review|C172/);
 });
+
+it('judges requirements that were sent with no more fields than they need', async () => {
+  const sender = await stack.createPilot({ logbook: aLogbook({ profile: { birthMonth: 3 } }) });
+  const change = (kind, fields) => ({
+    changeId: crypto.randomUUID(),
+    kind,
+    record: { id: crypto.randomUUID(), updatedAt: `${today}T11:00:00Z`, ...fields },
+  });
+  const flight = (date, { id }, fields) =>
+    change('flight', { date, aircraftId: id, dutyPosition: 'PI', ...fields });
+  const perPeriod = (name, fields) =>
+    change('requirement', { kind: 'semiannual_min', name, ...fields });
+  const currency = (name, fields) => change('requirement', { kind: 'currency', name, ...fields });
+  const changes = [
+    ...aircraft.map(({ id, designation }) => change('aircraft', { id, designation })),
+    change('tag', { id: tag.id, name: tag.name }),
+    flight('2026-04-02', hawk, {
+      tenths: { day: 10 },
+      counts: { dayLandings: 2, holds: 1 },
+      tagIds: [tag.id],
+    }),
+    flight('2026-04-03', hawk, {
+      tenths: { day: 10 },
+      counts: { dayLandings: 1 },
+      crewSeat: 'left',
+    }),
+    flight('2026-04-04', simulator, { tenths: { sim: 20 }, slices: [{ symbol: 'H', tenths: 20 }] }),
+    flight('2026-04-05', cessna, { tenths: { day: 30, hood: 30 }, counts: { dayLandings: 9 } }),
+    currency('Landings', { measure: 'landings', minCount: 3, windowDays: 90, accumulate: true }),
+    currency('In one flight', { measure: 'landings', minCount: 3, windowDays: 90 }),
+    currency('Two flights', { measure: 'flights', minCount: 2, windowDays: 60 }),
+    currency('Hold', { measure: 'holds', minCount: 1, windowMonths: 6 }),
+    currency('Under goggles', {
+      category: 'tag',
+      tagId: tag.id,
+      measure: 'iterations',
+      modes: ['NG'],
+      windowDays: 90,
+    }),
+    perPeriod('Hood', { category: 'hood', minTenths: 30, simCreditTenths: 5 }),
+    perPeriod('Left seat', { category: 'total', minTenths: 10, seats: ['left'], duties: ['pi'] }),
+    perPeriod('Sent last period', {
+      category: 'hood',
+      minTenths: 20,
+      updatedAt: '2026-03-01T12:00:00Z',
+    }),
+  ];
+  const reply = await fetch(`${stack.url}/sync`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${sender.token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ sentAt: `${today}T12:00:00Z`, changes }),
+  });
+  expect(await reply.json()).toMatchObject({
+    results: changes.map(() => ({ outcome: 'applied' })),
+  });
+
+  const unit = await foundUnit(stack);
+  await enlist(unit, sender);
+  const [{ items }] = (await unit.manager.api.units.roster(unit.unitId, today)).aviators;
+  expect(Object.fromEntries(items.map((item) => [item.title, item]))).toMatchObject({
+    Landings: { status: 'green', expiresOn: '2026-07-01' },
+    'In one flight': { status: 'red' },
+    'Two flights': { status: 'green', expiresOn: '2026-06-01' },
+    Hold: { status: 'green', expiresOn: '2026-10-31' },
+    'Under goggles': { status: 'red' },
+    Hood: { status: 'green', period: { loggedTenths: 5 } },
+    'Left seat': { badge: 'Met', period: { loggedTenths: 10 } },
+    'Sent last period': { status: 'red', missedOn: '2026-03-31', period: { loggedTenths: 0 } },
+  });
+});

@@ -6,6 +6,7 @@ import { periodBefore, periodOf } from '../requirement/period.service';
 import { TENTHS_PER_COUNT } from '../requirement/requirement.choices';
 import { requiredTenths, simCreditOf } from '../requirement/requirement.service';
 import type { RequirementFields } from '../requirement/requirement.validation';
+import type { CrewFlights } from './alikeFlights.service';
 import { counterOf } from './counting.service';
 import { flightsDuring } from './flightRange.service';
 import { flyingUpTo, type History } from './history.service';
@@ -79,23 +80,23 @@ export function progressIn(
   };
 }
 
-/** A pilot who flew before a period, but logged no landings or tasks then, was not counting them. */
-function wasLoggingBefore(day: Day, requirement: RequirementFields, history: History): boolean {
+/** A pilot who had logged no landings or tasks at all by a period's end was not yet counting them. */
+function wasLoggingThrough(period: DayRange, requirement: RequirementFields, history: History) {
   const { measure, tagId } = requirement;
   const { inAircraft, hasCounted } = counterOf(requirement, history.aircraft);
-  const isEarlier = (flight?: StatusFlight) =>
-    flight !== undefined && flight.date < day && inAircraft(flight);
-  if (measure === 'iterations') return history.flightsTagged(tagId).some(isEarlier);
-  return history
-    .crews()
-    .some(
-      ({ sample, alike }) =>
-        isEarlier(sample) &&
-        [...alike.values()].some(
-          (each) =>
-            hasCounted(each.sample) && isEarlier(history.flights[each.positions.at(-1) ?? 0]),
-        ),
+  const showsCounting = (flight?: StatusFlight) =>
+    flight !== undefined && flight.date <= period.end && inAircraft(flight) && hasCounted(flight);
+  const oldestShowCounting = ({ alike }: CrewFlights) =>
+    [...alike.values()].some(({ positions }) =>
+      showsCounting(history.flights[positions.at(-1) ?? 0]),
     );
+  const crews = () => history.crews().filter(({ sample }) => inAircraft(sample));
+
+  const wasCounting =
+    measure === 'iterations'
+      ? history.flightsTagged(tagId).some(showsCounting)
+      : crews().some(oldestShowCounting);
+  return wasCounting && crews().some(({ sample }) => sample.date < period.start);
 }
 
 /** A logbook begun after a period says nothing about it, and must not turn its owner red. */
@@ -109,7 +110,7 @@ function judgedClosedPeriod(
   const canJudge =
     existedBy(requirement, closed.end) ||
     closed.loggedTenths * 2 >= closed.minTenths ||
-    wasLoggingBefore(closed.start, requirement, history);
+    wasLoggingThrough(closed, requirement, history);
   return canJudge ? closed : null;
 }
 

@@ -159,9 +159,11 @@ function totalOf(period, asked, worths, today) {
   return total;
 }
 
-function loggedItBefore(day, asked, flights, fleet) {
+function keptALog({ start, end }, asked, flights, fleet) {
   const anyCrew = { ...asked, seats: [], duties: [] };
-  return flights.some((part) => {
+  const flown = flights.filter((part) => part.date <= end && isCovered(anyCrew, part, fleet));
+  if (flown.every(({ date }) => date >= start)) return false;
+  return flown.some((part) => {
     const { counts } = part;
     const logged = {
       landings: counts.dayLandings + counts.nightLandings,
@@ -171,7 +173,7 @@ function loggedItBefore(day, asked, flights, fleet) {
       nvg_operations: counts.nvgOperations,
       iterations: Number(part.tagIds.includes(asked.tagId)),
     }[asked.measure];
-    return part.date < day && isCovered(anyCrew, part, fleet) && logged !== 0;
+    return logged !== 0;
   });
 }
 
@@ -193,7 +195,7 @@ export function judgeDayByDay(asked, flights, { today, birthMonth, aircraft }) {
   const isJudged =
     asked.createdOn <= closed.end ||
     then >= required / 2 ||
-    loggedItBefore(closed.start, asked, flights, aircraft);
+    keptALog(closed, asked, flights, aircraft);
 
   let status = colourOf(open.end, asked.warnDays, today);
   if (isJudged && then < required) status = 'red';
