@@ -38,7 +38,7 @@ type AircraftHeroProps = { readiness: Readiness; onCheckDay: () => void };
 export function AircraftHero({ readiness, onCheckDay }: AircraftHeroProps) {
   const today = useToday();
   const { day, aircraft, items, lines } = readiness;
-  const others = otherLines(readiness);
+  const others = readiness.loading ? [] : otherLines(readiness);
   const expired = items.filter(
     ({ requirement, status, civil }) =>
       requirement.kind === 'readiness_item' && status === 'red' && !civil,

@@ -68,7 +68,11 @@ export function AircraftLine({ standing, expired, readiness }: AircraftLineProps
             key={name}
             aircraft={designation}
             status={item.status}
-            heading={`${name} · ${item.status === 'green' ? 'Current' : item.label}`}
+            heading={
+              readiness.loading
+                ? name
+                : `${name} · ${item.status === 'green' ? 'Current' : item.label}`
+            }
             answer={formatCurrentThrough(item, readiness.day)}
             onPress={() => openRequirement(item.requirement.id)}
           />

@@ -9,6 +9,9 @@ import { RowGroup } from '@/ui/RowGroup';
 import { openRequirement } from './readinessRoutes';
 import { TaskListSummary } from './TaskListSummary';
 
+const owedOfAll = ({ tasks }: TaskListProgress) =>
+  `${tasks.filter(({ owed }) => owed > 0).length} of ${tasks.length}`;
+
 type TaskListCardProps = { taskList: TaskListProgress | null };
 
 /** However many tasks there are, they take one card. */
@@ -23,7 +26,7 @@ export function TaskListCard({ taskList }: TaskListCardProps) {
           <ListRow
             icon="search-outline"
             title="See what is owed"
-            value={`${taskList.tasks.filter(({ owed }) => owed > 0).length} of ${taskList.tasks.length}`}
+            value={taskList.line.status === 'grey' ? undefined : owedOfAll(taskList)}
             onPress={() => openRequirement(TASK_LIST_ID)}
           />
         </>

@@ -34,8 +34,8 @@ export function TaskListScreen() {
       actions={<IconButton icon="add" label="Add a task" onPress={addTask} />}
     >
       {otherDay && <OtherDayBanner variant="box" day={otherDay} />}
-      {taskList && <Tasks taskList={taskList} />}
-      {!taskList && loading && <Skeleton count={3} height={96} />}
+      {taskList && !loading && <Tasks taskList={taskList} />}
+      {loading && <Skeleton count={3} height={96} />}
       {!taskList && !loading && (
         <EmptyView
           icon="checkbox-outline"
