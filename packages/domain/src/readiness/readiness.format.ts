@@ -1,6 +1,7 @@
 import { formatDay } from '../day/day.format';
 import { daysBetween } from '../day/day.service';
 import type { Day } from '../day/day.types';
+import { earlierDueDate } from '../requirement/dueDate.service';
 import {
   categoryWord,
   requirementAmount,
@@ -111,7 +112,8 @@ export function adviceOf(
   if (standing === 'complete') return lastDoneOn ? `Done ${day}` : 'Done';
   if (standing === 'before_last_done') return `Not done until ${day}`;
   if (requirement.kind === 'readiness_item') {
-    return status === 'red' ? `Was due ${day}` : `Due ${day}`;
+    if (status === 'red') return `Was due ${day}`;
+    return earlierDueDate(requirement) ? `Due ${day}? Check this date` : `Due ${day}`;
   }
   if (missedPeriod) {
     const short = requirementAmount(requirement, missedPeriod.remainingTenths, names);

@@ -28,6 +28,12 @@ export function nextDueDate(
   return dueDate === monthEnd(dueDate) ? monthEnd(next) : next;
 }
 
+/** The date that an item's last done earned, if its due date is later, as after a slip of the year. */
+export function earlierDueDate(item: RequirementFields): Day | null {
+  const earned = item.lastDoneOn && nextDueDate(item, item.lastDoneOn);
+  return earned && item.dueDate && earned < item.dueDate ? earned : null;
+}
+
 /** The three months that end with the birth month, in the training year that holds `day`. */
 export function birthMonthWindow(day: Day, birthMonth: number): DayRange {
   const { end } = periodOf(day, birthMonth, 'year');

@@ -7,7 +7,7 @@ export {
   withAdjustment,
   withoutAdjustment,
 } from './adjustment.service';
-export { movedWithBirthMonth, nextDueDate } from './dueDate.service';
+export { earlierDueDate, movedWithBirthMonth, nextDueDate } from './dueDate.service';
 export { currencyOffers, startingRequirement, type CurrencyOffer } from './offers.service';
 export { periodBefore, periodOf } from './period.service';
 export {

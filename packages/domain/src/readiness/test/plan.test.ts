@@ -171,6 +171,15 @@ test('flying the plan leaves nothing amber, red or behind', () => {
   });
 });
 
+test('so does a plan whose search was cut short', () => {
+  const fleet = Array.from({ length: 30 }, () => anAircraft());
+  // Ten rings of three aircraft, where each ring doubles the choices.
+  const pairs = fleet.map((one, at) => goggles(one, fleet[(at + 10) % 30]));
+  const logbook = { ...logbookOf(pairs), aircraft: fleet };
+  const { flying } = whatToFlyNext(assessLogbook(logbook, today), logbook);
+  expect(leftAfter(flying, logbook)).toEqual([]);
+});
+
 test('no way of flying a tenth less would do', () => {
   const requirement = anyRequirement({
     category: fc.constantFrom('aircraft', 'day', 'night', 'hood', 'nvg'),

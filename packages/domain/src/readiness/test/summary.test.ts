@@ -120,6 +120,16 @@ test('another day is never told of "yesterday"', () => {
   expect(formatLastFlown('2027-01-06')).toBe('Last flown 6 Jan 2027');
 });
 
+test('a due date that is a year later than its last done earned is questioned', () => {
+  const items = ['2027-03-31', '2028-03-31'].map((dueDate) =>
+    item({ dueDate, lastDoneOn: '2026-03-20' }),
+  );
+  expect(assess(items).items.map(({ advice }) => advice)).toEqual([
+    'Due 31 Mar',
+    'Due 31 Mar 2028? Check this date',
+  ]);
+});
+
 test('birth-month items are one group only while their window is open', () => {
   const items = [
     item({ dueDate: '2027-03-31' }),

@@ -11,6 +11,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { MissingRequirement } from '../MissingRequirement';
 import { isEditable } from '../requirementActions';
 import { LapseNotice } from './LapseNotice';
+import { LateDueDateNotice } from './LateDueDateNotice';
 import { hasDock, RequirementDock } from './RequirementDock';
 import { RequirementFlights } from './RequirementFlights';
 import { RequirementPeriods } from './RequirementPeriods';
@@ -42,6 +43,7 @@ export function RequirementDetailScreen({ id }: RequirementDetailScreenProps) {
       {otherDay && <OtherDayBanner variant="box" day={otherDay} />}
       <StatusCard item={item} />
       {requirement.kind === 'currency' && item.expiresOn && <LapseNotice item={item} day={day} />}
+      {standing === 'current' && <LateDueDateNotice requirement={requirement} />}
       <RequirementPeriods item={item} day={day} />
       {task && <OtherModes task={task} shownId={id} />}
       <RequirementFlights item={item} day={day} />

@@ -1,6 +1,7 @@
 import {
   describeStartingPoint,
   formatAmount,
+  simCreditOf,
   startingPointFormSchema,
   type Requirement,
 } from '@rotorbook/domain';
@@ -81,6 +82,11 @@ function StartingPointSheet({ name, requirement, onClose }: StartingPointSheetPr
           name="tenths"
           measure={measure}
           label={`${amountWord(measure)} so far`}
+          hint={
+            simCreditOf(requirement) > 0
+              ? 'Leave out simulator time, or its credit could count twice'
+              : undefined
+          }
           onSubmitEditing={save}
         />
       )}
