@@ -3,7 +3,7 @@ import { aFlight, aLogbook, anAircraft, aTag } from '@rotorbook/dev/sample/build
 import { expectAccessible } from './support/accessibility';
 import { answer, appPath, button, openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
-import { choice, hoursField } from './support/flights';
+import { choice, hoursField, unfoldChoices } from './support/flights';
 import { flightRow } from './support/logbook';
 
 const hawk = anAircraft();
@@ -125,6 +125,7 @@ test('a phone browser’s keyboard hides neither the field nor Save', async ({ p
 test('a sheet keeps the keyboard to itself, and asks before it drops typing', async ({ page }) => {
   const tail = page.getByRole('textbox', { name: 'Tail number' });
   await flightRow(page, '20 Mar').click();
+  await unfoldChoices(page);
   await button(page, 'Other tail number').press('Enter');
   await expect(tail).toBeFocused();
   await expect(button(page, 'Save flight')).toHaveCount(0);
