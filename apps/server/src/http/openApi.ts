@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
+import manifest from '../../package.json' with { type: 'json' };
 import type { RouteAccess } from './routes';
 
 const ACCESS_NOTES: Record<RouteAccess, string> = {
@@ -24,7 +25,7 @@ export function describeRoutes(app: FastifyInstance): void {
   app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Rotorbook API', version: '1.0.0' },
+      info: { title: 'Rotorbook API', version: manifest.version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     refResolver: { buildLocalReference: ({ $id }) => String($id) },
