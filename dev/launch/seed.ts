@@ -23,7 +23,9 @@ export async function restockStore({ context: { db }, store }: StackWithDesk): P
   }
 }
 
+/** One that exists is left as it was last used. */
 async function createLogin(stack: Stack, { email, ...login }: TestLogin): Promise<void> {
+  if (await findHolder(stack.context.db, email)) return;
   const today = localDay(new Date());
   await stack.createPilot({
     email,
@@ -35,12 +37,16 @@ async function createLogin(stack: Stack, { email, ...login }: TestLogin): Promis
   if (login.manages === 'battalion') await seedBattalion(stack, today, { email });
 }
 
-/** Creates the test logins that are missing, and leaves the others as they were last used. */
+const isLarge = ({ manages }: TestLogin) => manages === 'battalion';
+
 export async function seedLogins(databaseUrl: string): Promise<void> {
   // A server of its own, so that nobody can sign in to an account that is half made.
   const stack = await startStack({ databaseUrl });
-  for (const login of TEST_LOGINS) {
-    if (!(await findHolder(stack.context.db, login.email))) await createLogin(stack, login);
-  }
+  for (const login of TEST_LOGINS) if (!isLarge(login)) await createLogin(stack, login);
   await stack.stop();
+}
+
+/** These take some seconds, so they fill in once the server is running. */
+export async function seedLargeLogins(stack: Stack): Promise<void> {
+  for (const login of TEST_LOGINS.filter(isLarge)) await createLogin(stack, login);
 }

@@ -3,7 +3,7 @@ import { signInCodeIn } from '../desk/inbox';
 import { DEV_ORIGINS, DEV_PORTS } from '../ports';
 import { TEST_LOGINS } from '../sample/logins';
 import { DEV_DATABASE_URL } from '../scratchDatabase';
-import { restockStore, seedLogins } from './seed';
+import { restockStore, seedLargeLogins, seedLogins } from './seed';
 
 const clientOrigins = [DEV_ORIGINS.app, DEV_ORIGINS.console].flatMap((origin) => [
   origin,
@@ -39,3 +39,5 @@ Rotorbook is running.
 Sign in with any address, or one of these. Each code is printed here.
 `);
 for (const { email, about } of TEST_LOGINS) console.log(`  ${email.padEnd(25)} ${about}`);
+
+await seedLargeLogins(stack);

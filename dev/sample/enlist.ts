@@ -23,3 +23,20 @@ export async function enlist(
   await pilot.api.units.accept(unitId, role);
   return pilot;
 }
+
+/** Makes accounts members and assigns them a set, much faster than inviting them. */
+export async function enlistWithoutMail(
+  { context: { db, now } }: Pick<Stack, 'context'>,
+  { unitId, setId, heldVersion = 0 }: { unitId: string; setId: string; heldVersion?: number },
+  userIds: string[],
+): Promise<void> {
+  await db.raw(
+    `with added as (
+       insert into unit_members (unit_id, email, user_id, role, status, invited_at)
+       select :unitId, email, id, 'aviator', 'active', :now from users where id = any(:userIds)
+       returning id)
+     insert into set_assignments (set_id, member_id, accepted_version, applied_version)
+     select :setId, id, :heldVersion, :heldVersion from added`,
+    { unitId, setId, heldVersion, userIds, now: now() },
+  );
+}

@@ -11,6 +11,7 @@ import { batchesOf } from '@rotorbook/server/modules/units/batches';
 import type { Stack } from '../stack';
 import { aLogbook, aRequirement, aTag } from './builders';
 import { generateCareer } from './career';
+import { enlistWithoutMail } from './enlist';
 import { seededRandom } from './random';
 import { firstLineSet, SAMPLE_TASKS, staffSet, YEARLY_ITEMS } from './unitSets';
 import { markSynced } from './units';
@@ -97,7 +98,7 @@ function labelsOf(seat: number): MemberLabel[] {
   ];
 }
 
-/** A battalion with two sets, filled through the API. A few aviators have yet to accept theirs. */
+/** A battalion with two sets. A few aviators have yet to accept theirs. */
 export async function seedBattalion(
   stack: Stack,
   today: Day,
@@ -121,15 +122,11 @@ export async function seedBattalion(
     const address = `${logbook.profile.displayName.replace(' ', '.')}@rotorbook.test`.toLowerCase();
     return { seat, logbook, labels, setId, address };
   });
-  for (const setId of Object.values(setIds)) {
-    const addresses = seats.flatMap((each) => (each.setId === setId ? each.address : [])).join();
-    if (addresses) await units.inviteList(unitId, { addresses, role: 'aviator', setId });
-  }
 
   async function join({ seat, logbook, labels, setId, address }: (typeof seats)[number]) {
     const pilot = await stack.createPilot({ email: address, logbook });
     await markSynced(stack, pilot, seat % 31 === 12 ? 20 : seat % 3);
-    await pilot.api.units.accept(unitId, 'aviator');
+    await enlistWithoutMail(stack, { unitId, setId }, [pilot.id]);
     const retire = logbook.requirements.map(({ id }) => id);
     if (seat % 25 !== 3) await pilot.api.units.acceptSet(unitId, setId, { retire });
     return { ...pilot, labels };
