@@ -7,8 +7,10 @@ import { selectUnitIds } from '../units.queries';
 import { type Judgeable, keyOf } from './judgementKey';
 import { deleteOldJudgements, selectJudgements } from './judgements.queries';
 
-/** About a second's work, after which others get their turn at the job processes. */
-const AVIATORS_AT_ONCE = 50;
+/** Under a second's work, after which others get their turn at the job processes. */
+const AVIATORS_AT_ONCE = 25;
+/** An account has one job process at a time. All who wait for judgements share this second turn. */
+const SHARED_TURN = 'judging';
 /** Well inside the five minutes between rounds. The next round takes up what is left. */
 const JUDGE_AHEAD_MS = 2 * 60_000;
 
@@ -21,9 +23,13 @@ export async function judgeInTurns(
   const wanted = aviators.map(keyOf);
   const found = await selectJudgements(db, wanted, []);
   const waiting = wanted.filter(({ userId }) => !found.has(userId));
-  for (const keys of batchesOf(waiting, AVIATORS_AT_ONCE)) {
-    await workers.run('unitJudgements', keys, caller);
-  }
+  const batches = batchesOf(waiting, AVIATORS_AT_ONCE);
+  const callers = caller ? [caller, { ...caller, userId: SHARED_TURN }] : [undefined];
+  await Promise.all(
+    callers.map(async (each) => {
+      for (const keys of batches) await workers.run('unitJudgements', keys, each);
+    }),
+  );
 }
 
 /** Judges each aviator soon after their midnight or a change, so that no manager waits for it. */
