@@ -1,7 +1,7 @@
 import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { enlist, foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
-import { shiftDays } from '@rotorbook/domain';
+import { aviatorDetailSchema, boardSchema, rosterSchema, shiftDays, unitHoursSchema, unitPlanSchema, unitsOverviewSchema } from '@rotorbook/domain';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 const TODAY = '2026-01-15';
@@ -104,6 +104,36 @@ it('shares no civil flying, and no rule that counts it', async () => {
   const seen = await everythingSeen(unit.manager, unit.unitId, pilot.id);
   expect(seen).toContain('"recentTenths":15');
   expect(seen).not.toMatch(/SECRET|C172|[:,[](77|92)[,}\]]/);
+});
+
+it('neither names nor totals an aircraft that may be civil, and shows no green beside it', async () => {
+  const unit = await foundUnit(stack);
+  const unmarked = anAircraft({ designation: 'SECRET', civil: null });
+  const flights = [aFlight({ date: '2026-01-10', aircraftId: unmarked.id, tenths: { day: 77 } }), flight];
+  const pilot = await enlist(
+    unit,
+    await stack.createPilot({ logbook: { ...logbook, aircraft: [aircraft, unmarked], flights } }),
+  );
+  expect(await everythingSeen(unit.manager, unit.unitId, pilot.id)).not.toMatch(/SECRET|[:,[](77|92)[,}\]]/i);
+  const [{ status, items }] = (await unit.manager.api.units.roster(unit.unitId)).aviators;
+  expect([status, items[0].title]).toEqual(['grey', 'Unmarked aircraft']);
+});
+
+it('sends no field that a view’s schema does not name', async () => {
+  const unit = await foundUnit(stack);
+  const { unitId } = unit;
+  const { units } = unit.manager.api;
+  const pilot = await enlist(unit, await stack.createPilot({ logbook }));
+  for (const [schema, answer] of [
+    [rosterSchema, await units.roster(unitId)],
+    [boardSchema, await units.board(unitId)],
+    [unitPlanSchema, await units.plan(unitId, '2026-06-01')],
+    [aviatorDetailSchema, await units.aviator(unitId, pilot.id)],
+    [unitHoursSchema, await units.hours(unitId)],
+    [unitsOverviewSchema, await units.overview()],
+  ]) {
+    expect(answer).toEqual(schema.parse(answer));
+  }
 });
 
 it('refuses to judge a past day', async () => {

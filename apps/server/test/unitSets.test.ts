@@ -1,7 +1,8 @@
 import { aFlight, aLogbook, anAircraft, aRequirement } from '@rotorbook/dev/sample/builders';
 import { enlist, foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { SET_CHANGES } from '@rotorbook/server/modules/units/sets/sets.service';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { edit, outcomesOf, pullAll, push } from './support/syncCalls';
 
 // Born in March: the period runs from 1 October to 31 March.
@@ -129,6 +130,60 @@ it('applies a new figure at once, and holds a new rule for acceptance', async ()
   await expect(units.changeSet(unitId, setId, { name: 'Stale', basedOn: 1 })).rejects.toMatchObject(
     { code: 'set_changed' },
   );
+});
+
+it('shows no green by an old figure while a change is on its way to the logbook', async () => {
+  const { unitId, units, setId, accept } = await issue([currency]);
+  const shown = async () => {
+    const [{ status, cells }] = (await units.board(unitId)).aviators;
+    return [status, ...cells.map(({ label }) => label)];
+  };
+  await accept();
+  expect(await shown()).toEqual(['green', 'Good']);
+
+  const { db, jobs } = stack.context;
+  const add = vi.spyOn(jobs, 'add').mockResolvedValue();
+  await units.changeSet(unitId, setId, { requirements: [{ ...currency, windowDays: 5, warnDays: 1 }] });
+  const heldBack = [...add.mock.calls];
+  add.mockRestore();
+  expect(await shown()).toEqual(['grey', 'Updating']);
+
+  for (const [, name, items] of heldBack) await jobs.add(db, name, items);
+  await jobs.runDue();
+  expect(await shown()).toEqual(['red', 'Expired']);
+});
+
+it('keeps a missed period red when the rule that missed it is retired', async () => {
+  const own = aRequirement({ ...hours, createdOn: '2025-04-01' });
+  const { accept, row } = await issue([currency, hours], [own]);
+  await accept({ retire: [own.id] });
+  expect((await row()).items).toMatchObject([{ label: 'Missed' }, { label: 'Good' }]);
+});
+
+it('gives a due date that is added later only to those who have none', async () => {
+  const own = aRequirement({ kind: 'readiness_item', dueDate: '2026-05-31' });
+  const exam = { ...physical, name: 'Exam' };
+  const { unitId, units, setId, accept, held } = await issue([physical, exam], [own]);
+  await accept({ retire: [own.id] });
+  const requirements = [physical, exam].map((each) => ({ ...each, dueDate: '2026-09-30' }));
+  await units.changeSet(unitId, setId, { requirements });
+  await stack.context.jobs.runDue();
+  expect((await held()).map(({ dueDate }) => dueDate).sort()).toEqual(['2026-05-31', '2026-09-30']);
+});
+
+it('refuses a manager’s 201st set change in an hour', async () => {
+  const { unit, unitId, units, setId, pilot } = await issue([currency]);
+  for (let made = 2; made < 199; made++) await stack.context.limiter.take(SET_CHANGES, unit.manager.id);
+  await units.changeSet(unitId, setId, { name: 'FAC 2' });
+  for (const change of [
+    () => units.createSet(unitId, { name: 'FAC 3' }),
+    () => units.changeSet(unitId, setId, { name: 'FAC 3' }),
+    () => units.assignSet(unitId, setId, [pilot.id]),
+    () => units.deleteSet(unitId, setId),
+  ]) {
+    await expect(change()).rejects.toThrow('200 times an hour');
+  }
+  expect((await units.sets(unitId)).sets).toMatchObject([{ name: 'FAC 2' }]);
 });
 
 it('keeps a rule as it was accepted until a change to what it counts is accepted too', async () => {

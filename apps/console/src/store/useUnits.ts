@@ -14,8 +14,14 @@ import { lastUnitId } from '@/services/storedValue';
 import { useJudgedDay } from './useJudgedDay';
 import { useStored } from './useStored';
 
-/** A console that is left open follows new flights, departures and midnight. */
+/** A console that is left open follows new flights and departures. No status outlasts its day. */
 const LIVE = { refetchInterval: 60_000 };
+
+/** Sooner while a set's change is on its way to someone's logbook. */
+function intervalFor(people: readonly Pick<UnitMember, 'sets'>[] = []): number {
+  const isUpdating = people.some(({ sets }) => sets.some((set) => set.standing === 'updating'));
+  return isUpdating ? 3000 : LIVE.refetchInterval;
+}
 
 export function useMemberships() {
   return useQuery({
@@ -50,21 +56,21 @@ export function useScope(): { unitId: string | null; unitName: string } {
 
 export function useBoard(columns: BoardQuery['columns']) {
   const { unitId } = useScope();
-  const { on } = useJudgedDay();
+  const { today, on } = useJudgedDay();
   return useQuery({
-    queryKey: ['units', unitId, 'board', columns, on],
+    queryKey: ['units', unitId, 'board', columns, today, on],
     queryFn: () => api.units.board(unitId, { on, columns }),
-    ...LIVE,
+    refetchInterval: ({ state }) => intervalFor(state.data?.aviators),
   });
 }
 
 export function usePlan() {
   const { unitId } = useScope();
-  const { on } = useJudgedDay();
+  const { today, on } = useJudgedDay();
   return useQuery({
-    queryKey: ['units', unitId, 'plan', on],
+    queryKey: ['units', unitId, 'plan', today, on],
     queryFn: () => api.units.plan(unitId, on),
-    ...LIVE,
+    refetchInterval: ({ state }) => intervalFor(state.data?.aviators),
   });
 }
 
@@ -79,19 +85,19 @@ export function useSets() {
 
 export function useRoster() {
   const { unitId } = useUnit();
-  const { on } = useJudgedDay();
+  const { today, on } = useJudgedDay();
   return useQuery({
-    queryKey: ['units', unitId, 'roster', on],
+    queryKey: ['units', unitId, 'roster', today, on],
     queryFn: () => api.units.roster(unitId, on),
-    ...LIVE,
+    refetchInterval: ({ state }) => intervalFor(state.data?.aviators),
   });
 }
 
 export function useAviator(userId: string) {
   const { unitId } = useUnit();
-  const { on } = useJudgedDay();
+  const { today, on } = useJudgedDay();
   return useQuery({
-    queryKey: ['units', unitId, 'aviator', userId, on],
+    queryKey: ['units', unitId, 'aviator', userId, today, on],
     queryFn: () => api.units.aviator(unitId, userId, on),
     ...LIVE,
   });
@@ -113,7 +119,7 @@ export function useMembers(status?: UnitMember['status']) {
     queryKey: ['units', unitId, 'members'],
     queryFn: () => api.units.members(unitId),
     select: ({ members }) => members.filter((member) => !status || member.status === status),
-    ...LIVE,
+    refetchInterval: ({ state }) => intervalFor(state.data?.members),
   });
 }
 
@@ -127,9 +133,9 @@ export function onRoster(members: readonly UnitMember[]): RosterMember[] {
 }
 
 export function useOverview() {
-  const { on } = useJudgedDay();
+  const { today, on } = useJudgedDay();
   return useQuery({
-    queryKey: ['units', 'overview', on],
+    queryKey: ['units', 'overview', today, on],
     queryFn: () => api.units.overview(on),
     ...LIVE,
   });

@@ -12,6 +12,8 @@ export function useChange<Result, Input = void>(
     ...CHANGE,
     mutationFn: (input: Input) => call(input),
     onSuccess: async (result) => {
+      // Another view would otherwise open on the statuses from before the change.
+      queries.removeQueries({ queryKey: ['units'], type: 'inactive' });
       await queries.invalidateQueries({ queryKey: ['units'] });
       onDone?.(result);
     },

@@ -10,7 +10,7 @@ import { monthsOf } from '../reports/span.service';
 import { describeRequirement } from '../requirement/requirement.format';
 import type { DetailItem, RosterItem } from './roster.validation';
 import { adjustableOf } from './sets/issuedAdjustment.service';
-import { shareItem, shareLines, shareReadiness, withoutCivil } from './sharing.service';
+import { militaryOnly, shareItem, shareLines, shareReadiness } from './sharing.service';
 
 function monthlyProgress(
   { requirement, period }: AssessedRequirement,
@@ -48,8 +48,8 @@ export function shareDetail(logbook: Logbook, day: Day, { unitId = '', today = d
   };
   const career = summarizeCareer({
     ...logbook,
-    flights: withoutCivil(logbook.flights, logbook),
-    broughtForward: withoutCivil(logbook.broughtForward, logbook),
+    flights: militaryOnly(logbook.flights, logbook),
+    broughtForward: militaryOnly(logbook.broughtForward, logbook),
   });
   return {
     ...shareReadiness(logbook, day, readiness),

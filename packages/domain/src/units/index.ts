@@ -159,7 +159,7 @@ export {
   UNIT_ROLE_LABELS,
   UNIT_SHARING,
 } from './unit.format';
-export { isLastManager, managesUnit } from './unit.service';
+export { awaitsAcceptance, isLastManager, managesUnit } from './unit.service';
 export {
   acceptRequestSchema,
   chosenAviatorsSchema,

@@ -4,7 +4,7 @@ import { assessLogbook, isOnTaskList } from '../readiness/readiness.service';
 import type { StatusLogbook } from '../readiness/readiness.types';
 import { boardEntries, taskEntries } from './board/entries.service';
 import { sharePlan } from './plan.service';
-import { shareItem, shareReadiness, withoutCivil } from './sharing.service';
+import { militaryOnly, shareItem, shareReadiness } from './sharing.service';
 
 /**
  * All that a unit's views need of one logbook. It depends on nothing else, so it can be kept until
@@ -13,7 +13,7 @@ import { shareItem, shareReadiness, withoutCivil } from './sharing.service';
 export function judgeAviator(logbook: StatusLogbook, today: Day, day: Day) {
   const readiness = assessLogbook(logbook, day);
   const tasks = readiness.items.filter(isOnTaskList);
-  const recent = recentFlying(withoutCivil(logbook.flights, logbook), today);
+  const recent = recentFlying(militaryOnly(logbook.flights, logbook), today);
   return {
     totals: { status: readiness.status, recentTenths: recent.tenths },
     summary: shareReadiness(logbook, day, readiness),

@@ -14,12 +14,14 @@ import {
   requirementDesignations,
   requirementTagName,
 } from '../requirement/requirement.format';
-import type { RequirementNames } from '../requirement/requirement.types';
+import type { RequirementNames, StatusAircraft } from '../requirement/requirement.types';
 import type { RequirementFields } from '../requirement/requirement.validation';
 import { suggestedRequirementName } from '../requirement/requirementDraft.service';
 import { MEASURE_NOUNS } from '../requirement/requirement.choices';
 import { untrackedItem } from './roster.service';
 import type { RosterItem } from './roster.validation';
+
+const isMilitary = ({ civil }: StatusAircraft) => civil === false;
 
 /** Names a requirement by what it counts, so that like ones of different aviators go together. */
 export function topicOf(requirement: RequirementFields, names: RequirementNames): string {
@@ -80,15 +82,21 @@ export function shareItem(item: AssessedRequirement, names: RequirementNames): R
   };
 }
 
+/** It may be civil, so it goes unnamed. It is still grey, as on the aviator's own screen. */
+function unmarkedItem(id: string): RosterItem {
+  const advice = 'An aircraft in use has yet to be marked military or civil';
+  return { ...untrackedItem(''), id, title: 'Unmarked aircraft', aircraft: [], advice };
+}
+
 /** Each line of Army status as a manager sees it, with the requirement behind it, if it is one. */
-export function shareLines({ lines, items }: Readiness, names: RequirementNames) {
+export function shareLines({ lines, items, aircraft }: Readiness, names: RequirementNames) {
   const byId = new Map(items.map((item) => [item.requirement.id, item]));
   return lines.map((line): { shared: RosterItem; item?: AssessedRequirement } => {
     const item = byId.get(line.id);
     if (item) return { shared: shareItem(item, names), item };
-    return {
-      shared: line.kind === 'aircraft' ? untrackedItem(standardModel(line.title)) : shareLine(line),
-    };
+    if (line.kind !== 'aircraft') return { shared: shareLine(line) };
+    const isNamed = aircraft.some((each) => each.aircraft.id === line.id && isMilitary(each.aircraft));
+    return { shared: isNamed ? untrackedItem(standardModel(line.title)) : unmarkedItem(line.id) };
   });
 }
 
@@ -98,7 +106,7 @@ export function shareReadiness(
   day: Day,
   readiness = assessLogbook(logbook, day),
 ) {
-  const flown = logbook.aircraft.filter((each) => !each.archived && !each.simulator && !each.civil);
+  const flown = logbook.aircraft.filter((each) => !each.archived && !each.simulator && isMilitary(each));
   return {
     day,
     status: readiness.status,
@@ -116,11 +124,11 @@ export function shareReadiness(
   };
 }
 
-/** Leaves out what was flown in civil aircraft. */
-export function withoutCivil<Flown extends { aircraftId: string }>(
+/** Leaves out what was flown in aircraft that are civil, or have yet to be marked. */
+export function militaryOnly<Flown extends { aircraftId: string }>(
   flown: readonly Flown[],
   { aircraft }: Pick<StatusLogbook, 'aircraft'>,
 ): Flown[] {
-  const civilIds = new Set(aircraft.flatMap(({ id, civil }) => (civil ? id : [])));
-  return flown.filter(({ aircraftId }) => !civilIds.has(aircraftId));
+  const ids = new Set(aircraft.filter(isMilitary).map(({ id }) => id));
+  return flown.filter(({ aircraftId }) => ids.has(aircraftId));
 }

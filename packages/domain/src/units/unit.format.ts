@@ -14,6 +14,7 @@ export const UNIT_SHARING = {
     'Your requirements and their status',
     'Your hour totals by month, aircraft and category',
     'When you last synced',
+    'Whether your subscription is active',
   ],
   inferred: 'Expiry dates and changing totals can show when and how long you flew',
   neverSeen: 'Never your notes, tail numbers, routes, civil flying or a list of your flights',

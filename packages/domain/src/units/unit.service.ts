@@ -1,4 +1,4 @@
-import type { Membership } from './unit.validation';
+import type { Membership, SetStanding } from './unit.validation';
 
 export function managesUnit({ role, status }: Pick<Membership, 'role' | 'status'>): boolean {
   return role === 'manager' && status === 'active';
@@ -6,4 +6,8 @@ export function managesUnit({ role, status }: Pick<Membership, 'role' | 'status'
 
 export function isLastManager(membership: Membership): boolean {
   return managesUnit(membership) && membership.managers.length === 1;
+}
+
+export function awaitsAcceptance({ standing }: SetStanding): boolean {
+  return standing === 'not_accepted' || standing === 'changed';
 }

@@ -79,11 +79,14 @@ export const leaveRequestSchema = acceptRequestSchema.extend({
   keepRequirements: z.boolean().optional(),
 });
 
-/** `changed` was accepted, and has since gained something that is not. */
+/**
+ * `changed` was accepted, and has since gained something that is not. `updating` has an edit that
+ * has yet to reach the aviator's logbook.
+ */
 export const setStandingSchema = z.object({
   id: z.string(),
   name: z.string(),
-  standing: z.enum(['not_accepted', 'changed', 'accepted']),
+  standing: z.enum(['not_accepted', 'changed', 'updating', 'accepted']),
 });
 
 /** One role in one unit, as its holder sees it. */

@@ -1,4 +1,4 @@
-import { countOf, formatCount, SET_STANDING_LABELS } from '@rotorbook/domain';
+import { awaitsAcceptance, countOf, formatCount, SET_STANDING_LABELS } from '@rotorbook/domain';
 
 import { RemindButton } from '@/features/members';
 import { StatusPill } from '@/features/roster';
@@ -9,7 +9,7 @@ import { type Column, Table } from '@/ui/Table';
 const TITLE = 'No set, or not accepted';
 
 const waitingSets = ({ sets }: RosterMember) =>
-  sets.filter(({ standing }) => standing !== 'accepted');
+  sets.filter(awaitsAcceptance);
 
 const COLUMNS: Column<RosterMember>[] = [
   { heading: 'Aviator', cell: ({ name }) => name },

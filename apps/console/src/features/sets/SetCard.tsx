@@ -1,4 +1,4 @@
-import { describeSetSize, formatCount, type RequirementSet } from '@rotorbook/domain';
+import { awaitsAcceptance, describeSetSize, formatCount, type RequirementSet } from '@rotorbook/domain';
 
 import { StatusPill } from '@/features/roster';
 import { api } from '@/services/api';
@@ -18,8 +18,8 @@ type Props = { set: RequirementSet; aviators: readonly RosterMember[] };
 export function SetCard({ set, aviators }: Props) {
   const { unitId } = useUnit();
   const standings = aviators.flatMap(({ sets }) => sets.filter(({ id }) => id === set.id));
-  const accepted = standings.filter(({ standing }) => standing === 'accepted').length;
-  const waiting = standings.length - accepted;
+  const waiting = standings.filter(awaitsAcceptance).length;
+  const accepted = standings.length - waiting;
 
   const actions = (
     <>

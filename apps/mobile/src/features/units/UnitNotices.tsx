@@ -1,4 +1,4 @@
-import type { Membership } from '@rotorbook/domain';
+import { awaitsAcceptance, type Membership } from '@rotorbook/domain';
 import { type Href, router } from 'expo-router';
 
 import { Notice } from '@/ui/Notice';
@@ -14,7 +14,7 @@ function waitingIn({ unitId, unitName, role, status, sets }: Membership): Waitin
     return [{ key: unitId + role, message, href: `/unit/invitation/${unitId}` }];
   }
   return sets
-    .filter(({ standing, news }) => standing !== 'accepted' || news.length > 0)
+    .filter((set) => awaitsAcceptance(set) || set.news.length > 0)
     .map(({ id, name, standing }) => ({
       key: id,
       message: `${unitName} has ${standing === 'not_accepted' ? 'issued you' : 'changed'} ${name}`,

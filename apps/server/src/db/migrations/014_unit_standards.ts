@@ -18,6 +18,7 @@ export async function up(db: Knex): Promise<void> {
     table.uuid('set_id').notNullable().references('requirement_sets.id').onDelete('cascade');
     table.uuid('member_id').notNullable().references('unit_members.id').onDelete('cascade').index();
     table.integer('accepted_version').notNullable().defaultTo(0);
+    table.integer('applied_version').notNullable().defaultTo(0);
     table.jsonb('news').notNullable().defaultTo('[]');
     table.primary(['set_id', 'member_id']);
   });

@@ -2,11 +2,11 @@ import { BEHIND_PACE } from '../../readiness/readiness.format';
 import { STATUSES } from '../../readiness/readiness.types';
 import { isTask } from '../../requirement/requirement.service';
 import { compareText } from '../../text/text.service';
-import { NOT_ACCEPTED } from '../sets/set.format';
+import { NOT_ACCEPTED, UPDATING } from '../sets/set.format';
 import { asRequirement, namesOfSetRequirement, unacceptedRequirements } from '../sets/set.service';
 import type { AssignedSet, SetRequirement } from '../sets/set.validation';
 import type { Board, BoardAviator, BoardCell, BoardQuery } from './board.validation';
-import { type BoardEntry, headingOf, TASK_LIST_HEADING } from './entries.service';
+import { type BoardEntry, type Heading, headingOf, TASK_LIST_HEADING } from './entries.service';
 
 /** Aviators can name their own items anything, so only the commonest get a column each. */
 const MAX_OWN_COLUMNS = { issued: 0, all: 60, tasks: 400 };
@@ -20,22 +20,27 @@ type Row = {
 
 type Column = Board['columns'][number] & { cells: BoardCell[] };
 
-/** Gives the grey entries of what an aviator has yet to accept. */
-function waitingEntries(view: BoardQuery['columns']): (set: AssignedSet) => BoardEntry[] {
-  const known = new Map<SetRequirement, BoardEntry>();
-  function entryOf(fields: SetRequirement): BoardEntry {
-    const isFolded = isTask(fields) && view !== 'tasks';
-    const heading = isFolded
-      ? TASK_LIST_HEADING
-      : headingOf(asRequirement(fields), namesOfSetRequirement(fields), true);
-    const entry: BoardEntry = [...heading, null, 'grey', NOT_ACCEPTED, '', ''];
-    known.set(fields, entry);
-    return entry;
+/** Gives the grey entries of what an aviator has yet to accept, or holds by figures that have changed. */
+function waitingEntries(view: BoardQuery['columns']): (row: Row) => BoardEntry[] {
+  const headings = new Map<SetRequirement, Heading>();
+  function headingFor(fields: SetRequirement): Heading {
+    if (isTask(fields) && view !== 'tasks') return TASK_LIST_HEADING;
+    const heading =
+      headings.get(fields) ?? headingOf(asRequirement(fields), namesOfSetRequirement(fields), true);
+    headings.set(fields, heading);
+    return heading;
   }
-  return (set) =>
-    unacceptedRequirements(set)
-      .filter((fields) => view !== 'tasks' || isTask(fields))
-      .map((fields) => known.get(fields) ?? entryOf(fields));
+  return ({ person, sets }) =>
+    sets.flatMap((set) => {
+      const unaccepted = unacceptedRequirements(set);
+      const isUpdating = person.sets.find(({ id }) => id === set.id)?.standing === 'updating';
+      return (isUpdating ? set.requirements : unaccepted)
+        .filter((fields) => view !== 'tasks' || isTask(fields))
+        .map((fields): BoardEntry => {
+          const label = unaccepted.includes(fields) ? NOT_ACCEPTED : UPDATING;
+          return [...headingFor(fields), null, 'grey', label, '', ''];
+        });
+    });
 }
 
 /** Lower is more urgent. */
@@ -78,11 +83,11 @@ export function assembleBoard(
     return cell;
   }
 
-  const placed = rows.map(({ person, entries, sets }) => ({
-    person,
+  const placed = rows.map((row) => ({
+    person: row.person,
     cells: [
-      ...entries.map((entry) => place(entry, unitIds.includes(entry[2] ?? ''))),
-      ...sets.flatMap(waitingIn).map((entry) => place(entry, true)),
+      ...row.entries.map((entry) => place(entry, unitIds.includes(entry[2] ?? ''))),
+      ...waitingIn(row).map((entry) => place(entry, true)),
     ],
   }));
 

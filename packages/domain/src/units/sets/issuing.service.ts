@@ -97,7 +97,8 @@ export function issuingPatches(logbook: IssuingLogbook, issuing: Issuing): Recor
     const before = withNameKeys(held, logbook);
     const figures = omitFields(asRequirement(wanted), [...NOT_FIGURES, ...AVIATOR_FIELDS]);
     const calendar = { today, birthMonth: logbook.birthMonth };
-    const after = Object.entries(reviseRequirement(before, { ...figures, issuedBy }, calendar));
+    const dueDate = held.dueDate ?? wanted.dueDate;
+    const after = Object.entries(reviseRequirement(before, { ...figures, dueDate, issuedBy }, calendar));
     const changed = after.filter(([name, value]) => !sameValue(value, Reflect.get(before, name)));
     if (changed.length > 0) patches.push(patch({ ...Object.fromEntries(changed), id: held.id }));
   }
@@ -112,7 +113,8 @@ export function issuingPatches(logbook: IssuingLogbook, issuing: Issuing): Recor
       ...(dated && pickFields(dated, AVIATOR_FIELDS)),
       // What was done once and for all is due again if the unit repeats it.
       completed: Boolean(dated?.completed) && wanted.repeatMonths === null,
-      createdOn: today,
+      // A period that was missed stays missed, whoever's requirement counts it from now on.
+      createdOn: twins.flatMap(({ createdOn }) => createdOn ?? []).sort()[0] ?? today,
       issuedBy: { ...issuedBy, replacedOwn: replaced.length > 0 },
     };
     patches.push(patch({ ...record, id: newId() }));

@@ -8,26 +8,28 @@ import { describeSetRequirement, setRequirementTitle } from './set.service';
 import type { RequirementSet, SetRequirementFields } from './set.validation';
 
 export const NOT_ACCEPTED = 'Not accepted';
+export const UPDATING = 'Updating';
 
 export const SET_STANDING_LABELS: Record<SetStanding['standing'], string> = {
   not_accepted: NOT_ACCEPTED,
   changed: 'Changes not accepted',
+  updating: UPDATING,
   accepted: 'Accepted',
 };
 
-/** A set is not judged until it is accepted, and meanwhile keeps its aviator from being good. */
+const WAITING_WORDS = {
+  not_accepted: { badge: NOT_ACCEPTED, advice: 'The aviator has yet to accept this set' },
+  changed: { badge: NOT_ACCEPTED, advice: 'The aviator has yet to accept changes to this set' },
+  updating: { badge: UPDATING, advice: 'The last change to this set is still being applied' },
+};
+
+/** A set is not judged until it is accepted and applied, and meanwhile keeps its aviator from being good. */
 export function unacceptedItems(sets: readonly SetStanding[]): RosterItem[] {
-  return sets
-    .filter(({ standing }) => standing !== 'accepted')
-    .map(({ id, name, standing }) =>
-      greyItem({
-        id,
-        kind: 'readiness_item',
-        title: name,
-        badge: NOT_ACCEPTED,
-        advice: `The aviator has yet to accept ${standing === 'changed' ? 'changes to ' : ''}this set`,
-      }),
-    );
+  return sets.flatMap(({ id, name, standing }) =>
+    standing === 'accepted'
+      ? []
+      : greyItem({ id, kind: 'readiness_item', title: name, ...WAITING_WORDS[standing] }),
+  );
 }
 
 type SetTask = { title: string; summary: string; requirements: SetRequirementFields[] };

@@ -5,7 +5,7 @@ import {
   requirementDesignations,
   requirementTitle,
 } from '../../requirement/requirement.format';
-import { countsTheSame, requirementKey } from '../../requirement/requirement.service';
+import { countsTheSame, isCivilRequirement, requirementKey } from '../../requirement/requirement.service';
 import type { RequirementNames } from '../../requirement/requirement.types';
 import type { Requirement, RequirementFields } from '../../requirement/requirement.validation';
 import { tagKey } from '../../tag/tag.service';
@@ -110,15 +110,16 @@ export function unacceptedRequirements(set: AssignedSet): SetRequirement[] {
   return set.requirements.filter(({ since }) => since > set.acceptedVersion);
 }
 
-type Held = Pick<Logbook, 'requirements'> & RequirementNames;
+type Held = Pick<Logbook, 'requirements' | 'aircraft' | 'tags'>;
 
 /** Finds the requirements of a logbook that count the same as one of a set. */
 export function twinFinder(logbook: Held): (fields: SetRequirementFields) => Requirement[] {
-  const keyed = logbook.requirements.map((each) => withNameKeys(each, logbook));
+  const army = logbook.requirements.filter((each) => each.issuedBy ?? !isCivilRequirement(each, logbook.aircraft));
+  const keyed = army.map((each) => withNameKeys(each, logbook));
   return (fields) => {
     const wanted = asRequirement(fields);
-    return logbook.requirements.filter(
-      (each, index) => !each.countsCivil && countsTheSame(keyed[index] ?? each, wanted),
+    return army.filter(
+      (each, index) => countsTheSame(keyed[index] ?? each, wanted),
     );
   };
 }

@@ -1,4 +1,5 @@
 import {
+  awaitsAcceptance,
   countOf,
   countRoster,
   describeLastSync,
@@ -94,7 +95,7 @@ export function digestMail(
       shortList(
         'Sets not accepted:',
         sorted.flatMap(({ name, sets }) =>
-          sets.flatMap((set) => (set.standing === 'accepted' ? [] : `${name}: ${set.name}`)),
+          sets.flatMap((set) => (awaitsAcceptance(set) ? `${name}: ${set.name}` : [])),
         ),
       ),
       shortList(

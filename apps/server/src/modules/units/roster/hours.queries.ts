@@ -20,7 +20,7 @@ export async function selectMonthlySums(
        group by 1, 2
      ) as sums
      join aircraft on aircraft.user_id = asked.id and aircraft.id = aircraft_id
-      where civil is not true`,
+     where civil is false`,
     { userIds, start, end, hours: `${category}_hrs` },
   );
   return rows;

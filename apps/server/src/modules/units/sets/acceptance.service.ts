@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { lockUser } from '../../logbook/write.queries';
 import { selectMemberships } from '../members.queries';
 import type { UnitCall } from '../unitCall';
 import { lockUnit } from '../units.queries';
@@ -38,6 +39,8 @@ export function acceptSet(
 ): Promise<void> {
   return context.db.transaction(async (trx) => {
     await lockUnit(trx, call.unitId, 'shared');
+    // The logbook before the assignment, as `reissue` locks them.
+    await lockUser(trx, call.user.id);
     const { set, memberId, status } = await ownSet(trx, call, setId);
     if (status !== 'active') {
       throw new Refusal(409, 'not_a_member', 'Accept the unit’s invitation first.');

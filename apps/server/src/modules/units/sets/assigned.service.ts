@@ -3,7 +3,7 @@ import type { Knex } from 'knex';
 
 import { selectAssignments, selectSetsById } from './sets.queries';
 
-export type HeldSet = AssignedSet & { memberId: string; news: string[] };
+export type HeldSet = AssignedSet & { memberId: string; appliedVersion: number; news: string[] };
 
 /** Reads these members' sets, and gives a way to look up each one's. */
 export async function assignedSetsOf(
@@ -22,8 +22,9 @@ export async function assignedSetsOf(
   return (memberId) => byMember.get(memberId) ?? [];
 }
 
-export function standingOf(set: AssignedSet): SetStanding {
+export function standingOf(set: HeldSet): SetStanding {
   const { id, name, acceptedVersion } = set;
   if (acceptedVersion === 0) return { id, name, standing: 'not_accepted' };
+  if (set.appliedVersion < set.version) return { id, name, standing: 'updating' };
   return { id, name, standing: unacceptedRequirements(set).length > 0 ? 'changed' : 'accepted' };
 }

@@ -12,7 +12,7 @@ import { Refusal } from '../../../refusal';
 import { todayOf, writeLogbook } from '../../logbook/logbook.service';
 import { selectSharingAviators } from '../roster/roster.queries';
 import { assignedSetsOf } from './assigned.service';
-import { selectRequirementsAndNames } from './sets.queries';
+import { markApplied, selectRequirementsAndNames } from './sets.queries';
 
 // An issued requirement is an ordinary record in the aviator's logbook, so it syncs, works offline
 // and is judged by the same code as their own.
@@ -55,10 +55,13 @@ export function reissue(
     const [aviator] = await selectSharingAviators(trx, [unitId], userId);
     const membership = aviator?.memberships[0];
     if (!membership) return leavingPatches(logbook, unitId, true);
-    const setsOf = await assignedSetsOf(trx, [membership.id]);
+    const sets = (await assignedSetsOf(trx, [membership.id]))(membership.id);
+    for (const set of sets) {
+      if (set.appliedVersion < set.version) await markApplied(trx, membership.id, set);
+    }
     return issuingPatches(logbook, {
       unit: { id: unitId, name: membership.unitName },
-      sets: setsOf(membership.id),
+      sets,
       retire,
       today: todayOf(context, aviator),
       newId: () => crypto.randomUUID(),

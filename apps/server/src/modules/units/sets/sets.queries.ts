@@ -37,11 +37,15 @@ export async function deleteSet(db: Knex, id: string): Promise<void> {
   await db('requirement_sets').where({ id }).delete();
 }
 
-export async function selectAssignments(db: Knex, memberIds: string[]): Promise<Assignment[]> {
+/** `appliedVersion` is that of the set when the aviator's logbook was last brought in line with it. */
+export async function selectAssignments(
+  db: Knex,
+  memberIds: string[],
+): Promise<(Assignment & { appliedVersion: number })[]> {
   return db('set_assignments')
     .whereRaw('member_id = any(?)', [memberIds])
     .select('set_id as setId', 'member_id as memberId')
-    .select('accepted_version as acceptedVersion', 'news');
+    .select('accepted_version as acceptedVersion', 'applied_version as appliedVersion', 'news');
 }
 
 /** Gives the members who did not have the set already. */
@@ -70,6 +74,12 @@ export async function updateAssignments(db: Knex, assignments: readonly Assignme
      where set_id = "setId" and member_id = "memberId"`,
     [JSON.stringify(assignments)],
   );
+}
+
+export async function markApplied(db: Knex, memberId: string, { id, version }: RequirementSet) {
+  await db('set_assignments')
+    .where({ set_id: id, member_id: memberId })
+    .update({ applied_version: version });
 }
 
 /** An aviator's requirements as stored, with all that they refer to. */

@@ -38,7 +38,7 @@ import {
 const MAX_NEWS = 50;
 
 /** Each of these can mail a whole unit. */
-const SET_CHANGES = {
+export const SET_CHANGES = {
   name: 'set_changes',
   points: 200,
   seconds: 3600,
