@@ -7,6 +7,7 @@ import {
 } from '@rotorbook/domain';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useKeptDraft } from '@/features/access';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { InputField } from '@/ui/FormFields';
@@ -30,11 +31,13 @@ export function RequirementDialog({ fields, others, onSave, onClose }: Props) {
     resolver: zodResolver(schema),
     defaultValues: draftOfSetRequirement(fields),
   });
+  // One that is not saved yet has no id, so it is known by what it started as.
+  const close = useKeptDraft(`requirement/${JSON.stringify(fields)}`, form, onClose);
   const preview = schema.safeParse(useWatch({ control: form.control })).data;
   const isItem = fields.kind === 'readiness_item';
   const save = form.handleSubmit((edited) => {
     onSave(edited);
-    onClose();
+    close();
   });
 
   return (
@@ -42,7 +45,7 @@ export function RequirementDialog({ fields, others, onSave, onClose }: Props) {
       title={TITLES[fields.kind]}
       wide
       unsaved={form.formState.isDirty}
-      onClose={onClose}
+      onClose={close}
       onSubmit={save}
       action={
         <Button type="submit" variant="primary">
