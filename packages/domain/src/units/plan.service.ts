@@ -17,10 +17,12 @@ export function sharePlan(
 ): Pick<PlanAviator, 'flying' | 'unplanned'> {
   const { flying, unplanned } = whatToFlyNext(readiness, logbook, through);
   return {
-    flying: flying.map(({ aircraft, mode, seat, duty, tenths, serves }) => ({
+    flying: flying.map(({ aircraft, mode, simulated, seat, duty, tenths, serves }) => ({
       aircraft: aircraft && standardModel(aircraft.designation),
       mode,
-      position: [duty, seat && `${seat} seat`].filter(Boolean).join(', '),
+      position: [simulated && PLANNED_MODE_LABELS[simulated], duty, seat && `${seat} seat`]
+        .filter(Boolean)
+        .join(', '),
       tenths,
       serves: nameRequirements(serves),
     })),

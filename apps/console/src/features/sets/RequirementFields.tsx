@@ -93,7 +93,7 @@ export function CountingFields({ form }: Props) {
           name="simCreditTenths"
           label="Simulator credit (hours)"
           inputMode="decimal"
-          placeholder="None"
+          placeholder={category === 'total' ? 'All' : 'None'}
         />
       )}
     </>

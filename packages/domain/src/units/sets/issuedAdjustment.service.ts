@@ -11,15 +11,18 @@ import {
 import { MONTHS_IN, periodBefore, periodOf } from '../../requirement/period.service';
 import { formatMeasured, requirementTitle } from '../../requirement/requirement.format';
 import type { Calendar, RequirementNames } from '../../requirement/requirement.types';
-import type { Requirement } from '../../requirement/requirement.validation';
+import type { ProratedDates, Requirement } from '../../requirement/requirement.validation';
 import type { DetailItem } from '../roster.validation';
 import type { IssuedAdjustment } from './set.validation';
 
 const PERIODS = { open: periodOf, last: periodBefore };
 
+function firstMonths({ start }: DayRange, months: number): ProratedDates {
+  return { start, end: shiftDays(shiftMonths(start, months), -1), away: false };
+}
+
 function shareOfMonths(requirement: Requirement, period: DayRange, months: number): number {
-  const end = shiftDays(shiftMonths(period.start, months), -1);
-  return proposeProration(requirement, period, { start: period.start, end, away: false }).minTenths;
+  return proposeProration(requirement, period, firstMonths(period, months)).minTenths;
 }
 
 /** What a manager needs to prorate or waive an issued minimum. Null for any other requirement. */
@@ -58,7 +61,14 @@ export function adjustIssued(
     const { adjustments } = withoutAdjustment(held, period.start);
     return { adjustments, words: `${subject}: the full figure applies again.` };
   }
-  const { adjustments } = withAdjustment(held, { periodStart: period.start, minTenths, reason });
+  // With its dates, a share of the figure follows a later change to that figure.
+  const share = months ? { dates: firstMonths(period, months) } : {};
+  const { adjustments } = withAdjustment(held, {
+    periodStart: period.start,
+    minTenths,
+    reason,
+    ...share,
+  });
   const outcome =
     minTenths === 0 ? 'waived' : `${formatMeasured(minTenths, held.measure)} required`;
   return { adjustments, words: `${subject}: ${outcome} (${reason}).` };
