@@ -34,7 +34,7 @@ export type Network = ReturnType<typeof createNetwork>;
 /** Drops requests, loses replies, and holds some pushes back to arrive after the sender gave up. */
 export function createNetwork(random: Random, tally: Tally) {
   const heldBack: { url: string; init: RequestInit }[] = [];
-  const refused: KindedRecord[] = [];
+  const refused = new Map<string, KindedRecord>();
   const conditions = {
     faulty: true,
     holdsBack: false,
@@ -58,8 +58,9 @@ export function createNetwork(random: Random, tally: Tally) {
     const body = await response.text();
     if (!response.ok) note(tally, 'server errors');
     const { results = [] }: Partial<PushReply> = JSON.parse(body);
-    results.forEach(({ outcome }, place) => {
-      if (outcome === 'refused') refused.push(JSON.parse(String(init.body)).changes[place]);
+    results.forEach(({ changeId, outcome }, place) => {
+      if (outcome !== 'refused') refused.delete(changeId);
+      else refused.set(changeId, JSON.parse(String(init.body)).changes[place]);
     });
     await conditions.meanwhile();
     failSometimes('lost replies', 0.12);

@@ -20,7 +20,7 @@ export type SavedEdit = {
 
 type Outcome = {
   journal: SavedEdit[];
-  /** The edits that the server refused at least once. */
+  /** The edits that the server refused each time that they were sent. */
   refused: readonly SavedEdit[];
   onServer: readonly SyncedRecord[];
   /** Every conflict that the pilot reviewed, or is shown at the end. */
@@ -56,6 +56,15 @@ export function judge({ journal, refused, onServer, told }: Outcome): Finding[] 
     return final ? [final, ...(next ? mergesFrom(next) : [])] : [];
   }
 
+  /** What an edit replaced on the screen and, if its device discarded that, what that had replaced. */
+  function typedOver(edit: SavedEdit, field: string): (Fields | undefined)[] {
+    const beneath = journal
+      .slice(0, journal.indexOf(edit))
+      .filter((own) => own.discarded && own.device === edit.device && wrote(own, field))
+      .findLast(({ entry }) => isSame(valueIn(entry, field), edit.before?.[field]));
+    return [edit.before, ...(beneath ? typedOver(beneath, field) : [])];
+  }
+
   function verdictOnValue(edit: SavedEdit, field: string): string {
     const { entry } = edit;
     const holdsIt = (fields?: Fields) => isSame(fields?.[field], valueIn(entry, field));
@@ -64,20 +73,20 @@ export function judge({ journal, refused, onServer, told }: Outcome): Finding[] 
 
     const later = after(edit).filter((each) => each.entry.kind === entry.kind);
     const ofRecord = later.filter((each) => recordKey(each.entry) === recordKey(entry));
-    // Deleting a record also gives up that device's refused edits of it.
-    const deletesIt = (each: SavedEdit) => each.device === edit.device && each.entry.record.deleted;
-    if ((chain.length === 0 || refused.includes(edit)) && ofRecord.some(deletesIt))
-      return 'replaced';
+    const deletes = ofRecord.filter(
+      (each) => each.device === edit.device && each.entry.record.deleted,
+    );
+    if (chain.length === 0 && deletes.length > 0) return 'deleted before it was stored';
+    if (refused.includes(edit) && deletes.some(({ before }) => holdsIt(before))) {
+      return 'deleted before it was stored';
+    }
     const isLast = !ofRecord.some((each) => wrote(each, field));
     const hasNoTwins = entry.kind === 'flight' || entry.kind === 'profile';
     if (isLast && hasNoTwins && isOrderKnown(entry)) return 'lost to an earlier edit';
 
-    // A device may have typed over the value already, in an edit that it later discarded.
     const sawIt = (each: SavedEdit) =>
       (each.device === edit.device && ofRecord.includes(each)) ||
-      journal
-        .slice(0, journal.indexOf(each) + 1)
-        .some((own) => own.device === each.device && wrote(own, field) && holdsIt(own.before));
+      typedOver(each, field).some(holdsIt);
     if (later.some((each) => wrote(each, field) && sawIt(each))) return 'replaced';
     if (told.some(({ other }) => other.kind === entry.kind && holdsIt(other.record))) return 'told';
     const { record, conflicts = [] } = chain.at(-1) ?? {};

@@ -67,7 +67,7 @@ export async function createWorld({ stack, clock, tally }: Setting, seed: number
       const { records } = await save();
       const updatedAt = device.now().toISOString();
       records.forEach(({ kind, record }, place) => {
-        const { fields = {}, mergedInto } = edits[place] ?? {};
+        const { fields = {}, mergedInto } = edits[place] ?? edits[0] ?? {};
         const before = shown.get(recordKey({ kind, record }))?.record;
         const typed = pickFields(record, [...Object.keys(fields), 'deleted']);
         const made = {
@@ -150,7 +150,7 @@ export async function createWorld({ stack, clock, tally }: Setting, seed: number
     devices,
     journal,
     reviewed,
-    refused: () => network.refused.flatMap(journalled),
+    refused: () => [...network.refused.values()].flatMap(journalled),
     tally,
     passTime,
     edit,

@@ -11,8 +11,9 @@ import type { QueuedChange } from './storage/outboxFormat';
 /** A refused change without what later, accepted edits of its record have replaced. */
 function remainderOf(refused: QueuedChange, later: QueuedChange[]): QueuedChange | null {
   const edits = later.filter((change) => !change.dismissed && !change.offeredBack);
-  if (edits.length === 0) return refused;
-  if (edits.at(-1)?.record.deleted) return null;
+  const last = edits.at(-1);
+  if (!last) return refused;
+  if (last.record.deleted && !last.overUnseen) return null;
   const rewritten = edits.flatMap((change) => change.parts ?? []);
   const parts = refused.parts?.filter((part) => !rewritten.includes(part));
   return { ...refused, parts, record: withChanges(refused.record, edits) } as QueuedChange;
