@@ -1,5 +1,6 @@
-import type { Logbook } from '@rotorbook/domain';
+import type { Logbook, RecordKind } from '@rotorbook/domain';
 import { readLogbook } from '@rotorbook/server/modules/logbook/logbook.service';
+import type { Edit } from '@rotorbook/sync';
 import { afterAll, beforeAll, expect } from 'vitest';
 
 import { createMemoryStorage } from '../memory/memoryStorage';
@@ -10,6 +11,11 @@ import { startApp } from './device';
 export const ORDERS = ['A', 'B'] as const;
 
 const STEP_MS = 5000;
+
+/** The same edit of each of these records. */
+export function edits(kind: RecordKind, records: { id: string }[], fields = {}, more = {}): Edit[] {
+  return records.map(({ id }) => ({ kind, fields: { id, ...fields }, ...more }));
+}
 
 /** Starts the real server for a test file, and gives the way to open an account on two devices. */
 export function serveTwoDevices() {

@@ -72,8 +72,5 @@ it('opens the storage that 1.0.0 left, and delivers its unsent edits by field', 
   const restarted = await open();
   expect(comparable(restarted.logbook)).toEqual(logbook);
   expect(restarted.state).toMatchObject({ pending: 0, refused: [] });
-  // 1.0.0 stored the phone's edit as a write of every field, its empty note included.
-  expect(restarted.logbook.conflicts).toMatchObject([
-    { kept: { record: { notes: 'Noted in the browser' } }, other: { record: { notes: '' } } },
-  ]);
+  expect(restarted.logbook.conflicts).toEqual([]);
 });

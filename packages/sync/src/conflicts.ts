@@ -8,9 +8,7 @@ import {
   type SyncedRecord,
 } from '@rotorbook/domain';
 
-import { planSave, type Edit, type SaveContext, type SavePlan } from './edits';
 import { asWritten } from './shownRecords';
-import type { NewChange } from './storage/outboxFormat';
 
 /** A conflict that the pilot has yet to review, as the two records that they can choose from. */
 export type OpenConflict = Pick<Conflict, 'id' | 'madeAt'> & {
@@ -24,10 +22,17 @@ export const isOverDeletion = ({ kept, other }: OpenConflict) =>
 /** Those over a deleted record's fields wait for its restoring, and those over unknown fields for an update. */
 function isWorthShowing(conflict: OpenConflict): boolean {
   const { kept, other } = conflict;
+  // What was merged along with an aircraft or tag on both devices is no separate choice.
+  if (kept.mergedInto && other.mergedInto && isOverDeletion(conflict)) return kept.kind === 'tag';
   if (isOverDeletion(conflict)) return isRestorable(kept);
   const isGone = kept.record.deleted && !kept.mergedInto;
   return !isGone && changedParts(kept.kind, kept.record, other.record).length > 0;
 }
+
+/** Deleting it or merging it elsewhere would move hours, so all that is offered is to part it again. */
+const isMergedAircraft = ({ kind, mergedInto }: SyncedRecord) =>
+  kind === 'aircraft' && !!mergedInto;
+const SEPARATE = { deleted: false, mergedInto: undefined };
 
 export function openConflicts(
   contested: readonly SyncedRecord[],
@@ -44,26 +49,8 @@ export function openConflicts(
         id,
         madeAt,
         kept: versionOf(entry, [], {}),
-        other: versionOf(entry, parts, lost),
+        other: versionOf(entry, parts, { ...lost, ...(isMergedAircraft(entry) && SEPARATE) }),
       })),
     )
     .filter(isWorthShowing);
-}
-
-function editTakingOther(conflict: OpenConflict): Edit {
-  const { kind, record, mergedInto } = conflict.other;
-  const life = isOverDeletion(conflict) && { deleted: record.deleted, mergedInto };
-  return { kind, fields: record, seen: conflict.kept.record, ...life } as Edit;
-}
-
-export function planReview(
-  conflicts: readonly OpenConflict[],
-  choice: 'kept' | 'other',
-  context: SaveContext,
-): SavePlan {
-  const plan = planSave(choice === 'other' ? conflicts.map(editTakingOther) : [], context);
-  const dismissals = conflicts.map(
-    ({ id, kept: { kind, record } }) => ({ kind, record, dismissed: [id] }) as NewChange,
-  );
-  return { ...plan, changes: [...dismissals, ...plan.changes] };
 }

@@ -9,7 +9,7 @@ import {
   referencesOf,
   repointRecord,
   requirementKey,
-  sortieKey,
+  sameValue,
   type Fields,
   type KindedRecord,
   type RecordKind,
@@ -19,6 +19,7 @@ import {
 import type { z } from 'zod';
 
 import { editFields, validated } from './editedFields';
+import { partedHours, restOfSorties } from './followingEdits';
 import { finderOf, recordKey } from './recordLists';
 import { asWritten, type ShownRecord } from './shownRecords';
 import type { NewChange } from './storage/outboxFormat';
@@ -100,14 +101,17 @@ function planChange(
 
   const fields = stamp.deleted ? {} : edit.fields;
   const { edited, parts, unseen } = editFields(kind, shown, { fields, seen, isUndo });
-  const lifeChanges = shown.deleted !== stamp.deleted || (mergedInto && !entry.mergedInto);
+  // Only a pilot who has seen that a record is merged can delete it or merge it elsewhere instead.
+  const mayRemerge = !entry.mergedInto || (edit.seen && seen.deleted);
+  const lifeChanges =
+    shown.deleted !== stamp.deleted || (mergedInto !== entry.mergedInto && mayRemerge);
   if (parts.length === 0 && !lifeChanges) return { saved: entry, changes: [] };
 
   const written = [...parts, ...partsUnderOldIds(entry, parts, find)];
-  const record = {
-    ...copyParts(kind, written, { from: edited, onto: asWritten(entry) }),
-    ...stamp,
-  };
+  // A field that is written only along with its group keeps naming the aircraft or tag that it did.
+  const untouched = written.filter((part) => sameValue(edited[part], (shown as Fields)[part]));
+  const from = { ...edited, ...pickFields(entry.asWritten ?? {}, untouched) };
+  const record = { ...copyParts(kind, written, { from, onto: asWritten(entry) }), ...stamp };
   const saved = { kind, record, mergedInto, basedOn: baseOf(entry) } as ShownRecord;
 
   const missedNews = stamp.deleted
@@ -131,24 +135,10 @@ function planChange(
   return { saved, changes, undo };
 }
 
-/** A sortie is one flight, so an edit of one part keeps them all from an earlier delete elsewhere. */
-function restOfSorties(changes: NewChange[], { current, madeAt }: SaveContext): NewChange[] {
-  const keyOf = ({ kind, record }: KindedRecord) =>
-    kind === 'flight' && !record.deleted && sortieKey(record);
-  const sorties = new Set(changes.map(keyOf).filter(Boolean));
-  if (sorties.size === 0) return [];
-  const changed = new Set(changes.map(({ record }) => record.id));
-  return current
-    .filter((entry) => sorties.has(keyOf(entry)) && !changed.has(entry.record.id))
-    .map((entry) => {
-      const record = { ...asWritten(entry), updatedAt: madeAt.toISOString() };
-      return {
-        kind: entry.kind,
-        record,
-        parts: [],
-        basedOn: baseOf(entry),
-      } as unknown as NewChange;
-    });
+/** Writes no field, but keeps a record from a delete that was made earlier elsewhere. */
+function keptAlive(entry: ShownRecord, updatedAt: string): NewChange {
+  const record = { ...asWritten(entry), updatedAt };
+  return { kind: entry.kind, record, parts: [], basedOn: baseOf(entry) } as unknown as NewChange;
 }
 
 /** The changes that a save queues. Throws the first rule that any edit breaks. */
@@ -177,9 +167,8 @@ export function planSave(edits: readonly Edit[], context: SaveContext): SavePlan
   }
 
   const plan: SavePlan = { changes: [], records: [], undo: [] };
-  for (const edit of edits) {
-    const planned = planEdit(edit);
-    if (!planned) continue;
+  function add(planned: Planned | undefined): void {
+    if (!planned) return;
     const { saved, changes, undo } = planned;
     for (const change of changes) {
       const besides = change.parts ? undefined : requirementsLike(change, requirements);
@@ -191,6 +180,21 @@ export function planSave(edits: readonly Edit[], context: SaveContext): SavePlan
     plan.records.push({ kind, record } as KindedRecord);
     if (undo) plan.undo.push(undo);
   }
+
+  for (const edit of edits) {
+    const wasMerged = edit.kind === 'aircraft' && find(edit.kind, edit.fields.id ?? '')?.mergedInto;
+    add(planEdit(edit));
+    if (wasMerged) for (const each of partedHours(context.current, find)) add(planEdit(each));
+  }
+  for (const { entry, edit } of restOfSorties(plan, context.current, findCurrent)) {
+    const stamp = { id: entry.record.id, updatedAt, deleted: false };
+    const planned = planChange(edit, stamp, entry, entry, find);
+    if (planned.undo) add(planned);
+    else plan.changes.push(keptAlive(entry, updatedAt));
+  }
+  for (const change of plan.changes) {
+    if (change.kind === 'flight' && change.parts) change.withSortie = true;
+  }
   plan.undo.reverse();
-  return { ...plan, changes: plan.changes.concat(restOfSorties(plan.changes, context)) };
+  return plan;
 }

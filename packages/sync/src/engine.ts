@@ -1,13 +1,14 @@
 import { CallFailure } from '@rotorbook/client';
 import { UPDATE_REQUIRED } from '@rotorbook/domain';
 
-import { planReview, type OpenConflict } from './conflicts';
+import type { OpenConflict } from './conflicts';
 import { planSave, type Edit, type Saved } from './edits';
 import { createPublisher } from './publisher';
 import { createPuller } from './pull';
 import { createPusher } from './push';
 import { recordKey } from './recordLists';
 import { createReplica } from './replica';
+import { planReview } from './review';
 import type { QueuedChange } from './storage/outboxFormat';
 import { StorageFailure } from './storage/storedFormat';
 import type { EngineOptions, RefusedChange, SyncProblem } from './sync.types';

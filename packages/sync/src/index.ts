@@ -2,6 +2,7 @@ export { isOverDeletion, type OpenConflict } from './conflicts';
 export type { Edit, FieldsOf, Saved } from './edits';
 export { startEngine } from './engine';
 export { LIST_OF_KIND, CLOSED_LOGBOOK, type LogbookView, logbookOf } from './logbookView';
+export { mergeEdits } from './merge';
 export type { OtherTabs } from './otherTabs.types';
 export { lastByRecord, recordKey } from './recordLists';
 export { entriesReplacedBy, restoringEdits } from './restore';

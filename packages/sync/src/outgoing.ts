@@ -22,8 +22,10 @@ type Copy = { records: readonly SyncedRecord[]; syncedAt: string | null };
 function narrowed(change: QueuedChange, madeOn: SyncedRecord | undefined, copy: Copy) {
   const { kind, record, parts = [] } = change;
   if (!madeOn) return { ...change, besides: requirementsLike(change, copy.records) };
-  const changed = changedParts(kind, madeOn.record, record);
-  return { ...change, parts: changed.filter((part) => parts.includes(fieldOfPart(part))) };
+  const changed = changedParts(kind, madeOn.record, record).filter((part) =>
+    parts.includes(fieldOfPart(part)),
+  );
+  return { ...change, parts: changed, seen: pickFields(madeOn.record, fieldsOfParts(changed)) };
 }
 
 function toChange(change: QueuedChange): Change {

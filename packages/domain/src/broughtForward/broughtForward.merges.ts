@@ -1,7 +1,7 @@
-import type { FieldMerges } from '../record/record.validation';
-import type { BroughtForwardFields } from './broughtForward.validation';
+import type { FieldMerges, RecordStamp } from '../record/record.validation';
+import type { BroughtForward } from './broughtForward.validation';
 
-export const BROUGHT_FORWARD_MERGES: FieldMerges<BroughtForwardFields> = {
+export const BROUGHT_FORWARD_MERGES: FieldMerges<Omit<BroughtForward, keyof RecordStamp>> = {
   aircraftId: 'group:hours',
   asOf: 'group:hours',
   tenths: 'group:hours',
@@ -10,4 +10,5 @@ export const BROUGHT_FORWARD_MERGES: FieldMerges<BroughtForwardFields> = {
   imminentDangerTenths: 'group:hours',
   civilTenths: 'group:hours',
   civilCounts: 'group:hours',
+  joinedAircraftId: 'alone',
 };

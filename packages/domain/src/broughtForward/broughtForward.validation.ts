@@ -104,6 +104,12 @@ function checkParts(entry: BroughtForwardFields, context: z.RefinementCtx): void
 }
 
 export const broughtForwardFieldsSchema = broughtForwardShape.superRefine(checkParts);
-export const broughtForwardSchema = broughtForwardShape.extend(recordShape).superRefine(checkParts);
+export const broughtForwardSchema = broughtForwardShape
+  .extend({
+    ...recordShape,
+    /** On the sum that a merge of two aircraft made: the one that went. */
+    joinedAircraftId: idSchema().nullable().default(null),
+  })
+  .superRefine(checkParts);
 
 export type BroughtForward = z.output<typeof broughtForwardSchema>;

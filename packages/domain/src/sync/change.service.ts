@@ -3,7 +3,7 @@ import type { RecordKind } from '../record/record.kinds';
 import type { RecordStamp } from '../record/record.validation';
 import { blankProfile, readRecord, readStamp, type Problem } from './change.validation';
 import { withConflicts } from './conflict.service';
-import { mergeChange, type Life } from './fieldMerge.service';
+import { mergeChange, type Life, type Merge } from './fieldMerge.service';
 import type { WorkingSet } from './workingSet.service';
 import {
   logbookProblem,
@@ -27,8 +27,7 @@ export type Settling = Sender &
     remember: (settled: SettledChange) => void;
   };
 
-/** `asSent` means that the stored record is just what the change would have made of it. */
-type Decision = { outcome: SettledChange['outcome']; stored?: StoredRecord; asSent?: boolean };
+type Decision = Pick<Merge, 'outcome'> & Partial<Merge>;
 
 export type Verdict = Problem | (Decision & { id: string });
 

@@ -8,6 +8,7 @@ import {
   copyParts,
   differsIn,
   fieldOfPart,
+  groupOfField,
   isSetField,
   valueOfPart,
 } from './parts.service';
@@ -26,7 +27,14 @@ import {
 
 export type Life = { deleted: boolean; mergedInto?: string };
 
-type Merge = { stored: StoredRecord; outcome: 'applied' | 'superseded'; asSent: boolean };
+export type Merge = {
+  stored: StoredRecord;
+  outcome: 'applied' | 'superseded';
+  /** The stored record is just what the change would have made of it. */
+  asSent: boolean;
+  /** The record had a change that this one did not know of. */
+  apart: boolean;
+};
 
 /** The members that a change writes: those that it names, or else those in which its list differs. */
 function membersWritten(held: StoredRecord, change: SentChange, sent: Fields, field: string) {
@@ -64,6 +72,15 @@ function rankLife(held: StoredRecord, life: Life, ranking: Ranking) {
   return { wins: apart && merges !== wasMerged ? merges : wins, apart };
 }
 
+/** 1.0.0 stored whole records, so only a part's value shows that such a write did not change it. */
+function isAsSeen(held: StoredRecord, { seen }: SentChange, part: string): boolean {
+  if (!seen) return false;
+  const [writes, field] = [writesOf(held), fieldOfPart(part)];
+  if (writes[part] ?? writes[field]) return false;
+  const parts = part === field ? groupOfField(held.kind, field) : [part];
+  return parts.every((each) => !differsIn(held.kind, writtenFields(held), seen, each));
+}
+
 /** Gives each part of a stored record to its latest write, and keeps what lost to an edit made apart. */
 export function mergeChange(
   held: StoredRecord,
@@ -80,10 +97,11 @@ export function mergeChange(
 
   const sent: Fields = { ...edited.record, deleted: life.deleted, mergedInto: life.mergedInto };
   const differs = (part: string) => differsIn(kind, before, sent, part);
-  const rank = (part: string) =>
-    LIFE_PARTS.includes(part)
-      ? rankLife(held, life, ranking)
-      : ranking.against(lastWriteOf(held, part));
+  const rank = (part: string) => {
+    if (LIFE_PARTS.includes(part)) return rankLife(held, life, ranking);
+    if (isAsSeen(held, change, part)) return { wins: true, apart: false };
+    return ranking.against(lastWriteOf(held, part));
+  };
   const fieldParts = partsWritten(held, change, pickFields(sent, Object.keys(given)), ranking);
   const parts = [...fieldParts, ...LIFE_PARTS].filter(
     (part) => !change.offeredBack || differs(part),
@@ -131,5 +149,6 @@ export function mergeChange(
     stored: withConflicts(next, conflicts),
     outcome: shows ? 'applied' : 'superseded',
     asSent,
+    apart: missedAnEdit(),
   };
 }

@@ -1,10 +1,12 @@
 export { blankProfile, describeIssue, readEdited } from './change.validation';
 export { deletedSince, isRestorable, RESTORABLE_DAYS, type DeletedItem } from './deleted.service';
 export { describeDifferences, type FieldDifference } from './difference.format';
+export { partJoinedHours } from './joinedHours.service';
 export { countProblem } from './logbook.validation';
 export { changedParts, copyParts, fieldOfPart, fieldsOfParts } from './parts.service';
 export { settlePush } from './push.service';
 export { idAfterMerges, referencesOf, repointRecord, type FindRecord } from './references.service';
+export { fieldsToFollow } from './sortieParts.service';
 export {
   APP_VERSION_HEADER,
   CHANGE_OUTCOMES,

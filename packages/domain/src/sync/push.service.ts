@@ -2,6 +2,7 @@ import { latestDayOnEarth } from '../day/day.service';
 import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import { settleChange, type Settling, type Verdict } from './change.service';
 import { readChange } from './change.validation';
+import { keepSortiesWhole } from './sortieParts.service';
 import { openWorkingSet, type WorkingSet } from './workingSet.service';
 import {
   MAX_LOGBOOK_RECORDS,
@@ -15,7 +16,8 @@ import { tidyLogbook } from './tidy.service';
 type PushContext = {
   /**
    * At least the records that the push names, every aircraft and tag, and whatever points, or
-   * once pointed, to an aircraft or tag that the push changes.
+   * once pointed, to an aircraft or tag that the push changes. Also the rest of a sortie, where a
+   * part has changed since the push's version of it.
    */
   held: readonly StoredRecord[];
   /** At least the earlier changes to the records that the push names. */
@@ -110,9 +112,15 @@ export function settlePush(
   }
 
   const besides = new Map<string, readonly string[]>();
+  const changedIds = new Set<string>();
+  const crossedIds: string[] = [];
   for (const { change, verdict } of judged) {
-    if (change.besides && 'id' in verdict) besides.set(verdict.id, change.besides);
+    if ('problem' in verdict) continue;
+    if (change.besides) besides.set(verdict.id, change.besides);
+    changedIds.add(verdict.id);
+    if (verdict.apart && change.withSortie) crossedIds.push(verdict.id);
   }
+  keepSortiesWhole(workingSet, { held, changedIds, crossedIds });
   tidyLogbook({ workingSet, before, besides });
 
   for (const { change, place, verdict } of judged)

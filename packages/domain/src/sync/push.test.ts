@@ -123,6 +123,19 @@ describe('last write wins', () => {
   });
 });
 
+describe('an unsent edit from 1.0.0 that meets a later whole record', () => {
+  it.each([
+    ['left alone', '', { record: { notes: 'Noted' }, conflicts: undefined }],
+    ['changed', 'Old', { record: { notes: '' }, conflicts: [{ lost: { notes: 'Noted' } }] }],
+  ])('is a conflict only over what that record changed: %s', (_, notes, stored) => {
+    const server = aServer();
+    server.held.set(flight.id, { kind: 'flight', record: { ...flight, updatedAt: at(0) } });
+    const edit = { id: flight.id, notes: 'Noted', updatedAt: at(-60) };
+    server.push([change('flight', edit, { basedOn: at(-DAY), seen: { notes } })]);
+    expect(server.held.get(flight.id)).toMatchObject(stored);
+  });
+});
+
 describe('aircraft and tags', () => {
   it('of one name become one, and flights and requirements follow, then and later', () => {
     const server = aServer();

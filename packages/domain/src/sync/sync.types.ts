@@ -62,6 +62,10 @@ export type Change = RecordPatch & {
   members?: string[];
   /** On a new requirement: those like it that the device showed. It is merged with any other. */
   besides?: string[];
+  /** On a flight: the edit is of its whole sortie, so a part that was added apart keeps with it. */
+  withSortie?: boolean;
+  /** On an edit that 1.0.0 queued: the values that it started from. */
+  seen?: Fields;
   /** The ids of conflicts that the pilot has reviewed. Such a change does nothing else. */
   dismissed?: string[];
 };

@@ -20,6 +20,8 @@ export const sentChangeSchema = z.object(
     mergedInto: z.string().optional(),
     members: namesSchema.optional(),
     besides: namesSchema.optional(),
+    withSortie: z.boolean().optional(),
+    seen: z.record(z.string(), z.unknown()).optional(),
     dismissed: namesSchema.optional(),
   },
   'A change has a changeId, a kind and a record',

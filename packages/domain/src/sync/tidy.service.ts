@@ -2,7 +2,7 @@ import { RECORD_KINDS, type RecordKind } from '../record/record.kinds';
 import type { WorkingSet } from './workingSet.service';
 import { idAfterMerges, repointRecord } from './references.service';
 import { mergeTwins, type TwinContext } from './twins.service';
-import { restoreUncoveredRequirements } from './unmerge.service';
+import { restorePartedHours, restoreUncoveredRequirements } from './unmerge.service';
 import { nextVersion, writtenFields } from './writes.service';
 
 /** No hour may lose its aircraft: a deleted one that still has hours comes back, archived. */
@@ -37,6 +37,7 @@ export function tidyLogbook(context: TwinContext): void {
   keepFlownAircraft(workingSet);
   mergeTwins('aircraft', context);
   mergeTwins('tag', context);
+  restorePartedHours(workingSet);
   restoreUncoveredRequirements(workingSet, before);
   repointAll(workingSet, RECORD_KINDS);
   // These are twins by the aircraft and tags that they name once those are merged.

@@ -24,7 +24,7 @@ export type TwinContext = {
 };
 
 /** Twins may differ in these without disagreeing. */
-const IMMATERIAL = ['designation', 'name', 'createdOn'];
+const IMMATERIAL = ['designation', 'name', 'createdOn', 'joinedAircraftId'];
 
 /** Of twins in use and out of it, or flown and simulated, the first hides and refuses no hours. */
 const ON_ONLY_IF_BOTH = ['archived', 'simulator'];
@@ -95,10 +95,14 @@ function survivorFor(twin: Twin, earlier: Twin[], { before, besides }: TwinConte
   return same ?? earlier.find(({ record }) => !seen.includes(record.id));
 }
 
-/** Of those with one key, the one that had it before the push stays; failing that, the first. */
+/**
+ * Of those with one key, the one that had it before the push stays; failing that, the first. The sum
+ * that a merge made comes before both, so that the entries which it replaces keep their own hours.
+ */
 export function mergeTwins(kind: TwinKind, context: TwinContext): void {
   const { workingSet, before } = context;
   const rankOf = (each: Twin) => {
+    if (each.kind === 'brought_forward' && each.record.joinedAircraftId) return -1;
     const earlier = before.find(kind, each.record.id);
     const hadKey = earlier?.record.deleted === false && keyOf(earlier) === keyOf(each);
     return (isOfOtherModel(each, workingSet) ? 2 : 0) + (hadKey ? 0 : 1);

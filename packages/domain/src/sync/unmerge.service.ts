@@ -1,11 +1,14 @@
 import type { KindedRecord } from '../record/record.kinds';
 import { conflictsOver, withConflicts } from './conflict.service';
+import { partJoinedHours } from './joinedHours.service';
 import { idAfterMerges, referencesOf } from './references.service';
 import type { StoredRecord } from './sync.types';
 import type { WorkingSet } from './workingSet.service';
 import { lastWriteOf, LIFE_PARTS, nextVersion, writtenFields } from './writes.service';
 
 const LIVE = { deleted: false, mergedInto: undefined };
+
+const mergedAt = (stored: StoredRecord) => lastWriteOf(stored, 'mergedInto')[0];
 
 const unmerged = (stored: StoredRecord) =>
   nextVersion(stored, { ...writtenFields(stored), ...LIVE });
@@ -15,7 +18,6 @@ export function undoOppositeMerge(merged: StoredRecord, workingSet: WorkingSet):
   const target = merged.mergedInto && workingSet.find(merged.kind, merged.mergedInto);
   if (!target || target.mergedInto !== merged.record.id) return;
 
-  const mergedAt = (stored: StoredRecord) => lastWriteOf(stored, 'mergedInto')[0];
   const [earlier, later] =
     mergedAt(target) <= mergedAt(merged) ? [target, merged] : [merged, target];
   workingSet.put(unmerged(earlier));
@@ -23,6 +25,20 @@ export function undoOppositeMerge(merged: StoredRecord, workingSet: WorkingSet):
   if (later.kind !== 'aircraft' && later.kind !== 'tag') return;
   const told = conflictsOver(later.kind, LIFE_PARTS, LIVE, () => mergedAt(earlier));
   workingSet.put(withConflicts(later, [...(later.conflicts ?? []), ...told]));
+}
+
+/** For a merge of aircraft that was refused, lost to another, or was undone with a bare edit. */
+export function restorePartedHours(workingSet: WorkingSet): void {
+  const partings = partJoinedHours(workingSet.all('brought_forward'), workingSet.find);
+  for (const { kind, id, deleted, mergedInto } of partings) {
+    const stored = workingSet.find(kind, id);
+    if (!stored) continue;
+    const before = writtenFields(stored);
+    const next = nextVersion(stored, { ...before, deleted, mergedInto });
+    const told =
+      kind === 'aircraft' ? conflictsOver(kind, LIFE_PARTS, before, () => mergedAt(stored)) : [];
+    workingSet.put(withConflicts(next, [...(stored.conflicts ?? []), ...told]));
+  }
 }
 
 /**

@@ -5,7 +5,7 @@ import { readStored, toStoredText } from './storedFormat';
 
 /** It holds the whole record, so that it can be shown with no copy beneath it, but sends less. */
 export type NewChange = KindedRecord &
-  Pick<Change, 'mergedInto' | 'basedOn' | 'offeredBack' | 'besides' | 'dismissed'> & {
+  Omit<Change, keyof KindedRecord | 'changeId' | 'sequence' | 'members'> & {
     /** What the edit wrote. A new or offered record has none, and is sent whole. */
     parts?: string[];
     /** It writes over what the pilot had not seen. It is sent with no base, so the server tells of it. */

@@ -1,13 +1,8 @@
-import {
-  type CatalogKind,
-  describeMerge,
-  type MergePlan,
-  mergeTargets,
-  planMerge,
-} from '@rotorbook/domain';
+import { type CatalogKind, describeMerge, mergeTargets, planMerge } from '@rotorbook/domain';
+import { mergeEdits } from '@rotorbook/sync';
 import { useState } from 'react';
 
-import type { Edit } from '@/store/logbookActions';
+import { newId } from '@/services/ids';
 import { useLogbook } from '@/store/logbookStore';
 import { saveWithUndo } from '@/store/saveWithUndo';
 import { Chip } from '@/ui/Chip';
@@ -16,22 +11,6 @@ import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { SubmitButton } from '@/ui/SubmitButton';
 import { useAttempt } from '@/ui/useAttempt';
-
-/** What goes is merged, not deleted: Recently deleted would offer hours that are in the sum. */
-function mergeEdits(kind: CatalogKind, { from, into, twins, broughtForward }: MergePlan): Edit[] {
-  const [joined, ...absorbed] = broughtForward;
-  const merged = (kind: Edit['kind'], id: string, mergedInto?: string): Edit => ({
-    kind,
-    fields: { id },
-    mergedInto,
-  });
-  return [
-    ...twins.map(({ id, keptId }) => merged('requirement', id, keptId)),
-    ...(joined ? [{ kind: 'brought_forward', fields: joined } as const] : []),
-    ...absorbed.map(({ id }) => merged('brought_forward', id, joined?.id)),
-    merged(kind, from.id, into.id),
-  ];
-}
 
 type MergeSheetProps = { kind: CatalogKind; id: string; onMerged: () => void; onClose: () => void };
 
@@ -49,7 +28,8 @@ export function MergeSheet({ kind, id, onMerged, onClose }: MergeSheetProps) {
 
   const merge = async () => {
     if (!plan) return;
-    await saveWithUndo(`${from.name} merged into ${plan.into.name}`, mergeEdits(kind, plan));
+    const edits = mergeEdits(kind, plan, newId());
+    await saveWithUndo(`${from.name} merged into ${plan.into.name}`, edits);
     onMerged();
   };
 

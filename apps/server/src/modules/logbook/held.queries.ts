@@ -11,26 +11,26 @@ import {
 
 // Ids are looked up in a lateral join. Given a list, PostgreSQL may read all of a user's rows instead.
 
-export type FlightChoice = Partial<Record<'flight' | 'aircraft' | 'tag', string[]>> & {
+export type FlightChoice = Partial<Record<'flight' | 'sortie' | 'aircraft' | 'tag', string[]>> & {
   /** Also those that have followed a merge or lost a deleted tag. */
   repointed?: boolean;
 };
 
-/** The flights with these ids, in these aircraft or with these tags. One may come more than once. */
+/** The flights with these ids, sorties, aircraft or tags. One may come more than once. */
 function selectFlights(db: Knex, userId: string, choice: FlightChoice) {
-  const { flight = [], aircraft = [], tag = [], repointed = false } = choice;
+  const { flight = [], sortie = [], aircraft = [], tag = [], repointed = false } = choice;
   const byId =
     'lateral (select * from flights where user_id = ? and id = wanted limit 1) as flights';
   const named = selectRecords(db, 'flight').from<RecordRow>(
     db.raw(`unnest(?::uuid[]) as wanted, ${byId}`, [flight, userId]),
   );
-  if (aircraft.length + tag.length === 0 && !repointed) return [named];
+  if (sortie.length + aircraft.length + tag.length === 0 && !repointed) return [named];
 
   const tagged = 'select flight_id from flight_tags where user_id = ? and tag_id = any(?)';
   const pointing = `(aircraft_id = any(?) or id in (${tagged}) or tag_counts @> any(?::jsonb[])
-                     or (? and as_written is not null))`;
+                     or sortie_id = any(?) or (? and as_written is not null))`;
   const counts = tag.map((tagId) => JSON.stringify([{ tagId }]));
-  const values = [aircraft, userId, tag, counts, repointed];
+  const values = [aircraft, userId, tag, counts, sortie, repointed];
   return [named, selectOwned(db, userId, 'flight').whereRaw(pointing, values)];
 }
 

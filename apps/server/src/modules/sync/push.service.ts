@@ -22,7 +22,13 @@ const BULK_CHANGES: RateLimit = {
 /** Longer than a deployment. A retry that comes later still is judged by its time alone. */
 const RECEIPT_KEPT_MS = 400 * 24 * 60 * 60_000;
 
-const targeted = z.compile(z.object({ kind: z.string(), record: z.object({ id: idSchema() }) }));
+const targeted = z.compile(
+  z.object({
+    kind: z.string(),
+    record: z.object({ id: idSchema() }),
+    basedOn: z.unknown().optional(),
+  }),
+);
 
 export async function push(
   context: ServerContext,

@@ -17,6 +17,8 @@ export type ConflictChoice = {
   differences: FieldDifference[];
 };
 
+const PARTING = 'If you separate them, each aircraft gets back its own hours.';
+
 function describeConflict(conflict: OpenConflict, nameOf: NameOf) {
   const { kept, other } = conflict;
   if (!isOverDeletion(conflict)) {
@@ -25,15 +27,14 @@ function describeConflict(conflict: OpenConflict, nameOf: NameOf) {
   }
   const isMerge = Boolean(kept.mergedInto ?? other.mergedInto);
   const fateOf = ({ kind, record, mergedInto }: SyncedRecord) => {
-    if (!record.deleted) return isMerge ? 'Separate, with the edit' : 'Edited, not deleted';
+    if (!record.deleted) return isMerge ? 'Separate' : 'Edited, not deleted';
     if (!mergedInto) return 'Deleted';
     return `Merged into ${kind === 'aircraft' || kind === 'tag' ? nameOf(mergedInto) : 'another'}`;
   };
   const differences: FieldDifference[] = [{ label: '', values: [fateOf(kept), fateOf(other)] }];
-  const summary = `${isMerge ? 'Merged' : 'Deleted'} on one device and edited on another.`;
-  const hours =
-    isMerge && kept.kind === 'aircraft' ? ' Hours brought forward stay as they are.' : '';
-  return { summary: summary + hours, differences };
+  const summary = `${isMerge ? 'Merged' : 'Deleted'} on one device and changed on another.`;
+  const movesHours = kept.mergedInto && ['aircraft', 'brought_forward'].includes(kept.kind);
+  return { summary: movesHours ? `${summary} ${PARTING}` : summary, differences };
 }
 
 /** The latest first. */

@@ -11,5 +11,6 @@ export const broughtForwardTable: RecordTable<'brought_forward'> = {
     imminentDangerTenths: hours('imminent_danger_hrs'),
     civilTenths: json('civil_tenths'),
     civilCounts: json('civil_counts'),
+    joinedAircraftId: column('joined_aircraft_id', 'uuid'),
   },
 };
