@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { flightFieldsSchema, type Flight } from '../flight/flight.validation';
 import { fitToHours } from '../flight/flightDetail.validation';
 import { PROFILE_ID, profileSchema } from '../profile/profile.validation';
+import { compiled } from '../record/compiledSchemas';
 import type { Fields, KindedRecord, RecordKind } from '../record/record.kinds';
 import { recordSchemas } from '../record/record.schemas';
 import { recordShape, type RecordStamp } from '../record/record.validation';
@@ -11,14 +12,6 @@ import { sentChangeSchema, type SentChange } from './sync.validation';
 const stampSchema = z.object(recordShape, 'Each change needs a record');
 
 export type Problem = { problem: string };
-
-const compiledSchemas = new Map<z.ZodType, z.ZodType>();
-
-/** The same schema, quicker over the hundreds of records in a push. */
-function compiled<Schema extends z.ZodType>(schema: Schema): Schema {
-  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
-  return compiledSchemas.get(schema) as Schema;
-}
 
 /** Our own messages name their field. Those of the library, which all start alike, do not. */
 export function describeIssue({ message, path }: { message: string; path: PropertyKey[] }): string {
