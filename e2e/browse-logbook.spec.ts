@@ -137,9 +137,11 @@ test('the keyboard walks the rows and reaches Delete', async ({ page, stack }) =
 
   await expect(flightRows(page)).toHaveCount(1);
   await expect(page.getByText('1 flight · 2.3 h')).toHaveCount(2);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Undo')).toBeFocused();
 });
 
-test('a deleted flight’s focus does not pass to a row that is out of sight', async ({
+test('after a flight is deleted by keyboard, Tab goes straight to Undo', async ({
   page,
   stack,
 }) => {
@@ -150,6 +152,6 @@ test('a deleted flight’s focus does not pass to a row that is out of sight', a
   await page.getByRole('dialog').getByRole('button', { name: 'Delete flight' }).press('Enter');
   await expect(page.getByRole('tab')).toHaveCount(4);
   await expect(button(page, 'Undo')).toBeVisible();
-  const focusTop = await page.evaluate(() => document.activeElement.getBoundingClientRect().top);
-  expect(focusTop).toBeLessThan(page.viewportSize().height);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Undo')).toBeFocused();
 });

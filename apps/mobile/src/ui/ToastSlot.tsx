@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 
 import { dismissToast, useToast, type ToastContent } from '@/store/toastStore';
@@ -11,6 +11,7 @@ import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
+import { useLayerFocus } from './useLayerFocus';
 
 const useSlots = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
 
@@ -46,12 +47,14 @@ export function ToastSlot({ fallback = false, bottomInset = 0 }: ToastSlotProps)
 function Toast({ message, action, failed, bottomInset }: ToastContent & { bottomInset: number }) {
   const styles = useStyles();
   useAnnouncement(message);
+  // A deletion takes the focused control with it. From here, the next Tab reaches Undo.
+  const room = useLayerFocus(Platform.OS === 'web' && action !== undefined, 'layerIfLost');
   const act = () => {
     dismissToast();
     action?.onPress();
   };
   return (
-    <View style={[styles.room, { marginBottom: bottomInset }]}>
+    <View ref={room} style={[styles.room, { marginBottom: bottomInset }]}>
       <SlideIn role={failed ? 'alert' : 'status'} style={styles.toast}>
         <ThemeContext value={themes.navy}>
           <Row grow>
@@ -74,6 +77,7 @@ const useStyles = themed(({ colors }) => ({
     backgroundColor: colors.page,
     borderTopWidth: 1,
     borderColor: colors.hairline,
+    outlineWidth: 0,
   },
   toast: {
     flexDirection: 'row',

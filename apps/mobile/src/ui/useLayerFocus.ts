@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, Keyboard, type View } from 'react-native';
 
 /** Where a browser's focus goes the first time that a layer is on top. */
-export type FirstFocus = 'nowhere' | 'layer' | 'button';
+export type FirstFocus = 'nowhere' | 'layer' | 'layerIfLost' | 'button';
 
 /**
  * Gives the ref for a screen or a dialog. The focus moves in when it comes on top, and the

@@ -27,6 +27,7 @@ export function useLayerFocus(onTop: boolean, first: FirstFocus): RefObject<View
 function elementToFocus(layer: HTMLElement, last: Element | null, first: FirstFocus) {
   if (last instanceof HTMLElement && isInView(last)) return last;
   if (first === 'nowhere') return null;
+  if (first === 'layerIfLost' && document.activeElement !== document.body) return null;
   if (first === 'button') return layer.querySelector('button');
   layer.tabIndex = -1;
   return layer;
