@@ -7,6 +7,7 @@ import { LogbookHero } from '@/features/readiness';
 import { UnitNotices } from '@/features/units';
 import { useLogbook } from '@/store/logbookStore';
 import { PAGE_INSET, space } from '@/theme';
+import { AfterFirstPaint } from '@/ui/AfterFirstPaint';
 import { Card } from '@/ui/Card';
 import { PaneWidthContext } from '@/ui/usePane';
 
@@ -27,14 +28,16 @@ export function LogbookAside({ filter, onChange, width, hidden }: LogbookAsidePr
     >
       <PaneWidthContext value={width}>
         <LogbookHero />
-        <UnknownAircraftCard />
-        <UnitNotices />
-        <FirstRunCard />
-        {canFilter && (
-          <Card title="Filters" action={countFilterChoices(filter) > 0 ? reset : undefined}>
-            <FilterForm filter={filter} onChange={onChange} />
-          </Card>
-        )}
+        <AfterFirstPaint>
+          <UnknownAircraftCard />
+          <UnitNotices />
+          <FirstRunCard />
+          {canFilter && (
+            <Card title="Filters" action={countFilterChoices(filter) > 0 ? reset : undefined}>
+              <FilterForm filter={filter} onChange={onChange} />
+            </Card>
+          )}
+        </AfterFirstPaint>
       </PaneWidthContext>
     </ScrollView>
   );

@@ -10,6 +10,7 @@ import { UnitNotices } from '@/features/units';
 import { ScreenOpenContext, usePaneLayout } from '@/shell/usePaneLayout';
 import { useLogbook } from '@/store/logbookStore';
 import { PAGE_INSET, space, themed } from '@/theme';
+import { AfterFirstPaint } from '@/ui/AfterFirstPaint';
 import { Column } from '@/ui/Column';
 
 import { FlightList } from './FlightList';
@@ -39,7 +40,9 @@ export function LogbookScreen() {
   const questions = hasCards && (
     <>
       <UnknownAircraftCard />
-      <UnitNotices />
+      <AfterFirstPaint>
+        <UnitNotices />
+      </AfterFirstPaint>
       <FirstRunCard />
     </>
   );

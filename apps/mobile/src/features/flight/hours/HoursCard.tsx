@@ -8,7 +8,7 @@ import {
   simQuestion,
 } from '@rotorbook/domain';
 import { Fragment, type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { setPreferences } from '@/store/preferenceStore';
 import { space, WIDE_FROM } from '@/theme';
@@ -25,6 +25,8 @@ import { SliceOutcome } from './SliceOutcome';
 
 /** A window this tall shows the details and the first hours together. */
 const TALL_FROM = 640;
+
+const FIRST_ROW = 2;
 
 const SWITCHES = {
   categories: {
@@ -45,12 +47,14 @@ type HoursCardProps = PartProps & {
   aircraft?: Aircraft;
   /** Every part's hours. */
   sortie: HoursEntry[];
+  /** For the editor's first frame: only the first row of boxes is drawn, over room for the rest. */
+  opening: boolean;
   onEnter: () => void;
   children: ReactNode;
 };
 
 export function HoursCard(props: HoursCardProps) {
-  const { title, part, errors, aircraft, sortie, onChange, onEnter, children } = props;
+  const { title, part, errors, aircraft, sortie, opening, onChange, onEnter, children } = props;
   const { width, height } = useWindowDimensions();
   // Elsewhere a keypad or a scroll would hide the details before they had been seen.
   const atDesk = Platform.OS === 'web' && width >= WIDE_FROM && height >= TALL_FROM;
@@ -61,6 +65,7 @@ export function HoursCard(props: HoursCardProps) {
   const repair = errors?.hours?.typed ? hoursRepair(hours, simulator) : null;
   const doubt = simQuestion(hours);
   const boxes = shownHoursBoxes(hours, simulator);
+  const drawn = opening ? boxes.slice(0, FIRST_ROW) : boxes;
   const { to, label, refusal } = SWITCHES[hours.mode];
 
   const replace = (entry: HoursEntry) => onChange(() => ({ hours: entry }));
@@ -93,7 +98,7 @@ export function HoursCard(props: HoursCardProps) {
       )}
       <FieldError message={errors?.hours?.simInDoubt?.message} />
       <Grid>
-        {boxes.map((box) => (
+        {drawn.map((box) => (
           <Fragment key={box}>
             <HoursInput
               box={box}
@@ -115,14 +120,21 @@ export function HoursCard(props: HoursCardProps) {
           </Fragment>
         ))}
       </Grid>
-      {hours.mode === 'conditions' && (
-        <SliceOutcome hours={hours} context={{ simulator, sortie }} onChange={replace} />
+      {drawn.length < boxes.length ? (
+        <View style={styles.roomForRest} />
+      ) : (
+        <>
+          {hours.mode === 'conditions' && (
+            <SliceOutcome hours={hours} context={{ simulator, sortie }} onChange={replace} />
+          )}
+          {children}
+        </>
       )}
-      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   answers: { marginTop: space.xs },
+  roomForRest: { height: 290 },
 });

@@ -40,7 +40,7 @@ type PartCardsProps = {
 export function PartCards(props: PartCardsProps) {
   const { parts, entered, aircraft, errors, submitCount, onChange, onEnter } = props;
   const scroll = useContext(FormScrollContext);
-  // The hours fill a phone's first screen, which does not wait for the cards under them.
+  // The first hours can be typed without waiting for what stands under them.
   const hasPainted = useDeferredValue(true, false);
   const [shownId, setShownId] = useState<string>();
   const [answeredSubmits, setAnsweredSubmits] = useState(submitCount);
@@ -101,6 +101,7 @@ export function PartCards(props: PartCardsProps) {
           title={`Hours${ofPart}`}
           aircraft={aircraft}
           sortie={parts.map((each) => each.hours)}
+          opening={!hasPainted}
           onEnter={onEnter}
         >
           {parts.length < MAX_PARTS && (
