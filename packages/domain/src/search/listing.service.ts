@@ -7,6 +7,8 @@ import { totalTenths } from '../hours/hours.service';
 /** A flight as a list has it: a whole sortie, under its first part's id and with every part's tags. */
 export type ListedFlight = Pick<Flight, 'id' | 'date' | 'aircraftId' | 'tailNumber' | 'tagIds'> & {
   parts: Sortie;
+  /** Its one part, or null if it has several. */
+  only: Flight | null;
   /** The parts that pass the filter, and their hours. */
   counted: readonly Flight[];
   tenths: number;
@@ -23,18 +25,18 @@ export type FlightListing = FlightTally & { entries: (MonthTally | ListedFlight)
 const addHours = (sum: number, part: Flight) => sum + totalTenths(part.tenths);
 
 export function withCounted(flight: ListedFlight, counted: readonly Flight[]): ListedFlight {
+  if (counted.length === flight.parts.length) return flight;
   return { ...flight, counted, tenths: counted.reduce(addHours, 0) };
 }
 
 // An unchanged flight stays the same object, so that its row and its search text are kept.
 const byFirstPart = new WeakMap<Flight, ListedFlight>();
 
+// One list for every flight with no tag, which a filter then need not fetch from memory.
+const NO_TAGS: string[] = [];
+
 function listed(parts: Sortie): ListedFlight {
   const first = parts[0];
-  const known = byFirstPart.get(first);
-  if (known?.parts.length === parts.length) {
-    if (!parts[1] || known.parts.every((part, at) => part === parts[at])) return known;
-  }
   const { id, date, aircraftId, tailNumber } = first;
   const tagIds = parts[1] ? [...new Set(parts.flatMap((part) => part.tagIds))] : first.tagIds;
   const tenths = parts.reduce(addHours, 0);
@@ -43,8 +45,9 @@ function listed(parts: Sortie): ListedFlight {
     date,
     aircraftId,
     tailNumber,
-    tagIds,
+    tagIds: tagIds.length > 0 ? tagIds : NO_TAGS,
     parts,
+    only: parts[1] ? null : first,
     counted: parts,
     tenths,
     searchText: null,
@@ -53,9 +56,22 @@ function listed(parts: Sortie): ListedFlight {
   return flight;
 }
 
+function listedSortie(parts: Sortie): ListedFlight {
+  const known = byFirstPart.get(parts[0]);
+  const isSame =
+    known?.parts.length === parts.length && known.parts.every((part, at) => part === parts[at]);
+  return isSame ? known : listed(parts);
+}
+
 /** Takes a logbook's flights, newest first. */
 export function listFlights(flights: readonly Flight[]): ListedFlight[] {
-  return groupSorties(flights).map(listed);
+  const sorties = groupSorties(flights.filter(({ sortieId }) => sortieId)).reverse();
+  const all: ListedFlight[] = [];
+  flights.forEach((flight) => {
+    if (!flight.sortieId) all.push(byFirstPart.get(flight) ?? listed([flight]));
+    else if (sorties.at(-1)?.[0] === flight) all.push(listedSortie(sorties.pop() as Sortie));
+  });
+  return all;
 }
 
 export function listByMonth(flights: readonly ListedFlight[]): FlightListing {

@@ -15,8 +15,8 @@ const wordsOf = ({ mission, route, notes }: Flight) => `${mission}\0${route}\0${
 
 // Flights are never changed in place, so each is folded once, and an edit costs only its own.
 function textOf(flight: ListedFlight): string {
-  const { parts } = flight;
-  flight.searchText ??= foldText(parts[1] ? parts.map(wordsOf).join('\0') : wordsOf(parts[0]));
+  const { parts, only } = flight;
+  flight.searchText ??= foldText(only ? wordsOf(only) : parts.map(wordsOf).join('\0'));
   return flight.searchText;
 }
 

@@ -47,7 +47,7 @@ function crewOfPart({ dutyPosition, crewSeat }: Flight): string {
 }
 
 export function FlightCard({ flight, open, query = '', checked, ...rest }: FlightCardProps) {
-  const { parts, counted, date } = flight;
+  const { parts, only, counted, date } = flight;
   const styles = useStyles();
   const model = useLogbook(
     (logbook) => logbook.aircraftById.get(flight.aircraftId)?.designation ?? 'Unknown aircraft',
@@ -56,7 +56,6 @@ export function FlightCard({ flight, open, query = '', checked, ...rest }: Fligh
 
   const inParts = (field: 'mission' | 'route' | 'notes') =>
     [...new Set(parts.map((part) => part[field]))].filter(Boolean);
-  const only = parts.length === 1 ? parts[0] : null;
   const details = [
     flight.tailNumber,
     ...inParts('mission'),
