@@ -3,7 +3,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 
 import { deleteRecord, saveRecord } from '@/store/logbookActions';
 import { useLogbook } from '@/store/logbookStore';
@@ -143,4 +143,45 @@ test.each([
   await act(() => deleteRecord('flight', last.id));
   await settle();
   expect(pathname()).toBe(path);
+});
+
+test('a blank role time shows what the duty gives, and steps down from it to none', async () => {
+  await openEditor();
+  await press(/^More details/);
+  const box = (role) => screen.getByLabelText(`${role} hours`);
+  expect(box('PIC')).toHaveProp('placeholder', '1.5');
+  expect(box('SIC')).toHaveProp('placeholder', '0.0');
+
+  await type('SIC hours', '1.3');
+  expect(box('PIC')).toHaveProp('placeholder', '0.2');
+  await press('Decrease PIC');
+  expect(box('PIC')).toHaveDisplayValue('0.1');
+  await press('Decrease PIC');
+  await press('Save flight');
+  expect(flights()[0].faaTenths).toMatchObject({ pic: 0, sic: 13, instructor: null });
+});
+
+test('night landings that came with a repeat are asked about once it is flown by day', async () => {
+  const counts = { ...last.counts, nightLandings: 3 };
+  const byNight = aFlight({ aircraftId: hawk.id, date: last.date, tenths: { night: 12 }, counts });
+  await renderApp({ logbook: { ...logbook, flights: [byNight] } });
+  await press('Repeat last');
+  await type('Night hours', '');
+  await type('Day hours', '2');
+  await press('Save flight');
+  expect(screen.getByText(/3 night landings but no night hours/)).toBeOnTheScreen();
+  await press('Keep editing');
+  expect(flights()).toHaveLength(1);
+});
+
+test('with large text, yesterday shows as a date and the next leg can still be added', async () => {
+  await openEditor(new Date(2026, 2, 4, 23, 59));
+  act(() => Dimensions.set({ window: { width: 375, height: 667, scale: 2, fontScale: 2 } }));
+  await settle(120_000);
+  expect(screen.queryByRole('radio', { name: 'Yesterday' })).toBeNull();
+  expect(screen.getByText('4 Mar 2026')).toBeOnTheScreen();
+
+  await press('Save and add next leg');
+  expect(flights()[0].date).toBe('2026-03-04');
+  expect(screen.getByText('Next leg')).toBeOnTheScreen();
 });

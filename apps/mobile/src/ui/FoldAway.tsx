@@ -18,6 +18,8 @@ type FoldAwayProps = {
   startsOpen?: boolean;
   /** Opens it, as when a field inside has an error. */
   forceOpen?: boolean;
+  /** As for `Folded`. */
+  valid?: boolean;
   children: ReactNode;
 };
 
@@ -27,6 +29,7 @@ export function FoldAway({
   summary,
   startsOpen = false,
   forceOpen,
+  valid,
   children,
 }: FoldAwayProps) {
   const [open, setOpen] = useState(startsOpen);
@@ -40,7 +43,7 @@ export function FoldAway({
         </Column>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
       </Tappable>
-      <Folded open={open} onOpen={() => setOpen(true)} style={styles.body}>
+      <Folded open={open} valid={valid} onOpen={() => setOpen(true)} style={styles.body}>
         {children}
       </Folded>
     </Card>

@@ -11,16 +11,18 @@ type FoldedProps = {
   open: boolean;
   /** Called when a save finds an error inside. */
   onOpen: () => void;
+  /** Set where the form knows that no error is inside, which spares a slow save the drawing. */
+  valid?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** A column of fields that can be out of sight. Closed, it costs nothing until a save fails. */
-export function Folded({ open, onOpen, style, children }: FoldedProps) {
+export function Folded({ open, onOpen, valid, style, children }: FoldedProps) {
   const unfoldOuter = useContext(UnfoldContext);
   // Only a mounted field can say that it has an error.
   const submitted = useContext(SubmitCountContext) > 0;
-  if (!open && !submitted) return null;
+  if (!open && (valid || !submitted)) return null;
 
   const unfold = () => {
     if (!open) onOpen();

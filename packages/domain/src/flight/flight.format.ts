@@ -35,12 +35,16 @@ const COUNT_NOUNS: Record<CountField, [one: string, many?: string]> = {
   nvgOperations: ['NVG operation'],
 };
 
+export function formatFlightCount(field: CountField, count: number): string {
+  return countOf(count, ...COUNT_NOUNS[field]);
+}
+
 /** `3 day landings`, `Cross-country 1.5`: each count and civil time that a flight has. */
 export function formatDetails({ counts, faaTenths }: Pick<FlightFields, 'counts' | 'faaTenths'>) {
   const counted = COUNT_FIELDS.filter((field) => counts[field] > 0);
   const given = FAA_FIELDS.filter((field) => faaTenths[field] !== null);
   return [
-    ...counted.map((field) => countOf(counts[field], ...COUNT_NOUNS[field])),
+    ...counted.map((field) => formatFlightCount(field, counts[field])),
     ...given.map((field) => `${FAA_LABELS[field]} ${formatHours(faaTenths[field] ?? 0)}`),
   ];
 }

@@ -1,6 +1,7 @@
-import { totalTenths } from '../hours/hours.service';
+import { categoryTenths, totalTenths } from '../hours/hours.service';
 import { compactCode, compareText } from '../text/text.service';
 import { wordKey } from './flight.choices';
+import { formatFlightCount } from './flight.format';
 import type { Flight } from './flight.validation';
 import type { EnteredPart } from './flightDraft.types';
 import { groupSorties, type Sortie, sortieTenths } from './sortie.service';
@@ -64,4 +65,27 @@ export function findAlreadyLogged(
 /** Few flights reach ten hours, and 15 typed for 1.5 always does. */
 export function looksTooLong(parts: Parts): boolean {
   return totalOf(parts) >= 100;
+}
+
+const NIGHT_COUNTS = [
+  { field: 'nightLandings', needs: 'night', hours: 'night' },
+  { field: 'nvgOperations', needs: 'night_vision', hours: 'NVG' },
+] as const;
+
+function countsWithoutHours(parts: Parts): string[] {
+  const tenths = sortieTenths(parts);
+  return NIGHT_COUNTS.flatMap(({ field, needs, hours }) => {
+    const count = parts.reduce((sum, part) => sum + part.counts[field], 0);
+    const isUnflown = count > 0 && tenths.sim + categoryTenths(tenths, needs) === 0;
+    return isUnflown ? `${formatFlightCount(field, count)} but no ${hours} hours` : [];
+  });
+}
+
+/**
+ * `3 night landings but no night hours`, unless the flight was `saved` so. A repeat or an edit can
+ * leave such a count folded away, and it would renew a currency.
+ */
+export function findStrayCount(entered: Parts, saved: Parts = []): string | undefined {
+  const known = countsWithoutHours(saved);
+  return countsWithoutHours(entered).find((words) => !known.includes(words));
 }

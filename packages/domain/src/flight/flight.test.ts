@@ -5,6 +5,7 @@ import { tenthsOf } from '../hours';
 import {
   dutyChoices,
   findAlreadyLogged,
+  findStrayCount,
   fitToHours,
   flightSchema,
   groupSorties,
@@ -112,5 +113,25 @@ test('slices and civil times must fit the hours, and can be made to', () => {
   expect(flightSchema.parse(fitToHours(shortened))).toMatchObject({
     slices: [],
     faaTenths: { pic: 10 },
+  });
+});
+
+describe('a count that needs night hours', () => {
+  const flown = (tenths, counts = {}) =>
+    aFlight({ tenths, counts: { ...aFlight().counts, ...counts } });
+
+  test.each([
+    [{ day: 15 }, { nightLandings: 3 }, '3 night landings but no night hours'],
+    [{ night: 15 }, { nightLandings: 3, nvgOperations: 1 }, '1 NVG operation but no NVG hours'],
+    [{ night: 15, nvg: 10 }, { nightLandings: 3, nvgOperations: 6 }, undefined],
+    [{ sim: 15 }, { nightLandings: 3, nvgOperations: 6 }, undefined],
+  ])('in %o with %o', (tenths, counts, words) => {
+    expect(findStrayCount([flown(tenths, counts)])).toBe(words);
+  });
+
+  test('may rest on another part, and is not asked about again once saved', () => {
+    const byDay = flown({ day: 15 }, { nightLandings: 3 });
+    expect(findStrayCount([byDay, flown({ night: 5 })])).toBeUndefined();
+    expect(findStrayCount([byDay], [byDay])).toBeUndefined();
   });
 });

@@ -1,3 +1,4 @@
+import { roleTenthsOf } from '../civil/dutyRoles.service';
 import { TAG_MODES } from '../condition/condition.service';
 import type { Day } from '../day/day.types';
 import { formatHours, readHours } from '../hours/hours.format';
@@ -7,7 +8,7 @@ import { idAfter } from '../record/id.service';
 import type { Logbook } from '../record/record.types';
 import { CREW_SEATS } from './flight.choices';
 import type { Flight } from './flight.validation';
-import { NO_COUNTS, NO_FAA_TENTHS } from './flightDetail.choices';
+import { FAA_FIELDS, NO_COUNTS, NO_FAA_TENTHS } from './flightDetail.choices';
 import type { EnteredPart, FlightDraft, PartDraft } from './flightDraft.types';
 import {
   blankHours,
@@ -131,6 +132,14 @@ export function draftOfSavedFlight(sortie: Sortie): FlightDraft {
   return { date, aircraftId, tailNumber, parts: sortie.map(partDraftOf) };
 }
 
+/** Role times that only say what the duty does are left blank, so that they follow new hours. */
+function faaTenthsToRepeat(part: Flight, { profile }: Logbook) {
+  const faaTenths = { ...part.faaTenths, pic: null, sic: null, instructor: null };
+  const given = roleTenthsOf(part, profile.dutyRoles);
+  const byDuty = roleTenthsOf({ ...part, faaTenths }, profile.dutyRoles);
+  return FAA_FIELDS.every((field) => given[field] === byDuty[field]) ? faaTenths : part.faaTenths;
+}
+
 /**
  * The same flying again today. Notes and tasks that were ticked off belong to the first flight
  * alone, and an archived aircraft has to be replaced.
@@ -144,7 +153,11 @@ export function draftOfRepeat(
   const isCopied = (tagId: string) =>
     !tasks.has(tagId) && logbook.tags.some((tag) => tag.id === tagId && !tag.archived);
   const parts = sortie.map((part, place): PartDraft => ({
-    ...partDraftOf(hasKnownSlices(part) ? part : { ...part, slices: [] }),
+    ...partDraftOf({
+      ...part,
+      slices: hasKnownSlices(part) ? part.slices : [],
+      faaTenths: faaTenthsToRepeat(part, logbook),
+    }),
     id: context.newId(),
     sortieId: null,
     loggedAt: loggedAfter(context.now, place),

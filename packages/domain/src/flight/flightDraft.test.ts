@@ -104,6 +104,16 @@ describe('opening', () => {
     );
   });
 
+  test.each([
+    [15, ''],
+    [10, '1.0'],
+  ])('a repeat of 1.5 as PC with %i tenths of PIC has "%s" in that box', (pic, text) => {
+    const faaTenths = { ...last.faaTenths, pic, sic: 0, instructor: 0, crossCountry: 15 };
+    const flight = { ...last, dutyPosition: 'PC', tenths: tenthsOf({ day: 15 }), faaTenths };
+    const [part] = draftOfRepeat([flight], logbook, context).parts;
+    expect(part.faaTenths).toMatchObject({ pic: text, crossCountry: '1.5' });
+  });
+
   test('a repeat is a new sortie with the hours and live tags, and no notes or tasks', () => {
     const [old, task] = [aTag({ name: 'Old', archived: true }), aTag({ name: '1058' })];
     const requirements = [

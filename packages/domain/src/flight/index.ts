@@ -17,7 +17,7 @@ export {
   tagChoices,
   tailChoices,
 } from './flight.recent';
-export { findAlreadyLogged, looksTooLong, newestFirst } from './flight.service';
+export { findAlreadyLogged, findStrayCount, looksTooLong, newestFirst } from './flight.service';
 export {
   flightFieldsSchema,
   flightSchema,

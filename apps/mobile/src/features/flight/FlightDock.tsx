@@ -11,6 +11,7 @@ import {
   sortieTenths,
   totalTenths,
 } from '@rotorbook/domain';
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLogbook } from '@/store/logbookStore';
@@ -23,9 +24,20 @@ import { Row } from '@/ui/Row';
 import { Stat } from '@/ui/Stat';
 import { StatusBadge } from '@/ui/StatusBadge';
 import { TextLink } from '@/ui/TextLink';
+import { usePaneWidth } from '@/ui/usePane';
+
+const NEXT_LEG = 'Save and add next leg';
 
 /** Wraps the link onto two lines, which leaves a small phone the room for Save. */
 const NEXT_LEG_WIDTH = 104;
+
+const NEXT_LEG_FROM = 340;
+
+/** Whether the dock's one line has room for the next leg. A second would crowd out the form. */
+export function useDocksNextLeg(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return usePaneWidth() >= NEXT_LEG_FROM * fontScale;
+}
 
 type OutlookProps = {
   schema: ReturnType<typeof flightDraftSchema>;
@@ -50,22 +62,29 @@ export function FlightDock({
   failure,
   onSave,
   onNextLeg,
-  ...outlook
+  draft,
+  schema,
+  known,
+  submitted,
 }: FlightDockProps) {
+  // A keystroke shows in the total without waiting for the currencies to be judged.
+  const judged = useDeferredValue(draft);
   const { fontScale } = useWindowDimensions();
   const { submit } = useFormScope();
   const total = totalTenths(sortieTenths(entered));
   return (
     <>
       {failure ? <Notice tone="red" message={failure} /> : null}
-      {!failure && (total > 0 || outlook.submitted) && <Outlook {...outlook} />}
+      {!failure && (total > 0 || submitted) && (
+        <Outlook schema={schema} draft={judged} known={known} submitted={submitted} />
+      )}
       <Row gap="sm" wrap>
         <View role="group" aria-label="Total" style={styles.total}>
           <Stat label="Total" value={`${formatHours(total)} h`} />
         </View>
         {onNextLeg && (
           <TextLink
-            label="Save and add next leg"
+            label={NEXT_LEG}
             onPress={() => submit(onNextLeg)}
             style={{ width: NEXT_LEG_WIDTH * fontScale }}
           />
@@ -74,6 +93,12 @@ export function FlightDock({
       </Row>
     </>
   );
+}
+
+/** Ends the form where the dock has no room for it. */
+export function NextLegButton({ onPress }: { onPress: () => void }) {
+  const { submit } = useFormScope();
+  return <Button label={NEXT_LEG} variant="secondary" onPress={() => submit(onPress)} />;
 }
 
 /** What saving would do. Only a draft that would be saved as it stands may promise a renewal. */

@@ -1,4 +1,4 @@
-import { enteredParts, findAlreadyLogged, type Sortie } from '@rotorbook/domain';
+import { enteredParts, findAlreadyLogged, findStrayCount, type Sortie } from '@rotorbook/domain';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
@@ -11,20 +11,21 @@ import { showToast } from '@/store/toastStore';
 
 import { ChoicesCard } from './choices/ChoicesCard';
 import { describeFlight } from './describeFlight';
-import { FlightDock } from './FlightDock';
+import { FlightDock, NextLegButton, useDocksNextLeg } from './FlightDock';
 import { PartCards } from './parts/PartCards';
 import { SavedFlightActions } from './SavedFlightActions';
 import { type FlightSource, useFlightForm } from './useFlightForm';
 
-function confirmSecond(logged: Sortie): Promise<boolean> {
+function confirmSaving(title: string, message: string): Promise<boolean> {
   haptic('warning');
-  return confirm({
-    title: 'Already logged?',
-    message: `Your logbook has ${describeFlight(logged)}.`,
-    confirmLabel: 'Save anyway',
-    cancelLabel: 'Keep editing',
-  });
+  return confirm({ title, message, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' });
 }
+
+const confirmSecond = (logged: Sortie) =>
+  confirmSaving('Already logged?', `Your logbook has ${describeFlight(logged)}.`);
+
+const confirmCount = (stray: string) =>
+  confirmSaving('Is this count right?', `This flight has ${stray}.`);
 
 const openNextLeg = (after?: string) =>
   router.setParams({ after, repeat: undefined, aircraft: undefined, tag: undefined });
@@ -38,18 +39,22 @@ export function FlightEditor(props: FlightEditorProps) {
   const aircraft = useLogbook((logbook) => logbook.aircraftById.get(draft.aircraftId));
   const entered = enteredParts(draft, aircraft?.simulator);
   const leave = useLeaveGuard(changed);
+  const docksNextLeg = useDocksNextLeg();
 
   const saveAnd = (next: (savedId?: string) => void) => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
     submit(async (save, parts) => {
       const logged = findAlreadyLogged(parts, useLogbook.getState().flights, editing ?? legBefore);
       if (logged && !(await confirmSecond(logged))) return;
+      const stray = findStrayCount(parts, editing);
+      if (stray && !(await confirmCount(stray))) return;
       await save();
       showToast('Flight saved');
       next(parts[0]?.id);
     });
   };
   const saveAndLeave = () => saveAnd(() => leave());
+  const saveAndGoOn = editing ? undefined : () => saveAnd(openNextLeg);
   const newTitle = legBefore ? 'Next leg' : 'New flight';
 
   return (
@@ -66,7 +71,7 @@ export function FlightEditor(props: FlightEditorProps) {
           busy={busy}
           failure={failure}
           onSave={saveAndLeave}
-          onNextLeg={editing ? undefined : () => saveAnd(openNextLeg)}
+          onNextLeg={docksNextLeg ? saveAndGoOn : undefined}
         />
       }
     >
@@ -86,6 +91,7 @@ export function FlightEditor(props: FlightEditorProps) {
         onChange={change}
         onEnter={saveAndLeave}
       />
+      {saveAndGoOn && !docksNextLeg && <NextLegButton onPress={saveAndGoOn} />}
     </StackScreen>
   );
 }

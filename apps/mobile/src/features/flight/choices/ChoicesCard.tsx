@@ -14,8 +14,8 @@ import { usePreferences } from '@/store/preferenceStore';
 import { corners, space, themed } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
-import { Column } from '@/ui/Column';
 import { Folded } from '@/ui/Folded';
+import { Row } from '@/ui/Row';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
@@ -67,16 +67,21 @@ export function ChoicesCard(props: ChoicesProps) {
           onPress={() => setOpen(true)}
           style={styles.line}
         >
-          <Column gap="none" grow>
+          <Row justify="space-between">
             <Text weight="bold">{model}</Text>
-            <Caption>{chosen.join('\u00a0· ')}</Caption>
-          </Column>
-          <Caption tone="action" weight="semibold">
-            Change
-          </Caption>
+            <Caption tone="action" weight="semibold" style={styles.change}>
+              Change
+            </Caption>
+          </Row>
+          <Caption>{chosen.join('\u00a0· ')}</Caption>
         </Tappable>
       )}
-      <Folded open={open} onOpen={() => setOpen(true)} style={styles.rows}>
+      <Folded
+        open={open}
+        valid={Object.keys(errors).length === 0}
+        onOpen={() => setOpen(true)}
+        style={styles.rows}
+      >
         <ChoiceRows {...props} />
       </Folded>
     </Card>
@@ -132,10 +137,8 @@ function ChoiceRows({ draft, aircraft, isNew, errors, onChange }: ChoicesProps) 
 const useStyles = themed(({ colors }) => ({
   card: { gap: 6, paddingVertical: space.sm },
   rows: { gap: 6 },
+  change: { flexShrink: 0 },
   line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
     marginTop: 6,
     marginBottom: -space.sm,
     marginHorizontal: -space.md,

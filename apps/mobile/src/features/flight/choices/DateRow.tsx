@@ -13,7 +13,10 @@ export function DateRow({ value, error, onChange }: DateRowProps) {
   const today = useToday();
   const fitsOnLine = useFitsOnLine();
   const yesterday = shiftDays(today, -1);
-  const otherDay = value === today || value === yesterday ? '' : formatDay(value);
+  // With large text a second line of chips would push the hours off the first screen.
+  const offersYesterday = fitsOnLine([{ label: 'Today' }, { label: 'Yesterday' }, { label: '' }]);
+  const hasChip = value === today || (offersYesterday && value === yesterday);
+  const otherDay = hasChip ? '' : formatDay(value);
   const todayInFull = `Today, ${formatDay(today, today)}`;
   const hasRoom = fitsOnLine([
     { label: todayInFull },
@@ -27,7 +30,7 @@ export function DateRow({ value, error, onChange }: DateRowProps) {
   return (
     <ChipGroup inline label="Date" error={error}>
       {chip(hasRoom ? todayInFull : 'Today', today)}
-      {(hasRoom || !otherDay) && chip('Yesterday', yesterday)}
+      {offersYesterday && (hasRoom || hasChip) && chip('Yesterday', yesterday)}
       <DateChip
         label="Flight date"
         text={otherDay}

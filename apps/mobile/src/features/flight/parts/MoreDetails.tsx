@@ -6,12 +6,13 @@ import {
   FAA_LABELS,
   type FaaField,
   formatDetails,
-  formatHours,
+  roleTenthsOf,
   totalTenths,
 } from '@rotorbook/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLogbook } from '@/store/logbookStore';
 import { space } from '@/theme';
 import { Caption } from '@/ui/Caption';
 import { Card } from '@/ui/Card';
@@ -48,18 +49,15 @@ type MoreDetailsProps = PartProps & {
 export function MoreDetails({ title, flown, route, ...part }: MoreDetailsProps) {
   const given = [flown.route, ...formatDetails(flown)].filter(Boolean).join(' · ');
   const offered = route ? 'Route, landings, approaches' : 'Approaches, holds';
-  const total = totalTenths(flown.tenths);
   return (
-    <FoldAway title={title} summary={given || `${offered} and civil time`}>
+    <FoldAway title={title} valid={!part.errors} summary={given || `${offered} and civil time`}>
       {route}
       <Counts {...part} fields={route ? COUNT_FIELDS : OTHER_COUNTS} />
       <Divider />
-      <CivilTimes {...part} fields={KINDS_OF_TIME} total={total} placeholder={formatHours(0)} />
+      <CivilTimes {...part} fields={KINDS_OF_TIME} flown={flown} />
       <Divider />
-      <Caption>
-        These follow from your duty. Enter one only where it differs, or 0 for none.
-      </Caption>
-      <CivilTimes {...part} fields={ROLE_TIMES} total={total} placeholder="–" />
+      <Caption>These follow from your duty. Change one only where it differs.</Caption>
+      <CivilTimes {...part} fields={ROLE_TIMES} flown={flown} />
     </FoldAway>
   );
 }
@@ -82,22 +80,21 @@ function Counts({ part, errors, onChange, fields }: PartProps & { fields: readon
   );
 }
 
-type CivilTimesProps = PartProps & {
-  fields: readonly FaaField[];
-  total: number;
-  placeholder: string;
-};
+type CivilTimesProps = PartProps & { fields: readonly FaaField[]; flown: EnteredPart };
 
-function CivilTimes({ part, errors, onChange, fields, total, placeholder }: CivilTimesProps) {
+function CivilTimes({ part, errors, onChange, fields, flown }: CivilTimesProps) {
+  const dutyRoles = useLogbook((logbook) => logbook.profile.dutyRoles);
+  const ifBlank = (field: FaaField) =>
+    roleTenthsOf({ ...flown, faaTenths: { ...flown.faaTenths, [field]: null } }, dutyRoles)[field];
   return (
     <Grid>
       {fields.map((field) => (
         <HoursStepper
           key={field}
           label={FAA_LABELS[field]}
-          placeholder={placeholder}
+          blankTenths={Math.max(0, ifBlank(field))}
           // These are most often the whole flight.
-          firstTenths={total}
+          firstTenths={totalTenths(flown.tenths)}
           value={part.faaTenths[field]}
           onChangeText={(text) =>
             onChange(({ faaTenths }) => ({ faaTenths: { ...faaTenths, [field]: text } }))
