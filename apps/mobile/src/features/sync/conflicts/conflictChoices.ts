@@ -29,7 +29,8 @@ function describeConflict(conflict: OpenConflict, nameOf: NameOf) {
   const fateOf = ({ kind, record, mergedInto }: SyncedRecord) => {
     if (!record.deleted) return isMerge ? 'Separate' : 'Edited, not deleted';
     if (!mergedInto) return 'Deleted';
-    return `Merged into ${kind === 'aircraft' || kind === 'tag' ? nameOf(mergedInto) : 'another'}`;
+    const isNamed = kind === 'aircraft' || kind === 'tag';
+    return isNamed ? `Merged into ${nameOf(mergedInto)}` : 'Merged, without the change';
   };
   const differences: FieldDifference[] = [{ label: '', values: [fateOf(kept), fateOf(other)] }];
   const summary = `${isMerge ? 'Merged' : 'Deleted'} on one device and changed on another.`;
