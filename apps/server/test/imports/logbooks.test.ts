@@ -230,6 +230,20 @@ describe('ForeFlight', () => {
     });
   });
 
+  test('takes NVG time from the pilot’s own column too, and day time from the total', async () => {
+    const file = `Aircraft Table
+      AircraftID,TypeCode,Model
+      A1,H60,UH-60M
+      Flights Table
+      Date,AircraftID,TotalTime,PIC,Night,NVG,[Hours]NVG,[Hours]Day
+      2025-05-05,A1,1.5,1.5,1.5,1.5,,
+      2018-05-06,A1,1.2,1.2,1.0,0.0,1.0,`;
+    expect(await flightsOf(file)).toMatchObject([
+      { tenths: { day: 0, night: 15, nvg: 15 } },
+      { tenths: { day: 2, night: 10, nvg: 10 } },
+    ]);
+  });
+
   test('reads the older layout, with semicolons and hundreds of aircraft', async () => {
     const fleet = Array.from(
       { length: 300 },

@@ -91,6 +91,23 @@ describe('a workbook', () => {
     expect(rows[1].warnings).toBeUndefined();
   });
 
+  test.each([
+    [false, 45933],
+    [true, 44471],
+  ])('has a date that lost its format (1904 dates: %s)', async (from1904, date) => {
+    const Log = [header, [date, 'UH-72A', '', 'PI', 1.5, '']];
+    expect(await flightsOf(workbookOf({ Log }, { from1904 }))).toMatchObject([
+      { date: '2025-10-03' },
+    ]);
+  });
+
+  test('keeps simulator periods on a sheet of their own', async () => {
+    const on = (date) => [header, [date, 'UH-72A', '', 'PI', 1.5, '']];
+    expect(
+      await flightsOf(workbookOf({ Flights: on('2025-10-03'), Sim: on('2025-10-09') })),
+    ).toMatchObject([{ tenths: { day: 15, sim: 0 } }, { tenths: { day: 0, sim: 15 } }]);
+  });
+
   test('has the Army’s ways of showing dates and times, and formulas that give nothing', async () => {
     const Log = [
       header,

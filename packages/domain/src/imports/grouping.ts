@@ -9,3 +9,6 @@ export function groupedBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) 
   }
   return groups;
 }
+
+export const isMostly = <Item>(items: readonly Item[], test: (item: Item) => unknown) =>
+  items.filter(test).length > items.length / 2;

@@ -14,11 +14,13 @@ export type TableRow = {
   problem?: string;
 };
 
+/** A workbook stores digits as numbers, which have no leading zeros, and dates as counts of days. */
+export type Workbook = { sheet: string; from1904: boolean };
+
 export type ImportTable = {
   /** Blank rows are left out. */
   rows: TableRow[];
-  /** A workbook stores digits as numbers, which have no leading zeros. */
-  workbook: boolean;
+  workbook?: Workbook;
   /** The text stops without a line break, as a file that was cut off does. */
   endsMidLine: boolean;
 };

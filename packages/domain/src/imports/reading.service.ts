@@ -4,6 +4,7 @@ import { backupDrafts } from './backup/backup.reader';
 import { countingsOf } from './cells/categories.reader';
 import { dateOrderOf } from './cells/date.reader';
 import { normalizeEntries } from './cells/spelling.service';
+import { withoutOtherUnits } from './cells/units.service';
 import type { SavedFlown } from './confirm.service';
 import { checkTotals, passedOverOf } from './drafts/accounting.service';
 import { chooseCrew, crewNames, withoutOthers } from './drafts/crew.service';
@@ -52,7 +53,7 @@ export function readSources(opened: readonly OpenedSource[], context: PreviewCon
   const orders = new Map(choices.dateOrders.map(({ source, order }) => [source, order]));
   const loggedTails = new Set(flights.map((flight) => flight.tailNumber));
 
-  const read = opened.map(({ entries: written, workbook = false, backup, ...source }, index) => {
+  const read = opened.map(({ entries: written, workbook, backup, ...source }, index) => {
     if (backup) {
       return {
         source,
@@ -80,7 +81,13 @@ export function readSources(opened: readonly OpenedSource[], context: PreviewCon
         totals: checkTotals(entries, countings),
       },
       passedOver: passedOverOf(entries, index, countings),
-      drafts: draftsOf(own, countings, { today: latestDay, fleet, newId, ownExport, duty }),
+      drafts: draftsOf(withoutOtherUnits(own, countings), countings, {
+        today: latestDay,
+        fleet,
+        newId,
+        ownExport,
+        duty,
+      }),
     };
   });
   return { crewMembers, chosenCrew, newAircraft: fleet.added, read };

@@ -3,7 +3,7 @@ import { withCorrections, type Corrections } from './cells/corrections.service';
 import { crewLines } from './drafts/crew.service';
 import { formatOf } from './formats/formats.choices';
 import { groupedBy } from './grouping';
-import type { ImportEntry, ImportSource, ImportTable } from './imports.types';
+import type { ImportEntry, ImportSource, ImportTable, Workbook } from './imports.types';
 import type { ColumnMatch, ImportChoices } from './imports.validation';
 import type { PreviewSource } from './replies.validation';
 import { columnsProblem } from './tables/columns.service';
@@ -15,7 +15,7 @@ import { tableEntries } from './tables/table.reader';
 
 export type OpenedSource = PreviewSource & {
   entries: ImportEntry[];
-  workbook?: boolean;
+  workbook?: Workbook;
   backup?: Backup;
 };
 

@@ -6,7 +6,7 @@ import {
   importFlightSchema,
   type ImportConfirmation,
 } from '@rotorbook/domain';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { holdsMoreThan } from '../../http/jsonBodies';
 import { Refusal } from '../../refusal';
@@ -46,8 +46,9 @@ export function readConfirmation(json: Uint8Array): ImportConfirmation {
   if (!Array.isArray(flights)) return checked(importConfirmationSchema, body);
   if (flights.length > IMPORT_LIMITS.rows) throw tooManyRows();
   const confirmation = checked(importConfirmationSchema, { ...body, flights: [] });
+  const flightSchema = z.compile(importFlightSchema);
   flights.forEach((flight, index) => {
-    flights[index] = checked(importFlightSchema, flight, ['flights', index]);
+    flights[index] = checked(flightSchema, flight, ['flights', index]);
   });
   return { ...confirmation, flights };
 }

@@ -3,8 +3,10 @@ import { formatHours } from '../../hours/hours.format';
 import { categoryTenths, tenthsOf, totalTenths } from '../../hours/hours.service';
 import { TIME_FIELDS, type Tenths } from '../../hours/hours.types';
 import { MAX_FLIGHT_TENTHS } from '../../hours/hours.validation';
+import { isMostly } from '../grouping';
 import type { EntryCells, HoursRead, ImportEntry, Unreadable } from '../imports.types';
 import { legibleTenths, readHoursCell } from './cells.reader';
+import { hasPilotRoles } from './details.reader';
 import { convertSlices } from './slices.reader';
 
 /** The ways that sheets count time, by the columns that come on top of day and night. */
@@ -57,10 +59,13 @@ export function countingsOf(entries: readonly ImportEntry[]): Countings {
     .filter(({ total }) => total > 0);
 
   if (first.day === undefined) {
-    // Day is the rest of the total, so every way fits. Only NVG time above night time tells.
+    // Day is the rest of the total, so only NVG time that night or the total has no room for tells.
     const aided = checked.filter(({ tenths }) => tenths.nvg + tenths.nvs > 0);
-    const isOnTop = aided.filter(({ tenths }) => exceedsNight(tenths)).length > aided.length / 2;
-    return [isOnTop && byHeadings === 'nested' ? 'aided' : byHeadings];
+    if (byHeadings === 'nested')
+      return [isMostly(aided, ({ tenths }) => exceedsNight(tenths)) ? 'aided' : 'nested'];
+    return [
+      isMostly(aided, ({ tenths, total }) => sumOf(tenths, 'aided') > total) ? 'nested' : 'army',
+    ];
   }
   const fitsOf = (counting: Counting) =>
     checked.filter(({ tenths, total }) => sumOf(tenths, counting) === total).length;
@@ -120,6 +125,13 @@ export function hoursOfCategories(
   if ('problem' in amounts) return amounts;
   const { tenths, total } = amounts;
   const inSimulator = simulator || isAllSimulator(tenths, total);
+  const rounding = Math.ceil(warnings.length / 2);
+  if (!inSimulator && legibleTenths(cells.unaided) > tenths.night) {
+    return { problem: 'Unaided night cannot exceed night hours.' };
+  }
+  if (inSimulator && tenths.sim > 0 && tenths.day + tenths.night > tenths.sim + rounding) {
+    return { problem: 'Day and night come to more than this simulator period’s sim hours.' };
+  }
 
   let [counting] = countings;
   if (cells.day !== undefined) {
@@ -129,7 +141,9 @@ export function hoursOfCategories(
       counting = 'aided';
       warnings.push('NVG and NVS time was added to night, which was less than it.');
     }
-    tenths.day += Math.max(0, total - sumOf(tenths, counting));
+    // A civil logbook keeps simulator time out of its total.
+    const apart = !inSimulator && hasPilotRoles(cells) ? tenths.sim : 0;
+    tenths.day += Math.max(0, total + apart - sumOf(tenths, counting));
   }
 
   const read = inSimulator
@@ -138,7 +152,9 @@ export function hoursOfCategories(
   const sum = totalTenths(read.tenths);
   if (total > 0 && total !== sum && (total <= MAX_FLIGHT_TENTHS || sum === 0)) {
     const mismatch = `The file’s total is ${formatHours(total)} h, but day, night and sim add up to ${formatHours(sum)} h.`;
-    if (sum === 0) return { problem: mismatch };
+    // A running total can be more than its row, but then most of the sheet's totals fit no way.
+    const isWrong = sum > total + rounding || (sum < total - rounding && countings.length > 1);
+    if (sum === 0 || (isWrong && !inSimulator)) return { problem: mismatch };
     warnings.push(mismatch);
   }
   return { ...read, warnings };

@@ -26,14 +26,21 @@ export const namesNothing = (text: string) =>
 
 export const isYes = (text = '') => /^(y|yes|true|1|x)$/i.test(text);
 
-/** Tenths, with a line added to `warnings` if they were rounded. */
-export function readHoursCell(text: string, warnings: string[]): number | Unreadable {
-  if (text === '' || isEmptyOrZero(text)) return 0;
-  const bare = text
+export const isNo = (text: string) => /^(n|no|none|false)$/i.test(text);
+
+/** Without a unit, seconds or a thousands separator. */
+const bareHours = (text: string) =>
+  text
     .replace(/(\d) ?(h|hrs?|hours?)\.?$/i, '$1')
     .replace(/^(\d+:\d\d):\d\d$/, '$1')
     .replace(/^(\d{1,2})[,. ](\d{3}[.,]\d+)$/, '$1$2');
-  const reading = bare.length <= 24 ? readHours(bare) : null;
+
+/** Tenths, with a line added to `warnings` if they were rounded. */
+export function readHoursCell(text: string, warnings: string[]): number | Unreadable {
+  if (text === '' || isEmptyOrZero(text)) return 0;
+  // `0018` is a time without its colon, or tenths without their point.
+  const isLegible = text.length <= 30 && !/^0\d{2,3}$/.test(text);
+  const reading = isLegible && (readHours(text) ?? readHours(bareHours(text)));
   if (!reading) return { problem: `${quoted(text)} is not a number of hours. Write 1.5 or 1:30.` };
   if (!reading.exact) warnings.push(`${text} was rounded to ${formatHours(reading.tenths)} h.`);
   return reading.tenths;
@@ -41,6 +48,7 @@ export function readHoursCell(text: string, warnings: string[]): number | Unread
 
 /** For adding up rows that are not saved, where a cell that cannot be read has its error already. */
 export function legibleTenths(text = ''): number {
+  if (text === '') return 0;
   const tenths = readHoursCell(text, []);
   return typeof tenths === 'number' && Number.isSafeInteger(tenths * 1e6) ? tenths : 0;
 }
@@ -74,6 +82,9 @@ export function readDuty(text: string): string {
   return DUTY_POSITIONS.find((duty) => duty === symbol) ?? CIVIL_DUTIES.get(symbol) ?? text;
 }
 
+export const isStandardDuty = (text: string) =>
+  DUTY_POSITIONS.some((duty) => duty === readDuty(text));
+
 const SEAT_SPELLINGS: [CrewSeat, RegExp][] = [
   ['left', /^(LS?|LH|LEFT( SEAT)?)$/i],
   ['right', /^(RS?|RH|RIGHT( SEAT)?)$/i],
@@ -92,6 +103,12 @@ export function splitModel(text: string): { model: string; seat: string } {
   const found = /[ (]([FB]S)\)?$/i.exec(text);
   return { model: text.slice(0, found?.index).trim(), seat: found?.[1] ?? '' };
 }
+
+export const looksLikeTail = (text: string) => /^(\d\d-?\d{5}|N-?\d\w{1,4})$/i.test(text);
+
+/** Whether a cell, a title or a sheet's name says "Simulator" and no more. */
+export const saysSimulator = (text = '') =>
+  /^(sim(ulator)?s?|ftd|ffs)( (time|hours|periods?|sessions?|flights?|log))?:?$/i.test(text);
 
 const SERIAL_DIGITS = 7;
 

@@ -15,7 +15,6 @@ const EITHER_ORDER = /^(\d{1,2})([/. -]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 
 // A date cell that has lost its format shows the spreadsheet's count of days: 45933 is 3 Oct 2025.
 const DAY_NUMBER = /^[345]\d{4}(\.\d+)?$/;
-const DAY_ZERO = '1899-12-30';
 
 /** Each spelling that needs no guess, with the positions of its year, month and day. */
 const SPELLINGS: [RegExp, number, number, number][] = [
@@ -66,9 +65,16 @@ export const looksLikeDate = (text: string) => writtenDate(text, 'month_first') 
 /** For a cell of the date column, where a bare number is a date too. */
 export const isDateCell = (text: string) => looksLikeDate(text) || DAY_NUMBER.test(text);
 
+export const isWeekday = (text: string) => text !== '' && bareDate(text) === '';
+
+/** Old Macs count from 1904, and other spreadsheets from 1900. */
+export function readDayNumber(text: string, from1904 = false): Day | null {
+  if (!DAY_NUMBER.test(text)) return null;
+  return shiftDays(from1904 ? '1904-01-01' : '1899-12-30', parseInt(text, 10));
+}
+
 /** Null for text that is no day of the calendar. */
 export function readDate(text: string, order: DateOrder, today: Day): Day | null {
-  if (DAY_NUMBER.test(text)) return shiftDays(DAY_ZERO, parseInt(text, 10));
   const written = writtenDate(text, order);
   if (!written) return null;
   const month = String(monthNumber(written.month)).padStart(2, '0');

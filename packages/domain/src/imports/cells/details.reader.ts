@@ -9,7 +9,7 @@ import {
 import { formatHours } from '../../hours/hours.format';
 import type { EntryCells, Unreadable } from '../imports.types';
 import { COLUMN_ROLES, PILOT_ROLES } from '../tables/columns.choices';
-import { isEmptyCell, isEmptyOrZero, isYes, quoted, readHoursCell } from './cells.reader';
+import { isEmptyCell, isEmptyOrZero, isNo, isYes, quoted, readHoursCell } from './cells.reader';
 
 export const COUNT_ROLES = [
   'dayLandings',
@@ -22,7 +22,7 @@ export const COUNT_ROLES = [
 
 /** `3`, `Yes`, or an approach with its count first, as `2;ILS;25`. A bare `ILS` is one approach. */
 function readCount(text: string, role: (typeof COUNT_ROLES)[number]): number | null {
-  if (isEmptyOrZero(text) || /^(n|no|none|false)$/i.test(text)) return 0;
+  if (isEmptyOrZero(text) || isNo(text)) return 0;
   if (isYes(text)) return 1;
   if (/^\d+([.,]0+)?$/.test(text)) return parseInt(text, 10);
   if (role !== 'approaches') return null;
@@ -31,20 +31,29 @@ function readCount(text: string, role: (typeof COUNT_ROLES)[number]): number | n
 
 /** Adds up the counts of the rows that make one flight. Landings not said to be at night are day. */
 export function readCounts(rows: readonly EntryCells[]): FlightCounts | Unreadable {
-  const sums = { ...NO_COUNTS, landings: 0 };
-  for (const role of COUNT_ROLES) {
-    if (!rows.some((cells) => cells[role])) continue;
-    for (const text of rows.flatMap((cells) => cells[role]?.split('\n') ?? [])) {
-      const count = readCount(text, role);
-      if (count === null) {
-        return { problem: `${quoted(text)} under ${COLUMN_ROLES[role].label} is not a count.` };
+  const counts = { ...NO_COUNTS };
+  let landings = 0;
+  for (const cells of rows) {
+    for (const role of COUNT_ROLES) {
+      for (const text of cells[role] ? cells[role].split('\n') : []) {
+        const count = readCount(text, role);
+        if (count === null) {
+          return { problem: `${quoted(text)} under ${COLUMN_ROLES[role].label} is not a count.` };
+        }
+        if (role === 'landings') landings += count;
+        else counts[role] += count;
       }
-      sums[role] += count;
     }
   }
-  const { landings, ...counts } = sums;
   counts.dayLandings = Math.max(counts.dayLandings, landings - counts.nightLandings);
   return counts;
+}
+
+/** A tick in place of hours stands for the whole flight. */
+function readCivilTime(text: string, flown: number): number | Unreadable {
+  const tenths = readHoursCell(text, []);
+  if (typeof tenths === 'number') return tenths;
+  return isYes(text) ? flown : isNo(text) ? 0 : tenths;
 }
 
 /** Adds up the civil times of the rows that make one flight. Null is left where none is written. */
@@ -57,7 +66,7 @@ export function readCivilTimes(
   for (const field of FAA_FIELDS) {
     for (const { [field]: text } of rows) {
       if (!text) continue;
-      const tenths = readHoursCell(text, []);
+      const tenths = readCivilTime(text, flown);
       if (typeof tenths !== 'number') return tenths;
       const sum = (times[field] ?? 0) + tenths;
       times[field] = Math.min(sum, flown);

@@ -1,14 +1,14 @@
 import type { Day } from '../../day/day.types';
 import { normalizeTail } from '../../flight/flight.choices';
-import type { ImportEntry } from '../imports.types';
+import type { ImportEntry, Workbook } from '../imports.types';
 import { isEmptyCell, quoted, readTail } from './cells.reader';
-import { readDate, type DateOrder } from './date.reader';
+import { readDate, readDayNumber, type DateOrder } from './date.reader';
 
 type Spelling = {
   order: DateOrder;
   today: Day;
   loggedTails: ReadonlySet<string>;
-  workbook: boolean;
+  workbook?: Workbook;
   ownExport: boolean;
 };
 
@@ -45,7 +45,12 @@ export function normalizeEntries(
   const distinct = (role: 'date' | 'tail') => [
     ...new Set(entries.map(({ cells }) => cells[role] ?? '')),
   ];
-  const days = new Map(distinct('date').map((text) => [text, readDate(text, order, today)]));
+  const dates = distinct('date');
+  // Beside 101425, 31425 is a date that lost its leading zero, and not a count of days.
+  const mayCountDays = !dates.some((text) => /^\d{6}$/.test(text));
+  const dayOf = (text: string) =>
+    (mayCountDays && readDayNumber(text, workbook?.from1904)) || readDate(text, order, today);
+  const days = new Map(dates.map((text) => [text, dayOf(text)]));
   const knownTails = ownExport
     ? loggedTails
     : new Set([...loggedTails, ...distinct('tail').map(normalizeTail)]);
@@ -58,7 +63,7 @@ export function normalizeEntries(
       return { ...entry, problem: entry.problem ?? dateProblem(dateText) };
 
     // Only a spreadsheet drops zeros: what is typed on a form stays as typed.
-    const surelySerial = !entry.block && (workbook || entry.slices !== undefined);
+    const surelySerial = !entry.block && Boolean(workbook ?? entry.slices);
     const read = loggedTails.has(tailText)
       ? tailText
       : readTail(tailText, knownTails, surelySerial);

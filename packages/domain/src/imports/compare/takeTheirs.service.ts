@@ -1,5 +1,5 @@
 import type { Flight } from '../../flight/flight.validation';
-import { COUNT_FIELDS } from '../../flight/flightDetail.choices';
+import { COUNT_FIELDS, FAA_FIELDS } from '../../flight/flightDetail.choices';
 import { fitToHours } from '../../flight/flightDetail.validation';
 import { loggedAfter } from '../../flight/sortie.service';
 import type { KindedRecord } from '../../record/record.kinds';
@@ -39,20 +39,27 @@ function absorbing(flight: Flight, others: readonly Flight[]): Flight {
   const counts = { ...flight.counts };
   for (const other of others)
     for (const field of COUNT_FIELDS) counts[field] += other.counts[field];
+  const faaTenths = { ...flight.faaTenths };
+  for (const field of FAA_FIELDS) {
+    const typed = all.flatMap((each) => each.faaTenths[field] ?? []);
+    if (typed.length > 0) faaTenths[field] = typed.reduce((sum, tenths) => sum + tenths);
+  }
   const tagCounts = groupedBy(
     all.flatMap((each) => each.tagCounts),
     ({ tagId, mode }) => tagId + mode,
   );
-  return {
+  return fitToHours({
     ...flight,
     counts,
+    faaTenths,
+    route: [...new Set(all.flatMap(({ route }) => route || []))].join(' '),
     notes: [...new Set(all.flatMap(({ notes }) => notes || []))].join('\n'),
     tagIds: [...new Set(all.flatMap(({ tagIds }) => tagIds))],
     tagCounts: [...tagCounts.values()].map((same) => ({
       ...same[0],
       count: same.reduce((sum, { count }) => sum + count, 0),
     })),
-  };
+  });
 }
 
 function flightsTaking(

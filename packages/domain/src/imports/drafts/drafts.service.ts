@@ -11,13 +11,13 @@ type Block = [ImportEntry, ...ImportEntry[]];
 
 const sumOf = (tenths: readonly number[]) => tenths.reduce((sum, each) => sum + each, 0);
 
-function partCells({ duty, seat, slices }: SortiePart) {
+function partCells({ duty, seat, slices }: SortiePart, joined: readonly ImportEntry[]) {
+  const cells = { ...slices[0].entry.cells, duty, seat };
+  if (joined.length === 1) return cells;
   const gathered = (role: 'mission' | 'notes' | 'tags') =>
-    [...new Set(slices.map(({ entry }) => entry.cells[role]))].filter(Boolean);
+    [...new Set(joined.map((entry) => entry.cells[role]))].filter(Boolean);
   return {
-    ...slices[0].entry.cells,
-    duty,
-    seat,
+    ...cells,
     mission: gathered('mission')[0],
     notes: gathered('notes').join('\n'),
     tags: gathered('tags').join('; '),
@@ -41,7 +41,13 @@ function sortieDrafts(block: Block, context: DraftContext): Draft[] {
     const details = joined.filter((entry) => unused.delete(entry)).map(({ cells }) => cells);
     const readHours = (simulator: boolean) => hoursOfSlices(slices, sortie, simulator);
     const result = readFlight(
-      { cells: partCells(sortiePart), details, readHours, sortieId, catchUp: block[0].catchUp },
+      {
+        cells: partCells(sortiePart, joined),
+        details,
+        readHours,
+        sortieId,
+        catchUp: block[0].catchUp,
+      },
       context,
     );
     const culprit =
@@ -60,7 +66,7 @@ function sortieDrafts(block: Block, context: DraftContext): Draft[] {
       `Your time adds up to ${formatHours(own)} h, but the flight lasted ${formatHours(whole)} h.`,
     );
   }
-  const lines = block.map(({ slices }) => JSON.stringify(slices));
+  const lines = block.length > 1 ? block.map(({ slices }) => JSON.stringify(slices)) : [];
   if (new Set(lines).size < lines.length) {
     warnAll(drafts, 'The file lists one slice of this flight twice, and both were counted.');
   }
@@ -103,7 +109,7 @@ export function draftsOf(
     if (broken?.problem) return whole(broken, block, { problem: broken.problem });
     if (!entry.slices) {
       const readHours = (simulator: boolean) => hoursOfCategories(cells, countings, simulator);
-      const sortieId = sortieIdOf(cells.sortie);
+      const sortieId = sortieIdOf(cells.sortie && `${cells.date}|${cells.sortie}`);
       return whole(
         entry,
         block,

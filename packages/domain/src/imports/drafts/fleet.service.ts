@@ -2,14 +2,21 @@ import type { AircraftClass, EngineKind } from '../../aircraft/aircraft.choices'
 import { aircraftKey, isSimulatorModel, standardModel } from '../../aircraft/aircraft.service';
 import type { Aircraft } from '../../aircraft/aircraft.validation';
 import { modelFacts } from '../../aircraft/knownModels.service';
-import { isYes, namesNothing, splitModel } from '../cells/cells.reader';
+import {
+  isYes,
+  legibleTenths,
+  namesNothing,
+  saysSimulator,
+  splitModel,
+} from '../cells/cells.reader';
 import type { EntryCells } from '../imports.types';
 import type { ImportChoices, NamedAircraft } from '../imports.validation';
 import type { ImportPreview } from '../replies.validation';
 
 export type Fleet = ReturnType<typeof fleetOf>;
 
-const SIMULATOR_WORD = /\b(SIM|SIMULATOR|SFTS|FFS|FTD|[AB]?ATD|DEVICE)\b/i;
+const SIMULATOR_WORD = /\b(SIM|SIMULATOR|SFTS|FFS|FTD|[AB]?ATD|DEVICE)\b|\d[A-Z]?SIM/i;
+const SIMULATOR_TAIL = /^(SIM|SFTS|FFS|FTD|[AB]ATD|AVCATT|TBOS|TFPS|2[BC]\d\d)|\d[A-Z]?SIM/;
 
 const CLASS_WORDS: [AircraftClass, RegExp][] = [
   ['other', /glider|balloon|gyro|airship|lift|^other$/i],
@@ -32,9 +39,12 @@ export function isSimulatorRow({
   tail = '',
   inSimulator = '',
   simulatorModel,
+  mission,
 }: EntryCells): boolean {
   if (simulatorModel && !namesNothing(simulatorModel)) return true;
-  return /^(SIM|SFTS|FFS|FTD)/.test(tail) || isYes(inSimulator) || SIMULATOR_WORD.test(inSimulator);
+  if (isYes(inSimulator) || SIMULATOR_WORD.test(inSimulator) || legibleTenths(inSimulator) > 0)
+    return true;
+  return SIMULATOR_TAIL.test(tail) || saysSimulator(mission);
 }
 
 /** A type code such as `H60` covers several military models, and one such as `C172` tidies civil ones. */

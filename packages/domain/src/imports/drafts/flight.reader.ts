@@ -5,6 +5,7 @@ import { formatHours } from '../../hours/hours.format';
 import { totalTenths } from '../../hours/hours.service';
 import type { Tenths } from '../../hours/hours.types';
 import { MAX_FLIGHT_TENTHS } from '../../hours/hours.validation';
+import { compiled } from '../../record/compiledSchemas';
 import { namesNothing, quoted, readDuty, readSeat, splitModel } from '../cells/cells.reader';
 import {
   blanksAsZero,
@@ -50,7 +51,7 @@ const problemOf = (issues: readonly { message: string }[]): Unreadable => ({
 
 /** Holds a flight to the rules of a typed one. */
 export function checkedFlight(fields: unknown, today: Day): ImportFlight | Unreadable {
-  const parsed = importFlightSchema.safeParse(fields);
+  const parsed = compiled(importFlightSchema).safeParse(fields);
   if (!parsed.success) return problemOf(parsed.error.issues);
   const { aircraft: designation, simulator = false } = parsed.data;
   const problems = flightContextProblems(parsed.data, {
@@ -117,6 +118,9 @@ export function readFlight(written: WrittenFlight, context: DraftContext): Draft
   const ownDuty = ownExport ? duty : !namesNothing(duty) && readDuty(duty);
   const dutyPosition = ownDuty || (hasPilotRoles(cells) ? dutyOfRoles(times, total) : context.duty);
   if (!dutyPosition) return { problem: 'The duty position is missing.' };
+  if (!ownExport && /^[\d.,:]+$/.test(duty)) {
+    return { problem: `${quoted(duty)} is not a duty position. The row’s cells may have moved.` };
+  }
   const crewSeat = readSeat(seat || (ownExport ? '' : splitModel(cells.aircraft ?? '').seat));
   if (!crewSeat) warnings.push(`The seat ${quoted(seat ?? '')} is logged as Other.`);
 

@@ -67,10 +67,11 @@ function sharesDifference(
   { rows, saved }: Pairing,
   [field, sharesOf, keyOf]: (typeof SHARES)[number],
 ) {
-  const sides = [saved.flatMap(sharesOf), rows.flatMap(sharesOf)];
-  const texts = new Set(sides.flat().map(({ text }) => text));
+  const texts = new Set<string>();
+  for (const flight of saved.concat(rows)) for (const { text } of sharesOf(flight)) texts.add(text);
   if (texts.size === 1 || texts.has('')) return [];
 
+  const sides = [saved.flatMap(sharesOf), rows.flatMap(sharesOf)];
   const [ours = [], theirs = []] = sides.map((shares) =>
     [...groupedBy(shares, ({ text }) => keyOf(text))].map(([key, own]) => ({
       key,

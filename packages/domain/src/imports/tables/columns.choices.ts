@@ -58,7 +58,7 @@ export const COLUMN_ROLES = {
   nvg: {
     label: 'NVG hours',
     headings:
-      'nvg, nvgs, ng, goggles, night goggles, night vision goggles, night vision goggle, night vision time goggles, night nvg',
+      'nvg, nvgs, ng, goggles, night goggles, night vision goggles, night vision goggle, night vision time goggles, night nvg, goggle, anvis',
   },
   nvs: {
     label: 'NVS hours',
@@ -204,8 +204,11 @@ export const SLICE_ROLES: ColumnRoles = ['duty', 'condition', 'hours', 'seat'];
 /** The kinds of time that add up to a flight. */
 export const CATEGORY_ROLES: ColumnRoles = ['day', 'night', 'unaided', 'sim'];
 
+/** The columns that each hold one kind of time. */
+export const TIME_ROLES: ColumnRoles = [...TIME_FIELDS, 'daySystem', 'unaided'];
+
 /** The columns that hold a flight's own hours. */
-export const HOURS_ROLES: ColumnRoles = [...TIME_FIELDS, 'daySystem', 'unaided', 'hours', 'total'];
+export const HOURS_ROLES: ColumnRoles = [...TIME_ROLES, 'hours', 'total'];
 
 /** A civil logbook has these in place of a duty position. */
 export const PILOT_ROLES = ['pic', 'sic', 'instructor', 'dual'] as const;

@@ -4,6 +4,7 @@ import {
   COLUMN_ROLES,
   PILOT_ROLES,
   SLICE_ROLES,
+  TIME_ROLES,
   type ColumnRoles,
 } from './columns.choices';
 
@@ -14,9 +15,12 @@ export const hasSlices = (roles: ColumnRoles) => roles.includes('condition');
 export const namesDuty = (roles: ColumnRoles) =>
   (['duty', ...PILOT_ROLES] as const).some((role) => roles.includes(role));
 
-/** The roles that several columns of one table can have. */
+/**
+ * The roles that several columns of one table can have. Pilots kept an NVG column of their own in
+ * logbooks that got one only later, so a row's NVG time is in whichever holds any.
+ */
 export const repeatingRoles = (sliced: boolean): ColumnRoles =>
-  sliced ? [...SLICE_ROLES, 'approaches'] : ['approaches'];
+  sliced ? [...SLICE_ROLES, 'approaches'] : ['approaches', 'nvg'];
 
 /** Why no flight could be read with these roles, or null when one could. */
 export function columnsProblem(match: { roles: ColumnRoles; duty: string }): string | null {
@@ -36,8 +40,8 @@ export function columnsProblem(match: { roles: ColumnRoles; duty: string }): str
     const advice = hasModel ? '' : ' If the file names no model, add a column for it.';
     return `No column is matched to ${joinWords(missing, 'or')}.${advice}`;
   }
-  if (sliced && hasCategories) {
-    return 'Match either a condition symbol or columns of day and night hours, not both.';
+  if (sliced && roles.some((role) => TIME_ROLES.includes(role))) {
+    return 'Match either a condition symbol or a column for each kind of time, not both.';
   }
   const twice = roles.find(
     (role, column) =>

@@ -1,12 +1,26 @@
 import { modelFacts } from '../../aircraft/knownModels.service';
-import { DUTY_POSITIONS } from '../../flight/flight.choices';
 import { joinWords } from '../../text/text.format';
-import { isEmptyOrZero, legibleTenths, quoted, readDuty } from '../cells/cells.reader';
+import {
+  isEmptyOrZero,
+  isStandardDuty,
+  legibleTenths,
+  looksLikeTail,
+  quoted,
+  readCondition,
+  saysSimulator,
+} from '../cells/cells.reader';
 import { looksLikeDate } from '../cells/date.reader';
+import { isMostly } from '../grouping';
 import type { TableRow } from '../imports.types';
-import { COLUMN_ROLES, HOURS_ROLES, type ColumnRole, type ColumnRoles } from './columns.choices';
+import {
+  COLUMN_ROLES,
+  HOURS_ROLES,
+  TIME_ROLES,
+  type ColumnRole,
+  type ColumnRoles,
+} from './columns.choices';
 import { hasSlices } from './columns.service';
-import { isMostly, SUM_ROLES, type Column } from './roles.service';
+import { SUM_ROLES, type Column } from './roles.service';
 
 type Guess = { columns: readonly Column[]; roles: ColumnRoles; body: readonly TableRow[] };
 
@@ -43,8 +57,8 @@ const withTotalIn = (roles: ColumnRoles, candidates: number[]) =>
 const KNOWN_BY_VALUES: [ColumnRole, (value: string) => boolean][] = [
   ['date', looksLikeDate],
   ['aircraft', (value) => modelFacts(value).civil !== null],
-  ['tail', (value) => /^(\d\d-?\d{5}|N\d\w{1,4})$/i.test(value)],
-  ['duty', (value) => DUTY_POSITIONS.some((duty) => duty === readDuty(value))],
+  ['tail', looksLikeTail],
+  ['duty', isStandardDuty],
 ];
 
 function noHeader(guess: Guess): Doubt | undefined {
@@ -118,21 +132,91 @@ function nightAlone(guess: Guess): Doubt | undefined {
   };
 }
 
-/** Beside a total and night hours, a left-out column matters only in a row that has no other hours. */
+/** "Day" and "Night" that mostly come to more than the total are likely to count landings. */
+function moreThanTotal({ columns, roles, body }: Guess): Doubt | undefined {
+  const total = roles.indexOf('total');
+  const doubted = roles.flatMap((role, column) => (role && LANDINGS[role] ? column : []));
+  if (columns.some((each, column) => doubted.includes(column) && hasFractions(each)))
+    return undefined;
+  const excesses = body.flatMap(({ cells }) => {
+    const sum = doubted.reduce((tenths, column) => tenths + legibleTenths(cells[column]), 0);
+    const stated = legibleTenths(cells[total]);
+    return sum > 0 && stated > 0 ? sum - stated : [];
+  });
+  if (!isMostly(excesses, (excess) => excess > 0)) return undefined;
+  return {
+    question: 'Day and night come to more than the total. Check whether they count landings.',
+    doubted,
+    roles: roles.map((role) => {
+      const landings = role && LANDINGS[role];
+      return landings ? (roles.includes(landings) ? null : landings) : role;
+    }),
+  };
+}
+
+/** Asks about the first left-out column whose values pass `test`, and suggests `role` for it. */
+function wordsLeftOut(
+  guess: Guess,
+  role: ColumnRole,
+  what: string,
+  test: (values: string[]) => boolean,
+): Doubt | undefined {
+  const { columns, roles } = guess;
+  const found = columns.findIndex(({ values }, column) => !roles[column] && test(values));
+  if (found < 0 || roles.includes(role)) return undefined;
+  return {
+    question: `Check whether ${nameOf(guess, found)} says ${what}.`,
+    doubted: [found],
+    roles: roles.map((each, column) => (column === found ? role : each)),
+  };
+}
+
+function simulatorLeftOut(guess: Guess): Doubt | undefined {
+  if (guess.roles.includes('sim')) return undefined;
+  return wordsLeftOut(guess, 'inSimulator', 'which rows were in a simulator', (values) =>
+    values.some(saysSimulator),
+  );
+}
+
+function conditionLeftOut(guess: Guess): Doubt | undefined {
+  if (guess.roles.some((role) => TIME_ROLES.includes(role))) return undefined;
+  const roles = guess.roles.map((role) => (role === 'total' ? 'hours' : role));
+  // A column of nothing but N says no.
+  const areConditions = (values: string[]) =>
+    isMostly(values, readCondition) && values.join() !== 'N';
+  return wordsLeftOut({ ...guess, roles }, 'condition', 'day, night or NVG', areConditions);
+}
+
+const KIND_OF_TIME = /night|nv[dgs]|gog|aided|flir|hood|wx|weather|imc|inst(?!ruct)|sim/i;
+const PART_OF_ANOTHER = /[ps]ic\b|dual|solo|x-?c|country|low light/i;
+
+const namesKindOfTime = (heading = '') =>
+  KIND_OF_TIME.test(heading) && !PART_OF_ANOTHER.test(heading);
+
+/**
+ * Beside a total and night hours, a left-out column matters only if its heading names a kind of
+ * time, or in a row that has no other hours.
+ */
 function hoursLeftOut(guess: Guess): Doubt | undefined {
-  const { roles, body } = guess;
+  const { columns, roles, body } = guess;
   const isChecked =
     hasSlices(roles) ||
     (roles.includes('total') &&
       (['day', 'night', 'unaided'] as const).some((role) => roles.includes(role)));
   const hoursColumns = roles.flatMap((role, column) => (HOURS_ROLES.includes(role) ? column : []));
+  const isKindOfTime = (column: number) => {
+    const { heading, meaning } = columns[column] ?? {};
+    return namesKindOfTime(heading) && !(meaning && roles.includes(meaning.role));
+  };
   const standsAlone = (column: number) =>
     body.some(
       ({ cells }) =>
         legibleTenths(cells[column]) > 0 &&
         hoursColumns.every((each) => isEmptyOrZero(cells[each] ?? '')),
     );
-  const doubted = leftOutHours(guess).filter((column) => !isChecked || standsAlone(column));
+  const doubted = leftOutHours(guess).filter(
+    (column) => !isChecked || isKindOfTime(column) || standsAlone(column),
+  );
   if (doubted.length === 0) return undefined;
   const names = joinWords(doubted.map((column) => nameOf(guess, column)));
   return {
@@ -142,7 +226,31 @@ function hoursLeftOut(guess: Guess): Doubt | undefined {
   };
 }
 
-/** What must be asked before any row of a home-made table is called new. */
+/**
+ * What must be asked before any row of a home-made table is called new. The pilot is asked once,
+ * so each doubt is raised on the likeliest answer to those before it.
+ */
 export function doubtAbout(guess: Guess): Doubt | undefined {
-  return noHeader(guess) ?? twoForOneRole(guess) ?? nightAlone(guess) ?? hoursLeftOut(guess);
+  const finders = [
+    twoForOneRole,
+    moreThanTotal,
+    nightAlone,
+    simulatorLeftOut,
+    conditionLeftOut,
+    hoursLeftOut,
+  ];
+  return (
+    noHeader(guess) ??
+    finders.reduce<Doubt | undefined>((earlier, find) => {
+      const next = find({ ...guess, roles: earlier?.roles ?? guess.roles });
+      if (!earlier || !next) return earlier ?? next;
+      const isNew = next.doubted.some((column) => !earlier.doubted.includes(column));
+      if (!isNew) return earlier;
+      return {
+        question: `${earlier.question} ${next.question}`,
+        doubted: [...earlier.doubted, ...next.doubted],
+        roles: next.roles,
+      };
+    }, undefined)
+  );
 }

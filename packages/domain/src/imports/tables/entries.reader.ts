@@ -1,4 +1,5 @@
 import { unguardCell } from '../../reports/csv.format';
+import { isEmptyOrZero } from '../cells/cells.reader';
 import { looksLikeDate } from '../cells/date.reader';
 import type {
   EntryCells,
@@ -78,6 +79,7 @@ export function entryReader(
     for (const { role, column } of matched) {
       const [text, before] = [cells[column], entry.cells[role]];
       if (text && !before) entry.cells[role] = unguardCell(text);
+      else if (text && role === 'nvg' && isEmptyOrZero(before ?? '')) entry.cells[role] = text;
       else if (text && role === 'approaches') entry.cells[role] = `${before}\n${text}`;
     }
     entry.slices = slicesOf?.(cells);

@@ -1,11 +1,11 @@
-import { readHours } from '../../hours/hours.format';
 import { isEmptyCell, legibleTenths } from '../cells/cells.reader';
-import { COUNT_ROLES } from '../cells/details.reader';
 import type { TableFormat } from '../formats/formats.choices';
+import { isMostly } from '../grouping';
 import type { TableRow } from '../imports.types';
-import { CATEGORY_ROLES, PILOT_ROLES, type ColumnRole, type ColumnRoles } from './columns.choices';
+import { CATEGORY_ROLES, TIME_ROLES, type ColumnRoles } from './columns.choices';
 import { hasSlices, repeatingRoles } from './columns.service';
 import { headingKey, meaningOf, meaningsOf, type Meaning } from './headings.reader';
+import { fittedToValues } from './values.service';
 
 /** A column, with up to a few hundred of its distinct values. */
 export type Column = { heading: string; values: string[]; meaning?: Meaning };
@@ -16,24 +16,6 @@ const FORMAT_RANK = -100;
 
 /** They stand in for one another. Beside either of the first two, "Total" adds up several rows. */
 export const SUM_ROLES: ColumnRoles = ['hours', 'blockHours', 'total'];
-
-const FIGURE_ROLES: ColumnRoles = [
-  ...PILOT_ROLES,
-  ...COUNT_ROLES.filter((role) => role !== 'approaches' && role !== 'holds'),
-  'solo',
-  'crossCountry',
-];
-
-export const isMostly = (values: readonly string[], test: (value: string) => unknown) =>
-  values.filter(test).length > values.length / 2;
-
-const isFigure = (text: string) => readHours(text) !== null;
-
-/** "PIC" and "Instructor" also head people's names, and "From" and "To" times of day. */
-function fitsValues(role: ColumnRole, values: readonly string[]): boolean {
-  if (role === 'from' || role === 'to') return !isMostly(values, isFigure);
-  return !FIGURE_ROLES.includes(role) || !isMostly(values, (value) => !/^[\d.,:#]/.test(value));
-}
 
 export function columnsOf(
   headings: readonly string[],
@@ -53,7 +35,7 @@ export function columnsOf(
       (value) => value !== heading && !isEmptyCell(value),
     );
     const shared = format.ownHeadingsOnly ? undefined : meaningOf(heading);
-    const fitting = shared && fitsValues(shared.role, values) ? shared : undefined;
+    const fitting = shared && fittedToValues(shared, values);
     return { heading, values, meaning: own.get(headingKey(heading)) ?? fitting };
   });
 }
@@ -77,12 +59,17 @@ function slicedRoles(columns: readonly Column[]): ColumnRoles {
   return roles.map((role) => {
     if (role === surest) return 'hours';
     if (role === 'total') return roles.includes('runningTotal') ? null : 'runningTotal';
-    return CATEGORY_ROLES.includes(role) ? null : role;
+    if (role === 'sim' && !roles.includes('inSimulator')) return 'inSimulator';
+    return TIME_ROLES.includes(role) ? null : role;
   });
 }
 
 function categoryRoles(columns: readonly Column[], format: TableFormat): ColumnRoles {
-  const roles = withoutRivals(columns, repeatingRoles(false)).map((role, column) => {
+  const isExport = format.writtenBy === 'logbook';
+  const repeating: ColumnRoles = isExport ? repeatingRoles(false) : ['approaches'];
+  const roles = withoutRivals(columns, repeating).map((role, column) => {
+    // No logbook program keeps day time, and a column that the pilot added is often left empty.
+    if (isExport && role === 'day') return null;
     const key = headingKey(columns[column]?.heading ?? '');
     // "DS" is the duty symbol only where no surer column is.
     if (key === 'DS') return role ?? 'daySystem';
@@ -107,7 +94,7 @@ function isNightUnaided(columns: readonly Column[], roles: ColumnRoles, body: re
     const aided = Math.max(...symbols.map((column) => legibleTenths(cells[column])));
     return aided > 0 ? aided - legibleTenths(cells[night]) : [];
   });
-  return leads.filter((lead) => lead > 0).length > leads.length / 2;
+  return isMostly(leads, (lead) => lead > 0);
 }
 
 /** What each column holds, going by its heading. */
@@ -117,7 +104,7 @@ export function guessRoles(
   format: TableFormat,
 ): ColumnRoles {
   const all = columns.map(({ meaning }) => meaning?.role ?? null);
-  // One lone "Day" or "Sim" beside symbols and their hours is a weekday or a tick box.
+  // One lone "Day" or "Sim" beside symbols and their hours is a day of the month or a tick box.
   const categories = all.filter((role) => CATEGORY_ROLES.includes(role)).length;
   if (hasSlices(all) && categories <= (all.includes('hours') ? 1 : 0)) return slicedRoles(columns);
 

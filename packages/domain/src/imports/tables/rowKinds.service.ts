@@ -1,5 +1,5 @@
 import { MAX_FLIGHT_TENTHS } from '../../hours/hours.validation';
-import { isErrorCell, isYes, readCondition } from '../cells/cells.reader';
+import { isDitto, isErrorCell, isStandardDuty, isYes, readCondition } from '../cells/cells.reader';
 import { isDateCell } from '../cells/date.reader';
 import type { ImportEntry, TableRow } from '../imports.types';
 import type { PassReason } from '../passedOver.choices';
@@ -14,18 +14,18 @@ export type RowFacts = {
   row: TableRow;
   /** Its hours, column by column, and the sums that a total in its place could hold. */
   sums: () => { own: number[]; above: Sum[] };
-  /** Whether the row above is a flight, which this one could continue. */
-  followsFlight: boolean;
+  /** The row above, if it is a flight that this one could continue. */
+  flightAbove?: ImportEntry;
 };
 
 const LONG_LEG_TENTHS = 60;
 
-const TOTAL_WORD = /\b(sub-? ?)?totals?\b|^sum\b/i;
+const TOTAL_WORD = /\b(sub-? ?)?totals?\b|^(sum|ttl|tot|[my]td|cumulative)\b/i;
 const EARLIER_WORD =
   /\b(brought|carried|carry|totals?|amount|amt|balance|time|hours)\s?(forward(ed)?|fwd|over)\b|^(forward|fwd)$|^[bc]\/f$|^(previous|prior|earlier|opening|starting)\b/i;
 /** Free text must be a label and no more, so that "Total hydraulic failure" stays a flight. */
 const TOTAL_LABEL =
-  /^(\S+ ){0,2}((sub-? ?)?totals?|sum|(brought|carried) (forward|over))( (hours|time|\d+|(for|of|this|to) .{1,20}))?:?$/i;
+  /^(\S+\s){0,2}((sub-?\s?)?totals?|sum|(brought|carried)\s(forward|over))(\s(hours|time|\d+|(for|of|this|to)\s.{1,20}))?:?$/i;
 
 const labelsOf = ({ cells }: ImportEntry) =>
   [cells.date, cells.aircraft, cells.tail, cells.duty, cells.condition].filter(
@@ -59,7 +59,7 @@ function mayBeSum(own: readonly number[], sum: Sum): boolean {
 function bareKind(facts: RowFacts): RowKind {
   const { own, above } = facts.sums();
   const { date, aircraft } = facts.entry.cells;
-  const couldBeLeg = facts.followsFlight && !date && !aircraft;
+  const couldBeLeg = facts.flightAbove && !date && !aircraft;
   const exact = holdsSums(facts);
   if (exact.some((sum) => sum.rows > 1 || !(couldBeLeg || date))) return 'total';
   if (own.some((tenths) => tenths > MAX_FLIGHT_TENTHS)) {
@@ -68,6 +68,17 @@ function bareKind(facts: RowFacts): RowKind {
   return couldBeLeg && own.some(Boolean) && above.some((sum) => mayBeSum(own, sum))
     ? 'unsure'
     : 'flight';
+}
+
+/** Under the flights, people write lines such as "May", "Required" and "To go", which look like legs. */
+function isDoubtfulLeg({ entry, row, flightAbove, sums }: RowFacts): boolean {
+  const { date, aircraft, flightNumber, condition = '', duty = '' } = entry.cells;
+  if (!flightAbove || date || aircraft || row.merged) return false;
+  if (flightNumber || readCondition(condition) || isStandardDuty(duty) || isDitto(duty))
+    return false;
+  if (duty) return duty !== flightAbove.cells.duty;
+  const { own, above } = sums();
+  return above.some((sum) => sum.rows > 1 && mayBeSum(own, sum));
 }
 
 /** Another program's export has one flight a row, and ground lessons among them. */
@@ -92,6 +103,7 @@ export function rowKind(facts: RowFacts): RowKind {
   if (labels.some((label) => EARLIER_WORD.test(label)))
     return hasFigures ? earlierKind(facts) : 'title';
   if ([...labels, name].some((label) => TOTAL_WORD.test(label))) return 'total';
+  if (/^all( aircraft| types)?$/i.test(aircraft)) return 'total';
 
   if (!hasFigures && !(isDated && (aircraft || hours.length > 0)) && !readCondition(condition)) {
     if (runningTotal) return 'total';
@@ -111,5 +123,6 @@ export function rowKind(facts: RowFacts): RowKind {
     !entry.cells.tail &&
     !entry.cells.flightNumber &&
     row.cells.every((cell) => cell === date || cell === aircraft || /^[\d\s.,:-]*$/.test(cell));
-  return isBare ? bareKind(facts) : 'flight';
+  if (isBare) return bareKind(facts);
+  return isDoubtfulLeg(facts) ? 'unsure' : 'flight';
 }

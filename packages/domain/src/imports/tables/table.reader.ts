@@ -1,4 +1,4 @@
-import { legibleTenths } from '../cells/cells.reader';
+import { legibleTenths, saysSimulator } from '../cells/cells.reader';
 import { withCorrections, type Corrections } from '../cells/corrections.service';
 import { isDateCell } from '../cells/date.reader';
 import type { TableFormat } from '../formats/formats.choices';
@@ -52,7 +52,18 @@ function repeatFinder(width: number) {
   };
 }
 
-function bodyEntries(body: readonly TableRow[], reading: TableReading): ImportEntry[] {
+const titlesSimulator = (row?: TableRow) => saysSimulator(row?.cells.join(''));
+
+function markSimulated(entry: ImportEntry): void {
+  entry.cells.inSimulator = 'Yes';
+  (entry.warnings ??= []).push('It stands under a simulator heading, so it is sim time.');
+}
+
+function bodyEntries(
+  body: readonly TableRow[],
+  title: TableRow | undefined,
+  reading: TableReading,
+): ImportEntry[] {
   const { table, match, format, corrections } = reading;
   const readEntry = entryReader(table, match);
   const repeatedPlace = repeatFinder(match.roles.length);
@@ -61,6 +72,8 @@ function bodyEntries(body: readonly TableRow[], reading: TableReading): ImportEn
   );
   const hoursOf = (row: TableRow) => hoursColumns.map((column) => legibleTenths(row.cells[column]));
   const sums = runningSums();
+  const isSimulatorSheet = saysSimulator(table.workbook?.sheet);
+  let isSimulatorPart = titlesSimulator(title);
   let above: ImportEntry | undefined;
 
   return body.map((row) => {
@@ -70,7 +83,7 @@ function bodyEntries(body: readonly TableRow[], reading: TableReading): ImportEn
     const facts = {
       entry,
       row,
-      followsFlight: above !== undefined,
+      flightAbove: above,
       sums: () => ({ own: hoursOf(row), above: sums.above(entry.cells.aircraft) }),
     };
     // A row with an id is from our own export, whatever words the pilot once typed into it.
@@ -90,7 +103,9 @@ function bodyEntries(body: readonly TableRow[], reading: TableReading): ImportEn
       const isNameless = entry.cells.name === '';
       if (format.writtenBy === 'person')
         entry.repeats = repeatedPlace(entry, row, continues || isNameless);
+      if (isSimulatorSheet || isSimulatorPart) markSimulated(entry);
     }
+    if (kind === 'title') isSimulatorPart = titlesSimulator(row);
     if (SUMMED.includes(kind)) sums.add(entry, hoursOf(row));
     if (kind !== 'flight') sums.addBreak();
     above = kind === 'flight' ? entry : undefined;
@@ -116,6 +131,10 @@ export function tableEntries(section: Section, reading: TableReading): ImportEnt
     ...passed(section.aircraftList, 'aircraft_list'),
     ...passed(titles, 'title'),
     ...passed(section.header, 'header'),
-    ...bodyEntries([...section.above.slice(titles.length), ...section.body], reading),
+    ...bodyEntries(
+      [...section.above.slice(titles.length), ...section.body],
+      titles.at(-1),
+      reading,
+    ),
   ].sort((a, b) => a.line - b.line);
 }

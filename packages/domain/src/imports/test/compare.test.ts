@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { flightSchema } from '../../flight/flight.validation';
+import { NO_FAA_TENTHS } from '../../flight/flightDetail.choices';
 import { recordsTakingTheirs } from '../compare/takeTheirs.service';
 import { comparisonOf, rowsOf } from './previewOf';
 
@@ -182,6 +183,17 @@ test('taking theirs changes what differs and keeps the pilot’s notes', () => {
     id: month[0].id,
     notes: 'Dust',
     tenths: { night: 20, nvg: 0 },
+  });
+});
+
+test('one flight of theirs takes over the routes and civil times of two of ours', () => {
+  const leg = (route) =>
+    flown(3, 'PC', ['D 1.0'], { route, faaTenths: { ...NO_FAA_TENTHS, crossCountry: 10 } });
+  const legs = [leg('KAAA KBBB'), leg('KCCC')];
+  const [kept] = takingTheirs(legs, comparisonOf(cafrs('03|1800|PI|D|2'), holding(...legs)));
+  expect(kept).toMatchObject({
+    route: 'KAAA KBBB KCCC',
+    faaTenths: { crossCountry: 20, pic: null },
   });
 });
 

@@ -14,7 +14,7 @@ function tableOf(text, index) {
   return {
     name: `file${index + 1}.csv`,
     kind: 'table',
-    table: { rows, workbook: false, endsMidLine: false },
+    table: { rows, endsMidLine: false },
   };
 }
 

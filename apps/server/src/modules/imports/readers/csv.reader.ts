@@ -104,6 +104,6 @@ export function readCsv(name: string, bytes: Buffer): ImportSource[] {
     );
   if (rows.length === 0) throw new UnreadableFile('The file is empty.');
   if (rows.length > MOST_LINES) throw new UnreadableFile(IMPORT_TOO_LONG);
-  const table = { rows, workbook: false, endsMidLine: !text.endsWith('\n') };
+  const table = { rows, endsMidLine: !text.endsWith('\n') };
   return [{ name, kind: 'table', table }];
 }

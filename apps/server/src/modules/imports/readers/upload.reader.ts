@@ -19,6 +19,17 @@ const readJson: Reader = (name, bytes) => {
   return [{ name, kind: 'backup', content: JSON.parse(new TextDecoder().decode(bytes)) }];
 };
 
+/** On Node 20, pdf.js swaps built-ins for slow polyfills, which the process's later jobs would pay for. */
+async function loadPdfReader(): Promise<Reader> {
+  const [{ parse, stringify }, { push }] = [JSON, Array.prototype];
+  const { readPdf } = await import('./pdf/pdf.reader');
+  return (name, bytes) =>
+    readPdf(name, bytes).finally(() => {
+      Object.assign(JSON, { parse, stringify });
+      Object.assign(Array.prototype, { push });
+    });
+}
+
 /** By the file's first bytes, since names and media types are often wrong. */
 const FORMATS: (Format & { signature: RegExp })[] = [
   {
@@ -34,7 +45,7 @@ const FORMATS: (Format & { signature: RegExp })[] = [
   },
   {
     signature: /%PDF-\d/,
-    load: async () => (await import('./pdf/pdf.reader')).readPdf,
+    load: loadPdfReader,
     failure: 'This PDF is damaged or cut off. Download or save it again.',
   },
   {

@@ -79,7 +79,7 @@ function rowsOf(sheet: Sheet): ImportTable['rows'] {
 
 /** Each sheet that holds anything. */
 export async function readXlsx(name: string, bytes: Buffer): Promise<ImportSource[]> {
-  const { sheets } = await readWorkbook(repacked(bytes));
+  const { sheets, dateSystem } = await readWorkbook(repacked(bytes));
   const filled = sheets
     .map((sheet) => ({ sheet: sheet.name, rows: rowsOf(sheet) }))
     .filter(({ rows }) => rows.length > 0);
@@ -87,6 +87,6 @@ export async function readXlsx(name: string, bytes: Buffer): Promise<ImportSourc
   return filled.map(({ sheet, rows }) => ({
     name: filled.length > 1 ? `${name} (${sheet})` : name,
     kind: 'table',
-    table: { rows, workbook: true, endsMidLine: false },
+    table: { rows, workbook: { sheet, from1904: dateSystem === '1904' }, endsMidLine: false },
   }));
 }
