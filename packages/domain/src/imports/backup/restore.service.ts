@@ -106,7 +106,9 @@ export function restoredRecords(
     const same = broughtForward.find(
       ({ aircraftId }) => aircraftId === repointed(record.aircraftId),
     );
-    if (isLacking(record, same)) lacking.push({ kind: 'brought_forward', record });
+    if (!isLacking(record, same)) continue;
+    // An export lacks the entries that a merge replaced, so their sum must never give way to them.
+    lacking.push({ kind: 'brought_forward', record: { ...record, joinedAircraftId: null } });
   }
 
   const { updatedAt } = stamp();
