@@ -31,7 +31,6 @@ const IMPORT_RATE = {
 
 // As JSON, the longest import's field names weigh more than the largest file.
 const MAX_CONFIRM_BYTES = MAX_IMPORT_BYTES * 2.5;
-const MAX_REPORT_BYTES = 2 * 2 ** 20;
 /** Little enough to count on the event loop, and enough to turn nonsense away before it is copied to a job. */
 const COUNTED_BYTES = 3 * 2 ** 20;
 
@@ -104,7 +103,7 @@ export const importsRoutes: Routes = async (app, { context }) => {
       '/imports/compare/report',
       {
         ...heavy,
-        bodyLimit: MAX_REPORT_BYTES,
+        bodyLimit: MAX_IMPORT_BYTES,
         schema: {
           summary: 'Draw a comparison’s differences as a PDF for flight operations',
           body: differencesReportSchema,
