@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 
 import { palettes } from '@rotorbook/theme';
-import PDFDocument from 'pdfkit';
 
+import { BatchedDocument } from './batchedDocument';
 import { fontOf, printable, type Face } from './fonts';
 
 export const INK = palettes.light;
@@ -25,25 +25,9 @@ export type TextStyle = {
   align?: 'left' | 'centre' | 'right';
 };
 
-const ONE_LINE = { lineBreak: false };
-
 const SMALLEST_TYPE = 4.5;
 
-type Drawing = (doc: PDFKit.PDFDocument) => void;
-
-/** Gives PDFKit a page's operators at once. It makes a buffer for each that it is given apart. */
-class BatchedDocument extends PDFDocument {
-  private operators: string[] = [];
-
-  override addContent(operator: string): this {
-    this.operators.push(operator);
-    return this;
-  }
-
-  endPage(): void {
-    super.addContent(Buffer.from(this.operators.splice(0).join('\n'), 'latin1'));
-  }
-}
+type Drawing = (doc: BatchedDocument) => void;
 
 /**
  * A PDF laid out from the top down. Nothing is drawn until `finish`, when the number of pages is
@@ -93,13 +77,13 @@ export class Paper {
     const left = align === 'left' ? x : x - this.widthOf(line, style) / (align === 'right' ? 1 : 2);
     if (color !== this.textColor) this.page.push((doc) => doc.fillColor(color));
     this.textColor = color;
-    this.page.push((doc) => doc.font(face, size).text(line, left, y, ONE_LINE));
+    this.page.push((doc) => doc.placeLine(line, face, size, left, y));
   }
 
   widthOf(text: string, { face = 'regular', size }: TextStyle): number {
     const known = this.widths[face];
-    const width = known.get(text) ?? this.doc.font(face, 1).widthOfString(text);
-    known.set(text, width);
+    let width = known.get(text);
+    if (width === undefined) known.set(text, (width = this.doc.font(face, 1).widthOfString(text)));
     return width * size;
   }
 
