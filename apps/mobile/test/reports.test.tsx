@@ -116,6 +116,22 @@ test('a tap on a bar of the trend gives that month’s figures', async () => {
   expect(screen.getByText('May 2026 · 0.0 h')).toBeOnTheScreen();
 });
 
+test('behind another tab the totals wait for a pause, and catch up when they are opened', async () => {
+  await openReports();
+  const save = (day) => act(() => saveRecord('flight', { id: flight.id, tenths: { day } }));
+  const june = () => screen.getByText(/^June 2026 · /, { includeHiddenElements: true });
+  fireEvent.press(screen.getByRole('tab', { name: 'Logbook' }));
+
+  await save(20);
+  expect(june()).toHaveTextContent(/1\.5 h/);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(june()).toHaveTextContent(/2\.0 h/);
+
+  await save(25);
+  fireEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+  expect(june()).toHaveTextContent(/2\.5 h/);
+});
+
 test('a long press copies a civil figure', async () => {
   await renderApp({ logbook, url: '/reports?view=civil' });
   fireEvent(screen.getByRole('button', { name: 'Turbine PIC: 1.5' }), 'longPress');

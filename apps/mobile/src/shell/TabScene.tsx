@@ -9,6 +9,7 @@ import { ToastSlot } from '@/ui/ToastSlot';
 import { PaneWidthContext } from '@/ui/usePane';
 
 import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
+import { TabShowingContext } from './useTabLogbook';
 
 type TabSceneProps = { showing: boolean; banners: ReactNode; children: ReactNode };
 
@@ -26,7 +27,7 @@ export function TabScene({ showing, banners, children }: TabSceneProps) {
     >
       <PaneWidthContext value={contentWidth - (besideScreen ? screenWidth : 0)}>
         {showing && <Banners>{banners}</Banners>}
-        {children}
+        <TabShowingContext value={showing}>{children}</TabShowingContext>
       </PaneWidthContext>
       {focused && showing && <ToastSlot bottomInset={wide ? bottom : 0} />}
     </View>

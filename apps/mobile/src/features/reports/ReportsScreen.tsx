@@ -1,8 +1,7 @@
-import { useDeferredValue } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { TabScreen } from '@/shell/TabScreen';
-import { useLogbook } from '@/store/logbookStore';
+import { useTabLogbook } from '@/shell/useTabLogbook';
 import { usePullToRefresh } from '@/store/usePullToRefresh';
 import { Skeleton } from '@/ui/Skeleton';
 
@@ -10,8 +9,7 @@ import { ExportFlightsButton } from './ExportFlightsRow';
 import { ReportsBody } from './ReportsBody';
 
 export function ReportsScreen() {
-  // This tab stays mounted behind the others, and must not slow a flight being saved there.
-  const logbook = useDeferredValue(useLogbook());
+  const logbook = useTabLogbook();
   const refresh = usePullToRefresh();
   return (
     <TabScreen

@@ -47,10 +47,9 @@ type GenerateReportSheetProps = { firstType: ReportType; onClose: () => void };
 /** Each type starts with its usual dates, until the pilot chooses others. */
 export function GenerateReportSheet({ firstType, onClose }: GenerateReportSheetProps) {
   const today = useToday();
-  const shown = useReportRange().range ?? monthRange(today);
-  const firstFlown = useLogbook((logbook) => logbook.flights.at(-1)?.date) ?? today;
+  const { range: shown, firstFlown } = useReportRange(useLogbook());
   const usualRange = (type: ReportType) => {
-    if (type === 'summary') return shown;
+    if (type === 'summary') return shown ?? monthRange(today);
     if (type === 'faa') return { start: EARLIEST_DAY, end: today };
     return type === 'logbook' ? { start: firstFlown, end: today } : monthsUpTo(today, 12);
   };

@@ -2,7 +2,6 @@ import { monthRange, rangeTitle, stepRange } from '@rotorbook/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 import { corners, TOUCH_TARGET } from '@/theme';
 import { IconButton } from '@/ui/IconButton';
@@ -15,9 +14,8 @@ import { Text } from '@/ui/Text';
 import { CustomRangeSheet } from './CustomRangeSheet';
 import { RANGE_UNITS, type ReportView } from './useReportRange';
 
-export function RangeControls({ unit, range, show, zoomTo }: ReportView) {
+export function RangeControls({ unit, range, firstFlown, show, zoomTo }: ReportView) {
   const today = useToday();
-  const firstFlown = useLogbook((logbook) => logbook.flights.at(-1)?.date) ?? today;
   const [choosing, setChoosing] = useState(false);
   const noun = unit === 'custom' ? 'range' : unit;
   return (

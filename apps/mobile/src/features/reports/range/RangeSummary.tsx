@@ -34,7 +34,7 @@ type RangeSummaryProps = { logbook: Logbook; lastFlown: Day };
 /** A month, a semiannual period, a year or any other dates, summed up. */
 export function RangeSummary({ logbook, lastFlown }: RangeSummaryProps) {
   const router = useRouter();
-  const view = useReportRange();
+  const view = useReportRange(logbook);
   const { range, show } = view;
   const flights = range ? flightsDuring(logbook.flights, range) : [];
   const summary = summarizeFlights(flights, logbook.aircraft);

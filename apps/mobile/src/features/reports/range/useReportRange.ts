@@ -6,10 +6,10 @@ import {
   yearRange,
   type Day,
   type DayRange,
+  type Logbook,
 } from '@rotorbook/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 
-import { useLogbook } from '@/store/logbookStore';
 import { useToday } from '@/store/useToday';
 
 export const RANGE_UNITS = [
@@ -29,12 +29,12 @@ type RangeParams = { unit?: string; from?: Day; to?: Day };
  * The days that the tab sums up, kept in its address so that a reload returns to them. It starts
  * on the month last flown. The range is null for a semiannual period while there is no birth month.
  */
-export function useReportRange() {
+export function useReportRange({ profile: { birthMonth }, flights }: Logbook) {
   const params = useLocalSearchParams<RangeParams>();
   const navigation = useNavigation<{ setParams: (params: RangeParams) => void }>();
   const today = useToday();
-  const birthMonth = useLogbook((logbook) => logbook.profile.birthMonth);
-  const latest = useLogbook((logbook) => logbook.flights[0]?.date) ?? today;
+  const latest = flights[0]?.date ?? today;
+  const firstFlown = flights.at(-1)?.date ?? today;
 
   const unit = RANGE_UNITS.find(({ value }) => value === params.unit)?.value ?? 'month';
   const { from, to } = reportRangeSchema.safeParse(params).data ?? { from: latest, to: latest };
@@ -50,5 +50,5 @@ export function useReportRange() {
     navigation.setParams({ unit, from: start, to: end });
   const day = range === null || isWithin(today, range) ? today : range.end;
   const zoomTo = (unit: RangeUnit) => show(unit, { start: day, end: day });
-  return { unit, range, show, zoomTo };
+  return { unit, range, firstFlown, show, zoomTo };
 }
