@@ -4,6 +4,7 @@ import { anEntry, mixedCareer } from '@rotorbook/dev/sample/mixedCareer';
 import { describe, expect, it } from 'vitest';
 
 import { planMerge } from '../catalog';
+import { flightsAsCivilCsv } from '../imports';
 import { summarizeCareer } from '../reports';
 import { filterFlights, listFlights, readFlightFilter } from '../search';
 import {
@@ -76,7 +77,7 @@ describe('a mixed career', () => {
       Turbine: '1,019.2',
       'Turbine PIC': '610.8',
       Combat: '314.5',
-      'Simulator, apart': '123.1',
+      'Simulator, not in total': '123.1',
     });
   });
 
@@ -158,6 +159,15 @@ describe('a duty', () => {
     expect(formatDutyRoles(dutyRoles)).toMatch(/^PIC: PC, UT, MP, XP, AMC\..* SIC: PI, CP\./);
     expect(withDutyRole(dutyRoles, 'amc', 'total')).toEqual([{ duty: 'CP', role: 'sic' }]);
   });
+
+  it('follows that table in the civil CSV', () => {
+    const profile = { dutyRoles: withDutyRole([], 'PI', 'instructor') };
+    const flights = [flown({ dutyPosition: 'PI' })];
+    const csv = flightsAsCivilCsv(aLogbook({ profile, aircraft: [hawk], flights }));
+    const [headings, cells] = csv.split('\r\n').map((line) => line.split(','));
+    const under = (heading) => cells[headings.indexOf(heading)];
+    expect(['PIC', 'CFI', 'SIC'].map(under)).toEqual(['1.5', '1.5', '']);
+  });
 });
 
 it('marks what totals brought forward do not state, and estimates none of it', () => {
@@ -167,6 +177,15 @@ it('marks what totals brought forward do not state, and estimates none of it', (
   ]);
   expect(modelTable(civil).rows[0].note).toBe('by 15 Jan 2025');
   expect(figuresOf(civil, 'nightPic', 'nightLandings')).toBe('0.0 0');
+});
+
+it('marks night instruction when only the totals say that logged night flying held any', () => {
+  const tenths = { night: 20 };
+  const civil = civilOf({
+    flights: [flown({ date: '2025-01-01', tenths })],
+    broughtForward: [anEntry(hawk, { tenths, civilTenths: { dual: 20 } })],
+  });
+  expect(figuresOf(civil, 'dual', 'nightDual', 'nightPic')).toBe('2.0 0.0+ 2.0');
 });
 
 it('keeps an aircraft of unknown class in the total and asks about it, step by step', () => {

@@ -115,7 +115,7 @@ export function overallTimes(summary: CivilSummary): CivilList[] {
         civilCell(modelsIn(models, 'multiEngineAirplane'), 'total', 'Multi-engine airplane'),
         turbine,
         civilCell(modelsIn(models, 'turbine'), 'pic', 'Turbine PIC'),
-        civilCell(models, 'sim', 'Simulator, apart'),
+        civilCell(models, 'sim', 'Simulator, not in total'),
       ],
     },
     {

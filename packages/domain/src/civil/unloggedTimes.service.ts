@@ -75,8 +75,8 @@ export function unloggedTimes(
   if (role.notItemized > 0) mark('pic', 'picNotInstructing', 'sic', 'instructor');
 
   const mayHold = (figure: CivilFigure) => unlogged[figure] > 0 || unstated.has(figure);
-  for (const [figure, condition, asRole] of COMBINED) {
-    if (mayHold(condition) && (mayHold(asRole) || logged[asRole] > 0)) mark(figure);
+  for (const [figure, ...both] of COMBINED) {
+    if (both.some(mayHold) && both.every((each) => mayHold(each) || logged[each] > 0)) mark(figure);
   }
   return { unlogged, unstated, unloggedUntil: hours.aircraft > 0 ? entry.asOf : null };
 }

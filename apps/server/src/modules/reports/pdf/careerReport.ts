@@ -12,11 +12,17 @@ import {
   type CivilSummary,
 } from '@rotorbook/domain';
 
-import { drawFigures, drawParagraph, drawWarning } from './blocks';
+import {
+  drawFigures,
+  drawParagraph,
+  drawWarning,
+  HEADING_HEIGHT,
+  measureParagraph,
+} from './blocks';
 import { drawBreakdowns } from './hoursSections';
 import { categoryCells, categoryColumns } from './hoursTables';
 import type { Paper } from './paper';
-import { drawTable, type Table } from './table';
+import { drawTable, tableHeight, type Table } from './table';
 
 function broughtForwardTable({ carried, broughtForward, logged, totals }: CareerSummary): Table {
   return {
@@ -34,6 +40,18 @@ function broughtForwardTable({ carried, broughtForward, logged, totals }: Career
   };
 }
 
+/** It is one sum, so it starts a new page before it would leave its total alone on one. */
+function drawBroughtForward(paper: Paper, career: CareerSummary): void {
+  const table = broughtForwardTable(career);
+  const note = measureParagraph(
+    paper,
+    'Entered by the aviator from earlier records. Where they give no duty or mission, the hours are “Not itemized” above.',
+  );
+  paper.reserve(HEADING_HEIGHT + tableHeight(paper, table) + note.height);
+  drawTable(paper, table);
+  note.draw();
+}
+
 function drawHeadline(paper: Paper, { totals, leftOut }: CareerSummary, civil: CivilSummary): void {
   const { pic, sic } = headlineTimes(civil);
   drawFigures(paper, [
@@ -41,7 +59,7 @@ function drawHeadline(paper: Paper, { totals, leftOut }: CareerSummary, civil: C
     { label: 'PIC', value: formatCivil(pic) },
     { label: 'SIC', value: formatCivil(sic) },
     { label: 'NVG', value: formatHours(totals.nvg) },
-    { label: 'Simulator, apart', value: formatHours(totals.sim) },
+    { label: 'Simulator', value: formatHours(totals.sim) },
     { label: 'Flights logged', value: formatCount(totals.flights) },
   ]);
   drawWarning(paper, leftOutWords(leftOut));
@@ -54,11 +72,5 @@ function drawHeadline(paper: Paper, { totals, leftOut }: CareerSummary, civil: C
 export function drawCareer(paper: Paper, career: CareerSummary, civil: CivilSummary): void {
   drawHeadline(paper, career, civil);
   if (career.totals.total > 0) drawBreakdowns(paper, career);
-  if (career.carried.length > 0) {
-    drawTable(paper, broughtForwardTable(career));
-    drawParagraph(
-      paper,
-      'Entered by the aviator from earlier records. Where they give no duty or mission, the hours are “Not itemized” above.',
-    );
-  }
+  if (career.carried.length > 0) drawBroughtForward(paper, career);
 }

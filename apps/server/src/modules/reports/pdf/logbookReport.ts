@@ -31,7 +31,7 @@ function forwardedWords({ carried }: CivilSummary): string {
   });
   const earlier = 'The first totals forwarded hold any flights before these dates';
   if (entries.length === 0) return `${earlier}.`;
-  return `${earlier}, and hours that the pilot entered as totals from earlier records: ${entries.join('; ')}.`;
+  return `${earlier}, and the hours in the pilot’s earlier records that are not logged here as flights: ${entries.join('; ')}.`;
 }
 
 function drawCover(paper: Paper, civil: CivilSummary, flown: Flight[], simulated: Flight[]): void {
