@@ -1,6 +1,6 @@
 import type { Aircraft } from '../aircraft/aircraft.validation';
 import { simulatedAircraft } from '../aircraft/knownModels.service';
-import type { Flight } from '../flight/flight.validation';
+import type { SummedFlight } from '../reports/totals.types';
 import type { BroughtForwardFields } from './broughtForward.validation';
 
 type Covering = Pick<BroughtForwardFields, 'aircraftId' | 'asOf' | 'tenths'>;
@@ -20,12 +20,12 @@ export function simulatorPartners(fleet: readonly Aircraft[], aircraftId: string
  */
 export function coverFlights<Entry extends Covering>(
   entries: readonly Entry[],
-  flights: readonly Flight[],
+  flights: readonly SummedFlight[],
   fleet: readonly Aircraft[],
 ) {
   const covers = entries.map((entry) => ({
     entry,
-    flights: [] as Flight[],
+    flights: [] as SummedFlight[],
     simLeft: entry.tenths.sim,
   }));
   const flownUnder = new Map<string, typeof covers>();
@@ -40,7 +40,7 @@ export function coverFlights<Entry extends Covering>(
     simulatedUnder.set(aircraftId, [cover, ...(simulatedUnder.get(aircraftId) ?? [])]);
   }
 
-  const added: Flight[] = [];
+  const added: SummedFlight[] = [];
   for (const flight of flights) {
     const { sim } = flight.tenths;
     const able = (sim > 0 ? simulatedUnder : flownUnder)

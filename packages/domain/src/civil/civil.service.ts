@@ -1,6 +1,5 @@
 import { newAircraftFields } from '../aircraft/knownModels.service';
 import { LATEST_DAY, type Day } from '../day/day.types';
-import { flightsDuring } from '../readiness/flightRange.service';
 import type { Logbook } from '../record/record.types';
 import { divideCareer, type Career } from '../reports/carried.service';
 import { monthsUpTo } from '../reports/span.service';
@@ -31,8 +30,7 @@ export function summarizeCivil(
   const entries = new Map(carried.map((each) => [each.entry.aircraftId, each]));
   const windows = RECENT_MONTHS.map((months) => ({
     months,
-    start: monthsUpTo(through < today ? through : today, months).start,
-    end: through,
+    from: monthsUpTo(through < today ? through : today, months).start,
   }));
 
   const models = [...new Set([...flown.keys(), ...entries.keys()])].map((id): ModelTimes => {
@@ -49,9 +47,8 @@ export function summarizeCivil(
         : { unlogged: noCivilTimes(), unstated: new Set(), unloggedUntil: null }),
       lastFlownOn: flights.find(({ tenths }) => tenths.sim === 0)?.date ?? null,
       recent: windows.map((window) => ({
-        months: window.months,
-        from: window.start,
-        tenths: totalsOf(flightsDuring(flights, window)).aircraft,
+        ...window,
+        tenths: totalsOf(flights.filter(({ date }) => date >= window.from)).aircraft,
       })),
     };
   });

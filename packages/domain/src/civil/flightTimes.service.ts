@@ -1,7 +1,7 @@
 import { MISSIONS } from '../flight/flight.choices';
-import type { Flight } from '../flight/flight.validation';
 import { oncePerSortie } from '../flight/sortie.service';
 import { categoryTenths } from '../hours/hours.service';
+import type { SummedFlight } from '../reports/totals.types';
 import { CIVIL_FIGURES } from './civil.choices';
 import type { CivilTimes } from './civil.types';
 import type { CivilFilter, DutyRoles } from './civil.validation';
@@ -11,7 +11,7 @@ const NO_TIMES = Object.fromEntries(CIVIL_FIGURES.map((figure) => [figure, 0])) 
 
 export const noCivilTimes = (): CivilTimes => ({ ...NO_TIMES });
 
-function addSimulated(sum: CivilTimes, { tenths, slices, faaTenths }: Flight): void {
+function addSimulated(sum: CivilTimes, { tenths, slices, faaTenths }: SummedFlight): void {
   sum.sim += tenths.sim;
   sum.simDual += faaTenths.dual ?? 0;
   for (const slice of slices) {
@@ -20,7 +20,7 @@ function addSimulated(sum: CivilTimes, { tenths, slices, faaTenths }: Flight): v
 }
 
 /** A figure that combines two times, such as night PIC, is the lesser of them on each flight. */
-function addFlown(sum: CivilTimes, flight: Flight, dutyRoles: DutyRoles): void {
+function addFlown(sum: CivilTimes, flight: SummedFlight, dutyRoles: DutyRoles): void {
   const { tenths, counts } = flight;
   const { night } = tenths;
   const { pic, sic, instructor, dual, solo, crossCountry } = roleTenthsOf(flight, dutyRoles);
@@ -63,7 +63,7 @@ function addFlown(sum: CivilTimes, flight: Flight, dutyRoles: DutyRoles): void {
   }
 }
 
-export function civilTimesOf(flights: readonly Flight[], dutyRoles: DutyRoles): CivilTimes {
+export function civilTimesOf(flights: readonly SummedFlight[], dutyRoles: DutyRoles): CivilTimes {
   const sum = noCivilTimes();
   const [isNewFlight, isNewSession] = [oncePerSortie(), oncePerSortie()];
   for (const flight of flights) {
@@ -78,6 +78,6 @@ export function civilTimesOf(flights: readonly Flight[], dutyRoles: DutyRoles): 
   return sum;
 }
 
-export function civilFigureOf(flights: readonly Flight[], filter: CivilFilter): number {
+export function civilFigureOf(flights: readonly SummedFlight[], filter: CivilFilter): number {
   return civilTimesOf(flights, filter.dutyRoles)[filter.figure];
 }

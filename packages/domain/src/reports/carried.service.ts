@@ -1,14 +1,21 @@
 import { entriesInForce } from '../broughtForward/broughtForward.service';
 import { coverFlights } from '../broughtForward/coverage.service';
-import { EARLIEST_DAY, type Day } from '../day/day.types';
+import type { Day } from '../day/day.types';
 import { totalTenths } from '../hours/hours.service';
 import type { Tenths } from '../hours/hours.types';
-import { flightsDuring } from '../readiness/flightRange.service';
 import type { Logbook } from '../record/record.types';
 import { breakdownLabeller, summarizeFlights, totalsOf } from './totals.service';
-import { TOTAL_CATEGORIES, type CarriedEntry, type Totals } from './totals.types';
+import {
+  TOTAL_CATEGORIES,
+  type CarriedEntry,
+  type SummedFlight,
+  type Totals,
+} from './totals.types';
 
-export type Career = Pick<Logbook, 'flights' | 'broughtForward' | 'aircraft'>;
+export type Career = Pick<Logbook, 'broughtForward' | 'aircraft'> & {
+  /** Newest first. */
+  flights: readonly SummedFlight[];
+};
 
 /**
  * An entry's figures, raised wherever its flights hold more. Flight time is the larger of the two
@@ -39,7 +46,7 @@ export function divideCareer({ flights, broughtForward, aircraft }: Career, thro
   const modelOf = breakdownLabeller('aircraft', aircraft);
   const { covers, added } = coverFlights(
     entries.filter((entry) => entry.asOf <= through),
-    flightsDuring(flights, { start: EARLIEST_DAY, end: through }),
+    flights.filter(({ date }) => date <= through),
     aircraft,
   );
   const carried = covers.map(({ entry, flights }): CarriedEntry => {

@@ -27,6 +27,7 @@ export {
 export { aircraftTimeOf, breakdownLabeller, summarizeFlights, totalsOf } from './totals.service';
 export {
   BREAKDOWNS,
+  SUMMED_FIELDS,
   TOTAL_CATEGORIES,
   type Breakdown,
   type BreakdownRow,
@@ -34,6 +35,7 @@ export {
   type CareerSummary,
   type CarriedEntry,
   type HoursSummary,
+  type SummedFlight,
   type TotalCategory,
   type Totals,
 } from './totals.types';

@@ -1,6 +1,5 @@
 import type { Aircraft } from '../aircraft/aircraft.validation';
 import { wordKey } from '../flight/flight.choices';
-import type { Flight } from '../flight/flight.validation';
 import { countSorties, type SortiePart } from '../flight/sortie.service';
 import { addTenths, categoryTenths, tenthsOf, totalTenths } from '../hours/hours.service';
 import type { Tenths } from '../hours/hours.types';
@@ -10,6 +9,7 @@ import {
   type Breakdown,
   type BreakdownRow,
   type HoursSummary,
+  type SummedFlight,
   type Totals,
 } from './totals.types';
 
@@ -17,7 +17,7 @@ const BREAKDOWN_FIELDS = {
   aircraft: 'aircraftId',
   duty: 'dutyPosition',
   mission: 'mission',
-} as const satisfies Record<Breakdown, keyof Flight>;
+} as const satisfies Record<Breakdown, keyof SummedFlight>;
 
 export function totalsOf(flights: readonly (SortiePart & { tenths: Tenths })[]): Totals {
   const sum = tenthsOf();
@@ -45,10 +45,10 @@ export function sumTotals(parts: readonly Totals[]): Totals {
 }
 
 /** "Medevac" and "MEDEVAC" are one group, as they are to a filter, under the first spelling met. */
-export function groupFlights(flights: readonly Flight[], by: Breakdown): Map<string, Flight[]> {
+export function groupFlights<Each extends SummedFlight>(flights: readonly Each[], by: Breakdown) {
   const field = BREAKDOWN_FIELDS[by];
-  const groups = new Map<string, [string, Flight[]]>();
-  const bySpelling = new Map<string, Flight[]>();
+  const groups = new Map<string, [string, Each[]]>();
+  const bySpelling = new Map<string, Each[]>();
   const meet = (spelling: string) => {
     const group = groups.get(wordKey(spelling)) ?? [spelling, []];
     groups.set(wordKey(spelling), group);
@@ -71,7 +71,7 @@ export function largestFirst(a: BreakdownRow, b: BreakdownRow): number {
 }
 
 export function summarizeFlights(
-  flights: readonly Flight[],
+  flights: readonly SummedFlight[],
   aircraft: readonly Aircraft[],
 ): HoursSummary {
   const rowsBy = (by: Breakdown) => {

@@ -3,6 +3,20 @@ import type { Day } from '../day/day.types';
 import type { Flight } from '../flight/flight.validation';
 import type { Tenths } from '../hours/hours.types';
 
+/** All that a career's totals, Army or civil, read of a flight besides its hours. */
+export const SUMMED_FIELDS = [
+  'date',
+  'aircraftId',
+  'tailNumber',
+  'sortieId',
+  'dutyPosition',
+  'mission',
+  'slices',
+  'counts',
+  'faaTenths',
+] as const;
+export type SummedFlight = Pick<Flight, 'tenths' | (typeof SUMMED_FIELDS)[number]>;
+
 /** The figures that reports show, each part after the whole that holds it. */
 export const TOTAL_CATEGORIES = [
   'total',
@@ -49,7 +63,7 @@ export type CarriedEntry = {
   /** What it counts for, which is never less than its flights. */
   totals: Totals;
   /** The logged flights that the entry already holds, and their sums. */
-  flights: readonly Flight[];
+  flights: readonly SummedFlight[];
   covered: HoursSummary;
   /** The part of `totals` that those flights do not account for. */
   unlogged: Totals;

@@ -1,5 +1,13 @@
-import type { Day, ReportType } from '@rotorbook/domain';
+import {
+  SUMMED_FIELDS,
+  TIME_FIELDS,
+  type Day,
+  type ReportType,
+  type SummedFlight,
+} from '@rotorbook/domain';
 import type { Knex } from 'knex';
+
+import { recordFromRow, selectOwned, type RecordRow } from '../logbook/logbook.queries';
 
 export type ReportFile = { filename: string; content: Buffer };
 
@@ -11,6 +19,22 @@ type Report = ReportFile & {
   to: Day;
   createdAt: Date;
 };
+
+/** Newest first, and with only what totals need, which is much quicker to read than whole flights. */
+export async function findFlightsBefore(
+  db: Knex,
+  userId: string,
+  day: Day,
+): Promise<SummedFlight[]> {
+  const flights = selectOwned(db, userId, 'flight')
+    .where({ deleted: false })
+    .where('date', '<', day);
+  const rows = await db
+    .select<RecordRow[]>([...SUMMED_FIELDS, ...TIME_FIELDS])
+    .from(flights.as('flight'))
+    .orderBy('date', 'desc');
+  return rows.map((row) => recordFromRow('flight', row));
+}
 
 export async function insertReport(db: Knex, report: Report): Promise<void> {
   const { userId, filename, createdAt, ...columns } = report;
