@@ -22,12 +22,22 @@ export function validated(kind: RecordKind, stored: Fields, given: Fields): Fiel
   return read.record;
 }
 
-/** `shown` with the given fields in their stored spelling. What this version cannot read stays. */
-function withGiven(kind: RecordKind, shown: Fields, given: Fields): Fields {
+/** The record as this version reads it before and after an edit. One reading does for most edits. */
+function readings(kind: RecordKind, shown: Fields, given: Fields) {
+  const read = readEdited(kind, shown, given);
+  if ('record' in read) {
+    const typed: Fields = read.record;
+    const stays = (name: string) => name in given || sameValue(typed[name], shown[name]);
+    if (fieldNamesOf(kind).every(stays)) return { known: typed, typed };
+  }
   const { known, unknown } = readKnown(kind, shown);
   if (!known && !unknown.every((name) => name in given)) throw new Error(NEEDS_UPDATE);
+  return { known, typed: validated(kind, omitFields(shown, unknown), given) };
+}
 
-  const typed = validated(kind, omitFields(shown, unknown), given);
+/** `shown` with the given fields in their stored spelling. What this version cannot read stays. */
+function withGiven(kind: RecordKind, shown: Fields, given: Fields): Fields {
+  const { known, typed } = readings(kind, shown, given);
   const edited = { ...shown };
   for (const name of fieldNamesOf(kind)) {
     const [value, old] = [typed[name], shown[name]];

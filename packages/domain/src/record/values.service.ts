@@ -12,7 +12,9 @@ export const isUnset = (value: unknown): boolean =>
 export function sameValue(a: unknown, b: unknown): boolean {
   if (a === b) return true;
   if (!isNested(a) || !isNested(b)) return false;
-  return Object.keys({ ...a, ...b }).every((key) => sameValue(a[key], b[key]));
+  for (const key in a) if (!sameValue(a[key], b[key])) return false;
+  for (const key in b) if (a[key] === undefined && b[key] !== undefined) return false;
+  return true;
 }
 
 export function pickFields(fields: Fields, names: readonly string[]): Fields {
