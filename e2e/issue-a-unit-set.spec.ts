@@ -90,6 +90,10 @@ test('a manager builds and assigns a set, and the board agrees with the aviatorâ
   await expect(desk.getByRole('region', { name: 'Requirements' })).toContainText(
     '1.5 h Â· none required',
   );
+  await desk.route(/\/board\?/, (route) => route.abort());
+  await openView(desk, 'Board');
+  await expect(desk.getByText('This could not be loaded'), 'no board from before').toBeVisible();
+
   await page.reload();
   await expect(page.getByRole('status').filter({ hasText: 'has changed FAC 1' })).toBeVisible();
   await expect(page.getByText(/At a course/).first()).toBeVisible();

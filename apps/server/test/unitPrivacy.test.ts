@@ -1,7 +1,15 @@
 import { aFlight, aLogbook, anAircraft, aRequirement, aTag } from '@rotorbook/dev/sample/builders';
 import { enlist, foundUnit } from '@rotorbook/dev/sample/enlist';
 import { startStack } from '@rotorbook/dev/stack';
-import { aviatorDetailSchema, boardSchema, rosterSchema, shiftDays, unitHoursSchema, unitPlanSchema, unitsOverviewSchema } from '@rotorbook/domain';
+import {
+  aviatorDetailSchema,
+  boardSchema,
+  rosterSchema,
+  shiftDays,
+  unitHoursSchema,
+  unitPlanSchema,
+  unitsOverviewSchema,
+} from '@rotorbook/domain';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 const TODAY = '2026-01-15';
@@ -109,12 +117,17 @@ it('shares no civil flying, and no rule that counts it', async () => {
 it('neither names nor totals an aircraft that may be civil, and shows no green beside it', async () => {
   const unit = await foundUnit(stack);
   const unmarked = anAircraft({ designation: 'SECRET', civil: null });
-  const flights = [aFlight({ date: '2026-01-10', aircraftId: unmarked.id, tenths: { day: 77 } }), flight];
+  const flights = [
+    aFlight({ date: '2026-01-10', aircraftId: unmarked.id, tenths: { day: 77 } }),
+    flight,
+  ];
   const pilot = await enlist(
     unit,
     await stack.createPilot({ logbook: { ...logbook, aircraft: [aircraft, unmarked], flights } }),
   );
-  expect(await everythingSeen(unit.manager, unit.unitId, pilot.id)).not.toMatch(/SECRET|[:,[](77|92)[,}\]]/i);
+  expect(await everythingSeen(unit.manager, unit.unitId, pilot.id)).not.toMatch(
+    /SECRET|[:,[](77|92)[,}\]]/i,
+  );
   const [{ status, items }] = (await unit.manager.api.units.roster(unit.unitId)).aviators;
   expect([status, items[0].title]).toEqual(['grey', 'Unmarked aircraft']);
 });

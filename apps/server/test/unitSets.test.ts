@@ -143,7 +143,9 @@ it('shows no green by an old figure while a change is on its way to the logbook'
 
   const { db, jobs } = stack.context;
   const add = vi.spyOn(jobs, 'add').mockResolvedValue();
-  await units.changeSet(unitId, setId, { requirements: [{ ...currency, windowDays: 5, warnDays: 1 }] });
+  await units.changeSet(unitId, setId, {
+    requirements: [{ ...currency, windowDays: 5, warnDays: 1 }],
+  });
   const heldBack = [...add.mock.calls];
   add.mockRestore();
   expect(await shown()).toEqual(['grey', 'Updating']);
@@ -173,7 +175,8 @@ it('gives a due date that is added later only to those who have none', async () 
 
 it('refuses a manager’s 201st set change in an hour', async () => {
   const { unit, unitId, units, setId, pilot } = await issue([currency]);
-  for (let made = 2; made < 199; made++) await stack.context.limiter.take(SET_CHANGES, unit.manager.id);
+  for (let made = 2; made < 199; made++)
+    await stack.context.limiter.take(SET_CHANGES, unit.manager.id);
   await units.changeSet(unitId, setId, { name: 'FAC 2' });
   for (const change of [
     () => units.createSet(unitId, { name: 'FAC 3' }),

@@ -19,6 +19,11 @@
   background: var(--hairline);
 }
 
+.slow {
+  padding-bottom: var(--space-md);
+  text-align: center;
+}
+
 @keyframes pulse {
   to {
     opacity: 0.45;

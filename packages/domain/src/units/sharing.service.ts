@@ -95,7 +95,9 @@ export function shareLines({ lines, items, aircraft }: Readiness, names: Require
     const item = byId.get(line.id);
     if (item) return { shared: shareItem(item, names), item };
     if (line.kind !== 'aircraft') return { shared: shareLine(line) };
-    const isNamed = aircraft.some((each) => each.aircraft.id === line.id && isMilitary(each.aircraft));
+    const isNamed = aircraft.some(
+      (each) => each.aircraft.id === line.id && isMilitary(each.aircraft),
+    );
     return { shared: isNamed ? untrackedItem(standardModel(line.title)) : unmarkedItem(line.id) };
   });
 }
@@ -106,7 +108,9 @@ export function shareReadiness(
   day: Day,
   readiness = assessLogbook(logbook, day),
 ) {
-  const flown = logbook.aircraft.filter((each) => !each.archived && !each.simulator && isMilitary(each));
+  const flown = logbook.aircraft.filter(
+    (each) => !each.archived && !each.simulator && isMilitary(each),
+  );
   return {
     day,
     status: readiness.status,

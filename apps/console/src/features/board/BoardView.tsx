@@ -1,6 +1,7 @@
 import { boardAsCsv, countOf, formatCount, layOutBoard, rosterStatus } from '@rotorbook/domain';
 import { useMutation } from '@tanstack/react-query';
 import { documentTextOutline, listOutline } from 'ionicons/icons';
+import { useNavigate } from 'react-router';
 
 import { NoAviators, NoMatches, RemindButton } from '@/features/members';
 import { CsvButton } from '@/features/roster';
@@ -24,6 +25,7 @@ export function BoardView() {
   const { on, day } = useJudgedDay();
   const { columns, group, sort } = useBoardChoices();
   const { find, status, labels } = useRosterFilters();
+  const navigate = useNavigate();
   const query = useBoard(columns);
   const brief = useMutation({
     mutationFn: () => api.units.brief(unitId, { on, columns, group, labels }),
@@ -54,6 +56,16 @@ export function BoardView() {
         icon={listOutline}
         title={columns === 'tasks' ? 'No tasks yet' : 'No requirements yet'}
         line="Build a set under Requirements and assign it to these aviators."
+        action={
+          unitId && (
+            <Button
+              variant="primary"
+              onClick={() => void navigate(`/units/${unitId}/requirements`)}
+            >
+              Go to Requirements
+            </Button>
+          )
+        }
       />
     );
 

@@ -55,6 +55,7 @@ export function FlyingNeeds({ plan: { aviators } }: { plan: UnitPlan }) {
         {unitId && <RemindButton aviators={shown} suggested={fliers} />}
         <ExportButtons name="flying" csv={() => flyingAsCsv(groups)} />
       </Layout>
+      {blindSpots && <Notice>{blindSpots}</Notice>}
       {shown.length === 0 && <NoMatches />}
       {shown.length > 0 && groups.length + stranded.length === 0 && (
         <EmptyView
@@ -78,7 +79,6 @@ export function FlyingNeeds({ plan: { aviators } }: { plan: UnitPlan }) {
           </ul>
         </Notice>
       )}
-      {blindSpots && <p className="caption">{blindSpots}</p>}
     </>
   );
 }

@@ -8,8 +8,7 @@ import { type Column, Table } from '@/ui/Table';
 
 const TITLE = 'No set, or not accepted';
 
-const waitingSets = ({ sets }: RosterMember) =>
-  sets.filter(awaitsAcceptance);
+const waitingSets = ({ sets }: RosterMember) => sets.filter(awaitsAcceptance);
 
 const COLUMNS: Column<RosterMember>[] = [
   { heading: 'Aviator', cell: ({ name }) => name },

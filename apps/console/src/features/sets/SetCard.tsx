@@ -1,4 +1,9 @@
-import { awaitsAcceptance, describeSetSize, formatCount, type RequirementSet } from '@rotorbook/domain';
+import {
+  awaitsAcceptance,
+  describeSetSize,
+  formatCount,
+  type RequirementSet,
+} from '@rotorbook/domain';
 
 import { StatusPill } from '@/features/roster';
 import { api } from '@/services/api';

@@ -62,9 +62,11 @@ export function headingOf(
   return [keyOf(kind, yearly, topic), isTask(requirement) ? name : yearly];
 }
 
+const NO_BIRTH_MONTH = 'No birth month';
+
 const UNDATED: Partial<Record<Standing, string>> = {
   no_flight: 'No flight',
-  no_birth_month: 'No periods',
+  no_birth_month: NO_BIRTH_MONTH,
   no_due_date: 'No date',
 };
 
@@ -121,7 +123,7 @@ function taskListEntries({ taskList }: Readiness): BoardEntry[] {
     unitId,
     line.status,
     line.label,
-    figure,
+    items.some(({ period }) => period) ? figure : NO_BIRTH_MONTH,
     line.advice,
   ]);
 }

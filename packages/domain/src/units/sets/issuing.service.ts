@@ -98,7 +98,9 @@ export function issuingPatches(logbook: IssuingLogbook, issuing: Issuing): Recor
     const figures = omitFields(asRequirement(wanted), [...NOT_FIGURES, ...AVIATOR_FIELDS]);
     const calendar = { today, birthMonth: logbook.birthMonth };
     const dueDate = held.dueDate ?? wanted.dueDate;
-    const after = Object.entries(reviseRequirement(before, { ...figures, dueDate, issuedBy }, calendar));
+    const after = Object.entries(
+      reviseRequirement(before, { ...figures, dueDate, issuedBy }, calendar),
+    );
     const changed = after.filter(([name, value]) => !sameValue(value, Reflect.get(before, name)));
     if (changed.length > 0) patches.push(patch({ ...Object.fromEntries(changed), id: held.id }));
   }

@@ -5,7 +5,11 @@ import {
   requirementDesignations,
   requirementTitle,
 } from '../../requirement/requirement.format';
-import { countsTheSame, isCivilRequirement, requirementKey } from '../../requirement/requirement.service';
+import {
+  countsTheSame,
+  isCivilRequirement,
+  requirementKey,
+} from '../../requirement/requirement.service';
 import type { RequirementNames } from '../../requirement/requirement.types';
 import type { Requirement, RequirementFields } from '../../requirement/requirement.validation';
 import { tagKey } from '../../tag/tag.service';
@@ -114,13 +118,13 @@ type Held = Pick<Logbook, 'requirements' | 'aircraft' | 'tags'>;
 
 /** Finds the requirements of a logbook that count the same as one of a set. */
 export function twinFinder(logbook: Held): (fields: SetRequirementFields) => Requirement[] {
-  const army = logbook.requirements.filter((each) => each.issuedBy ?? !isCivilRequirement(each, logbook.aircraft));
+  const army = logbook.requirements.filter(
+    (each) => each.issuedBy ?? !isCivilRequirement(each, logbook.aircraft),
+  );
   const keyed = army.map((each) => withNameKeys(each, logbook));
   return (fields) => {
     const wanted = asRequirement(fields);
-    return army.filter(
-      (each, index) => countsTheSame(keyed[index] ?? each, wanted),
-    );
+    return army.filter((each, index) => countsTheSame(keyed[index] ?? each, wanted));
   };
 }
 
