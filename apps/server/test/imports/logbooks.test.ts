@@ -297,6 +297,13 @@ test('mccPILOTLOG’s simulator periods are sim time, and its earlier totals are
   expect(balance).toMatchObject({ file: 200, new: 100, catchUp: 100 });
 });
 
+test('mccPILOTLOG’s dates are day first, also where none of them shows it', async () => {
+  const row = { mcc_DATE: '04/03/2026', AC_MODEL: 'UH-60M', TIME_TOTAL: '60' };
+  expect(await flightsOf(under('mccpilotlog-minutes.csv', row))).toMatchObject([
+    { date: '2026-03-04' },
+  ]);
+});
+
 test('PostFlight’s seats make one sortie, and a bare total is day time with a warning', async () => {
   const row = {
     date: '2026-02-03',

@@ -53,7 +53,7 @@ export function readSources(opened: readonly OpenedSource[], context: PreviewCon
   const orders = new Map(choices.dateOrders.map(({ source, order }) => [source, order]));
   const loggedTails = new Set(flights.map((flight) => flight.tailNumber));
 
-  const read = opened.map(({ entries: written, workbook, backup, ...source }, index) => {
+  const read = opened.map(({ entries: written, workbook, dayFirst, backup, ...source }, index) => {
     if (backup) {
       return {
         source,
@@ -61,7 +61,11 @@ export function readSources(opened: readonly OpenedSource[], context: PreviewCon
         drafts: backupDrafts(backup, logbook, { today: latestDay, newId }),
       };
     }
-    const shown = dateOrderOf(new Set(written.map(({ cells }) => cells.date ?? '')), today);
+    const shown = dateOrderOf(
+      new Set(written.map(({ cells }) => cells.date ?? '')),
+      today,
+      dayFirst,
+    );
     const order = orders.get(source.name) ?? shown ?? 'month_first';
     const ownExport = source.format === OWN_FORMAT.name;
     const entries = normalizeEntries(withoutOthers(written, chosenCrew), {

@@ -16,6 +16,7 @@ import { tableEntries } from './tables/table.reader';
 export type OpenedSource = PreviewSource & {
   entries: ImportEntry[];
   workbook?: Workbook;
+  dayFirst?: boolean;
   backup?: Backup;
 };
 
@@ -87,7 +88,14 @@ function openSection(
   const entries = crewLines(tableEntries(section, { table, match: columns, format, corrections }));
   // The pilot's own matching is remembered, so a wrong one must stay open to change.
   if (!hasFlights(entries)) return { ...unread(NO_FLIGHTS), columns: match && columns };
-  return { name, format: format.name, entries, columns, workbook: table.workbook };
+  return {
+    name,
+    format: format.name,
+    entries,
+    columns,
+    workbook: table.workbook,
+    dayFirst: format.dayFirst,
+  };
 }
 
 /** Brings a form, a table and a whole export to the one shape that the rest of the pipeline reads. */

@@ -90,10 +90,14 @@ function earliestDay(dates: readonly string[], order: DateOrder, today: Day): st
 
 /**
  * The order of a file's all-number dates, or null when it has none. A part above 12 can only be
- * the day. With no such sign, slashes put the month first and dots the day. `26-10-02` can also
- * start with its year, and does if the file then reaches less far back.
+ * the day. With no such sign the month is first, except between dots and in a `dayFirst` format.
+ * `26-10-02` can also start with its year, and does if the file then reaches less far back.
  */
-export function dateOrderOf(dates: Iterable<string>, today: Day): DateOrder | null {
+export function dateOrderOf(
+  dates: Iterable<string>,
+  today: Day,
+  dayFirst = false,
+): DateOrder | null {
   const numeric = [...dates].flatMap((date) => {
     const [, first, separator, second, last] = EITHER_ORDER.exec(bareDate(date)) ?? [];
     return last ? { date, separator, first: Number(first), second: Number(second) } : [];
@@ -104,7 +108,7 @@ export function dateOrderOf(dates: Iterable<string>, today: Day): DateOrder | nu
   const dayFirstLead = numeric
     .filter(({ first, second }) => Math.max(first, second) <= 31)
     .reduce((lead, { first, second }) => lead + Number(first > 12) - Number(second > 12), 0);
-  const isDayFirst = dayFirstLead === 0 ? separator === '.' : dayFirstLead > 0;
+  const isDayFirst = dayFirstLead === 0 ? dayFirst || separator === '.' : dayFirstLead > 0;
   const order = isDayFirst ? 'day_first' : 'month_first';
 
   const mayStartWithYear = numeric.some(({ first }) => first > (separator === '-' ? 12 : 31));

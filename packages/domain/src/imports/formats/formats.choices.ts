@@ -15,6 +15,7 @@ export type TableFormat = {
   writtenBy: 'logbook' | 'records' | 'person';
   headings?: Partial<Record<ColumnRole, string>>;
   ownHeadingsOnly?: boolean;
+  dayFirst?: boolean;
   /** Rewrites a row's cells in the usual spelling. */
   tidy?: (entry: ImportEntry) => void;
 };
@@ -30,6 +31,7 @@ function tidyMinutes({ cells }: ImportEntry): void {
 const PILOTLOG = {
   writtenBy: 'logbook',
   ownHeadingsOnly: true,
+  dayFirst: true,
   tidy: tidyMinutes,
   headings: {
     date: 'mcc_DATE, PILOTLOG_DATE',

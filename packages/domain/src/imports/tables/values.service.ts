@@ -2,7 +2,7 @@ import { readHours } from '../../hours/hours.format';
 import { isNo, isYes, looksLikeTail, readSeat, saysSimulator } from '../cells/cells.reader';
 import { isWeekday } from '../cells/date.reader';
 import { isMostly } from '../grouping';
-import { PILOT_ROLES, type ColumnRole } from './columns.choices';
+import type { ColumnRole } from './columns.choices';
 import type { Meaning } from './headings.reader';
 
 /** A column's values are less sure than any heading. */
@@ -23,8 +23,11 @@ const OTHER_USES: [ColumnRole[], (value: string) => unknown, ColumnRole?][] = [
   ],
   [['day'], isWeekday],
   [['from', 'to'], readHours],
-  [[...PILOT_ROLES, 'solo', 'crossCountry'], (value) => !isFigure(value) && !isTick(value)],
-  [['dayLandings', 'nightLandings', 'landings', 'nvgOperations'], (value) => !isFigure(value)],
+  [['pic', 'sic', 'dual', 'solo', 'crossCountry'], (value) => !isFigure(value) && !isTick(value)],
+  [
+    ['instructor', 'dayLandings', 'nightLandings', 'landings', 'nvgOperations'],
+    (value) => !isFigure(value),
+  ],
 ];
 
 /** What a heading means over these values: "Aircraft" also heads tails, and "PIC" people's names. */
