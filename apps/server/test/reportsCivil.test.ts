@@ -121,6 +121,12 @@ it('an edit from an app that knows no civil figures leaves them in an entry', as
   ]);
 });
 
+it('a career report keeps the sum of hours brought forward on one page', async () => {
+  const pages = await print('career', mixedCareer, { from: today });
+  const page = pages.find((lines) => lines.includes('Hours brought forward'));
+  expect(lineOf(page, 'Career total ')).toMatch(/ 1,146\.0$/);
+});
+
 it('a career report leads with flight time, and counts instructors as PIC', async () => {
   const [page] = await print('career', mixedCareer);
   expect(page).toContain('1,022.9 613.0 406.8 244.1 123.1 12');
