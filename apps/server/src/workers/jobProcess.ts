@@ -25,6 +25,8 @@ export function startJobProcess(workerFile: URL, maxBytes: number) {
       `--max-old-space-size=${Math.floor((maxBytes * HEAP_SHARE) / 2 ** 20)}`,
       // Left alone, V8 lets garbage grow to more than what is live before it collects.
       '--heap-growing-percent=25',
+      // It would also keep 32 MB for new objects alone.
+      '--max-semi-space-size=2',
     ],
     serialization: 'advanced',
     // What a library prints may quote the file that it is reading.
