@@ -117,6 +117,19 @@ export function createJobQueue(db: Knex, now: () => Date, { timers = true } = {}
     return lanesClosed();
   }
 
+  /** Servers take turns at this, since two that create a queue at once deadlock. */
+  async function setUp(turn: Knex): Promise<void> {
+    await turn.raw(`select pg_advisory_xact_lock(hashtext('rotorbook job queue'))`);
+    await boss.start();
+    await boss.createQueue(QUEUE, {
+      name: QUEUE,
+      retryDelay: RETRY_SECONDS,
+      // More tries than fit in a day, so that it is `attempt` that gives up.
+      retryLimit: (2 * GIVE_UP_SECONDS) / RETRY_SECONDS,
+      expireInSeconds: ABANDONED_SECONDS,
+    });
+  }
+
   return {
     async add(writer, name, items) {
       if (items.length === 0) return;
@@ -130,14 +143,7 @@ export function createJobQueue(db: Knex, now: () => Date, { timers = true } = {}
 
     async start(starting) {
       boss.on('error', (err) => starting.log.error({ err }, 'job queue failed'));
-      await boss.start();
-      await boss.createQueue(QUEUE, {
-        name: QUEUE,
-        retryDelay: RETRY_SECONDS,
-        // More tries than fit in a day, so that it is `attempt` that gives up.
-        retryLimit: (2 * GIVE_UP_SECONDS) / RETRY_SECONDS,
-        expireInSeconds: ABANDONED_SECONDS,
-      });
+      await db.transaction(setUp);
       runner = starting;
       if (!timers) return;
       await boss.schedule(QUEUE, EVERY_FIVE_MINUTES, RECURRING.data, RECURRING.options);
