@@ -19,6 +19,7 @@ const PUBLIC = [
   'GET /health/live',
   'GET /health/ready',
   'GET /mail-reminders/unsubscribe/:token',
+  'GET /units/digests/unsubscribe/:token',
   'OPTIONS *',
   'POST /auth/code',
   'POST /auth/deleted',
@@ -27,6 +28,7 @@ const PUBLIC = [
   'POST /auth/verify',
   'POST /billing/events',
   'POST /mail-reminders/unsubscribe/:token',
+  'POST /units/digests/unsubscribe/:token',
 ];
 
 const WITHOUT_SUBSCRIPTION = [
@@ -45,6 +47,7 @@ const WITHOUT_SUBSCRIPTION = [
   'POST /billing/checkout',
   'POST /billing/manage',
   'POST /billing/restore',
+  'POST /units/:id/decline',
   'POST /units/:id/leave',
 ];
 
