@@ -7,7 +7,7 @@ import {
   type PartDraft,
   withoutPart,
 } from '@rotorbook/domain';
-import { Fragment, useContext, useDeferredValue, useState } from 'react';
+import { Fragment, useContext, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import { TaskTicks } from '@/features/tasks';
@@ -23,6 +23,7 @@ import { TagFields } from '../tags/TagFields';
 import { FlightTextField } from './FlightTextField';
 import { CivilLeadCard, MoreDetails } from './MoreDetails';
 import { PartsCard } from './PartsCard';
+import { useDrawnSoFar } from './useDrawnSoFar';
 
 const MAX_PARTS = 12;
 
@@ -40,8 +41,7 @@ type PartCardsProps = {
 export function PartCards(props: PartCardsProps) {
   const { parts, entered, aircraft, errors, submitCount, onChange, onEnter } = props;
   const scroll = useContext(FormScrollContext);
-  // The first hours can be typed without waiting for what stands under them.
-  const hasPainted = useDeferredValue(true, false);
+  const drawn = useDrawnSoFar(submitCount > 0);
   const [shownId, setShownId] = useState<string>();
   const [answeredSubmits, setAnsweredSubmits] = useState(submitCount);
   if (answeredSubmits !== submitCount) {
@@ -101,7 +101,7 @@ export function PartCards(props: PartCardsProps) {
           title={`Hours${ofPart}`}
           aircraft={aircraft}
           sortie={parts.map((each) => each.hours)}
-          opening={!hasPainted}
+          opening={drawn === 'firstRow'}
           onEnter={onEnter}
         >
           {parts.length < MAX_PARTS && (
@@ -114,7 +114,7 @@ export function PartCards(props: PartCardsProps) {
             />
           )}
         </HoursCard>
-        {hasPainted && (
+        {drawn === 'all' && (
           <>
             <TaskTicks
               flight={flown}

@@ -1,0 +1,17 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+
+/**
+ * An opening editor draws its first row of hours, a frame later the others, and what is below the
+ * fold when there is time. A save needs all of it at once, to scroll to an error.
+ */
+export function useDrawnSoFar(submitted: boolean): 'firstRow' | 'hours' | 'all' {
+  const hadTime = useDeferredValue(true, false);
+  const [hadFrame, setHadFrame] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setHadFrame(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
+  if (hadTime || submitted) return 'all';
+  return hadFrame ? 'hours' : 'firstRow';
+}
