@@ -38,6 +38,8 @@ async function serve(): Promise<void> {
   const server = createServer(context);
   await context.jobs.start({ context, log: server.log });
   await server.listen({ host: config.host, port: config.port });
+  // Starting a job process takes as long as previewing a career, so no pilot is made to wait for it.
+  context.workers.run('imports', { task: 'warm_up' }).catch((error) => server.log.warn(error));
   const signal = await new Promise((resolve) =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );

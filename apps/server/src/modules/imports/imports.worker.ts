@@ -10,12 +10,13 @@ import type { ImportTask } from './imports.types';
 import { checked, jsonParts, parseJson, readConfirmation } from './json';
 import { readFiles } from './preview.service';
 
-type ImportJob = ImportTask & { user: User };
+type ImportJob = (ImportTask & { user: User }) | { task: 'warm_up' };
 
 async function answerTo(
   job: ImportJob,
   context: JobContext,
 ): Promise<Iterable<string | Uint8Array>> {
+  if (job.task === 'warm_up') return import('./readers/csv.reader').then(() => []);
   const { user } = job;
   switch (job.task) {
     case 'parse':
