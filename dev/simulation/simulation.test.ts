@@ -12,7 +12,9 @@ import { createWorld } from './world';
 const length = Number(process.env.SIMULATION_SEEDS ?? 10);
 const first = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 /** Runs in which faults meet in ways that only a few seeds in a hundred reach. */
-const HARD_SEEDS = [64, 103, 117, 145, 162, 163, 169, 242, 255, 288, 308, 354, 384, 388, 437, 465];
+const HARD_SEEDS = [
+  64, 103, 117, 145, 162, 163, 169, 242, 255, 288, 308, 354, 384, 388, 437, 465, 979,
+];
 const seeds = [
   ...Array.from({ length }, (_, at) => first + at),
   ...(process.env.SIMULATION_SEEDS ? [] : HARD_SEEDS),

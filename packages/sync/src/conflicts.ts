@@ -3,6 +3,7 @@ import {
   copyParts,
   isRestorable,
   repointRecord,
+  sameValue,
   type Conflict,
   type FindRecord,
   type SyncedRecord,
@@ -11,7 +12,10 @@ import {
 import { asWritten } from './shownRecords';
 
 /** A conflict that the pilot has yet to review, as the two records that they can choose from. */
-export type OpenConflict = Pick<Conflict, 'id' | 'madeAt'> & {
+export type OpenConflict = {
+  /** Of every edit that lost this value. */
+  ids: string[];
+  madeAt: string;
   kept: SyncedRecord;
   other: SyncedRecord;
 };
@@ -34,6 +38,15 @@ const isMergedAircraft = ({ kind, mergedInto }: SyncedRecord) =>
   kind === 'aircraft' && !!mergedInto;
 const SEPARATE = { deleted: false, mergedInto: undefined };
 
+function oncePerValue(conflicts: readonly Conflict[]) {
+  return conflicts.flatMap((conflict) => {
+    const same = conflicts.filter(({ parts, lost }) =>
+      sameValue([parts, lost], [conflict.parts, conflict.lost]),
+    );
+    return same.at(-1) === conflict ? { ...conflict, ids: same.map(({ id }) => id) } : [];
+  });
+}
+
 export function openConflicts(
   contested: readonly SyncedRecord[],
   find: FindRecord,
@@ -45,8 +58,8 @@ export function openConflicts(
   };
   return contested
     .flatMap((entry) =>
-      (entry.conflicts ?? []).map(({ id, madeAt, parts, lost }) => ({
-        id,
+      oncePerValue(entry.conflicts ?? []).map(({ ids, madeAt, parts, lost }) => ({
+        ids,
         madeAt,
         kept: versionOf(entry, [], {}),
         other: versionOf(entry, parts, { ...lost, ...(isMergedAircraft(entry) && SEPARATE) }),

@@ -43,7 +43,7 @@ export function planReview(
   const edits = taken.flatMap((conflict) => editsTakingOther(conflict, context));
   const plan = planSave(edits, context);
   const dismissals = conflicts.map(
-    ({ id, kept: { kind, record } }) => ({ kind, record, dismissed: [id] }) as NewChange,
+    ({ ids, kept: { kind, record } }) => ({ kind, record, dismissed: ids }) as NewChange,
   );
   return { ...plan, changes: [...dismissals, ...plan.changes] };
 }

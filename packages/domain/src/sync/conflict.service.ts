@@ -29,12 +29,15 @@ export function conflictsOver(
   return [...byField.values()];
 }
 
-/** Keeps each losing value once, for as long as the record holds another. */
+/**
+ * Keeps each losing edit for as long as the record holds another value. Two that lost the same value
+ * both stay, since a device's later edit withdraws only its own.
+ */
 export function withConflicts(stored: StoredRecord, all: readonly Conflict[]): StoredRecord {
   if (all.length === 0 && !stored.conflicts) return stored;
   const fields = writtenFields(stored);
-  const isRepeated = ({ parts, lost }: Conflict, place: number) =>
-    all.slice(place + 1).some((later) => sameValue([later.parts, later.lost], [parts, lost]));
+  const isRepeated = (conflict: Conflict, place: number) =>
+    all.slice(place + 1).some((later) => sameValue(later, conflict));
   const open = all
     .filter((conflict, place) => !isRepeated(conflict, place))
     .filter(({ parts, lost }) => parts.some((part) => differsIn(stored.kind, lost, fields, part)))

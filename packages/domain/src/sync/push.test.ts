@@ -121,6 +121,22 @@ describe('last write wins', () => {
     server.push([note('after', 20)], { now: 30, deviceId: 'tablet' });
     expect(server.get(flight)).toMatchObject({ deleted: false, notes: 'after' });
   });
+
+  it('and an edit that a delete beat is still told when a third device withdraws its own', () => {
+    const server = aServer();
+    const basedOn = server.get(flight).updatedAt;
+    const send = (deviceId, sequence, fields) => {
+      const record = { id: flight.id, updatedAt: at(sequence), ...fields };
+      server.push([change('flight', record, { basedOn, sequence })], { now: 60, deviceId });
+    };
+    send('phone', 30, { notes: 'Noted' });
+    send('tablet', 40, { deleted: true });
+    send('desktop', 10, { route: 'KOZR' });
+    send('desktop', 20, { deleted: true });
+    expect(server.held.get(flight.id).conflicts).toMatchObject([
+      { lost: { deleted: false }, madeAt: at(30) },
+    ]);
+  });
 });
 
 describe('an unsent edit from 1.0.0 that meets a later whole record', () => {
