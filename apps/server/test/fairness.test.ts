@@ -102,6 +102,15 @@ it('reads two large bodies of one account at a time, and moves on when they are 
   expect((await uploader.api.reports.flightRecords()).aircraft).toHaveLength(1);
 });
 
+it('gives back the turns of 40 exports that are cut off', async () => {
+  const { api, token } = await newPilot();
+  const hangUp = new AbortController();
+  const init = { headers: { authorization: `Bearer ${token}` }, signal: hangUp.signal };
+  await Promise.any(Array.from({ length: 40 }, () => fetch(`${stack.url}/export`, init)));
+  hangUp.abort();
+  expect((await api.reports.flightRecords()).aircraft).toHaveLength(1);
+});
+
 it('tells a pilot that they are in line while uploads take all the room', async () => {
   const [pilot, ...uploaders] = await Promise.all(Array.from({ length: 5 }, newPilot));
   const counted = vi.spyOn(stack.context.limiter, 'take');
