@@ -7,6 +7,9 @@ import { DUTY_POSITIONS, normalizeTail, type CrewSeat } from '../../flight/fligh
 import { formatHours, readHours } from '../../hours/hours.format';
 import type { Unreadable } from '../imports.types';
 
+/** Few flights last longer, and running totals, meters and afternoon times soon do. */
+export const LIKELY_FLIGHT_TENTHS = 120;
+
 /** A cell's text for a message, kept short. */
 export const quoted = (text: string) => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
 

@@ -6,7 +6,14 @@ import { totalTenths } from '../../hours/hours.service';
 import type { Tenths } from '../../hours/hours.types';
 import { MAX_FLIGHT_TENTHS } from '../../hours/hours.validation';
 import { compiled } from '../../record/compiledSchemas';
-import { namesNothing, quoted, readDuty, readSeat, splitModel } from '../cells/cells.reader';
+import {
+  LIKELY_FLIGHT_TENTHS,
+  namesNothing,
+  quoted,
+  readDuty,
+  readSeat,
+  splitModel,
+} from '../cells/cells.reader';
 import {
   blanksAsZero,
   dutyOfRoles,
@@ -111,6 +118,9 @@ export function readFlight(written: WrittenFlight, context: DraftContext): Draft
   if ('problem' in times) return times;
   if (written.catchUp || (total > MAX_FLIGHT_TENTHS && cells.condition === undefined)) {
     return catchUpOf(cells, aircraft, tenths, times, today);
+  }
+  if (total > LIKELY_FLIGHT_TENTHS && !ownExport) {
+    warnings.push(`${formatHours(total)} h is long for one flight. Untick it if it is a total.`);
   }
   const counts = readCounts(details);
   if ('problem' in counts) return counts;

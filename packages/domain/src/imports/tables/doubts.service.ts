@@ -4,6 +4,7 @@ import {
   isEmptyOrZero,
   isStandardDuty,
   legibleTenths,
+  LIKELY_FLIGHT_TENTHS,
   looksLikeTail,
   quoted,
   readCondition,
@@ -26,9 +27,6 @@ type Guess = { columns: readonly Column[]; roles: ColumnRoles; body: readonly Ta
 
 /** A question for the pilot, the columns that it is about, and the likeliest answer. */
 export type Doubt = { question: string; doubted: number[]; roles: ColumnRoles };
-
-/** Few flights last longer, and running totals, meters and afternoon times soon do. */
-const LIKELY_FLIGHT_TENTHS = 120;
 
 const hasPoints = ({ values }: Column) => values.some((value) => /[.,:]\d/.test(value));
 const hasFractions = ({ values }: Column) => values.some((value) => /[.,:]0*[1-9]/.test(value));
@@ -183,7 +181,7 @@ function conditionLeftOut(guess: Guess): Doubt | undefined {
   const roles = guess.roles.map((role) => (role === 'total' ? 'hours' : role));
   // A column of nothing but N says no.
   const areConditions = (values: string[]) =>
-    isMostly(values, readCondition) && values.join() !== 'N';
+    isMostly(values, (value) => value.split(/[/+]/).every(readCondition)) && values.join() !== 'N';
   return wordsLeftOut({ ...guess, roles }, 'condition', 'day, night or NVG', areConditions);
 }
 
@@ -205,7 +203,8 @@ function hoursLeftOut(guess: Guess): Doubt | undefined {
       (['day', 'night', 'unaided'] as const).some((role) => roles.includes(role)));
   const hoursColumns = roles.flatMap((role, column) => (HOURS_ROLES.includes(role) ? column : []));
   const isKindOfTime = (column: number) => {
-    const { heading, meaning } = columns[column] ?? {};
+    const { heading = '', meaning } = columns[column] ?? {};
+    if (!meaning && isStandardDuty(heading)) return !roles.includes('duty');
     return namesKindOfTime(heading) && !(meaning && roles.includes(meaning.role));
   };
   const standsAlone = (column: number) =>

@@ -5,7 +5,7 @@ import { hoursOf, previewOf, rowsOf, statusesOf } from './previewOf';
 const sheet = (headings, ...rows) =>
   [
     `Date|Aircraft|Duty|${headings}`,
-    ...rows.map((cells, nth) => `2025-05-1${nth}|UH-60M|PC|${cells}`),
+    ...rows.map((cells, nth) => `2025-05-${10 + nth}|UH-60M|PC|${cells}`),
   ].join('\n');
 
 test.each([
@@ -157,4 +157,26 @@ test('a civil logbook’s earlier total has its simulator time on top', () => {
 test('sorties that are numbered anew each day stay apart', () => {
   const [first, second] = rowsOf(sheet('Sortie ID|Day', '1|1.5', '1|0.5'));
   expect(first.flight.sortieId).not.toBe(second.flight.sortieId);
+});
+
+test.each([
+  ['fractions of a day', '0.0625 0.104166667'],
+  ['hours and minutes', '1.3 0.45 2.15 1.55 1.05 0.5 2.2 1.1 3.25 0.35 1.4 2.3'],
+])('times that are %s are errors', (unit, times) => {
+  const reasons = rowsOf(sheet('Total', ...times.split(' '))).map((row) => row.reason);
+  expect([...new Set(reasons)]).toEqual([expect.stringContaining(unit)]);
+  expect(statusesOf(sheet('Total', ...times.split(' '), '1.75'))).not.toContain('error');
+});
+
+test.each([
+  ['Date|Aircraft|PC|Dual|Total|Night\n2025-05-05|UH-60M|1.5||1.5|', '"PC"'],
+  [sheet('Hours|Light', '1.5|D/N', '1|N/NG'), '"Light"'],
+])('a column that would change the duty or the light is asked about', (file, column) => {
+  expect(previewOf(file).sources[0].problem).toContain(column);
+});
+
+test('a flight of over 12 hours gets a warning', () => {
+  expect(rowsOf(sheet('Day', '19.5'))[0].warnings).toEqual([
+    expect.stringContaining('long for one'),
+  ]);
 });
