@@ -2,7 +2,7 @@ import { civilFigureOf } from '../civil/flightTimes.service';
 import { wordKey } from '../flight/flight.choices';
 import type { Flight } from '../flight/flight.validation';
 import { categoryTenths } from '../hours/hours.service';
-import type { Tenths, TimeCategory } from '../hours/hours.types';
+import type { TimeCategory } from '../hours/hours.types';
 import type { FlightFilter } from './filter.validation';
 import { type ListedFlight, withCounted } from './listing.service';
 
@@ -36,30 +36,30 @@ export function filterFlights(flights: Flights, filter: FlightFilter): Flights {
 
 const ifAny = <Item>(list?: readonly Item[]) => (list?.length ? list : null);
 
-function partTestOf({ civil, ...filter }: FlightFilter) {
-  const hasTime = hasTimeIn(filter.categories);
-  const [isMission, isDuty] = [isWordIn(filter.missions), isWordIn(filter.duties)];
-  if (!(hasTime || isMission || isDuty || civil)) return null;
-  return (part: Flight) =>
-    (!hasTime || hasTime(part.tenths)) &&
-    (!isMission || isMission(part.mission)) &&
-    (!isDuty || isDuty(part.dutyPosition)) &&
-    (!civil || civilFigureOf([part], civil) > 0);
+type PartTest = (part: Flight) => boolean;
+
+function partTestOf({ categories, missions, duties, civil }: FlightFilter): PartTest | undefined {
+  const tests = [
+    hasTimeIn(categories),
+    hasWordIn('mission', missions),
+    hasWordIn('dutyPosition', duties),
+    civil && ((part: Flight) => civilFigureOf([part], civil) > 0),
+  ].flatMap((test) => test ?? []);
+  return ifAny(tests)?.reduceRight((rest, first) => (part) => first(part) && rest(part));
 }
 
-function hasTimeIn(categories?: readonly TimeCategory[]) {
+function hasTimeIn(categories?: readonly TimeCategory[]): PartTest | undefined {
   return ifAny(categories)
-    ?.map((category) => (tenths: Tenths) => categoryTenths(tenths, category) > 0)
-    .reduce((one, other) => (tenths) => one(tenths) || other(tenths));
+    ?.map((category) => (part: Flight) => categoryTenths(part.tenths, category) > 0)
+    .reduce((one, other) => (part) => one(part) || other(part));
 }
 
-function isWordIn(words?: readonly string[]) {
+function hasWordIn(
+  field: 'mission' | 'dutyPosition',
+  words?: readonly string[],
+): PartTest | undefined {
   const keys = ifAny(words)?.map(wordKey);
   // A career has few spellings, so each is compared once.
-  const answers = new Map<string, boolean>();
-  return (
-    keys &&
-    ((word: string) =>
-      answers.get(word) ?? answers.set(word, keys.includes(wordKey(word))).get(word))
-  );
+  const answers: Record<string, boolean> = Object.create(null);
+  return keys && ((part) => (answers[part[field]] ??= keys.includes(wordKey(part[field]))));
 }
