@@ -324,6 +324,40 @@ test('matched columns are remembered for that pilot', async () => {
   expect((await stranger.api.imports.parse({ files })).rows).toMatchObject([{ status: 'error' }]);
 });
 
+const moonFile = (name, date, moon) =>
+  fileOf(name, `When,Bird,Fuel,Sun,Moon\n${date},UH-60M,900,1.5,${moon}\n`);
+
+test.each([
+  ['', '0.8', 8],
+  ['0', '2', 20],
+])('a left-out column that held "%s" is asked about once it holds %s', async (was, is, night) => {
+  const { parse } = (await stack.createPilot()).api.imports;
+  const headings = ['When', 'Bird', 'Fuel', 'Sun', 'Moon'];
+  const moonAs = (role) => ({
+    columns: [{ headings, roles: ['date', 'aircraft', null, 'day', role], duty: 'PC' }],
+  });
+  await parse({ files: [moonFile('may.csv', '2025-05-02', was)], choices: moonAs(null) });
+
+  const files = [moonFile('june.csv', '2025-06-02', is)];
+  const asked = await parse({ files });
+  expect(asked.rows).toMatchObject([{ status: 'error' }]);
+  expect(asked.sources).toMatchObject([
+    { problem: expect.stringContaining('Moon'), columns: { doubted: [4], duty: 'PC' } },
+  ]);
+
+  await parse({ files, choices: moonAs(null) });
+  expect(flightsIn(await parse({ files }))).toMatchObject([{ tenths: { day: 15, night: 0 } }]);
+  await parse({ files, choices: moonAs('night') });
+  expect(flightsIn(await parse({ files }))).toMatchObject([{ tenths: { day: 15, night } }]);
+});
+
+test('the question about one file shows a column that only another like it fills', async () => {
+  const files = [moonFile('may.csv', '2025-05-02', ''), moonFile('june.csv', '2025-06-02', '0.8')];
+  const { sources } = await (await stack.createPilot()).api.imports.parse({ files });
+  expect(sources[0].columns.samples[4]).toEqual(['0.8']);
+  expect(sources[0].columns.doubted).toContain(4);
+});
+
 test.each([
   ['no file', [], 'Choose a file'],
   ['one file past the limit', [21], '20 MB'],

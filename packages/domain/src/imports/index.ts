@@ -57,12 +57,12 @@ export {
   type ImportRow,
   type PreviewSource,
 } from './replies.validation';
-export { openSource, type OpenedSource } from './sources.service';
+export { openSource, shareSamples, type OpenedSource, type OwnMatch } from './sources.service';
 export {
   COLUMN_ROLE_NAMES,
   COLUMN_ROLES,
   DURATION_ROLES,
   type ColumnRole,
 } from './tables/columns.choices';
-export { columnsProblem, namesDuty } from './tables/columns.service';
+export { columnsProblem, filledColumns, matchingKey, namesDuty } from './tables/columns.service';
 export { tableScore } from './tables/header.reader';

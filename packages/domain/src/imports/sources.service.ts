@@ -6,8 +6,8 @@ import { groupedBy } from './grouping';
 import type { ImportEntry, ImportSource, ImportTable, Workbook } from './imports.types';
 import type { ColumnMatch, ImportChoices } from './imports.validation';
 import type { PreviewSource } from './replies.validation';
-import { columnsProblem } from './tables/columns.service';
-import { doubtAbout } from './tables/doubts.service';
+import { columnsProblem, matchingKey } from './tables/columns.service';
+import { doubtAbout, filledSince } from './tables/doubts.service';
 import { mayBeFlight } from './tables/header.reader';
 import { columnsOf, guessRoles, type Column } from './tables/roles.service';
 import { sectionsOf, type Section } from './tables/sections.reader';
@@ -20,9 +20,14 @@ export type OpenedSource = PreviewSource & {
   backup?: Backup;
 };
 
+export type OwnMatch = Omit<ColumnMatch, 'headings'> & {
+  /** On a remembered matching: the columns that held anything when it was made. */
+  filled?: number[];
+};
+
 type Answers = {
   /** The pilot's own matching of these headings, made now or remembered. */
-  matchFor: (headings: string[]) => Omit<ColumnMatch, 'headings'> | undefined;
+  matchFor: (headings: string[]) => OwnMatch | undefined;
   corrections: ImportChoices['corrections'];
 };
 
@@ -66,10 +71,11 @@ function openSection(
   const found = columnsOf(headings, section.body, format);
   const match = answers.matchFor(headings);
   const guessed = match?.roles ?? guessRoles(found, body, format);
+  const guess = { columns: found, roles: guessed, body: section.body };
   const doubt =
-    match || format.writtenBy !== 'person'
-      ? undefined
-      : doubtAbout({ columns: found, roles: guessed, body: section.body });
+    !match && format.writtenBy === 'person'
+      ? doubtAbout(guess)
+      : match?.filled && filledSince(guess, match.filled);
   const columns = {
     headings,
     roles: doubt?.roles ?? guessed,
@@ -96,6 +102,21 @@ function openSection(
     workbook: table.workbook,
     dayFirst: format.dayFirst,
   };
+}
+
+/** One answer serves all tables with the same headings, so each shows what any of them fills. */
+export function shareSamples(opened: readonly OpenedSource[]): void {
+  const tables = opened.flatMap(({ columns }) => columns ?? []);
+  for (const alike of groupedBy(tables, ({ headings }) => matchingKey(headings)).values()) {
+    const doubted = [...new Set(alike.flatMap((table) => table.doubted ?? []))];
+    const shared = alike[0]?.samples.map(
+      (_, column) => alike.find(({ samples }) => samples[column]?.length)?.samples[column],
+    );
+    for (const table of alike) {
+      table.samples = table.samples.map((own, column) => (own[0] ? own : (shared?.[column] ?? [])));
+      if (doubted.length > (table.doubted?.length ?? 0)) table.doubted = doubted;
+    }
+  }
 }
 
 /** Brings a form, a table and a whole export to the one shape that the rest of the pipeline reads. */

@@ -110,10 +110,8 @@ export async function findUndoneCreations(db: Knex, userId: string): Promise<str
 export async function findColumnMatches(db: Knex, userId: string): Promise<ColumnMatches> {
   const rows = await db('import_columns')
     .where({ user_id: userId })
-    .select('headings_digest', 'roles', 'duty');
-  return new Map(
-    rows.map(({ headings_digest, roles, duty }) => [headings_digest, { roles, duty }]),
-  );
+    .select('headings_digest', 'roles', 'duty', 'filled');
+  return new Map(rows.map(({ headings_digest, ...match }) => [headings_digest, match]));
 }
 
 export async function saveColumnMatches(
@@ -123,11 +121,12 @@ export async function saveColumnMatches(
   now: Date,
 ): Promise<void> {
   if (matches.size === 0) return;
-  const rows = [...matches].map(([digest, { roles, duty }]) => ({
+  const rows = [...matches].map(([digest, { roles, duty, filled }]) => ({
     user_id: userId,
     headings_digest: digest,
     roles,
     duty,
+    filled,
     updated_at: now,
   }));
   await db('import_columns').insert(rows).onConflict(['user_id', 'headings_digest']).merge();

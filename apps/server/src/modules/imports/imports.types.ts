@@ -1,4 +1,4 @@
-import type { ColumnMatch, Day, ImportChoices } from '@rotorbook/domain';
+import type { Day, ImportChoices, OwnMatch } from '@rotorbook/domain';
 
 import type { Upload } from './readers/upload.reader';
 
@@ -11,7 +11,7 @@ export type ParseRequest = {
 };
 
 /** Columns as the pilot matched them, by the digest of their headings. */
-export type ColumnMatches = Map<string, Omit<ColumnMatch, 'headings'>>;
+export type ColumnMatches = Map<string, OwnMatch>;
 
 export type ImportTask =
   | { task: 'parse' | 'compare'; request: ParseRequest }

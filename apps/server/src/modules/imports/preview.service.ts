@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import {
   compareImport,
+  filledColumns,
+  matchingKey,
   IMPORT_LIMITS,
   latestDayOnEarth,
   openSource,
   previewImport,
+  shareSamples,
   type Comparison,
   type ImportPreview,
   type OpenedSource,
@@ -25,11 +28,24 @@ import { readUpload } from './readers/upload.reader';
 import { findAllButFlights } from './savedRecords.service';
 
 /** Recognises a header when it comes again, without keeping any text of the file. */
-const headingsDigest = (headings: readonly string[]) =>
-  digestOf(JSON.stringify(headings).toLowerCase());
+const headingsDigest = (headings: readonly string[]) => digestOf(matchingKey(headings));
 
 const byDigest = (columns: ParseRequest['choices']['columns']): ColumnMatches =>
   new Map(columns.map((match) => [headingsDigest(match.headings), match]));
+
+function matchesToRemember({ choices }: ParseRequest, opened: OpenedSource[]): ColumnMatches {
+  const chosen = byDigest(choices.columns);
+  const kept: ColumnMatches = new Map();
+  for (const { headings, samples } of opened.flatMap(({ columns }) => columns ?? [])) {
+    const digest = headingsDigest(headings);
+    const match = kept.get(digest) ?? chosen.get(digest);
+    // Two tables with no header have nothing in common but their width.
+    if (!match || !headings.some(Boolean)) continue;
+    const filled = new Set([...(match.filled ?? []), ...filledColumns(samples)]);
+    kept.set(digest, { ...match, filled: [...filled] });
+  }
+  return kept;
+}
 
 const rowsIn = ({ entries, backup }: OpenedSource) =>
   backup?.flights.length ?? entries.filter((entry) => !entry.passed).length;
@@ -65,6 +81,7 @@ export async function openFiles(
       files.length > 1 ? `${first.name}: ${first.problem}` : first.problem,
     );
   }
+  shareSamples(opened);
   return opened;
 }
 
@@ -96,8 +113,6 @@ export async function readFiles(
       : compareImport(opened, reading, request.range);
   if (answer.rows.length > IMPORT_LIMITS.rows) throw tooManyRows();
 
-  // Two tables with no header have nothing in common but their width.
-  const headed = request.choices.columns.filter(({ headings }) => headings.some(Boolean));
-  await saveColumnMatches(db, user.id, byDigest(headed), now());
+  await saveColumnMatches(db, user.id, matchesToRemember(request, opened), now());
   return answer;
 }

@@ -1,4 +1,5 @@
 import { joinWords } from '../../text/text.format';
+import { isEmptyOrZero } from '../cells/cells.reader';
 import {
   CATEGORY_ROLES,
   COLUMN_ROLES,
@@ -8,8 +9,15 @@ import {
   type ColumnRoles,
 } from './columns.choices';
 
+/** The same for all tables that one matching serves. */
+export const matchingKey = (headings: readonly string[]) => JSON.stringify(headings).toLowerCase();
+
 /** Whether hours come as slices, each with a condition symbol, and not as a column per category. */
 export const hasSlices = (roles: ColumnRoles) => roles.includes('condition');
+
+/** Takes each column's values, and gives the columns that hold more than blanks and zeros. */
+export const filledColumns = (columns: readonly string[][]) =>
+  columns.flatMap((values, column) => (values.every(isEmptyOrZero) ? [] : column));
 
 /** Whether each row says its duty, by name or by its PIC, SIC and instructor time. */
 export const namesDuty = (roles: ColumnRoles) =>

@@ -20,7 +20,7 @@ import {
   type ColumnRole,
   type ColumnRoles,
 } from './columns.choices';
-import { hasSlices } from './columns.service';
+import { filledColumns, hasSlices } from './columns.service';
 import { SUM_ROLES, type Column } from './roles.service';
 
 type Guess = { columns: readonly Column[]; roles: ColumnRoles; body: readonly TableRow[] };
@@ -220,6 +220,21 @@ function hoursLeftOut(guess: Guess): Doubt | undefined {
   const names = joinWords(doubted.map((column) => nameOf(guess, column)));
   return {
     question: `There may be flight hours in ${names}. Check before leaving them out.`,
+    doubted,
+    roles,
+  };
+}
+
+/** A remembered matching says nothing of a column that was empty when the pilot left it out. */
+export function filledSince(guess: Guess, filledThen: readonly number[]): Doubt | undefined {
+  const { columns, roles } = guess;
+  const doubted = filledColumns(columns.map(({ values }) => values)).filter(
+    (column) => !roles[column] && !filledThen.includes(column),
+  );
+  if (doubted.length === 0) return undefined;
+  const names = joinWords(doubted.map((column) => nameOf(guess, column)));
+  return {
+    question: `Last time you left out ${names}. Check what this file holds there.`,
     doubted,
     roles,
   };
