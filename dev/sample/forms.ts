@@ -3,8 +3,8 @@ import { PDFDocument, PDFString, StandardFonts, type PDFFont, type PDFPage } fro
 import layout from './cases/da-2408-12-fields.json' with { type: 'json' };
 
 /** A crew line is a name, then slices such as `PC NG 1.2 L`. */
-export type FormFlight = { crew: string[][]; mission?: string; hours?: string; hoist?: string };
-export type FormSketch = { date: string; serial?: string; model?: string; flights: FormFlight[] };
+type FormFlight = { crew: string[][]; mission?: string; hours?: string; hoist?: string };
+type FormSketch = { date: string; serial?: string; model?: string; flights: FormFlight[] };
 
 export type FormStyle = {
   /** Values as page text, as "print to PDF" leaves them, in place of fields. */

@@ -13,7 +13,7 @@ import { aRequirement, aTag } from './builders';
 import { seededRandom } from './random';
 
 /** A Black Hawk pilot's task list. Its numbers of times are made up. */
-export const SAMPLE_TASK_LIST = `Task,Title,D,N,NG,Inst,Sim
+const SAMPLE_TASK_LIST = `Task,Title,D,N,NG,Inst,Sim
 1028,Hover power check,2,,2
 1034,Ground taxi,1,,1
 1038,Hovering flight,1,1,1

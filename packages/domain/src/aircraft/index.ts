@@ -33,5 +33,4 @@ export {
   newAircraftFields,
   simulatedAircraft,
   withDesignation,
-  type ModelFacts,
 } from './knownModels.service';

@@ -12,11 +12,7 @@ export {
   shortEntryWords,
 } from './broughtForward.format';
 export { hoursBeyondEntry } from './broughtForward.service';
-export {
-  broughtForwardSchema,
-  type BroughtForward,
-  type BroughtForwardFields,
-} from './broughtForward.validation';
+export { broughtForwardSchema, type BroughtForward } from './broughtForward.validation';
 export {
   broughtForwardDraftOf,
   inEntryMode,

@@ -13,7 +13,7 @@ type ChangeOf<Field> = Extract<BulkChange, { field: Field }>;
 /** What a change does to one flight's parts, or why it cannot be made to that flight. */
 type Outcome = Patch[] | string;
 
-export type BulkPlan = {
+type BulkPlan = {
   /** Only the fields that change, of only the parts that change. */
   edits: (Partial<FlightFields> & { id: string })[];
   flightCount: number;

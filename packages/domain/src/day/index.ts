@@ -27,4 +27,4 @@ export {
 } from './day.service';
 export { EARLIEST_DAY, LATEST_DAY, type Day, type DayRange, type Month } from './day.types';
 export { daySchema, instantSchema } from './day.validation';
-export { readTypedDay, type TypedDay } from './typedDay.service';
+export { readTypedDay } from './typedDay.service';

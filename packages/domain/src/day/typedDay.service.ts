@@ -2,7 +2,7 @@ import { MONTH_NAMES, monthName } from './day.format';
 import { daysBetween, isWithin, monthEnd, partsOf } from './day.service';
 import { EARLIEST_DAY, LATEST_DAY, OUT_OF_RANGE_DAY, type Day } from './day.types';
 
-export type TypedDay = { day: Day; error?: undefined } | { day?: undefined; error: string };
+type TypedDay = { day: Day; error?: undefined } | { day?: undefined; error: string };
 
 type DayLimits = { today: Day; min?: Day; max?: Day };
 

@@ -18,9 +18,9 @@ export type HoursMode = 'categories' | 'conditions';
 export type HoursBox = TimeField | ConditionSymbol;
 
 export const INSTRUMENT_SYMBOLS = ['H', 'W'] as const;
-export type InstrumentSymbol = (typeof INSTRUMENT_SYMBOLS)[number];
+type InstrumentSymbol = (typeof INSTRUMENT_SYMBOLS)[number];
 
-export type FlownHours = { tenths: Tenths; slices: ConditionSlice[] };
+type FlownHours = { tenths: Tenths; slices: ConditionSlice[] };
 
 /** One part's hours as the editor holds them: as text, so that nothing half typed is lost. */
 export type HoursEntry = {

@@ -4,7 +4,7 @@ import { MAX_FLIGHT_TENTHS, type Tenths, TIME_FIELDS, type TimeField } from '../
 import { enteredHours, type HoursEntry, hoursEntryOf } from './hoursEntry.service';
 
 /** What the aviator may have meant by their hours. It is offered, and never applied unasked. */
-export type HoursRepair = { label: string; repaired: HoursEntry };
+type HoursRepair = { label: string; repaired: HoursEntry };
 
 /** `box` is where the message that it answers stands. */
 type BoxRepair = HoursRepair & { box: TimeField };

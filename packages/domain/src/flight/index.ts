@@ -79,10 +79,4 @@ export {
   sortieTenths,
   type Sortie,
 } from './sortie.service';
-export {
-  tagCountIn,
-  tagCountsOf,
-  toggleTag,
-  withTagCount,
-  type FlightTags,
-} from './tagCount.service';
+export { tagCountIn, tagCountsOf, toggleTag, withTagCount } from './tagCount.service';

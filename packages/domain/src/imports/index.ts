@@ -32,7 +32,6 @@ export {
   importFlightSchema,
   MAX_FILENAME_LENGTH,
   type ColumnMatch,
-  type ImportBroughtForward,
   type ImportChoices,
   type ImportConfirmation,
   type ImportFlight,
@@ -45,7 +44,6 @@ export { describeFields } from './matching/matching.format';
 export { daysCovered } from './matching/verdicts.service';
 export { PASS_REASONS } from './passedOver.choices';
 export { previewImport } from './preview.service';
-export type { PreviewContext } from './reading.service';
 export { importedRecords } from './records.service';
 export {
   importBatchSchema,
@@ -58,11 +56,6 @@ export {
   type PreviewSource,
 } from './replies.validation';
 export { openSource, shareSamples, type OpenedSource, type OwnMatch } from './sources.service';
-export {
-  COLUMN_ROLE_NAMES,
-  COLUMN_ROLES,
-  DURATION_ROLES,
-  type ColumnRole,
-} from './tables/columns.choices';
+export { COLUMN_ROLE_NAMES, COLUMN_ROLES, type ColumnRole } from './tables/columns.choices';
 export { columnsProblem, filledColumns, matchingKey, namesDuty } from './tables/columns.service';
 export { tableScore } from './tables/header.reader';

@@ -26,7 +26,7 @@ export function linesNeedingAttention({ lines }: Pick<Readiness, 'lines'>): Summ
   return lines.filter(({ status, label }) => status !== 'green' || label === BEHIND_PACE);
 }
 
-export type CurrencyGroup = {
+type CurrencyGroup = {
   /** `UH-60M`, `UH-60M / HH-60M` or `Any aircraft`. */
   title: string;
   aircraftIds: string[];

@@ -8,7 +8,7 @@ import { indexOnOrBefore } from './flightRange.service';
 import type { StatusFlight, StatusLogbook } from './readiness.types';
 
 /** One sortie that counts toward a requirement. */
-export type Credit = Weight & { date: Day };
+type Credit = Weight & { date: Day };
 
 /** A requirement's credits by position, newest first. It gives none from before `since`. */
 export type Credits = (position: number, since?: Day) => Credit | undefined;

@@ -9,11 +9,10 @@ export {
   RECENT_DAYS,
   recentFlying,
   type BirthMonthItems,
-  type CurrencyGroup,
 } from './dashboard.service';
 export { evidenceDuring, evidenceRange, type Evidence } from './evidence.service';
 export { flightsDuring } from './flightRange.service';
-export { isBehindPace, lastClosedPeriod, loggedByEachDay } from './minimum.service';
+export { lastClosedPeriod, loggedByEachDay } from './minimum.service';
 export { assessRequirement } from './oneRequirement.service';
 export {
   describeWayToFly,
@@ -21,8 +20,8 @@ export {
   nameRequirements,
   PLANNED_MODE_LABELS,
 } from './plan/plan.format';
-export { whatToFlyNext, type FlyingPlan, type PlannedFlying } from './plan/plan.service';
-export { aircraftToFly, PLANNED_MODES, type PlannedMode } from './plan/waysToFly.service';
+export { whatToFlyNext, type PlannedFlying } from './plan/plan.service';
+export { aircraftToFly, PLANNED_MODES } from './plan/waysToFly.service';
 export {
   describePeriods,
   formatLogged,
@@ -65,14 +64,14 @@ export { describeRenewal } from './renewal.service';
 export { countStatuses, worstStatus } from './status.service';
 export { describeTaskMode, TASK_LIST_ID, TASK_LIST_TITLE } from './taskProgress.service';
 export { tickableTasks, withTaskCount, type TickableTask } from './tasks/owedTasks.service';
-export { MAX_LISTED_TASKS, readTaskList } from './tasks/taskList.reader';
+export { readTaskList } from './tasks/taskList.reader';
 export {
   describeListedTask,
   taskListRecords,
   taskRequirements,
   type TaskListScope,
 } from './tasks/taskList.service';
-export type { ListedTask, TaskListReading } from './tasks/taskList.types';
+export type { ListedTask } from './tasks/taskList.types';
 export {
   oneTaskFormSchema,
   pastedTasksFormSchema,

@@ -11,7 +11,6 @@ export { earlierDueDate, movedWithBirthMonth, nextDueDate } from './dueDate.serv
 export { currencyOffers, startingRequirement, type CurrencyOffer } from './offers.service';
 export { periodBefore, periodOf } from './period.service';
 export {
-  MAX_MINIMUM_COUNT,
   MAX_MINIMUM_TENTHS,
   MEASURE_NOUNS,
   MEASURES,
@@ -42,7 +41,6 @@ export {
   requiredTenths,
   requirementKey,
   simCreditOf,
-  suggestedWarnDays,
 } from './requirement.service';
 export {
   CIVIL_TEMPLATE_CAUTION,

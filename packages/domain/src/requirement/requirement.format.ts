@@ -64,7 +64,7 @@ export function requirementTagName(
 }
 
 /** The name where nothing around it tells the aircraft: `UH-60L currency`, `UH-60M NVG currency`. */
-export function nameWithAircraft(requirement: RequirementFields, names: RequirementNames): string {
+function nameWithAircraft(requirement: RequirementFields, names: RequirementNames): string {
   const designations = requirementDesignations(requirement, names);
   const isNamed = designations.some((each) =>
     compactCode(requirement.name).includes(compactCode(each)),

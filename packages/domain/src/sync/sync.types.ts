@@ -12,7 +12,7 @@ export const APP_VERSION_HEADER = 'rotorbook-version';
 export const UPDATE_REQUIRED = 'update_required';
 
 export const CHANGE_OUTCOMES = ['applied', 'superseded', 'refused'] as const;
-export type ChangeOutcome = (typeof CHANGE_OUTCOMES)[number];
+type ChangeOutcome = (typeof CHANGE_OUTCOMES)[number];
 
 /** An edit that lost to one made apart from it. It stays with its record until the pilot has chosen. */
 export type Conflict = {

@@ -43,7 +43,7 @@ export function sharePeriod(period: PeriodProgress | null): RosterItem['period']
   return { start, end, measure, loggedTenths, minTenths, remainingTenths, paceTenths };
 }
 
-export function shareLine({
+function shareLine({
   id,
   title,
   status,

@@ -4,7 +4,7 @@ import { folderOf, type KeyValueStorage } from './keyValueStorage';
  * The steps that bring a value from each earlier version to the next, the first from version 1.
  * A value is stored with its version, which is one more than the number of its steps.
  */
-export type Migrations = readonly ((value: never) => unknown)[];
+type Migrations = readonly ((value: never) => unknown)[];
 
 /** The device's storage would not do what was asked. The message is fit to show. */
 export class StorageFailure extends Error {

@@ -11,7 +11,7 @@ import {
 
 // Ids are looked up in a lateral join. Given a list, PostgreSQL may read all of a user's rows instead.
 
-export type FlightChoice = Partial<Record<'flight' | 'sortie' | 'aircraft' | 'tag', string[]>> & {
+type FlightChoice = Partial<Record<'flight' | 'sortie' | 'aircraft' | 'tag', string[]>> & {
   /** Also those that have followed a merge or lost a deleted tag. */
   repointed?: boolean;
 };

@@ -11,7 +11,7 @@ import type { EntryCells, Unreadable } from '../imports.types';
 import { COLUMN_ROLES, PILOT_ROLES } from '../tables/columns.choices';
 import { isEmptyCell, isEmptyOrZero, isNo, isYes, quoted, readHoursCell } from './cells.reader';
 
-export const COUNT_ROLES = [
+const COUNT_ROLES = [
   'dayLandings',
   'nightLandings',
   'landings',

@@ -9,7 +9,7 @@ import { importPreviewSchema } from '../replies.validation';
 export const DIFFERENCE_KINDS = ['only_logbook', 'only_file', 'differs'] as const;
 export type DifferenceKind = (typeof DIFFERENCE_KINDS)[number];
 
-export const MAX_REPORTED_DIFFERENCES = 1000;
+const MAX_REPORTED_DIFFERENCES = 1000;
 
 const { date, aircraft, tailNumber, mission, dutyPosition, crewSeat, tenths, slices } =
   importFlightSchema.shape;

@@ -43,7 +43,7 @@ export type DraftContext = {
 };
 
 /** One flight as it is written. */
-export type WrittenFlight = {
+type WrittenFlight = {
   cells: EntryCells;
   /** The rows whose landings and civil times are this flight's. */
   details: readonly EntryCells[];

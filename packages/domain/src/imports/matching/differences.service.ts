@@ -19,7 +19,7 @@ export const COMPARED_TEXTS = [
   'mission',
 ] as const;
 export const COMPARED_FIELDS = [...COMPARED_TEXTS, ...COMPARED_TIMES, 'slices'] as const;
-export type ComparedField = (typeof COMPARED_FIELDS)[number];
+type ComparedField = (typeof COMPARED_FIELDS)[number];
 
 export const COMPARED_LABELS: Record<ComparedField, string> = {
   ...CATEGORY_LABELS,

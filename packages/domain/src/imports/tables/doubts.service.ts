@@ -26,7 +26,7 @@ import { SUM_ROLES, type Column } from './roles.service';
 type Guess = { columns: readonly Column[]; roles: ColumnRoles; body: readonly TableRow[] };
 
 /** A question for the pilot, the columns that it is about, and the likeliest answer. */
-export type Doubt = { question: string; doubted: number[]; roles: ColumnRoles };
+type Doubt = { question: string; doubted: number[]; roles: ColumnRoles };
 
 const hasPoints = ({ values }: Column) => values.some((value) => /[.,:]\d/.test(value));
 const hasFractions = ({ values }: Column) => values.some((value) => /[.,:]0*[1-9]/.test(value));

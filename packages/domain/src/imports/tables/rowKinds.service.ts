@@ -9,7 +9,7 @@ import { comesTo, hoursCellsOf, type Sum } from './runningSums';
 /** `unsure` is a row that could as well be a total as a flight. */
 export type RowKind = PassReason | 'flight' | 'catch_up' | 'unsure';
 
-export type RowFacts = {
+type RowFacts = {
   entry: ImportEntry;
   row: TableRow;
   /** Its hours, column by column, and the sums that a total in its place could hold. */

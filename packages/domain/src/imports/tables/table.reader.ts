@@ -12,7 +12,7 @@ import { exportedRowKind, rowKind, type RowKind } from './rowKinds.service';
 import { runningSums } from './runningSums';
 import type { Section } from './sections.reader';
 
-export type TableReading = {
+type TableReading = {
   table: ImportTable;
   match: ColumnMatch;
   format: TableFormat;

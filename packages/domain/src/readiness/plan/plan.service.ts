@@ -10,7 +10,7 @@ import { type WayToFly, waysToFly, weigherOf } from './waysToFly.service';
 /** `tenths` is zero where a flight of any length will do. `serves` is most urgent first. */
 export type PlannedFlying = WayToFly & { tenths: number; serves: AssessedRequirement[] };
 
-export type FlyingPlan = {
+type FlyingPlan = {
   through: Day;
   tenths: number;
   /** What serves the most urgent need comes first. */

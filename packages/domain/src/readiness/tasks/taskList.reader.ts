@@ -9,7 +9,7 @@ import type { ListedTask, TaskListReading } from './taskList.types';
 import { readCountCell, readTaskHeadings, readTaskRow, type TaskColumn } from './taskTable.reader';
 import { spanMentioned } from './taskWords.reader';
 
-export const MAX_LISTED_TASKS = 300;
+const MAX_LISTED_TASKS = 300;
 const MAX_LIST_LENGTH = 100_000;
 const MAX_LINE_LENGTH = 1000;
 

@@ -2,7 +2,7 @@ import type { IssuingLogbook, RequirementSet } from '@rotorbook/domain';
 import type { Knex } from 'knex';
 import { findLive } from '../../logbook/logbook.queries';
 
-export type Assignment = {
+type Assignment = {
   setId: string;
   memberId: string;
   acceptedVersion: number;
