@@ -8,7 +8,7 @@ const PAGE = { config: { access: 'public' }, schema: { hide: true } } as const;
 
 /** Serves the two built web clients. A path that names no file is a screen of that client. */
 export const webRoutes: Routes = async (app, { context: { config } }) => {
-  await app.register(files, { serve: false, cacheControl: false });
+  await app.register(files, { serve: false, cacheControl: false, preCompressed: true });
 
   const clients = [
     { base: '/app', folder: config.appFolder, hashedName: /[.-][0-9a-f]{32}[.@]/ },
