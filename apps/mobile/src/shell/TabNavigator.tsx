@@ -3,6 +3,7 @@ import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OpenedContext } from '@/ui/AfterFirstPaint';
 import { useIsWide } from '@/ui/usePane';
 
 import { TabBar } from './TabBar';
@@ -35,7 +36,9 @@ function TabPages({ id, banners, children }: TabPagesProps) {
             ({ key }, index) =>
               isDrawn(index) && (
                 <TabScene key={key} showing={index === state.index} banners={banners}>
-                  {descriptors[key]?.render()}
+                  <OpenedContext value={visited.includes(index)}>
+                    {descriptors[key]?.render()}
+                  </OpenedContext>
                 </TabScene>
               ),
           )}

@@ -1,7 +1,7 @@
 import { hasMinimums, minimumsOf, type Readiness } from '@rotorbook/domain';
-import { startTransition, useEffect, useState } from 'react';
 
 import { useLogbook } from '@/store/logbookStore';
+import { useIsAfterFirstPaint } from '@/ui/AfterFirstPaint';
 import { SideBySide } from '@/ui/SideBySide';
 
 import { AircraftHero } from './AircraftHero';
@@ -13,20 +13,10 @@ import { TaskListCard } from './TaskListCard';
 
 const MINIMUMS_ON_FIRST_SCREEN = 3;
 
-/** False until the first screenful has been drawn. */
-function useHasDrawn(): boolean {
-  const [hasDrawn, setHasDrawn] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setHasDrawn(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return hasDrawn;
-}
-
 type DashboardProps = { readiness: Readiness; onCheckDay: () => void };
 
 export function Dashboard({ readiness, onCheckDay }: DashboardProps) {
-  const whole = useHasDrawn();
+  const whole = useIsAfterFirstPaint();
   const minimums = minimumsOf(readiness);
   const offersMinimums = useLogbook(({ profile }) => hasMinimums(profile.trainingStage));
   return (
