@@ -6,7 +6,7 @@ import {
   aSortie,
   aTag,
 } from '@rotorbook/dev/sample/builders';
-import { flightsAsCsv } from '@rotorbook/domain';
+import { flightsAsCsv, formatDay } from '@rotorbook/domain';
 
 import { expectAccessible } from './support/accessibility';
 import { answer, button, daysFromToday, openApp } from './support/app';
@@ -115,7 +115,7 @@ test('a sortie repeats, loses a part, is deleted and comes back as one', async (
   await saveFlight(page);
   await expect(flightRows(page, /2\.2 hours/)).toHaveCount(2);
 
-  await flightRows(page).first().click();
+  await flightRows(page, new RegExp(`^${formatDay(daysFromToday(0))}`)).click();
   await button(page, 'Remove part').click();
   await answer(page, 'Remove part');
   await saveFlight(page);

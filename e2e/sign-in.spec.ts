@@ -206,3 +206,18 @@ test('a link that finds its session ended lands on its screen after signing in',
   await signInByCode(page, stack, pilot.email);
   await expect(button(page, 'Edit profile')).toBeVisible();
 });
+
+test('sign-in needs none of the other screens, and a failure to load them can be retried', async ({
+  page,
+  stack,
+}) => {
+  const pilot = await stack.createPilot();
+  await page.route('**/Routes-*.js', (route) => route.abort());
+  await page.goto('/app/');
+  await signInByCode(page, stack, pilot.email);
+  await expect(page.getByRole('alert')).toContainText('Rotorbook couldn’t load');
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('heading', { name: 'Logbook' })).toBeVisible();
+});

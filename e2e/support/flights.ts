@@ -59,6 +59,8 @@ export async function fillFlight(
 export async function saveFlight(page: Page): Promise<void> {
   await button(page, 'Save flight').click();
   await expect(button(page, 'Save flight')).toBeHidden();
+  // The address follows a moment later, and a reload before that would open the editor again.
+  await expect(page).not.toHaveURL(/\/flight\//);
 }
 
 /** Logs a flight from the Logbook tab, and ends back on it. */
