@@ -3,10 +3,10 @@ import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OpenedContext } from '@/ui/AfterFirstPaint';
 import { useIsWide } from '@/ui/usePane';
 
 import { TabBar } from './TabBar';
+import { TabFrame } from './TabFrame';
 import { TABS } from './tabs';
 import { TabScene } from './TabScene';
 import { useDrawAhead } from './useDrawAhead';
@@ -31,18 +31,20 @@ function TabPages({ id, banners, children }: TabPagesProps) {
     <NavigationContent>
       <View style={[styles.fill, wide && styles.wide]}>
         {wide && bar}
-        <View style={styles.fill}>
+        <TabFrame banners={banners}>
           {state.routes.map(
             ({ key }, index) =>
               isDrawn(index) && (
-                <TabScene key={key} showing={index === state.index} banners={banners}>
-                  <OpenedContext value={visited.includes(index)}>
-                    {descriptors[key]?.render()}
-                  </OpenedContext>
+                <TabScene
+                  key={key}
+                  showing={index === state.index}
+                  opened={visited.includes(index)}
+                >
+                  {descriptors[key]?.render()}
                 </TabScene>
               ),
           )}
-        </View>
+        </TabFrame>
         {!wide && bar}
       </View>
     </NavigationContent>

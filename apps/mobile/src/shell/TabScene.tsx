@@ -1,54 +1,22 @@
-import { useIsFocused } from 'expo-router';
-import { useContext, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeferredValue, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { PAGE_INSET, space } from '@/theme';
+import { OpenedContext } from '@/ui/AfterFirstPaint';
 import { inertProps } from '@/ui/inertProps';
-import { ToastSlot } from '@/ui/ToastSlot';
-import { PaneWidthContext } from '@/ui/usePane';
 
-import { ScreenOpenContext, usePaneLayout } from './usePaneLayout';
 import { TabShowingContext } from './useTabLogbook';
 
-type TabSceneProps = { showing: boolean; banners: ReactNode; children: ReactNode };
+type TabSceneProps = { showing: boolean; opened: boolean; children: ReactNode };
 
-/** Surrounds each tab. The one that shows carries the app-wide banners. */
-export function TabScene({ showing, banners, children }: TabSceneProps) {
-  const focused = useIsFocused();
-  const { top, bottom } = useSafeAreaInsets();
-  const { wide, contentWidth, screenWidth } = usePaneLayout();
-  const besideScreen = useContext(ScreenOpenContext);
+/** One tab, in front of the others or behind them. */
+export function TabScene({ showing, opened, children }: TabSceneProps) {
+  const wasOpened = useDeferredValue(opened);
   return (
-    <View
-      role="main"
-      {...inertProps(!showing)}
-      style={[styles.scene, !showing && styles.behind, { paddingTop: top }]}
-    >
-      <PaneWidthContext value={contentWidth - (besideScreen ? screenWidth : 0)}>
-        {showing && <Banners>{banners}</Banners>}
+    <View {...inertProps(!showing)} style={[styles.scene, !showing && styles.behind]}>
+      <OpenedContext value={wasOpened}>
         <TabShowingContext value={showing}>{children}</TabShowingContext>
-      </PaneWidthContext>
-      {focused && showing && <ToastSlot bottomInset={wide ? bottom : 0} />}
+      </OpenedContext>
     </View>
-  );
-}
-
-/** With large text the banners scroll, and leave the tab most of the screen. */
-function Banners({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      scrollsToTop={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.banners}
-      contentContainerStyle={styles.bannerList}
-    >
-      {/* The gaps beside these two keep a banner clear of the edge and of the tab. */}
-      <View />
-      {children}
-      <View />
-    </ScrollView>
   );
 }
 
@@ -59,6 +27,4 @@ const styles = StyleSheet.create({
     web: { visibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
   }),
-  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
-  bannerList: { gap: space.xs, paddingHorizontal: PAGE_INSET },
 });

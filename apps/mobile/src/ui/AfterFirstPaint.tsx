@@ -4,7 +4,10 @@ import { createContext, useContext, useDeferredValue, type ReactNode } from 'rea
 export const OpenedContext = createContext(true);
 
 /** False until the top of the screen has been shown. */
-export const useIsAfterFirstPaint = () => useDeferredValue(useContext(OpenedContext), false);
+export function useIsAfterFirstPaint(): boolean {
+  const opened = useContext(OpenedContext);
+  return useDeferredValue(true, false) && opened;
+}
 
 type AfterFirstPaintProps = { children: ReactNode };
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { KindedRecord } from '@rotorbook/domain';
 import { dequal } from 'dequal/lite';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -127,7 +127,7 @@ export function useRecordForm<Draft extends FieldValues, Fields>(
   }
 
   /** Validates, and then hands over the way to save, so that a question can come first. */
-  function submit(onValid: (save: SaveForm, fields: Fields) => Promise<unknown>): void {
+  function validateThen(onValid: (save: SaveForm, fields: Fields) => Promise<unknown>): void {
     attempt(() => {
       if (stage.current === 'typing') stage.current = 'submitted';
       const values = { seen: seen.current, typed: form.getValues() };
@@ -137,6 +137,13 @@ export function useRecordForm<Draft extends FieldValues, Fields>(
       )();
     });
   }
+
+  // One function for the form's life, so that no field is drawn again on its account.
+  const latestSubmit = useRef(validateThen);
+  useLayoutEffect(() => {
+    latestSubmit.current = validateThen;
+  });
+  const submit = useCallback<typeof validateThen>((onValid) => latestSubmit.current(onValid), []);
 
   return { form, changed, newId: stored.id, submit, attempt, busy, failure };
 }
