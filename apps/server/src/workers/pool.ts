@@ -6,7 +6,7 @@ import type { Job, JobName } from './jobs';
 import type { JobOutcome, JobRequest } from './messages';
 
 const DEADLINE_MS = 60_000;
-const IDLE_MS = 10 * 60_000;
+const IDLE_MS = 10_000;
 /** A process seldom gives memory back, so one that has grown past this share of its cap is ended. */
 const KEPT_SHARE = 0.4;
 /** Work that nobody asked for takes its turn as one more account. */
