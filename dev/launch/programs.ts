@@ -16,6 +16,8 @@ export function expoProgram(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Otherwise the screens would be bundled only after sign-in, which is a second long wait.
+      EXPO_NO_METRO_LAZY: '1',
       BROWSER: 'none',
       ...env,
     },
