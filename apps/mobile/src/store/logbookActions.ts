@@ -34,7 +34,10 @@ export async function saveRecord<Kind extends RecordKind>(
 }
 
 /** Any later edit restores it. A deleted tag leaves its flights by itself. */
-export async function deleteRecord(kind: Exclude<RecordKind, 'profile'>, id: string): Promise<void> {
+export async function deleteRecord(
+  kind: Exclude<RecordKind, 'profile'>,
+  id: string,
+): Promise<void> {
   await saveEdits([{ kind, fields: { id }, deleted: true }]);
 }
 
