@@ -75,7 +75,7 @@ describe('with a DSN', () => {
   test('reports a failing sync once, and being offline never', async () => {
     const { server, network } = await renderApp({ logbook, email: EMAIL });
     network.online = false;
-    await act(() => saveRecord('flight', flight));
+    await act(() => saveRecord('flight', { ...flight, notes: `${NOTES}, twice` }));
     await settle(5000);
     expect(envelopes()).toEqual([]);
 
