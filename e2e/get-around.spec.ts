@@ -199,3 +199,18 @@ test.describe('on a tablet in the dark', () => {
     await expect(dayHours(page)).toHaveCount(0);
   });
 });
+
+test('Back keeps the Logbook as it was when the screens loaded after the flights', async ({
+  page,
+}) => {
+  await flightRow(page, '20 Mar').waitFor();
+  const synced = page.waitForResponse(/\/sync/);
+  await page.route('**/Routes-*.js', (route) => synced.then(() => route.continue()));
+  await page.reload();
+  const row = await flightRow(page, '20 Mar').elementHandle();
+  await row.click();
+  await expect(page).toHaveURL(/flight/);
+  await page.goBack();
+  await expect(flightRow(page, '20 Mar')).toBeVisible();
+  expect(await row.evaluate((element) => element.isConnected)).toBe(true);
+});

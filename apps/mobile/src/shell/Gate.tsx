@@ -7,7 +7,7 @@ import {
   useSegments,
 } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useLogbook } from '@/store/logbookStore';
 import { useSession, type SessionState } from '@/store/sessionStore';
@@ -18,9 +18,20 @@ import { QuestionDialog } from '@/ui/dialog/QuestionDialog';
 import { AppFrame } from './AppFrame';
 import { GateNavigator } from './GateNavigator';
 
+/**
+ * The router keeps a state for Back only from navigators that mount after its own first effects.
+ * Without one, Back to the first page would build every screen anew and lose the list's place.
+ */
+function useRouterListens(): boolean {
+  const [listens, setListens] = useState(false);
+  useEffect(() => void Promise.resolve(true).then(setListens), []);
+  return listens;
+}
+
 /** Shows the one part of the app that the session and its entitlement allow. */
 export function Gate() {
-  const gate = useSession((state) => state.gate);
+  const routerListens = useRouterListens();
+  const gate = useSession((state) => (routerListens ? state.gate : 'starting'));
   const theme = useLogbook((logbook) => logbook.profile.theme);
   const target = useSignIn((progress) => progress.target);
   const starting = gate === 'starting';
