@@ -7,7 +7,7 @@ export type { OtherTabs } from './otherTabs.types';
 export { lastByRecord, recordKey } from './recordLists';
 export { entriesReplacedBy, restoringEdits } from './restore';
 export { keepSyncing } from './schedule';
-export { type KeyValueStorage, emptyFolder, folderOf } from './storage/keyValueStorage';
+export { type KeyValueStorage, emptyFolder } from './storage/keyValueStorage';
 export { readStored, toStoredText, foldersOf, StorageFailure } from './storage/storedFormat';
 export type { SyncState, RefusedChange } from './sync.types';
 export { logbookIsClosed } from './untilClosed';

@@ -1,11 +1,13 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+
+import { useIsAfterFirstPaint } from '@/ui/AfterFirstPaint';
 
 /**
  * An opening editor draws its first row of hours, a frame later the others, and what is below the
  * fold when there is time. A save needs all of it at once, to scroll to an error.
  */
 export function useDrawnSoFar(submitted: boolean): 'firstRow' | 'hours' | 'all' {
-  const hadTime = useDeferredValue(true, false);
+  const hadTime = useIsAfterFirstPaint();
   const [hadFrame, setHadFrame] = useState(false);
   useEffect(() => {
     const frame = requestAnimationFrame(() => setHadFrame(true));
